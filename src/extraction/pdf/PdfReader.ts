@@ -1,0 +1,135 @@
+import type { PDFDataRangeTransport, getDocument } from 'unpdf/pdfjs';
+import { ImportError } from '../../domain/ImportError';
+import type { TimeSlicer } from '../../tasks/TimeSlicer';
+import type { ByteSource } from '../TextExtractor';
+import { loadPdfJs, type PdfJs } from './loadPdfJs';
+
+type LoadingTask = ReturnType<typeof getDocument>;
+
+/** A run of text in one font, as pdf.js reports it. */
+export interface TextItem {
+  str: string;
+  /** Text space to PDF user space. */
+  transform: number[];
+  width: number;
+  fontName: string;
+}
+
+export interface PageContent {
+  items: TextItem[];
+  /** The page's box in PDF user space: left, bottom, right, top. */
+  view: number[];
+}
+
+const RANGE_CHUNK_BYTES = 32 * 1024;
+const MAX_READ_BYTES = 256 * 1024;
+
+/** Turns off everything that renders, fetches or compiles code. */
+const TEXT_ONLY_OPTIONS = {
+  disableFontFace: true,
+  isImageDecoderSupported: false,
+  isOffscreenCanvasSupported: false,
+  useSystemFonts: false,
+  useWasm: false,
+  useWorkerFetch: false,
+};
+
+function convertPdfJsError(cause: unknown): ImportError {
+  return cause instanceof Error && cause.name === 'PasswordException'
+    ? new ImportError('password-protected', 'The PDF has a user password', {
+        cause,
+      })
+    : new ImportError('corrupt', `pdf.js cannot parse the file: ${cause}`, {
+        cause,
+      });
+}
+
+/** An open PDF. pdf.js reads only the byte ranges that it needs. */
+export class PdfReader {
+  private readonly source: ByteSource;
+  private readonly slicer: TimeSlicer;
+  private readonly loadingTask: LoadingTask;
+  private rejectPendingCall: (error: unknown) => void = () => {};
+
+  private constructor(pdfJs: PdfJs, source: ByteSource, slicer: TimeSlicer) {
+    this.source = source;
+    this.slicer = slicer;
+    this.loadingTask = pdfJs.getDocument({
+      ...TEXT_ONLY_OPTIONS,
+      range: this.createTransport(pdfJs),
+      rangeChunkSize: RANGE_CHUNK_BYTES,
+      disableAutoFetch: true,
+      disableStream: true,
+      verbosity: pdfJs.VerbosityLevel.ERRORS,
+    });
+  }
+
+  /** The caller must `close` the reader. */
+  static async open(
+    source: ByteSource,
+    slicer: TimeSlicer,
+  ): Promise<PdfReader> {
+    return new PdfReader(await loadPdfJs(), source, slicer);
+  }
+
+  async countPages(): Promise<number> {
+    const { numPages } = await this.awaitPdfJs(this.loadingTask.promise);
+    return numPages;
+  }
+
+  /** Streams the page, so that a dense one yields and can be cancelled. */
+  async readPage(pageNumber: number): Promise<PageContent> {
+    const page = await this.awaitPdfJs(
+      this.loadingTask.promise.then(pdf => pdf.getPage(pageNumber)),
+    );
+    const stream: ReadableStream<{ items: TextItem[] }> =
+      page.streamTextContent({ disableNormalization: true });
+    const streamReader = stream.getReader();
+    const items: TextItem[] = [];
+    for (;;) {
+      const chunk = await this.awaitPdfJs(streamReader.read());
+      if (chunk.done) {
+        break;
+      }
+      items.push(...chunk.value.items);
+      await this.slicer.yieldIfExpired();
+    }
+    page.cleanup();
+    return { items, view: page.view };
+  }
+
+  close(): Promise<void> {
+    return this.loadingTask.destroy();
+  }
+
+  /**
+   * The range transport cannot report a failure to pdf.js, which would wait
+   * forever, so a failed or cancelled read rejects the pending call instead.
+   */
+  private awaitPdfJs<T>(call: Promise<T>): Promise<T> {
+    return new Promise((resolve, reject) => {
+      this.rejectPendingCall = reject;
+      call.then(resolve, error => reject(convertPdfJsError(error)));
+    });
+  }
+
+  private createTransport(pdfJs: PdfJs): PDFDataRangeTransport {
+    const transport = new pdfJs.PDFDataRangeTransport(this.source.size, null);
+    transport.requestDataRange = (start, end) => {
+      this.readInSlices(start, end)
+        .then(bytes => transport.onDataRange(start, bytes))
+        .catch(error => this.rejectPendingCall(error));
+    };
+    return transport;
+  }
+
+  private async readInSlices(start: number, end: number): Promise<Uint8Array> {
+    const bytes = new Uint8Array(end - start);
+    for (let offset = start; offset < end; offset += MAX_READ_BYTES) {
+      await this.slicer.yieldIfExpired();
+      const sliceEnd = Math.min(offset + MAX_READ_BYTES, end);
+      bytes.set(await this.source.readRange(offset, sliceEnd), offset - start);
+    }
+    return bytes;
+  }
+}
