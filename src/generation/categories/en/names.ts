@@ -1,0 +1,119 @@
+import type { TermList, TermListsByCategory } from '../types';
+
+export const NAMES: TermListsByCategory = {
+  microorganism:
+    'Escherichia coli,HIV,Plasmodium,Salmonella,SARS-CoV-2,Staphylococcus,Streptococcus',
+  hominin:
+    'Australopithecus,Homo erectus,Homo habilis,Homo neanderthalensis,Homo sapiens',
+  disease: 'AIDS,Alzheimer,COVID-19,Ebola,Parkinson',
+  hormone: 'ACTH,ADH,FSH,LH,TSH',
+  biomolecule: 'ADP,ATP,DNA,FADH2,GTP,mRNA,NADH,NADPH,RNA,rRNA,tRNA',
+  economicIndicator: 'CPI,GDP,GNP',
+  hardware: 'CPU,GPU,RAM,ROM,SSD,USB',
+  celestialBody: 'Andromeda,Ganymede,Milky Way,Moon,Sirius,Sun,Titan',
+  country:
+    'Afghanistan,Albania,Algeria,Angola,Argentina,Armenia,Australia,Austria,Bangladesh,Belarus,Belgium,Bolivia,Bosnia,Brazil,Britain,Bulgaria,Cambodia,Cameroon,Canada,Chile,China,Colombia,Costa Rica,Croatia,Cuba,Czech Republic,Denmark,Ecuador,Egypt,England,Estonia,Ethiopia,Finland,France,Germany,Ghana,Great Britain,Greece,Guatemala,Haiti,Honduras,Hungary,Iceland,India,Indonesia,Iran,Iraq,Ireland,Israel,Italy,Japan,Jordan,Kazakhstan,Kenya,Korea,Kosovo,Kuwait,Laos,Latvia,Lebanon,Libya,Lithuania,Luxembourg,Madagascar,Malaysia,Mali,Mexico,Mongolia,Morocco,Mozambique,Myanmar,Namibia,Nepal,Netherlands,New Zealand,Nicaragua,Nigeria,North Korea,Norway,Pakistan,Palestine,Panama,Paraguay,Peru,Philippines,Poland,Portugal,Romania,Russia,Rwanda,Saudi Arabia,Scotland,Senegal,Serbia,Singapore,Slovakia,Somalia,South Africa,South Korea,Spain,Sri Lanka,Sudan,Sweden,Switzerland,Syria,Taiwan,Tanzania,Thailand,Tunisia,Turkey,Uganda,UK,Ukraine,United Kingdom,United States,Uruguay,USA,Venezuela,Vietnam,Wales,Yemen,Zimbabwe',
+  continent:
+    'Africa,America,Antarctica,Asia,Central America,Central Asia,East Asia,Eastern Europe,Eurasia,Europe,Gondwana,Latin America,Middle East,North Africa,North America,Oceania,Pangaea,South America,Southeast Asia,West Africa,Western Europe',
+  city: 'Alexandria,Amsterdam,Athens,Auschwitz,Babylon,Baghdad,Barcelona,Beijing,Berlin,Bilbao,Bonn,Boston,Brussels,Budapest,Buenos Aires,Cairo,Cambridge,Cape Town,Caracas,Carthage,Chicago,Constantinople,Copenhagen,Dakar,Damascus,Delhi,Detroit,Dublin,Edinburgh,Florence,Frankfurt,Geneva,Genoa,Hamburg,Havana,Helsinki,Hiroshima,Hong Kong,Istanbul,Jerusalem,Kyiv,Kyoto,La Paz,Leipzig,Lima,Lisbon,Liverpool,London,Los Angeles,Lyon,Madrid,Manchester,Mecca,Medina,Mexico City,Milan,Montevideo,Montreal,Moscow,Mumbai,Munich,Nagasaki,Nairobi,Nantes,Naples,New Orleans,New York,Nuremberg,Oslo,Oxford,Paris,Philadelphia,Pompeii,Potsdam,Prague,Quito,Rio de Janeiro,Rome,Saint Petersburg,San Francisco,Santiago,São Paulo,Sarajevo,Seoul,Seville,Shanghai,Sparta,Stockholm,Stuttgart,Sydney,Tenochtitlan,Timbuktu,Tokyo,Toledo,Toronto,Toulouse,Troy,Venice,Versailles,Vienna,Warsaw,Washington,Weimar',
+  region:
+    'Alabama,Alaska,Alsace,Anatolia,Andalusia,Arctic,Balkans,Bavaria,Bengal,Bohemia,Brittany,California,Catalonia,Crimea,Flanders,Florida,Gaul,Georgia,Great Plains,Illinois,Kansas,Kashmir,Kentucky,Louisiana,Manchuria,Maryland,Massachusetts,Mesopotamia,New England,New Jersey,Normandy,North Carolina,Ohio,Ontario,Oregon,Patagonia,Pennsylvania,Quebec,Rhineland,Sahel,Saxony,Scandinavia,Siberia,South Carolina,Tennessee,Texas,Tibet,Tuscany,Virginia,Yucatán',
+  river:
+    'Amazon,Colorado,Congo,Danube,Elbe,Euphrates,Ganges,Hudson,Indus,Loire,Mekong,Mississippi,Missouri,Niger,Nile,Ohio,Orinoco,Rhine,Rio Grande,Seine,Thames,Tiber,Tigris,Volga,Yangtze,Yellow River,Zambezi',
+  sea: 'Adriatic,Aegean,Arctic Ocean,Atlantic,Atlantic Ocean,Baltic,Black Sea,Caribbean,English Channel,Indian Ocean,Mediterranean,Mediterranean Sea,North Sea,Pacific,Pacific Ocean,Persian Gulf,Red Sea',
+  lake: 'Caspian Sea,Dead Sea,Great Lakes,Lake Baikal,Lake Superior,Lake Victoria,Titicaca',
+  mountain:
+    'Aconcagua,Alps,Andes,Apennines,Appalachians,Atlas,Carpathians,Caucasus,Etna,Everest,Himalaya,Himalayas,Kilimanjaro,Mont Blanc,Pyrenees,Rockies,Rocky Mountains,Urals,Vesuvius',
+  island:
+    'Bali,Borneo,Corsica,Crete,Cyprus,Galápagos,Greenland,Hawaii,Hispaniola,Jamaica,Java,Malta,New Guinea,Puerto Rico,Sardinia,Sicily,Sumatra,Tasmania',
+  desert: 'Atacama,Gobi,Kalahari,Mojave,Namib,Sahara',
+  historicalState:
+    'Aragon,Assyria,Austria-Hungary,Babylonia,British Empire,Byzantine Empire,Byzantium,Castile,Confederacy,Czechoslovakia,East Germany,Holy Roman Empire,Macedonia,Mongol Empire,Ottoman Empire,Persia,Prussia,Roman Empire,Roman Republic,Soviet Union,Sumer,Third Reich,USSR,Weimar Republic,West Germany,Yugoslavia',
+  planet: 'Earth,Jupiter,Mars,Mercury,Neptune,Pluto,Saturn,Uranus,Venus',
+  geologicalPeriod:
+    'Archean,Cambrian,Carboniferous,Cenozoic,Cretaceous,Devonian,Eocene,Holocene,Jurassic,Mesozoic,Miocene,Neogene,Ordovician,Paleogene,Paleozoic,Permian,Pleistocene,Precambrian,Proterozoic,Quaternary,Silurian,Triassic',
+  era: 'Bronze Age,Counter-Reformation,Enlightenment,Gilded Age,Iron Age,Mesolithic,Middle Ages,Neolithic,Paleolithic,Reconstruction,Reformation,Renaissance,Restoration,Stone Age',
+  calendarPeriod:
+    'April,August,December,February,Friday,January,July,June,March,May,Monday,November,October,Saturday,September,Sunday,Thursday,Tuesday,Wednesday',
+  conflict:
+    "Civil War,Cold War,Crusades,First World War,Hundred Years' War,Korean War,Napoleonic Wars,Second World War,Seven Years' War,Thirty Years' War,Vietnam War,World War I,World War II",
+  battle: 'Austerlitz,Gettysburg,Pearl Harbor,Trafalgar,Verdun,Waterloo',
+  revolution:
+    'American Revolution,French Revolution,Glorious Revolution,Industrial Revolution,Russian Revolution',
+  historicalEvent:
+    'Black Death,Boston Tea Party,D-Day,Great Depression,Holocaust,Inquisition,Marshall Plan,New Deal,Reign of Terror',
+  ceremony: 'Christmas,Diwali,Easter,Hanukkah,Passover,Ramadan',
+  person:
+    'Adenauer,Aquinas,Archimedes,Arendt,Aristotle,Augustine,Augustus,Austen,Avogadro,Babbage,Bach,Balzac,Bandura,Baudelaire,Beauvoir,Beethoven,Bentham,Bismarck,Bohr,Bolívar,Bonaparte,Borges,Bourdieu,Boyle,Brandt,Brecht,Buddha,Caesar,Calvin,Camus,Castro,Cervantes,Cézanne,Charlemagne,Chaucer,Chomsky,Chopin,Churchill,Cicero,Clemenceau,Cleopatra,Columbus,Comte,Confucius,Copernicus,Corneille,Cortés,Crick,Cromwell,Curie,Dalí,Dalton,Dante,Danton,Darwin,De Gaulle,Descartes,Dickens,Diderot,Durkheim,Edison,Einstein,Eisenhower,Engels,Erasmus,Erikson,Euclid,Euler,Faraday,Fermat,Flaubert,Fleming,Foucault,Franco,Freud,Friedman,Galen,Galileo,Gandhi,Garibaldi,Gauss,Genghis Khan,Goethe,Goffman,Góngora,Gorbachev,Goya,Gutenberg,Habermas,Hamilton,Hannibal,Harvey,Hawking,Haydn,Hayek,Hegel,Heidegger,Heine,Heisenberg,Herodotus,Hindenburg,Hippocrates,Hitler,Hobbes,Homer,Hooke,Hubble,Humboldt,Hume,Jefferson,Jenner,Jesus,Jung,Kafka,Kant,Kennedy,Kepler,Keynes,Khrushchev,Koch,Lamarck,Lavoisier,Leeuwenhoek,Leibniz,Lenin,Lessing,Lincoln,Linnaeus,Locke,Lorca,Luther,Machiavelli,Madison,Magellan,Malthus,Mandela,Manet,Mao,Marat,Marx,Maslow,Matisse,Maxwell,Mead,Mendel,Mendeleev,Metternich,Michelangelo,Mill,Molière,Monet,Montesquieu,Mozart,Muhammad,Mussolini,Napoleon,Nero,Neruda,Newton,Nietzsche,Nixon,Orwell,Parsons,Pasteur,Pavlov,Pericles,Pétain,Piaget,Picasso,Pizarro,Planck,Plato,Popper,Proust,Ptolemy,Pythagoras,Quevedo,Racine,Raphael,Rawls,Reagan,Rembrandt,Ricardo,Robespierre,Roosevelt,Rousseau,Rubens,Rutherford,Sartre,Saussure,Schiller,Schleiden,Schopenhauer,Schrödinger,Schubert,Schumpeter,Schwann,Shakespeare,Simmel,Skinner,Smith,Socrates,Spencer,Spinoza,Stalin,Thatcher,Thomson,Tolstoy,Trotsky,Truman,Turing,Van Gogh,Velázquez,Verdi,Virchow,Virgil,Vivaldi,Voltaire,Vygotsky,Wagner,Wallace,Watson,Weber,Wegener,Wilson,Wittgenstein,Wundt,Zola',
+  deity:
+    'Allah,Anubis,Aphrodite,Apollo,Ares,Artemis,Athena,Brahma,Dionysus,Hades,Hera,Hermes,Horus,Isis,Krishna,Odin,Osiris,Poseidon,Quetzalcóatl,Ra,Shiva,Thor,Vishnu,Yahweh,Zeus',
+  people:
+    'African Americans,Africans,Americans,Anglo-Saxons,Arabs,Assyrians,Athenians,Aztecs,Babylonians,British,Celts,Cherokee,Egyptians,Etruscans,Europeans,Franks,Gauls,Germans,Goths,Greeks,Huns,Incas,Inuit,Iroquois,Maya,Mongols,Native Americans,Normans,Olmecs,Ottomans,Persians,Phoenicians,Romans,Russians,Saxons,Sioux,Slavs,Spaniards,Spartans,Sumerians,Turks,Vandals,Vikings,Visigoths',
+  politicalGroup:
+    'Allies,Anti-Federalists,Axis,Bolsheviks,Central Powers,Democrats,Federalists,Girondins,Jacobins,Loyalists,Mensheviks,Nazis,Patriots,Republicans,Tories,Triple Alliance,Triple Entente,Whigs',
+  religiousGroup:
+    'Buddhists,Calvinists,Catholics,Christians,Hindus,Huguenots,Jesuits,Jews,Lutherans,Muslims,Protestants,Puritans,Quakers,Shiites,Sikhs,Sunnis',
+  dynasty:
+    'Abbasids,Bourbon,Bourbons,Carolingians,Habsburg,Habsburgs,Han,Medici,Merovingians,Ming,Plantagenet,Qin,Qing,Romanov,Stuarts,Tang,Tudor,Tudors,Umayyads,Zhou',
+  stateOrgan:
+    'Bundestag,Congress,Duma,Estates-General,European Commission,European Parliament,General Assembly,House of Commons,House of Lords,House of Representatives,National Assembly,Parliament,Reichstag,Security Council,Senate,Supreme Court',
+  internationalOrganisation:
+    'African Union,ASEAN,EU,European Union,IMF,International Monetary Fund,League of Nations,NATO,OECD,OPEC,Red Cross,UN,UNESCO,UNICEF,United Nations,Warsaw Pact,WHO,World Bank,World Health Organization,World Trade Organization,WTO',
+  politicalParty:
+    'Communist Party,Conservative Party,Democratic Party,Labour Party,Nazi Party,Republican Party',
+  company:
+    'Airbus,Apple,Boeing,Coca-Cola,Facebook,General Motors,Google,IBM,Intel,Microsoft,Nestlé,Netflix,Nike,Renault,Samsung,Siemens,Sony,Toyota,Volkswagen,Walmart',
+  institution:
+    'Catholic Church,CDC,CIA,EPA,FBI,FDA,Federal Reserve,Harvard,NASA,Royal Society',
+  law: 'Articles of Confederation,Bill of Rights,Constitution,Declaration of Independence,Emancipation Proclamation,Magna Carta',
+  treaty:
+    'Kyoto Protocol,NAFTA,Paris Agreement,Peace of Westphalia,Treaty of Versailles',
+  religiousText:
+    'Bible,Genesis,Koran,New Testament,Old Testament,Quran,Talmud,Torah,Vedas',
+  software:
+    'Android,Excel,Firefox,iOS,Linux,macOS,MySQL,PowerPoint,Unix,Windows',
+  programmingLanguage:
+    'C#,C++,COBOL,CSS,Fortran,Haskell,HTML,Java,JavaScript,JSON,Kotlin,Lisp,Perl,PHP,Python,Ruby,Rust,SQL,Swift,TypeScript,XML',
+  networkConcept: 'LAN,URL,VPN,WAN,WLAN',
+  protocol:
+    'ARP,Bluetooth,DHCP,DNS,Ethernet,FTP,HTTP,HTTPS,ICMP,IMAP,IP,IPv4,IPv6,POP3,SMTP,SSH,SSL,TCP,TCP/IP,TLS,UDP,Wi-Fi',
+};
+
+export const NAME_HEADS: TermListsByCategory = {
+  disease: 'disease,syndrome',
+  building:
+    'abbey,basilica,castle,cathedral,chapel,fort,mosque,palace,temple,tower',
+  infrastructure: 'bridge,canal,dam,railroad,railway,road',
+  city: 'city,town',
+  region:
+    'basin,coast,county,peninsula,plain,plains,plateau,province,territory,valley',
+  river: 'creek,river',
+  sea: 'bay,gulf,ocean,sea,strait',
+  lake: 'lake,loch',
+  mountain: 'hills,mount,mountain,mountains,mt,peak',
+  island: 'island,islands,isle,isles',
+  desert: 'desert',
+  historicalState: 'caliphate,duchy,empire,kingdom,republic,sultanate',
+  era: 'age,ages,era,period',
+  conflict: 'crusade,war,wars',
+  battle: 'battle,offensive,siege',
+  revolution: 'mutiny,rebellion,revolt,revolution,uprising',
+  historicalEvent: 'affair,conference,crisis,massacre,plan',
+  dynasty: 'dynasty',
+  militaryUnit: 'army,corps,fleet,guard,navy,regiment',
+  stateOrgan:
+    'assembly,commission,committee,congress,council,court,department,ministry,parliament',
+  internationalOrganisation:
+    'alliance,fund,league,organisation,organization,union',
+  politicalParty: 'party',
+  company: 'company,corporation,inc,ltd,plc',
+  institution:
+    'academy,agency,association,bank,bureau,college,foundation,hospital,institute,library,museum,school,society,university',
+  law: 'act,amendment,bill,charter,code,constitution,declaration,decree,directive,edict,law,ordinance,proclamation,statute',
+  treaty: 'accord,accords,agreement,compromise,pact,peace,protocol,treaty',
+  publication: 'gazette,journal,magazine,times',
+  theory: 'doctrine,hypothesis,principle,theorem,theory',
+};
+
+export const PERSON_TITLES: TermList =
+  'admiral,archbishop,archduke,baron,bishop,captain,cardinal,chancellor,chief,colonel,count,countess,czar,dame,doctor,dr,duchess,duke,earl,emperor,empress,father,general,governor,judge,justice,kaiser,king,lady,lieutenant,lord,marquis,marshal,mayor,minister,miss,mr,mrs,ms,pharaoh,pope,president,prince,princess,prof,professor,queen,rabbi,rev,reverend,saint,senator,sir,st,sultan,tsar';
