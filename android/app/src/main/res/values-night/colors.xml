@@ -1,0 +1,7 @@
+<?xml version="1.0" encoding="utf-8"?>
+<resources>
+    <color name="background_top">#121212</color>
+    <color name="background_middle">#121212</color>
+    <color name="background_bottom">#121212</color>
+    <color name="accent">#FFD700</color>
+</resources>

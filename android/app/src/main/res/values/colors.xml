@@ -1,0 +1,7 @@
+<?xml version="1.0" encoding="utf-8"?>
+<resources>
+    <color name="background_top">#FFF176</color>
+    <color name="background_middle">#FFF9C4</color>
+    <color name="background_bottom">#FFFFFF</color>
+    <color name="accent">#1A1A2E</color>
+</resources>
