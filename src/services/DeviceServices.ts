@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
 import type { SqlDriver } from '../database/SqlDriver';
-import type { Language } from '../domain/entities';
+import type { Language, ThemeMode } from '../domain/entities';
 import type { ByteSource, TextExtractor } from '../extraction/TextExtractor';
 
 /** The app's temporary copy of a file that the learner chose. */
@@ -65,6 +65,8 @@ export interface ReminderService {
   /** Replaces the scheduled reminder, if there is one. */
   scheduleReminder(reminder: DailyReminder): Promise<void>;
   cancelReminder(): Promise<void>;
+  /** Opens the system settings where the learner can grant the permission. */
+  openSystemSettings(): Promise<void>;
 }
 
 export interface LocaleService {
@@ -97,6 +99,8 @@ export interface DeviceServices {
   sharing: ShareService;
   reminders: ReminderService;
   locale: LocaleService;
+  /** Themes native views (keyboard, pickers), with `Appearance` on a phone. */
+  applyThemeMode(mode: ThemeMode): void;
   playHaptic(effect: HapticEffect): void;
   getCurrentTime(): Date;
   createId(): string;
