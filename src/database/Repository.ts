@@ -1,3 +1,4 @@
+import type { Backup } from '../domain/backup';
 import type {
   Attempt,
   AttemptMode,
@@ -8,7 +9,9 @@ import type {
   QuestionDraft,
   Quiz,
   QuizWithQuestions,
+  ReviewSchedule,
   Settings,
+  Timestamp,
 } from '../domain/entities';
 
 export interface QuizSummary extends Quiz {
@@ -74,6 +77,17 @@ export interface AttemptRepository {
 export interface CardRatingReceipt {
   /** 0 or 1, after the daily cap. */
   xpEarned: number;
+  questionId: string;
+  quizId: string;
+  isKnown: boolean;
+  sessionId: string;
+  /** The state before the rating, which `undoCardRating` restores. */
+  previous: {
+    cardsSeen: number;
+    lastStudiedAt: Timestamp | null;
+    progress: Progress;
+    schedule: ReviewSchedule | null;
+  };
 }
 
 export interface ReviewStatus {
@@ -92,7 +106,7 @@ export interface FlashcardRepository {
     questionId: string;
     isKnown: boolean;
   }): Promise<CardRatingReceipt>;
-  /** Reverts all effects of the most recent `rateCard`. */
+  /** Reverts all effects of the most recent `rateCard`, once. */
   undoCardRating(receipt: CardRatingReceipt): Promise<void>;
   getReviewStatus(): Promise<ReviewStatus>;
   /** One round of due questions across all quizzes, most overdue first. */
@@ -124,10 +138,29 @@ export interface SettingsRepository {
   updateSettings(changes: Partial<Settings>): Promise<Settings>;
 }
 
+export interface RestoreSummary {
+  addedQuizCount: number;
+  addedQuestionCount: number;
+  addedAttemptCount: number;
+  /** Quizzes whose id is already in the library. */
+  skippedQuizCount: number;
+  changesProgress: boolean;
+  /** True if the library is empty and the backup's settings differ. */
+  restoresSettings: boolean;
+}
+
+export interface BackupRepository {
+  createBackup(): Promise<Backup>;
+  /** Resolves with what `restoreBackup` would do, and writes nothing. */
+  previewRestore(backup: Backup): Promise<RestoreSummary>;
+  restoreBackup(backup: Backup): Promise<RestoreSummary>;
+}
+
 /** Each write is one transaction: it applies whole or not at all. */
 export interface Repository
   extends QuizRepository,
     AttemptRepository,
     FlashcardRepository,
     ProgressRepository,
-    SettingsRepository {}
+    SettingsRepository,
+    BackupRepository {}

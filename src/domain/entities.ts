@@ -94,6 +94,8 @@ export interface AttemptAnswer {
 export interface FlashcardSession {
   id: string;
   quizId: string;
+  /** Shared by the sessions of one visit to Flashcards. */
+  roundId: string;
   startedAt: Timestamp;
   localDate: LocalDate;
   cardsSeen: number;
@@ -116,4 +118,14 @@ export interface Settings {
   /** 24-hour `HH:mm`. */
   reminderTime: string;
   hideAnswers: boolean;
+}
+
+/** The FSRS memory state of a question that has been rated at least once. */
+export interface ReviewSchedule {
+  /** Days after which the probability of recall falls to 90%. */
+  stability: number;
+  /** In 1..10. */
+  difficulty: number;
+  lastRatedDate: LocalDate;
+  dueDate: LocalDate;
 }
