@@ -1,6 +1,7 @@
+import { readFileSync } from 'node:fs';
 import { TextDecoder } from 'node:util';
-// The asm.js build, because the Jest setup removes WebAssembly.
-import initSqlJs from 'sql.js/dist/sql-asm-memory-growth.js';
+import { runInNewContext } from 'node:vm';
+import initSqlJs from 'sql.js/dist/sql-wasm.js';
 import {
   createSqlJsDriver,
   enableForeignKeys,
@@ -12,12 +13,25 @@ export interface MemoryDriver extends SqlDriver {
   exportBytes(): Uint8Array;
 }
 
-/** sql.js needs TextDecoder while it loads; the code under test must not see it. */
+/**
+ * The Jest setup removes two globals that sql.js needs while it loads. They
+ * return for this synchronous call only, so the code under test never sees them.
+ */
 function loadSqlJs() {
-  const previousTextDecoder = global.TextDecoder;
-  global.TextDecoder = TextDecoder;
-  const sqlJs = initSqlJs();
-  global.TextDecoder = previousTextDecoder;
+  const WebAssembly = runInNewContext('WebAssembly');
+  const previousGlobals = {
+    TextDecoder: global.TextDecoder,
+    WebAssembly: global.WebAssembly,
+  };
+  Object.assign(global, { TextDecoder, WebAssembly });
+  const sqlJs = initSqlJs({
+    instantiateWasm(imports, onInstance) {
+      const wasm = readFileSync(require.resolve('sql.js/dist/sql-wasm.wasm'));
+      onInstance(new WebAssembly.Instance(new WebAssembly.Module(wasm), imports));
+      return {};
+    },
+  });
+  Object.assign(global, previousGlobals);
   return sqlJs;
 }
 
