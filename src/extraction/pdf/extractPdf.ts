@@ -1,10 +1,15 @@
 import { ImportError } from '../../domain/ImportError';
 import type { TextBlock } from '../../domain/textBlock';
 import type { TimeSlicer } from '../../tasks/TimeSlicer';
+import { assertMaxTextLength } from '../assertTextLength';
+import { MAX_PAGE_COUNT } from '../limits';
 import type { ByteSource, ExtractionOptions } from '../TextExtractor';
+import { hasTextLayer } from './hasTextLayer';
+import { LayoutAnalyzer } from './LayoutAnalyzer';
 import { PdfReader } from './PdfReader';
 
-const MAX_PAGE_COUNT = 300;
+/** The share of the extraction time that pdf.js takes. */
+const READING_PROGRESS_SHARE = 0.97;
 
 async function countPagesWithinLimit(reader: PdfReader): Promise<number> {
   const pageCount = await reader.countPages();
@@ -29,32 +34,39 @@ export async function countPdfPages(
   }
 }
 
+/** Reads the pages of `options.pageRange`, cut off at the document's end. */
 export async function extractPdf(
   source: ByteSource,
-  options: ExtractionOptions,
+  { pageRange, slicer, onProgress }: ExtractionOptions,
 ): Promise<{ blocks: TextBlock[]; pageCount: number }> {
-  const reader = await PdfReader.open(source, options.slicer);
+  const reader = await PdfReader.open(source, slicer);
   try {
     const pageCount = await countPagesWithinLimit(reader);
-    const last = Math.min(options.pageRange?.last ?? pageCount, pageCount);
-    const first = Math.min(options.pageRange?.first ?? 1, last);
-    const blocks: TextBlock[] = [];
-    for (let page = first; page <= last; page++) {
-      const { items } = await reader.readPage(page);
-      const text = items
-        .map(item => item.str)
-        .join(' ')
-        .normalize('NFKC')
-        .replace(/\s+/g, ' ')
-        .trim();
-      if (text) {
-        blocks.push({ kind: 'paragraph', text, emphasis: [], page });
-      }
-      options.onProgress((page - first + 1) / (last - first + 1));
+    const last = Math.min(pageRange?.last ?? pageCount, pageCount);
+    const first = Math.max(1, Math.min(pageRange?.first ?? 1, last));
+    const rangeLength = last - first + 1;
+
+    const analyzer = new LayoutAnalyzer(slicer);
+    let textLength = 0;
+    for (let pageNumber = first; pageNumber <= last; pageNumber++) {
+      const content = await reader.readPage(pageNumber);
+      textLength += content.items.reduce((sum, { str }) => sum + str.length, 0);
+      assertMaxTextLength(textLength);
+      await analyzer.addPage(content, pageNumber);
+      onProgress(
+        (READING_PROGRESS_SHARE * (pageNumber - first + 1)) / rangeLength,
+      );
+      await slicer.yieldIfExpired();
     }
-    if (blocks.length === 0) {
-      throw new ImportError('no-text-layer', 'The PDF has no text items');
+
+    const blocks = await analyzer.createBlocks();
+    if (!hasTextLayer(blocks, rangeLength)) {
+      throw new ImportError(
+        'no-text-layer',
+        `Pages ${first}..${last} have no text besides stamps and page numbers`,
+      );
     }
+    onProgress(1);
     return { blocks, pageCount };
   } finally {
     await reader.close();

@@ -1,0 +1,77 @@
+import { addCount, findMostFrequent } from './collections';
+import { isSameFontSize } from './geometry';
+import type { PageLayout, TextLine } from './layoutTypes';
+import { endsSentence, startsLowercase } from './textCues';
+
+// Line spacings are in em.
+const DEFAULT_LINE_SPACING = 1.3;
+const MIN_LINE_SPACING = 0.8;
+const MAX_LINE_SPACING = 2.8;
+const MIN_WRAPPED_LINE_LENGTH = 20;
+
+function roundTo(value: number, step: number): number {
+  return Math.round(value / step) * step;
+}
+
+/** What is usual in a document: its fonts, body size and line spacing. */
+export class DocumentStyle {
+  private readonly lengthByFont = new Map<string, number>();
+  private readonly lengthByFontSize = new Map<number, number>();
+  private readonly spacingCounts = new Map<number, number>();
+  private readonly spacingCountsBySize = new Map<number, Map<number, number>>();
+  private currentBodyFontSize = 0;
+
+  get bodyFontSize(): number {
+    return this.currentBodyFontSize;
+  }
+
+  addPage({ segments }: PageLayout): void {
+    segments.forEach((segment, index) => {
+      const fontSize = roundTo(segment.fontSize, 0.25);
+      addCount(this.lengthByFontSize, fontSize, segment.text.length);
+      for (const span of segment.spans) {
+        addCount(this.lengthByFont, span.fontName, span.text.length);
+      }
+      if (index > 0) {
+        this.addLineSpacing(segments[index - 1], segment);
+      }
+    });
+    this.currentBodyFontSize = findMostFrequent(this.lengthByFontSize) ?? 0;
+  }
+
+  /** The number of characters that the document sets in `fontName`. */
+  getFontUsage(fontName: string): number {
+    return this.lengthByFont.get(fontName) ?? 0;
+  }
+
+  isBodyFont(fontName: string): boolean {
+    return fontName === findMostFrequent(this.lengthByFont);
+  }
+
+  /** The usual distance between the baselines of a paragraph, in points. */
+  getLineSpacing(fontSize: number): number {
+    const counts =
+      this.spacingCountsBySize.get(Math.round(fontSize)) ?? this.spacingCounts;
+    return fontSize * (findMostFrequent(counts) ?? DEFAULT_LINE_SPACING);
+  }
+
+  /** Only a sentence that wraps proves that two lines share a paragraph. */
+  private addLineSpacing(line: TextLine, next: TextLine): void {
+    const spacing = (next.baseline - line.baseline) / line.fontSize;
+    const isWrapped =
+      spacing > MIN_LINE_SPACING &&
+      spacing < MAX_LINE_SPACING &&
+      line.text.length >= MIN_WRAPPED_LINE_LENGTH &&
+      isSameFontSize(line.fontSize, next.fontSize) &&
+      startsLowercase(next.text) &&
+      !endsSentence(line.text);
+    if (!isWrapped) {
+      return;
+    }
+    const fontSize = Math.round(line.fontSize);
+    const counts = this.spacingCountsBySize.get(fontSize) ?? new Map();
+    this.spacingCountsBySize.set(fontSize, counts);
+    addCount(counts, roundTo(spacing, 0.05));
+    addCount(this.spacingCounts, roundTo(spacing, 0.05));
+  }
+}

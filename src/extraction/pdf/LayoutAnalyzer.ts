@@ -1,0 +1,102 @@
+import type { TextBlock } from '../../domain/textBlock';
+import type { TimeSlicer } from '../../tasks/TimeSlicer';
+import { Vocabulary } from '../text/dehyphenation';
+import { normalizeText } from '../text/normalizeText';
+import { attachAccents } from './attachAccents';
+import { buildParagraphs } from './buildParagraphs';
+import { buildSegments } from './buildSegments';
+import { classifyParagraph } from './classifyParagraph';
+import { createBlock, type BlockContext } from './createBlock';
+import { createTextLayers } from './createTextLayers';
+import { DocumentStyle } from './DocumentStyle';
+import { findFootnoteLabel } from './footnotes';
+import { joinContinuations } from './joinParagraphs';
+import type { PageLayout, Paragraph } from './layoutTypes';
+import type { PageContent } from './PdfReader';
+import { removeOverprints } from './removeOverprints';
+import { RunningTextFilter } from './RunningTextFilter';
+import { splitRegions } from './splitRegions';
+
+/** Turns positioned text into blocks. docs/pdf-layout.md describes the stages. */
+export class LayoutAnalyzer {
+  private readonly slicer: TimeSlicer;
+  private readonly pages: PageLayout[] = [];
+  private readonly context: BlockContext = {
+    style: new DocumentStyle(),
+    vocabulary: new Vocabulary(),
+    footnoteLabelsByPage: new Map(),
+  };
+
+  constructor(slicer: TimeSlicer) {
+    this.slicer = slicer;
+  }
+
+  async addPage(content: PageContent, pageNumber: number): Promise<void> {
+    for (const layer of createTextLayers(content)) {
+      const runs = attachAccents(removeOverprints(layer.runs));
+      await this.slicer.yieldIfExpired();
+      const segments = buildSegments(runs, pageNumber);
+      await this.slicer.yieldIfExpired();
+      const page = { pageNumber, height: layer.height, segments };
+      this.pages.push(page);
+      this.context.style.addPage(page);
+      this.context.vocabulary.addText(
+        segments.map(segment => normalizeText(segment.text)).join(' '),
+      );
+    }
+  }
+
+  /** Call once, after the last `addPage`. */
+  async createBlocks(): Promise<TextBlock[]> {
+    const paragraphs = await this.createParagraphs();
+    const blocks: TextBlock[] = [];
+    for (let index = 0; index < paragraphs.length; index++) {
+      joinContinuations(paragraphs, index);
+      const paragraph = paragraphs[index];
+      const neighbours = paragraphs
+        .slice(Math.max(0, index - 1), index + 2)
+        .filter(other => other !== paragraph);
+      const kind = classifyParagraph(paragraph, neighbours, this.context.style);
+      const block = createBlock(paragraph, kind, this.context);
+      if (block) {
+        blocks.push(block);
+      }
+      if (this.slicer.isSliceExpired()) {
+        await this.slicer.yieldToEventLoop();
+      }
+    }
+    return blocks;
+  }
+
+  private async createParagraphs(): Promise<Paragraph[]> {
+    const { style } = this.context;
+    const runningTextFilter = new RunningTextFilter(style);
+    for (const page of this.pages) {
+      runningTextFilter.addPage(page);
+      await this.slicer.yieldIfExpired();
+    }
+    runningTextFilter.countRunningBaselines();
+
+    const paragraphs: Paragraph[] = [];
+    for (const page of this.pages) {
+      const regions = splitRegions(runningTextFilter.getBodySegments(page));
+      for (const region of regions) {
+        await this.slicer.yieldIfExpired();
+        for (const paragraph of buildParagraphs(region, style)) {
+          paragraphs.push(paragraph);
+          this.recordFootnoteLabel(paragraph);
+        }
+      }
+    }
+    return paragraphs;
+  }
+
+  private recordFootnoteLabel({ lines: [line] }: Paragraph): void {
+    const { style, footnoteLabelsByPage } = this.context;
+    const label = findFootnoteLabel(line, style);
+    if (label !== null) {
+      const labels = footnoteLabelsByPage.get(line.pageNumber) ?? new Set();
+      footnoteLabelsByPage.set(line.pageNumber, labels.add(label));
+    }
+  }
+}

@@ -1,0 +1,141 @@
+import type { TextBlock } from '../../domain/textBlock';
+import { buildBlock, removeRunPrefix, type TextRun } from '../text/buildBlock';
+import { convertToScript } from '../text/convertToScript';
+import { chooseLineJoin, type Vocabulary } from '../text/dehyphenation';
+import { normalizeText } from '../text/normalizeText';
+import { getLast } from './collections';
+import type { DocumentStyle } from './DocumentStyle';
+import { findFootnoteLabel, isReferenceMark } from './footnotes';
+import type { LineSpan, Paragraph, TextLine } from './layoutTypes';
+import { restoreLigatures } from './restoreLigatures';
+
+export interface BlockContext {
+  style: DocumentStyle;
+  vocabulary: Vocabulary;
+  footnoteLabelsByPage: Map<number, Set<string>>;
+}
+
+const WORD = /[a-zA-ZÀ-ÿ]{2}/;
+const LETTER_PAIR = /^[a-zA-ZÀ-ÿ]{2}$/;
+/** TeX authors write the degree sign as a raised circle or letter. */
+const RAISED_DEGREE = /^[o◦∘]$/;
+const NO_LABELS: ReadonlySet<string> = new Set();
+
+/**
+ * pdf.js gives no weight or slant with text, so the plain font of a paragraph is
+ * taken to be the one that the document uses most, and any other as emphasis.
+ */
+function findPlainFont(lines: TextLine[], style: DocumentStyle): string {
+  let plainFont = lines[0].fontName;
+  for (const { spans } of lines) {
+    for (const { fontName, text } of spans) {
+      if (
+        style.getFontUsage(fontName) > style.getFontUsage(plainFont) &&
+        WORD.test(text)
+      ) {
+        plainFont = fontName;
+      }
+    }
+  }
+  return plainFont;
+}
+
+/** A font that changes inside a word only supplies a missing glyph. */
+function coversWholeWords(spans: LineSpan[], index: number): boolean {
+  const { text } = spans[index];
+  const textBefore = spans[index - 1]?.text ?? '';
+  const textAfter = spans[index + 1]?.text ?? '';
+  return (
+    WORD.test(text) &&
+    !LETTER_PAIR.test(textBefore.slice(-1) + text[0]) &&
+    (text.length > 4 || !LETTER_PAIR.test(text.slice(-1) + textAfter.charAt(0)))
+  );
+}
+
+function convertSpan(
+  line: TextLine,
+  index: number,
+  context: BlockContext,
+): string {
+  const { text, script } = line.spans[index];
+  if (script === null) {
+    return restoreLigatures(text, context.vocabulary);
+  }
+  if (script === 'superscript') {
+    const labels = context.footnoteLabelsByPage.get(line.pageNumber);
+    if (
+      (index === 0 && findFootnoteLabel(line, context.style) !== null) ||
+      isReferenceMark(line, index, labels ?? NO_LABELS)
+    ) {
+      return '';
+    }
+    const isTemperature = /^ ?[CF]\b/.test(line.spans[index + 1]?.text ?? '');
+    if (RAISED_DEGREE.test(text) && (text !== 'o' || isTemperature)) {
+      return '°';
+    }
+  }
+  return convertToScript(text, script);
+}
+
+function createRuns(
+  line: TextLine,
+  plainFont: string,
+  context: BlockContext,
+): TextRun[] {
+  return line.spans.map((span, index) => ({
+    text: convertSpan(line, index, context),
+    isEmphasized:
+      span.fontName !== plainFont &&
+      span.script === null &&
+      coversWholeWords(line.spans, index),
+    page: line.pageNumber,
+  }));
+}
+
+function getRunText(runs: readonly TextRun[]): string {
+  return runs.map(run => run.text).join('');
+}
+
+/** Ends `runs` so that `nextRuns` can follow: with a space, or without a hyphen. */
+function endLine(
+  runs: TextRun[],
+  nextRuns: readonly TextRun[],
+  vocabulary: Vocabulary,
+): void {
+  const lastRun = getLast(runs);
+  const text = getRunText(runs);
+  const join = /[-\u00ad\u2010\u2011–—/]/.test(lastRun.text.slice(-1))
+    ? chooseLineJoin(
+        normalizeText(text.slice(0, -1)) + text.slice(-1),
+        normalizeText(getRunText(nextRuns)),
+        vocabulary,
+      )
+    : 'space';
+  if (join === 'space') {
+    lastRun.text += ' ';
+  } else if (join === 'remove-hyphen') {
+    lastRun.text = lastRun.text.slice(0, -1);
+  }
+}
+
+/** Returns null when `paragraph` has no visible text. */
+export function createBlock(
+  paragraph: Paragraph,
+  kind: TextBlock['kind'],
+  context: BlockContext,
+): TextBlock | null {
+  const { lines, marker, region } = paragraph;
+  const plainFont = findPlainFont(lines, context.style);
+  const runsByLine = lines.map(line => createRuns(line, plainFont, context));
+  for (let index = 1; index < lines.length; index++) {
+    endLine(runsByLine[index - 1], runsByLine[index], context.vocabulary);
+  }
+  const runs = runsByLine.flat();
+  const block = buildBlock(
+    kind,
+    marker ? removeRunPrefix(runs, marker.length) : runs,
+  );
+  return block && kind === 'table-cell'
+    ? { ...block, columnIndex: region.columnIndex }
+    : block;
+}

@@ -1,0 +1,140 @@
+import { getLast } from './collections';
+import { getBaselineText } from './createLine';
+import { isSameFontSize } from './geometry';
+import type { Paragraph } from './layoutTypes';
+import {
+  endsSentence,
+  endsWithConnector,
+  startsCaption,
+  startsLowercase,
+} from './textCues';
+
+/** A figure can fill the page between the two parts of a paragraph. */
+const MAX_PAGE_DISTANCE = 2;
+/** Bounds the search among the cells and labels of tables and figures. */
+const MAX_SKIPPED_COUNT = 200;
+const MIN_LINE_LENGTH = 20;
+const MIN_HEADING_SIZE_RATIO = 1.1;
+/** In em. */
+const MAX_INDENT_DIFFERENCE = 0.5;
+
+/** Whether `paragraph` stops at the right margin, possibly in mid-sentence. */
+function isCutOff(paragraph: Paragraph): boolean {
+  const { text } = getLast(paragraph.lines);
+  return (
+    paragraph.region.columnIndex === undefined &&
+    text.length >= MIN_LINE_LENGTH &&
+    (paragraph.isLastLineFull || endsWithConnector(text))
+  );
+}
+
+function isUnfinished(paragraph: Paragraph): boolean {
+  return !endsSentence(getBaselineText(getLast(paragraph.lines)));
+}
+
+/** Footnotes, captions, tables and figure labels interrupt a paragraph. */
+function isAside(candidate: Paragraph, paragraph: Paragraph): boolean {
+  const [line] = candidate.lines;
+  const isLabel =
+    candidate.lines.length === 1 &&
+    line.text.length < MIN_LINE_LENGTH &&
+    isUnfinished(candidate);
+  return (
+    candidate.region.columnIndex !== undefined ||
+    !isSameFontSize(getLast(paragraph.lines).fontSize, line.fontSize) ||
+    startsCaption(line.text) ||
+    isLabel
+  );
+}
+
+/** Judges a candidate whose first word does not show that it is a continuation. */
+function looksLikeContinuation(
+  candidate: Paragraph,
+  paragraph: Paragraph,
+): boolean {
+  const line = getLast(paragraph.lines);
+  const [next] = candidate.lines;
+  const expectedIndent =
+    paragraph.lines.length > 1 || paragraph.marker
+      ? paragraph.indent + line.left - paragraph.lines[0].left
+      : 0;
+  const maxIndent = expectedIndent + MAX_INDENT_DIFFERENCE * line.fontSize;
+  return (
+    isUnfinished(paragraph) &&
+    candidate.marker === null &&
+    line.spans.some(span => span.fontName === next.fontName) &&
+    (endsWithConnector(line.text) ||
+      (candidate.indent <= maxIndent && paragraph.marker === null))
+  );
+}
+
+function findContinuation(
+  paragraph: Paragraph,
+  followers: readonly Paragraph[],
+): Paragraph | null {
+  const line = getLast(paragraph.lines);
+  let fallback: Paragraph | null = null;
+  let isFirstCandidate = true;
+  let isAfterCaption = false;
+  for (const candidate of followers) {
+    const [next] = candidate.lines;
+    if (next.pageNumber > line.pageNumber + MAX_PAGE_DISTANCE) {
+      break;
+    }
+    if (isAside(candidate, paragraph)) {
+      isAfterCaption ||= startsCaption(next.text);
+      isFirstCandidate &&=
+        next.fontSize < MIN_HEADING_SIZE_RATIO * line.fontSize;
+      continue;
+    }
+    if (candidate.region === paragraph.region && !isAfterCaption) {
+      break;
+    }
+    const canContinue =
+      isFirstCandidate ||
+      (next === candidate.region.lines[0] &&
+        next.pageNumber === line.pageNumber &&
+        isUnfinished(paragraph));
+    if (canContinue && !candidate.marker && startsLowercase(next.text)) {
+      return candidate;
+    }
+    if (isFirstCandidate && looksLikeContinuation(candidate, paragraph)) {
+      fallback = candidate;
+    }
+    isFirstCandidate = false;
+    // A later lowercase start may belong to the candidate instead.
+    if (
+      next.pageNumber > line.pageNumber ||
+      (isCutOff(candidate) && isUnfinished(candidate))
+    ) {
+      break;
+    }
+  }
+  return fallback;
+}
+
+/**
+ * Appends to `paragraphs[index]` its continuations in later columns and pages,
+ * and removes them from `paragraphs`. What lay between them then follows it.
+ */
+export function joinContinuations(
+  paragraphs: Paragraph[],
+  index: number,
+): void {
+  const paragraph = paragraphs[index];
+  let searchStart = index + 1;
+  while (isCutOff(paragraph)) {
+    const continuation = findContinuation(
+      paragraph,
+      paragraphs.slice(searchStart, searchStart + MAX_SKIPPED_COUNT),
+    );
+    if (!continuation) {
+      return;
+    }
+    searchStart = paragraphs.indexOf(continuation, searchStart);
+    paragraphs.splice(searchStart, 1);
+    paragraph.lines.push(...continuation.lines);
+    paragraph.region = continuation.region;
+    paragraph.isLastLineFull = continuation.isLastLineFull;
+  }
+}

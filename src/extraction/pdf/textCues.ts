@@ -1,0 +1,47 @@
+const SENTENCE_END = /[.!?…:][\s"'”’»“)\]]*$/;
+const OPENING_PUNCTUATION = /^[\s"'“‘«„([]+/;
+const CONNECTING_PUNCTUATION = /[-,\u00ad\u2010]$/;
+const CAPTION_START =
+  /^(?:fig(?:ure|ura)?|abb(?:ildung)?|tab(?:le|la|leau|elle)?|cuadro|gráfico|graphique|listing|algorithm)\.? ?[\dIVX]+(?:[.-]\d+)*(?:[.:]| [^a-z]|$)/i;
+
+/** Articles, prepositions and conjunctions, on which no paragraph ends. */
+const CONNECTING_WORDS = new Set(
+  [
+    'the a an of and or to by with from that as is are',
+    'el la los las un una de del y o en con por para que al',
+    'le les une du des et ou à au aux dans par pour sur avec qui',
+    'der die das den dem ein eine einer einen einem und oder von im zum zur',
+  ]
+    .join(' ')
+    .split(' '),
+);
+
+export function endsSentence(text: string): boolean {
+  return SENTENCE_END.test(text.slice(-6));
+}
+
+export function startsLowercase(text: string): boolean {
+  const character = text.slice(0, 4).replace(OPENING_PUNCTUATION, '').charAt(0);
+  return character !== character.toUpperCase();
+}
+
+/** Whether `text` ends in a hyphen, a comma or a word such as "the". */
+export function endsWithConnector(text: string): boolean {
+  return (
+    CONNECTING_PUNCTUATION.test(text.slice(-1)) ||
+    CONNECTING_WORDS.has(text.slice(text.lastIndexOf(' ') + 1))
+  );
+}
+
+export function startsCaption(text: string): boolean {
+  return CAPTION_START.test(text);
+}
+
+export function getFirstWord(text: string): string {
+  return text.split(' ', 1)[0];
+}
+
+/** Makes "Page 9" and "Page 10" equal. */
+export function maskDigits(text: string): string {
+  return text.replace(/\d+/g, '#');
+}
