@@ -1,6 +1,7 @@
 import type { GeneratedQuestion, Language } from '../domain/entities';
 import { ImportError } from '../domain/ImportError';
 import { MIN_GENERATED_QUESTION_COUNT } from '../domain/limits';
+import { readFileSignature } from '../extraction/fileSignature';
 import type {
   ByteSource,
   DocumentInfo,
@@ -45,24 +46,27 @@ export async function generateQuiz(
   const { source, fileName, pageRange, questionCount } = request;
   const slicer = new TimeSlicer(request.signal);
 
-  const { sourceType } = await textExtractor.inspectDocument(source, {
-    fileName,
-    slicer,
-  });
+  // `inspectDocument` would also give the format, but it opens a PDF in full.
+  const signature = await readFileSignature(source);
+  const expectedType =
+    signature === 'pdf' || signature === 'docx' ? signature : 'txt';
   const reportProgress = (
     stage: PipelineProgress['stage'],
     stageFraction: number,
   ): void =>
     request.onProgress?.(
-      calculateOverallProgress(sourceType, stage, stageFraction),
+      calculateOverallProgress(expectedType, stage, stageFraction),
     );
 
-  const { blocks, pageCount } = await textExtractor.extractText(source, {
-    fileName,
-    pageRange,
-    slicer,
-    onProgress: fraction => reportProgress('extracting', fraction),
-  });
+  const { blocks, sourceType, pageCount } = await textExtractor.extractText(
+    source,
+    {
+      fileName,
+      pageRange,
+      slicer,
+      onProgress: fraction => reportProgress('extracting', fraction),
+    },
+  );
 
   // Loaded on first use, to keep the generator out of start-up.
   const { detectLanguage } = await import('../generation/detectLanguage');
