@@ -1,0 +1,94 @@
+import {
+  NitroSQLite,
+  open,
+  type NitroSQLiteConnection,
+} from 'react-native-nitro-sqlite';
+import type {
+  SqlDriver,
+  SqlExecutor,
+  SqlValue,
+} from '../../database/SqlDriver';
+import { createTaskQueue } from './createTaskQueue';
+import { excludeFromBackup, getDocumentDirectory } from './fileSystem';
+
+/** A directory of its own, so that the backup exclusion covers the journal too. */
+const DATABASE_LOCATION = { name: 'pagelight.sqlite', location: 'database' };
+
+let driverPromise: Promise<SqlDriver> | null = null;
+
+function openConnection(): NitroSQLiteConnection {
+  try {
+    return open(DATABASE_LOCATION);
+  } catch (error) {
+    if (!String(error).includes('already open')) {
+      throw error;
+    }
+    // The native connection outlives a JavaScript reload.
+    NitroSQLite.native.close(DATABASE_LOCATION.name);
+    return open(DATABASE_LOCATION);
+  }
+}
+
+/**
+ * The library's own `transaction` is not used: it converts the operation's
+ * error to NitroSQLiteError, blocks the JavaScript thread during COMMIT, and
+ * does not roll back when COMMIT fails.
+ */
+function createDriver(connection: NitroSQLiteConnection): SqlDriver {
+  const enqueueTask = createTaskQueue();
+
+  async function execute<Row>(
+    sql: string,
+    parameters?: SqlValue[],
+  ): Promise<Row[]> {
+    const { rows } = await connection.executeAsync(sql, parameters);
+    return rows._array as Row[];
+  }
+
+  async function runTransaction<Result>(
+    operation: (transaction: SqlExecutor) => Promise<Result>,
+  ): Promise<Result> {
+    await execute('BEGIN');
+    try {
+      const result = await operation({ execute });
+      await execute('COMMIT');
+      return result;
+    } catch (error) {
+      // ROLLBACK fails if SQLite has already rolled back, as on a full disk.
+      await execute('ROLLBACK').catch(rollbackError =>
+        console.error('ROLLBACK failed', rollbackError),
+      );
+      throw error;
+    }
+  }
+
+  return {
+    execute: (sql, parameters) => enqueueTask(() => execute(sql, parameters)),
+    runTransaction: operation => enqueueTask(() => runTransaction(operation)),
+  };
+}
+
+async function openDriver(): Promise<SqlDriver> {
+  const connection = openConnection();
+  try {
+    await connection.executeAsync('PRAGMA foreign_keys = ON');
+    // Overwrites deleted text instead of leaving it in free pages.
+    await connection.executeAsync('PRAGMA secure_delete = ON');
+    await excludeFromBackup(
+      `${getDocumentDirectory()}/${DATABASE_LOCATION.location}`,
+    );
+    return createDriver(connection);
+  } catch (error) {
+    connection.close();
+    throw error;
+  }
+}
+
+/** Every call shares one connection; a call after a failure opens a new one. */
+export function openDatabase(): Promise<SqlDriver> {
+  driverPromise ??= openDriver().catch(error => {
+    driverPromise = null;
+    throw error;
+  });
+  return driverPromise;
+}
