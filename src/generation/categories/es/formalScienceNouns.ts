@@ -1,0 +1,48 @@
+import type { TermListsByCategory } from '../types';
+
+export const FORMAL_SCIENCE_NOUNS: TermListsByCategory = {
+  researchMethod:
+    'censo,cuestionario,encuesta,ensayo clínico,entrevista,estudio de caso,estudio longitudinal,etnografía,experimentación,experimento,grupo focal,metaanálisis,muestreo,muestreo aleatorio,muestreo estratificado,observación,observación participante,simulación,trabajo de campo',
+  mathematicalOperation:
+    'adición,derivación,división,extrapolación,factorización,integración,interpolación,multiplicación,permutación,potenciación,radicación,redondeo,regresión,resta,suma,sustracción',
+  computingOperation:
+    'autenticación,autorización,cifrado,compilación,copia de seguridad,depuración,descifrado,enrutamiento,indexación,multitarea,normalización,paginación,virtualización',
+  algorithm:
+    'aprendizaje no supervisado,aprendizaje por refuerzo,aprendizaje supervisado,árbol de decisión,búsqueda binaria,búsqueda lineal,programación dinámica,red neuronal,regresión lineal,regresión logística',
+  statistic:
+    'asimetría,correlación,covarianza,cuartil,desviación estándar,desviación típica,error estándar,frecuencia absoluta,frecuencia relativa,intervalo de confianza,margen de error,media,mediana,moda,percentil,probabilidad,promedio,rango,valor esperado,varianza',
+  geometricMeasure:
+    'altura,anchura,ángulo,apotema,área,diámetro,longitud,pendiente,perímetro,profundidad,radio,superficie,volumen',
+  hardware:
+    'caché,computadora,conmutador,disco duro,enrutador,escáner,impresora,memoria principal,microprocesador,módem,monitor,ordenador,pantalla,placa base,procesador,router,servidor,tarjeta gráfica,teclado',
+  geometricShape:
+    'cilindro,círculo,circunferencia,cono,cuadrado,cuadrilátero,cubo,elipse,esfera,hexágono,hipérbola,parábola,paralelogramo,pentágono,pirámide,poliedro,polígono,prisma,rectángulo,rombo,tetraedro,trapecio,triángulo',
+  geometricElement:
+    'abscisa,arista,asíntota,bisectriz,cateto,cuerda,diagonal,eje,hipotenusa,mediatriz,ordenada,plano,recta,secante,segmento,tangente,vértice',
+  mathematicalObject:
+    'binomio,cociente,coeficiente,constante,coseno,denominador,derivada,determinante,divisor,ecuación,escalar,exponente,función lineal,incógnita,inecuación,integral,logaritmo,matriz,monomio,múltiplo,numerador,polinomio,raíz cuadrada,seno,subconjunto,variable,vector',
+  numberType:
+    'decimal,fracción,número complejo,número entero,número irracional,número natural,número primo,número racional,número real',
+  logicalConcept:
+    'axioma,conjetura,contradicción,corolario,deducción,demostración,falacia,inducción,inferencia,paradoja,postulado,premisa,proposición,silogismo,tautología,teorema',
+  researchConcept:
+    'consentimiento informado,exactitud,fiabilidad,grupo de control,grupo experimental,hipótesis,hipótesis alternativa,hipótesis nula,muestra,placebo,precisión,sesgo,teoría,validez,variable dependiente,variable independiente',
+  chart:
+    'climograma,diagrama de barras,diagrama de dispersión,diagrama de flujo,diagrama de sectores,histograma,mapa,organigrama,pirámide de población',
+  software:
+    'base de datos,buscador,compilador,controlador,depurador,ensamblador,firmware,hoja de cálculo,intérprete,kernel,navegador,procesador de textos,sistema de archivos,sistema operativo',
+  dataStructure:
+    'árbol binario,array,arreglo,booleano,cola,grafo,lista enlazada,pila,puntero,tabla hash,tupla',
+  programmingConcept:
+    'abstracción,algoritmo,bucle,código fuente,código máquina,constructor,encapsulamiento,herencia,hilo,interbloqueo,interfaz,iteración,parámetro,polimorfismo,recursividad,semáforo,subrutina,variable',
+  databaseConcept:
+    'atributo,clave foránea,clave primaria,consulta,entidad,fila,registro,transacción',
+  networkConcept:
+    'ancho de banda,capa de aplicación,capa de red,capa de transporte,capa física,dirección ip,dirección mac,latencia,nodo,paquete,protocolo,puerta de enlace,red de área local,subred,topología',
+  securityConcept:
+    'antivirus,autenticación,biometría,certificado,cifrado,clave privada,clave pública,contraseña,control de acceso,cortafuegos,firma digital',
+  securityThreat:
+    'botnet,denegación de servicio,ingeniería social,malware,phishing,ransomware,spam,spyware,suplantación,troyano',
+  systemQuality:
+    'confidencialidad,disponibilidad,escalabilidad,fiabilidad,integridad,interoperabilidad,mantenibilidad,portabilidad,usabilidad',
+};

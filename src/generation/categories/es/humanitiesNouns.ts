@@ -1,0 +1,176 @@
+import type { TermListsByCategory } from '../types';
+
+export const HUMANITIES_NOUNS: TermListsByCategory = {
+  socialProblem:
+    'analfabetismo,antisemitismo,apartheid,caciquismo,corrupción,desigualdad,desnutrición,discriminación,esclavitud,exclusión social,explotación,hambre,hambruna,machismo,marginación,opresión,persecución,pobreza,prejuicio,racismo,represión,segregación,servidumbre,sexismo,terrorismo,trabajo infantil,violencia,xenofobia',
+  economicCondition:
+    'bancarrota,crecimiento económico,crisis económica,déficit,deflación,depresión,desempleo,escasez,estancamiento,estanflación,excedente,hiperinflación,inflación,insolvencia,paro,pleno empleo,quiebra,recesión,superávit',
+  commodity:
+    'algodón,azúcar,especia,ganado,grano,guano,opio,salitre,seda,textil',
+  socialProcess:
+    'aculturación,asimilación,automatización,emigración,envejecimiento,especialización,estratificación,evangelización,éxodo rural,gentrificación,globalización,industrialización,inmigración,integración,mecanización,mestizaje,migración,modernización,movilidad social,repoblación,romanización,secularización,sedentarización,socialización,urbanización',
+  politicalProcess:
+    'abdicación,abolición,anexión,apaciguamiento,censura,centralización,colonización,democratización,desamortización,desarme,descentralización,descolonización,distensión,elecciones,emancipación,independencia,investidura,moción de censura,plebiscito,ratificación,referéndum,reforma agraria,secesión,unificación,veto',
+  cognitiveProcess:
+    'almacenamiento,aprendizaje,atención,codificación,condicionamiento,condicionamiento clásico,condicionamiento operante,habituación,imaginación,imitación,intuición,memoria,memoria a corto plazo,memoria a largo plazo,memoria de trabajo,memoria episódica,memoria procedimental,memoria semántica,memoria sensorial,olvido,pensamiento,percepción,razonamiento,refuerzo,refuerzo negativo,refuerzo positivo,sensación',
+  legalProcedure:
+    'absolución,acusación,amnistía,apelación,arbitraje,casación,conciliación,condena,denuncia,detención,extradición,indulto,juicio,litigio,mediación,querella,recurso de amparo,sentencia,testimonio,veredicto',
+  economicPolicy:
+    'austeridad,autarquía,colectivización,desregulación,devaluación,embargo,expropiación,liberalización,libre comercio,librecambismo,nacionalización,política fiscal,política monetaria,privatización,proteccionismo,racionamiento,redistribución,subsidio,subvención',
+  businessFunction:
+    'aprovisionamiento,auditoría,comercialización,contabilidad,contratación,distribución,financiación,gestión,liderazgo,logística,marketing,mercadotecnia,planificación,producción,publicidad,segmentación,subcontratación',
+  artTechnique:
+    'acuarela,aguafuerte,caligrafía,claroscuro,collage,fotografía,fresco,grabado,litografía,óleo,temple,xilografía',
+  sport:
+    'ajedrez,atletismo,baloncesto,béisbol,boxeo,ciclismo,fútbol,gimnasia,golf,natación,rugby,tenis,voleibol',
+  economicIndicator:
+    'ahorro,balanza comercial,balanza de pagos,consumo,cuota de mercado,demanda,demanda agregada,deuda pública,exportación,gasto público,importación,inversión,oferta,oferta agregada,oferta monetaria,poder adquisitivo,precio,productividad,producto interior bruto,producto interno bruto,renta nacional,renta per cápita,tasa de desempleo,tasa de interés,tasa de paro,tipo de cambio,tipo de interés',
+  demographicIndicator:
+    'crecimiento natural,crecimiento vegetativo,densidad de población,esperanza de vida,fecundidad,incidencia,morbilidad,mortalidad,mortalidad infantil,natalidad,prevalencia,saldo migratorio,tasa de mortalidad,tasa de natalidad',
+  accountingItem:
+    'activo,amortización,beneficio,coste,coste de oportunidad,coste fijo,coste marginal,coste variable,costo,costo de oportunidad,costo fijo,costo marginal,costo variable,depreciación,deuda,flujo de caja,ganancia,gasto,ingreso,ingreso marginal,inventario,liquidez,pasivo,patrimonio,patrimonio neto,pérdida,rentabilidad,solvencia',
+  tax: 'alcabala,arancel,diezmo,impuesto de sociedades,impuesto directo,impuesto indirecto,impuesto sobre la renta,peaje,tributo',
+  payment:
+    'alquiler,dividendo,honorario,indemnización,interés,jornal,pensión,prima,regalía,remesa,renta,salario,salario mínimo,sueldo',
+  currency: 'dólar,euro,libra,maravedí,peseta,rublo,rupia,yen,yuan',
+  weapon:
+    'ametralladora,arcabuz,artillería,ballesta,bomba,bomba atómica,cañón,catapulta,espada,flecha,fusil,granada,lanza,misil,mosquete,pistola,pólvora,torpedo',
+  musicalInstrument:
+    'arpa,clarinete,clavecín,flauta,guitarra,laúd,oboe,piano,saxofón,tambor,trombón,trompeta,viola,violín,violonchelo',
+  clothing:
+    'abrigo,bota,camisa,casco,guante,sombrero,toga,túnica,velo,vestido,zapato',
+  householdItem:
+    'alfombra,botella,cama,cesta,cuchara,lámpara,mesa,reloj,silla,taza,vasija,vela',
+  artwork:
+    'autorretrato,bodegón,dibujo,escultura,estatua,mosaico,mural,pintura,retablo,retrato,tapiz,vidriera',
+  building:
+    'abadía,alcázar,almacén,anfiteatro,basílica,capilla,casa,castillo,catedral,convento,fábrica,fortaleza,iglesia,mezquita,monasterio,palacio,pirámide,rascacielos,sinagoga,templo,torre,tumba,vivienda,zigurat',
+  buildingPart:
+    'ábside,arbotante,arco,bóveda,capitel,claustro,columna,contrafuerte,crucero,cúpula,fachada,friso,frontón,muralla,muro,pilar,puerta,techo,ventana',
+  infrastructure:
+    'acueducto,aeropuerto,alcantarillado,autopista,calzada,canal,carretera,central eléctrica,ferrocarril,oleoducto,presa,puente,puerto,túnel',
+  settlement:
+    'aldea,área metropolitana,barrio,ciudad,conurbación,gueto,megalópolis,metrópoli,poblado,suburbio,villa',
+  territorialUnit:
+    'califato,cantón,ciudad-estado,colonia,comarca,comunidad autónoma,condado,distrito,ducado,emirato,feudo,imperio,municipio,polis,principado,protectorado,provincia,reino,señorío,taifa,virreinato',
+  era: 'antigüedad,modernidad,prehistoria',
+  calendarPeriod:
+    'abril,agosto,diciembre,enero,equinoccio,febrero,invierno,julio,junio,marzo,mayo,noviembre,octubre,otoño,primavera,septiembre,solsticio,verano',
+  conflict:
+    'asedio,batalla,bloqueo,bombardeo,conquista,cruzada,guerra,guerra civil,guerrilla,invasión,masacre,matanza',
+  revolution:
+    'boicot,golpe de estado,huelga,insurrección,levantamiento,motín,pronunciamiento,protesta,rebelión,revolución,revuelta,sublevación',
+  ceremony:
+    'ayuno,bautismo,boda,comunión,coronación,entierro,eucaristía,funeral,misa,peregrinación,sacrificio',
+  officeOrTitle:
+    'alcalde,cacique,califa,canciller,caudillo,concejal,conde,cónsul,corregidor,dictador,diputado,duque,embajador,emir,emperador,emperatriz,faraón,gobernador,marqués,ministro,monarca,presidente,primer ministro,príncipe,regente,reina,rey,senador,sultán,tribuno,valido,vicepresidente,virrey,zar',
+  occupation:
+    'agricultor,artesano,banquero,carpintero,cirujano,comerciante,contable,enfermera,enfermero,escriba,explorador,farmacéutico,funcionario,ganadero,herrero,ingeniero,maestro,marinero,médico,mercader,minero,navegante,periodista,pescador,profesor,programador,terapeuta',
+  scholar:
+    'antropólogo,arqueólogo,astrónomo,biólogo,economista,filósofo,físico,geógrafo,geólogo,historiador,lingüista,matemático,psicólogo,químico,sociólogo,teólogo',
+  artist:
+    'actor,arquitecto,bailarín,cantante,compositor,dramaturgo,escritor,escultor,juglar,músico,novelista,pintor,poeta,trovador',
+  religiousRole:
+    'abad,apóstol,arzobispo,cardenal,chamán,fraile,misionero,monja,monje,obispo,papa,profeta,rabino,sacerdote',
+  militaryRole:
+    'almirante,arquero,caballero,capitán,comandante,conquistador,coronel,guerrero,mercenario,samurái,sargento,soldado,teniente',
+  legalRole:
+    'abogado,acusado,delincuente,demandado,demandante,fiscal,heredero,juez,jurado,magistrado,notario,procurador,testigo,víctima',
+  economicRole:
+    'accionista,acreedor,arrendador,arrendatario,cliente,competidor,comprador,consumidor,contribuyente,deudor,empleado,empleador,emprendedor,empresario,gerente,inversor,mayorista,minorista,prestamista,productor,proveedor,socio,trabajador,vendedor',
+  relative:
+    'abuela,abuelo,cónyuge,esposa,esposo,hermana,hermano,hija,hijo,madre,marido,nieto,padre,primo,sobrino,tía,tío',
+  people:
+    'africano,árabe,asirio,ateniense,azteca,babilonio,bereber,bizantino,británico,cartaginés,celta,egipcio,eslavo,espartano,estadounidense,etrusco,europeo,fenicio,franco,galo,germano,godo,griego,guaraní,huno,ibero,íbero,inca,mapuche,maya,mexica,mongol,normando,olmeca,ostrogodo,otomano,persa,romano,sajón,suevo,sumerio,tolteca,turco,vándalo,vikingo,visigodo',
+  socialClass:
+    'aristocracia,burguesía,campesinado,campesino,clase alta,clase media,clase obrera,clero,criollo,élite,esclavo,hidalgo,jornalero,mestizo,noble,nobleza,obrero,patricio,plebeyo,proletariado,señor feudal,siervo,tercer estado,terrateniente,vasallo',
+  socialGroup:
+    'casta,clan,colono,contracultura,etnia,familia,familia extensa,familia nuclear,grupo primario,grupo secundario,hogar,indígena,inmigrante,minoría,nómada,refugiado,subcultura,tribu',
+  politicalGroup:
+    'absolutista,anarquista,bolchevique,carlista,comunista,conservador,falangista,fascista,federalista,girondino,jacobino,liberal,menchevique,monárquico,nacionalista,nazi,patriota,republicano,socialista,sufragista',
+  religiousGroup:
+    'ateo,budista,calvinista,católico,chií,cristiano,dominico,franciscano,hereje,hindú,hugonote,jesuita,judío,luterano,morisco,mozárabe,mudéjar,musulmán,pagano,protestante,puritano,suní',
+  militaryUnit:
+    'armada,aviación,batallón,brigada,caballería,ejército,flota,guarnición,infantería,legión,marina,milicia,regimiento',
+  stateOrgan:
+    'asamblea,ayuntamiento,cabildo,comité,congreso,consejo,consejo de ministros,diputación,gabinete,gobierno,juzgado,ministerio,parlamento,poder ejecutivo,poder judicial,poder legislativo,senado,tribunal,tribunal constitucional,tribunal supremo',
+  institution:
+    'banco,banco central,biblioteca,bolsa,cárcel,escuela,gremio,hospital,museo,partido político,patronal,policía,prisión,sindicato,universidad',
+  businessForm:
+    'cooperativa,empresario individual,filial,franquicia,holding,multinacional,pyme,sociedad anónima,sociedad colectiva,sociedad comanditaria,sociedad limitada',
+  legalInstrument:
+    'armisticio,bula,concordato,constitución,contrato,convenio,decreto,decreto ley,directiva,edicto,enmienda,estatuto,fuero,ley,ley orgánica,licencia,ordenanza,patente,proyecto de ley,reglamento,testamento,tratado',
+  businessDocument:
+    'albarán,balance,cuenta de resultados,factura,libro diario,libro mayor,nómina,plan de negocio,presupuesto,recibo',
+  publication:
+    'códice,diccionario,enciclopedia,libro,manifiesto,manuscrito,panfleto,periódico,revista',
+  ideology:
+    'abolicionismo,aislacionismo,anarquismo,carlismo,colonialismo,comunismo,conservadurismo,ecologismo,fascismo,feminismo,franquismo,imperialismo,liberalismo,marxismo,militarismo,nacionalismo,nazismo,neoliberalismo,pacifismo,peronismo,populismo,republicanismo,sindicalismo,sionismo,socialdemocracia,socialismo',
+  religion:
+    'agnosticismo,anglicanismo,animismo,arrianismo,ateísmo,budismo,calvinismo,catolicismo,confucianismo,cristianismo,deísmo,hinduismo,islam,judaísmo,luteranismo,monoteísmo,paganismo,politeísmo,protestantismo,sijismo,sintoísmo,taoísmo,zoroastrismo',
+  philosophy:
+    'determinismo,dualismo,empirismo,epicureísmo,escepticismo,escolástica,estoicismo,existencialismo,fenomenología,hedonismo,humanismo,idealismo,materialismo,nihilismo,positivismo,pragmatismo,racionalismo,relativismo,utilitarismo,vitalismo',
+  theory:
+    'cognitivismo,conductismo,constructivismo,creacionismo,darwinismo,estructuralismo,fijismo,funcionalismo,geocentrismo,heliocentrismo,interaccionismo simbólico,keynesianismo,lamarckismo,monetarismo,psicoanálisis,relatividad,tectónica de placas,teoría atómica,teoría celular',
+  governmentForm:
+    'absolutismo,anarquía,aristocracia,autocracia,autoritarismo,confederación,democracia,democracia directa,democracia representativa,despotismo ilustrado,dictadura,federación,monarquía,monarquía absoluta,monarquía constitucional,monarquía parlamentaria,oligarquía,república,teocracia,tiranía,totalitarismo',
+  economicSystem:
+    'capitalismo,economía de mercado,economía mixta,economía planificada,encomienda,feudalismo,fisiocracia,mercantilismo,mita,socialismo,trueque',
+  artMovement:
+    'barroco,clasicismo,conceptismo,costumbrismo,cubismo,culteranismo,dadaísmo,expresionismo,fauvismo,futurismo,gótico,impresionismo,manierismo,minimalismo,modernismo,naturalismo,neoclasicismo,posmodernismo,realismo,realismo mágico,rococó,románico,romanticismo,simbolismo,surrealismo,ultraísmo',
+  discipline:
+    'álgebra,anatomía,antropología,aritmética,arqueología,arquitectura,astronomía,biología,bioquímica,botánica,cartografía,ciencia política,cinemática,demografía,dinámica,ecología,economía,epistemología,estadística,estética,ética,filosofía,física,fisiología,fonética,genética,geografía,geología,geometría,gramática,historia,informática,ingeniería,inteligencia artificial,lingüística,literatura,lógica,macroeconomía,matemáticas,mecánica,mecánica cuántica,medicina,metafísica,microeconomía,música,neurociencia,óptica,pedagogía,psicología,química,retórica,semántica,sintaxis,sociología,taxonomía,teología,termodinámica,trigonometría,zoología',
+  legalField:
+    'derecho administrativo,derecho canónico,derecho civil,derecho constitucional,derecho internacional,derecho laboral,derecho mercantil,derecho natural,derecho penal,derecho positivo,derecho privado,derecho público,derecho romano',
+  economicSector:
+    'agricultura,artesanía,banca,comercio,construcción,educación,ganadería,industria,metalurgia,minería,pesca,sanidad,sector primario,sector privado,sector público,sector secundario,sector terciario,siderurgia,silvicultura,transporte,turismo',
+  right:
+    'asilo,ciudadanía,debido proceso,derecho a la vida,derecho al voto,habeas corpus,intimidad,libertad de asociación,libertad de expresión,libertad de prensa,libertad de reunión,libertad religiosa,nacionalidad,privacidad,propiedad privada,sufragio,sufragio censitario,sufragio universal',
+  crime:
+    'asesinato,calumnia,cohecho,contrabando,difamación,estafa,extorsión,falsificación,fraude,genocidio,herejía,homicidio,hurto,injuria,malversación,narcotráfico,piratería,prevaricación,robo,secuestro,soborno,traición',
+  punishment:
+    'cadena perpetua,deportación,destierro,encarcelamiento,excomunión,exilio,inhabilitación,multa,pena de muerte,tortura',
+  legalConcept:
+    'capacidad jurídica,consentimiento,dolo,incumplimiento,inmunidad,jurisdicción,jurisprudencia,legítima defensa,negligencia,nulidad,patria potestad,persona física,persona jurídica,posesión,prescripción,presunción de inocencia,responsabilidad civil,tutela,usufructo',
+  politicalPrinciple:
+    'autodeterminación,autonomía,autoridad,contrato social,división de poderes,estado de derecho,federalismo,fraternidad,hegemonía,igualdad,justicia,laicidad,legalidad,legitimidad,libertad,neutralidad,pluralismo,separación de poderes,soberanía,soberanía nacional,soberanía popular,solidaridad',
+  socialConcept:
+    'alienación,anomia,control social,costumbre,cultura,estatus,estereotipo,estigma,etnocentrismo,género,identidad,matrimonio,monogamia,norma,parentesco,patriarcado,poligamia,prestigio,raza,relativismo cultural,rol,sanción,tabú,tradición',
+  religiousConcept:
+    'alma,dharma,fe,gracia,indulgencia,infierno,karma,nirvana,paraíso,pecado,predestinación,purgatorio,redención,reencarnación,resurrección,revelación,salvación',
+  financialInstrument:
+    'acciones,billete,bono,cheque,crédito,depósito,divisa,fondo de inversión,hipoteca,letra de cambio,moneda,pagaré,préstamo,tarjeta de crédito',
+  marketForm:
+    'cártel,competencia imperfecta,competencia monopolística,competencia perfecta,duopolio,monopolio,monopolio natural,monopsonio,oligopolio',
+  economicConcept:
+    'bien público,capital,capital humano,división del trabajo,economías de escala,elasticidad,equilibrio,externalidad,incentivo,mano de obra,plusvalía,trabajo,utilidad,utilidad marginal,valor añadido,ventaja absoluta,ventaja comparativa',
+  emotion:
+    'alegría,amor,angustia,ansiedad,asco,celos,culpa,envidia,esperanza,estrés,felicidad,frustración,ira,miedo,odio,orgullo,sorpresa,tristeza,vergüenza',
+  trait:
+    'altruismo,amabilidad,asertividad,compasión,creatividad,empatía,extraversión,honestidad,humildad,inteligencia,introversión,lealtad,neuroticismo,prudencia,resiliencia,sabiduría,templanza,tolerancia,valentía',
+  sense: 'audición,gusto,oído,olfato,propiocepción,tacto,visión,vista',
+  psychologicalConcept:
+    'actitud,apego,atribución,autoconcepto,autoeficacia,autoestima,conciencia,conformidad,disonancia cognitiva,ego,estímulo,inconsciente,instinto,motivación,obediencia,personalidad,proyección,pulsión,reflejo,represión,superyó,temperamento',
+  language:
+    'aimara,alemán,árabe,castellano,catalán,chino,español,euskera,francés,gallego,griego,guaraní,hebreo,hindi,inglés,italiano,japonés,latín,náhuatl,portugués,quechua,ruso,sánscrito',
+  literaryGenre:
+    'autobiografía,biografía,cantar de gesta,comedia,crónica,cuento,drama,égloga,elegía,ensayo,entremés,épica,epopeya,fábula,leyenda,lírica,mito,narrativa,novela,novela picaresca,oda,parodia,poema,poesía,prosa,romance,sainete,sátira,soneto,teatro,tragedia',
+  rhetoricalDevice:
+    'alegoría,aliteración,anáfora,antítesis,asíndeton,elipsis,epíteto,eufemismo,hipérbaton,hipérbole,ironía,metáfora,metonimia,onomatopeya,oxímoron,paralelismo,personificación,polisíndeton,prosopopeya,símil,sinécdoque,sinestesia',
+  narrativeElement:
+    'acotación,antagonista,clímax,desenlace,diálogo,estrofa,monólogo,narrador,personaje,protagonista,rima,soliloquio,trama,verso',
+  partOfSpeech:
+    'adjetivo,adverbio,conjunción,determinante,gerundio,infinitivo,interjección,participio,preposición,pronombre,sustantivo,verbo',
+  linguisticUnit:
+    'complemento circunstancial,complemento directo,complemento indirecto,consonante,diptongo,fonema,hiato,lexema,morfema,oración,predicado,prefijo,significante,sílaba,sintagma,sufijo,sujeto,vocal',
+  grammaticalCategory:
+    'acusativo,condicional,dativo,genitivo,imperativo,indicativo,nominativo,plural,pretérito,singular,subjuntivo,voz activa,voz pasiva',
+  musicalForm:
+    'aria,ballet,blues,cantata,concierto,flamenco,himno,jazz,obertura,ópera,oratorio,sinfonía,sonata,tango,vals,zarzuela',
+  musicalElement:
+    'acorde,armonía,compás,contrapunto,melodía,octava,ritmo,tempo,timbre',
+  colour:
+    'amarillo,azul,blanco,gris,marrón,morado,naranja,negro,rojo,verde,violeta',
+  massMedium:
+    'cine,correo electrónico,internet,prensa,radio,red social,televisión',
+};

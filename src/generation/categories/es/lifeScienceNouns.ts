@@ -1,0 +1,87 @@
+import type { TermListsByCategory } from '../types';
+
+export const LIFE_SCIENCE_NOUNS: TermListsByCategory = {
+  organelle:
+    'aparato de golgi,cápside,centriolo,centrosoma,cilio,citoesqueleto,citoplasma,citosol,cloroplasto,complejo de golgi,desmosoma,dictiosoma,endosoma,envoltura nuclear,estroma,filamento intermedio,flagelo,huso mitótico,lisosoma,membrana celular,membrana nuclear,membrana plasmática,microfilamento,microtúbulo,microvellosidad,mitocondria,núcleo,nucleoide,nucleolo,nucléolo,nucleoplasma,pared celular,peroxisoma,plasmodesmo,plastidio,plasto,poro nuclear,retículo endoplasmático,retículo endoplasmático liso,retículo endoplasmático rugoso,retículo endoplásmico,ribosoma,tilacoide,vacuola,vesícula',
+  cellType:
+    'adipocito,astrocito,basófilo,célula animal,célula eucariota,célula glial,célula madre,célula procariota,célula somática,célula vegetal,cigoto,eosinófilo,eritrocito,espermatozoide,espora,fagocito,fibroblasto,fotorreceptor,gameto,glóbulo blanco,glóbulo rojo,hematíe,hepatocito,leucocito,linfocito,linfocito b,linfocito t,macrófago,mastocito,monocito,neurona,neutrófilo,osteoblasto,osteocito,osteoclasto,ovocito,óvulo,plaqueta',
+  organ:
+    'amígdala,ano,bazo,branquia,cerebro,colon,corazón,duodeno,encéfalo,esófago,estómago,faringe,ganglio linfático,glándula pineal,glándula salival,glándula suprarrenal,hígado,hipófisis,íleon,intestino,intestino delgado,intestino grueso,laringe,médula espinal,ovario,páncreas,pene,piel,placenta,próstata,pulmón,riñón,testículo,timo,tiroides,tráquea,uréter,uretra,útero,vagina,vejiga,vesícula biliar,yeyuno',
+  bloodVessel:
+    'aorta,arteria,arteria coronaria,arteria pulmonar,arteriola,capilar,carótida,vena,vena cava,vena cava inferior,vena cava superior,vena porta,vena pulmonar,vénula,yugular',
+  bone: 'carpo,clavícula,cóccix,columna vertebral,costilla,cráneo,cúbito,escápula,esternón,falange,fémur,húmero,mandíbula,maxilar,omóplato,pelvis,peroné,rótula,sacro,tarso,tibia,vértebra',
+  muscle:
+    'bíceps,cuádriceps,deltoides,diafragma,esfínter,glúteo,masetero,pectoral,tríceps',
+  tissue:
+    'cartílago,colénquima,dermis,ectodermo,endocardio,endodermo,endotelio,epidermis,epitelio,esclerénquima,floema,hipodermis,ligamento,médula ósea,meristemo,mesodermo,miocardio,mucosa,músculo cardíaco,músculo esquelético,músculo liso,parénquima,pericardio,periostio,peritoneo,pleura,tejido adiposo,tejido conectivo,tejido conjuntivo,tejido epitelial,tejido muscular,tejido nervioso,tejido óseo,tendón,xilema',
+  brainRegion:
+    'amígdala,bulbo raquídeo,cerebelo,corteza cerebral,corteza prefrontal,cuerpo calloso,diencéfalo,hipocampo,hipotálamo,lóbulo frontal,lóbulo occipital,lóbulo parietal,lóbulo temporal,mesencéfalo,sistema límbico,tálamo,tronco encefálico',
+  externalBodyPart:
+    'abdomen,ala,aleta,boca,brazo,cadera,codo,cuello,dedo,diente,espalda,garganta,garra,hombro,labio,muñeca,muslo,nariz,oído,ojo,oreja,pata,pecho,pelo,pie,pierna,pluma,rodilla,tentáculo,tobillo,tórax',
+  anatomicalStructure:
+    'alveolo,alvéolo,aurícula,aurícula derecha,aurícula izquierda,axón,bronquio,bronquiolo,cóclea,córnea,cristalino,dendrita,endometrio,epiglotis,folículo,ganglio,glomérulo,iris,nefrona,nervio,píloro,pupila,retina,sarcómero,sinapsis,tabique,tímpano,trompa de falopio,vaina de mielina,válvula,válvula mitral,válvula tricúspide,vellosidad,ventrículo,ventrículo derecho,ventrículo izquierdo',
+  organSystem:
+    'aparato circulatorio,aparato digestivo,aparato excretor,aparato locomotor,aparato reproductor,aparato respiratorio,aparato urinario,sistema cardiovascular,sistema circulatorio,sistema digestivo,sistema endocrino,sistema inmune,sistema inmunitario,sistema linfático,sistema nervioso,sistema nervioso autónomo,sistema nervioso central,sistema nervioso periférico,sistema respiratorio',
+  plantPart:
+    'antera,cáliz,carpelo,corola,cotiledón,cutícula,estambre,estoma,flor,fruto,hoja,pétalo,pistilo,polen,raíz,rizoma,semilla,sépalo,tallo,tronco,tubérculo,yema',
+  geneticElement:
+    'alelo,anticodón,autosoma,centrómero,codón,cromátida,cromatina,cromosoma,exón,gen,genoma,intrón,locus,nucleosoma,operón,plásmido,promotor,telómero',
+  microorganism:
+    'alga,ameba,arquea,bacilo,bacteria,bacteriófago,cianobacteria,eucariota,fitoplancton,hongo,levadura,moho,paramecio,plancton,prion,procariota,protista,protozoo,retrovirus,virus,zooplancton',
+  mammal:
+    'alpaca,ardilla,bisonte,buey,caballo,cabra,camello,canguro,cerdo,chimpancé,ciervo,conejo,elefante,gato,gorila,jabalí,jaguar,jirafa,león,lince,lobo,mono,murciélago,oso,oveja,perro,puma,rata,ratón,simio,tigre,toro,vaca,zorro',
+  bird: 'águila,avestruz,búho,buitre,cigüeña,cóndor,cuervo,gallina,ganso,gorrión,halcón,loro,paloma,pato,pingüino,pinzón',
+  aquaticAnimal:
+    'anguila,arenque,atún,bacalao,ballena,delfín,foca,merluza,nutria,salmón,sardina,tiburón,trucha',
+  reptileOrAmphibian:
+    'caimán,cocodrilo,dinosaurio,iguana,lagarto,rana,salamandra,sapo,serpiente,tortuga',
+  invertebrate:
+    'abeja,araña,avispa,calamar,cangrejo,caracol,coral,escarabajo,esponja,gusano,hormiga,langosta,lombriz,mariposa,medusa,mejillón,mosca,mosquito,ostra,polilla,pulga,pulpo,termita',
+  animalGroup:
+    'anélido,anfibio,arácnido,artrópodo,ave,cnidario,crustáceo,equinodermo,insecto,invertebrado,mamífero,marsupial,molusco,pez,primate,reptil,roedor,vertebrado',
+  plant:
+    'abeto,alcornoque,angiosperma,árbol,arbusto,briofita,cactus,conífera,dicotiledónea,encina,eucalipto,gimnosperma,haya,helecho,hierba,liquen,monocotiledónea,musgo,orquídea,palmera,pino,roble',
+  crop: 'algodón,arroz,avena,cacao,café,caña de azúcar,cebada,centeno,frijol,girasol,guisante,lino,maíz,mijo,olivo,patata,plátano,quinua,remolacha,soja,sorgo,tabaco,té,tomate,trigo,uva,vid,yuca',
+  ecologicalRole:
+    'autótrofo,carnívoro,carroñero,consumidor,consumidor primario,consumidor secundario,depredador,descomponedor,detritívoro,herbívoro,heterótrofo,hospedador,huésped,omnívoro,parásito,polinizador,presa,productor',
+  hominin: 'australopiteco,homínido,neandertal',
+  disease:
+    'alergia,anemia,aneurisma,arritmia,artritis,artrosis,asma,aterosclerosis,cáncer,cirrosis,cólera,daltonismo,dengue,diabetes,embolia,enfisema,epilepsia,esclerosis múltiple,escorbuto,fibrosis quística,fiebre amarilla,gripe,hemofilia,hepatitis,hipertensión,ictus,infarto,infarto de miocardio,insuficiencia cardíaca,insuficiencia renal,leucemia,malaria,neumonía,obesidad,osteoporosis,paludismo,peste,poliomielitis,rabia,raquitismo,sarampión,sepsis,sida,sífilis,síndrome de down,tétanos,tifus,trombosis,tuberculosis,tumor,úlcera,varicela,viruela',
+  symptom:
+    'bradicardia,cefalea,convulsión,deshidratación,diarrea,disnea,dolor,edema,estreñimiento,fatiga,fiebre,hemorragia,hinchazón,hipoxia,ictericia,inflamación,isquemia,mareo,náusea,parálisis,taquicardia,temblor,tos,vómito',
+  mentalDisorder:
+    'adicción,afasia,alucinación,amnesia,anorexia,autismo,bulimia,delirio,demencia,depresión,dislexia,esquizofrenia,fobia,insomnio,manía,narcolepsia,neurosis,paranoia,psicosis,trastorno bipolar',
+  hormone:
+    'acetilcolina,adrenalina,aldosterona,auxina,calcitonina,cortisol,dopamina,endorfina,estrógeno,giberelina,glucagón,glutamato,histamina,hormona del crecimiento,insulina,leptina,melatonina,noradrenalina,oxitocina,progesterona,prolactina,serotonina,testosterona,tiroxina,vasopresina',
+  enzyme:
+    'adn polimerasa,amilasa,arn polimerasa,atp sintasa,catalasa,helicasa,lactasa,ligasa,lipasa,lisozima,pepsina,polimerasa,proteasa,quinasa,rubisco,tripsina',
+  protein:
+    'actina,albúmina,anticuerpo,antígeno,citocina,colágeno,elastina,fibrina,fibrinógeno,hemoglobina,histona,inmunoglobulina,interferón,mioglobina,miosina,queratina,receptor,tubulina',
+  biomolecule:
+    'ácido graso,ácido láctico,ácido nucleico,adenina,almidón,aminoácido,carbohidrato,carotenoide,celulosa,citosina,clorofila,colesterol,desoxirribosa,disacárido,enzima,esteroide,fosfolípido,fructosa,galactosa,glicerol,glúcido,glucógeno,glucoproteína,glucosa,guanina,hidrato de carbono,hormona,lactosa,lípido,maltosa,melanina,monosacárido,nucleótido,péptido,peptidoglicano,piruvato,polipéptido,polisacárido,proteína,quitina,ribosa,sacarosa,timina,triglicérido,uracilo',
+  nutrient:
+    'ácido fólico,carbohidrato,fibra,grasa,proteína,sal mineral,vitamina,vitamina a,vitamina c,vitamina d',
+  bodyFluid:
+    'bilis,jugo gástrico,jugo pancreático,linfa,líquido cefalorraquídeo,moco,orina,plasma,quimo,saliva,sangre,savia,semen,sudor,suero',
+  drug: 'alucinógeno,analgésico,anestésico,anfetamina,ansiolítico,antibiótico,anticoagulante,antidepresivo,antiinflamatorio,antipsicótico,aspirina,cafeína,cannabis,cocaína,diurético,estatina,estimulante,heroína,ibuprofeno,morfina,nicotina,opioide,paracetamol,penicilina,sedante,vacuna',
+  food: 'aceite,carne,cerveza,chocolate,fruta,harina,huevo,leche,legumbre,mantequilla,manzana,miel,pan,pescado,queso,verdura,vino,yogur',
+  cellularProcess:
+    'anabolismo,apoptosis,bipartición,cadena respiratoria,catabolismo,ciclo de calvin,ciclo de krebs,despolarización,diferenciación,difusión,difusión facilitada,difusión simple,división celular,endocitosis,entrecruzamiento,exocitosis,expresión génica,fagocitosis,fase luminosa,fase oscura,fermentación,fisión binaria,fosforilación oxidativa,fotosíntesis,gemación,glicólisis,glucólisis,gluconeogénesis,meiosis,metabolismo,mitosis,ósmosis,pinocitosis,quimiosíntesis,replicación,respiración aerobia,respiración anaerobia,respiración celular,síntesis de proteínas,traducción,transcripción,transporte activo,transporte pasivo',
+  cellCyclePhase:
+    'anafase,citocinesis,interfase,metafase,profase,prometafase,telofase',
+  physiologicalProcess:
+    'absorción,circulación,coagulación,contracción,deglución,diástole,digestión,embarazo,espiración,excreción,fecundación,germinación,gestación,hibernación,homeostasis,ingestión,inspiración,intercambio gaseoso,lactancia,menstruación,metamorfosis,nutrición,ovulación,parto,peristaltismo,polinización,reabsorción,reproducción,reproducción asexual,reproducción sexual,respiración,secreción,sístole,termorregulación,transpiración,vasoconstricción,vasodilatación,ventilación',
+  evolutionaryProcess:
+    'adaptación,coevolución,deriva genética,domesticación,especiación,evolución convergente,extinción,flujo génico,hibridación,hominización,mutación,radiación adaptativa,recombinación,selección artificial,selección natural,selección sexual',
+  medicalProcedure:
+    'amputación,anestesia,angioplastia,autopsia,biopsia,cirugía,cuarentena,diálisis,ecografía,electrocardiograma,endoscopia,fisioterapia,inmunización,intubación,mamografía,psicoterapia,quimioterapia,radiografía,radioterapia,resonancia magnética,tomografía,transfusión,trasplante,vacunación',
+  ecologicalInteraction:
+    'camuflaje,comensalismo,competencia,depredación,inquilinismo,mimetismo,mutualismo,parasitismo,simbiosis',
+  lifeStage:
+    'adolescencia,adultez,blastocisto,embrión,feto,infancia,juventud,larva,mórula,niñez,pubertad,pupa,vejez',
+  taxonomicRank: 'dominio,especie,familia,filo,género,orden,reino,subespecie',
+  ecologicalLevel:
+    'biocenosis,bioma,biosfera,biotopo,cadena trófica,comunidad,ecosistema,hábitat,nicho,nivel trófico,organismo,población,red trófica',
+  geneticConcept:
+    'cariotipo,codominancia,dominancia,epistasis,fenotipo,genotipo,heredabilidad,herencia,heterocigoto,homocigoto,ligamiento,pleiotropía,poliploidía',
+};

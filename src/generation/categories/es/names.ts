@@ -1,0 +1,112 @@
+import type { TermList, TermListsByCategory } from '../types';
+
+export const NAMES: TermListsByCategory = {
+  microorganism:
+    'Escherichia coli,Plasmodium,Salmonella,SARS-CoV-2,Staphylococcus,Streptococcus,VIH',
+  hominin:
+    'Australopithecus,Homo erectus,Homo habilis,Homo neanderthalensis,Homo sapiens',
+  disease: 'Alzheimer,COVID-19,Parkinson,SIDA',
+  hormone: 'ACTH,ADH,FSH,LH,TSH',
+  biomolecule: 'ADN,ADP,ARN,ARNm,ARNr,ARNt,ATP,FADH2,GTP,NADH,NADPH',
+  economicIndicator: 'IPC,PIB,PNB',
+  tax: 'IRPF,IVA',
+  hardware: 'CPU,GPU,RAM,ROM,SSD,USB',
+  celestialBody: 'Andrómeda,Ganímedes,Luna,Sirio,Sol,Titán,Vía Láctea',
+  country:
+    'Afganistán,Albania,Alemania,Andorra,Angola,Arabia Saudí,Argelia,Argentina,Armenia,Australia,Austria,Bangladesh,Bélgica,Bielorrusia,Bolivia,Bosnia,Brasil,Bulgaria,Camboya,Camerún,Canadá,Chile,China,Colombia,Corea,Corea del Norte,Corea del Sur,Costa Rica,Croacia,Cuba,Dinamarca,Ecuador,Egipto,El Salvador,Escocia,Eslovaquia,España,Estados Unidos,Estonia,Etiopía,Filipinas,Finlandia,Francia,Gales,Ghana,Gran Bretaña,Grecia,Guatemala,Guinea Ecuatorial,Haití,Holanda,Honduras,Hungría,India,Indonesia,Inglaterra,Irak,Irán,Irlanda,Islandia,Israel,Italia,Japón,Jordania,Kenia,Kosovo,Kuwait,Laos,Letonia,Líbano,Libia,Lituania,Luxemburgo,Madagascar,Malasia,Malí,Marruecos,México,Mongolia,Mozambique,Namibia,Nepal,Nicaragua,Nigeria,Noruega,Nueva Zelanda,Países Bajos,Pakistán,Palestina,Panamá,Paraguay,Perú,Polonia,Portugal,Reino Unido,República Checa,República Dominicana,Ruanda,Rumanía,Rusia,Senegal,Serbia,Singapur,Siria,Somalia,Sri Lanka,Sudáfrica,Sudán,Suecia,Suiza,Tailandia,Taiwán,Tanzania,Túnez,Turquía,Ucrania,Uganda,Uruguay,Venezuela,Vietnam,Yemen',
+  continent:
+    'África,América,América Central,América del Norte,América del Sur,América Latina,Antártida,Asia,Centroamérica,Eurasia,Europa,Europa Occidental,Europa Oriental,Gondwana,Hispanoamérica,Latinoamérica,Norteamérica,Oceanía,Oriente Medio,Oriente Próximo,Pangea,Sudamérica',
+  city: 'Alejandría,Ámsterdam,Asunción,Atenas,Auschwitz,Babilonia,Bagdad,Barcelona,Berlín,Bilbao,Bogotá,Bonn,Boston,Bruselas,Budapest,Buenos Aires,Burgos,Cádiz,Cairo,Cambridge,Caracas,Cartagena,Cartago,Chicago,Ciudad de México,Constantinopla,Córdoba,Cusco,Cuzco,Dakar,Damasco,Delhi,Dublín,Esparta,Estambul,Estocolmo,Filadelfia,Florencia,Génova,Ginebra,Granada,Guadalajara,Habana,Hamburgo,Helsinki,Hiroshima,Hong Kong,Jerusalén,Kioto,La Paz,Leipzig,Lima,Lisboa,Liverpool,Londres,Los Ángeles,Lyon,Madrid,Málaga,Manchester,Meca,Medellín,Medina,Mérida,Milán,Monterrey,Montevideo,Moscú,Múnich,Nagasaki,Nairobi,Nantes,Nápoles,Nueva York,Núremberg,Oslo,Oxford,París,Pekín,Pompeya,Potosí,Potsdam,Praga,Puebla,Quito,Río de Janeiro,Roma,Salamanca,San Francisco,San Petersburgo,Santiago,Santiago de Compostela,São Paulo,Sarajevo,Segovia,Sevilla,Shanghái,Stuttgart,Sydney,Tenochtitlan,Teotihuacán,Tokio,Toledo,Toronto,Toulouse,Troya,Valencia,Valladolid,Valparaíso,Varsovia,Venecia,Veracruz,Versalles,Viena,Washington,Weimar,Zaragoza',
+  region:
+    'Alaska,Alsacia,Amazonia,Anatolia,Andalucía,Aragón,Ártico,Asturias,Balcanes,Baviera,California,Cantabria,Castilla y León,Castilla-La Mancha,Cataluña,Chiapas,Comunidad Valenciana,Crimea,Escandinavia,Extremadura,Flandes,Florida,Galia,Galicia,Hispania,Kansas,Magreb,Manchuria,Massachusetts,Mesoamérica,Mesopotamia,Murcia,Navarra,Normandía,Oaxaca,Ohio,Ontario,País Vasco,Pampa,Patagonia,Rioja,Sahel,Siberia,Texas,Tíbet,Toscana,Virginia,Yucatán',
+  river:
+    'Amazonas,Colorado,Congo,Danubio,Duero,Ebro,Éufrates,Ganges,Guadalquivir,Guadiana,Hudson,Indo,Júcar,Mekong,Miño,Misisipi,Missouri,Níger,Nilo,Ohio,Orinoco,Paraná,Rin,Río Bravo,Río de la Plata,Ródano,Segura,Sena,Tajo,Támesis,Tíber,Tigris,Volga,Yangtsé',
+  sea: 'Adriático,Atlántico,Báltico,Canal de la Mancha,Cantábrico,Caribe,Egeo,Golfo de México,Golfo Pérsico,Índico,Mar del Norte,Mar Negro,Mar Rojo,Mediterráneo,Pacífico',
+  lake: 'Baikal,Caspio,Grandes Lagos,Mar Muerto,Maracaibo,Texcoco,Titicaca',
+  mountain:
+    'Aconcagua,Alpes,Andes,Apalaches,Apeninos,Atlas,Cárpatos,Cáucaso,Chimborazo,Cordillera Cantábrica,Etna,Everest,Himalaya,Kilimanjaro,Mont Blanc,Montañas Rocosas,Mulhacén,Pirineos,Popocatépetl,Sierra Madre,Sierra Morena,Sierra Nevada,Sistema Central,Sistema Ibérico,Teide,Urales,Vesubio',
+  island:
+    'Antillas,Azores,Baleares,Bali,Borneo,Canarias,Cerdeña,Chipre,Córcega,Creta,Galápagos,Groenlandia,Hawái,Jamaica,Java,Mallorca,Malta,Malvinas,Menorca,Puerto Rico,Sicilia,Sumatra,Tenerife',
+  desert: 'Atacama,Gobi,Kalahari,Mojave,Namib,Sahara,Sáhara',
+  historicalState:
+    'Al-Ándalus,Asiria,Austria-Hungría,Bizancio,Castilla,Checoslovaquia,Corona de Aragón,Corona de Castilla,Gran Colombia,Imperio Bizantino,Imperio Otomano,Imperio Romano,Macedonia,Nueva España,Nueva Granada,Persia,Prusia,República de Weimar,Sacro Imperio,Sumeria,Tahuantinsuyo,Tercer Reich,Unión Soviética,URSS,Yugoslavia',
+  planet: 'Júpiter,Marte,Mercurio,Neptuno,Plutón,Saturno,Tierra,Urano,Venus',
+  geologicalPeriod:
+    'Cámbrico,Carbonífero,Cenozoico,Cretácico,Cuaternario,Devónico,Eoceno,Holoceno,Jurásico,Mesozoico,Mioceno,Neógeno,Ordovícico,Paleógeno,Paleozoico,Pérmico,Pleistoceno,Precámbrico,Proterozoico,Silúrico,Triásico',
+  era: 'Antigüedad,Antiguo Régimen,Contrarreforma,Edad Antigua,Edad Contemporánea,Edad de los Metales,Edad de Piedra,Edad del Bronce,Edad del Hierro,Edad Media,Edad Moderna,Ilustración,Mesolítico,Neolítico,Paleolítico,Porfiriato,Prehistoria,Reforma,Renacimiento,Restauración,Segunda República,Siglo de Oro,Transición',
+  conflict:
+    'Cruzadas,Guerra Civil,Guerra de la Independencia,Guerra de los Cien Años,Guerra de los Treinta Años,Guerra de Sucesión,Guerra Fría,Primera Guerra Mundial,Reconquista,Segunda Guerra Mundial',
+  battle:
+    'Austerlitz,Ayacucho,Bailén,Boyacá,Covadonga,Gettysburg,Lepanto,Navas de Tolosa,Pearl Harbor,Stalingrado,Trafalgar,Verdun,Waterloo',
+  revolution:
+    'Revolución Cubana,Revolución Francesa,Revolución Industrial,Revolución Mexicana,Revolución Rusa',
+  historicalEvent:
+    'Congreso de Viena,Gran Depresión,Holocausto,New Deal,Peste Negra,Plan Marshall,Semana Trágica',
+  ceremony: 'Navidad,Pascua,Ramadán,Semana Santa',
+  person:
+    'Adenauer,Alejandro Magno,Allende,Aníbal,Arendt,Aristóteles,Arquímedes,Atahualpa,Augusto,Austen,Averroes,Avogadro,Azaña,Babbage,Bach,Balzac,Bandura,Baudelaire,Beauvoir,Bécquer,Beethoven,Bentham,Bismarck,Bohr,Bolívar,Bonaparte,Borges,Bourdieu,Boyle,Brandt,Brecht,Buda,Calderón,Calvino,Camus,Cánovas,Carlomagno,Castro,Cervantes,César,Cézanne,Chomsky,Chopin,Churchill,Cicerón,Clemenceau,Cleopatra,Colón,Comte,Confucio,Copérnico,Corneille,Cortázar,Cortés,Crick,Cromwell,Curie,Dalí,Dalton,Dante,Danton,Darwin,De Gaulle,Demócrito,Descartes,Dickens,Diderot,Durkheim,Edison,Einstein,Eisenhower,Elcano,Engels,Erasmo,Erikson,Euclides,Euler,Faraday,Fermat,Flaubert,Fleming,Foucault,Franco,Freud,Friedman,Galdós,Galeno,Galileo,Gandhi,Garcilaso,Garibaldi,Gaudí,Gauss,Godoy,Goethe,Goffman,Góngora,Gorbachov,Goya,Gutenberg,Habermas,Hamilton,Harvey,Hawking,Haydn,Hayek,Hegel,Heidegger,Heine,Heisenberg,Heráclito,Heródoto,Hindenburg,Hipócrates,Hitler,Hobbes,Homero,Hooke,Hubble,Humboldt,Hume,Jefferson,Jenner,Jesús,Juárez,Jung,Kafka,Kant,Kennedy,Kepler,Keynes,Koch,Lamarck,Lavoisier,Leeuwenhoek,Leibniz,Lenin,Lessing,Lincoln,Linneo,Locke,Lorca,Lutero,Machado,Madison,Magallanes,Mahoma,Malthus,Mandela,Manet,Mao,Maquiavelo,Marat,Marx,Maslow,Matisse,Maxwell,Mead,Mendel,Mendeléyev,Metternich,Miguel Ángel,Mill,Moctezuma,Molière,Monet,Montesquieu,Mozart,Mussolini,Napoleón,Nerón,Neruda,Newton,Nietzsche,Nixon,Orwell,Parménides,Parsons,Pasteur,Pavlov,Pericles,Perón,Pétain,Piaget,Picasso,Pinochet,Pitágoras,Pizarro,Planck,Platón,Popper,Proust,Ptolomeo,Quevedo,Racine,Rawls,Reagan,Rembrandt,Reyes Católicos,Ricardo,Robespierre,Roosevelt,Rousseau,Rubens,Rutherford,Sagasta,San Martín,Sartre,Saussure,Schiller,Schleiden,Schopenhauer,Schrödinger,Schubert,Schumpeter,Schwann,Séneca,Shakespeare,Simmel,Skinner,Smith,Sócrates,Spencer,Spinoza,Stalin,Suárez,Thatcher,Thomson,Trajano,Trotski,Truman,Turing,Unamuno,Van Gogh,Velázquez,Verdi,Virchow,Virgilio,Vivaldi,Voltaire,Vygotsky,Wagner,Wallace,Watson,Weber,Wegener,Wilson,Wittgenstein,Wundt,Zapata,Zola',
+  deity:
+    'Afrodita,Alá,Anubis,Apolo,Ares,Artemisa,Atenea,Brahma,Dioniso,Hades,Hera,Hermes,Horus,Inti,Isis,Krishna,Odin,Osiris,Poseidon,Poseidón,Quetzalcóatl,Ra,Shiva,Thor,Vishnu,Yahvé,Zeus',
+  politicalGroup: 'Aliados,Eje,Triple Alianza,Triple Entente',
+  dynasty:
+    'Abasíes,Austrias,Borbón,Borbones,Estuardo,Habsburgo,Médici,Ming,Omeyas,Qing,Romanov,Trastámara,Tudor',
+  stateOrgan:
+    'Asamblea General,Asamblea Nacional,Cámara de Diputados,Comisión Europea,Congreso,Congreso de los Diputados,Consejo de Indias,Consejo de Seguridad,Corte Suprema,Cortes,Cortes Generales,Defensor del Pueblo,Estados Generales,Parlamento,Parlamento Europeo,Senado,Tribunal Constitucional,Tribunal Supremo',
+  internationalOrganisation:
+    'Banco Mundial,CEE,Cruz Roja,FAO,FMI,Fondo Monetario Internacional,Mercosur,Naciones Unidas,OCDE,OEA,OIT,OMC,OMS,ONU,OPEP,OTAN,Pacto de Varsovia,Sociedad de Naciones,UE,Unesco,UNESCO,UNICEF,Unión Europea',
+  politicalParty: 'CEDA,Falange,Frente Popular,PCE,PP,PRI,PSOE,UCD',
+  company:
+    'Airbus,Apple,Boeing,Coca-Cola,Facebook,General Motors,Google,IBM,Intel,Microsoft,Nestlé,Netflix,Nike,Renault,Samsung,Siemens,Sony,Toyota,Volkswagen,Walmart',
+  institution:
+    'Banco Central Europeo,Casa de Contratación,CIA,Iglesia Católica,Inquisición,NASA,RAE,Real Academia Española',
+  law: 'Carta Magna,Código Civil,Código Penal,Constitución',
+  treaty:
+    'Paz de Westfalia,Protocolo de Kioto,Tratado de Tordesillas,Tratado de Utrecht,Tratado de Versalles',
+  religiousText:
+    'Antiguo Testamento,Biblia,Corán,Génesis,Nuevo Testamento,Popol Vuh,Talmud,Torá,Vedas',
+  software:
+    'Android,Excel,Firefox,iOS,Linux,macOS,MySQL,PowerPoint,Unix,Windows',
+  programmingLanguage:
+    'C#,C++,COBOL,CSS,Fortran,Haskell,HTML,Java,JavaScript,JSON,Kotlin,Lisp,Perl,PHP,Python,Ruby,Rust,SQL,Swift,TypeScript,XML',
+  networkConcept: 'LAN,URL,VPN,WAN,WLAN',
+  protocol:
+    'ARP,Bluetooth,DHCP,DNS,Ethernet,FTP,HTTP,HTTPS,ICMP,IMAP,IP,IPv4,IPv6,POP3,SMTP,SSH,SSL,TCP,TCP/IP,TLS,UDP,Wi-Fi',
+};
+
+export const NAME_HEADS: TermListsByCategory = {
+  disease: 'enfermedad,síndrome',
+  building:
+    'alcázar,basílica,capilla,castillo,catedral,mezquita,monasterio,palacio,templo,torre',
+  infrastructure: 'acueducto,canal,presa,puente',
+  city: 'ciudad',
+  region: 'condado,cuenca,llanura,meseta,península,provincia,valle',
+  river: 'río',
+  sea: 'bahía,estrecho,golfo,mar,océano',
+  lake: 'lago,laguna',
+  mountain: 'cerro,cordillera,macizo,montañas,monte,montes,pico,sierra,volcán',
+  island: 'archipiélago,isla,islas',
+  desert: 'desierto',
+  historicalState:
+    'califato,corona,ducado,emirato,imperio,reino,república,virreinato',
+  era: 'edad,época,era,periodo,período',
+  conflict: 'cruzada,guerra,guerras',
+  battle: 'asedio,batalla,ofensiva,sitio',
+  revolution: 'levantamiento,motín,rebelión,revolución,revuelta',
+  historicalEvent: 'conferencia,crisis,masacre,matanza,plan',
+  dynasty: 'dinastía',
+  militaryUnit: 'armada,ejército,guardia,legión,regimiento',
+  stateOrgan:
+    'asamblea,audiencia,cámara,comisión,comité,congreso,consejo,corte,cortes,junta,ministerio,parlamento,secretaría,tribunal',
+  internationalOrganisation: 'alianza,fondo,liga,organización,unión',
+  politicalParty: 'partido',
+  company: 'compañía,corporación',
+  institution:
+    'academia,agencia,asociación,banco,biblioteca,colegio,escuela,fundación,hospital,instituto,museo,universidad',
+  law: 'código,constitución,declaración,decreto,directiva,edicto,enmienda,estatuto,fuero,ley,leyes,reglamento',
+  treaty: 'acuerdo,acuerdos,concordato,convenio,pacto,pactos,protocolo,tratado',
+  publication: 'diario,gaceta,revista',
+  theory: 'doctrina,hipótesis,principio,teorema,teoría',
+};
+
+export const PERSON_TITLES: TermList =
+  'alcalde,almirante,archiduque,arzobispo,barón,califa,canciller,capitán,cardenal,comandante,conde,condesa,coronel,doctor,doctora,don,doña,dr,dra,duque,duquesa,emperador,emperatriz,faraón,fray,general,gobernador,infanta,infante,juez,káiser,lord,mariscal,marqués,ministra,ministro,obispo,padre,papa,presidenta,presidente,princesa,príncipe,profesor,profesora,reina,rey,san,santa,santo,senador,señor,señora,sir,sor,sr,sra,srta,sultán,teniente,virrey,zar';
