@@ -1,0 +1,48 @@
+import type { TermListsByCategory } from '../types';
+
+export const FORMAL_SCIENCE_NOUNS: TermListsByCategory = {
+  researchMethod:
+    'échantillonnage,enquête,entretien,essai clinique,ethnographie,étude de cas,étude longitudinale,expérimentation,méta-analyse,modélisation,observation,observation participante,questionnaire,recensement,simulation,sondage',
+  mathematicalOperation:
+    'addition,dérivation,division,extrapolation,factorisation,homothétie,intégration,interpolation,multiplication,permutation,régression,soustraction,symétrie',
+  computingOperation:
+    'authentification,autorisation,chiffrement,compilation,débogage,déchiffrement,hachage,indexation,normalisation,ordonnancement,pagination,routage,sauvegarde,virtualisation',
+  algorithm:
+    'apprentissage non supervisé,apprentissage par renforcement,apprentissage supervisé,arbre de décision,programmation dynamique,recherche dichotomique,régression linéaire,réseau de neurones,tri fusion,tri par insertion,tri par sélection,tri rapide',
+  statistic:
+    "centile,corrélation,covariance,décile,écart type,écart-type,effectif,étendue,intervalle de confiance,marge d'erreur,médiane,moyenne,probabilité,quartile,variance",
+  geometricMeasure:
+    'aire,angle,circonférence,diamètre,hauteur,largeur,longueur,pente,périmètre,profondeur,rayon,superficie,volume',
+  hardware:
+    'carte graphique,carte mère,clavier,commutateur,disque dur,écran,imprimante,mémoire cache,mémoire morte,mémoire vive,microprocesseur,modem,ordinateur,processeur,registre,routeur,scanner,serveur,smartphone',
+  geometricShape:
+    'carré,cercle,cône,cube,cylindre,disque,ellipse,hexagone,hyperbole,losange,parabole,parallélogramme,pentagone,polyèdre,polygone,prisme,pyramide,quadrilatère,rectangle,sphère,tétraèdre,trapèze,triangle',
+  geometricElement:
+    'abscisse,arc,arête,asymptote,axe,bissectrice,corde,diagonale,droite,hypoténuse,médiatrice,ordonnée,sécante,segment,sommet,tangente',
+  mathematicalObject:
+    'coefficient,constante,cosinus,dénominateur,dérivée,déterminant,discriminant,diviseur,équation,exponentielle,exposant,fonction affine,fonction linéaire,inconnue,inéquation,intégrale,logarithme,matrice,numérateur,polynôme,primitive,quotient,racine carrée,scalaire,sinus,somme,sous-ensemble,variable,vecteur',
+  numberType:
+    'entier naturel,entier relatif,fraction,nombre complexe,nombre décimal,nombre entier,nombre irrationnel,nombre premier,nombre rationnel,nombre réel',
+  logicalConcept:
+    'axiome,conjecture,contradiction,corollaire,déduction,démonstration,induction,inférence,lemme,paradoxe,postulat,prémisse,sophisme,syllogisme,tautologie,théorème',
+  researchConcept:
+    'biais,échantillon,exactitude,fiabilité,groupe expérimental,groupe témoin,hypothèse,hypothèse nulle,incertitude,placebo,précision,théorie,validité,variable dépendante,variable indépendante',
+  chart:
+    'carte,croquis,diagramme circulaire,diagramme en bâtons,histogramme,nuage de points,organigramme,pyramide des âges',
+  software:
+    "assembleur,base de données,compilateur,débogueur,interpréteur,moteur de recherche,navigateur,pilote,système d'exploitation,système de fichiers,tableur,traitement de texte",
+  dataStructure:
+    'arbre binaire,booléen,chaîne de caractères,file,graphe,liste chaînée,pile,pointeur,table de hachage,tuple',
+  programmingConcept:
+    'abstraction,algorithme,boucle,code source,constructeur,encapsulation,héritage,interblocage,interface,itération,langage machine,paramètre,polymorphisme,récursivité,sémaphore,variable',
+  databaseConcept:
+    'attribut,clé étrangère,clé primaire,enregistrement,entité,index,jointure,requête,transaction',
+  networkConcept:
+    'adresse ip,adresse mac,bande passante,couche application,couche physique,couche réseau,couche transport,latence,nœud,nom de domaine,paquet,passerelle,protocole,réseau local,sous-réseau,topologie,trame',
+  securityConcept:
+    "antivirus,authentification,biométrie,certificat,chiffrement,clé privée,clé publique,contrôle d'accès,mot de passe,pare-feu,signature numérique",
+  securityThreat:
+    "botnet,cheval de troie,déni de service,hameçonnage,ingénierie sociale,logiciel espion,phishing,rançongiciel,spam,usurpation d'identité",
+  systemQuality:
+    'confidentialité,disponibilité,ergonomie,évolutivité,fiabilité,intégrité,interopérabilité,maintenabilité,portabilité,traçabilité',
+};

@@ -1,0 +1,171 @@
+import type { TermListsByCategory } from '../types';
+
+export const HUMANITIES_NOUNS: TermListsByCategory = {
+  socialProblem:
+    'analphabétisme,antisémitisme,apartheid,corruption,discrimination,disette,esclavage,exclusion,exploitation,faim,famine,inégalité,malnutrition,misère,oppression,pauvreté,persécution,précarité,préjugé,racisme,répression,ségrégation,servage,sexisme,terrorisme,travail des enfants,violence,xénophobie',
+  economicCondition:
+    'banqueroute,chômage,crise économique,croissance économique,déficit,déflation,dépression,désinflation,excédent,faillite,hyperinflation,inflation,insolvabilité,krach,pénurie,plein emploi,rareté,récession,stagflation,stagnation',
+  commodity:
+    'bétail,coton,épice,fourrure,grain,minerai,opium,soie,sucre,textile',
+  socialProcess:
+    'acculturation,assimilation,automatisation,christianisation,désindustrialisation,émigration,exode rural,gentrification,immigration,industrialisation,intégration,littoralisation,mécanisation,métissage,métropolisation,migration,mobilité sociale,modernisation,mondialisation,périurbanisation,reproduction sociale,romanisation,sécularisation,sédentarisation,socialisation,spécialisation,stratification,tertiarisation,urbanisation,vieillissement',
+  politicalProcess:
+    'abdication,abolition,annexion,censure,centralisation,cohabitation,collaboration,colonisation,conscription,décentralisation,décolonisation,déconcentration,démocratisation,désarmement,détente,élection,émancipation,endiguement,indépendance,motion de censure,plébiscite,promulgation,propagande,ratification,référendum,réunification,sécession,unification,veto',
+  cognitiveProcess:
+    'apprentissage,attention,conditionnement,conditionnement classique,conditionnement opérant,encodage,habituation,imagination,imitation,intuition,mémoire,mémoire à court terme,mémoire à long terme,mémoire de travail,mémoire épisodique,mémoire procédurale,mémoire sémantique,mémoire sensorielle,oubli,pensée,perception,raisonnement,renforcement,sensation',
+  legalProcedure:
+    'accusation,acquittement,amnistie,appel,arbitrage,arrestation,cassation,conciliation,condamnation,extradition,garde à vue,jugement,litige,médiation,perquisition,plainte,pourvoi,procès,témoignage,verdict',
+  economicPolicy:
+    'austérité,autarcie,collectivisation,déréglementation,dévaluation,embargo,expropriation,libéralisation,libre-échange,nationalisation,politique budgétaire,politique monétaire,privatisation,protectionnisme,quota,rationnement,redistribution,relance,subvention',
+  businessFunction:
+    'approvisionnement,audit,commercialisation,comptabilité,délocalisation,distribution,financement,gestion,logistique,management,marketing,mercatique,planification,production,publicité,recrutement,segmentation,sous-traitance',
+  artTechnique:
+    'aquarelle,calligraphie,clair-obscur,collage,eau-forte,enluminure,estampe,fresque,gouache,gravure,lithographie,pastel,photographie',
+  sport:
+    'athlétisme,basket-ball,boxe,cyclisme,escrime,football,golf,gymnastique,handball,natation,rugby,ski,tennis',
+  economicIndicator:
+    "balance commerciale,balance des paiements,compétitivité,consommation,demande,dépense publique,dette publique,épargne,exportation,importation,investissement,masse monétaire,niveau de vie,offre,part de marché,pouvoir d'achat,prix,productivité,produit intérieur brut,revenu national,taux d'intérêt,taux de change,taux de chômage,taux de croissance",
+  demographicIndicator:
+    'accroissement naturel,densité de population,espérance de vie,fécondité,incidence,morbidité,mortalité,mortalité infantile,natalité,prévalence,solde migratoire,solde naturel,taux de mortalité,taux de natalité',
+  accountingItem:
+    "actif,amortissement,bénéfice,capitaux propres,chiffre d'affaires,coût,coût d'opportunité,coût fixe,coût marginal,coût variable,créance,dépense,dette,liquidité,passif,patrimoine,perte,profit,recette,rentabilité,revenu,solvabilité,stock,trésorerie,valeur ajoutée",
+  tax: 'cens,corvée,cotisation sociale,dîme,droit de douane,gabelle,impôt direct,impôt indirect,impôt sur le revenu,impôt sur les sociétés,péage,taxe foncière,tribut',
+  payment:
+    'allocation,dividende,honoraires,indemnité,intérêt,loyer,pension,prime,redevance,rente,salaire,salaire minimum',
+  currency: 'assignat,dollar,écu,euro,livre sterling,rouble,roupie,yen,yuan',
+  weapon:
+    'arbalète,arquebuse,artillerie,baïonnette,bombe,bombe atomique,canon,catapulte,épée,flèche,fusil,grenade,lance,missile,mitrailleuse,mousquet,obus,pistolet,torpille',
+  musicalInstrument:
+    'alto,clarinette,clavecin,flûte,guitare,harpe,hautbois,luth,orgue,piano,saxophone,tambour,trombone,trompette,violon,violoncelle',
+  clothing: 'botte,casque,chapeau,chaussure,chemise,gant,robe,toge,tunique',
+  householdItem:
+    'amphore,bougie,bouteille,chaise,cuillère,horloge,lampe,lit,panier,tapis,tasse',
+  artwork:
+    'autoportrait,bas-relief,dessin,mosaïque,nature morte,peinture,portrait,retable,sculpture,statue,tapisserie,vitrail',
+  building:
+    'abbaye,amphithéâtre,basilique,cathédrale,chapelle,château,couvent,donjon,église,entrepôt,forteresse,gratte-ciel,immeuble,maison,manufacture,monastère,mosquée,palais,pyramide,synagogue,temple,tombeau,usine,ziggourat',
+  buildingPart:
+    'abside,arc-boutant,chapiteau,chœur,clocher,cloître,colonne,contrefort,coupole,dôme,façade,fenêtre,frise,fronton,mur,nef,pilier,rempart,toit,transept,voûte',
+  infrastructure:
+    'aéroport,aqueduc,autoroute,barrage,canal,centrale nucléaire,chemin de fer,digue,égout,gare,oléoduc,pont,port,route,tunnel,voie ferrée',
+  settlement:
+    'agglomération,aire urbaine,banlieue,bidonville,bourg,faubourg,ghetto,hameau,mégalopole,mégapole,métropole,quartier,village,ville',
+  territorialUnit:
+    'arrondissement,califat,canton,cité,cité-état,colonie,commune,comté,département,diocèse,duché,empire,fief,paroisse,principauté,protectorat,province,région,royaume,seigneurie',
+  era: 'antiquité,entre-deux-guerres,modernité,préhistoire',
+  calendarPeriod:
+    'août,automne,avril,décembre,équinoxe,été,février,hiver,janvier,juillet,juin,mai,mars,novembre,octobre,printemps,septembre,solstice',
+  conflict:
+    'bataille,blocus,bombardement,conquête,croisade,débarquement,guérilla,guerre,guerre civile,invasion,massacre,offensive,siège',
+  revolution:
+    "boycott,coup d'état,émeute,grève,insurrection,jacquerie,mutinerie,putsch,rébellion,révolte,révolution,soulèvement",
+  ceremony:
+    'adoubement,baptême,communion,couronnement,eucharistie,funérailles,jeûne,messe,pèlerinage,prière,sacre,sacrifice',
+  officeOrTitle:
+    'ambassadeur,bailli,calife,chancelier,comte,consul,député,dictateur,duc,émir,empereur,gouverneur,impératrice,intendant,maire,marquis,ministre,monarque,pharaon,préfet,premier ministre,président,président de la république,prince,régent,reine,roi,sénateur,stratège,sultan,tribun,tsar,vice-roi',
+  occupation:
+    'agriculteur,artisan,banquier,charpentier,chirurgien,commerçant,comptable,éleveur,enseignant,explorateur,fonctionnaire,forgeron,infirmier,infirmière,ingénieur,instituteur,journaliste,marchand,marin,médecin,mineur,pêcheur,pharmacien,professeur,programmeur,scribe,thérapeute,tisserand',
+  scholar:
+    'anthropologue,archéologue,astronome,biologiste,chimiste,économiste,géographe,géologue,historien,linguiste,mathématicien,philosophe,physicien,psychologue,sociologue,théologien',
+  artist:
+    'architecte,chanteur,comédien,compositeur,danseur,dramaturge,écrivain,musicien,peintre,poète,romancier,sculpteur,troubadour',
+  religiousRole:
+    'abbé,apôtre,archevêque,cardinal,curé,druide,évêque,imam,missionnaire,moine,pape,pasteur,prêtre,prophète,rabbin',
+  militaryRole:
+    'amiral,archer,capitaine,chevalier,colonel,commandant,guerrier,hoplite,légionnaire,lieutenant,maréchal,mercenaire,officier,samouraï,sergent,soldat',
+  legalRole:
+    'accusé,avocat,défendeur,délinquant,demandeur,greffier,héritier,huissier,juge,juré,jury,magistrat,notaire,prévenu,procureur,témoin,victime',
+  economicRole:
+    'acheteur,actionnaire,associé,client,concurrent,consommateur,contribuable,créancier,débiteur,détaillant,employé,employeur,emprunteur,entrepreneur,épargnant,fournisseur,grossiste,investisseur,locataire,ménage,prêteur,producteur,propriétaire,salarié,travailleur,vendeur',
+  relative:
+    'conjoint,cousin,épouse,époux,fille,fils,frère,grand-mère,grand-père,mari,mère,neveu,oncle,père,petit-fils,sœur,tante',
+  socialClass:
+    'aristocratie,bourgeois,bourgeoisie,classe moyenne,classe ouvrière,clergé,élite,esclave,métèque,noble,noblesse,ouvrier,patricien,paysan,paysannerie,plébéien,prolétariat,roturier,seigneur,serf,suzerain,tiers état,tiers-état,vassal',
+  socialGroup:
+    'caste,clan,colon,contre-culture,diaspora,ethnie,famille,famille élargie,famille nucléaire,groupe de pairs,groupe de référence,groupe primaire,immigré,indigène,migrant,minorité,nomade,réfugié,sous-culture,tribu',
+  politicalGroup:
+    'anarchiste,bolchevik,bonapartiste,communiste,conservateur,dreyfusard,fasciste,gaulliste,girondin,jacobin,libéral,menchevik,monarchiste,montagnard,nationaliste,nazi,patriote,républicain,résistant,royaliste,sans-culotte,socialiste,suffragette',
+  religiousGroup:
+    'athée,bouddhiste,calviniste,cathare,catholique,chiite,chrétien,dominicain,franciscain,hérétique,hindou,huguenot,jésuite,juif,luthérien,musulman,orthodoxe,païen,protestant,puritain,sunnite',
+  militaryUnit:
+    'armée,aviation,bataillon,brigade,cavalerie,flotte,garnison,infanterie,légion,marine,milice,régiment',
+  stateOrgan:
+    "assemblée,comité,congrès,conseil,conseil des ministres,conseil municipal,cour d'appel,cour d'assises,cour suprême,gouvernement,ministère,parlement,pouvoir exécutif,pouvoir judiciaire,pouvoir législatif,préfecture,sénat,tribunal",
+  institution:
+    'association,banque,banque centrale,bibliothèque,bourse,corporation,école,hôpital,lycée,musée,parti politique,patronat,police,prison,syndicat,université',
+  businessForm:
+    'coopérative,entreprise individuelle,filiale,firme transnationale,franchise,holding,multinationale,mutuelle,société à responsabilité limitée,société anonyme,start-up',
+  legalInstrument:
+    'amendement,armistice,arrêté,bail,brevet,charte,circulaire,concordat,constitution,contrat,convention,décret,directive,édit,licence,loi,loi organique,ordonnance,projet de loi,proposition de loi,règlement,testament,traité',
+  businessDocument:
+    'bilan,bon de commande,budget,bulletin de paie,compte de résultat,devis,facture,grand livre',
+  publication:
+    'dictionnaire,encyclopédie,journal,livre,manifeste,manuscrit,pamphlet,revue',
+  ideology:
+    'abolitionnisme,anarchisme,bonapartisme,colonialisme,communisme,conservatisme,écologisme,fascisme,féminisme,gaullisme,impérialisme,isolationnisme,libéralisme,marxisme,militarisme,nationalisme,nazisme,néolibéralisme,pacifisme,populisme,républicanisme,sionisme,social-démocratie,socialisme,stalinisme,syndicalisme',
+  religion:
+    'agnosticisme,anglicanisme,animisme,athéisme,bouddhisme,calvinisme,catholicisme,christianisme,confucianisme,déisme,hindouisme,islam,jansénisme,judaïsme,luthéranisme,monothéisme,paganisme,polythéisme,protestantisme,shintoïsme,sikhisme,taoïsme,zoroastrisme',
+  philosophy:
+    'déterminisme,dualisme,empirisme,épicurisme,existentialisme,hédonisme,humanisme,idéalisme,matérialisme,nihilisme,phénoménologie,positivisme,pragmatisme,rationalisme,relativisme,scepticisme,scolastique,stoïcisme,utilitarisme',
+  theory:
+    'béhaviorisme,cognitivisme,constructivisme,créationnisme,darwinisme,fixisme,fonctionnalisme,géocentrisme,héliocentrisme,holisme,interactionnisme,keynésianisme,lamarckisme,monétarisme,psychanalyse,relativité,structuralisme,tectonique des plaques,théorie cellulaire',
+  governmentForm:
+    'absolutisme,anarchie,aristocratie,autocratie,autoritarisme,confédération,démocratie,démocratie directe,démocratie représentative,despotisme,dictature,fédération,monarchie,monarchie absolue,monarchie constitutionnelle,monarchie parlementaire,oligarchie,régime parlementaire,régime présidentiel,république,théocratie,totalitarisme,tyrannie',
+  economicSystem:
+    'capitalisme,économie de marché,économie mixte,économie planifiée,féodalité,fordisme,mercantilisme,physiocratie,socialisme,taylorisme,toyotisme,troc',
+  artMovement:
+    'art gothique,art nouveau,art roman,baroque,classicisme,cubisme,dadaïsme,expressionnisme,fauvisme,futurisme,gothique,impressionnisme,maniérisme,minimalisme,modernisme,naturalisme,néoclassicisme,nouveau roman,pointillisme,préciosité,réalisme,rococo,romantisme,surréalisme,symbolisme',
+  discipline:
+    'algèbre,anatomie,anthropologie,archéologie,architecture,arithmétique,astronomie,biochimie,biologie,botanique,cartographie,chimie,cinématique,démographie,écologie,économie,épistémologie,esthétique,éthique,génétique,géographie,géologie,géométrie,grammaire,histoire,informatique,ingénierie,intelligence artificielle,linguistique,littérature,logique,macroéconomie,mathématiques,mécanique,mécanique quantique,médecine,métaphysique,microéconomie,musique,neurosciences,optique,pédagogie,philosophie,phonétique,physiologie,physique,psychologie,rhétorique,science politique,sémantique,sociologie,statistique,syntaxe,taxonomie,théologie,thermodynamique,trigonométrie,zoologie',
+  legalField:
+    'droit administratif,droit canon,droit civil,droit commercial,droit constitutionnel,droit du travail,droit international,droit naturel,droit pénal,droit positif,droit privé,droit public,droit romain',
+  economicSector:
+    'aéronautique,agriculture,agroalimentaire,artisanat,commerce,éducation,élevage,finance,industrie,métallurgie,pêche,secteur primaire,secteur privé,secteur public,secteur secondaire,secteur tertiaire,sidérurgie,sylviculture,tourisme,transport',
+  right:
+    "asile,citoyenneté,droit de grève,droit de propriété,droit de vote,habeas corpus,liberté d'association,liberté d'expression,liberté de conscience,liberté de culte,liberté de la presse,liberté de réunion,nationalité,suffrage,suffrage censitaire,suffrage universel,sûreté,vie privée",
+  crime:
+    "abus de confiance,assassinat,calomnie,contrebande,contrefaçon,crime contre l'humanité,diffamation,enlèvement,escroquerie,extorsion,fraude,génocide,harcèlement,hérésie,homicide,injure,meurtre,piraterie,recel,trahison,viol,vol",
+  punishment:
+    'amende,bagne,bannissement,déportation,emprisonnement,excommunication,exil,ostracisme,peine de mort,réclusion,sursis,torture',
+  legalConcept:
+    "autorité parentale,capacité juridique,consentement,dol,dommages-intérêts,force majeure,immunité,juridiction,jurisprudence,légitime défense,négligence,nullité,personne morale,personne physique,possession,préjudice,prescription,présomption d'innocence,responsabilité civile,responsabilité pénale,tutelle,usufruit",
+  politicalPrinciple:
+    'autodétermination,autonomie,autorité,contrat social,égalité,état de droit,fédéralisme,fraternité,hégémonie,justice,laïcité,légalité,légitimité,liberté,neutralité,pluralisme,séparation des pouvoirs,solidarité,souveraineté,souveraineté nationale,souveraineté populaire,subsidiarité,volonté générale',
+  socialConcept:
+    'aliénation,anomie,capital culturel,capital social,contrôle social,coutume,culture,déviance,ethnocentrisme,fait social,habitus,identité,lien social,mariage,monogamie,norme,parenté,patriarcat,polygamie,prestige,race,rôle social,sanction,statut,stéréotype,stigmatisation,tabou,tradition',
+  religiousConcept:
+    'âme,dharma,enfer,foi,grâce,indulgence,karma,nirvana,paradis,péché,prédestination,purgatoire,rédemption,réincarnation,résurrection,révélation,salut',
+  financialInstrument:
+    'assurance,billet,bon du trésor,carte bancaire,chèque,crédit,dépôt,devise,emprunt,hypothèque,lettre de change,monnaie,obligation,prêt,virement',
+  marketForm:
+    'cartel,concurrence imparfaite,concurrence monopolistique,concurrence parfaite,concurrence pure et parfaite,duopole,monopole,monopole naturel,monopsone,oligopole',
+  economicConcept:
+    "avantage absolu,avantage comparatif,bien public,capital,capital humain,division du travail,économie d'échelle,élasticité,équilibre,externalité,incitation,innovation,main-d'œuvre,plus-value,progrès technique,travail,utilité,utilité marginale",
+  emotion:
+    'amour,angoisse,anxiété,bonheur,colère,culpabilité,dégoût,désespoir,désir,envie,espoir,fierté,frustration,haine,honte,jalousie,joie,mélancolie,peur,stress,surprise,tristesse',
+  trait:
+    'altruisme,compassion,courage,créativité,empathie,extraversion,générosité,honnêteté,humilité,intelligence,introversion,loyauté,névrosisme,prudence,résilience,sagesse,tempérance,tolérance',
+  sense: 'audition,goût,odorat,ouïe,proprioception,toucher,vision,vue',
+  psychologicalConcept:
+    'attachement,attitude,attribution,conformisme,conscience,déni,dissonance cognitive,estime de soi,inconscient,instinct,libido,motivation,obéissance,personnalité,projection,pulsion,réflexe,refoulement,stimulus,surmoi,tempérament',
+  language:
+    'allemand,anglais,arabe,basque,breton,catalan,chinois,créole,espagnol,français,grec,hébreu,hindi,italien,japonais,latin,mandarin,néerlandais,occitan,portugais,russe,sanskrit',
+  literaryGenre:
+    'apologue,autobiographie,ballade,biographie,chanson de geste,chronique,comédie,conte,drame,élégie,épopée,essai,fable,fabliau,farce,légende,mythe,nouvelle,ode,parodie,poème,poésie,prose,roman,satire,sonnet,théâtre,tragédie,vaudeville',
+  rhetoricalDevice:
+    'allégorie,allitération,anaphore,antiphrase,antithèse,assonance,chiasme,ellipse,euphémisme,gradation,hyperbole,ironie,litote,métaphore,métonymie,onomatopée,oxymore,parallélisme,périphrase,personnification,pléonasme,synecdoque',
+  narrativeElement:
+    'alexandrin,aparté,dénouement,dialogue,didascalie,héros,incipit,intrigue,monologue,narrateur,péripétie,personnage,protagoniste,quatrain,rime,strophe,tercet,tirade',
+  partOfSpeech:
+    'adjectif,adverbe,conjonction,déterminant,gérondif,infinitif,interjection,participe,préposition,pronom,substantif,verbe',
+  linguisticUnit:
+    "complément circonstanciel,complément d'objet direct,consonne,épithète,groupe nominal,morphème,phonème,phrase,prédicat,préfixe,radical,signifiant,signifié,suffixe,syllabe,syntagme,voyelle",
+  grammaticalCategory:
+    'accusatif,conditionnel,datif,génitif,imparfait,impératif,indicatif,nominatif,passé composé,passé simple,pluriel,plus-que-parfait,singulier,subjonctif,voix active,voix passive',
+  musicalForm:
+    'ballet,blues,cantate,chanson,concerto,fugue,hymne,jazz,opéra,opérette,oratorio,sonate,symphonie,valse',
+  musicalElement:
+    'contrepoint,gamme,harmonie,mélodie,octave,rythme,tempo,timbre,tonalité',
+  colour: 'blanc,bleu,gris,jaune,marron,noir,orange,rouge,vert,violet',
+  massMedium: 'cinéma,courriel,internet,presse,radio,réseau social,télévision',
+};

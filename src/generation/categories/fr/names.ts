@@ -1,0 +1,112 @@
+import type { TermList, TermListsByCategory } from '../types';
+
+export const NAMES: TermListsByCategory = {
+  microorganism:
+    'Escherichia coli,Plasmodium,Salmonella,SARS-CoV-2,Staphylococcus,Streptococcus,VIH',
+  hominin:
+    'Australopithecus,Homo erectus,Homo habilis,Homo neanderthalensis,Homo sapiens',
+  disease: 'Alzheimer,AVC,COVID-19,Parkinson,SIDA',
+  hormone: 'ACTH,ADH,FSH,LH,TSH',
+  biomolecule: 'ADN,ADP,ARN,ARNm,ARNr,ARNt,ATP,FADH2,GTP,NADH,NADPH',
+  economicIndicator: 'IDH,PIB,PNB',
+  tax: 'CSG,TVA',
+  hardware: 'CPU,GPU,RAM,ROM,SSD,USB',
+  celestialBody: 'Andromède,Ganymède,Lune,Sirius,Soleil,Titan,Voie lactée',
+  country:
+    "Afghanistan,Afrique du Sud,Albanie,Algérie,Allemagne,Angleterre,Angola,Arabie saoudite,Argentine,Arménie,Australie,Autriche,Bangladesh,Belgique,Bénin,Biélorussie,Bolivie,Bosnie,Brésil,Bulgarie,Burkina Faso,Cambodge,Cameroun,Canada,Chili,Chine,Colombie,Corée,Corée du Nord,Corée du Sud,Costa Rica,Côte d'Ivoire,Croatie,Cuba,Danemark,Écosse,Égypte,Équateur,Espagne,Estonie,États-Unis,Éthiopie,Finlande,France,Gabon,Ghana,Grande-Bretagne,Grèce,Guatemala,Guinée,Haïti,Hollande,Honduras,Hongrie,Inde,Indonésie,Irak,Iran,Irlande,Islande,Israël,Italie,Japon,Jordanie,Kenya,Kosovo,Koweït,Laos,Lettonie,Liban,Libye,Lituanie,Luxembourg,Madagascar,Malaisie,Mali,Maroc,Mauritanie,Mexique,Mongolie,Népal,Nicaragua,Nigeria,Norvège,Nouvelle-Zélande,Pakistan,Palestine,Panama,Paraguay,Pays-Bas,Pérou,Philippines,Pologne,Portugal,République tchèque,Roumanie,Royaume-Uni,Russie,Rwanda,Sénégal,Serbie,Singapour,Slovaquie,Somalie,Soudan,Sri Lanka,Suède,Suisse,Syrie,Taïwan,Tanzanie,Tchad,Thaïlande,Togo,Tunisie,Turquie,Ukraine,Uruguay,Venezuela,Vietnam,Yémen",
+  continent:
+    "Afrique,Afrique du Nord,Amérique,Amérique centrale,Amérique du Nord,Amérique du Sud,Amérique latine,Antarctique,Asie,Asie du Sud-Est,Eurasie,Europe,Europe de l'Est,Europe de l'Ouest,Gondwana,Moyen-Orient,Océanie,Pangée,Proche-Orient",
+  city: 'Aix-la-Chapelle,Alexandrie,Alger,Amsterdam,Anvers,Athènes,Auschwitz,Avignon,Babylone,Bagdad,Barcelone,Berlin,Bilbao,Bonn,Bordeaux,Boston,Brest,Bruges,Bruxelles,Budapest,Buenos Aires,Caire,Calais,Cambridge,Caracas,Carthage,Casablanca,Chicago,Constantinople,Cordoue,Dakar,Damas,Delhi,Dijon,Dublin,Florence,Francfort,Gênes,Genève,Grenoble,Hambourg,Helsinki,Hiroshima,Hong Kong,Istanbul,Jérusalem,Kyoto,La Paz,Leipzig,Lille,Lima,Lisbonne,Liverpool,Londres,Los Angeles,Lyon,Madrid,Manchester,Marseille,Mecque,Médine,Mexico,Milan,Montevideo,Montpellier,Montréal,Moscou,Munich,Nagasaki,Nairobi,Nantes,Naples,New York,Nuremberg,Orléans,Oslo,Oxford,Paris,Pékin,Philadelphie,Pompéi,Potsdam,Prague,Quito,Reims,Rennes,Rio de Janeiro,Rome,Rouen,Saint-Pétersbourg,San Francisco,Santiago,São Paulo,Sarajevo,Séville,Shanghai,Sparte,Stockholm,Strasbourg,Stuttgart,Sydney,Tokyo,Toledo,Tombouctou,Toronto,Toulon,Toulouse,Troie,Tunis,Varsovie,Venise,Versailles,Vichy,Vienne,Washington,Weimar',
+  region:
+    'Alaska,Alsace,Amazonie,Anatolie,Andalousie,Aquitaine,Arctique,Auvergne,Balkans,Bavière,Bourgogne,Bretagne,Californie,Catalogne,Champagne,Crimée,Flandre,Floride,Gaule,Guyane,Île-de-France,Indochine,Kansas,Languedoc,Lorraine,Louisiane,Maghreb,Mandchourie,Massachusetts,Mésopotamie,Normandie,Occitanie,Ohio,Ontario,Patagonie,Picardie,Provence,Québec,Rhénanie,Ruhr,Sahel,Savoie,Scandinavie,Sibérie,Texas,Tibet,Toscane,Vendée,Virginie,Wallonie,Yucatán',
+  river:
+    'Amazone,Colorado,Congo,Danube,Dordogne,Elbe,Euphrate,Gange,Garonne,Hudson,Indus,Loire,Mekong,Meuse,Mississippi,Missouri,Moselle,Niger,Nil,Ohio,Pô,Rhin,Rhône,Saint-Laurent,Saône,Seine,Tamise,Tibre,Tigre,Volga,Yangzi',
+  sea: 'Adriatique,Atlantique,Baltique,Caraïbes,Égée,Manche,Méditerranée,Pacifique',
+  lake: 'Baïkal,Caspienne,Grands Lacs,Léman,Titicaca',
+  mountain:
+    'Aconcagua,Alpes,Andes,Apennins,Appalaches,Ardennes,Atlas,Carpates,Caucase,Etna,Everest,Himalaya,Jura,Kilimandjaro,Massif central,Mont Blanc,Oural,Pyrénées,Rocheuses,Vésuve,Vosges',
+  island:
+    'Antilles,Bali,Bornéo,Chypre,Corse,Crète,Galápagos,Groenland,Guadeloupe,Hawaï,Jamaïque,Java,Malte,Martinique,Mayotte,Nouvelle-Calédonie,Réunion,Saint-Domingue,Sainte-Hélène,Sardaigne,Sicile,Sumatra,Tahiti',
+  desert: 'Atacama,Gobi,Kalahari,Mojave,Namib,Sahara',
+  historicalState:
+    'Aragon,Assyrie,Autriche-Hongrie,Byzance,Castille,Empire byzantin,Empire carolingien,Empire ottoman,Empire romain,Macédoine,Perse,Prusse,RDA,République de Weimar,RFA,Saint-Empire,Sumer,Tchécoslovaquie,Troisième Reich,Union soviétique,URSS,Yougoslavie',
+  planet: 'Jupiter,Mars,Mercure,Neptune,Pluton,Saturne,Terre,Uranus,Vénus',
+  geologicalPeriod:
+    'Archéen,Cambrien,Carbonifère,Cénozoïque,Crétacé,Dévonien,Éocène,Holocène,Jurassique,Mésozoïque,Miocène,Néogène,Ordovicien,Paléogène,Paléozoïque,Permien,Pléistocène,Précambrien,Protérozoïque,Quaternaire,Silurien,Trias',
+  era: 'Ancien Régime,Antiquité,Belle Époque,Cinquième République,Consulat,Contre-Réforme,Directoire,Lumières,Mésolithique,Moyen Âge,Néolithique,Occupation,Paléolithique,Préhistoire,Premier Empire,Quatrième République,Réforme,Régence,Renaissance,Restauration,Second Empire,Temps modernes,Trente Glorieuses,Troisième République',
+  conflict:
+    'Deuxième Guerre mondiale,Grande Guerre,Guerre froide,Première Guerre mondiale,Reconquista,Seconde Guerre mondiale',
+  battle:
+    'Alésia,Austerlitz,Azincourt,Bouvines,Diên Biên Phu,Gettysburg,Marignan,Pearl Harbor,Stalingrad,Trafalgar,Valmy,Verdun,Waterloo',
+  revolution:
+    'Commune,Fronde,Révolution française,Révolution industrielle,Révolution russe',
+  historicalEvent:
+    'Anschluss,Grande Dépression,Holocauste,Libération,New Deal,Saint-Barthélemy,Shoah,Terreur',
+  ceremony: 'Noël,Pâques,Pentecôte,Ramadan',
+  person:
+    'Adenauer,Apollinaire,Archimède,Arendt,Aristote,Auguste,Austen,Avogadro,Babbage,Bach,Balzac,Bandura,Baudelaire,Beaumarchais,Beauvoir,Beethoven,Bentham,Bergson,Bismarck,Blum,Bohr,Bolívar,Bonaparte,Borges,Bouddha,Bourdieu,Boyle,Brandt,Brecht,Buffon,Calvin,Camus,Castro,Cervantes,César,Cézanne,Charlemagne,Chateaubriand,Chirac,Chomsky,Chopin,Churchill,Cicéron,Clemenceau,Cléopâtre,Clovis,Colbert,Colomb,Comte,Confucius,Copernic,Corneille,Cortés,Crick,Cromwell,Curie,Cuvier,Dalí,Dalton,Dante,Danton,Darwin,De Gaulle,Debussy,Delacroix,Descartes,Dickens,Diderot,Dreyfus,Durkheim,Edison,Einstein,Eisenhower,Engels,Épicure,Érasme,Erikson,Euclide,Euler,Faraday,Fermat,Flaubert,Fleming,Foucault,Franco,Freud,Friedman,Galien,Galilée,Gambetta,Gandhi,Garibaldi,Gauss,Goethe,Goffman,Góngora,Gorbatchev,Goya,Gutenberg,Habermas,Hamilton,Hannibal,Harvey,Hawking,Haydn,Hayek,Hegel,Heidegger,Heine,Heisenberg,Hérodote,Hindenburg,Hippocrate,Hitler,Hobbes,Homère,Hooke,Hubble,Hugo,Humboldt,Hume,Jaurès,Jefferson,Jenner,Jésus,Jung,Kafka,Kant,Kennedy,Kepler,Keynes,Khrouchtchev,Koch,La Fayette,La Fontaine,Lamarck,Lavoisier,Leeuwenhoek,Leibniz,Lénine,Lessing,Lincoln,Linné,Locke,Lorca,Luther,Machiavel,Madison,Magellan,Mahomet,Malthus,Mandela,Manet,Mao,Marat,Marie-Antoinette,Marx,Maslow,Matisse,Maupassant,Maxwell,Mazarin,Mead,Mendel,Mendeleïev,Metternich,Michel-Ange,Mill,Mirabeau,Mitterrand,Molière,Monet,Montaigne,Montesquieu,Mozart,Mussolini,Napoléon,Necker,Néron,Neruda,Newton,Nietzsche,Nixon,Orwell,Parsons,Pascal,Pasteur,Pavlov,Périclès,Pétain,Piaget,Picasso,Pizarro,Planck,Platon,Pompidou,Popper,Proust,Ptolémée,Pythagore,Quevedo,Rabelais,Racine,Raphaël,Rawls,Reagan,Rembrandt,Renoir,Ricardo,Richelieu,Rimbaud,Robespierre,Rodin,Ronsard,Roosevelt,Rousseau,Rubens,Rutherford,Sartre,Saussure,Schiller,Schleiden,Schopenhauer,Schrödinger,Schubert,Schumpeter,Schwann,Sénèque,Shakespeare,Simmel,Skinner,Smith,Socrate,Spencer,Spinoza,Staline,Stendhal,Thalès,Thatcher,Thiers,Thomson,Tocqueville,Trotski,Truman,Turgot,Turing,Van Gogh,Velázquez,Vercingétorix,Verdi,Verlaine,Virchow,Virgile,Vivaldi,Voltaire,Wagner,Wallace,Watson,Weber,Wegener,Wilson,Wittgenstein,Wundt,Zola',
+  deity:
+    'Allah,Anubis,Aphrodite,Apollon,Arès,Artémis,Athéna,Brahma,Dionysos,Hades,Hadès,Hera,Héra,Hermès,Horus,Isis,Krishna,Odin,Osiris,Poseidon,Poséidon,Quetzalcóatl,Rê,Shiva,Thor,Vishnu,Yahvé,Zeus',
+  people:
+    'Africains,Allemands,Américains,Amérindiens,Anglais,Arabes,Assyriens,Athéniens,Autrichiens,Aztèques,Babyloniens,Berbères,Britanniques,Burgondes,Byzantins,Carthaginois,Celtes,Égyptiens,Espagnols,Étrusques,Européens,Français,Francs,Gaulois,Germains,Goths,Grecs,Hébreux,Huns,Incas,Inuits,Iroquois,Italiens,Mayas,Mongols,Normands,Ostrogoths,Ottomans,Perses,Phéniciens,Prussiens,Romains,Russes,Saxons,Slaves,Soviétiques,Spartiates,Sumériens,Turcs,Vandales,Vikings,Wisigoths',
+  politicalGroup:
+    'Alliés,Axe,Feuillants,Girondins,Jacobins,Montagnards,Triple-Alliance,Triple-Entente',
+  dynasty:
+    'Abbassides,Bourbon,Bourbons,Capétiens,Carolingiens,Habsbourg,Médicis,Mérovingiens,Ming,Omeyyades,Plantagenêt,Qing,Romanov,Stuart,Tudor,Valois',
+  stateOrgan:
+    "Assemblée générale,Assemblée nationale,Chambre des députés,Comité de salut public,Commission européenne,Congrès,Conseil constitutionnel,Conseil d'État,Conseil de sécurité,Conseil européen,Convention,Cour de cassation,Cour des comptes,Cour suprême,États généraux,Parlement,Parlement européen,Sénat",
+  internationalOrganisation:
+    'Banque mondiale,CECA,CEE,Croix-Rouge,FAO,FMI,Fonds monétaire international,Mercosur,Nations unies,OCDE,OIT,OMC,OMS,ONU,OPEP,OTAN,SDN,Société des Nations,UE,Unesco,UNESCO,UNICEF,Union européenne',
+  politicalParty: 'FLN,Front populaire,NSDAP,PCF,RPR,SFIO',
+  company:
+    'Airbus,Apple,Boeing,Coca-Cola,Facebook,General Motors,Google,IBM,Intel,Microsoft,Nestlé,Netflix,Nike,Renault,Samsung,Siemens,Sony,Toyota,Volkswagen,Walmart',
+  institution:
+    'Académie française,Banque de France,BCE,CIA,CNRS,Inquisition,Insee,INSEE,NASA,Sécurité sociale,Sorbonne',
+  law: 'Code civil,Code du travail,Code noir,Code pénal,Constitution,Grande Charte',
+  religiousText:
+    'Ancien Testament,Bible,Coran,Genèse,Nouveau Testament,Talmud,Torah',
+  software:
+    'Android,Excel,Firefox,iOS,Linux,macOS,MySQL,PowerPoint,Unix,Windows',
+  programmingLanguage:
+    'C#,C++,COBOL,CSS,Fortran,Haskell,HTML,Java,JavaScript,JSON,Kotlin,Lisp,Perl,PHP,Python,Ruby,Rust,SQL,Swift,TypeScript,XML',
+  networkConcept: 'LAN,URL,VPN,WAN,WLAN',
+  protocol:
+    'ARP,Bluetooth,DHCP,DNS,Ethernet,FTP,HTTP,HTTPS,ICMP,IMAP,IP,IPv4,IPv6,POP3,SMTP,SSH,SSL,TCP,TCP/IP,TLS,UDP,Wi-Fi',
+};
+
+export const NAME_HEADS: TermListsByCategory = {
+  disease: 'maladie,syndrome',
+  building:
+    'abbaye,basilique,cathédrale,chapelle,château,mosquée,palais,temple,tour',
+  infrastructure: 'aqueduc,barrage,canal,pont',
+  city: 'ville',
+  region: 'bassin,comté,péninsule,plaine,plateau,province,vallée',
+  river: 'fleuve,rivière',
+  sea: 'baie,détroit,golfe,mer,océan',
+  lake: 'lac',
+  mountain: 'cordillère,massif,mont,montagne,montagnes,monts,pic,puy',
+  island: 'archipel,île,îles',
+  desert: 'désert',
+  historicalState: 'califat,duché,émirat,empire,république,royaume',
+  era: 'âge,époque,ère,période',
+  conflict: 'croisade,guerre,guerres',
+  battle: 'bataille,offensive,siège',
+  revolution: 'insurrection,rébellion,révolte,révolution,soulèvement',
+  historicalEvent: 'affaire,conférence,crise,massacre,plan',
+  dynasty: 'dynastie',
+  militaryUnit: 'armée,garde,légion,régiment',
+  stateOrgan:
+    'assemblée,chambre,comité,commission,congrès,conseil,cour,ministère,parlement,tribunal',
+  internationalOrganisation: 'alliance,fonds,ligue,organisation,union',
+  politicalParty: 'parti',
+  company: 'compagnie',
+  institution:
+    'académie,agence,association,banque,bibliothèque,collège,école,fondation,hôpital,institut,musée,université',
+  law: 'amendement,charte,code,constitution,déclaration,décret,directive,édit,loi,lois,ordonnance,règlement',
+  treaty: 'accord,accords,concordat,pacte,paix,protocole,traité',
+  publication: 'gazette,journal,revue',
+  theory: 'doctrine,hypothèse,principe,théorème,théorie',
+};
+
+export const PERSON_TITLES: TermList =
+  'abbé,amiral,archevêque,archiduc,baron,calife,capitaine,cardinal,chancelier,colonel,commandant,comte,comtesse,député,docteur,dr,duc,duchesse,empereur,évêque,frère,général,gouverneur,impératrice,juge,lieutenant,lord,m,madame,mademoiselle,maire,maître,maréchal,marquis,marquise,mgr,ministre,mlle,mme,monsieur,pape,père,pharaon,pr,président,présidente,prince,princesse,professeur,reine,roi,saint,sainte,sénateur,sir,sœur,sultan,tsar';

@@ -1,0 +1,86 @@
+import type { TermListsByCategory } from '../types';
+
+export const PHYSICAL_SCIENCE_NOUNS: TermListsByCategory = {
+  environmentalProblem:
+    'acidification,changement climatique,déforestation,désertification,effet de serre,eutrophisation,marée noire,pluie acide,pollution,réchauffement climatique,salinisation,surexploitation,surpâturage,surpêche',
+  chemicalElement:
+    'aluminium,argent,argon,arsenic,azote,baryum,béryllium,bore,brome,cadmium,calcium,carbone,césium,chlore,chrome,cobalt,cuivre,étain,fer,fluor,hélium,hydrogène,iode,krypton,lithium,magnésium,manganèse,mercure,néon,nickel,or,oxygène,phosphore,platine,plomb,plutonium,polonium,potassium,radium,radon,silicium,sodium,soufre,titane,tungstène,uranium,xénon,zinc',
+  compound:
+    "acétone,acide acétique,acide chlorhydrique,acide nitrique,acide sulfurique,ammoniac,benzène,bicarbonate,butane,carbonate,carbonate de calcium,chlorure,chlorure de sodium,diazote,dihydrogène,dioxyde de carbone,dioxyde de soufre,dioxygène,eau,éthane,éthanol,éthylène,gaz carbonique,hydroxyde de sodium,méthane,méthanol,monoxyde de carbone,nitrate,oxygène,ozone,peroxyde d'hydrogène,phosphate,propane,protoxyde d'azote,silice,soude,sulfate,urée,vapeur d'eau",
+  compoundClass:
+    'acide,acide carboxylique,alcane,alcène,alcool,alcyne,aldéhyde,amide,amine,cétone,ester,éther,gaz noble,halogène,hydrocarbure,hydroxyde,métal,métal alcalin,métal de transition,métalloïde,monomère,non-métal,oxyde,polymère,sel',
+  mixture:
+    'aérosol,alliage,colloïde,corps pur,émulsion,gel,mélange hétérogène,mélange homogène,solution aqueuse,suspension',
+  chemicalAgent:
+    'catalyseur,coenzyme,cofacteur,comburant,électrolyte,engrais,herbicide,inhibiteur,oxydant,pesticide,pigment,polluant,précipité,réactif,réactif limitant,réducteur,soluté,solvant,substrat,tampon,toxine',
+  stateOfMatter: 'cristal,fluide,gaz,liquide,plasma,solide,vapeur',
+  material:
+    'acier,béton,bois,brique,bronze,caoutchouc,carton,céramique,ciment,cire,cuir,ivoire,laine,laiton,nylon,papier,papyrus,parchemin,pierre,plastique,porcelaine,soie,verre',
+  fuel: 'biocarburant,biomasse,charbon,essence,fioul,gaz naturel,gazole,houille,kérosène,lignite,pétrole,tourbe',
+  rock: 'andésite,ardoise,basalte,calcaire,craie,gabbro,gneiss,granit,granite,grès,lave,magma,marbre,obsidienne,péridotite,quartzite,rhyolite,roche magmatique,roche métamorphique,roche sédimentaire,roche volcanique,schiste,silex',
+  mineral:
+    'bauxite,calcite,diamant,feldspath,graphite,gypse,halite,hématite,magnétite,mica,olivine,pyrite,pyroxène,quartz,talc',
+  sediment:
+    'alluvion,argile,boue,cendre,gravier,humus,limon,lœss,pergélisol,poussière,sable,sol',
+  subatomicParticle:
+    'boson,électron,électron de valence,fermion,gluon,hadron,lepton,muon,neutrino,neutron,nucléon,particule alpha,photon,positon,proton,quark',
+  chemicalSpecies:
+    'anion,atome,cation,dipôle,ion,isomère,isotope,molécule,radical libre',
+  reactionType:
+    'catalyse,combustion,corrosion,décomposition,dénaturation,dissociation,dissolution,électrolyse,estérification,hydrogénation,hydrolyse,ionisation,neutralisation,oxydation,oxydoréduction,phosphorylation,polymérisation,réduction,saponification,substitution,synthèse',
+  phaseChange:
+    'condensation,congélation,cristallisation,ébullition,évaporation,évapotranspiration,fusion,infiltration,liquéfaction,précipitation,ruissellement,solidification,sublimation,vaporisation',
+  physicalProcess:
+    'absorption,chute libre,collision,compression,conduction,convection,désintégration,diffraction,dilatation,dispersion,effet doppler,effet photoélectrique,émission,fission,fission nucléaire,fusion nucléaire,induction,interférence,oscillation,polarisation,radioactivité,rayonnement,réflexion,réfraction,résonance,rotation,translation,vibration',
+  geologicalProcess:
+    'abrasion,accrétion,altération,cimentation,compaction,dérive des continents,diagenèse,érosion,fossilisation,glaciation,lessivage,magmatisme,métamorphisme,orogenèse,plissement,sédimentation,subduction,volcanisme',
+  labTechnique:
+    'calorimétrie,centrifugation,chromatographie,clonage,coloration,datation,décantation,dilution,distillation,dosage,électrophorèse,filtration,microscopie,séquençage,spectrométrie,spectroscopie,tamisage,titrage',
+  industrialProcess:
+    'assolement,compostage,défrichement,dessalement,filage,forage,forgeage,irrigation,jachère,moulage,pasteurisation,raffinage,recyclage,soudage,tissage,travail à la chaîne',
+  force:
+    "électromagnétisme,force centrifuge,force centripète,force électrique,force magnétique,frottement,gravitation,gravité,interaction faible,interaction forte,magnétisme,pesanteur,portance,poussée,poussée d'archimède,traînée",
+  energyForm:
+    "chaleur,électricité,énergie chimique,énergie cinétique,énergie d'activation,énergie électrique,énergie éolienne,énergie hydraulique,énergie interne,énergie lumineuse,énergie mécanique,énergie nucléaire,énergie potentielle,énergie solaire,énergie thermique,géothermie,hydroélectricité,lumière",
+  radiation:
+    'infrarouge,lumière visible,micro-onde,onde longitudinale,onde radio,onde sismique,onde sonore,onde transversale,rayon gamma,rayon x,ultrason,ultraviolet',
+  bond: 'double liaison,liaison covalente,liaison hydrogène,liaison ionique,liaison métallique,liaison peptidique,liaison simple,pont disulfure,triple liaison',
+  weatherPhenomenon:
+    'alizé,anticyclone,brise,brouillard,foudre,front chaud,front froid,givre,grêle,mistral,mousson,neige,nuage,orage,pluie,rosée,tempête,vent',
+  naturalHazard:
+    'avalanche,canicule,crue,cyclone,épidémie,éruption,éruption volcanique,glissement de terrain,incendie,inondation,ouragan,pandémie,raz-de-marée,sécheresse,séisme,tornade,tremblement de terre,tsunami,typhon',
+  climate:
+    'climat aride,climat continental,climat désertique,climat équatorial,climat méditerranéen,climat montagnard,climat océanique,climat polaire,climat tempéré,climat tropical',
+  physicalQuantity:
+    "accélération,altitude,amplitude,capacité thermique,célérité,champ électrique,champ magnétique,charge,charge électrique,concentration,courant,courant électrique,débit,demi-vie,densité,distance,énergie,enthalpie,entropie,force,fréquence,fréquence cardiaque,glycémie,humidité,inductance,inertie,intensité,longueur d'onde,luminosité,masse,masse atomique,masse molaire,masse volumique,moment cinétique,nombre de masse,numéro atomique,ph,poids,pression,pression artérielle,pression atmosphérique,puissance,quantité de matière,quantité de mouvement,résistance,salinité,température,tension,travail,vitesse,volume",
+  materialProperty:
+    "acidité,adhérence,cohésion,conductivité,ductilité,dureté,élasticité,électronégativité,malléabilité,miscibilité,perméabilité,point d'ébullition,point de fusion,polarité,porosité,réactivité,rigidité,solubilité,tension superficielle,toxicité,viscosité",
+  unit: 'ampère,année-lumière,becquerel,bit,calorie,centimètre,coulomb,décibel,gigaoctet,gramme,hectare,hertz,joule,kelvin,kilogramme,kilomètre,kilowatt,litre,mégaoctet,mètre,micromètre,milligramme,millilitre,millimètre,mole,nanomètre,newton,octet,ohm,pascal,tonne,volt,watt',
+  timeUnit:
+    'an,année,décennie,heure,jour,millénaire,minute,mois,seconde,semaine,siècle,trimestre',
+  instrument:
+    'ampèremètre,anémomètre,astrolabe,balance,baromètre,bécher,boussole,burette,calorimètre,dynamomètre,éprouvette,fiole,microscope,microscope électronique,microscope optique,oscilloscope,pipette,pluviomètre,radar,sextant,sismographe,stéthoscope,télescope,thermomètre,tube à essai,voltmètre',
+  machine:
+    'alternateur,engrenage,éolienne,générateur,imprimerie,levier,machine à vapeur,métier à tisser,moteur,moulin,panneau solaire,piston,plan incliné,pompe,poulie,réacteur,robot,télégraphe,téléphone,turbine',
+  electricalComponent:
+    'aimant,amplificateur,ampoule,anode,batterie,bobine,câble,capteur,cathode,condensateur,conducteur,diode,électroaimant,électrode,fusible,interrupteur,isolant,pile,résistor,semi-conducteur,transformateur,transistor',
+  opticalComponent:
+    'fibre optique,laser,lentille,lentille convergente,lentille divergente,loupe,miroir,oculaire,prisme',
+  tool: 'aiguille,araire,biface,burin,charrue,couteau,faucille,hache,houe,marteau,pelle',
+  vehicle:
+    'autobus,automobile,avion,bateau,camion,caravelle,char,charrette,fusée,hélicoptère,locomotive,navire,pirogue,porte-conteneurs,sous-marin,train,tramway,vélo,voiture',
+  landform:
+    "archipel,bassin,caldeira,canyon,cap,chaîne de montagnes,colline,côte,cratère,delta,dorsale,dune,faille,falaise,fosse,glacier,grotte,île,isthme,littoral,massif,méandre,montagne,moraine,péninsule,plage,plaine,plateau,pli,presqu'île,rift,vallée,volcan",
+  bodyOfWater:
+    'affluent,aquifère,baie,cascade,détroit,estuaire,étang,fjord,fleuve,golfe,lac,lagune,mer,nappe phréatique,océan,rivière,ruisseau,torrent',
+  biome:
+    'bocage,désert,forêt,forêt boréale,forêt équatoriale,forêt tempérée,forêt tropicale,garrigue,lande,mangrove,maquis,marais,prairie,récif corallien,savane,steppe,taïga,toundra,tourbière,zone humide',
+  earthLayer:
+    'asthénosphère,atmosphère,biosphère,croûte,croûte continentale,croûte océanique,croûte terrestre,cryosphère,hydrosphère,lithosphère,manteau,noyau,noyau externe,noyau interne',
+  atmosphereLayer:
+    "couche d'ozone,exosphère,ionosphère,mésosphère,stratosphère,thermosphère,troposphère",
+  geographicLine:
+    'cercle polaire,courbe de niveau,équateur,fuseau horaire,hémisphère,latitude,longitude,méridien,parallèle,pôle,tropique',
+  celestialBody:
+    'astéroïde,comète,constellation,étoile,étoile à neutrons,exoplanète,galaxie,géante rouge,lune,météorite,naine blanche,nébuleuse,planète,planète naine,pulsar,quasar,satellite,soleil,supernova,trou noir',
+};
