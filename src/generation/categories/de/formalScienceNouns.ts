@@ -1,0 +1,48 @@
+import type { TermListsByCategory } from '../types';
+
+export const FORMAL_SCIENCE_NOUNS: TermListsByCategory = {
+  researchMethod:
+    'befragung,beobachtung,ethnografie,experiment,fallstudie,feldforschung,fragebogen,inhaltsanalyse,interview,längsschnittstudie,metaanalyse,querschnittstudie,simulation,teilnehmende beobachtung,umfrage,volkszählung',
+  mathematicalOperation:
+    'addition,differentiation,division,drehung,extrapolation,faktorisierung,integration,interpolation,multiplikation,permutation,regression,rundung,spiegelung,subtraktion',
+  computingOperation:
+    'authentifizierung,autorisierung,datensicherung,debugging,entschlüsselung,hashing,indexierung,kompilierung,multitasking,normalisierung,paging,routing,scheduling,verschlüsselung,virtualisierung',
+  algorithm:
+    'binäre suche,breitensuche,bubblesort,dynamische programmierung,entscheidungsbaum,lineare regression,lineare suche,mergesort,neuronales netz,quicksort,tiefensuche,überwachtes lernen,unüberwachtes lernen',
+  statistic:
+    'absolute häufigkeit,arithmetisches mittel,durchschnitt,erwartungswert,konfidenzintervall,korrelation,kovarianz,median,mittelwert,modus,p-wert,perzentil,quartil,relative häufigkeit,schiefe,signifikanzniveau,spannweite,standardabweichung,standardfehler,varianz,wahrscheinlichkeit',
+  geometricMeasure:
+    'breite,durchmesser,fläche,flächeninhalt,höhe,länge,oberfläche,radius,steigung,tiefe,umfang,volumen,winkel',
+  hardware:
+    'arbeitsspeicher,bildschirm,cache,computer,drucker,festplatte,grafikkarte,hauptplatine,hauptspeicher,mainboard,mikroprozessor,modem,monitor,prozessor,rechenwerk,rechner,register,router,scanner,server,smartphone,steuerwerk,switch,tastatur',
+  geometricShape:
+    'dreieck,ellipse,fünfeck,hyperbel,kegel,kreis,kugel,parabel,parallelogramm,prisma,pyramide,quader,quadrat,raute,rechteck,sechseck,tetraeder,trapez,viereck,würfel,zylinder',
+  geometricElement:
+    'achse,asymptote,diagonale,ecke,gerade,hochpunkt,hypotenuse,kante,kathete,mittelpunkt,mittelsenkrechte,nullstelle,scheitelpunkt,schnittpunkt,sehne,sekante,strecke,tangente,tiefpunkt,wendepunkt,winkelhalbierende',
+  mathematicalObject:
+    'ableitung,definitionsmenge,determinante,differenz,eigenwert,exponent,exponentialfunktion,gleichung,grenzwert,integral,koeffizient,konstante,kosinus,lineare funktion,logarithmus,matrix,nenner,polynom,potenz,quadratwurzel,quotient,sinus,skalar,stammfunktion,summe,tangens,teiler,teilmenge,term,ungleichung,variable,vektor,wertemenge,zähler',
+  numberType:
+    'bruch,dezimalzahl,ganze zahl,irrationale zahl,komplexe zahl,natürliche zahl,primzahl,rationale zahl,reelle zahl',
+  logicalConcept:
+    'axiom,beweis,deduktion,fehlschluss,induktion,konklusion,lemma,paradoxon,postulat,prämisse,syllogismus,tautologie,theorem,widerspruch',
+  researchConcept:
+    'abhängige variable,alternativhypothese,ausreißer,genauigkeit,grundgesamtheit,hypothese,kontrollgruppe,nullhypothese,objektivität,placebo,reliabilität,stichprobe,störvariable,theorie,unabhängige variable,validität,versuchsgruppe,verzerrung',
+  chart:
+    'alterspyramide,balkendiagramm,baumdiagramm,boxplot,flussdiagramm,histogramm,karte,klimadiagramm,kreisdiagramm,liniendiagramm,organigramm,säulendiagramm,streudiagramm',
+  software:
+    'assembler,betriebssystem,browser,compiler,dateisystem,datenbank,debugger,firmware,interpreter,kernel,suchmaschine,tabellenkalkulation,textverarbeitung,treiber',
+  dataStructure:
+    'array,binärbaum,graph,hashtabelle,heap,integer,queue,stack,stapel,string,tupel,verkettete liste,warteschlange,zeichenkette,zeiger',
+  programmingConcept:
+    'abstraktion,algorithmus,deadlock,iteration,kapselung,konstruktor,maschinencode,parameter,polymorphie,quellcode,rekursion,schleife,schnittstelle,semaphor,thread,variable,vererbung,verzweigung',
+  databaseConcept:
+    'abfrage,attribut,datensatz,entität,fremdschlüssel,index,kardinalität,normalform,primärschlüssel,relation,spalte,transaktion,zeile',
+  networkConcept:
+    'anwendungsschicht,bandbreite,bitübertragungsschicht,datenpaket,domain,gateway,ip-adresse,knoten,latenz,mac-adresse,paket,protokoll,sicherungsschicht,subnetz,topologie,transportschicht,vermittlungsschicht',
+  securityConcept:
+    'authentifizierung,biometrie,digitale signatur,firewall,öffentlicher schlüssel,passwort,privater schlüssel,verschlüsselung,virenscanner,zertifikat,zugriffskontrolle',
+  securityThreat:
+    'botnetz,computervirus,identitätsdiebstahl,phishing,ransomware,schadsoftware,social engineering,spam,spyware,trojaner',
+  systemQuality:
+    'authentizität,benutzerfreundlichkeit,integrität,interoperabilität,portabilität,skalierbarkeit,verfügbarkeit,vertraulichkeit,wartbarkeit,zuverlässigkeit',
+};

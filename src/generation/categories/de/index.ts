@@ -1,0 +1,28 @@
+import { GIVEN_NAMES } from '../givenNames';
+import type { CategoryTable } from '../types';
+import { FORMAL_SCIENCE_NOUNS } from './formalScienceNouns';
+import { GENERIC_NOUNS } from './genericNouns';
+import { HUMANITIES_NOUNS } from './humanitiesNouns';
+import { LIFE_SCIENCE_NOUNS } from './lifeScienceNouns';
+import { NAME_HEADS, NAMES, PERSON_TITLES } from './names';
+import { PARENT_TERMS } from './parentTerms';
+import { PHYSICAL_SCIENCE_NOUNS } from './physicalScienceNouns';
+import { SUFFIXES } from './suffixes';
+import { SYNONYM_SETS } from './synonymSets';
+
+export const CATEGORY_TABLE: CategoryTable = {
+  nouns: {
+    ...FORMAL_SCIENCE_NOUNS,
+    ...HUMANITIES_NOUNS,
+    ...LIFE_SCIENCE_NOUNS,
+    ...PHYSICAL_SCIENCE_NOUNS,
+  },
+  names: NAMES,
+  nameHeads: NAME_HEADS,
+  suffixes: SUFFIXES,
+  givenNames: GIVEN_NAMES,
+  personTitles: PERSON_TITLES,
+  genericNouns: GENERIC_NOUNS,
+  synonymSets: SYNONYM_SETS,
+  parentTerms: PARENT_TERMS,
+};

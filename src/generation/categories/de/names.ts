@@ -1,0 +1,109 @@
+import type { TermList, TermListsByCategory } from '../types';
+
+export const NAMES: TermListsByCategory = {
+  microorganism:
+    'Escherichia coli,HIV,Plasmodium,Salmonella,SARS-CoV-2,Staphylococcus,Streptococcus',
+  hominin:
+    'Australopithecus,Homo erectus,Homo habilis,Homo neanderthalensis,Homo sapiens',
+  disease: 'AIDS,Alzheimer,COVID-19,Parkinson',
+  hormone: 'ACTH,ADH,FSH,LH,TSH',
+  biomolecule: 'ADP,ATP,DNA,DNS,FADH2,GTP,mRNA,NADH,NADPH,RNA,RNS,rRNA,tRNA',
+  economicIndicator: 'BIP,BNE',
+  hardware: 'CPU,GPU,RAM,ROM,SSD,USB',
+  celestialBody: 'Andromeda,Ganymed,Milchstraße,Sirius',
+  country:
+    'Afghanistan,Ägypten,Albanien,Algerien,Angola,Argentinien,Armenien,Äthiopien,Australien,Bangladesh,Belarus,Belgien,Bolivien,Bosnien,Brasilien,Bulgarien,Bundesrepublik,Chile,China,Costa Rica,Dänemark,Deutschland,Ecuador,England,Estland,Finnland,Frankreich,Ghana,Griechenland,Großbritannien,Guatemala,Haiti,Holland,Honduras,Indien,Indonesien,Irak,Iran,Irland,Island,Israel,Italien,Japan,Jemen,Jordanien,Kambodscha,Kamerun,Kanada,Kasachstan,Kenia,Kolumbien,Korea,Kosovo,Kroatien,Kuba,Kuwait,Laos,Lettland,Libanon,Libyen,Liechtenstein,Litauen,Luxemburg,Madagascar,Malaysia,Mali,Marokko,Mexiko,Mongolei,Namibia,Nepal,Neuseeland,Nicaragua,Niederlande,Nigeria,Nordkorea,Norwegen,Österreich,Pakistan,Palästina,Panama,Paraguay,Peru,Philippinen,Polen,Portugal,Ruanda,Rumänien,Russland,Saudi-Arabien,Schottland,Schweden,Schweiz,Senegal,Serbien,Singapur,Slowakei,Slowenien,Somalia,Spanien,Sri Lanka,Südafrika,Sudan,Südkorea,Syrien,Taiwan,Tansania,Thailand,Togo,Tschechien,Tunesien,Türkei,Uganda,Ukraine,Ungarn,Uruguay,USA,Venezuela,Vereinigte Staaten,Vereinigtes Königreich,Vietnam,Wales',
+  continent:
+    'Afrika,Amerika,Antarktis,Asien,Eurasien,Europa,Gondwana,Lateinamerika,Mittelamerika,Mitteleuropa,Naher Osten,Nordafrika,Nordamerika,Nordeuropa,Ostasien,Osteuropa,Ozeanien,Pangäa,Südamerika,Südeuropa,Südostasien,Westeuropa,Zentralasien',
+  city: 'Aachen,Alexandria,Amsterdam,Athen,Augsburg,Auschwitz,Babylon,Bagdad,Barcelona,Basel,Berlin,Bern,Bilbao,Bonn,Boston,Bremen,Brüssel,Budapest,Buenos Aires,Cambridge,Caracas,Chicago,Dakar,Damaskus,Danzig,Delhi,Dresden,Dublin,Düsseldorf,Erfurt,Florenz,Frankfurt,Genf,Genua,Göttingen,Graz,Hamburg,Hannover,Heidelberg,Helsinki,Hiroshima,Hongkong,Istanbul,Jena,Jerusalem,Kairo,Kapstadt,Karlsruhe,Karthago,Kiel,Kiew,Köln,Königsberg,Konstantinopel,Kopenhagen,Kyoto,La Paz,Leipzig,Lima,Lissabon,Liverpool,London,Los Angeles,Lübeck,Lyon,Madrid,Magdeburg,Mailand,Mainz,Manchester,Medina,Mekka,Montevideo,Moskau,München,Münster,Nagasaki,Nairobi,Nantes,Neapel,New York,Nürnberg,Oslo,Oxford,Paris,Peking,Philadelphia,Pompeji,Potsdam,Prag,Quito,Regensburg,Rio de Janeiro,Rom,Salzburg,San Francisco,Sankt Petersburg,Santiago,São Paulo,Sarajevo,Shanghai,Sparta,Stockholm,Straßburg,Stuttgart,Sydney,Tokio,Toledo,Toronto,Toulouse,Trier,Troja,Venedig,Versailles,Warschau,Washington,Weimar,Wien,Wittenberg,Worms,Zürich',
+  region:
+    'Alaska,Amazonien,Anatolien,Andalusien,Arktis,Baden,Baden-Württemberg,Balkan,Baltikum,Bayern,Böhmen,Brandenburg,Bretagne,Burgund,Elsass,Flandern,Florida,Gallien,Germanien,Hessen,Kalifornien,Kansas,Katalonien,Krim,Lothringen,Mähren,Mandschurei,Massachusetts,Mecklenburg-Vorpommern,Mesopotamien,Niedersachsen,Nordrhein-Westfalen,Normandie,Ohio,Ontario,Ostpreußen,Patagonien,Pommern,Rheinland,Rheinland-Pfalz,Ruhrgebiet,Saarland,Sachsen,Sachsen-Anhalt,Sahelzone,Schlesien,Schleswig-Holstein,Schwaben,Sibirien,Skandinavien,Sudetenland,Südtirol,Texas,Thüringen,Tibet,Tirol,Toskana,Virginia,Westfalen,Württemberg,Yucatán',
+  river:
+    'Amazonas,Colorado,Congo,Donau,Elbe,Ems,Euphrat,Ganges,Hudson,Indus,Isar,Jangtse,Kongo,Loire,Main,Mekong,Mississippi,Missouri,Mosel,Neckar,Niger,Nil,Oder,Ohio,Rhein,Rhone,Ruhr,Saale,Seine,Spree,Themse,Tiber,Tigris,Weichsel,Weser,Wolga',
+  sea: 'Adria,Ägäis,Ärmelkanal,Atlantik,Indischer Ozean,Karibik,Mittelmeer,Nordpolarmeer,Nordsee,Ostsee,Pazifik,Persischer Golf,Rotes Meer,Schwarzes Meer',
+  lake: 'Aralsee,Baikalsee,Bodensee,Chiemsee,Gardasee,Genfersee,Kaspisches Meer,Müritz,Titicacasee,Totes Meer,Viktoriasee',
+  mountain:
+    'Aconcagua,Alpen,Anden,Apennin,Appalachen,Atlas,Ätna,Brocken,Eifel,Erzgebirge,Everest,Großglockner,Harz,Himalaya,Karpaten,Kaukasus,Kilimandscharo,Matterhorn,Mont Blanc,Pyrenäen,Rocky Mountains,Schwarzwald,Taunus,Ural,Vesuv,Vogesen,Zugspitze',
+  island:
+    'Bali,Borneo,Elba,Galapagos,Grönland,Hawaii,Helgoland,Jamaika,Java,Korsika,Kreta,Madagaskar,Mallorca,Malta,Neuguinea,Rügen,Sardinien,Sizilien,Sumatra,Sylt,Usedom,Zypern',
+  desert: 'Atacama,Gobi,Kalahari,Mojave,Namib,Sahara',
+  historicalState:
+    'Assyrien,Babylonien,BRD,Byzantinisches Reich,Byzanz,DDR,Deutscher Bund,Deutsches Reich,Drittes Reich,Frankenreich,Heiliges Römisches Reich,Jugoslawien,Kastilien,Makedonien,Norddeutscher Bund,Osmanisches Reich,Österreich-Ungarn,Persien,Preußen,Rheinbund,Römisches Reich,Sowjetunion,Tschechoslowakei,UdSSR,Weimarer Republik',
+  planet: 'Erde,Jupiter,Mars,Merkur,Neptun,Pluto,Saturn,Uranus,Venus',
+  conflict:
+    'Bauernkrieg,Befreiungskriege,Deutsch-Französischer Krieg,Dreißigjähriger Krieg,Erster Weltkrieg,Hundertjähriger Krieg,Kalter Krieg,Koreakrieg,Siebenjähriger Krieg,Vietnamkrieg,Zweiter Weltkrieg',
+  battle:
+    'Austerlitz,Gettysburg,Königgrätz,Pearl Harbor,Sedan,Stalingrad,Tannenberg,Trafalgar,Varusschlacht,Verdun,Völkerschlacht,Waterloo',
+  revolution:
+    'Februarrevolution,Französische Revolution,Hitlerputsch,Industrielle Revolution,Julirevolution,Kapp-Putsch,Märzrevolution,Novemberrevolution,Oktoberrevolution,Spartakusaufstand',
+  historicalEvent:
+    'Hambacher Fest,Holocaust,Investiturstreit,Julikrise,Kubakrise,Kulturkampf,Marshallplan,Mauerbau,Mauerfall,Reichsgründung,Reichstagsbrand,Schoah,Völkerwanderung,Wartburgfest,Weltwirtschaftskrise,Wiener Kongress,Wirtschaftswunder',
+  ceremony: 'Ostern,Pessach,Pfingsten,Ramadan,Weihnachten',
+  person:
+    'Adenauer,Adorno,Archimedes,Arendt,Aristoteles,Arminius,Augustinus,Augustus,Austen,Avogadro,Babbage,Bach,Balzac,Bandura,Barbarossa,Baudelaire,Beauvoir,Bebel,Beethoven,Bentham,Bismarck,Bohr,Bolívar,Bonaparte,Borges,Bourdieu,Boyle,Brahms,Brandt,Brecht,Brüning,Büchner,Buddha,Caesar,Calvin,Camus,Cäsar,Castro,Cervantes,Cézanne,Chomsky,Chopin,Chruschtschow,Churchill,Cicero,Clemenceau,Comte,Corneille,Cortés,Crick,Cromwell,Curie,Dalí,Dalton,Dante,Danton,Darwin,De Gaulle,Descartes,Dickens,Diderot,Dürer,Durkheim,Ebert,Edison,Eichendorff,Einstein,Eisenhower,Engels,Epikur,Erasmus,Erhard,Erikson,Euklid,Euler,Faraday,Fermat,Fichte,Flaubert,Fleming,Fontane,Foucault,Franco,Freud,Friedman,Galilei,Gandhi,Garibaldi,Gauss,Gauß,Goebbels,Goethe,Goffman,Góngora,Gorbatschow,Göring,Goya,Gutenberg,Habermas,Hamilton,Händel,Hannibal,Harvey,Hawking,Haydn,Hayek,Hegel,Heidegger,Heine,Heisenberg,Herder,Herodot,Hesse,Himmler,Hindenburg,Hippokrates,Hitler,Hobbes,Hölderlin,Homer,Honecker,Hooke,Hubble,Humboldt,Hume,Jefferson,Jenner,Jesus,Jung,Kafka,Kant,Karl der Große,Kennedy,Kepler,Keynes,Kleist,Kleopatra,Koch,Kolumbus,Konfuzius,Kopernikus,Lamarck,Lassalle,Lavoisier,Leeuwenhoek,Leibniz,Lenin,Lessing,Liebig,Liebknecht,Lincoln,Linné,Locke,Lorca,Ludendorff,Luhmann,Luther,Machiavelli,Madison,Magellan,Malthus,Mandela,Manet,Mao,Marat,Marx,Maslow,Matisse,Maxwell,Mead,Melanchthon,Mendel,Mendelejew,Merkel,Metternich,Michelangelo,Mill,Mohammed,Molière,Monet,Montesquieu,Mozart,Mussolini,Napoleon,Nero,Neruda,Newton,Nietzsche,Nixon,Novalis,Orwell,Parsons,Pasteur,Pawlow,Perikles,Pétain,Piaget,Picasso,Pizarro,Planck,Platon,Popper,Proust,Ptolemäus,Pythagoras,Quevedo,Racine,Raffael,Rawls,Reagan,Rembrandt,Ricardo,Rilke,Robespierre,Roosevelt,Rousseau,Rubens,Rutherford,Sartre,Saussure,Scheidemann,Schiller,Schleiden,Schopenhauer,Schrödinger,Schubert,Schumpeter,Schwann,Seneca,Shakespeare,Simmel,Skinner,Smith,Sokrates,Solon,Spencer,Spinoza,Stalin,Stauffenberg,Stresemann,Thatcher,Thomson,Trotzki,Truman,Turing,Ulbricht,Van Gogh,Velázquez,Verdi,Vergil,Virchow,Vivaldi,Voltaire,Wagner,Wallace,Wallenstein,Watson,Weber,Wegener,Wilson,Wittgenstein,Wundt,Zola,Zwingli',
+  deity:
+    'Allah,Anubis,Aphrodite,Apollon,Ares,Artemis,Athene,Brahma,Dionysos,Hades,Hera,Hermes,Horus,Isis,Jahwe,Krishna,Odin,Osiris,Poseidon,Quetzalcóatl,Shiva,Thor,Vishnu,Wotan,Zeus',
+  dynasty:
+    'Abbasiden,Bourbonen,Habsburger,Hohenzollern,Karolinger,Medici,Merowinger,Ming,Ottonen,Qing,Romanow,Salier,Staufer,Stuart,Tudor,Umayyaden,Welfen,Wittelsbacher',
+  stateOrgan:
+    'Europäische Kommission,Europäischer Gerichtshof,Europäischer Rat,Europäisches Parlament,Generalversammlung,Parlamentarischer Rat,Sicherheitsrat',
+  internationalOrganisation:
+    'EG,EU,Europäische Union,Europarat,EWG,Hanse,IWF,NATO,OECD,OPEC,OSZE,Rotes Kreuz,UN,UNESCO,UNICEF,UNO,Vereinte Nationen,Völkerbund,Warschauer Pakt,Weltbank,WHO,WTO',
+  politicalParty:
+    'AfD,CDU,CSU,DDP,DNVP,DVP,FDP,KPD,NSDAP,ÖVP,SED,SPD,SPÖ,USPD,Zentrumspartei',
+  company:
+    'Airbus,Apple,Boeing,Coca-Cola,Facebook,General Motors,Google,IBM,Intel,Microsoft,Nestlé,Netflix,Nike,Renault,Samsung,Siemens,Sony,Toyota,Volkswagen,Walmart',
+  institution:
+    'Bundesbank,CIA,Europäische Zentralbank,EZB,Gestapo,Inquisition,NASA,Stasi,Treuhandanstalt',
+  businessForm: 'AG,GbR,GmbH,KG,OHG',
+  law: 'BGB,Bürgerliches Gesetzbuch,Code civil,Ermächtigungsgesetz,Goldene Bulle,Grundgesetz,HGB,Karlsbader Beschlüsse,Magna Carta,Sozialistengesetz,StGB,Weimarer Verfassung',
+  treaty:
+    'Augsburger Religionsfrieden,Hitler-Stalin-Pakt,Kyoto-Protokoll,Münchner Abkommen,Potsdamer Abkommen,Versailler Vertrag,Westfälischer Frieden,Zwei-plus-Vier-Vertrag',
+  religiousText:
+    'Altes Testament,Bibel,Genesis,Koran,Neues Testament,Talmud,Tora,Veden',
+  software:
+    'Android,Excel,Firefox,iOS,Linux,macOS,MySQL,PowerPoint,Unix,Windows',
+  programmingLanguage:
+    'C#,C++,COBOL,CSS,Fortran,Haskell,HTML,Java,JavaScript,JSON,Kotlin,Lisp,Perl,PHP,Python,Ruby,Rust,SQL,Swift,TypeScript,XML',
+  networkConcept: 'LAN,URL,VPN,WAN,WLAN',
+  protocol:
+    'ARP,Bluetooth,DHCP,DNS,Ethernet,FTP,HTTP,HTTPS,ICMP,IMAP,IP,IPv4,IPv6,POP3,SMTP,SSH,SSL,TCP,TCP/IP,TLS,UDP,Wi-Fi',
+};
+
+export const NAME_HEADS: TermListsByCategory = {
+  disease: 'krankheit,morbus,syndrom',
+  building:
+    'basilika,burg,dom,kapelle,kathedrale,kloster,moschee,palast,schloss,tempel,turm',
+  infrastructure: 'brücke,kanal,talsperre',
+  region: 'becken,grafschaft,halbinsel,provinz,tal,tiefebene',
+  river: 'fluss',
+  sea: 'bucht,golf,meer,ozean',
+  lake: 'see',
+  mountain: 'alpen,berg,gebirge,mount',
+  island: 'insel,inseln',
+  desert: 'wüste',
+  historicalState:
+    'fürstentum,herzogtum,kaiserreich,kalifat,königreich,reich,republik',
+  era: 'ära,epoche,zeitalter',
+  conflict: 'kreuzzug,krieg,kriege,weltkrieg',
+  battle: 'belagerung,offensive,schlacht',
+  revolution: 'aufstand,putsch,revolution',
+  historicalEvent: 'affäre,konferenz,kongress,konzil,krise,massaker',
+  dynasty: 'dynastie',
+  militaryUnit: 'armee,garde,legion,regiment',
+  stateOrgan:
+    'ausschuss,gericht,gerichtshof,kommission,ministerium,parlament,rat,versammlung',
+  internationalOrganisation: 'allianz,fonds,liga,organisation,union',
+  politicalParty: 'partei',
+  company: 'ag,gmbh,kompanie',
+  institution:
+    'agentur,akademie,bank,bibliothek,bundesamt,hochschule,institut,klinik,museum,schule,stiftung,universität,verband,verein',
+  law: 'beschlüsse,bulle,charta,dekret,edikt,erklärung,gesetz,gesetzbuch,gesetze,richtlinie,verfassung,verordnung',
+  treaty:
+    'abkommen,friede,frieden,konkordat,konvention,pakt,protokoll,vertrag,verträge',
+  publication: 'zeitschrift,zeitung',
+  theory: 'doktrin,hypothese,prinzip,theorem,theorie',
+};
+
+export const PERSON_TITLES: TermList =
+  'abt,admiral,außenminister,baron,bischof,bundeskanzler,bundeskanzlerin,bundespräsident,bürgermeister,doktor,dr,erzbischof,erzherzog,feldmarschall,frau,freiherr,fürst,general,gouverneur,graf,gräfin,hauptmann,herr,herzog,herzogin,kaiser,kaiserin,kalif,kanzler,kanzlerin,kardinal,könig,königin,kronprinz,kurfürst,leutnant,lord,marschall,minister,ministerpräsident,oberst,papst,pater,pfarrer,pharao,präsident,präsidentin,prinz,prinzessin,prof,professor,professorin,reichskanzler,reichspräsident,richter,sankt,senator,sir,st,sultan,zar,zarin';
