@@ -9,10 +9,10 @@ export async function readStaticImports(
   entryFile: string,
   platform: string,
 ): Promise<ImportGraph> {
-  const config = await loadConfig(
-    { cwd: PROJECT_ROOT },
-    { reporter: { update() {} } },
-  );
+  const config = {
+    ...(await loadConfig({ cwd: PROJECT_ROOT })),
+    reporter: { update() {} },
+  };
   const graph = await buildGraph(config, {
     entries: [path.join(PROJECT_ROOT, entryFile)],
     platform,
