@@ -1,7 +1,7 @@
 /**
  * A two-level taxonomy of study terms and the shape of the per-language tables that use it.
  * The tables are model-written for this project, from general knowledge of school and
- * university subjects.
+ * university subjects. The tables are complete for all four languages.
  */
 
 export type BroadGroup =

@@ -20,7 +20,7 @@ export const FORMAL_SCIENCE_NOUNS: TermListsByCategory = {
   geometricElement:
     'achse,asymptote,diagonale,ecke,gerade,hochpunkt,hypotenuse,kante,kathete,mittelpunkt,mittelsenkrechte,nullstelle,scheitelpunkt,schnittpunkt,sehne,sekante,strecke,tangente,tiefpunkt,wendepunkt,winkelhalbierende',
   mathematicalObject:
-    'ableitung,definitionsmenge,determinante,differenz,eigenwert,exponent,exponentialfunktion,gleichung,grenzwert,integral,koeffizient,konstante,kosinus,lineare funktion,logarithmus,matrix,nenner,polynom,potenz,quadratwurzel,quotient,sinus,skalar,stammfunktion,summe,tangens,teiler,teilmenge,term,ungleichung,variable,vektor,wertemenge,zähler',
+    'ableitung,binomialverteilung,definitionsmenge,determinante,differenz,eigenwert,exponent,exponentialfunktion,gleichung,grenzwert,integral,koeffizient,konstante,kosinus,lineare funktion,logarithmus,matrix,nenner,normalverteilung,polynom,potenz,quadratische funktion,quadratwurzel,quotient,sinus,skalar,skalarprodukt,stammfunktion,summe,tangens,teiler,teilmenge,term,ungleichung,variable,vektor,wertemenge,zähler,zufallsvariable',
   numberType:
     'bruch,dezimalzahl,ganze zahl,irrationale zahl,komplexe zahl,natürliche zahl,primzahl,rationale zahl,reelle zahl',
   logicalConcept:

@@ -10,7 +10,7 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   socialProcess:
     'abwanderung,akkulturation,assimilation,auswanderung,automatisierung,christianisierung,demografischer wandel,digitalisierung,einwanderung,gentrifizierung,globalisierung,individualisierung,industrialisierung,integration,landflucht,mechanisierung,migration,modernisierung,rationalisierung,romanisierung,säkularisierung,sesshaftwerdung,soziale mobilität,sozialisation,spezialisierung,strukturwandel,suburbanisierung,urbanisierung,verstädterung,zuwanderung',
   politicalProcess:
-    'abdankung,abrüstung,annexion,aufrüstung,dekolonisation,demokratisierung,dezentralisierung,einigung,emanzipation,entnazifizierung,entspannungspolitik,gesetzgebung,gleichschaltung,kapitulation,kolonisierung,machtergreifung,misstrauensvotum,mobilmachung,propaganda,ratifizierung,referendum,sezession,unabhängigkeit,vertrauensfrage,veto,volksabstimmung,volksbegehren,volksentscheid,wahl,wehrpflicht,wiedervereinigung,zensur,zentralisierung',
+    'abdankung,abrüstung,annexion,aufrüstung,außenpolitik,bündnispolitik,dekolonisation,demokratisierung,dezentralisierung,diplomatie,einigung,emanzipation,entnazifizierung,entspannung,entspannungspolitik,gesetzgebung,gleichschaltung,innenpolitik,kapitulation,kolonisierung,machtergreifung,misstrauensvotum,mobilmachung,ostpolitik,propaganda,ratifizierung,referendum,sezession,unabhängigkeit,vertrauensfrage,veto,volksabstimmung,volksbegehren,volksentscheid,wahl,wehrpflicht,wiedervereinigung,zensur,zentralisierung',
   cognitiveProcess:
     'abruf,arbeitsgedächtnis,aufmerksamkeit,denken,empfindung,enkodierung,episodisches gedächtnis,fantasie,gedächtnis,habituation,intuition,klassische konditionierung,konditionierung,kurzzeitgedächtnis,langzeitgedächtnis,lernen,modelllernen,nachahmung,operante konditionierung,prägung,problemlösen,semantisches gedächtnis,sensorisches gedächtnis,vergessen,verstärkung,wahrnehmung',
   legalProcedure:
@@ -66,7 +66,7 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   officeOrTitle:
     'abgeordnete,abgeordneter,außenminister,botschafter,bundeskanzler,bundespräsident,bürgermeister,diktator,fürst,gouverneur,graf,herzog,kaiser,kaiserin,kalif,kanzler,könig,königin,konsul,kurfürst,minister,ministerpräsident,monarch,pharao,präsident,premierminister,regent,reichskanzler,reichspräsident,senator,statthalter,sultan,volkstribun,zar',
   occupation:
-    'apotheker,arzt,ärztin,bankier,beamte,beamter,bergmann,buchhalter,chirurg,entdecker,fischer,geselle,händler,handwerker,ingenieur,journalist,kaufleute,kaufmann,krankenschwester,landwirt,lehrer,lehrling,pfleger,programmierer,schmied,schreiber,seefahrer,therapeut,tischler,weber',
+    'apotheker,arzt,ärztin,bäcker,bankier,beamte,beamter,bergmann,buchhalter,chirurg,entdecker,fischer,geselle,händler,handwerker,hebamme,hirte,ingenieur,journalist,kaufleute,kaufmann,krankenschwester,landwirt,lehrer,lehrkraft,lehrling,maurer,pflegekraft,pfleger,programmierer,psychiater,schmied,schneider,schreiber,seefahrer,techniker,therapeut,tischler,weber',
   scholar:
     'anthropologe,archäologe,astronom,biologe,chemiker,geograph,geologe,historiker,linguist,mathematiker,ökonom,philosoph,physiker,psychologe,soziologe,theologe',
   artist:
@@ -78,7 +78,7 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   legalRole:
     'angeklagte,anwalt,beklagte,erblasser,kläger,notar,opfer,rechtsanwalt,richter,schöffe,staatsanwalt,täter,verteidiger,vormund,zeuge',
   economicRole:
-    'aktionär,anbieter,angestellte,anleger,arbeitgeber,arbeitnehmer,einzelhändler,geschäftsführer,gesellschafter,gläubiger,großhändler,hersteller,investor,käufer,konkurrent,konsument,kreditgeber,kreditnehmer,kunde,lieferant,mieter,nachfrager,produzent,schuldner,steuerzahler,unternehmer,verbraucher,verkäufer,vermieter',
+    'aktionär,anbieter,angestellte,anleger,arbeitgeber,arbeitnehmer,arbeitskraft,einzelhändler,fachkraft,führungskraft,geschäftsführer,gesellschafter,gläubiger,großhändler,hersteller,investor,käufer,konkurrent,konsument,kreditgeber,kreditnehmer,kunde,lieferant,mieter,nachfrager,produzent,schuldner,steuerzahler,unternehmer,verbraucher,verkäufer,vermieter',
   relative:
     'bruder,cousin,ehefrau,ehemann,ehepartner,eltern,enkel,geschwister,großmutter,großvater,mutter,neffe,onkel,schwester,sohn,tante,tochter,vater',
   people:
@@ -92,7 +92,7 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   religiousGroup:
     'atheist,benediktiner,buddhist,calvinist,christ,dominikaner,franziskaner,hindu,hugenotte,jesuit,jude,katholik,ketzer,lutheraner,muslim,protestant,puritaner,schiit,sunnit,täufer',
   militaryUnit:
-    'armee,bataillon,brigade,bundeswehr,flotte,freikorps,garnison,heer,infanterie,kavallerie,legion,luftwaffe,marine,miliz,regiment,reichswehr,wehrmacht',
+    'armee,bataillon,brigade,bundeswehr,flotte,freikorps,garnison,heer,infanterie,kavallerie,legion,luftwaffe,marine,miliz,regiment,reichswehr,streitkraft,wehrmacht',
   stateOrgan:
     'amtsgericht,ausschuss,bundesgerichtshof,bundesrat,bundesregierung,bundestag,bundesverfassungsgericht,bundesversammlung,exekutive,fraktion,gemeinderat,generalstände,gericht,judikative,kabinett,kongress,landesregierung,landgericht,landtag,legislative,ministerium,nationalrat,nationalversammlung,opposition,parlament,regierung,reichsrat,reichstag,senat,verwaltung,volkskammer,volksversammlung',
   institution:
@@ -116,11 +116,11 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   governmentForm:
     'absolute monarchie,absolutismus,anarchie,aristokratie,autokratie,bundesstaat,demokratie,diktatur,direkte demokratie,konstitutionelle monarchie,monarchie,oligarchie,parlamentarische demokratie,räterepublik,repräsentative demokratie,republik,staatenbund,theokratie,totalitarismus,tyrannis,zentralstaat',
   economicSystem:
-    'feudalismus,freie marktwirtschaft,grundherrschaft,kapitalismus,lehnswesen,marktwirtschaft,merkantilismus,planwirtschaft,soziale marktwirtschaft,sozialismus,subsistenzwirtschaft,tauschhandel,zentralverwaltungswirtschaft',
+    'feudalismus,freie marktwirtschaft,grundherrschaft,kapitalismus,lehnswesen,marktwirtschaft,merkantilismus,planwirtschaft,soziale marktwirtschaft,sozialismus,subsistenzwirtschaft,tauschhandel,volkswirtschaft,zentralverwaltungswirtschaft',
   artMovement:
     'barock,biedermeier,dadaismus,empfindsamkeit,expressionismus,futurismus,gotik,historismus,impressionismus,jugendstil,klassik,klassizismus,kubismus,manierismus,naturalismus,neue sachlichkeit,postmoderne,realismus,rokoko,romanik,romantik,sturm und drang,surrealismus,symbolismus,weimarer klassik',
   discipline:
-    'akustik,algebra,analysis,anatomie,anthropologie,archäologie,architektur,arithmetik,ästhetik,astronomie,betriebswirtschaftslehre,biochemie,biologie,botanik,chemie,demografie,erkenntnistheorie,ethik,genetik,geografie,geographie,geologie,geometrie,geschichte,grammatik,informatik,kartografie,kinematik,künstliche intelligenz,linguistik,literatur,logik,makroökonomie,mathematik,mechanik,medizin,metaphysik,mikroökonomie,musik,ökologie,ökonomie,optik,pädagogik,philosophie,phonetik,physik,physiologie,politikwissenschaft,psychologie,quantenmechanik,rhetorik,semantik,soziologie,statistik,stochastik,syntax,taxonomie,theologie,thermodynamik,volkswirtschaftslehre,zoologie',
+    'akustik,algebra,analysis,anatomie,anthropologie,archäologie,architektur,arithmetik,ästhetik,astronomie,astrophysik,betriebswirtschaftslehre,biochemie,biologie,botanik,chemie,demografie,epidemiologie,erkenntnistheorie,ethik,genetik,geografie,geographie,geologie,geometrie,germanistik,geschichte,grammatik,immunologie,informatik,kartografie,kinematik,kryptografie,künstliche intelligenz,linguistik,literatur,logik,makroökonomie,mathematik,mechanik,medizin,metaphysik,meteorologie,mikrobiologie,mikroökonomie,musik,ökologie,ökonomie,optik,pädagogik,paläontologie,pharmakologie,philosophie,phonetik,physik,physiologie,politikwissenschaft,psychiatrie,psychologie,quantenmechanik,rechtswissenschaft,rhetorik,robotik,semantik,soziologie,statistik,stochastik,syntax,taxonomie,theologie,thermodynamik,volkswirtschaftslehre,zoologie',
   legalField:
     'arbeitsrecht,erbrecht,europarecht,familienrecht,gewohnheitsrecht,handelsrecht,kirchenrecht,naturrecht,öffentliches recht,privatrecht,sachenrecht,schuldrecht,steuerrecht,strafrecht,verfassungsrecht,verwaltungsrecht,völkerrecht,zivilrecht',
   economicSector:
@@ -136,7 +136,7 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   politicalPrinciple:
     'autonomie,autorität,brüderlichkeit,föderalismus,freiheit,gerechtigkeit,gesellschaftsvertrag,gewaltenteilung,gewaltmonopol,gleichheit,gottesgnadentum,hegemonie,legalität,legitimität,neutralität,pluralismus,rechtsstaat,rechtsstaatlichkeit,selbstbestimmung,solidarität,souveränität,sozialstaat,subsidiarität,volkssouveränität',
   socialConcept:
-    'anomie,brauch,devianz,ehe,entfremdung,ethnozentrismus,geschlecht,habitus,herrschaft,identität,kultur,macht,monogamie,norm,patriarchat,polygamie,prestige,rollenkonflikt,sanktion,sitte,soziale kontrolle,soziale rolle,status,stereotyp,stigma,tabu,tradition,verwandtschaft',
+    'anomie,brauch,chancengleichheit,devianz,ehe,entfremdung,ethnozentrismus,geschlecht,habitus,herrschaft,hierarchie,identität,kultur,kulturelles kapital,macht,monogamie,norm,patriarchat,polygamie,prestige,rollenkonflikt,sanktion,sitte,soziale kontrolle,soziale rolle,soziales kapital,sozialstruktur,status,stereotyp,stigma,tabu,tradition,verwandtschaft',
   religiousConcept:
     'ablass,auferstehung,buße,dharma,erlösung,fegefeuer,glaube,gnade,hölle,karma,nirwana,offenbarung,paradies,prädestination,seele,sünde,wiedergeburt',
   financialInstrument:
@@ -152,7 +152,7 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   sense:
     'gehör,geruchssinn,geschmackssinn,gleichgewichtssinn,hörsinn,sehsinn,tastsinn',
   psychologicalConcept:
-    'attribution,bewusstsein,gehorsam,gewissen,instinkt,kognitive dissonanz,konformität,libido,motivation,persönlichkeit,projektion,reflex,reiz,selbstkonzept,selbstwertgefühl,selbstwirksamkeit,temperament,trieb,über-ich,unbewusste,verdrängung',
+    'abwehrmechanismus,attribution,bewusstsein,egozentrismus,extrinsische motivation,gehorsam,gewissen,instinkt,intrinsische motivation,kognitive dissonanz,konformität,libido,motivation,persönlichkeit,projektion,reflex,reiz,selbstkonzept,selbstverwirklichung,selbstwertgefühl,selbstwirksamkeit,temperament,trieb,über-ich,unbewusste,verdrängung',
   language:
     'althochdeutsch,arabisch,chinesisch,deutsch,englisch,französisch,griechisch,hebräisch,hindi,italienisch,japanisch,latein,mittelhochdeutsch,niederländisch,polnisch,portugiesisch,russisch,sanskrit,spanisch,türkisch',
   literaryGenre:

@@ -2,9 +2,9 @@ import type { TermListsByCategory } from '../types';
 
 export const LIFE_SCIENCE_NOUNS: TermListsByCategory = {
   organelle:
-    'centriol,chloroplast,cytoplasma,cytoskelett,cytosol,desmosom,dictyosom,endoplasmatisches retikulum,endosom,flagelle,geißel,golgi-apparat,kapsid,kernhülle,kernkörperchen,kernmembran,kernpore,lysosom,mikrofilament,mikrotubuli,mikrotubulus,mikrovilli,mitochondrien,mitochondrium,nukleoid,nukleolus,nukleus,peroxisom,plasmamembran,plastid,retikulum,ribosom,spindelapparat,stroma,thylakoid,tonoplast,vakuole,vesikel,zellkern,zellmembran,zellplasma,zellwand,zentriol,zentrosom,zilie,zytoplasma,zytoskelett',
+    'amyloplast,centriol,chloroplast,chromoplast,cytoplasma,cytoskelett,cytosol,desmosom,dictyosom,endoplasmatisches retikulum,endosom,flagelle,geißel,glattes er,golgi-apparat,kapsid,kernhülle,kernkörperchen,kernmembran,kernpore,leukoplast,lysosom,mikrofilament,mikrotubuli,mikrotubulus,mikrovilli,mitochondrien,mitochondrium,nukleoid,nukleolus,nukleus,peroxisom,plasmamembran,plastid,raues er,retikulum,ribosom,spindelapparat,stroma,thylakoid,tonoplast,vakuole,vesikel,zellkern,zellmembran,zellplasma,zellwand,zentriol,zentrosom,zilie,zytoplasma,zytoskelett',
   cellType:
-    'astrozyt,b-zelle,blutkörperchen,blutplättchen,eizelle,erythrozyt,fibroblast,fresszelle,gamet,gedächtniszelle,gliazelle,granulozyt,keimzelle,killerzelle,körperzelle,leukozyt,lymphozyt,makrophage,mastzelle,monozyt,muskelzelle,nervenzelle,neuron,osteoblast,osteoklast,pflanzenzelle,plasmazelle,rotes blutkörperchen,samenzelle,schließzelle,sinneszelle,spermien,spermium,spore,stäbchen,stammzelle,t-zelle,thrombozyt,tierzelle,weißes blutkörperchen,zapfen,zygote',
+    'astrozyt,b-zelle,blutkörperchen,blutplättchen,eizelle,erythrozyt,fibroblast,fresszelle,gamet,gedächtniszelle,geschlechtszelle,gliazelle,granulozyt,helferzelle,interneuron,keimzelle,killerzelle,körperzelle,leukozyt,lymphozyt,makrophage,mastzelle,melanozyt,monozyt,motoneuron,muskelzelle,nervenzelle,neuron,oligodendrozyt,osteoblast,osteoklast,pflanzenzelle,plasmazelle,rotes blutkörperchen,samenzelle,schließzelle,sinneszelle,spermien,spermium,spore,stäbchen,stammzelle,t-zelle,thrombozyt,tierzelle,weißes blutkörperchen,zapfen,zygote',
   organ:
     'bauchspeicheldrüse,blinddarm,darm,dickdarm,dünndarm,eierstock,eileiter,gallenblase,gebärmutter,gehirn,harnblase,harnleiter,harnröhre,haut,herz,hoden,hypophyse,kehlkopf,kieme,leber,luftröhre,lunge,lymphknoten,magen,mastdarm,milz,nebenniere,niere,pankreas,plazenta,prostata,rachen,rückenmark,scheide,schilddrüse,speicheldrüse,speiseröhre,thymus,uterus,zirbeldrüse,zwölffingerdarm',
   bloodVessel:
@@ -19,7 +19,7 @@ export const LIFE_SCIENCE_NOUNS: TermListsByCategory = {
   externalBodyPart:
     'arm,auge,bauch,bein,brust,brustkorb,ellenbogen,feder,finger,flosse,flügel,fuß,haar,hals,handgelenk,hüfte,knie,kralle,lippe,mund,nase,oberschenkel,ohr,rücken,schnabel,schulter,schwanz,zahn,zehe,zunge',
   anatomicalStructure:
-    'alveole,av-knoten,axon,bandscheibe,bronchie,bronchiole,darmzotte,dendrit,follikel,ganglion,gelenk,glomerulus,herzkammer,herzklappe,herzscheidewand,hornhaut,iris,lungenbläschen,mitralklappe,myelinscheide,nephron,nerv,netzhaut,pupille,sarkomer,segelklappe,sinusknoten,synapse,taschenklappe,trommelfell,ventrikel,vorhof',
+    'alveole,aortenklappe,av-knoten,axon,bandscheibe,bronchie,bronchiole,darmzotte,dendrit,endknöpfchen,follikel,ganglion,gehörgang,gelenk,glomerulus,herzkammer,herzklappe,herzscheidewand,hornhaut,iris,lungenbläschen,mitralklappe,myelinscheide,nabelschnur,nephron,nerv,netzhaut,nierenkörperchen,pupille,sarkomer,segelklappe,sehnerv,sinusknoten,synapse,synaptischer spalt,taschenklappe,trikuspidalklappe,trommelfell,ventrikel,vorhof',
   organSystem:
     'atmungssystem,bewegungsapparat,blutkreislauf,herz-kreislauf-system,hormonsystem,immunsystem,körperkreislauf,lungenkreislauf,lymphsystem,nervensystem,parasympathikus,skelett,sympathikus,vegetatives nervensystem,verdauungssystem,verdauungstrakt,zentralnervensystem',
   plantPart:
@@ -46,7 +46,7 @@ export const LIFE_SCIENCE_NOUNS: TermListsByCategory = {
     'aasfresser,allesfresser,bestäuber,beute,destruent,fleischfresser,fressfeind,konsument,parasit,pflanzenfresser,primärkonsument,produzent,räuber,sekundärkonsument,symbiont,wirt,zersetzer',
   hominin: 'australopithecus,hominide,neandertaler',
   disease:
-    'adipositas,aids,allergie,anämie,aneurysma,arteriosklerose,arthritis,arthrose,asthma,bluterkrankheit,bluthochdruck,cholera,diabetes,diphtherie,down-syndrom,embolie,epilepsie,gicht,grippe,hämophilie,hepatitis,herzinfarkt,herzinsuffizienz,hypertonie,influenza,karies,kinderlähmung,krebs,leberzirrhose,leukämie,lungenentzündung,malaria,masern,mukoviszidose,multiple sklerose,niereninsuffizienz,osteoporose,pest,pocken,rachitis,röteln,schlaganfall,sepsis,skorbut,syphilis,tetanus,thrombose,tollwut,trisomie,tuberkulose,tumor,typhus,windpocken',
+    'adipositas,aids,allergie,anämie,aneurysma,arteriosklerose,arthritis,arthrose,asthma,bluterkrankheit,bluthochdruck,borreliose,bronchitis,cholera,diabetes,diphtherie,down-syndrom,embolie,epilepsie,gelbfieber,gicht,glaukom,grippe,hämophilie,hepatitis,herzinfarkt,herzinsuffizienz,hypertonie,influenza,karies,keuchhusten,kinderlähmung,krebs,leberzirrhose,lepra,leukämie,lungenentzündung,malaria,masern,melanom,meningitis,mukoviszidose,multiple sklerose,mumps,niereninsuffizienz,osteoporose,pest,pocken,rachitis,röteln,schlaganfall,sepsis,sichelzellanämie,skorbut,syphilis,tetanus,thrombose,tollwut,trisomie,tuberkulose,tumor,typhus,windpocken',
   symptom:
     'atemnot,ausschlag,blutung,bradykardie,durchfall,entzündung,erbrechen,fieber,gelbsucht,husten,hypoxie,ischämie,juckreiz,kopfschmerz,krampf,lähmung,müdigkeit,ödem,rötung,schmerz,schwellung,schwindel,tachykardie,übelkeit,verstopfung',
   mentalDisorder:
@@ -58,7 +58,7 @@ export const LIFE_SCIENCE_NOUNS: TermListsByCategory = {
   protein:
     'aktin,albumin,antigen,antikörper,elastin,fibrin,fibrinogen,hämoglobin,histon,immunglobulin,interferon,keratin,kollagen,myoglobin,myosin,rezeptor,tubulin,zytokin',
   biomolecule:
-    'adenin,aminosäure,carotinoid,cellulose,chitin,chlorophyll,cholesterin,cytosin,desoxyribose,disaccharid,eiweiß,enzym,fettsäure,fructose,fruktose,galaktose,glucose,glukose,glycerin,glykogen,guanin,hormon,kohlenhydrat,laktat,laktose,lignin,lipid,maltose,melanin,milchsäure,monosaccharid,murein,nukleinsäure,nukleotid,peptid,phospholipid,polypeptid,polysaccharid,protein,pyruvat,ribose,saccharose,stärke,steroid,thymin,traubenzucker,triglycerid,uracil,zellulose',
+    'adenin,adenosintriphosphat,alanin,aminosäure,brenztraubensäure,carotinoid,cellulose,chitin,chlorophyll,cholesterin,cystein,cytosin,desoxyribonukleinsäure,desoxyribose,disaccharid,eiweiß,enzym,fettsäure,fructose,fruktose,galaktose,glucose,glukose,glycerin,glycin,glykogen,guanin,hormon,kohlenhydrat,laktat,laktose,lignin,lipid,lysin,maltose,melanin,methionin,milchsäure,monosaccharid,murein,nukleinsäure,nukleotid,peptid,phenylalanin,phospholipid,polypeptid,polysaccharid,protein,purin,pyrimidin,pyruvat,ribonukleinsäure,ribose,saccharose,stärke,steroid,thymin,traubenzucker,triglycerid,tryptophan,tyrosin,uracil,zellulose',
   nutrient:
     'ballaststoff,eiweiß,fett,folsäure,kohlenhydrat,mineralstoff,spurenelement,vitamin,vitamin a,vitamin c,vitamin d',
   bodyFluid:

@@ -4,7 +4,7 @@ export const PHYSICAL_SCIENCE_NOUNS: TermListsByCategory = {
   environmentalProblem:
     'abholzung,artensterben,desertifikation,entwaldung,erderwärmung,eutrophierung,globale erwärmung,klimawandel,luftverschmutzung,ozonloch,saurer regen,smog,treibhauseffekt,überdüngung,überfischung,überweidung,umweltverschmutzung,versalzung,versauerung,waldsterben',
   chemicalElement:
-    'aluminium,argon,arsen,barium,beryllium,blei,bor,brom,cadmium,calcium,cäsium,chlor,chrom,eisen,fluor,gold,helium,iod,jod,kalium,kalzium,kobalt,kohlenstoff,krypton,kupfer,lithium,magnesium,mangan,natrium,neon,nickel,phosphor,platin,plutonium,polonium,quecksilber,radium,radon,sauerstoff,schwefel,silber,silicium,silizium,stickstoff,titan,uran,wasserstoff,wolfram,xenon,zink,zinn',
+    'aluminium,antimon,argon,arsen,barium,beryllium,bismut,blei,bor,brom,cadmium,calcium,cäsium,chlor,chrom,eisen,fluor,gallium,germanium,gold,helium,iod,jod,kalium,kalzium,kobalt,kohlenstoff,krypton,kupfer,lithium,magnesium,mangan,molybdän,natrium,neon,nickel,palladium,phosphor,platin,plutonium,polonium,quecksilber,radium,radon,rubidium,sauerstoff,schwefel,selen,silber,silicium,silizium,stickstoff,strontium,thorium,titan,uran,vanadium,wasserstoff,wolfram,xenon,zink,zinn',
   compound:
     'aceton,ammoniak,benzol,butan,calciumcarbonat,carbonat,chlorid,essigsäure,ethan,ethanol,ethen,harnstoff,kochsalz,kohlendioxid,kohlenmonoxid,kohlensäure,kohlenstoffdioxid,lachgas,methan,methanol,natriumchlorid,natriumhydroxid,natronlauge,nitrat,ozon,phosphat,propan,salpetersäure,salzsäure,sauerstoff,schwefeldioxid,schwefelsäure,schwefelwasserstoff,stickoxid,sulfat,wasser,wasserdampf,wasserstoffperoxid',
   compoundClass:
@@ -52,7 +52,7 @@ export const PHYSICAL_SCIENCE_NOUNS: TermListsByCategory = {
   climate:
     'gemäßigte zone,kontinentalklima,mittelmeerklima,polarzone,seeklima,subtropen,tropen,wüstenklima',
   physicalQuantity:
-    'amplitude,arbeit,atommasse,beschleunigung,blutdruck,brennweite,dichte,drehimpuls,drehmoment,druck,elektrisches feld,energie,entfernung,enthalpie,entropie,feldstärke,frequenz,geschwindigkeit,gewicht,halbwertszeit,helligkeit,herzfrequenz,impuls,induktivität,intensität,kapazität,konzentration,kraft,ladung,leistung,lichtgeschwindigkeit,luftdruck,luftfeuchtigkeit,magnetfeld,masse,massenzahl,molare masse,ordnungszahl,oxidationszahl,ph-wert,puls,salzgehalt,spannung,stoffmenge,strom,stromstärke,temperatur,trägheit,volumen,wärmekapazität,wellenlänge,widerstand,wirkungsgrad',
+    'aktionspotenzial,albedo,amplitude,arbeit,atommasse,atomradius,beschleunigung,blutdruck,brechungsindex,brennweite,dichte,drehimpuls,drehmoment,druck,elektrisches feld,energie,entfernung,enthalpie,entropie,feldstärke,frequenz,geschwindigkeit,gewicht,halbwertszeit,helligkeit,herzfrequenz,impuls,induktivität,intensität,kapazität,konzentration,kraft,ladung,leistung,lichtgeschwindigkeit,luftdruck,luftfeuchtigkeit,magnetfeld,masse,massenzahl,molare masse,ordnungszahl,oxidationszahl,periodendauer,ph-wert,puls,reaktionsgeschwindigkeit,ruhepotenzial,salzgehalt,spannung,stoffmenge,strom,stromstärke,temperatur,trägheit,volumen,wärmekapazität,wellenlänge,widerstand,winkelgeschwindigkeit,wirkungsgrad',
   materialProperty:
     'adhäsion,brennbarkeit,durchlässigkeit,elastizität,elektronegativität,festigkeit,giftigkeit,glanz,härte,ionisierungsenergie,kohäsion,leitfähigkeit,löslichkeit,oberflächenspannung,permeabilität,polarität,porosität,reaktivität,schmelzpunkt,schmelztemperatur,siedepunkt,siedetemperatur,verformbarkeit,viskosität,wärmeleitfähigkeit',
   unit: 'ampere,becquerel,bit,byte,coulomb,dezibel,gigabyte,gramm,hektar,hertz,joule,kalorie,kelvin,kilogramm,kilometer,kilowatt,kilowattstunde,kubikmeter,lichtjahr,liter,megabyte,meile,meter,mikrometer,milligramm,milliliter,millimeter,mol,nanometer,newton,ohm,pascal,quadratkilometer,quadratmeter,tonne,volt,watt,zentimeter',
@@ -63,7 +63,7 @@ export const PHYSICAL_SCIENCE_NOUNS: TermListsByCategory = {
   machine:
     'buchdruck,dampfmaschine,druckerpresse,elektromotor,flaschenzug,generator,getriebe,hebel,kolben,kühlschrank,motor,mühle,pumpe,reaktor,roboter,schiefe ebene,solarzelle,spinnmaschine,telefon,telegraf,turbine,verbrennungsmotor,wärmepumpe,webstuhl,windrad,zahnrad',
   electricalComponent:
-    'akku,anode,batterie,diode,draht,elektrode,elektromagnet,glühlampe,halbleiter,isolator,kabel,kathode,kondensator,leiter,magnet,relais,schalter,sensor,spule,transformator,transistor,verstärker',
+    'akku,anode,batterie,brennstoffzelle,diode,draht,elektrode,elektromagnet,fotozelle,glühlampe,halbleiter,isolator,kabel,kathode,kondensator,leiter,magnet,relais,schalter,sensor,spule,transformator,transistor,verstärker',
   opticalComponent:
     'blende,glasfaser,laser,linse,lupe,objektiv,okular,prisma,sammellinse,spiegel,zerstreuungslinse',
   tool: 'axt,faustkeil,hacke,hammer,meißel,messer,nadel,pflug,säge,schaufel,sense,sichel',

@@ -30,6 +30,7 @@ export const SUFFIXES: TermListsByCategory = {
   drug: 'azepam,blocker,cillin,hemmer,impfstoff,mycin',
   compound:
     'anol,carbonat,chlorid,hydroxid,lauge,nitrat,oxid,phosphat,säure,sulfat,sulfid',
+  compoundClass: 'verbindung',
   material: 'holz',
   fuel: 'brennstoff,kohle,kraftstoff',
   rock: 'gestein',
@@ -113,7 +114,7 @@ export const SUFFIXES: TermListsByCategory = {
   marketForm: 'monopol,oligopol',
   emotion: 'angst,gefühl',
   language: 'sprache',
-  literaryGenre: 'drama,gedicht,lyrik,roman',
+  literaryGenre: 'drama,gedicht,gedichte,lyrik,roman',
   software: 'software',
   protocol: 'protokoll',
 };

@@ -20,7 +20,7 @@ export const FORMAL_SCIENCE_NOUNS: TermListsByCategory = {
   geometricElement:
     'arc,asymptote,axis,bisector,chord,diagonal,edge,hypotenuse,intercept,plane,secant,segment,tangent,vertex',
   mathematicalObject:
-    'coefficient,constant,cosine,denominator,derivative,determinant,eigenvalue,equation,exponent,integral,linear function,logarithm,matrix,numerator,polynomial,quadratic equation,quotient,ratio,scalar,sine,square root,subset,sum,variable,vector',
+    'antiderivative,binomial,binomial distribution,coefficient,constant,cosine,denominator,derivative,determinant,differential equation,discriminant,divisor,eigenvalue,equation,exponent,exponential function,factorial,integral,linear equation,linear function,logarithm,matrix,monomial,normal distribution,numerator,polynomial,quadratic equation,quadratic function,quotient,random variable,ratio,scalar,sine,square root,subset,sum,variable,vector',
   numberType:
     'complex number,decimal,fraction,integer,irrational number,natural number,prime number,rational number,real number,whole number',
   logicalConcept:
@@ -34,7 +34,7 @@ export const FORMAL_SCIENCE_NOUNS: TermListsByCategory = {
   dataStructure:
     'array,binary tree,boolean,graph,hash table,heap,linked list,pointer,queue,stack,string,tuple',
   programmingConcept:
-    'abstraction,algorithm,constructor,deadlock,encapsulation,exception,inheritance,interface,iteration,loop,machine code,parameter,polymorphism,recursion,semaphore,source code,subroutine,syntax,thread,variable',
+    'abstraction,algorithm,bytecode,callback,closure,concurrency,conditional,constructor,deadlock,encapsulation,exception,inheritance,interface,iteration,library,loop,machine code,module,namespace,operand,operator,parameter,polymorphism,recursion,semaphore,source code,subroutine,syntax,thread,variable',
   databaseConcept:
     'attribute,column,entity,foreign key,index,primary key,query,row,schema,transaction',
   networkConcept:

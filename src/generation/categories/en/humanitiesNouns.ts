@@ -4,19 +4,19 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   socialProblem:
     'antisemitism,apartheid,child labor,corruption,discrimination,exploitation,famine,homelessness,hunger,illiteracy,inequality,malnutrition,oppression,persecution,poverty,prejudice,racism,segregation,serfdom,sexism,slavery,terrorism,violence,xenophobia',
   economicCondition:
-    'bankruptcy,boom,deficit,deflation,depression,economic growth,full employment,hyperinflation,inflation,insolvency,market failure,recession,scarcity,shortage,stagflation,stagnation,surplus,unemployment',
+    'bankruptcy,boom,cyclical unemployment,deficit,deflation,depression,economic growth,financial crisis,frictional unemployment,full employment,hyperinflation,inflation,insolvency,market failure,recession,scarcity,shortage,stagflation,stagnation,structural unemployment,surplus,unemployment',
   commodity:
     'cotton,fur,grain,livestock,opium,ore,silk,spice,sugar,tea,textile,timber',
   socialProcess:
-    'acculturation,assimilation,automation,emigration,gentrification,globalization,immigration,industrialization,integration,mechanization,migration,modernization,secularization,social mobility,socialization,specialization,stratification,suburbanization,urbanization',
+    'acculturation,assimilation,automation,commercialization,deindustrialization,demographic transition,emigration,gentrification,globalisation,globalization,immigration,industrialisation,industrialization,integration,mechanization,migration,modernisation,modernization,resocialization,secularization,social mobility,socialisation,socialization,specialization,stratification,suburbanization,urbanisation,urbanization,westernization',
   politicalProcess:
-    'abdication,abolition,annexation,appeasement,censorship,centralization,colonization,conscription,containment,decentralization,decolonization,democratization,détente,devolution,disarmament,election,emancipation,filibuster,gerrymandering,impeachment,independence,lobbying,partition,plebiscite,ratification,referendum,secession,unification,veto',
+    'abdication,abolition,annexation,appeasement,apportionment,censorship,centralization,colonisation,colonization,conscription,containment,decentralization,decolonisation,decolonization,democratization,détente,devolution,diplomacy,disarmament,election,emancipation,enfranchisement,filibuster,gerrymandering,impeachment,independence,lobbying,mobilization,nullification,partition,plebiscite,propaganda,ratification,redistricting,referendum,reunification,secession,surrender,unification,veto',
   cognitiveProcess:
-    'attention,chunking,classical conditioning,conditioning,encoding,episodic memory,explicit memory,forgetting,habituation,imagination,imitation,implicit memory,intuition,learning,long-term memory,memory,negative reinforcement,observational learning,operant conditioning,perception,positive reinforcement,problem solving,procedural memory,reasoning,recall,recognition,rehearsal,reinforcement,retrieval,semantic memory,sensation,sensory memory,short-term memory,working memory',
+    'accommodation,attention,chunking,classical conditioning,conditioning,consolidation,decision-making,declarative memory,encoding,episodic memory,explicit memory,forgetting,generalization,habituation,imagination,imitation,implicit memory,intuition,latent learning,learning,long-term memory,memory,metacognition,negative reinforcement,observational learning,operant conditioning,perception,positive reinforcement,priming,problem solving,procedural memory,reasoning,recall,recognition,recollection,rehearsal,reinforcement,retrieval,semantic memory,sensation,sensory memory,short-term memory,working memory',
   legalProcedure:
     'acquittal,appeal,arbitration,arraignment,arrest,conviction,extradition,indictment,injunction,judicial review,lawsuit,litigation,mediation,plea bargain,prosecution,subpoena,testimony,trial,verdict',
   economicPolicy:
-    'austerity,collectivization,deregulation,devaluation,embargo,fiscal policy,free trade,liberalization,monetary policy,nationalization,price ceiling,price floor,privatization,protectionism,quantitative easing,quota,rationing,redistribution,regulation,subsidy',
+    'austerity,collectivization,deregulation,devaluation,embargo,expropriation,fiscal policy,free trade,liberalization,monetary policy,nationalisation,nationalization,open market operation,price ceiling,price control,price floor,privatisation,privatization,protectionism,quantitative easing,quota,rationing,redistribution,regulation,subsidy,taxation',
   businessFunction:
     'accounting,advertising,auditing,branding,budgeting,distribution,leadership,logistics,management,marketing,merger,outsourcing,planning,pricing,procurement,production,public relations,recruitment,segmentation',
   artTechnique:
@@ -24,11 +24,11 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   sport:
     'athletics,baseball,basketball,boxing,chess,cricket,football,golf,gymnastics,hockey,rugby,soccer,swimming,tennis',
   economicIndicator:
-    'aggregate demand,aggregate supply,balance of payments,consumer price index,consumption,demand,exchange rate,export,gross domestic product,gross national product,import,inflation rate,interest rate,investment,market share,money supply,national income,price,productivity,public debt,purchasing power,saving,supply,trade balance,unemployment rate',
+    'aggregate demand,aggregate supply,balance of payments,budget deficit,consumer price index,consumption,demand,disposable income,equilibrium price,equilibrium quantity,exchange rate,export,government spending,gross domestic product,gross national product,import,inflation rate,interest rate,investment,market share,money supply,national debt,national income,nominal gdp,per capita income,price,price level,productivity,public debt,purchasing power,quantity demanded,quantity supplied,real gdp,saving,standard of living,supply,trade balance,trade deficit,unemployment rate',
   demographicIndicator:
     'birth rate,carrying capacity,death rate,fertility,fertility rate,incidence,infant mortality,life expectancy,literacy rate,morbidity,mortality,population density,population growth,prevalence',
   accountingItem:
-    'accounts payable,accounts receivable,amortization,asset,cash flow,cost,debt,depreciation,equity,expense,fixed cost,goodwill,gross profit,income,inventory,liability,liquidity,loss,marginal cost,marginal revenue,net income,opportunity cost,profit,retained earnings,revenue,turnover,variable cost',
+    'accounts payable,accounts receivable,amortization,asset,average cost,cash flow,cost,debt,depreciation,equity,expense,fixed cost,goodwill,gross profit,income,inventory,liability,liquidity,loss,marginal cost,marginal revenue,net income,net profit,operating income,opportunity cost,overhead,profit,retained earnings,revenue,sunk cost,total cost,total revenue,turnover,variable cost,working capital',
   tax: 'corporation tax,customs duty,excise tax,income tax,inheritance tax,poll tax,progressive tax,property tax,regressive tax,sales tax,tariff,tithe,tribute,value-added tax',
   payment:
     'allowance,bonus,dividend,fee,interest,minimum wage,pension,premium,remittance,rent,reparation,royalty,salary,wage',
@@ -61,9 +61,9 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   ceremony:
     'baptism,burial,communion,coronation,fasting,funeral,pilgrimage,prayer,sacrifice,wedding',
   officeOrTitle:
-    'ambassador,baron,caliph,chancellor,congressman,consul,dictator,duke,emperor,empress,governor,king,mayor,minister,monarch,pharaoh,president,prime minister,prince,queen,regent,secretary of state,senator,shogun,sultan,tribune,tsar,vice president,viceroy',
+    'ambassador,attorney general,baron,caliph,chancellor,chief justice,chieftain,congressman,consul,dictator,diplomat,duke,earl,emir,emperor,empress,governor,kaiser,khan,king,legislator,magistrate,mayor,minister,monarch,pharaoh,pontiff,prefect,president,prime minister,prince,queen,regent,secretary of state,senator,sheriff,shogun,sultan,tribune,tsar,vice president,viceroy',
   occupation:
-    'accountant,artisan,banker,blacksmith,carpenter,craftsman,doctor,engineer,explorer,farmer,fisherman,journalist,merchant,miner,nurse,pharmacist,physician,programmer,sailor,scribe,surgeon,teacher,therapist,trader,weaver',
+    'accountant,apprentice,artisan,baker,banker,blacksmith,carpenter,civil servant,clerk,craftsman,dentist,doctor,engineer,explorer,farmer,fisherman,journalist,mason,merchant,midwife,miner,nurse,pharmacist,physician,pilot,planter,potter,programmer,psychiatrist,rancher,sailor,scribe,shepherd,shopkeeper,social worker,surgeon,tailor,teacher,technician,therapist,trader,veterinarian,weaver',
   scholar:
     'anthropologist,archaeologist,astronomer,biologist,chemist,economist,geographer,geologist,historian,linguist,mathematician,philosopher,physicist,psychologist,sociologist,theologian',
   artist:
@@ -79,7 +79,7 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   relative:
     'aunt,brother,cousin,daughter,father,grandfather,grandmother,husband,mother,nephew,parent,sibling,sister,son,spouse,uncle,wife',
   socialClass:
-    'aristocracy,bourgeoisie,clergy,commoner,elite,gentry,lord,middle class,nobility,noble,patrician,peasant,peasantry,plebeian,proletariat,serf,slave,upper class,vassal,working class',
+    'aristocracy,bourgeoisie,clergy,commoner,elite,freedman,gentry,indentured servant,landowner,lord,lower class,middle class,nobility,noble,patrician,peasant,peasantry,plebeian,proletariat,serf,sharecropper,slave,third estate,underclass,upper class,vassal,working class,yeoman',
   socialGroup:
     'caste,clan,colonist,counterculture,ethnic group,extended family,family,household,hunter-gatherer,immigrant,in-group,minority,nomad,nuclear family,out-group,peer group,primary group,reference group,refugee,secondary group,settler,subculture,tribe',
   politicalGroup:
@@ -88,7 +88,7 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   militaryUnit:
     'air force,army,battalion,brigade,cavalry,fleet,garrison,infantry,legion,militia,navy,regiment',
   stateOrgan:
-    'assembly,bureaucracy,cabinet,committee,congress,council,court,electoral college,executive,executive branch,judicial branch,judiciary,legislative branch,legislature,ministry,parliament,senate,supreme court,tribunal',
+    'appellate court,assembly,bureaucracy,cabinet,city council,civil service,committee,congress,council,court,district court,electoral college,executive,executive branch,judicial branch,judiciary,legislative branch,legislature,ministry,parliament,senate,state legislature,supreme court,tribunal',
   institution:
     'bank,central bank,charity,guild,hospital,interest group,labor union,library,museum,police,political party,prison,school,stock exchange,trade union,university',
   businessForm:
@@ -106,7 +106,7 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   philosophy:
     'deontology,determinism,dualism,empiricism,epicureanism,existentialism,hedonism,humanism,idealism,materialism,nihilism,phenomenology,positivism,pragmatism,rationalism,relativism,scholasticism,skepticism,stoicism,utilitarianism',
   theory:
-    'atomic theory,behaviorism,cell theory,conflict theory,constructivism,functionalism,game theory,general relativity,geocentrism,germ theory,heliocentrism,keynesianism,monetarism,plate tectonics,psychoanalysis,quantum theory,relativity,special relativity,structuralism,symbolic interactionism',
+    'atomic theory,behaviorism,big bang theory,catastrophism,cell theory,conflict theory,constructivism,creationism,darwinism,endosymbiotic theory,functionalism,game theory,general relativity,geocentrism,germ theory,heliocentrism,keynesianism,kinetic theory,labeling theory,monetarism,plate tectonics,psychoanalysis,quantum theory,relativity,social learning theory,special relativity,strain theory,string theory,structuralism,symbolic interactionism,uniformitarianism',
   governmentForm:
     'absolute monarchy,absolutism,anarchy,aristocracy,authoritarianism,autocracy,confederation,constitutional monarchy,democracy,dictatorship,direct democracy,federation,monarchy,oligarchy,representative democracy,republic,theocracy,totalitarianism,tyranny,unitary state',
   economicSystem:
@@ -114,7 +114,7 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   artMovement:
     'art nouveau,baroque,classicism,cubism,dadaism,expressionism,futurism,gothic,impressionism,mannerism,minimalism,modernism,naturalism,neoclassicism,pop art,postmodernism,realism,rococo,romanesque,romanticism,surrealism,symbolism',
   discipline:
-    'aesthetics,algebra,anatomy,anthropology,archaeology,architecture,arithmetic,artificial intelligence,astronomy,biochemistry,biology,botany,calculus,cartography,chemistry,computer science,demography,ecology,economics,engineering,epistemology,ethics,genetics,geography,geology,geometry,history,linguistics,literature,logic,machine learning,macroeconomics,mathematics,mechanics,medicine,metaphysics,microeconomics,music,neuroscience,optics,philosophy,physics,physiology,political science,psychology,quantum mechanics,rhetoric,sociology,statistics,taxonomy,theology,thermodynamics,trigonometry,zoology',
+    'aesthetics,algebra,anatomy,anthropology,archaeology,architecture,arithmetic,artificial intelligence,astronomy,astrophysics,biochemistry,biology,botany,calculus,cardiology,cartography,chemistry,computer science,cosmology,criminology,cryptography,demography,ecology,economics,engineering,epidemiology,epistemology,ethics,genetics,geography,geology,geometry,history,immunology,kinematics,linguistics,literature,logic,machine learning,macroeconomics,mathematics,mechanics,medicine,metaphysics,meteorology,microbiology,microeconomics,molecular biology,music,neurology,neuroscience,oceanography,optics,organic chemistry,paleontology,pathology,pedagogy,pharmacology,philosophy,phonetics,physics,physiology,political science,psychiatry,psychology,quantum mechanics,rhetoric,robotics,semantics,sociology,statistics,taxonomy,theology,thermodynamics,topology,trigonometry,zoology',
   legalField:
     'administrative law,canon law,case law,civil law,common law,constitutional law,contract law,criminal law,international law,natural law,private law,public law',
   economicSector:
@@ -126,11 +126,11 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   punishment:
     'capital punishment,community service,death penalty,deportation,excommunication,exile,imprisonment,parole,probation,torture',
   legalConcept:
-    'breach,burden of proof,consent,damages,duress,duty of care,immunity,intent,jurisdiction,liability,negligence,ownership,possession,precedent,self-defense,tort',
+    'actus reus,breach,burden of proof,consent,damages,double jeopardy,duress,duty of care,easement,estoppel,immunity,intent,jurisdiction,liability,mens rea,misrepresentation,negligence,ownership,possession,precedent,probable cause,self-defense,stare decisis,strict liability,tort',
   politicalPrinciple:
     'accountability,authority,autonomy,checks and balances,equality,federalism,freedom,hegemony,justice,legitimacy,liberty,neutrality,pluralism,popular sovereignty,rule of law,secularism,self-determination,separation of powers,social contract,solidarity,sovereignty',
   socialConcept:
-    'alienation,anomie,cultural relativism,culture,custom,deviance,ethnicity,ethnocentrism,folkway,gender,identity,kinship,marriage,monogamy,mores,norm,patriarchy,polygamy,prestige,race,sanction,social control,social role,status,stereotype,stigma,taboo,tradition',
+    'achieved status,alienation,anomie,ascribed status,cultural capital,cultural relativism,culture,culture shock,custom,deviance,ethnicity,ethnocentrism,folkway,gender,hierarchy,identity,kinship,marriage,material culture,meritocracy,monogamy,mores,nationality,norm,patriarchy,polygamy,prestige,race,role conflict,role strain,sanction,social capital,social control,social role,social structure,status,stereotype,stigma,taboo,tradition',
   religiousConcept:
     'covenant,dharma,faith,grace,heaven,hell,indulgence,karma,nirvana,predestination,purgatory,redemption,reincarnation,resurrection,revelation,salvation,sin,soul',
   financialInstrument:
@@ -138,14 +138,14 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   marketForm:
     'cartel,duopoly,monopolistic competition,monopoly,monopsony,natural monopoly,oligopoly,perfect competition',
   economicConcept:
-    'absolute advantage,capital,comparative advantage,consumer surplus,division of labor,economies of scale,elasticity,entrepreneurship,equilibrium,externality,human capital,incentive,labor,labour,land,marginal utility,producer surplus,public good,trade-off,utility',
+    'absolute advantage,adverse selection,barrier to entry,capital,comparative advantage,competitive advantage,consumer surplus,deadweight loss,diminishing returns,division of labor,economies of scale,elasticity,entrepreneurship,equilibrium,externality,human capital,incentive,inferior good,innovation,labor,labour,land,marginal utility,moral hazard,normal good,physical capital,private good,producer surplus,public good,trade-off,utility',
   emotion:
     'anger,anxiety,despair,disgust,envy,fear,frustration,grief,guilt,happiness,hate,hope,jealousy,joy,love,pride,sadness,shame,stress,surprise',
   trait:
     'agreeableness,altruism,compassion,conscientiousness,courage,creativity,empathy,extraversion,honesty,humility,intelligence,introversion,loyalty,neuroticism,openness,prudence,resilience,temperance,wisdom',
   sense: 'hearing,olfaction,proprioception,sight,smell,taste,touch,vision',
   psychologicalConcept:
-    'attachment,attribution,cognitive dissonance,conformity,consciousness,denial,ego,heuristic,id,instinct,motivation,obedience,personality,projection,reflex,repression,schema,self-concept,self-efficacy,self-esteem,stimulus,superego,temperament,unconscious',
+    'arousal,attachment,attribution,circadian rhythm,cognitive dissonance,conditioned response,conditioned stimulus,confirmation bias,conformity,consciousness,defense mechanism,denial,displacement,ego,egocentrism,extrinsic motivation,groupthink,heuristic,id,instinct,intrinsic motivation,locus of control,motivation,obedience,object permanence,personality,projection,rationalization,reflex,repression,schema,self-actualization,self-concept,self-efficacy,self-esteem,stimulus,superego,temperament,unconditioned response,unconditioned stimulus,unconscious',
   language:
     'arabic,chinese,dutch,english,french,german,greek,hebrew,hindi,italian,japanese,latin,mandarin,persian,portuguese,russian,sanskrit,spanish,swahili',
   literaryGenre:
@@ -164,6 +164,7 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
     'aria,ballet,blues,cantata,concerto,fugue,hymn,jazz,opera,oratorio,overture,sonata,symphony,waltz',
   musicalElement:
     'chord,counterpoint,harmony,melody,octave,pitch,rhythm,tempo,timbre',
-  colour: 'black,blue,brown,gray,green,orange,purple,red,violet,white,yellow',
+  colour:
+    'black,blue,brown,gray,green,grey,orange,pink,purple,red,violet,white,yellow',
   massMedium: 'cinema,email,film,internet,radio,social media,television',
 };

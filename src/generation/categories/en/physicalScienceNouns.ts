@@ -4,11 +4,11 @@ export const PHYSICAL_SCIENCE_NOUNS: TermListsByCategory = {
   environmentalProblem:
     'acid rain,acidification,air pollution,climate change,deforestation,desertification,eutrophication,global warming,greenhouse effect,habitat loss,overfishing,overgrazing,ozone depletion,pollution,salinization,smog',
   chemicalElement:
-    'aluminium,aluminum,argon,arsenic,barium,beryllium,boron,bromine,cadmium,calcium,carbon,cesium,chlorine,chromium,cobalt,copper,fluorine,gold,helium,hydrogen,iodine,iron,krypton,lead,lithium,magnesium,manganese,mercury,neon,nickel,nitrogen,oxygen,phosphorus,platinum,plutonium,potassium,radium,radon,silicon,silver,sodium,sulfur,sulphur,tin,titanium,tungsten,uranium,xenon,zinc',
+    'aluminium,aluminum,antimony,argon,arsenic,barium,beryllium,bismuth,boron,bromine,cadmium,caesium,calcium,carbon,cesium,chlorine,chromium,cobalt,copper,fluorine,gallium,germanium,gold,helium,hydrogen,iodine,iron,krypton,lead,lithium,magnesium,manganese,mercury,molybdenum,neon,nickel,nitrogen,oxygen,palladium,phosphorus,platinum,plutonium,polonium,potassium,radium,radon,rubidium,selenium,silicon,silver,sodium,strontium,sulfur,sulphur,thorium,tin,titanium,tungsten,uranium,vanadium,xenon,zinc',
   compound:
-    'acetic acid,acetone,ammonia,benzene,bicarbonate,butane,calcium carbonate,carbon dioxide,carbon monoxide,carbonate,carbonic acid,chloride,ethane,ethanol,ethylene,hydrochloric acid,hydrogen peroxide,hydrogen sulfide,methane,methanol,nitrate,nitric acid,nitrous oxide,oxygen,ozone,phosphate,propane,silica,sodium chloride,sodium hydroxide,sulfate,sulfur dioxide,sulfuric acid,urea,water,water vapor',
+    'acetic acid,acetone,acetylene,ammonia,ammonium,benzene,bicarbonate,butane,calcium carbonate,calcium oxide,carbon dioxide,carbon monoxide,carbonate,carbonic acid,chloride,citric acid,ethane,ethanol,ethene,ethylene,formaldehyde,hydrochloric acid,hydrogen chloride,hydrogen peroxide,hydrogen sulfide,iron oxide,methane,methanol,nitrate,nitric acid,nitric oxide,nitrogen dioxide,nitrous oxide,oxygen,ozone,phenol,phosphate,phosphoric acid,potassium chloride,propane,silica,sodium chloride,sodium hydroxide,sulfate,sulfur dioxide,sulfuric acid,sulphate,sulphur dioxide,sulphuric acid,toluene,urea,water,water vapor,water vapour',
   compoundClass:
-    'acid,alcohol,aldehyde,alkali,alkali metal,alkane,alkene,alkyne,amide,amine,base,carboxylic acid,ester,ether,halogen,hydrocarbon,hydroxide,ketone,metal,metalloid,monomer,noble gas,nonmetal,oxide,polymer,salt,transition metal',
+    'acid,actinide,alcohol,aldehyde,alkali,alkali metal,alkaline earth metal,alkane,alkene,alkyne,amide,amine,base,carboxylic acid,covalent compound,ester,ether,halide,halogen,hydrocarbon,hydroxide,inorganic compound,ionic compound,ketone,lanthanide,metal,metalloid,monomer,noble gas,nonmetal,organic compound,oxide,polymer,salt,strong acid,strong base,transition metal,weak acid,weak base',
   mixture:
     'aerosol,alloy,colloid,compound,emulsion,foam,gel,heterogeneous mixture,homogeneous mixture,pure substance,solution,suspension',
   chemicalAgent:
@@ -27,7 +27,7 @@ export const PHYSICAL_SCIENCE_NOUNS: TermListsByCategory = {
   chemicalSpecies:
     'allotrope,anion,atom,cation,dipole,free radical,ion,isomer,isotope,molecule,nuclide',
   reactionType:
-    'catalysis,combustion,corrosion,decomposition,dehydration synthesis,denaturation,dissociation,electrolysis,esterification,hydrogenation,hydrolysis,ionization,neutralization,oxidation,phosphorylation,polymerization,reduction,substitution,synthesis',
+    'catalysis,combustion,corrosion,decomposition,dehydration synthesis,denaturation,denitrification,dissociation,dissolution,electrolysis,endothermic reaction,esterification,exothermic reaction,hydrogenation,hydrolysis,ionization,methylation,neutralisation,neutralization,nitrification,oxidation,phosphorylation,polymerization,redox reaction,reduction,saponification,substitution,synthesis',
   phaseChange:
     'boiling,condensation,crystallization,deposition,evaporation,freezing,infiltration,melting,precipitation,runoff,solidification,sublimation,transpiration,vaporization',
   physicalProcess:
@@ -46,22 +46,22 @@ export const PHYSICAL_SCIENCE_NOUNS: TermListsByCategory = {
     'cosmic ray,gamma ray,infrared,longitudinal wave,microwave,radio wave,seismic wave,sound wave,transverse wave,ultraviolet,visible light,x-ray',
   bond: 'covalent bond,dispersion force,double bond,glycosidic bond,hydrogen bond,ionic bond,metallic bond,peptide bond,single bond,triple bond,van der waals force',
   weatherPhenomenon:
-    'anticyclone,cloud,cold front,dew,fog,frost,hail,jet stream,lightning,monsoon,rain,rainfall,sleet,snow,storm,thunderstorm,trade wind,warm front,wind',
+    'air mass,anticyclone,breeze,cirrus,cloud,cold front,cumulonimbus,cumulus,dew,drizzle,fog,frost,hail,jet stream,lightning,mist,monsoon,occluded front,rain,rainfall,sleet,snow,storm,stratus,thunderstorm,trade wind,warm front,wind',
   naturalHazard:
     'avalanche,blizzard,cyclone,drought,earthquake,epidemic,eruption,flood,heat wave,hurricane,landslide,pandemic,tornado,tsunami,typhoon,volcanic eruption,wildfire',
   climate:
     'arid climate,continental climate,mediterranean climate,oceanic climate,polar climate,temperate climate,tropical climate',
   physicalQuantity:
-    'acceleration,altitude,amplitude,angular momentum,atomic mass,atomic number,blood pressure,capacitance,cardiac output,charge,concentration,current,density,displacement,distance,electric charge,electric current,electric field,energy,enthalpy,entropy,force,frequency,half-life,heart rate,heat capacity,humidity,impulse,inductance,inertia,intensity,luminosity,magnetic field,mass,mass number,molar mass,molarity,momentum,ph,power,pressure,resistance,salinity,specific heat,speed,stroke volume,temperature,torque,velocity,voltage,volume,wavelength,weight,work',
+    'acceleration,action potential,albedo,altitude,amplitude,angular momentum,angular velocity,atmospheric pressure,atomic mass,atomic number,atomic radius,blood pressure,capacitance,cardiac output,charge,concentration,current,density,displacement,distance,efficiency,electric charge,electric current,electric field,electric potential,energy,enthalpy,entropy,equilibrium constant,focal length,force,frequency,half-life,heart rate,heat capacity,humidity,impedance,impulse,inductance,inertia,intensity,latent heat,luminosity,magnetic field,magnetic flux,mass,mass number,molality,molar mass,molarity,momentum,osmotic pressure,oxidation state,partial pressure,ph,potential difference,power,pressure,reaction rate,refractive index,resistance,resistivity,resting potential,salinity,specific heat,speed,stroke volume,temperature,tidal volume,torque,vapor pressure,velocity,voltage,volume,wave speed,wavelength,weight,work',
   materialProperty:
     'acidity,adhesion,boiling point,cohesion,conductivity,ductility,elasticity,electronegativity,freezing point,hardness,ionization energy,luster,malleability,melting point,permeability,polarity,porosity,reactivity,solubility,surface tension,toxicity,viscosity',
-  unit: 'acre,ampere,bit,byte,calorie,centimeter,coulomb,decibel,gallon,gigabyte,gram,hectare,hertz,inch,joule,kelvin,kilobyte,kilogram,kilometer,kilowatt,light-year,liter,litre,megabyte,meter,metre,micrometer,mile,milligram,milliliter,millimeter,mole,nanometer,newton,ohm,ounce,pascal,ton,tonne,volt,watt',
+  unit: 'acre,ampere,becquerel,bit,byte,calorie,centimeter,centimetre,coulomb,decibel,electronvolt,farad,gallon,gigabyte,gram,hectare,hertz,inch,joule,kelvin,kilobyte,kilogram,kilojoule,kilometer,kilometre,kilowatt,light-year,liter,litre,megabyte,meter,metre,micrometer,micrometre,mile,milligram,milliliter,millimeter,millimetre,mole,nanometer,nanometre,newton,ohm,ounce,parsec,pascal,ton,tonne,volt,watt',
   timeUnit:
     'century,day,decade,hour,millennium,millisecond,minute,month,second,week,year',
   instrument:
     'ammeter,astrolabe,barometer,beaker,burette,calorimeter,centrifuge,compass,electron microscope,flask,light microscope,microscope,oscilloscope,pipette,radar,seismograph,sextant,sonar,spectrometer,stethoscope,telescope,test tube,thermometer,voltmeter',
   machine:
-    'cotton gin,engine,gear,generator,inclined plane,lever,loom,motor,piston,printing press,pulley,pump,reactor,refrigerator,robot,solar panel,spinning jenny,steam engine,telegraph,telephone,turbine,windmill',
+    'boiler,compressor,cotton gin,cotton mill,dynamo,electric motor,engine,furnace,gear,generator,heat pump,inclined plane,internal combustion engine,lever,loom,motor,piston,printing press,pulley,pump,reactor,refrigerator,robot,solar panel,spinning jenny,steam engine,telegraph,telephone,turbine,waterwheel,windmill',
   electricalComponent:
     'amplifier,anode,battery,capacitor,cathode,coil,conductor,diode,electrode,electromagnet,fuse,inductor,insulator,magnet,resistor,semiconductor,sensor,transformer,transistor,wire',
   opticalComponent:
@@ -70,7 +70,7 @@ export const PHYSICAL_SCIENCE_NOUNS: TermListsByCategory = {
   vehicle:
     'aircraft,airplane,automobile,bicycle,boat,bus,canoe,car,caravel,chariot,helicopter,locomotive,rocket,ship,spacecraft,steamboat,submarine,tank,train,truck,wagon',
   landform:
-    'archipelago,basin,beach,caldera,canyon,cape,cave,cliff,coast,continental shelf,crater,delta,dune,fault,floodplain,glacier,gorge,hill,island,isthmus,meander,mid-ocean ridge,moraine,mountain,peninsula,plain,plateau,rift valley,trench,valley,volcano',
+    'abyssal plain,alluvial fan,anticline,archipelago,atoll,basin,beach,butte,caldera,canyon,cape,cave,cirque,cliff,coast,continental shelf,crater,delta,drumlin,dune,esker,fault,floodplain,foothill,geyser,glacier,gorge,highland,hill,island,isthmus,lowland,meander,mesa,mid-ocean ridge,moraine,mountain,mountain range,peninsula,plain,plateau,ridge,rift valley,seamount,shield volcano,sinkhole,spit,stratovolcano,syncline,trench,valley,volcano,watershed',
   bodyOfWater:
     'aquifer,bay,estuary,fjord,groundwater,gulf,lagoon,lake,ocean,pond,reservoir,river,sea,strait,stream,tributary,waterfall',
   biome:

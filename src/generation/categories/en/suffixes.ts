@@ -17,6 +17,7 @@ export const SUFFIXES: TermListsByCategory = {
   cellularProcess: 'cytosis',
   medicalProcedure: 'ectomy,ostomy,otomy,plasty,therapy',
   labTechnique: 'metry,scopy',
+  unit: 'ometre',
   instrument: 'ometer,scope',
   scholar: 'ologist',
   ideology: 'ism',

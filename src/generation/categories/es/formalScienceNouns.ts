@@ -20,7 +20,7 @@ export const FORMAL_SCIENCE_NOUNS: TermListsByCategory = {
   geometricElement:
     'abscisa,arista,asíntota,bisectriz,cateto,cuerda,diagonal,eje,hipotenusa,mediatriz,ordenada,plano,recta,secante,segmento,tangente,vértice',
   mathematicalObject:
-    'binomio,cociente,coeficiente,constante,coseno,denominador,derivada,determinante,divisor,ecuación,escalar,exponente,función lineal,incógnita,inecuación,integral,logaritmo,matriz,monomio,múltiplo,numerador,polinomio,raíz cuadrada,seno,subconjunto,variable,vector',
+    'binomio,cociente,coeficiente,constante,coseno,denominador,derivada,determinante,discriminante,distribución binomial,distribución normal,divisor,ecuación,ecuación diferencial,ecuación lineal,escalar,exponente,factorial,función cuadrática,función exponencial,función lineal,incógnita,inecuación,integral,logaritmo,matriz,monomio,múltiplo,numerador,polinomio,primitiva,raíz cuadrada,seno,subconjunto,variable,variable aleatoria,vector',
   numberType:
     'decimal,fracción,número complejo,número entero,número irracional,número natural,número primo,número racional,número real',
   logicalConcept:
@@ -34,7 +34,7 @@ export const FORMAL_SCIENCE_NOUNS: TermListsByCategory = {
   dataStructure:
     'árbol binario,array,arreglo,booleano,cola,grafo,lista enlazada,pila,puntero,tabla hash,tupla',
   programmingConcept:
-    'abstracción,algoritmo,bucle,código fuente,código máquina,constructor,encapsulamiento,herencia,hilo,interbloqueo,interfaz,iteración,parámetro,polimorfismo,recursividad,semáforo,subrutina,variable',
+    'abstracción,algoritmo,bucle,código fuente,código máquina,concurrencia,constructor,encapsulamiento,herencia,hilo,interbloqueo,interfaz,iteración,módulo,operador,operando,parámetro,polimorfismo,recursividad,semáforo,subrutina,variable',
   databaseConcept:
     'atributo,clave foránea,clave primaria,consulta,entidad,fila,registro,transacción',
   networkConcept:

@@ -8,9 +8,9 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   commodity:
     'algodón,azúcar,especia,ganado,grano,guano,opio,salitre,seda,textil',
   socialProcess:
-    'aculturación,asimilación,automatización,emigración,envejecimiento,especialización,estratificación,evangelización,éxodo rural,gentrificación,globalización,industrialización,inmigración,integración,mecanización,mestizaje,migración,modernización,movilidad social,repoblación,romanización,secularización,sedentarización,socialización,urbanización',
+    'aculturación,alfabetización,asimilación,automatización,desindustrialización,deslocalización,despoblación,digitalización,emigración,envejecimiento,especialización,estratificación,evangelización,éxodo rural,gentrificación,globalización,industrialización,inmigración,integración,mecanización,mestizaje,migración,modernización,movilidad social,repoblación,romanización,secularización,sedentarización,socialización,terciarización,transición demográfica,urbanización',
   politicalProcess:
-    'abdicación,abolición,anexión,apaciguamiento,censura,centralización,colonización,democratización,desamortización,desarme,descentralización,descolonización,distensión,elecciones,emancipación,independencia,investidura,moción de censura,plebiscito,ratificación,referéndum,reforma agraria,secesión,unificación,veto',
+    'abdicación,abolición,anexión,apaciguamiento,censura,centralización,colonización,democratización,desamortización,desarme,descentralización,descolonización,diplomacia,distensión,elecciones,emancipación,independencia,investidura,moción de censura,movilización,plebiscito,promulgación,propaganda,ratificación,referéndum,reforma agraria,rendición,reunificación,secesión,turnismo,unificación,veto',
   cognitiveProcess:
     'almacenamiento,aprendizaje,atención,codificación,condicionamiento,condicionamiento clásico,condicionamiento operante,habituación,imaginación,imitación,intuición,memoria,memoria a corto plazo,memoria a largo plazo,memoria de trabajo,memoria episódica,memoria procedimental,memoria semántica,memoria sensorial,olvido,pensamiento,percepción,razonamiento,refuerzo,refuerzo negativo,refuerzo positivo,sensación',
   legalProcedure:
@@ -24,11 +24,11 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   sport:
     'ajedrez,atletismo,baloncesto,béisbol,boxeo,ciclismo,fútbol,gimnasia,golf,natación,rugby,tenis,voleibol',
   economicIndicator:
-    'ahorro,balanza comercial,balanza de pagos,consumo,cuota de mercado,demanda,demanda agregada,deuda pública,exportación,gasto público,importación,inversión,oferta,oferta agregada,oferta monetaria,poder adquisitivo,precio,productividad,producto interior bruto,producto interno bruto,renta nacional,renta per cápita,tasa de desempleo,tasa de interés,tasa de paro,tipo de cambio,tipo de interés',
+    'ahorro,balanza comercial,balanza de pagos,cantidad demandada,cantidad ofrecida,competitividad,consumo,cuota de mercado,déficit público,demanda,demanda agregada,deuda pública,exportación,gasto público,importación,inversión,nivel de precios,nivel de vida,oferta,oferta agregada,oferta monetaria,poder adquisitivo,precio,precio de equilibrio,productividad,producto interior bruto,producto interno bruto,renta disponible,renta nacional,renta per cápita,tasa de desempleo,tasa de interés,tasa de paro,tipo de cambio,tipo de interés',
   demographicIndicator:
     'crecimiento natural,crecimiento vegetativo,densidad de población,esperanza de vida,fecundidad,incidencia,morbilidad,mortalidad,mortalidad infantil,natalidad,prevalencia,saldo migratorio,tasa de mortalidad,tasa de natalidad',
   accountingItem:
-    'activo,amortización,beneficio,coste,coste de oportunidad,coste fijo,coste marginal,coste variable,costo,costo de oportunidad,costo fijo,costo marginal,costo variable,depreciación,deuda,flujo de caja,ganancia,gasto,ingreso,ingreso marginal,inventario,liquidez,pasivo,patrimonio,patrimonio neto,pérdida,rentabilidad,solvencia',
+    'activo,amortización,beneficio,capital social,coste,coste de oportunidad,coste fijo,coste marginal,coste medio,coste total,coste variable,costo,costo de oportunidad,costo fijo,costo marginal,costo medio,costo total,costo variable,depreciación,deuda,flujo de caja,fondo de maniobra,ganancia,gasto,ingreso,ingreso marginal,ingreso total,inventario,liquidez,pasivo,patrimonio,patrimonio neto,pérdida,rentabilidad,solvencia',
   tax: 'alcabala,arancel,diezmo,impuesto de sociedades,impuesto directo,impuesto indirecto,impuesto sobre la renta,peaje,tributo',
   payment:
     'alquiler,dividendo,honorario,indemnización,interés,jornal,pensión,prima,regalía,remesa,renta,salario,salario mínimo,sueldo',
@@ -63,9 +63,9 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   ceremony:
     'ayuno,bautismo,boda,comunión,coronación,entierro,eucaristía,funeral,misa,peregrinación,sacrificio',
   officeOrTitle:
-    'alcalde,cacique,califa,canciller,caudillo,concejal,conde,cónsul,corregidor,dictador,diputado,duque,embajador,emir,emperador,emperatriz,faraón,gobernador,marqués,ministro,monarca,presidente,primer ministro,príncipe,regente,reina,rey,senador,sultán,tribuno,valido,vicepresidente,virrey,zar',
+    'adelantado,alcalde,cacique,califa,canciller,caudillo,concejal,conde,cónsul,corregidor,cuestor,dictador,diplomático,diputado,duque,edil,embajador,emir,emperador,emperatriz,faraón,gobernador,intendente,legislador,marqués,ministro,monarca,oidor,prefecto,presidente,pretor,primer ministro,príncipe,regente,reina,rey,senador,sultán,tribuno,valido,vicepresidente,virrey,zar',
   occupation:
-    'agricultor,artesano,banquero,carpintero,cirujano,comerciante,contable,enfermera,enfermero,escriba,explorador,farmacéutico,funcionario,ganadero,herrero,ingeniero,maestro,marinero,médico,mercader,minero,navegante,periodista,pescador,profesor,programador,terapeuta',
+    'agricultor,albañil,alfarero,aprendiz,artesano,banquero,carpintero,cirujano,comerciante,contable,dentista,enfermera,enfermero,escriba,explorador,farmacéutico,funcionario,ganadero,herrero,ingeniero,maestro,marinero,médico,mercader,minero,navegante,panadero,pastor,periodista,pescador,piloto,profesor,programador,psiquiatra,sastre,tendero,terapeuta,veterinario',
   scholar:
     'antropólogo,arqueólogo,astrónomo,biólogo,economista,filósofo,físico,geógrafo,geólogo,historiador,lingüista,matemático,psicólogo,químico,sociólogo,teólogo',
   artist:
@@ -83,7 +83,7 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   people:
     'africano,árabe,asirio,ateniense,azteca,babilonio,bereber,bizantino,británico,cartaginés,celta,egipcio,eslavo,espartano,estadounidense,etrusco,europeo,fenicio,franco,galo,germano,godo,griego,guaraní,huno,ibero,íbero,inca,mapuche,maya,mexica,mongol,normando,olmeca,ostrogodo,otomano,persa,romano,sajón,suevo,sumerio,tolteca,turco,vándalo,vikingo,visigodo',
   socialClass:
-    'aristocracia,burguesía,campesinado,campesino,clase alta,clase media,clase obrera,clero,criollo,élite,esclavo,hidalgo,jornalero,mestizo,noble,nobleza,obrero,patricio,plebeyo,proletariado,señor feudal,siervo,tercer estado,terrateniente,vasallo',
+    'aristocracia,burguesía,campesinado,campesino,clase alta,clase baja,clase media,clase obrera,clero,criollo,élite,encomendero,esclavo,hacendado,hidalgo,jornalero,latifundista,liberto,mestizo,mulato,noble,nobleza,obrero,patricio,peninsular,plebeyo,proletariado,pueblo llano,señor feudal,siervo,tercer estado,terrateniente,vasallo',
   socialGroup:
     'casta,clan,colono,contracultura,etnia,familia,familia extensa,familia nuclear,grupo primario,grupo secundario,hogar,indígena,inmigrante,minoría,nómada,refugiado,subcultura,tribu',
   politicalGroup:
@@ -111,15 +111,15 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   philosophy:
     'determinismo,dualismo,empirismo,epicureísmo,escepticismo,escolástica,estoicismo,existencialismo,fenomenología,hedonismo,humanismo,idealismo,materialismo,nihilismo,positivismo,pragmatismo,racionalismo,relativismo,utilitarismo,vitalismo',
   theory:
-    'cognitivismo,conductismo,constructivismo,creacionismo,darwinismo,estructuralismo,fijismo,funcionalismo,geocentrismo,heliocentrismo,interaccionismo simbólico,keynesianismo,lamarckismo,monetarismo,psicoanálisis,relatividad,tectónica de placas,teoría atómica,teoría celular',
+    'catastrofismo,cognitivismo,conductismo,constructivismo,creacionismo,darwinismo,estructuralismo,fijismo,funcionalismo,generación espontánea,geocentrismo,heliocentrismo,interaccionismo simbólico,keynesianismo,lamarckismo,monetarismo,neodarwinismo,psicoanálisis,relatividad,tectónica de placas,teoría atómica,teoría celular,teoría cinética,teoría cuántica,teoría de juegos,teoría endosimbiótica',
   governmentForm:
     'absolutismo,anarquía,aristocracia,autocracia,autoritarismo,confederación,democracia,democracia directa,democracia representativa,despotismo ilustrado,dictadura,federación,monarquía,monarquía absoluta,monarquía constitucional,monarquía parlamentaria,oligarquía,república,teocracia,tiranía,totalitarismo',
   economicSystem:
-    'capitalismo,economía de mercado,economía mixta,economía planificada,encomienda,feudalismo,fisiocracia,mercantilismo,mita,socialismo,trueque',
+    'capitalismo,economía de mercado,economía mixta,economía planificada,encomienda,feudalismo,fisiocracia,latifundio,mercantilismo,minifundio,mita,socialismo,trueque',
   artMovement:
     'barroco,clasicismo,conceptismo,costumbrismo,cubismo,culteranismo,dadaísmo,expresionismo,fauvismo,futurismo,gótico,impresionismo,manierismo,minimalismo,modernismo,naturalismo,neoclasicismo,posmodernismo,realismo,realismo mágico,rococó,románico,romanticismo,simbolismo,surrealismo,ultraísmo',
   discipline:
-    'álgebra,anatomía,antropología,aritmética,arqueología,arquitectura,astronomía,biología,bioquímica,botánica,cartografía,ciencia política,cinemática,demografía,dinámica,ecología,economía,epistemología,estadística,estética,ética,filosofía,física,fisiología,fonética,genética,geografía,geología,geometría,gramática,historia,informática,ingeniería,inteligencia artificial,lingüística,literatura,lógica,macroeconomía,matemáticas,mecánica,mecánica cuántica,medicina,metafísica,microeconomía,música,neurociencia,óptica,pedagogía,psicología,química,retórica,semántica,sintaxis,sociología,taxonomía,teología,termodinámica,trigonometría,zoología',
+    'álgebra,anatomía,antropología,aritmética,arqueología,arquitectura,astrofísica,astronomía,biología,bioquímica,botánica,cardiología,cartografía,ciencia política,cinemática,cosmología,criminología,criptografía,demografía,dinámica,ecología,economía,epidemiología,epistemología,estadística,estética,ética,farmacología,filosofía,física,fisiología,fonética,genética,geografía,geología,geometría,gramática,historia,informática,ingeniería,inmunología,inteligencia artificial,lingüística,literatura,lógica,macroeconomía,matemática,matemáticas,mecánica,mecánica cuántica,medicina,metafísica,meteorología,microbiología,microeconomía,morfología,música,neurociencia,neurología,oceanografía,óptica,paleontología,pedagogía,psicología,psiquiatría,química,química orgánica,retórica,robótica,semántica,sintaxis,sociología,taxonomía,teología,termodinámica,trigonometría,zoología',
   legalField:
     'derecho administrativo,derecho canónico,derecho civil,derecho constitucional,derecho internacional,derecho laboral,derecho mercantil,derecho natural,derecho penal,derecho positivo,derecho privado,derecho público,derecho romano',
   economicSector:
@@ -131,11 +131,11 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   punishment:
     'cadena perpetua,deportación,destierro,encarcelamiento,excomunión,exilio,inhabilitación,multa,pena de muerte,tortura',
   legalConcept:
-    'capacidad jurídica,consentimiento,dolo,incumplimiento,inmunidad,jurisdicción,jurisprudencia,legítima defensa,negligencia,nulidad,patria potestad,persona física,persona jurídica,posesión,prescripción,presunción de inocencia,responsabilidad civil,tutela,usufructo',
+    'caducidad,capacidad jurídica,consentimiento,cosa juzgada,custodia,dolo,fuerza mayor,incumplimiento,inmunidad,jurisdicción,jurisprudencia,legítima defensa,negligencia,nuda propiedad,nulidad,patria potestad,persona física,persona jurídica,posesión,prescripción,presunción de inocencia,responsabilidad civil,retroactividad,tutela,usufructo',
   politicalPrinciple:
     'autodeterminación,autonomía,autoridad,contrato social,división de poderes,estado de derecho,federalismo,fraternidad,hegemonía,igualdad,justicia,laicidad,legalidad,legitimidad,libertad,neutralidad,pluralismo,separación de poderes,soberanía,soberanía nacional,soberanía popular,solidaridad',
   socialConcept:
-    'alienación,anomia,control social,costumbre,cultura,estatus,estereotipo,estigma,etnocentrismo,género,identidad,matrimonio,monogamia,norma,parentesco,patriarcado,poligamia,prestigio,raza,relativismo cultural,rol,sanción,tabú,tradición',
+    'alienación,anomia,capital cultural,choque cultural,control social,costumbre,cultura,estatus,estereotipo,estigma,estructura social,etnocentrismo,género,hecho social,identidad,jerarquía,matrimonio,meritocracia,monogamia,norma,parentesco,patriarcado,poligamia,prestigio,raza,relativismo cultural,rol,sanción,tabú,tradición',
   religiousConcept:
     'alma,dharma,fe,gracia,indulgencia,infierno,karma,nirvana,paraíso,pecado,predestinación,purgatorio,redención,reencarnación,resurrección,revelación,salvación',
   financialInstrument:
@@ -143,18 +143,18 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   marketForm:
     'cártel,competencia imperfecta,competencia monopolística,competencia perfecta,duopolio,monopolio,monopolio natural,monopsonio,oligopolio',
   economicConcept:
-    'bien público,capital,capital humano,división del trabajo,economías de escala,elasticidad,equilibrio,externalidad,incentivo,mano de obra,plusvalía,trabajo,utilidad,utilidad marginal,valor añadido,ventaja absoluta,ventaja comparativa',
+    'barrera de entrada,bien complementario,bien inferior,bien normal,bien público,bien sustitutivo,capital,capital humano,división del trabajo,economías de escala,elasticidad,equilibrio,excedente del consumidor,excedente del productor,externalidad,incentivo,innovación,mano de obra,plusvalía,rendimientos decrecientes,trabajo,utilidad,utilidad marginal,valor añadido,ventaja absoluta,ventaja comparativa,ventaja competitiva',
   emotion:
     'alegría,amor,angustia,ansiedad,asco,celos,culpa,envidia,esperanza,estrés,felicidad,frustración,ira,miedo,odio,orgullo,sorpresa,tristeza,vergüenza',
   trait:
     'altruismo,amabilidad,asertividad,compasión,creatividad,empatía,extraversión,honestidad,humildad,inteligencia,introversión,lealtad,neuroticismo,prudencia,resiliencia,sabiduría,templanza,tolerancia,valentía',
   sense: 'audición,gusto,oído,olfato,propiocepción,tacto,visión,vista',
   psychologicalConcept:
-    'actitud,apego,atribución,autoconcepto,autoeficacia,autoestima,conciencia,conformidad,disonancia cognitiva,ego,estímulo,inconsciente,instinto,motivación,obediencia,personalidad,proyección,pulsión,reflejo,represión,superyó,temperamento',
+    'actitud,apego,atribución,autoconcepto,autoeficacia,autoestima,autorrealización,conciencia,conformidad,disonancia cognitiva,ego,egocentrismo,estímulo,estímulo condicionado,estímulo incondicionado,inconsciente,instinto,libido,mecanismo de defensa,motivación,motivación extrínseca,motivación intrínseca,obediencia,personalidad,proyección,pulsión,reflejo,represión,respuesta condicionada,ritmo circadiano,superyó,temperamento',
   language:
     'aimara,alemán,árabe,castellano,catalán,chino,español,euskera,francés,gallego,griego,guaraní,hebreo,hindi,inglés,italiano,japonés,latín,náhuatl,portugués,quechua,ruso,sánscrito',
   literaryGenre:
-    'autobiografía,biografía,cantar de gesta,comedia,crónica,cuento,drama,égloga,elegía,ensayo,entremés,épica,epopeya,fábula,leyenda,lírica,mito,narrativa,novela,novela picaresca,oda,parodia,poema,poesía,prosa,romance,sainete,sátira,soneto,teatro,tragedia',
+    'auto sacramental,autobiografía,biografía,cantar de gesta,comedia,copla,crónica,cuento,drama,égloga,elegía,ensayo,entremés,épica,epístola,epopeya,fábula,farsa,jarcha,leyenda,lírica,mito,narrativa,novela,novela picaresca,oda,parodia,poema,poesía,prosa,romance,sainete,sátira,soneto,teatro,tragedia,villancico',
   rhetoricalDevice:
     'alegoría,aliteración,anáfora,antítesis,asíndeton,elipsis,epíteto,eufemismo,hipérbaton,hipérbole,ironía,metáfora,metonimia,onomatopeya,oxímoron,paralelismo,personificación,polisíndeton,prosopopeya,símil,sinécdoque,sinestesia',
   narrativeElement:

@@ -20,7 +20,7 @@ export const FORMAL_SCIENCE_NOUNS: TermListsByCategory = {
   geometricElement:
     'abscisse,arc,arête,asymptote,axe,bissectrice,corde,diagonale,droite,hypoténuse,médiatrice,ordonnée,sécante,segment,sommet,tangente',
   mathematicalObject:
-    'coefficient,constante,cosinus,dénominateur,dérivée,déterminant,discriminant,diviseur,équation,exponentielle,exposant,fonction affine,fonction linéaire,inconnue,inéquation,intégrale,logarithme,matrice,numérateur,polynôme,primitive,quotient,racine carrée,scalaire,sinus,somme,sous-ensemble,variable,vecteur',
+    'antécédent,coefficient,constante,cosinus,dénominateur,dérivée,déterminant,discriminant,diviseur,équation,équation différentielle,exponentielle,exposant,factorielle,fonction affine,fonction linéaire,inconnue,inéquation,intégrale,intervalle,logarithme,loi binomiale,loi normale,matrice,numérateur,polynôme,primitive,produit scalaire,quotient,racine carrée,scalaire,sinus,somme,sous-ensemble,suite arithmétique,suite géométrique,variable,variable aléatoire,vecteur',
   numberType:
     'entier naturel,entier relatif,fraction,nombre complexe,nombre décimal,nombre entier,nombre irrationnel,nombre premier,nombre rationnel,nombre réel',
   logicalConcept:
@@ -34,7 +34,7 @@ export const FORMAL_SCIENCE_NOUNS: TermListsByCategory = {
   dataStructure:
     'arbre binaire,booléen,chaîne de caractères,file,graphe,liste chaînée,pile,pointeur,table de hachage,tuple',
   programmingConcept:
-    'abstraction,algorithme,boucle,code source,constructeur,encapsulation,héritage,interblocage,interface,itération,langage machine,paramètre,polymorphisme,récursivité,sémaphore,variable',
+    'abstraction,affectation,algorithme,boucle,code source,constructeur,encapsulation,héritage,interblocage,interface,itération,langage machine,module,opérande,opérateur,paramètre,polymorphisme,récursivité,sémaphore,sous-programme,variable',
   databaseConcept:
     'attribut,clé étrangère,clé primaire,enregistrement,entité,index,jointure,requête,transaction',
   networkConcept:

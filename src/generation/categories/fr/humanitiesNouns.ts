@@ -8,9 +8,9 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   commodity:
     'bétail,coton,épice,fourrure,grain,minerai,opium,soie,sucre,textile',
   socialProcess:
-    'acculturation,assimilation,automatisation,christianisation,désindustrialisation,émigration,exode rural,gentrification,immigration,industrialisation,intégration,littoralisation,mécanisation,métissage,métropolisation,migration,mobilité sociale,modernisation,mondialisation,périurbanisation,reproduction sociale,romanisation,sécularisation,sédentarisation,socialisation,spécialisation,stratification,tertiarisation,urbanisation,vieillissement',
+    'acculturation,alphabétisation,assimilation,automatisation,christianisation,déclassement,dépeuplement,désindustrialisation,émigration,étalement urbain,exode rural,gentrification,immigration,individualisation,industrialisation,intégration,littoralisation,massification,mécanisation,métissage,métropolisation,migration,mobilité sociale,modernisation,mondialisation,moyennisation,numérisation,périurbanisation,reproduction sociale,romanisation,sécularisation,sédentarisation,socialisation,socialisation primaire,socialisation secondaire,spécialisation,stratification,tertiarisation,transition démographique,urbanisation,vieillissement',
   politicalProcess:
-    'abdication,abolition,annexion,censure,centralisation,cohabitation,collaboration,colonisation,conscription,décentralisation,décolonisation,déconcentration,démocratisation,désarmement,détente,élection,émancipation,endiguement,indépendance,motion de censure,plébiscite,promulgation,propagande,ratification,référendum,réunification,sécession,unification,veto',
+    'abdication,abolition,abstention,alternance,annexion,capitulation,censure,centralisation,coexistence pacifique,cohabitation,collaboration,colonisation,conscription,décentralisation,décolonisation,déconcentration,démocratisation,désarmement,détente,diplomatie,élection,émancipation,endiguement,épuration,indépendance,mobilisation,motion de censure,plébiscite,promulgation,propagande,ratification,réarmement,référendum,réunification,sécession,unification,veto',
   cognitiveProcess:
     'apprentissage,attention,conditionnement,conditionnement classique,conditionnement opérant,encodage,habituation,imagination,imitation,intuition,mémoire,mémoire à court terme,mémoire à long terme,mémoire de travail,mémoire épisodique,mémoire procédurale,mémoire sémantique,mémoire sensorielle,oubli,pensée,perception,raisonnement,renforcement,sensation',
   legalProcedure:
@@ -24,11 +24,11 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   sport:
     'athlétisme,basket-ball,boxe,cyclisme,escrime,football,golf,gymnastique,handball,natation,rugby,ski,tennis',
   economicIndicator:
-    "balance commerciale,balance des paiements,compétitivité,consommation,demande,dépense publique,dette publique,épargne,exportation,importation,investissement,masse monétaire,niveau de vie,offre,part de marché,pouvoir d'achat,prix,productivité,produit intérieur brut,revenu national,taux d'intérêt,taux de change,taux de chômage,taux de croissance",
+    "balance commerciale,balance des paiements,compétitivité,consommation,déficit public,demande,demande globale,dépense publique,dette publique,épargne,exportation,importation,indice des prix,investissement,masse monétaire,niveau de vie,offre,part de marché,pouvoir d'achat,prix,prix d'équilibre,productivité,produit intérieur brut,revenu disponible,revenu national,taux d'activité,taux d'inflation,taux d'intérêt,taux de change,taux de chômage,taux de croissance,taux directeur",
   demographicIndicator:
     'accroissement naturel,densité de population,espérance de vie,fécondité,incidence,morbidité,mortalité,mortalité infantile,natalité,prévalence,solde migratoire,solde naturel,taux de mortalité,taux de natalité',
   accountingItem:
-    "actif,amortissement,bénéfice,capitaux propres,chiffre d'affaires,coût,coût d'opportunité,coût fixe,coût marginal,coût variable,créance,dépense,dette,liquidité,passif,patrimoine,perte,profit,recette,rentabilité,revenu,solvabilité,stock,trésorerie,valeur ajoutée",
+    "actif,amortissement,bénéfice,capitaux propres,chiffre d'affaires,consommation intermédiaire,coût,coût d'opportunité,coût fixe,coût marginal,coût moyen,coût total,coût variable,créance,dépense,dette,excédent brut d'exploitation,fonds de roulement,immobilisation,liquidité,passif,patrimoine,perte,profit,recette,rentabilité,résultat net,revenu,solvabilité,stock,trésorerie,valeur ajoutée",
   tax: 'cens,corvée,cotisation sociale,dîme,droit de douane,gabelle,impôt direct,impôt indirect,impôt sur le revenu,impôt sur les sociétés,péage,taxe foncière,tribut',
   payment:
     'allocation,dividende,honoraires,indemnité,intérêt,loyer,pension,prime,redevance,rente,salaire,salaire minimum',
@@ -62,9 +62,9 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   ceremony:
     'adoubement,baptême,communion,couronnement,eucharistie,funérailles,jeûne,messe,pèlerinage,prière,sacre,sacrifice',
   officeOrTitle:
-    'ambassadeur,bailli,calife,chancelier,comte,consul,député,dictateur,duc,émir,empereur,gouverneur,impératrice,intendant,maire,marquis,ministre,monarque,pharaon,préfet,premier ministre,président,président de la république,prince,régent,reine,roi,sénateur,stratège,sultan,tribun,tsar,vice-roi',
+    'ambassadeur,archonte,bailli,calife,chancelier,comte,connétable,consul,député,dictateur,diplomate,doge,duc,édile,émir,empereur,garde des sceaux,gouverneur,impératrice,intendant,législateur,maire,marquis,ministre,monarque,pharaon,préfet,premier ministre,président,président de la république,préteur,prince,questeur,régent,reine,roi,sénateur,sénéchal,stratège,sultan,tribun,tsar,vice-roi,vizir',
   occupation:
-    'agriculteur,artisan,banquier,charpentier,chirurgien,commerçant,comptable,éleveur,enseignant,explorateur,fonctionnaire,forgeron,infirmier,infirmière,ingénieur,instituteur,journaliste,marchand,marin,médecin,mineur,pêcheur,pharmacien,professeur,programmeur,scribe,thérapeute,tisserand',
+    'agriculteur,apprenti,artisan,banquier,berger,boulanger,charpentier,chirurgien,commerçant,comptable,dentiste,éleveur,enseignant,explorateur,fonctionnaire,forgeron,infirmier,infirmière,ingénieur,instituteur,journaliste,laboureur,maçon,marchand,marin,médecin,mineur,négociant,pêcheur,pharmacien,potier,professeur,programmeur,psychiatre,sage-femme,scribe,tailleur,technicien,thérapeute,tisserand,vétérinaire,vigneron',
   scholar:
     'anthropologue,archéologue,astronome,biologiste,chimiste,économiste,géographe,géologue,historien,linguiste,mathématicien,philosophe,physicien,psychologue,sociologue,théologien',
   artist:
@@ -79,8 +79,10 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
     'acheteur,actionnaire,associé,client,concurrent,consommateur,contribuable,créancier,débiteur,détaillant,employé,employeur,emprunteur,entrepreneur,épargnant,fournisseur,grossiste,investisseur,locataire,ménage,prêteur,producteur,propriétaire,salarié,travailleur,vendeur',
   relative:
     'conjoint,cousin,épouse,époux,fille,fils,frère,grand-mère,grand-père,mari,mère,neveu,oncle,père,petit-fils,sœur,tante',
+  people:
+    'amérindien,athénien,aztèque,celte,gaulois,germain,inca,maya,romain,spartiate,viking',
   socialClass:
-    'aristocratie,bourgeois,bourgeoisie,classe moyenne,classe ouvrière,clergé,élite,esclave,métèque,noble,noblesse,ouvrier,patricien,paysan,paysannerie,plébéien,prolétariat,roturier,seigneur,serf,suzerain,tiers état,tiers-état,vassal',
+    'affranchi,aristocrate,aristocratie,bourgeois,bourgeoisie,classe moyenne,classe ouvrière,classe populaire,clergé,élite,esclave,métayer,métèque,noble,noblesse,notable,ouvrier,patricien,paysan,paysannerie,plébéien,prolétaire,prolétariat,roturier,seigneur,serf,suzerain,tiers état,tiers-état,vassal,vilain',
   socialGroup:
     'caste,clan,colon,contre-culture,diaspora,ethnie,famille,famille élargie,famille nucléaire,groupe de pairs,groupe de référence,groupe primaire,immigré,indigène,migrant,minorité,nomade,réfugié,sous-culture,tribu',
   politicalGroup:
@@ -108,7 +110,7 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   philosophy:
     'déterminisme,dualisme,empirisme,épicurisme,existentialisme,hédonisme,humanisme,idéalisme,matérialisme,nihilisme,phénoménologie,positivisme,pragmatisme,rationalisme,relativisme,scepticisme,scolastique,stoïcisme,utilitarisme',
   theory:
-    'béhaviorisme,cognitivisme,constructivisme,créationnisme,darwinisme,fixisme,fonctionnalisme,géocentrisme,héliocentrisme,holisme,interactionnisme,keynésianisme,lamarckisme,monétarisme,psychanalyse,relativité,structuralisme,tectonique des plaques,théorie cellulaire',
+    "béhaviorisme,catastrophisme,cognitivisme,constructivisme,créationnisme,darwinisme,fixisme,fonctionnalisme,génération spontanée,géocentrisme,héliocentrisme,holisme,individualisme méthodologique,interactionnisme,keynésianisme,lamarckisme,monétarisme,psychanalyse,relativité,relativité générale,relativité restreinte,structuralisme,tectonique des plaques,théorie cellulaire,théorie de l'évolution,théorie des jeux",
   governmentForm:
     'absolutisme,anarchie,aristocratie,autocratie,autoritarisme,confédération,démocratie,démocratie directe,démocratie représentative,despotisme,dictature,fédération,monarchie,monarchie absolue,monarchie constitutionnelle,monarchie parlementaire,oligarchie,régime parlementaire,régime présidentiel,république,théocratie,totalitarisme,tyrannie',
   economicSystem:
@@ -116,7 +118,7 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   artMovement:
     'art gothique,art nouveau,art roman,baroque,classicisme,cubisme,dadaïsme,expressionnisme,fauvisme,futurisme,gothique,impressionnisme,maniérisme,minimalisme,modernisme,naturalisme,néoclassicisme,nouveau roman,pointillisme,préciosité,réalisme,rococo,romantisme,surréalisme,symbolisme',
   discipline:
-    'algèbre,anatomie,anthropologie,archéologie,architecture,arithmétique,astronomie,biochimie,biologie,botanique,cartographie,chimie,cinématique,démographie,écologie,économie,épistémologie,esthétique,éthique,génétique,géographie,géologie,géométrie,grammaire,histoire,informatique,ingénierie,intelligence artificielle,linguistique,littérature,logique,macroéconomie,mathématiques,mécanique,mécanique quantique,médecine,métaphysique,microéconomie,musique,neurosciences,optique,pédagogie,philosophie,phonétique,physiologie,physique,psychologie,rhétorique,science politique,sémantique,sociologie,statistique,syntaxe,taxonomie,théologie,thermodynamique,trigonométrie,zoologie',
+    'algèbre,anatomie,anthropologie,archéologie,architecture,arithmétique,astronomie,astrophysique,biochimie,biologie,botanique,cardiologie,cartographie,chimie,chimie organique,cinématique,cosmologie,criminologie,cryptographie,démographie,écologie,économie,épidémiologie,épistémologie,esthétique,éthique,ethnologie,génétique,géographie,géologie,géométrie,géopolitique,grammaire,histoire,immunologie,informatique,ingénierie,intelligence artificielle,linguistique,littérature,logique,macroéconomie,mathématiques,mécanique,mécanique quantique,médecine,métaphysique,météorologie,microbiologie,microéconomie,morphologie,musique,neurologie,neurosciences,océanographie,optique,paléontologie,pédagogie,pharmacologie,philosophie,phonétique,physiologie,physique,psychiatrie,psychologie,rhétorique,robotique,science politique,sémantique,sociologie,statistique,syntaxe,taxonomie,théologie,thermodynamique,trigonométrie,zoologie',
   legalField:
     'droit administratif,droit canon,droit civil,droit commercial,droit constitutionnel,droit du travail,droit international,droit naturel,droit pénal,droit positif,droit privé,droit public,droit romain',
   economicSector:
@@ -128,11 +130,11 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   punishment:
     'amende,bagne,bannissement,déportation,emprisonnement,excommunication,exil,ostracisme,peine de mort,réclusion,sursis,torture',
   legalConcept:
-    "autorité parentale,capacité juridique,consentement,dol,dommages-intérêts,force majeure,immunité,juridiction,jurisprudence,légitime défense,négligence,nullité,personne morale,personne physique,possession,préjudice,prescription,présomption d'innocence,responsabilité civile,responsabilité pénale,tutelle,usufruit",
+    "autorité parentale,capacité juridique,chose jugée,consentement,dol,dommage,dommages-intérêts,faute,force majeure,immunité,juridiction,jurisprudence,légitime défense,mise en demeure,négligence,nue-propriété,nullité,personne morale,personne physique,possession,préjudice,prescription,présomption d'innocence,responsabilité civile,responsabilité pénale,rétroactivité,servitude,tutelle,usufruit",
   politicalPrinciple:
     'autodétermination,autonomie,autorité,contrat social,égalité,état de droit,fédéralisme,fraternité,hégémonie,justice,laïcité,légalité,légitimité,liberté,neutralité,pluralisme,séparation des pouvoirs,solidarité,souveraineté,souveraineté nationale,souveraineté populaire,subsidiarité,volonté générale',
   socialConcept:
-    'aliénation,anomie,capital culturel,capital social,contrôle social,coutume,culture,déviance,ethnocentrisme,fait social,habitus,identité,lien social,mariage,monogamie,norme,parenté,patriarcat,polygamie,prestige,race,rôle social,sanction,statut,stéréotype,stigmatisation,tabou,tradition',
+    'aliénation,anomie,capital culturel,capital économique,capital social,cohésion sociale,contrôle social,coutume,culture,déviance,ethnocentrisme,fait social,habitus,hiérarchie,homogamie,identité,lien social,mariage,méritocratie,monogamie,norme,parenté,patriarcat,polygamie,prestige,race,rôle social,sanction,solidarité mécanique,solidarité organique,statut,stéréotype,stigmatisation,structure sociale,tabou,tradition',
   religiousConcept:
     'âme,dharma,enfer,foi,grâce,indulgence,karma,nirvana,paradis,péché,prédestination,purgatoire,rédemption,réincarnation,résurrection,révélation,salut',
   financialInstrument:
@@ -140,18 +142,18 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   marketForm:
     'cartel,concurrence imparfaite,concurrence monopolistique,concurrence parfaite,concurrence pure et parfaite,duopole,monopole,monopole naturel,monopsone,oligopole',
   economicConcept:
-    "avantage absolu,avantage comparatif,bien public,capital,capital humain,division du travail,économie d'échelle,élasticité,équilibre,externalité,incitation,innovation,main-d'œuvre,plus-value,progrès technique,travail,utilité,utilité marginale",
+    "aléa moral,asymétrie d'information,avantage absolu,avantage comparatif,avantage concurrentiel,barrière à l'entrée,bien collectif,bien commun,bien public,capital,capital humain,concurrence,destruction créatrice,division du travail,économie d'échelle,élasticité,équilibre,externalité,incitation,innovation,main-d'œuvre,plus-value,progrès technique,rendements décroissants,sélection adverse,surplus du consommateur,surplus du producteur,travail,utilité,utilité marginale",
   emotion:
     'amour,angoisse,anxiété,bonheur,colère,culpabilité,dégoût,désespoir,désir,envie,espoir,fierté,frustration,haine,honte,jalousie,joie,mélancolie,peur,stress,surprise,tristesse',
   trait:
     'altruisme,compassion,courage,créativité,empathie,extraversion,générosité,honnêteté,humilité,intelligence,introversion,loyauté,névrosisme,prudence,résilience,sagesse,tempérance,tolérance',
   sense: 'audition,goût,odorat,ouïe,proprioception,toucher,vision,vue',
   psychologicalConcept:
-    'attachement,attitude,attribution,conformisme,conscience,déni,dissonance cognitive,estime de soi,inconscient,instinct,libido,motivation,obéissance,personnalité,projection,pulsion,réflexe,refoulement,stimulus,surmoi,tempérament',
+    'attachement,attitude,attribution,biais cognitif,conformisme,conscience,déni,dissonance cognitive,égocentrisme,estime de soi,inconscient,instinct,libido,mécanisme de défense,motivation,motivation extrinsèque,motivation intrinsèque,narcissisme,obéissance,personnalité,projection,pulsion,réflexe,refoulement,rythme circadien,stimulus,stimulus conditionnel,surmoi,tempérament',
   language:
     'allemand,anglais,arabe,basque,breton,catalan,chinois,créole,espagnol,français,grec,hébreu,hindi,italien,japonais,latin,mandarin,néerlandais,occitan,portugais,russe,sanskrit',
   literaryGenre:
-    'apologue,autobiographie,ballade,biographie,chanson de geste,chronique,comédie,conte,drame,élégie,épopée,essai,fable,fabliau,farce,légende,mythe,nouvelle,ode,parodie,poème,poésie,prose,roman,satire,sonnet,théâtre,tragédie,vaudeville',
+    'apologue,autobiographie,ballade,biographie,chanson de geste,chronique,comédie,conte,drame,élégie,épître,épopée,essai,fable,fabliau,farce,lai,légende,maxime,mémoires,mythe,nouvelle,ode,parodie,poème,poésie,prose,roman,roman épistolaire,rondeau,satire,science-fiction,sonnet,théâtre,tragédie,tragi-comédie,vaudeville',
   rhetoricalDevice:
     'allégorie,allitération,anaphore,antiphrase,antithèse,assonance,chiasme,ellipse,euphémisme,gradation,hyperbole,ironie,litote,métaphore,métonymie,onomatopée,oxymore,parallélisme,périphrase,personnification,pléonasme,synecdoque',
   narrativeElement:

@@ -4,11 +4,11 @@ export const PHYSICAL_SCIENCE_NOUNS: TermListsByCategory = {
   environmentalProblem:
     'acidification,changement climatique,déforestation,désertification,effet de serre,eutrophisation,marée noire,pluie acide,pollution,réchauffement climatique,salinisation,surexploitation,surpâturage,surpêche',
   chemicalElement:
-    'aluminium,argent,argon,arsenic,azote,baryum,béryllium,bore,brome,cadmium,calcium,carbone,césium,chlore,chrome,cobalt,cuivre,étain,fer,fluor,hélium,hydrogène,iode,krypton,lithium,magnésium,manganèse,mercure,néon,nickel,or,oxygène,phosphore,platine,plomb,plutonium,polonium,potassium,radium,radon,silicium,sodium,soufre,titane,tungstène,uranium,xénon,zinc',
+    'aluminium,antimoine,argent,argon,arsenic,azote,baryum,béryllium,bismuth,bore,brome,cadmium,calcium,carbone,césium,chlore,chrome,cobalt,cuivre,étain,fer,fluor,gallium,germanium,hélium,hydrogène,iode,krypton,lithium,magnésium,manganèse,mercure,molybdène,néon,nickel,or,oxygène,palladium,phosphore,platine,plomb,plutonium,polonium,potassium,radium,radon,rubidium,sélénium,silicium,sodium,soufre,strontium,thorium,titane,tungstène,uranium,vanadium,xénon,zinc',
   compound:
-    "acétone,acide acétique,acide chlorhydrique,acide nitrique,acide sulfurique,ammoniac,benzène,bicarbonate,butane,carbonate,carbonate de calcium,chlorure,chlorure de sodium,diazote,dihydrogène,dioxyde de carbone,dioxyde de soufre,dioxygène,eau,éthane,éthanol,éthylène,gaz carbonique,hydroxyde de sodium,méthane,méthanol,monoxyde de carbone,nitrate,oxygène,ozone,peroxyde d'hydrogène,phosphate,propane,protoxyde d'azote,silice,soude,sulfate,urée,vapeur d'eau",
+    "acétone,acétylène,acide acétique,acide chlorhydrique,acide citrique,acide éthanoïque,acide nitrique,acide phosphorique,acide sulfurique,ammoniac,ammonium,benzène,bicarbonate,butane,carbonate,carbonate de calcium,chaux,chlorure,chlorure de sodium,diazote,dichlore,dihydrogène,dioxyde d'azote,dioxyde de carbone,dioxyde de soufre,dioxygène,eau,éthane,éthanol,éthylène,gaz carbonique,hydroxyde de sodium,méthane,méthanol,monoxyde de carbone,nitrate,oxygène,ozone,peroxyde d'hydrogène,phénol,phosphate,propane,protoxyde d'azote,silice,soude,sulfate,sulfate de cuivre,sulfure d'hydrogène,toluène,urée,vapeur d'eau",
   compoundClass:
-    'acide,acide carboxylique,alcane,alcène,alcool,alcyne,aldéhyde,amide,amine,cétone,ester,éther,gaz noble,halogène,hydrocarbure,hydroxyde,métal,métal alcalin,métal de transition,métalloïde,monomère,non-métal,oxyde,polymère,sel',
+    'acide,acide carboxylique,acide faible,acide fort,actinide,alcane,alcène,alcool,alcyne,aldéhyde,amide,amine,anhydride,base faible,base forte,cétone,composé ionique,composé organique,ester,éther,gaz noble,halogène,hydrocarbure,hydroxyde,lanthanide,métal,métal alcalin,métal de transition,métalloïde,monomère,non-métal,oxyde,polymère,sel,terre rare',
   mixture:
     'aérosol,alliage,colloïde,corps pur,émulsion,gel,mélange hétérogène,mélange homogène,solution aqueuse,suspension',
   chemicalAgent:
@@ -27,7 +27,7 @@ export const PHYSICAL_SCIENCE_NOUNS: TermListsByCategory = {
   chemicalSpecies:
     'anion,atome,cation,dipôle,ion,isomère,isotope,molécule,radical libre',
   reactionType:
-    'catalyse,combustion,corrosion,décomposition,dénaturation,dissociation,dissolution,électrolyse,estérification,hydrogénation,hydrolyse,ionisation,neutralisation,oxydation,oxydoréduction,phosphorylation,polymérisation,réduction,saponification,substitution,synthèse',
+    'catalyse,combustion,corrosion,décomposition,dénaturation,dénitrification,dissociation,dissolution,électrolyse,estérification,hydrogénation,hydrolyse,ionisation,méthylation,minéralisation,neutralisation,nitrification,oxydation,oxydoréduction,phosphorylation,polymérisation,réaction acido-basique,réaction endothermique,réaction exothermique,réduction,saponification,substitution,synthèse',
   phaseChange:
     'condensation,congélation,cristallisation,ébullition,évaporation,évapotranspiration,fusion,infiltration,liquéfaction,précipitation,ruissellement,solidification,sublimation,vaporisation',
   physicalProcess:
@@ -46,13 +46,13 @@ export const PHYSICAL_SCIENCE_NOUNS: TermListsByCategory = {
     'infrarouge,lumière visible,micro-onde,onde longitudinale,onde radio,onde sismique,onde sonore,onde transversale,rayon gamma,rayon x,ultrason,ultraviolet',
   bond: 'double liaison,liaison covalente,liaison hydrogène,liaison ionique,liaison métallique,liaison peptidique,liaison simple,pont disulfure,triple liaison',
   weatherPhenomenon:
-    'alizé,anticyclone,brise,brouillard,foudre,front chaud,front froid,givre,grêle,mistral,mousson,neige,nuage,orage,pluie,rosée,tempête,vent',
+    "alizé,anticyclone,brise,brouillard,bruine,brume,cirrus,cumulonimbus,cumulus,foudre,front chaud,front froid,givre,grêle,masse d'air,mistral,mousson,neige,nuage,orage,pluie,rosée,stratus,tempête,vent,verglas",
   naturalHazard:
     'avalanche,canicule,crue,cyclone,épidémie,éruption,éruption volcanique,glissement de terrain,incendie,inondation,ouragan,pandémie,raz-de-marée,sécheresse,séisme,tornade,tremblement de terre,tsunami,typhon',
   climate:
     'climat aride,climat continental,climat désertique,climat équatorial,climat méditerranéen,climat montagnard,climat océanique,climat polaire,climat tempéré,climat tropical',
   physicalQuantity:
-    "accélération,altitude,amplitude,capacité thermique,célérité,champ électrique,champ magnétique,charge,charge électrique,concentration,courant,courant électrique,débit,demi-vie,densité,distance,énergie,enthalpie,entropie,force,fréquence,fréquence cardiaque,glycémie,humidité,inductance,inertie,intensité,longueur d'onde,luminosité,masse,masse atomique,masse molaire,masse volumique,moment cinétique,nombre de masse,numéro atomique,ph,poids,pression,pression artérielle,pression atmosphérique,puissance,quantité de matière,quantité de mouvement,résistance,salinité,température,tension,travail,vitesse,volume",
+    "absorbance,accélération,albédo,altitude,amplitude,amplitude thermique,capacité thermique,célérité,chaleur latente,champ électrique,champ magnétique,charge,charge électrique,concentration,courant,courant électrique,débit,demi-vie,densité,distance,distance focale,énergie,enthalpie,entropie,flux magnétique,force,fréquence,fréquence cardiaque,glycémie,humidité,impédance,indice de réfraction,inductance,inertie,intensité,longueur d'onde,luminosité,masse,masse atomique,masse molaire,masse volumique,moment cinétique,nombre d'oxydation,nombre de masse,numéro atomique,ph,poids,potentiel d'action,potentiel de repos,potentiel électrique,pression,pression artérielle,pression atmosphérique,pression osmotique,pression partielle,puissance,quantité de matière,quantité de mouvement,rayon atomique,rendement,résistance,résistivité,salinité,température,tension,travail,vitesse,vitesse angulaire,vitesse de réaction,volume,volume molaire",
   materialProperty:
     "acidité,adhérence,cohésion,conductivité,ductilité,dureté,élasticité,électronégativité,malléabilité,miscibilité,perméabilité,point d'ébullition,point de fusion,polarité,porosité,réactivité,rigidité,solubilité,tension superficielle,toxicité,viscosité",
   unit: 'ampère,année-lumière,becquerel,bit,calorie,centimètre,coulomb,décibel,gigaoctet,gramme,hectare,hertz,joule,kelvin,kilogramme,kilomètre,kilowatt,litre,mégaoctet,mètre,micromètre,milligramme,millilitre,millimètre,mole,nanomètre,newton,octet,ohm,pascal,tonne,volt,watt',
@@ -61,7 +61,7 @@ export const PHYSICAL_SCIENCE_NOUNS: TermListsByCategory = {
   instrument:
     'ampèremètre,anémomètre,astrolabe,balance,baromètre,bécher,boussole,burette,calorimètre,dynamomètre,éprouvette,fiole,microscope,microscope électronique,microscope optique,oscilloscope,pipette,pluviomètre,radar,sextant,sismographe,stéthoscope,télescope,thermomètre,tube à essai,voltmètre',
   machine:
-    'alternateur,engrenage,éolienne,générateur,imprimerie,levier,machine à vapeur,métier à tisser,moteur,moulin,panneau solaire,piston,plan incliné,pompe,poulie,réacteur,robot,télégraphe,téléphone,turbine',
+    'alternateur,chaudière,compresseur,dynamo,engrenage,éolienne,générateur,haut fourneau,imprimerie,levier,machine à vapeur,métier à tisser,moteur,moteur à explosion,moteur électrique,moulin,panneau solaire,piston,plan incliné,pompe,pompe à chaleur,poulie,réacteur,robot,télégraphe,téléphone,turbine',
   electricalComponent:
     'aimant,amplificateur,ampoule,anode,batterie,bobine,câble,capteur,cathode,condensateur,conducteur,diode,électroaimant,électrode,fusible,interrupteur,isolant,pile,résistor,semi-conducteur,transformateur,transistor',
   opticalComponent:
@@ -70,7 +70,7 @@ export const PHYSICAL_SCIENCE_NOUNS: TermListsByCategory = {
   vehicle:
     'autobus,automobile,avion,bateau,camion,caravelle,char,charrette,fusée,hélicoptère,locomotive,navire,pirogue,porte-conteneurs,sous-marin,train,tramway,vélo,voiture',
   landform:
-    "archipel,bassin,caldeira,canyon,cap,chaîne de montagnes,colline,côte,cratère,delta,dorsale,dune,faille,falaise,fosse,glacier,grotte,île,isthme,littoral,massif,méandre,montagne,moraine,péninsule,plage,plaine,plateau,pli,presqu'île,rift,vallée,volcan",
+    "anticlinal,archipel,atoll,bassin,bassin sédimentaire,bassin versant,butte,caldeira,canyon,cap,chaîne de montagnes,col,colline,côte,cratère,crête,delta,doline,dorsale,dune,faille,falaise,fosse,geyser,glacier,grotte,île,isthme,littoral,massif,méandre,montagne,moraine,péninsule,plage,plaine,plaine abyssale,plateau,plateau continental,pli,presqu'île,ravin,rift,synclinal,talus,vallée,versant,volcan",
   bodyOfWater:
     'affluent,aquifère,baie,cascade,détroit,estuaire,étang,fjord,fleuve,golfe,lac,lagune,mer,nappe phréatique,océan,rivière,ruisseau,torrent',
   biome:
