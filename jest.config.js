@@ -8,6 +8,7 @@ const UNTRANSPILED_PACKAGES = [
   '@exodus/bytes',
   '@ungap',
   '@orama',
+  'saxen',
   'uuid',
 ];
 
