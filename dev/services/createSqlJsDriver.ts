@@ -8,11 +8,6 @@ import type {
 /** A SELECT, or a PRAGMA without an assignment. */
 const READ_ONLY_STATEMENT = /^\s*(SELECT\b|PRAGMA [^=]*$)/;
 
-/** `Database.export` reopens the connection, which resets this setting. */
-export function enableForeignKeys(database: Database): void {
-  database.run('PRAGMA foreign_keys = ON');
-}
-
 function runStatement<Row>(
   database: Database,
   sql: string,
@@ -43,7 +38,7 @@ export function createSqlJsDriver(
 ): SqlDriver {
   let queueTail: Promise<unknown> = Promise.resolve();
   let hasWritten = false;
-  enableForeignKeys(database);
+  database.run('PRAGMA foreign_keys = ON');
 
   const executor: SqlExecutor = {
     async execute(sql, parameters = []) {
@@ -59,7 +54,7 @@ export function createSqlJsDriver(
       hasWritten = false;
       const result = await operation();
       if (hasWritten && onCommit) {
-        await onCommit().finally(() => enableForeignKeys(database));
+        await onCommit();
       }
       return result;
     });

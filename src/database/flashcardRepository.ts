@@ -18,19 +18,16 @@ import type {
 } from './Repository';
 import type { RepositoryContext } from './RepositoryContext';
 import { rateQuestion, revertRating } from './scheduleRows';
-import type { SqlExecutor } from './SqlDriver';
+import type { SqlExecutor, SqlValue } from './SqlDriver';
 import { readRowById, updateSingleton, upsertRows } from './tables';
 
 const DUE_QUESTION_IDS = `
   SELECT questionId FROM reviewSchedules WHERE dueDate <= ?
   ORDER BY dueDate, stability, rowid LIMIT ${REVIEW_ROUND_SIZE}`;
 
-// FSRS's probability of recall falls as elapsed days / stability rises. It is
-// evaluated for tomorrow, because every card rated today has 100% today.
 const WEAKEST_QUESTION_IDS = `
   SELECT questionId FROM reviewSchedules
-  ORDER BY (julianday(?) + 1 - julianday(lastRatedDate)) / stability DESC, rowid
-  LIMIT ${REVIEW_ROUND_SIZE}`;
+  ORDER BY stability, lastRatedDate, rowid LIMIT ${REVIEW_ROUND_SIZE}`;
 
 async function sumDailyCardXp(
   transaction: SqlExecutor,
@@ -212,12 +209,15 @@ export function createFlashcardRepository({
     return { dueCount: row.dueCount, hasStudiedQuestions: row.hasRows === 1 };
   }
 
-  /** `questionIdsQuery` takes today's date and sets the order of the round. */
-  function listRound(questionIdsQuery: string): Promise<Question[]> {
+  /** `questionIdsQuery` sets the order of the round. */
+  function listRound(
+    questionIdsQuery: string,
+    parameters: SqlValue[] = [],
+  ): Promise<Question[]> {
     return driver.runTransaction(async transaction => {
       const rows = await transaction.execute<{ questionId: string }>(
         questionIdsQuery,
-        [toLocalDate(getCurrentTime())],
+        parameters,
       );
       const ids = rows.map(row => row.questionId);
       const questions = await readQuestions(transaction, 'id', ids);
@@ -234,7 +234,8 @@ export function createFlashcardRepository({
         revertCardRating(transaction, receipt),
       ),
     getReviewStatus,
-    listDueQuestions: () => listRound(DUE_QUESTION_IDS),
+    listDueQuestions: () =>
+      listRound(DUE_QUESTION_IDS, [toLocalDate(getCurrentTime())]),
     listWeakestQuestions: () => listRound(WEAKEST_QUESTION_IDS),
   };
 }

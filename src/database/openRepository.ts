@@ -14,6 +14,9 @@ import type { RepositoryContext } from './RepositoryContext';
 import { createSettingsRepository } from './settingsRepository';
 import { insertRows } from './tables';
 
+/** With SQLite's default of 2 MB, a large restore rereads its indexes constantly. */
+const PAGE_CACHE_SIZE_KIB = 32 * 1024;
+
 export interface RepositoryOptions extends RepositoryContext {
   /** The interface language of a new database. */
   defaultLanguage: Language;
@@ -29,6 +32,7 @@ export async function openRepository({
 }: RepositoryOptions): Promise<Repository> {
   // Overwrites deleted rows, so that a deleted quiz leaves no text in the file.
   await context.driver.execute('PRAGMA secure_delete = ON');
+  await context.driver.execute(`PRAGMA cache_size = -${PAGE_CACHE_SIZE_KIB}`);
   await context.driver.runTransaction(async transaction => {
     const previousVersion = await applyMigrations(transaction);
     if (previousVersion === 0) {

@@ -71,6 +71,8 @@ export function createProgressRepository({
 
     resetProgress: () =>
       driver.runTransaction(async transaction => {
+        // One pass over the answers is faster than a cascade from each attempt.
+        await transaction.execute('DELETE FROM attemptAnswers');
         await transaction.execute('DELETE FROM attempts');
         await transaction.execute('DELETE FROM flashcardSessions');
         await transaction.execute('DELETE FROM reviewSchedules');

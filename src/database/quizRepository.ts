@@ -150,9 +150,10 @@ export function createQuizRepository({
   }
 
   function listQuizzes(): Promise<QuizSummary[]> {
+    // "order" counts from 0 without gaps, and MAX is one index lookup.
     return driver.execute<QuizSummary>(
       `SELECT *,
-         (SELECT COUNT(*) FROM questions WHERE quizId = quizzes.id) AS questionCount
+         (SELECT MAX("order") + 1 FROM questions WHERE quizId = quizzes.id) AS questionCount
        FROM quizzes
        ORDER BY MAX(createdAt, COALESCE(lastStudiedAt, '')) DESC, rowid DESC`,
     );

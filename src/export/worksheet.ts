@@ -1,5 +1,6 @@
 import type { Question, QuizWithQuestions } from '../domain/entities';
 import { getCorrectChoice } from '../domain/question';
+import { splitAtBlanks } from '../domain/stem';
 import type { PaperSize } from '../services/DeviceServices';
 import { arrangeChoices } from './arrangeChoices';
 import { escapeHtml } from './escapeHtml';
@@ -13,14 +14,13 @@ const LETTER_COUNTRY_CODES = 'BZ CA CL CO CR GT MX NI PA PH PR SV US VE'.split(
 );
 
 const CHOICE_LETTERS = 'ABCDEF';
-const BLANK_PATTERN = /_{3,}/g;
 
 /** Characters that fit on one line of a half-width column. */
 const COLUMN_LINE_LENGTH = 32;
 /** Single-line entries in one column of the answer key, on Letter paper. */
 const KEY_LINES_PER_COLUMN = 25;
 const KEY_COLUMN_COUNT = 2;
-const LETTERS_ONLY_KEY_COLUMN_COUNT = 6;
+const LETTERS_ONLY_KEY_COLUMN_COUNT = 5;
 
 export interface WorksheetOptions {
   includeAnswerKey: boolean;
@@ -47,10 +47,9 @@ function renderNumber(questionIndex: number): string {
 }
 
 function renderQuestion({ stem, choices }: Question, index: number): string {
-  const stemHtml = escapeHtml(stem).replace(
-    BLANK_PATTERN,
-    '<span class="blank"></span>',
-  );
+  const stemHtml = splitAtBlanks(stem)
+    .map(escapeHtml)
+    .join('<span class="blank"></span>');
   const isShort = choices.every(
     ({ text }) => text.length <= COLUMN_LINE_LENGTH,
   );

@@ -12,7 +12,7 @@ export async function readAllTables(driver: SqlDriver) {
   const rowsByTable = {};
   for (const { name } of tables) {
     rowsByTable[name] = await driver.execute(
-      `SELECT * FROM ${name} ORDER BY 1, 2, 3`,
+      `SELECT * FROM ${name} ORDER BY 1, 2, 3, 4`,
     );
   }
   return rowsByTable;

@@ -44,6 +44,7 @@ export const INITIAL_SCHEMA = [
     dueDate TEXT NOT NULL
   ) STRICT`,
   'CREATE INDEX reviewSchedulesByDueDate ON reviewSchedules (dueDate, stability)',
+  'CREATE INDEX reviewSchedulesByStability ON reviewSchedules (stability, lastRatedDate)',
 
   `CREATE TABLE attempts (
     id TEXT PRIMARY KEY,
