@@ -13,7 +13,11 @@ export function runReactNativeScript(
   return execFileSync(
     process.execPath,
     [path.join('node_modules/react-native', scriptPath), ...scriptArguments],
-    { cwd: PROJECT_ROOT, encoding: 'utf8' },
+    {
+      cwd: PROJECT_ROOT,
+      encoding: 'utf8',
+      stdio: ['ignore', 'pipe', 'inherit'],
+    },
   );
 }
 

@@ -1,12 +1,15 @@
 import JSZip from 'jszip';
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import {
   listProjectFiles,
   parseXml,
   readProjectFile,
 } from '../../scripts/check-native/projectFiles';
-import { readAutolinkedLibraries } from '../../scripts/check-native/reactNativeCli';
+import {
+  PROJECT_ROOT,
+  readAutolinkedLibraries,
+} from '../../scripts/check-native/reactNativeCli';
 
 const mainManifestXml = readProjectFile(
   'android/app/src/main/AndroidManifest.xml',
@@ -129,6 +132,15 @@ describe('Android project', () => {
     expect(buildScript.match(/signingConfig = .*/g)).toEqual([
       'signingConfig = signingConfigs.findByName("release")',
     ]);
+  });
+
+  it('packages only the fonts of src/assets', () => {
+    const packagedEntries = readdirSync(
+      path.join(PROJECT_ROOT, 'src/assets'),
+    ).filter(
+      name => !name.startsWith('.') && !buildScript.includes(`!<dir>${name}`),
+    );
+    expect(packagedEntries).toEqual(['fonts']);
   });
 
   it('draws edge to edge on every version', () => {
