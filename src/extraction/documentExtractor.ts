@@ -45,6 +45,10 @@ export const documentExtractor: TextExtractor = {
   async inspectDocument(source, options) {
     assertFileSize(source);
     const sourceType = await detectSourceType(source, options);
+    if (sourceType === 'docx') {
+      const { inspectDocx } = await import('./docx/inspectDocx');
+      await inspectDocx(source);
+    }
     if (sourceType !== 'pdf') {
       return { sourceType, pageCount: null };
     }

@@ -20,8 +20,12 @@ export async function readChunks(
 export async function readAllBytes(
   source: ByteSource,
   slicer: TimeSlicer,
+  onProgress?: (fraction: number) => void,
 ): Promise<Uint8Array> {
   const bytes = new Uint8Array(source.size);
-  await readChunks(source, slicer, (chunk, offset) => bytes.set(chunk, offset));
+  await readChunks(source, slicer, (chunk, offset) => {
+    bytes.set(chunk, offset);
+    onProgress?.((offset + chunk.length) / source.size);
+  });
   return bytes;
 }

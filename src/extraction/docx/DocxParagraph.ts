@@ -1,0 +1,101 @@
+import { measureFittingLength } from '../text/blockLength';
+import type { TextRun } from '../text/buildBlock';
+import { convertToScript, type ScriptPosition } from '../text/convertToScript';
+import type { Formatting } from './formatting';
+
+/** The text between two manual line breaks. */
+export interface DocxLine {
+  runs: TextRun[];
+  length: number;
+}
+
+const TAIL_LENGTH = 4;
+const BRACKETED_CITATION = /^\s*(?:\[[^\]]*\]\s*)+$/;
+const NUMERIC_CITATION = /^\s*\d[\d\s,–-]*$/;
+const SQUARE_OR_CUBE = /^[23]\s*$/;
+const ENDS_IN_PUNCTUATION = /\D[.,;:!?”»]$/;
+/** Longer than the units and functions that take an exponent. */
+const ENDS_IN_WORD = /[a-zß-ÿ]{4}$/;
+
+/** Tells a typed reference mark, as in "shown.¹²", from an exponent. */
+function isCitation(tail: string, superscript: string): boolean {
+  if (!NUMERIC_CITATION.test(superscript)) {
+    return BRACKETED_CITATION.test(superscript);
+  }
+  return (
+    ENDS_IN_PUNCTUATION.test(tail) ||
+    (ENDS_IN_WORD.test(tail) && !SQUARE_OR_CUBE.test(superscript))
+  );
+}
+
+/** The visible content of one `w:p`. */
+export class DocxParagraph {
+  formatting: Formatting = {};
+  readonly lines: DocxLine[] = [{ runs: [], length: 0 }];
+  /** Set in a table row of several cells. */
+  columnIndex: number | undefined;
+  /** Its paragraph mark is deleted, or it is a drop cap. */
+  isMergedWithNext = false;
+
+  /** Raised or lowered text is converted whole, although runs may split it. */
+  private script: { position: ScriptPosition; run: TextRun } | undefined;
+  private tail = '';
+
+  isEmpty(): boolean {
+    return this.lines.length === 1 && this.lines[0].length === 0;
+  }
+
+  addText(text: string, formatting: Formatting): void {
+    const isEmphasized = Boolean(formatting.isBold || formatting.isItalic);
+    const position = formatting.scriptPosition ?? 'baseline';
+    if (this.script?.position === position) {
+      this.script.run.text += text;
+      return;
+    }
+    this.endScript();
+    if (position === 'baseline') {
+      this.addRun(text, isEmphasized);
+    } else {
+      this.script = { position, run: { text, isEmphasized } };
+    }
+  }
+
+  addLineBreak(): void {
+    this.endScript();
+    this.lines.push({ runs: [], length: 0 });
+  }
+
+  endScript(): void {
+    if (!this.script) {
+      return;
+    }
+    const { position, run } = this.script;
+    this.script = undefined;
+    const isReferenceMark =
+      position === 'superscript' && isCitation(this.tail, run.text);
+    this.addRun(
+      isReferenceMark
+        ? run.text.slice(run.text.trimEnd().length)
+        : convertToScript(run.text, position),
+      run.isEmphasized,
+    );
+  }
+
+  private addRun(text: string, isEmphasized: boolean): void {
+    this.tail = (this.tail + text.slice(-TAIL_LENGTH)).slice(-TAIL_LENGTH);
+    let offset = 0;
+    while (offset < text.length) {
+      const line = this.lines[this.lines.length - 1];
+      const length = measureFittingLength(text, offset, line.length);
+      line.runs.push({
+        text: text.slice(offset, offset + length),
+        isEmphasized,
+      });
+      line.length += length;
+      offset += length;
+      if (offset < text.length) {
+        this.addLineBreak();
+      }
+    }
+  }
+}
