@@ -1,13 +1,18 @@
 import { addCount, findMostFrequent } from './collections';
 import { isSameFontSize } from './geometry';
-import type { PageLayout, TextLine } from './layoutTypes';
+import type { GlyphRun, PageLayout, TextLine } from './layoutTypes';
 import { endsSentence, startsLowercase } from './textCues';
 
-// Line spacings are in em.
+// Distances are in em.
+const MAX_RAGGEDNESS = 4;
 const DEFAULT_LINE_SPACING = 1.3;
 const MIN_LINE_SPACING = 0.8;
 const MAX_LINE_SPACING = 2.8;
-const MIN_WRAPPED_LINE_LENGTH = 20;
+const MIN_WRAPPED_LINE_LENGTH = 25;
+const MIN_SLANT_GAP_COUNT = 4;
+
+/** In TeX's math italic, pdf.js reads the gap after these as a space: "N H₃". */
+export const SLANTED_LETTERS = 'FMNPTUVWYf';
 
 function roundTo(value: number, step: number): number {
   return Math.round(value / step) * step;
@@ -19,7 +24,10 @@ export class DocumentStyle {
   private readonly lengthByFontSize = new Map<number, number>();
   private readonly spacingCounts = new Map<number, number>();
   private readonly spacingCountsBySize = new Map<number, Map<number, number>>();
+  private readonly spacedRunCounts = new Map<string, number>();
+  private readonly slantGapCounts = new Map<string, number>();
   private currentBodyFontSize = 0;
+  private bodyFontName: string | undefined;
 
   get bodyFontSize(): number {
     return this.currentBodyFontSize;
@@ -32,10 +40,12 @@ export class DocumentStyle {
       for (const span of segment.spans) {
         addCount(this.lengthByFont, span.fontName, span.text.length);
       }
+      segment.runs.forEach(run => this.addSpaces(run));
       if (index > 0) {
         this.addLineSpacing(segments[index - 1], segment);
       }
     });
+    this.bodyFontName = findMostFrequent(this.lengthByFont);
     this.currentBodyFontSize = findMostFrequent(this.lengthByFontSize) ?? 0;
   }
 
@@ -45,7 +55,14 @@ export class DocumentStyle {
   }
 
   isBodyFont(fontName: string): boolean {
-    return fontName === findMostFrequent(this.lengthByFont);
+    return fontName === this.bodyFontName;
+  }
+
+  /** Whether the spaces in `fontName` are only the gaps after slanted letters. */
+  isMathFont(fontName: string): boolean {
+    const count = this.slantGapCounts.get(fontName) ?? 0;
+    const spacedRunCount = this.spacedRunCounts.get(fontName) ?? 0;
+    return count >= MIN_SLANT_GAP_COUNT && count > spacedRunCount / 2;
   }
 
   /** The usual distance between the baselines of a paragraph, in points. */
@@ -55,6 +72,16 @@ export class DocumentStyle {
     return fontSize * (findMostFrequent(counts) ?? DEFAULT_LINE_SPACING);
   }
 
+  private addSpaces({ text, fontName }: GlyphRun): void {
+    const spaceIndex = text.indexOf(' ');
+    if (spaceIndex > 0) {
+      addCount(this.spacedRunCounts, fontName);
+      if (SLANTED_LETTERS.includes(text[spaceIndex - 1])) {
+        addCount(this.slantGapCounts, fontName);
+      }
+    }
+  }
+
   /** Only a sentence that wraps proves that two lines share a paragraph. */
   private addLineSpacing(line: TextLine, next: TextLine): void {
     const spacing = (next.baseline - line.baseline) / line.fontSize;
@@ -62,6 +89,7 @@ export class DocumentStyle {
       spacing > MIN_LINE_SPACING &&
       spacing < MAX_LINE_SPACING &&
       line.text.length >= MIN_WRAPPED_LINE_LENGTH &&
+      next.right - line.right < MAX_RAGGEDNESS * line.fontSize &&
       isSameFontSize(line.fontSize, next.fontSize) &&
       startsLowercase(next.text) &&
       !endsSentence(line.text);

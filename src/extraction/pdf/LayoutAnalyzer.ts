@@ -2,6 +2,7 @@ import type { TextBlock } from '../../domain/textBlock';
 import type { TimeSlicer } from '../../tasks/TimeSlicer';
 import { Vocabulary } from '../text/dehyphenation';
 import { normalizeText } from '../text/normalizeText';
+import { alignInitials } from './alignInitials';
 import { attachAccents } from './attachAccents';
 import { buildParagraphs } from './buildParagraphs';
 import { buildSegments } from './buildSegments';
@@ -9,11 +10,13 @@ import { classifyParagraph } from './classifyParagraph';
 import { createBlock, type BlockContext } from './createBlock';
 import { createTextLayers } from './createTextLayers';
 import { DocumentStyle } from './DocumentStyle';
+import { flattenFormulas } from './flattenFormulas';
 import { findFootnoteLabel } from './footnotes';
 import { joinContinuations } from './joinParagraphs';
 import type { PageLayout, Paragraph } from './layoutTypes';
 import type { PageContent } from './PdfReader';
 import { removeOverprints } from './removeOverprints';
+import { repairBitmapFonts } from './repairBitmapFonts';
 import { RunningTextFilter } from './RunningTextFilter';
 import { splitRegions } from './splitRegions';
 
@@ -33,9 +36,11 @@ export class LayoutAnalyzer {
 
   async addPage(content: PageContent, pageNumber: number): Promise<void> {
     for (const layer of createTextLayers(content)) {
+      repairBitmapFonts(layer.runs, content.type3FontNames);
       const runs = attachAccents(removeOverprints(layer.runs));
+      alignInitials(runs);
       await this.slicer.yieldIfExpired();
-      const segments = buildSegments(runs, pageNumber);
+      const segments = flattenFormulas(buildSegments(runs, pageNumber));
       await this.slicer.yieldIfExpired();
       const page = { pageNumber, height: layer.height, segments };
       this.pages.push(page);
@@ -51,7 +56,7 @@ export class LayoutAnalyzer {
     const paragraphs = await this.createParagraphs();
     const blocks: TextBlock[] = [];
     for (let index = 0; index < paragraphs.length; index++) {
-      joinContinuations(paragraphs, index);
+      joinContinuations(paragraphs, index, this.context.style);
       const paragraph = paragraphs[index];
       const neighbours = paragraphs
         .slice(Math.max(0, index - 1), index + 2)

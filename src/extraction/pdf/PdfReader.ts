@@ -1,24 +1,24 @@
-import type { PDFDataRangeTransport, getDocument } from 'unpdf/pdfjs';
+import type {
+  PDFDataRangeTransport,
+  PDFDocumentLoadingTask,
+  TextItem,
+  TextStyle,
+} from 'unpdf/pdfjs';
 import { ImportError } from '../../domain/ImportError';
 import type { TimeSlicer } from '../../tasks/TimeSlicer';
 import type { ByteSource } from '../TextExtractor';
 import { loadPdfJs, type PdfJs } from './loadPdfJs';
 
-type LoadingTask = ReturnType<typeof getDocument>;
-
-/** A run of text in one font, as pdf.js reports it. */
-export interface TextItem {
-  str: string;
-  /** Text space to PDF user space. */
-  transform: number[];
-  width: number;
-  fontName: string;
+interface TextChunk {
+  items: TextItem[];
+  styles: Record<string, TextStyle>;
 }
 
 export interface PageContent {
   items: TextItem[];
   /** The page's box in PDF user space: left, bottom, right, top. */
   view: number[];
+  type3FontNames: ReadonlySet<string>;
 }
 
 const RANGE_CHUNK_BYTES = 32 * 1024;
@@ -48,7 +48,7 @@ function convertPdfJsError(cause: unknown): ImportError {
 export class PdfReader {
   private readonly source: ByteSource;
   private readonly slicer: TimeSlicer;
-  private readonly loadingTask: LoadingTask;
+  private readonly loadingTask: PDFDocumentLoadingTask;
   private rejectPendingCall: (error: unknown) => void = () => {};
 
   private constructor(pdfJs: PdfJs, source: ByteSource, slicer: TimeSlicer) {
@@ -82,20 +82,28 @@ export class PdfReader {
     const page = await this.awaitPdfJs(
       this.loadingTask.promise.then(pdf => pdf.getPage(pageNumber)),
     );
-    const stream: ReadableStream<{ items: TextItem[] }> =
-      page.streamTextContent({ disableNormalization: true });
+    const stream: ReadableStream<TextChunk> = page.streamTextContent({
+      disableNormalization: true,
+    });
     const streamReader = stream.getReader();
     const items: TextItem[] = [];
+    const type3FontNames = new Set<string>();
     for (;;) {
       const chunk = await this.awaitPdfJs(streamReader.read());
       if (chunk.done) {
         break;
       }
       items.push(...chunk.value.items);
+      for (const [fontName, { ascent }] of Object.entries(chunk.value.styles)) {
+        // Only Type 3 fonts have no metrics.
+        if (!Number.isFinite(ascent)) {
+          type3FontNames.add(fontName);
+        }
+      }
       await this.slicer.yieldIfExpired();
     }
     page.cleanup();
-    return { items, view: page.view };
+    return { items, view: page.view, type3FontNames };
   }
 
   close(): Promise<void> {

@@ -14,6 +14,8 @@ const MIN_BODY_DISTANCE = 1.45;
 const SMALL_FONT_RATIO = 0.95;
 const LARGE_FONT_RATIO = 1.1;
 const MIN_REPEAT_COUNT = 3;
+/** Odd and even pages may each have their own header. */
+const MIN_PAGE_SHARE = 0.3;
 /** Large text is a slide's title unless it is on this share of the pages. */
 const MIN_LARGE_TEXT_PAGE_SHARE = 0.7;
 /** A baseline with running text on this share of its pages holds no body text. */
@@ -65,7 +67,7 @@ export class RunningTextFilter {
     for (const [outerRow] of [...this.marginsByPage.values()].flat()) {
       if (outerRow) {
         addCount(this.baselineCounts, outerRow.baselineKey);
-        if (this.isSetApart(outerRow) && this.isRepeated(outerRow)) {
+        if (this.isSetApart(outerRow) && this.isRepeated(outerRow, 0)) {
           addCount(this.runningBaselineCounts, outerRow.baselineKey);
         }
       }
@@ -77,7 +79,10 @@ export class RunningTextFilter {
     const runningSegments = new Set<TextLine>();
     for (const rows of this.marginsByPage.get(page) ?? []) {
       for (const [index, row] of rows.entries()) {
-        if (!(this.isRepeated(row) || (index === 0 && this.isRunning(row)))) {
+        const isRunningText =
+          this.isRepeated(row, MIN_PAGE_SHARE) ||
+          (index === 0 && this.isRunning(row));
+        if (!isRunningText) {
           break;
         }
         row.segments.forEach(segment => runningSegments.add(segment));
@@ -104,7 +109,10 @@ export class RunningTextFilter {
     );
     return marginRows.map((segments, index) => ({
       segments,
-      keys: segments.map(({ text }) => `${edge} ${maskDigits(text)}`),
+      keys: segments.map(
+        ({ text, fontSize }) =>
+          `${edge} ${Math.round(fontSize)} ${maskDigits(text)}`,
+      ),
       baselineKey: `${edge} ${Math.round(getDepth(segments))}`,
       fontSize: segments[0].fontSize,
       isInOuterMargin: getDepth(segments) < OUTER_MARGIN_DEPTH * pageHeight,
@@ -124,11 +132,15 @@ export class RunningTextFilter {
     return row.isDetached || this.isSmall(row);
   }
 
-  private isRepeated(row: MarginRow): boolean {
+  private isRepeated(row: MarginRow, minPageShare: number): boolean {
     const pageCount = this.marginsByPage.size;
+    const isShortDocument = pageCount < 2 * MIN_REPEAT_COUNT;
     const minCount = this.isLarge(row)
       ? Math.max(MIN_REPEAT_COUNT, MIN_LARGE_TEXT_PAGE_SHARE * pageCount)
-      : Math.min(MIN_REPEAT_COUNT, Math.max(2, Math.floor(pageCount / 2)));
+      : Math.max(
+          isShortDocument ? 2 : MIN_REPEAT_COUNT,
+          minPageShare * pageCount,
+        );
     return row.keys.every(key => (this.textCounts.get(key) ?? 0) >= minCount);
   }
 

@@ -21,6 +21,7 @@ const BASE_LETTER = /[a-zA-Zı]/;
 /** In em: how far an accent reaches over its letter, at least and at most. */
 const MIN_OVERLAP = 0.1;
 const MAX_OVERLAP = 1.2;
+const SPACE_WIDTH = 0.25;
 
 /** An accent glyph at the boundary of two overlapping runs. */
 interface DetachedAccent {
@@ -62,6 +63,13 @@ function getAdjacentWord(accent: DetachedAccent, text: string): string {
   return words[accent.isBeforeLetter ? words.length - 1 : 0];
 }
 
+function isInUppercaseWord(accent: DetachedAccent): boolean {
+  return (
+    /^[A-Z]{2}/.test(accent.letterRun.text) &&
+    /[A-Z] $/.test(getTextBesideAccent(accent))
+  );
+}
+
 /**
  * A narrow accent that is centred on a wide letter leaves a gap, which pdf.js
  * reports as a space ("cin ´etica"). In such a font no accent over a wide letter
@@ -77,7 +85,7 @@ function createSpaceTest(
       getAdjacentWord(accent, getTextBesideAccent(accent)) !== '',
   );
   if (areSpacesReliable) {
-    return () => true;
+    return accent => !isInUppercaseWord(accent);
   }
   const wholeWords = new Set(
     runs.flatMap(run => run.text.toLowerCase().split(' ').slice(1, -2)),
@@ -98,15 +106,14 @@ function moveAccent(accent: DetachedAccent, isSpaceReal: boolean): void {
   const accented = (letter + COMBINING_MARKS.get(glyph)).normalize('NFC');
   const remainder = getTextBesideAccent(accent);
   const hasSpace = isSpaceReal && remainder !== remainder.trim();
+  const spaceWidth = hasSpace ? SPACE_WIDTH * letterRun.fontSize : 0;
   accentRun.text = remainder.trim();
   if (isBeforeLetter) {
     letterRun.text = accented + letterRun.text.slice(1);
-    letterRun.isAfterSpace = hasSpace;
-    accentRun.right = letterRun.left;
+    accentRun.right = letterRun.left - spaceWidth;
   } else {
     letterRun.text = letterRun.text.slice(0, -1) + accented;
-    accentRun.isAfterSpace = hasSpace;
-    accentRun.left = letterRun.right;
+    accentRun.left = letterRun.right + spaceWidth;
   }
 }
 

@@ -1,6 +1,6 @@
 import { findListMarker } from '../text/listMarker';
 import { getLast } from './collections';
-import { getBaselineText } from './createLine';
+import { getBaselineText, sharesFont } from './createLine';
 import type { DocumentStyle } from './DocumentStyle';
 import { findFootnoteLabel } from './footnotes';
 import { getLeftEdge, isSameFontSize } from './geometry';
@@ -11,18 +11,23 @@ import {
   endsWithConnector,
   getFirstWord,
   startsLowercase,
+  startsWithCapitalizedConnector,
 } from './textCues';
 
 // Multiples of the usual line spacing.
 const MAX_SPACING_AFTER_SENTENCE = 1.12;
+const MAX_SPACING_BEFORE_CAPITAL = 1.2;
 /** A script or a formula pushes the lines of a sentence apart. */
 const MAX_SPACING_IN_SENTENCE = 1.35;
 
 // Distances are in em.
 const MAX_DOUBLE_SPACING = 2.5;
 const MIN_INDENT = 0.5;
+const MIN_LIST_INDENT = 1;
 
+const MIN_DOUBLE_SPACED_LINE_LENGTH = 55;
 const MAX_SIZE_RATIO_IN_SENTENCE = 1.2;
+const UNCLOSED_PARENTHESIS = /\([^)]*$/;
 const REFERENCE_LABEL = /^\[\d{1,3}\] [A-ZÀ-Ý]/;
 /** A line of a table of contents ends in dots and a page number. */
 const DOT_LEADER = /(?:\. ?){5}\s*[\divx]*$/;
@@ -44,6 +49,9 @@ function startsListItem(boundary: LineBoundary): boolean {
   if (!marker) {
     return REFERENCE_LABEL.test(next.text) && isSentenceEnd;
   }
+  if (marker.type === 'enumerator' && UNCLOSED_PARENTHESIS.test(line.text)) {
+    return false;
+  }
   if (marker.type === 'symbol' || isSentenceEnd || fill !== 'full') {
     return true;
   }
@@ -54,19 +62,20 @@ function startsListItem(boundary: LineBoundary): boolean {
     : next.left > line.left + minIndent;
 }
 
-function changesFont(boundary: LineBoundary): boolean {
-  const { line, next, isSentenceEnd, isRunOn } = boundary;
+function changesFont(boundary: LineBoundary, style: DocumentStyle): boolean {
+  const { paragraph, line, next, isSentenceEnd, isRunOn } = boundary;
   if (!isSameFontSize(line.fontSize, next.fontSize)) {
     const ratio = line.fontSize / next.fontSize;
     return !isRunOn || Math.max(ratio, 1 / ratio) > MAX_SIZE_RATIO_IN_SENTENCE;
   }
-  const sharesFont = line.spans.some(({ fontName }) =>
-    next.spans.some(span => span.fontName === fontName),
-  );
   const startsWithNewFont =
     next.spans[0].fontName !== getLast(line.spans).fontName &&
     next.spans[0].fontName !== line.fontName;
-  return (!sharesFont && !isRunOn) || (isSentenceEnd && startsWithNewFont);
+  const isTitleLine =
+    paragraph.lines.length === 1 &&
+    line.spans.every(span => !style.isBodyFont(span.fontName)) &&
+    (!sharesFont(line, next) || style.isBodyFont(next.spans[0].fontName));
+  return (isTitleLine && !isRunOn) || (isSentenceEnd && startsWithNewFont);
 }
 
 function hasVerticalGap(boundary: LineBoundary, style: DocumentStyle): boolean {
@@ -79,9 +88,14 @@ function hasVerticalGap(boundary: LineBoundary, style: DocumentStyle): boolean {
   if (isSentenceEnd || fill === 'short') {
     return spacing > MAX_SPACING_AFTER_SENTENCE * usualSpacing;
   }
+  const hasScript = [...line.spans, ...next.spans].some(span => span.script);
+  if (!isRunOn && !hasScript) {
+    return spacing > MAX_SPACING_BEFORE_CAPITAL * usualSpacing;
+  }
   const mayBeDoubleSpaced =
     isRunOn &&
     fill === 'full' &&
+    line.text.length >= MIN_DOUBLE_SPACED_LINE_LENGTH &&
     Math.abs(next.left - line.left) < 4 * line.fontSize &&
     spacing < MAX_DOUBLE_SPACING * line.fontSize;
   return !mayBeDoubleSpaced && spacing > MAX_SPACING_IN_SENTENCE * usualSpacing;
@@ -108,10 +122,28 @@ function endsEarly(boundary: LineBoundary): boolean {
   }
   // Slide authors break the lines of an item by hand.
   if (paragraph.marker && next.left > paragraph.lines[0].left) {
-    return !isRunOn && (isSentenceEnd || fill === 'short');
+    return !startsLowercase(next.text) && (isSentenceEnd || fill === 'short');
   }
   const isParallelItem = getFirstWord(line.text) === getFirstWord(next.text);
   return fill === 'short' || !isRunOn || isParallelItem;
+}
+
+/** Browsers draw bullets as shapes, so only the wording shows a new item. */
+function startsUnmarkedItem({ paragraph, line, next }: LineBoundary): boolean {
+  const [first] = paragraph.lines;
+  const isInIndentedBlock =
+    paragraph.indent > MIN_LIST_INDENT * first.fontSize &&
+    Math.abs(next.left - first.left) < MIN_INDENT * first.fontSize;
+  if (!isInIndentedBlock || endsWithConnector(line.text)) {
+    return false;
+  }
+  const getOpening = ({ text }: TextLine): string =>
+    text.split(' ', startsLowercase(text) ? 2 : 1).join(' ');
+  return (
+    !endsSentence(line.text) &&
+    (getOpening(first) === getOpening(next) ||
+      startsWithCapitalizedConnector(next.text))
+  );
 }
 
 function isParagraphBreak(
@@ -140,9 +172,10 @@ function isParagraphBreak(
   return (
     hasVerticalGap(boundary, style) ||
     endsEarly(boundary) ||
-    changesFont(boundary) ||
+    changesFont(boundary, style) ||
     changesIndent(boundary) ||
     startsListItem(boundary) ||
+    startsUnmarkedItem(boundary) ||
     findFootnoteLabel(next, style) !== null ||
     DOT_LEADER.test(text.slice(-20))
   );

@@ -13,7 +13,8 @@ const MAX_MARKER_GAP = 3.5;
 /** A stacked script or a denominator starts left of the previous run's end. */
 const MAX_BACKTRACK = 2.5;
 
-const MIN_DROP_CAP_SIZE_RATIO = 1.9;
+/** In points. */
+const TAB_STOP_PRECISION = 0.25;
 const MIN_TAB_STOP_COUNT = 3;
 const MAX_MARKER_LENGTH = 8;
 const SECTION_NUMBER = /^\d+(?:\.\d+)+\.?$|^\[\d+\]$/;
@@ -27,7 +28,11 @@ function measureGaps(runs: readonly GlyphRun[]): number[] {
   return runs.map((run, index) => {
     const fontSize = Math.max(largestRun.fontSize, run.fontSize);
     const gap = (run.left - (runs[index - 1]?.right ?? NaN)) / fontSize;
-    const isOnRow = isSameRow(largestRun, run) && gap > -MAX_BACKTRACK;
+    const isOnRow =
+      gap > -MAX_BACKTRACK &&
+      (isSameRow(largestRun, run) ||
+        (run.fontSize < runs[index - 1].fontSize &&
+          isSameRow(runs[index - 1], run)));
     if (!isOnRow || run.fontSize >= largestRun.fontSize) {
       largestRun = run;
     }
@@ -35,23 +40,8 @@ function measureGaps(runs: readonly GlyphRun[]): number[] {
   });
 }
 
-/** Sets each drop cap on the line that it begins, at that line's size. */
-function normalizeDropCaps(runs: readonly GlyphRun[]): void {
-  for (let index = 1; index < runs.length; index++) {
-    const [initial, next] = [runs[index - 1], runs[index]];
-    const rise = initial.baseline - next.baseline;
-    if (
-      initial.fontSize > MIN_DROP_CAP_SIZE_RATIO * next.fontSize &&
-      /^[“«"]?[A-ZÀ-Ý]$/.test(initial.text) &&
-      rise > -next.fontSize / 2 &&
-      rise < initial.fontSize &&
-      Math.abs(next.left - initial.right) < next.fontSize
-    ) {
-      const { baseline, fontSize, fontName, left } = next;
-      Object.assign(initial, { baseline, fontSize, fontName, right: left });
-      next.isAfterSpace = false;
-    }
-  }
+function getTabStop(run: GlyphRun): number {
+  return Math.round(run.left / TAB_STOP_PRECISION);
 }
 
 function isBulletGlyph(run: GlyphRun, next: GlyphRun, gap: number): boolean {
@@ -97,15 +87,14 @@ export function buildSegments(
   runs: readonly GlyphRun[],
   pageNumber: number,
 ): TextLine[] {
-  normalizeDropCaps(runs);
   const gaps = measureGaps(runs);
-  const isWideGap = gaps.map(
-    (gap, index) => gap > MAX_WORD_GAP && !isJustifiedGap(runs, gaps, index),
+  const cellGaps = gaps.map((gap, index) =>
+    gap > MIN_CELL_GAP && !isJustifiedGap(runs, gaps, index) ? gap : 0,
   );
   const tabStopCounts = new Map<number, number>();
   runs.forEach((run, index) => {
-    if (isWideGap[index]) {
-      addCount(tabStopCounts, Math.round(run.left));
+    if (cellGaps[index] > 0) {
+      addCount(tabStopCounts, getTabStop(run));
     }
   });
 
@@ -119,10 +108,11 @@ export function buildSegments(
     }
     const isAfterMarker =
       isSecondRun && gap < MAX_MARKER_GAP && isMarker(runs[index - 1]);
-    const isAtTabStop =
-      gap > MIN_CELL_GAP &&
-      (tabStopCounts.get(Math.round(run.left)) ?? 0) >= MIN_TAB_STOP_COUNT;
-    if (isRowStart || ((isWideGap[index] || isAtTabStop) && !isAfterMarker)) {
+    const isCellStart =
+      cellGaps[index] > MAX_WORD_GAP ||
+      (gap > MIN_CELL_GAP &&
+        (tabStopCounts.get(getTabStop(run)) ?? 0) >= MIN_TAB_STOP_COUNT);
+    if (isRowStart || (isCellStart && !isAfterMarker)) {
       groups.push([run]);
     } else {
       getLast(groups).push(run);

@@ -7,6 +7,7 @@ import type { Paragraph } from './layoutTypes';
 import { startsCaption, startsLowercase } from './textCues';
 
 const MAX_HEADING_LINE_COUNT = 3;
+const MAX_UNMARKED_ITEM_LINE_COUNT = 3;
 const MAX_LARGE_HEADING_LENGTH = 160;
 const MAX_BODY_SIZE_HEADING_LENGTH = 90;
 const LARGE_FONT_RATIO = 1.15;
@@ -16,7 +17,7 @@ const WORD = /[^\s\d]{3}/;
 /** In em. */
 const MIN_LIST_INDENT = 1;
 
-function isHeading(paragraph: Paragraph, style: DocumentStyle): boolean {
+export function isHeading(paragraph: Paragraph, style: DocumentStyle): boolean {
   const { lines, marker } = paragraph;
   if (lines.length > MAX_HEADING_LINE_COUNT) {
     return false;
@@ -50,6 +51,7 @@ function isIndentedBlock({ lines, indent, marker }: Paragraph): boolean {
   const [first] = lines;
   return (
     marker === null &&
+    lines.length <= MAX_UNMARKED_ITEM_LINE_COUNT &&
     indent > MIN_LIST_INDENT * first.fontSize &&
     Math.abs(getLast(lines).left - first.left) < 1
   );

@@ -3,8 +3,8 @@ import { buildBlock, removeRunPrefix, type TextRun } from '../text/buildBlock';
 import { convertToScript } from '../text/convertToScript';
 import { chooseLineJoin, type Vocabulary } from '../text/dehyphenation';
 import { normalizeText } from '../text/normalizeText';
-import { getLast } from './collections';
-import type { DocumentStyle } from './DocumentStyle';
+import { addCount, getLast } from './collections';
+import { SLANTED_LETTERS, type DocumentStyle } from './DocumentStyle';
 import { findFootnoteLabel, isReferenceMark } from './footnotes';
 import type { LineSpan, Paragraph, TextLine } from './layoutTypes';
 import { restoreLigatures } from './restoreLigatures';
@@ -19,6 +19,9 @@ const WORD = /[a-zA-ZÀ-ÿ]{2}/;
 const LETTER_PAIR = /^[a-zA-ZÀ-ÿ]{2}$/;
 /** TeX authors write the degree sign as a raised circle or letter. */
 const RAISED_DEGREE = /^[o◦∘]$/;
+const SLANT_GAP = new RegExp(`([${SLANTED_LETTERS}]) (?=[A-Za-z])`, 'g');
+/** A font with less of a paragraph's text is not its plain font. */
+const MIN_PLAIN_FONT_SHARE = 0.2;
 const NO_LABELS: ReadonlySet<string> = new Set();
 
 /**
@@ -26,18 +29,17 @@ const NO_LABELS: ReadonlySet<string> = new Set();
  * taken to be the one that the document uses most, and any other as emphasis.
  */
 function findPlainFont(lines: TextLine[], style: DocumentStyle): string {
-  let plainFont = lines[0].fontName;
-  for (const { spans } of lines) {
-    for (const { fontName, text } of spans) {
-      if (
-        style.getFontUsage(fontName) > style.getFontUsage(plainFont) &&
-        WORD.test(text)
-      ) {
-        plainFont = fontName;
-      }
-    }
+  const lengthByFont = new Map<string, number>();
+  let totalLength = 0;
+  for (const { fontName, text } of lines.flatMap(line => line.spans)) {
+    addCount(lengthByFont, fontName, text.length);
+    totalLength += text.length;
   }
-  return plainFont;
+  const [plainFont] = [...lengthByFont]
+    .filter(([, length]) => length >= MIN_PLAIN_FONT_SHARE * totalLength)
+    .map(([fontName]) => fontName)
+    .sort((a, b) => style.getFontUsage(b) - style.getFontUsage(a));
+  return plainFont ?? lines[0].fontName;
 }
 
 /** A font that changes inside a word only supplies a missing glyph. */
@@ -52,14 +54,23 @@ function coversWholeWords(spans: LineSpan[], index: number): boolean {
   );
 }
 
+/** Dots lead to a page number or leave room for an answer. */
+function removeDotLeaders(text: string): string {
+  return text.includes('. . .') || text.includes('...')
+    ? text.replace(/(?: ?\.){6,}/g, ' ')
+    : text;
+}
+
 function convertSpan(
   line: TextLine,
   index: number,
   context: BlockContext,
 ): string {
-  const { text, script } = line.spans[index];
+  const { text, script, fontName } = line.spans[index];
   if (script === null) {
-    return restoreLigatures(text, context.vocabulary);
+    return context.style.isMathFont(fontName)
+      ? text.replace(SLANT_GAP, '$1')
+      : restoreLigatures(removeDotLeaders(text), context.vocabulary);
   }
   if (script === 'superscript') {
     const labels = context.footnoteLabelsByPage.get(line.pageNumber);
@@ -87,6 +98,7 @@ function createRuns(
     isEmphasized:
       span.fontName !== plainFont &&
       span.script === null &&
+      !context.style.isMathFont(span.fontName) &&
       coversWholeWords(line.spans, index),
     page: line.pageNumber,
   }));

@@ -5,12 +5,15 @@ import type { GlyphRun, LineSpan, TextLine } from './layoutTypes';
 
 // Distances are in em.
 const MIN_SPACE_WIDTH = 0.15;
+/** pdf.js reports even a kern as a space when it misjudges the font size. */
+const MAX_KERN = 0.07;
 /** An italic correction can look like a space, but is narrower than this. */
 const MAX_ITALIC_CORRECTION = 0.2;
 const MIN_SUPERSCRIPT_RISE = 0.15;
 const MIN_SUBSCRIPT_DROP = 0.06;
 const MIN_FULL_SIZE_SCRIPT_SHIFT = 0.2;
 const MAX_FRACTION_OFFSET = 0.08;
+const MIN_FRACTION_MARGIN = 0.12;
 
 const MAX_SCRIPT_SIZE_RATIO = 0.92;
 const MAX_FULL_SIZE_SCRIPT_LENGTH = 3;
@@ -73,10 +76,20 @@ function unstackScripts(groups: RunGroup[], fontSize: number): void {
   }
 }
 
+/** TeX leaves a thin gap before some punctuation and after a decimal comma. */
+function isTightPair(previous: LineSpan | undefined, run: GlyphRun): boolean {
+  return (
+    CLOSING_PUNCTUATION.test(run.text) ||
+    (previous?.text === ',' && /^\d/.test(run.text))
+  );
+}
+
 function createSpans(runs: GlyphRun[], main: GlyphRun): LineSpan[] {
   const groups = groupConsecutive(
     runs,
-    (previous, run) => findScript(previous, main) === findScript(run, main),
+    (previous, run) =>
+      findScript(previous, main) === findScript(run, main) &&
+      run.left - previous.right < MIN_FRACTION_MARGIN * main.fontSize,
   ).map(group => ({ runs: group, script: findScript(group[0], main) }));
   unstackScripts(groups, main.fontSize);
 
@@ -87,9 +100,9 @@ function createSpans(runs: GlyphRun[], main: GlyphRun): LineSpan[] {
       const previous: LineSpan | undefined = getLast(spans);
       const gap = (run.left - right) / main.fontSize;
       const hasSpace =
-        script || previous?.script || CLOSING_PUNCTUATION.test(run.text)
+        script || previous?.script || isTightPair(previous, run)
           ? gap > MAX_ITALIC_CORRECTION
-          : gap > MIN_SPACE_WIDTH || run.isAfterSpace;
+          : gap > (run.isAfterSpace ? MAX_KERN : MIN_SPACE_WIDTH);
       const text = previous && hasSpace ? ` ${run.text}` : run.text;
       const isSameSpan =
         previous?.script === script &&
@@ -134,6 +147,12 @@ export function mergeSegments(row: readonly TextLine[]): TextLine {
   }
   const runs = row.flatMap(segment => segment.runs);
   return createLine(runs, row[0].pageNumber);
+}
+
+export function sharesFont(first: TextLine, second: TextLine): boolean {
+  return first.spans.some(({ fontName }) =>
+    second.spans.some(span => span.fontName === fontName),
+  );
 }
 
 /** The line's text without a footnote mark or exponent at its end. */

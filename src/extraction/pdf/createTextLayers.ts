@@ -1,5 +1,6 @@
+import type { TextItem } from 'unpdf/pdfjs';
 import type { GlyphRun } from './layoutTypes';
-import type { PageContent, TextItem } from './PdfReader';
+import type { PageContent } from './PdfReader';
 
 /** The text of one writing direction, turned upright. */
 export interface TextLayer {
@@ -18,11 +19,24 @@ const DIRECTIONS = [
 const MAX_SKEW = 0.08;
 /** A direction with less of the page's text holds axis labels or a stamp. */
 const MIN_DIRECTION_SHARE = 0.2;
+/** In em. */
+const SPACE_WIDTH = 0.35;
 
 function findQuarterTurns({ transform }: TextItem): number | null {
   const turns = Math.atan2(transform[1], transform[0]) / (Math.PI / 2);
   const wholeTurns = Math.round(turns);
   return Math.abs(turns - wholeTurns) <= MAX_SKEW ? (wholeTurns + 4) % 4 : null;
+}
+
+/** The gap after a single letter is an italic correction before its script. */
+function measureTrailingSpace(
+  text: string,
+  width: number,
+  fontSize: number,
+): number {
+  return text.endsWith(' ') && !/^[A-Za-z] $/.test(text)
+    ? Math.min(SPACE_WIDTH * fontSize, width / text.length)
+    : 0;
 }
 
 function createLayer(
@@ -48,7 +62,7 @@ function createLayer(
     runs.push({
       text,
       left,
-      right: left + width,
+      right: left + width - measureTrailingSpace(str, width, fontSize),
       baseline: transform[4] * sine - transform[5] * cosine - top,
       fontSize,
       fontName,

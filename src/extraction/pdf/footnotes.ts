@@ -5,7 +5,7 @@ const MAX_FOOTNOTE_SIZE_RATIO = 0.95;
 const RAISED_LABEL = /^(?:\d{1,3}|[*∗†‡§]+|[a-z])$/;
 const ELEMENT_SYMBOL = /^[A-Z][a-z]?(?![a-zà-ÿ ]*[a-zà-ÿ]{2})/;
 
-const SYMBOL_MARK = /^(?:[*∗†‡§¶,]+|(?:\[[\w ,–-]+\])+|\d{1,3}\))$/;
+const SYMBOL_MARK = /^(?:[*∗†‡§¶,][*∗†‡§¶,\d]*|(?:\[[\w ,–-]+\])+|\d{1,3}\))$/;
 const NUMERIC_MARK = /^\d{1,3}(?:[,–−-] ?\d{1,3})*,?[*∗†‡]*$/;
 /** A word, a year or punctuation: nothing that takes an exponent. */
 const PROSE_ENDING =

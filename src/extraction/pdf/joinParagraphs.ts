@@ -1,5 +1,8 @@
+import { isHeading } from './classifyParagraph';
 import { getLast } from './collections';
-import { getBaselineText } from './createLine';
+import { getBaselineText, sharesFont } from './createLine';
+import type { DocumentStyle } from './DocumentStyle';
+import { findFootnoteLabel } from './footnotes';
 import { isSameFontSize } from './geometry';
 import type { Paragraph } from './layoutTypes';
 import {
@@ -14,7 +17,7 @@ const MAX_PAGE_DISTANCE = 2;
 /** Bounds the search among the cells and labels of tables and figures. */
 const MAX_SKIPPED_COUNT = 200;
 const MIN_LINE_LENGTH = 20;
-const MIN_HEADING_SIZE_RATIO = 1.1;
+
 /** In em. */
 const MAX_INDENT_DIFFERENCE = 0.5;
 
@@ -35,6 +38,9 @@ function isUnfinished(paragraph: Paragraph): boolean {
 /** Footnotes, captions, tables and figure labels interrupt a paragraph. */
 function isAside(candidate: Paragraph, paragraph: Paragraph): boolean {
   const [line] = candidate.lines;
+  const isInOtherFont =
+    line.fontSize < getLast(paragraph.lines).fontSize &&
+    !sharesFont(getLast(paragraph.lines), line);
   const isLabel =
     candidate.lines.length === 1 &&
     line.text.length < MIN_LINE_LENGTH &&
@@ -43,6 +49,7 @@ function isAside(candidate: Paragraph, paragraph: Paragraph): boolean {
     candidate.region.columnIndex !== undefined ||
     !isSameFontSize(getLast(paragraph.lines).fontSize, line.fontSize) ||
     startsCaption(line.text) ||
+    isInOtherFont ||
     isLabel
   );
 }
@@ -62,7 +69,8 @@ function looksLikeContinuation(
   return (
     isUnfinished(paragraph) &&
     candidate.marker === null &&
-    line.spans.some(span => span.fontName === next.fontName) &&
+    next.spans[0].script === null &&
+    sharesFont(line, next) &&
     (endsWithConnector(line.text) ||
       (candidate.indent <= maxIndent && paragraph.marker === null))
   );
@@ -71,8 +79,10 @@ function looksLikeContinuation(
 function findContinuation(
   paragraph: Paragraph,
   followers: readonly Paragraph[],
+  style: DocumentStyle,
 ): Paragraph | null {
   const line = getLast(paragraph.lines);
+  const isFootnote = findFootnoteLabel(paragraph.lines[0], style) !== null;
   let fallback: Paragraph | null = null;
   let isFirstCandidate = true;
   let isAfterCaption = false;
@@ -81,10 +91,14 @@ function findContinuation(
     if (next.pageNumber > line.pageNumber + MAX_PAGE_DISTANCE) {
       break;
     }
-    if (isAside(candidate, paragraph)) {
+    const isCandidateHeading =
+      candidate.region.columnIndex === undefined && isHeading(candidate, style);
+    if (isCandidateHeading || isAside(candidate, paragraph)) {
+      if (!isUnfinished(paragraph)) {
+        break;
+      }
       isAfterCaption ||= startsCaption(next.text);
-      isFirstCandidate &&=
-        next.fontSize < MIN_HEADING_SIZE_RATIO * line.fontSize;
+      isFirstCandidate &&= isFootnote || !isCandidateHeading;
       continue;
     }
     if (candidate.region === paragraph.region && !isAfterCaption) {
@@ -120,13 +134,15 @@ function findContinuation(
 export function joinContinuations(
   paragraphs: Paragraph[],
   index: number,
+  style: DocumentStyle,
 ): void {
   const paragraph = paragraphs[index];
   let searchStart = index + 1;
-  while (isCutOff(paragraph)) {
+  while (isCutOff(paragraph) && !isHeading(paragraph, style)) {
     const continuation = findContinuation(
       paragraph,
       paragraphs.slice(searchStart, searchStart + MAX_SKIPPED_COUNT),
+      style,
     );
     if (!continuation) {
       return;

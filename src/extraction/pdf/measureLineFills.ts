@@ -1,6 +1,6 @@
 import { getLeftEdge, getRightEdge, isSameFontSize } from './geometry';
 import type { TextLine } from './layoutTypes';
-import { getFirstWord } from './textCues';
+import { endsSentence, getFirstWord } from './textCues';
 
 /** In em; covers the error in a word's estimated width. */
 const WIDTH_TOLERANCE = 1.5;
@@ -47,10 +47,10 @@ export function measureLineFills(lines: readonly TextLine[]): LineFill[] {
         other =>
           other !== line && isSameFontSize(line.fontSize, other.fontSize),
       );
-    const isJustified = neighbours.some(
+    const alignedNeighbours = neighbours.filter(
       other => Math.abs(other.right - line.right) < JUSTIFIED_EDGE_TOLERANCE,
     );
-    if (isJustified) {
+    if (alignedNeighbours.length >= (endsSentence(line.text) ? 2 : 1)) {
       return 'full';
     }
     const isLocallyFull = [lines[index - 1], next].every(

@@ -1,25 +1,15 @@
 import type { Vocabulary } from '../text/dehyphenation';
 
-/* eslint-disable no-control-regex */
-const UNMAPPED_GLYPH = /[\0\x1b-\x1f\ufffd]/;
-const WORD_WITH_UNMAPPED_GLYPH =
-  /([a-zA-ZÀ-ÿ]{0,30})([\0\x1b-\x1f\ufffd])([a-zß-ÿ]*)/g;
-/* eslint-enable no-control-regex */
-
-/** The character codes of ligatures in TeX's bitmap fonts. */
-const TEX_LIGATURES = new Map([
-  ['\x1b', 'ff'],
-  ['\x1c', 'fi'],
-  ['\x1d', 'fl'],
-  ['\x1e', 'ffi'],
-  ['\x1f', 'ffl'],
-]);
+const UNMAPPED_GLYPH = /[\0\ufffd]/;
+const WORD_WITH_UNMAPPED_GLYPH = /([a-zA-ZÀ-ÿ]{0,30})[\0\ufffd]([a-zß-ÿ]*)/g;
 
 /**
  * The spelling around each ligature, written as "_", in the four languages. The
  * first match wins, and "fi" is by far the most common otherwise.
  */
 const LIGATURE_CONTEXTS: [string, RegExp][] = [
+  ['fi', /^(?:dé|wi-?|sci-)_$/],
+  ['fl', /^ré_é/],
   ['ffi', /^(?:(?:in)?(?:e|su)|coe|di|o|a|tra)_(?:c|z|ng$|n[ia]|rm|li|x)/],
   ['ffl', /^(?:a|e)_u|^(?:sou|si|ba|shu|wa|ra)_(?:e[sdr]?$|é|ing)|^o_ine/],
   [
@@ -58,13 +48,9 @@ export function restoreLigatures(text: string, vocabulary: Vocabulary): string {
   }
   return text.replace(
     WORD_WITH_UNMAPPED_GLYPH,
-    (_, before: string, glyph: string, after: string) => {
-      if (before.length + after.length === 0) {
-        return '';
-      }
-      const ligature =
-        TEX_LIGATURES.get(glyph) ?? guessLigature(before, after, vocabulary);
-      return before + ligature + after;
-    },
+    (_, before: string, after: string) =>
+      before + after === ''
+        ? ''
+        : before + guessLigature(before, after, vocabulary) + after,
   );
 }

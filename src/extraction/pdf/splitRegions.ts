@@ -9,12 +9,14 @@ import { mergeSegments } from './createLine';
 import { findTableCells } from './findTableCells';
 import { groupIntoRows } from './geometry';
 import type { Region, TextLine } from './layoutTypes';
+import { findStackBreaks, groupInterleavedColumns } from './streamOrder';
 
 /** In em: more white space than lies between the lines of a paragraph. */
 const MIN_PARAGRAPH_GAP = 0.8;
 /** At most this many lines under columns can belong to the text that follows. */
 const MAX_TRAILING_BAND_COUNT = 2;
 const MAX_NESTING_DEPTH = 4;
+const MAX_STACK_BREAK_COUNT = 4;
 
 function createRegion(segments: TextLine[], columnIndex?: number): Region {
   return { lines: groupIntoRows(segments).map(mergeSegments), columnIndex };
@@ -58,6 +60,26 @@ function isSingleLine(section: Band[]): boolean {
   return otherRows.length === 0 && Math.abs(streamLength) <= 2 * runs.length;
 }
 
+function isTable(bands: Band[]): boolean {
+  return findTableCells(splitAtGutters(trimTrailingBands(bands))) !== null;
+}
+
+/** Separates a table from the columns above or below it that share its gutter. */
+function takeFirstStructure(bands: Band[]): Band[] {
+  const end = findStackBreaks(bands)
+    .slice(0, MAX_STACK_BREAK_COUNT)
+    .find(index => {
+      const firstGutterIndex = bands.slice(index).findIndex(hasGutter);
+      return (
+        firstGutterIndex !== -1 &&
+        isTable(bands.slice(0, index)) !==
+          isTable(bands.slice(index + firstGutterIndex)) &&
+        !isTable(bands)
+      );
+    });
+  return bands.slice(0, end);
+}
+
 interface Section {
   start: number;
   end: number;
@@ -75,13 +97,21 @@ function readSection(
   depth: number,
 ): Section | null {
   const following = bands.slice(index);
-  const section = following.slice(0, countBandsAlongGutter([], following));
+  const section = takeFirstStructure(
+    following.slice(0, countBandsAlongGutter([], following)),
+  );
   if (isSingleLine(section)) {
     return null;
   }
   const trimmed = trimTrailingBands(section);
-  const cells = findTableCells(splitAtGutters(trimmed));
+  const tableColumns = splitAtGutters(trimmed);
+  const cells = findTableCells(tableColumns);
   if (cells) {
+    const hasSpanningFirstRow =
+      splitAtGutters(trimmed.slice(1)).length > tableColumns.length;
+    if (hasSpanningFirstRow) {
+      return null;
+    }
     return {
       start: index,
       end: index + trimmed.length,
@@ -98,7 +128,8 @@ function readSection(
       bands.slice(index, end),
       bands.slice(minStart, index).reverse(),
     );
-  const regions = splitAtGutters(bands.slice(start, end)).flatMap(column =>
+  const columns = splitAtGutters(bands.slice(start, end));
+  const regions = groupInterleavedColumns(columns).flatMap(column =>
     splitRegions(column, depth + 1),
   );
   return { start, end, regions };

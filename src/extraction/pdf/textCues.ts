@@ -1,8 +1,10 @@
 const SENTENCE_END = /[.!?…:][\s"'”’»“)\]]*$/;
+const ABBREVIATION =
+  /[ (](?:[A-Z]|Dr|Prof|Mrs?|Sra?|St|vs|bzw|vgl|ca|Abb|Fig|Kap|N[or]|pp?|e\.g|i\.e|z\.B)\.$/;
 const OPENING_PUNCTUATION = /^[\s"'“‘«„([]+/;
 const CONNECTING_PUNCTUATION = /[-,\u00ad\u2010]$/;
-const CAPTION_START =
-  /^(?:fig(?:ure|ura)?|abb(?:ildung)?|tab(?:le|la|leau|elle)?|cuadro|gráfico|graphique|listing|algorithm)\.? ?[\dIVX]+(?:[.-]\d+)*(?:[.:]| [^a-z]|$)/i;
+const CAPTION_LABEL =
+  /^(?:fig(?:ure|ura)?|abb(?:ildung)?|tab(?:le|la|leau|elle)?|cuadro|gráfico|graphique|listing|algorithm)\.? ?(?:[A-Z]\.?)?[\dIVX]+(?:[.-]\d+)*\b/i;
 
 /** Articles, prepositions and conjunctions, on which no paragraph ends. */
 const CONNECTING_WORDS = new Set(
@@ -17,7 +19,8 @@ const CONNECTING_WORDS = new Set(
 );
 
 export function endsSentence(text: string): boolean {
-  return SENTENCE_END.test(text.slice(-6));
+  const ending = text.slice(-8);
+  return SENTENCE_END.test(ending) && !ABBREVIATION.test(ending);
 }
 
 export function startsLowercase(text: string): boolean {
@@ -33,8 +36,20 @@ export function endsWithConnector(text: string): boolean {
   );
 }
 
+/** Whether `text` starts with a word such as "The", which no name explains. */
+export function startsWithCapitalizedConnector(text: string): boolean {
+  const [firstWord, secondWord = ''] = text.split(' ', 2);
+  return (
+    !startsLowercase(firstWord) &&
+    CONNECTING_WORDS.has(firstWord.toLowerCase()) &&
+    startsLowercase(secondWord)
+  );
+}
+
+/** True for "Figure 2 The cell", and false for "Figure 2 shows". */
 export function startsCaption(text: string): boolean {
-  return CAPTION_START.test(text);
+  const label = CAPTION_LABEL.exec(text);
+  return label !== null && !startsLowercase(text.slice(label[0].length));
 }
 
 export function getFirstWord(text: string): string {
