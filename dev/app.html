@@ -1,0 +1,17 @@
+<!DOCTYPE html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover"
+    />
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="./preview.css" />
+    <title>Pagelight</title>
+  </head>
+  <body>
+    <main id="root"></main>
+    <script type="module" src="./index.tsx"></script>
+  </body>
+</html>

@@ -1,0 +1,22 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+
+/**
+ * While `isEnabled`, Back and the back gesture wait for `confirmLeaving`.
+ * Returns a function that lets the screen itself leave without the question.
+ */
+export function useLeaveConfirmation(
+  isEnabled: boolean,
+  confirmLeaving: () => Promise<boolean>,
+): () => void {
+  const navigation = useNavigation();
+  const isLeavingAllowed = useRef(false);
+  usePreventRemove(isEnabled, async ({ data }) => {
+    if (isLeavingAllowed.current || (await confirmLeaving())) {
+      navigation.dispatch(data.action);
+    }
+  });
+  return () => {
+    isLeavingAllowed.current = true;
+  };
+}

@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card } from '../../components/Card';
+import { RiseIn } from '../../components/RiseIn';
+import { ScrollArea } from '../../components/ScrollArea';
+import { StemText } from '../../components/StemText';
+import type { Choice, Question } from '../../domain/entities';
+import { getCorrectChoice } from '../../domain/question';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { SPACING } from '../../theme/tokens';
+import { ChoiceButton, type ChoiceState } from './ChoiceButton';
+
+/** A longer stem is set smaller, to keep the choices in view. */
+const MAX_LARGE_STEM_LENGTH = 180;
+
+interface Props {
+  question: Question;
+  pickedChoiceId: string | undefined;
+  onPick(choice: Choice): void;
+}
+
+function getChoiceState(
+  choice: Choice,
+  pickedChoiceId: string | undefined,
+): ChoiceState {
+  if (pickedChoiceId === undefined) {
+    return 'selectable';
+  }
+  if (choice.isCorrect) {
+    return 'correct';
+  }
+  return choice.id === pickedChoiceId ? 'incorrect' : 'locked';
+}
+
+export function QuestionView({
+  question,
+  pickedChoiceId,
+  onPick,
+}: Props): ReactElement {
+  const isAnswered = pickedChoiceId !== undefined;
+  const isLong = question.stem.length > MAX_LARGE_STEM_LENGTH;
+  return (
+    <ScrollArea contentContainerStyle={{ paddingBottom: useBottomInset() }}>
+      <RiseIn style={styles.content}>
+        <Card style={styles.stem}>
+          <StemText
+            variant={isLong ? 'longStem' : 'stem'}
+            stem={question.stem}
+            answer={isAnswered ? getCorrectChoice(question).text : undefined}
+          />
+        </Card>
+        {question.choices.map((choice, index) => (
+          <ChoiceButton
+            key={choice.id}
+            index={index}
+            text={choice.text}
+            state={getChoiceState(choice, pickedChoiceId)}
+            onPress={() => onPick(choice)}
+          />
+        ))}
+      </RiseIn>
+    </ScrollArea>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.md },
+  stem: { padding: SPACING.lg + SPACING.xs, marginBottom: SPACING.sm },
+});
