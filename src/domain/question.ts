@@ -10,7 +10,8 @@ const WORD_COUNT_WEIGHT = 3;
 const PLURAL_WEIGHT = 2;
 
 const NUMBER_START = /^[^\p{L}\d]*\d/u;
-const WORD_SEPARATORS = /[^\p{L}\p{M}\d]+/gu;
+/** Spaces and punctuation. On Hermes this is much faster than `\P{L}`. */
+const WORD_SEPARATORS = /[\s!-/:-@[-`{-~¡¿«»\u2010-\u2027]+/g;
 
 type TermKind = 'number' | 'name' | 'word';
 
