@@ -47,7 +47,7 @@ export const documentExtractor: TextExtractor = {
     const sourceType = await detectSourceType(source, options);
     if (sourceType === 'docx') {
       const { inspectDocx } = await import('./docx/inspectDocx');
-      await inspectDocx(source);
+      await inspectDocx(source, options.slicer);
     }
     if (sourceType !== 'pdf') {
       return { sourceType, pageCount: null };

@@ -3,7 +3,7 @@ const BYTES_PER_MEGABYTE = 1024 * 1024;
 export const MAX_FILE_SIZE_BYTES = 20 * BYTES_PER_MEGABYTE;
 export const MAX_PAGE_COUNT = 300;
 
-/** Applies to the XML parts of a DOCX; its images are never unzipped. */
+/** Applies to each XML part of a DOCX; its images are never unzipped. */
 export const MAX_UNZIPPED_SIZE_BYTES = 50 * BYTES_PER_MEGABYTE;
 
 /** In UTF-16 code units. */

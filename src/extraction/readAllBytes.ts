@@ -20,12 +20,15 @@ export async function readChunks(
 export async function readAllBytes(
   source: ByteSource,
   slicer: TimeSlicer,
-  onProgress?: (fraction: number) => void,
 ): Promise<Uint8Array> {
   const bytes = new Uint8Array(source.size);
-  await readChunks(source, slicer, (chunk, offset) => {
-    bytes.set(chunk, offset);
-    onProgress?.((offset + chunk.length) / source.size);
-  });
+  await readChunks(source, slicer, (chunk, offset) => bytes.set(chunk, offset));
   return bytes;
+}
+
+export function splitBytes(bytes: Uint8Array, sizeBytes: number): Uint8Array[] {
+  return Array.from(
+    { length: Math.ceil(bytes.length / sizeBytes) },
+    (_, index) => bytes.subarray(index * sizeBytes, (index + 1) * sizeBytes),
+  );
 }

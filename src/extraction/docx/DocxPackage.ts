@@ -1,15 +1,11 @@
-import JSZip from 'jszip';
 import { ImportError } from '../../domain/ImportError';
 import type { TimeSlicer } from '../../tasks/TimeSlicer';
 import { createTextDecoder, type StreamDecoder } from '../text/decodeText';
-import { assertUnzippedSize, type DeclaredSizes } from './inspectDocx';
+import type { ByteSource } from '../TextExtractor';
+import { assertUnzippedSize, normalizePartName } from './inspectDocx';
 import { unzipEntry } from './unzipEntry';
 import { XmlStream, type XmlHandler } from './XmlStream';
-
-/** Part names are case-insensitive, and some writers use backslashes. */
-function normalizePartName(name: string): string {
-  return name.replace(/\\/g, '/').toLowerCase();
-}
+import type { ZipEntry } from './zipDirectory';
 
 function resolveTarget(directory: string, target: string): string {
   const segments = target.startsWith('/') ? [] : directory.split('/');
@@ -23,41 +19,20 @@ function resolveTarget(directory: string, target: string): string {
   return segments.filter(segment => !/^\.?$/.test(segment)).join('/');
 }
 
-function convertZipError(cause: Error): ImportError {
-  return new ImportError(
-    /encrypted/i.test(cause.message) ? 'password-protected' : 'corrupt',
-    `Cannot open the ZIP archive: ${cause.message}`,
-    { cause },
-  );
-}
-
-/** The XML parts of an Open XML package. */
+/** The XML parts of an Open XML package, each unzipped only when it is parsed. */
 export class DocxPackage {
-  private readonly entries = new Map<string, JSZip.JSZipObject>();
-  private readonly declaredSizes: DeclaredSizes;
+  private readonly source: ByteSource;
+  private readonly entries: Map<string, ZipEntry>;
   private readonly slicer: TimeSlicer;
 
-  private constructor(
-    archive: JSZip,
-    declaredSizes: DeclaredSizes,
+  constructor(
+    source: ByteSource,
+    entries: Map<string, ZipEntry>,
     slicer: TimeSlicer,
   ) {
-    archive.forEach((name, entry) =>
-      this.entries.set(normalizePartName(name), entry),
-    );
-    this.declaredSizes = declaredSizes;
+    this.source = source;
+    this.entries = entries;
     this.slicer = slicer;
-  }
-
-  static async open(
-    bytes: Uint8Array,
-    declaredSizes: DeclaredSizes,
-    slicer: TimeSlicer,
-  ): Promise<DocxPackage> {
-    const archive = await JSZip.loadAsync(bytes).catch((error: Error) => {
-      throw convertZipError(error);
-    });
-    return new DocxPackage(archive, declaredSizes, slicer);
   }
 
   hasPart(partName: string): boolean {
@@ -95,25 +70,16 @@ export class DocxPackage {
     onProgress?: (fraction: number) => void,
   ): Promise<void> {
     const entry = this.entries.get(partName);
-    if (!entry || entry.dir) {
+    if (!entry) {
       throw new ImportError('corrupt', `The package has no part ${partName}`);
     }
-    const declaredSize = this.declaredSizes.get(partName) ?? Infinity;
+    assertUnzippedSize(entry);
     const xmlStream = new XmlStream(handler);
     let decoder: StreamDecoder | undefined;
-    let sizeBytes = 0;
-    await unzipEntry(entry, this.slicer, chunk => {
-      sizeBytes += chunk.length;
-      assertUnzippedSize(sizeBytes);
-      if (sizeBytes > declaredSize) {
-        throw new ImportError(
-          'corrupt',
-          `${partName} exceeds its declared size of ${declaredSize} bytes`,
-        );
-      }
+    await unzipEntry(this.source, entry, this.slicer, (chunk, fraction) => {
       decoder ??= createTextDecoder(chunk, { fatal: false });
       xmlStream.write(decoder.decode(chunk, { stream: true }));
-      onProgress?.(sizeBytes / Math.max(declaredSize, 1));
+      onProgress?.(fraction);
     });
     xmlStream.end();
   }

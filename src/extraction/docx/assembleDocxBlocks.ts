@@ -83,7 +83,9 @@ function isLineBreakInSentence(line: Line, nextLine: Line): boolean {
   }
   return (
     startsLowercase(nextLine.text) ||
-    line.text.length >= MIN_WRAPPED_LINE_LENGTH
+    (line.text.length >= MIN_WRAPPED_LINE_LENGTH &&
+      isPlainParagraph(line.paragraph) &&
+      !line.hasMarker)
   );
 }
 

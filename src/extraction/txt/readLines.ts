@@ -2,7 +2,7 @@ import { ImportError } from '../../domain/ImportError';
 import { forEachInSlices } from '../../tasks/forEachInSlices';
 import type { TimeSlicer } from '../../tasks/TimeSlicer';
 import { assertMaxTextLength } from '../assertTextLength';
-import { readChunks } from '../readAllBytes';
+import { readChunks, splitBytes } from '../readAllBytes';
 import { MAX_BLOCK_LENGTH, measureFittingLength } from '../text/blockLength';
 import { createTextDecoder, type StreamDecoder } from '../text/decodeText';
 import type { ByteSource } from '../TextExtractor';
@@ -78,17 +78,6 @@ function decodeStrictly(decoder: StreamDecoder, bytes?: Uint8Array): string {
   }
 }
 
-function splitBytes(bytes: Uint8Array): Uint8Array[] {
-  return Array.from(
-    { length: Math.ceil(bytes.length / DECODED_SLICE_BYTES) },
-    (_, index) =>
-      bytes.subarray(
-        index * DECODED_SLICE_BYTES,
-        (index + 1) * DECODED_SLICE_BYTES,
-      ),
-  );
-}
-
 /** Decodes the file and returns its lines, whichever line ends it uses. */
 export async function readLines(
   source: ByteSource,
@@ -103,14 +92,18 @@ export async function readLines(
   let damagedCount = 0;
 
   await readChunks(source, slicer, async (chunk, offset) => {
-    await forEachInSlices(splitBytes(chunk), slicer, bytes => {
-      decoder ??= createTextDecoder(bytes, { fatal: true });
-      const text = decodeStrictly(decoder, bytes);
-      textLength += text.length;
-      assertMaxTextLength(textLength);
-      damagedCount += text.match(DAMAGED_CHARACTERS)?.length ?? 0;
-      splitter.write(text);
-    });
+    await forEachInSlices(
+      splitBytes(chunk, DECODED_SLICE_BYTES),
+      slicer,
+      bytes => {
+        decoder ??= createTextDecoder(bytes, { fatal: true });
+        const text = decodeStrictly(decoder, bytes);
+        textLength += text.length;
+        assertMaxTextLength(textLength);
+        damagedCount += text.match(DAMAGED_CHARACTERS)?.length ?? 0;
+        splitter.write(text);
+      },
+    );
     onProgress((offset + chunk.length) / source.size);
   });
   if (decoder) {
