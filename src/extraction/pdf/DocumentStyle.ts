@@ -9,6 +9,7 @@ const DEFAULT_LINE_SPACING = 1.3;
 const MIN_LINE_SPACING = 0.8;
 const MAX_LINE_SPACING = 2.8;
 const MIN_WRAPPED_LINE_LENGTH = 25;
+const MIN_BODY_FONT_RATIO = 0.4;
 const MIN_SLANT_GAP_COUNT = 4;
 
 /** In TeX's math italic, pdf.js reads the gap after these as a space: "N H₃". */
@@ -27,7 +28,7 @@ export class DocumentStyle {
   private readonly spacedRunCounts = new Map<string, number>();
   private readonly slantGapCounts = new Map<string, number>();
   private currentBodyFontSize = 0;
-  private bodyFontName: string | undefined;
+  private maxFontUsage = 0;
 
   get bodyFontSize(): number {
     return this.currentBodyFontSize;
@@ -39,13 +40,17 @@ export class DocumentStyle {
       addCount(this.lengthByFontSize, fontSize, segment.text.length);
       for (const span of segment.spans) {
         addCount(this.lengthByFont, span.fontName, span.text.length);
+        this.maxFontUsage = Math.max(
+          this.maxFontUsage,
+          this.getFontUsage(span.fontName),
+        );
       }
       segment.runs.forEach(run => this.addSpaces(run));
       if (index > 0) {
         this.addLineSpacing(segments[index - 1], segment);
       }
     });
-    this.bodyFontName = findMostFrequent(this.lengthByFont);
+
     this.currentBodyFontSize = findMostFrequent(this.lengthByFontSize) ?? 0;
   }
 
@@ -54,8 +59,11 @@ export class DocumentStyle {
     return this.lengthByFont.get(fontName) ?? 0;
   }
 
+  /** Some producers embed the body font anew on each page, under a new name. */
   isBodyFont(fontName: string): boolean {
-    return fontName === this.bodyFontName;
+    return (
+      this.getFontUsage(fontName) >= MIN_BODY_FONT_RATIO * this.maxFontUsage
+    );
   }
 
   /** Whether the spaces in `fontName` are only the gaps after slanted letters. */

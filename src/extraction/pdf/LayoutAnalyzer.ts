@@ -15,6 +15,7 @@ import { findFootnoteLabel } from './footnotes';
 import { joinContinuations } from './joinParagraphs';
 import type { PageLayout, Paragraph } from './layoutTypes';
 import type { PageContent } from './PdfReader';
+import { removeDiagramLabels } from './removeDiagramLabels';
 import { removeOverprints } from './removeOverprints';
 import { repairBitmapFonts } from './repairBitmapFonts';
 import { RunningTextFilter } from './RunningTextFilter';
@@ -85,13 +86,14 @@ export class LayoutAnalyzer {
     const paragraphs: Paragraph[] = [];
     for (const page of this.pages) {
       const regions = splitRegions(runningTextFilter.getBodySegments(page));
-      for (const region of regions) {
-        await this.slicer.yieldIfExpired();
-        for (const paragraph of buildParagraphs(region, style)) {
-          paragraphs.push(paragraph);
-          this.recordFootnoteLabel(paragraph);
-        }
+      await this.slicer.yieldIfExpired();
+      for (const paragraph of removeDiagramLabels(
+        regions.flatMap(region => buildParagraphs(region, style)),
+      )) {
+        paragraphs.push(paragraph);
+        this.recordFootnoteLabel(paragraph);
       }
+      await this.slicer.yieldIfExpired();
     }
     return paragraphs;
   }

@@ -13,6 +13,7 @@ const MAX_MARGIN_ROW_COUNT = 5;
 const MIN_BODY_DISTANCE = 1.45;
 const SMALL_FONT_RATIO = 0.95;
 const LARGE_FONT_RATIO = 1.1;
+const MIN_WRAPPED_LINE_LENGTH = 55;
 const MIN_REPEAT_COUNT = 3;
 /** Odd and even pages may each have their own header. */
 const MIN_PAGE_SHARE = 0.3;
@@ -101,12 +102,17 @@ export class RunningTextFilter {
     const marginRows = rows
       .slice(0, MAX_MARGIN_ROW_COUNT)
       .filter(row => getDepth(row) < MARGIN_DEPTH * pageHeight);
-    const lastDetachedIndex = marginRows.findLastIndex(
-      (row, index) =>
-        index + 1 === rows.length ||
-        getDepth(rows[index + 1]) - getDepth(row) >
-          MIN_BODY_DISTANCE * this.style.getLineSpacing(row[0].fontSize),
+    const proseIndex = marginRows.findIndex((row, index) =>
+      this.isWrappedBodyText(row, rows[index + 1]),
     );
+    const lastDetachedIndex = marginRows
+      .slice(0, proseIndex === -1 ? undefined : proseIndex)
+      .findLastIndex(
+        (row, index) =>
+          index + 1 === rows.length ||
+          getDepth(rows[index + 1]) - getDepth(row) >
+            MIN_BODY_DISTANCE * this.style.getLineSpacing(row[0].fontSize),
+      );
     return marginRows.map((segments, index) => ({
       segments,
       keys: segments.map(
@@ -120,7 +126,27 @@ export class RunningTextFilter {
     }));
   }
 
-  private isSmall(row: MarginRow): boolean {
+  /** Whether two neighbouring rows are lines of one paragraph of body text. */
+  private isWrappedBodyText(
+    [line]: TextLine[],
+    neighbours?: TextLine[],
+  ): boolean {
+    if (!neighbours) {
+      return false;
+    }
+    const [upper, lower] = [line, neighbours[0]].sort(
+      (a, b) => a.baseline - b.baseline,
+    );
+    return (
+      !this.isSmall(line) &&
+      upper.text.length >= MIN_WRAPPED_LINE_LENGTH &&
+      lower.text.includes(' ') &&
+      lower.baseline - upper.baseline <=
+        MIN_BODY_DISTANCE * this.style.getLineSpacing(line.fontSize)
+    );
+  }
+
+  private isSmall(row: { fontSize: number }): boolean {
     return row.fontSize < SMALL_FONT_RATIO * this.style.bodyFontSize;
   }
 

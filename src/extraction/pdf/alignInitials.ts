@@ -32,7 +32,7 @@ export function alignInitials(runs: readonly GlyphRun[]): void {
       initial.text = initial.text.replace('”', '„');
       initial.baseline = next.baseline;
       initial.fontSize = next.fontSize;
-      initial.fontName = next.fontName;
+
       initial.right = next.left;
     }
   }

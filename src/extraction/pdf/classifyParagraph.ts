@@ -4,7 +4,7 @@ import { getBaselineText } from './createLine';
 import type { DocumentStyle } from './DocumentStyle';
 import { isSameFontSize } from './geometry';
 import type { Paragraph } from './layoutTypes';
-import { startsCaption, startsLowercase } from './textCues';
+import { containsWord, startsCaption, startsLowercase } from './textCues';
 
 const MAX_HEADING_LINE_COUNT = 3;
 const MAX_UNMARKED_ITEM_LINE_COUNT = 3;
@@ -13,7 +13,7 @@ const MAX_BODY_SIZE_HEADING_LENGTH = 90;
 const LARGE_FONT_RATIO = 1.15;
 const SMALL_FONT_RATIO = 0.94;
 const PROSE_ENDING = /[.,;…]["”»)]?$/;
-const WORD = /[^\s\d]{3}/;
+
 /** In em. */
 const MIN_LIST_INDENT = 1;
 
@@ -28,7 +28,7 @@ export function isHeading(paragraph: Paragraph, style: DocumentStyle): boolean {
     (marker && marker.type !== 'enumerator') ||
     sizeRatio < SMALL_FONT_RATIO ||
     PROSE_ENDING.test(text) ||
-    !WORD.test(text) ||
+    !containsWord(text) ||
     text.includes('=') ||
     startsCaption(text)
   ) {

@@ -1,4 +1,4 @@
-import type { ScriptPosition } from '../text/convertToScript';
+import { convertToScript, type ScriptPosition } from '../text/convertToScript';
 import { getLast, groupConsecutive } from './collections';
 import { getLeftEdge, getRightEdge } from './geometry';
 import type { GlyphRun, LineSpan, TextLine } from './layoutTypes';
@@ -47,6 +47,22 @@ function findScript(run: GlyphRun, main: GlyphRun): ScriptPosition | null {
   return rise > 0 ? 'superscript' : 'subscript';
 }
 
+function flattenOperand(runs: GlyphRun[]): string {
+  return runs
+    .map(run => {
+      const script = findScript(run, runs[0]);
+      return script ? convertToScript(run.text, script) : run.text;
+    })
+    .join('');
+}
+
+/** The fraction follows a space, so that 6½ does not become "61/2". */
+function flattenFraction(upper: GlyphRun[], lower: GlyphRun[]): GlyphRun[] {
+  const text = `${flattenOperand(upper)}/${flattenOperand(lower)}`;
+  const right = getRightEdge([...upper, ...lower]);
+  return [{ ...upper[0], text, right, isAfterSpace: true }];
+}
+
 /**
  * Rewrites a superscript with a subscript under it: a fraction becomes "1/2",
  * and an ion gets its count before its charge, as in SO₄²⁻.
@@ -64,13 +80,7 @@ function unstackScripts(groups: RunGroup[], fontSize: number): void {
     if (getLeftEdge([...upper.runs, ...lower.runs]) - baseRight < maxOffset) {
       groups.splice(index - 1, 2, lower, upper);
     } else if (Math.abs(leftOffset + rightOffset) < maxOffset) {
-      const [first, ...others] = lower.runs;
-      const slashedRun = {
-        ...first,
-        text: `/${first.text}`,
-        isAfterSpace: false,
-      };
-      const runs = [...upper.runs, slashedRun, ...others];
+      const runs = flattenFraction(upper.runs, lower.runs);
       groups.splice(index - 1, 2, { runs, script: null });
     }
   }
@@ -112,7 +122,7 @@ function createSpans(runs: GlyphRun[], main: GlyphRun): LineSpan[] {
       } else {
         spans.push({ text, fontName: run.fontName, script });
       }
-      right = Math.max(right, run.right);
+      right = script ? Math.max(right, run.right) : run.right;
     }
   }
   return spans;

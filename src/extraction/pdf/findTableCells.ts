@@ -1,6 +1,6 @@
 import { getLast, groupConsecutive } from './collections';
 import type { TextLine } from './layoutTypes';
-import { endsSentence, startsLowercase } from './textCues';
+import { containsWord, endsSentence, startsLowercase } from './textCues';
 
 const MIN_ROW_COUNT = 2;
 /** A longer "cell" is a column of text beside a margin note or a figure. */
@@ -64,6 +64,7 @@ export function findTableCells(
     isProseColumn(cells.filter(cell => cell.columnIndex === index)),
   ).length;
   const isTable =
+    entries.some(({ segment }) => containsWord(segment.text)) &&
     rows.filter(row => row.length > 1).length >= MIN_ROW_COUNT &&
     cells.every(cell => cell.segments.length <= MAX_CELL_SEGMENT_COUNT) &&
     (proseColumnCount === 0 || proseColumnCount < textColumnCount);

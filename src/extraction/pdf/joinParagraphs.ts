@@ -17,17 +17,37 @@ const MAX_PAGE_DISTANCE = 2;
 /** Bounds the search among the cells and labels of tables and figures. */
 const MAX_SKIPPED_COUNT = 200;
 const MIN_LINE_LENGTH = 20;
+const MIN_LONE_LINE_LENGTH = 40;
 
 /** In em. */
 const MAX_INDENT_DIFFERENCE = 0.5;
 
-/** Whether `paragraph` stops at the right margin, possibly in mid-sentence. */
+function containsSentenceEnd({ lines }: Paragraph): boolean {
+  return lines.some(({ text }) => text.includes('. ') || text.endsWith('.'));
+}
+
+/** Whether `paragraph` stops at the right margin or in the middle of prose. */
 function isCutOff(paragraph: Paragraph): boolean {
-  const { text } = getLast(paragraph.lines);
+  const { lines, region, marker, isLastLineFull } = paragraph;
+  const line = getLast(lines);
+  if (region.columnIndex !== undefined) {
+    return false;
+  }
+  // A line that is alone in its region is full by definition.
+  const minLength =
+    region.lines.length > 1 ? MIN_LINE_LENGTH : MIN_LONE_LINE_LENGTH;
+  if (
+    line.text.length >= minLength &&
+    (isLastLineFull || endsWithConnector(line.text))
+  ) {
+    return true;
+  }
   return (
-    paragraph.region.columnIndex === undefined &&
-    text.length >= MIN_LINE_LENGTH &&
-    (paragraph.isLastLineFull || endsWithConnector(text))
+    line === getLast(region.lines) &&
+    marker === null &&
+    /[a-zà-ÿ\d,]/i.test(line.text.slice(-1)) &&
+    containsSentenceEnd(paragraph) &&
+    !startsCaption(lines[0].text)
   );
 }
 
@@ -36,14 +56,18 @@ function isUnfinished(paragraph: Paragraph): boolean {
 }
 
 /** Footnotes, captions, tables and figure labels interrupt a paragraph. */
-function isAside(candidate: Paragraph, paragraph: Paragraph): boolean {
+function isAside(
+  candidate: Paragraph,
+  paragraph: Paragraph,
+  style: DocumentStyle,
+): boolean {
   const [line] = candidate.lines;
   const isInOtherFont =
-    line.fontSize < getLast(paragraph.lines).fontSize &&
+    !style.isBodyFont(line.fontName) &&
+    !startsLowercase(line.text) &&
     !sharesFont(getLast(paragraph.lines), line);
   const isLabel =
-    candidate.lines.length === 1 &&
-    line.text.length < MIN_LINE_LENGTH &&
+    candidate.lines.every(({ text }) => text.length < MIN_LINE_LENGTH) &&
     isUnfinished(candidate);
   return (
     candidate.region.columnIndex !== undefined ||
@@ -65,14 +89,16 @@ function looksLikeContinuation(
     paragraph.lines.length > 1 || paragraph.marker
       ? paragraph.indent + line.left - paragraph.lines[0].left
       : 0;
+
   const maxIndent = expectedIndent + MAX_INDENT_DIFFERENCE * line.fontSize;
   return (
     isUnfinished(paragraph) &&
     candidate.marker === null &&
     next.spans[0].script === null &&
-    sharesFont(line, next) &&
     (endsWithConnector(line.text) ||
-      (candidate.indent <= maxIndent && paragraph.marker === null))
+      (candidate.indent <= maxIndent &&
+        paragraph.marker === null &&
+        (paragraph.isLastLineFull || next.pageNumber > line.pageNumber)))
   );
 }
 
@@ -93,7 +119,7 @@ function findContinuation(
     }
     const isCandidateHeading =
       candidate.region.columnIndex === undefined && isHeading(candidate, style);
-    if (isCandidateHeading || isAside(candidate, paragraph)) {
+    if (isCandidateHeading || isAside(candidate, paragraph, style)) {
       if (!isUnfinished(paragraph)) {
         break;
       }

@@ -1,6 +1,7 @@
 const SENTENCE_END = /[.!?…:][\s"'”’»“)\]]*$/;
 const ABBREVIATION =
   /[ (](?:[A-Z]|Dr|Prof|Mrs?|Sra?|St|vs|bzw|vgl|ca|Abb|Fig|Kap|N[or]|pp?|e\.g|i\.e|z\.B)\.$/;
+const WORD = /[a-zA-ZÀ-\u1fff\u3040-\ud7ff]{3}/;
 const OPENING_PUNCTUATION = /^[\s"'“‘«„([]+/;
 const CONNECTING_PUNCTUATION = /[-,\u00ad\u2010]$/;
 const CAPTION_LABEL =
@@ -9,7 +10,7 @@ const CAPTION_LABEL =
 /** Articles, prepositions and conjunctions, on which no paragraph ends. */
 const CONNECTING_WORDS = new Set(
   [
-    'the a an of and or to by with from that as is are',
+    'the a an of and or to by with from that as is are in at for was were',
     'el la los las un una de del y o en con por para que al',
     'le les une du des et ou à au aux dans par pour sur avec qui',
     'der die das den dem ein eine einer einen einem und oder von im zum zur',
@@ -50,6 +51,11 @@ export function startsWithCapitalizedConnector(text: string): boolean {
 export function startsCaption(text: string): boolean {
   const label = CAPTION_LABEL.exec(text);
   return label !== null && !startsLowercase(text.slice(label[0].length));
+}
+
+/** Whether `text` has three letters in a row, in any alphabet. */
+export function containsWord(text: string): boolean {
+  return WORD.test(text);
 }
 
 export function getFirstWord(text: string): string {
