@@ -138,7 +138,7 @@ describe('Android project', () => {
     const packagedEntries = readdirSync(
       path.join(PROJECT_ROOT, 'src/assets'),
     ).filter(
-      name => !name.startsWith('.') && !buildScript.includes(`!<dir>${name}`),
+      name => !name.startsWith('.') && !buildScript.includes(`:!${name}`),
     );
     expect(packagedEntries).toEqual(['fonts']);
   });
