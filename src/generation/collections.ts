@@ -1,0 +1,72 @@
+import type { TimeSlicer } from '../tasks/TimeSlicer';
+
+export function appendToList<Key, Item>(
+  lists: Map<Key, Item[]>,
+  key: Key,
+  item: Item,
+): void {
+  const list = lists.get(key);
+  if (list) {
+    list.push(item);
+  } else {
+    lists.set(key, [item]);
+  }
+}
+
+/** The highest score first. Ties keep their order, on any engine. */
+export function sortByScore<Item>(
+  items: readonly Item[],
+  getScore: (item: Item) => number,
+): Item[] {
+  return items
+    .map((item, index) => ({ item, index, score: getScore(item) }))
+    .sort((left, right) => right.score - left.score || left.index - right.index)
+    .map(({ item }) => item);
+}
+
+/** The first item with the highest score; undefined when there is none. */
+export function findBest<Item>(
+  items: readonly Item[],
+  getScore: (item: Item) => number,
+): Item | undefined {
+  let best: Item | undefined;
+  let bestScore = -Infinity;
+  for (const item of items) {
+    const score = getScore(item);
+    if (score > bestScore) {
+      best = item;
+      bestScore = score;
+    }
+  }
+  return best;
+}
+
+export type Features<Weights> = Record<keyof Weights, number | boolean>;
+
+/** The weighted sum of named features; true counts as 1. */
+export function sumFeatures<Weights extends Record<string, number>>(
+  weights: Weights,
+  features: Features<Weights>,
+): number {
+  let sum = 0;
+  for (const name in weights) {
+    sum += weights[name] * Number(features[name]);
+  }
+  return sum;
+}
+
+/** Visits each item, and reports progress and yields between time slices. */
+export async function forEachSliced<Item>(
+  items: readonly Item[],
+  slicer: TimeSlicer,
+  visit: (item: Item, index: number) => void,
+  onProgress?: (fraction: number) => void,
+): Promise<void> {
+  for (let index = 0; index < items.length; index += 1) {
+    visit(items[index], index);
+    if (slicer.isSliceExpired()) {
+      onProgress?.((index + 1) / items.length);
+      await slicer.yieldToEventLoop();
+    }
+  }
+}

@@ -1,0 +1,83 @@
+import type { Language } from '../domain/entities';
+import type { TimeSlicer } from '../tasks/TimeSlicer';
+import { loadLanguage } from './languages/loadLanguage';
+import type { Cues, Grammar } from './languages/types';
+import { CategoryIndex } from './lexicon/CategoryIndex';
+import { Vocabulary } from './lexicon/Vocabulary';
+import type { Gender } from './lexicon/wordEntry';
+import { PhraseSet, toWordSet } from './text/wordLists';
+
+const PHRASE_LISTS = [
+  'namingBefore',
+  'namingAfter',
+  'definingVerbs',
+  'synonymLinks',
+  'exampleLinks',
+  'removableOpeners',
+  'dependentOpeners',
+  'backReferences',
+  'weakBackReferences',
+  'hedges',
+] as const;
+
+const WORD_LISTS = [
+  'kindNouns',
+  'negations',
+  'distinctions',
+  'eventStems',
+  'topicLeads',
+  'documentParts',
+  'instructionVerbs',
+  'yearLeads',
+  'months',
+  'units',
+  'onsetSensitiveWords',
+  'termLinks',
+  'nameParticles',
+  'descriptiveAdjectives',
+  'abbreviations',
+] as const;
+
+/** A language module, indexed for lookups. It lives for one generation. */
+export interface LanguageContext {
+  grammar: Grammar;
+  cues: Cues;
+  vocabulary: Vocabulary;
+  categories: CategoryIndex;
+  phrases: Record<(typeof PHRASE_LISTS)[number], PhraseSet>;
+  words: Record<(typeof WORD_LISTS)[number], Set<string>>;
+  genderByDeterminer: Map<string, Gender>;
+}
+
+function createRecord<Name extends string, Value>(
+  names: readonly Name[],
+  createValue: (name: Name) => Value,
+): Record<Name, Value> {
+  return Object.fromEntries(
+    names.map(name => [name, createValue(name)]),
+  ) as Record<Name, Value>;
+}
+
+export async function createLanguageContext(
+  language: Language,
+  slicer: TimeSlicer,
+): Promise<LanguageContext> {
+  const module = await loadLanguage(language);
+  await slicer.yieldIfExpired();
+  const { grammar, cues } = module;
+  const lists = { ...grammar, ...cues };
+  const categories = await CategoryIndex.create(module, slicer);
+  return {
+    grammar,
+    cues,
+    categories,
+    vocabulary: new Vocabulary(module),
+    phrases: createRecord(PHRASE_LISTS, name => new PhraseSet(lists[name])),
+    words: createRecord(WORD_LISTS, name => toWordSet(lists[name])),
+    genderByDeterminer: new Map(
+      Object.entries(grammar.genderedDeterminers).flatMap(([gender, list]) =>
+        [...toWordSet(list)].map(word => [word, gender as Gender] as const),
+      ),
+    ),
+  };
+}

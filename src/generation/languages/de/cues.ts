@@ -1,0 +1,73 @@
+import type { Cues } from '../types';
+
+export const CUES: Cues = {
+  namingBefore: `nennt man, nennt man auch, nannte man, nennt sich, heißt, heißen,
+    spricht man von, spricht man vom, spricht man auch von, man spricht von,
+    sogenannte, sogenannten, sogenannter, sogenanntes, genannte, genannten,
+    sog., namens, der begriff, den begriff, die bezeichnung`,
+  namingAfter: 'genannt, nennt, heißt, heißen',
+  splitNaming: {
+    als: 'bezeichnet bezeichnen bezeichnete bekannt definiert',
+    unter: 'versteht verstanden',
+    von: 'spricht gesprochen',
+  },
+  definingVerbs: `bezeichnet, beschreibt, bedeutet, besagt, besteht aus, bestehen aus,
+    umfasst, misst, dient, dienen, entsteht, entstehen, gibt an, liegt vor`,
+  synonymLinks: 'oder, auch, bzw., oder auch, also, d. h., kurz',
+  exampleLinks: `wie, zum beispiel, z. b., beispielsweise, etwa, insbesondere,
+    vor allem, unter anderem, u. a., darunter, sowie, auch`,
+  kindNouns: 'art form typ sorte beispiel begriff bezeichnung name',
+  removableOpeners: '',
+  dependentOpeners: `dies, diese, dieser, dieses, diesem, diesen, er, sie, es,
+    sein, seine, ihr, ihre, dessen, deren, dabei, daher, damit, dadurch,
+    deshalb, dort, hier, jedoch, aber, und, oder, denn, doch, außerdem,
+    zum beispiel, so, auch, dann, danach, also, andere, ein anderer,
+    eine andere, ein anderes, weitere, ein weiterer, eine weitere, ein weiteres,
+    der zweite, die zweite, der rest, das ergebnis, der grund, das problem,
+    die idee, das ziel, ziel, der begriff, das wort, ein beispiel, beispiele,
+    das ist, das sind, das heißt, das war, das bedeutet, das hat, das führt,
+    das kann, das gilt, das wird, später, nun, zudem, ebenso, ebenfalls,
+    allerdings, dennoch, trotzdem, somit, dagegen, hingegen, daneben,
+    schließlich, zunächst, gleichzeitig, umgekehrt, andererseits, einerseits,
+    zum einen, zum anderen, ferner, weiterhin, zusätzlich, stattdessen,
+    anschließend, folglich, ähnlich, hinzu, vielmehr, des weiteren,
+    darüber hinaus, im gegensatz dazu, beispiel`,
+  backReferences: `letztere, letzterer, letzteres, letzteren, erstere, folgende,
+    folgenden, folgendes, oben, unten, erwähnt, erwähnten, siehe, vgl., hier,
+    hierbei, hierzu, hierfür, selben jahr, gleichen jahr, jahre später,
+    jahr später, tage später, die studie, der versuch, der autor, die autoren,
+    die ergebnisse, dabei, daraufhin, demnach, dort, danach, zuvor, deswegen`,
+  weakBackReferences: `auch, ebenfalls, dann, daher, deshalb, dadurch, damit,
+    dazu, dafür, davon, daraus, darauf, darin, jedoch, aber, also, somit, zudem,
+    außerdem, allerdings, dagegen, hingegen, andere, anderen, weitere, weiteren,
+    nun, jetzt, später, damals, wieder, erneut, wiederum, zum beispiel,
+    beispielsweise, zweite, zweiten, schließlich, zunächst, noch, entsprechend,
+    vielmehr, nämlich, dennoch, trotzdem, ferner, weiterhin, zusätzlich, ebenso,
+    so, inzwischen, zwischenzeitlich`,
+  hedges: `könnte, könnten, vielleicht, wahrscheinlich, vermutlich, scheint, angenommen,
+    wenn, sollte, würde, wäre, sei, seien, sagte, wichtig, wichtige, interessant,
+    viele, einige, manche, oft, häufig, manchmal, kann, können`,
+  negations: 'nicht nie kein keine keinen ohne weder',
+  distinctions: `erste erster ersten erstmals einzige größte größten kleinste
+    höchste älteste wichtigste hauptstadt`,
+  eventStems: `entdeck erfand erfund gründ gegründ entwick prägt geprägt
+    unterzeichn einführ eingeführ veröffentl besieg gewählt schuf geschaff
+    schrieb verfass erbaut erricht start verabschied ratifiz abgeschaff erober
+    kapitul ermord hingericht gekrönt annekt unabhäng begann geboren starb
+    gewann beschloss formul beschrieb bewies identifiz isolier entwarf patent
+    komponier ausgeruf verkünd erklärt erließ trat`,
+  topicLeads: `bei beim`,
+  documentParts: `abbildung abb tabelle tab kapitel abschnitt anhang gleichung formel
+    übung video folie`,
+  skippedHeadings:
+    /^(literatur(verzeichnis)?|quellen|einzelnachweise|anmerkungen|weblinks|siehe auch|(übungs)?aufgaben|übungen|fragen|danksagung|inhalt(sverzeichnis)?|stichwortverzeichnis|lernziele|vorwort)$/i,
+  instructionVerbs: `beschreibe beschreiben erkläre erklären nenne nennen vergleiche
+    berechne berechnen betrachte betrachten stelle gib zeichne bestimme beachte`,
+  yearLeads: 'jahr jahre seit bis ab von um vor nach ende anfang',
+  months: `januar februar märz april mai juni juli august september oktober november
+    dezember`,
+  units: `% prozent million millionen milliarde milliarden km kilometer kilometern meter
+    metern m cm mm nm kg kilogramm gramm g tonnen grad ° k jahre jahren tage
+    tagen stunden minuten sekunden wochen monate monaten liter ml hz volt mal
+    einwohner einwohnern`,
+};

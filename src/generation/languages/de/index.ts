@@ -1,0 +1,12 @@
+import { CATEGORY_TABLE } from '../../categories/de';
+import dictionary from '../../lexicon/data/de.json';
+import type { LanguageModule } from '../types';
+import { CUES } from './cues';
+import { GRAMMAR } from './grammar';
+
+export const LANGUAGE_MODULE: LanguageModule = {
+  grammar: GRAMMAR,
+  cues: CUES,
+  categories: CATEGORY_TABLE,
+  dictionary,
+};

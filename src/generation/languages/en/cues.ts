@@ -1,0 +1,76 @@
+import type { Cues } from '../types';
+
+export const CUES: Cues = {
+  namingBefore: `called, termed, known as, referred to as, named, dubbed,
+    so-called, the term, is labeled, classified as, refer to as, calls, we call,
+    the concept of, an example of, what we call, defined as`,
+  namingAfter: '',
+  splitNaming: {},
+  definingVerbs: `refers to, refer to, means, describes, is defined as,
+    are defined as, can be defined as, occurs when, occur when, happens when,
+    arises when, exists when, involves, consists of, states that, holds that,
+    denotes, measures, is when, is used to, are used to, is responsible for`,
+  synonymLinks: `or, also called, also known as, also termed, sometimes called,
+    often called, commonly called, commonly known as, also referred to as,
+    known as, i.e.`,
+  exampleLinks: `such as, including, include, includes, included, like, e.g.,
+    for example, for instance, especially, particularly, as well as, notably`,
+  kindNouns: 'type kind form class sort example category term name',
+  removableOpeners: `however, in addition, additionally, furthermore, moreover,
+    in contrast, by contrast, on the other hand, in fact, indeed, finally,
+    similarly, likewise, conversely, nevertheless, nonetheless, thus, therefore,
+    consequently, as a result, in other words, in short, in summary, of course,
+    interestingly, importantly, specifically, first, second, third, lastly,
+    meanwhile, for example, for instance, unfortunately, fortunately,
+    as the name suggests, as its name implies, more specifically, simply put,
+    put simply, in general, notably, overall, alternatively`,
+  dependentOpeners: `this, these, those, that, it, its, they, their, he, his,
+    she, her, such, here, however, thus, therefore, then, also, but, and, or,
+    so, yet, another, other, others, both, each of, some of, one of these,
+    instead, again, still, next, later, now, soon, afterward, afterwards,
+    otherwise, in turn, in addition, in contrast, as a result, for example,
+    for instance, note, notice, recall, the other, the first is, the second,
+    the third, the rest, the result, the reason, the answer, the problem,
+    the idea, the goal, the point, the difference, the term, the word,
+    one example, an example, examples, eventually, ultimately, once again,
+    which, there, we, our, you, to that end, after the process,
+    at the same time, by the time, in response`,
+  backReferences: `the latter, the former, the following, as follows, mentioned,
+    aforementioned, discussed, shown, as seen, described above, see, here,
+    the same year, that year, that time, that day, the next day, the next year,
+    years later, year later, months later, days later, weeks later, the study,
+    the experiment, the author, the authors, the participants, the researchers,
+    the results, the example, respectively, the other two, the above, below,
+    the process, the first day, the two sides, the page, the text`,
+  weakBackReferences: `also, then, again, too, instead, however, therefore, thus,
+    another, other, the same, similar, later, earlier, previous, now, there,
+    the two, the three, the four, further, additional, next, still, in turn,
+    for example, for instance, as well, remaining, second, third, both`,
+  hedges: `might, may, could, would, perhaps, probably, maybe, seem, seems, seemed,
+    suppose, imagine, if, should, likely, say, says, said, important,
+    interesting, many, some, often, sometimes`,
+  negations: 'not no never cannot neither nor without',
+  distinctions: `first only largest smallest highest lowest longest oldest most
+    main primary capital deepest`,
+  eventStems: `discover invent found propos develop coin sign introduc publish
+    establish defeat elect creat form wrote written built launch declar adopt
+    ratif abolish conquer invad captur surrend assassin execut crown unif annex
+    independ began begun born died won passed enact formulat describ demonstrat
+    identif isolat measur design patent painted composed led secede join collaps
+    overthr proclaim issu`,
+  topicLeads: `in during`,
+  documentParts: `figure figures fig table chapter chapters section appendix page
+    equation exercise module video link website slide lecture credit`,
+  skippedHeadings:
+    /^(references|bibliography|works cited|further (reading|research)|(review|critical thinking|self-check|discussion) questions|exercises|problems|acknowledge?ments?|(table of )?contents|index|external links|see also|learning (objectives|outcomes)|preface|about the authors?|funding|answer key|section quiz|short answer)$/i,
+  instructionVerbs: `describe explain list name define compare discuss identify
+    summarize summarise calculate consider imagine suppose watch visit read click
+    look think let try check find write give draw assume remember understand
+    distinguish differentiate outline determine evaluate analyze apply take`,
+  yearLeads: 'in since until by from around of before after year early late',
+  months: `january february march april may june july august september october
+    november december`,
+  units: `% percent million billion trillion km kilometers kilometres meters metres
+    m cm mm nm miles feet kg kilograms grams g tons tonnes degrees ° k years days
+    hours minutes seconds weeks months liters litres ml hz volts times`,
+};

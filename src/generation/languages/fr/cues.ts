@@ -1,0 +1,72 @@
+import type { Cues } from '../types';
+
+export const CUES: Cues = {
+  namingBefore: `appelle, appellent, appelé, appelée, appelés, appelées,
+    appelait, nomme, nomment, nommé, nommée, nommés, nommées, dénommé, dénommée,
+    baptisé, baptisée, surnommé, surnommée, le nom de, le nom d', on parle de,
+    on parle d', parle alors de, parle alors d', qualifié de, qualifiée de,
+    entend par, le terme, le terme de, le concept de, la notion de,
+    le concept d', la notion d'`,
+  namingAfter: '',
+  splitNaming: {},
+  definingVerbs: `désigne, désignent, se définit comme, est défini comme,
+    est définie comme, consiste à, consiste en, correspond à, décrit, signifie,
+    représente, mesure, se produit lorsque, se produit quand, sert à,
+    se caractérise par, regroupe, constitue`,
+  synonymLinks: `ou, aussi appelé, aussi appelée, aussi appelés, aussi appelées,
+    également appelé, également appelée, appelé aussi, appelée aussi, ou encore,
+    dit, dite, c'est-à-dire`,
+  exampleLinks: `comme, par exemple, tel que, tels que, telle que, telles que, notamment,
+    dont, y compris, en particulier, surtout, ainsi que, ainsi qu'`,
+  kindNouns: 'type sorte forme espèce genre exemple catégorie terme nom',
+  removableOpeners: `cependant, toutefois, néanmoins, pourtant, de plus,
+    en outre, par ailleurs, d'autre part, en revanche, au contraire,
+    à l'inverse, en effet, en fait, enfin, finalement, ainsi, par conséquent,
+    en résumé, autrement dit, par exemple, de même, or, d'ailleurs, par contre,
+    d'abord, de son côté, plus généralement, plus précisément, en général,
+    en particulier, de fait, de ce fait, d'un autre côté`,
+  dependentOpeners: `ce, cet, cette, ces, cela, ceci, c', celui-ci, celle-ci, ceux-ci,
+    il, ils, elle, elles, son, sa, ses, leur, leurs, cependant, toutefois, ainsi,
+    mais, et, ou, or, car, donc, par exemple, de plus, ici, là, de là, puis,
+    ensuite, alors, aussi, un autre, une autre, d'autres, l'autre, les autres,
+    le second, la seconde, le deuxième, le reste, le résultat, la raison,
+    le problème, l'idée, le but, l'objectif, la différence, le terme, le mot,
+    un exemple, plus tard, certains, certaines, tous, celui, celle, ceux, d'où,
+    en même temps, par la suite, dès lors, voici`,
+  backReferences: `suivant, suivante, suivants, suivantes, ci-dessus, ci-dessous,
+    ci-contre, précédemment, mentionné, cité, voir, ici, même année,
+    le lendemain, la veille, ans plus tard, mois plus tard, jours plus tard,
+    l'étude, l'expérience, l'auteur, les auteurs, les résultats, l'exemple,
+    respectivement, ce dernier, cette dernière, ces derniers`,
+  weakBackReferences: `aussi, également, alors, ensuite, donc, cependant,
+    toutefois, pourtant, ainsi, autre, autres, le même, la même, similaire,
+    précédent, précédente, maintenant, désormais, là, les deux, les trois,
+    à nouveau, de nouveau, par exemple, en revanche, second, seconde, deuxième,
+    plus tard, quant, en effet, encore, enfin, d'ailleurs, néanmoins,
+    par ailleurs, en outre, à son tour`,
+  hedges: `pourrait, pourraient, peut-être, probablement, semble, semblent, supposons,
+    imaginons, si, devrait, serait, aurait, important, importante, intéressant,
+    beaucoup, nombreux, nombreuses, certains, certaines, souvent, parfois, peut,
+    peuvent`,
+  negations: 'pas jamais ni sans aucun aucune',
+  distinctions: `premier première seul seule principal principale capitale`,
+  eventStems: `découvr découvert invent fond propos développ sign introdui publi
+    établi vain élu cré écri construi lanc déclar adopt ratifi aboli conqui
+    envahi captur capitul assassin couronn sacré unifi annex indépend naît naqui
+    meurt mour remport vot formul décri démontr identifi isol mesur conçu conçoi
+    brevet peint compos proclam promulg institu éclat inaugur adhèr adhér entr`,
+  topicLeads: `dans`,
+  documentParts: `figure fig tableau chapitre section annexe page équation exercice
+    vidéo diapositive schéma crédit`,
+  skippedHeadings:
+    /^(références|notes( et références)?|bibliographie|sources|exercices|problèmes|questions|remerciements|sommaire|table des matières|index|liens externes|voir aussi|articles connexes|objectifs( pédagogiques)?|préface|pour aller plus loin)$/i,
+  instructionVerbs: `décrire décrivez expliquer expliquez définir définissez comparer
+    comparez identifier calculer calculez considérons imaginons supposons prenons
+    regardez lisez notez notons rappelons soit écrire déterminer montrer donner`,
+  yearLeads: "en de depuis dès vers année an avant après fin début à d'",
+  months: `janvier février mars avril mai juin juillet août septembre octobre novembre
+    décembre`,
+  units: `% pour million millions milliard milliards km kilomètres mètres m cm mm nm kg
+    kilogrammes grammes g tonnes degrés ° k ans années jours heures minutes
+    secondes semaines mois litres ml hz volts fois habitants`,
+};

@@ -1,0 +1,101 @@
+import type { CategoryTable } from '../categories/types';
+import type { BucketTable } from '../lexicon/bucketTable';
+import type { Gender, WordEntry } from '../lexicon/wordEntry';
+import type { FunctionRole, Tag, Token } from '../types';
+
+/** Lowercase words, separated by whitespace. */
+export type WordList = string;
+
+/** Lowercase phrases, separated by commas. */
+export type PhraseList = string;
+
+export type EntryLookup = (word: string) => WordEntry | null;
+
+export interface Grammar {
+  functionWords: Record<FunctionRole, WordList>;
+  /** Whether adjectives come before the noun or after it. */
+  modifierPosition: 'before' | 'after';
+  /** Whether every noun is capitalised and compounds are single words. */
+  capitalizesNouns: boolean;
+  /** Analyses a form that the dictionary lacks, usually by its ending. */
+  guessEntry(word: string, lookUp: EntryLookup): WordEntry;
+  /** Chooses the tag of a content word; the tokens before it are tagged. */
+  resolveTag(tokens: Token[], index: number): Tag;
+  /** Removes the inflection that the lemmas of a term's words still show. */
+  normalizeKey(text: string): string;
+  /** Null when the plural cannot be derived from the spelling. */
+  pluralize(word: string): string | null;
+  guessGender(lemma: string): Gender | null;
+  /** The determiners that show the gender of their noun. */
+  genderedDeterminers: Partial<Record<Gender, WordList>>;
+  /** Each row has the articles that differ only by gender or first sound. */
+  articleSets: WordList[];
+  /** Words whose form depends on whether a vowel sound follows. */
+  onsetSensitiveWords: WordList;
+  vowelOnset: RegExp;
+  /** Prepositions that join the parts of a term: "law of effect". */
+  termLinks: WordList;
+  /** Lowercase words inside the name of a person: "van". */
+  nameParticles: WordList;
+  /** Adjectives that describe a noun without naming a kind of it. */
+  descriptiveAdjectives: WordList;
+  /** Words that end in a full stop without ending the sentence. */
+  abbreviations: WordList;
+  /** Whether the past tense is spelled like the participle: "formed". */
+  hasParticipleLikePast: boolean;
+  /** Whether "20." is an ordinal number. */
+  hasOrdinalStops: boolean;
+}
+
+export interface Cues {
+  /** Precede the term that a sentence defines: "called". */
+  namingBefore: PhraseList;
+  /** Follow the term that a sentence defines: "genannt". */
+  namingAfter: PhraseList;
+  /** A word before the term, with verbs that complete it elsewhere. */
+  splitNaming: Record<string, WordList>;
+  /** Follow the subject that a sentence defines: "refers to". */
+  definingVerbs: PhraseList;
+  /** Join two names for one thing: "also called". */
+  synonymLinks: PhraseList;
+  /** Introduce a term as one example among others: "such as". */
+  exampleLinks: PhraseList;
+  /** Nouns that a definition puts before its real genus: "type". */
+  kindNouns: WordList;
+  /** Openers that can be cut without changing the fact: "however". */
+  removableOpeners: PhraseList;
+  /** Openers that continue an earlier sentence. */
+  dependentOpeners: PhraseList;
+  /** Phrases that need an earlier sentence, wherever they stand. */
+  backReferences: PhraseList;
+  /** Like `backReferences`, but the sentence often still stands alone. */
+  weakBackReferences: PhraseList;
+  /** Signal an opinion, a guess or a made-up example. */
+  hedges: PhraseList;
+  negations: WordList;
+  /** Signal a fact that singles out one thing: "first", "largest". */
+  distinctions: WordList;
+  /** The first letters of the verbs that report a deed or an event. */
+  eventStems: WordList;
+  /** Open a sentence that describes their object: "In osmosis, …". */
+  topicLeads: WordList;
+  /** Name a part of the document: "figure". */
+  documentParts: WordList;
+  /** Headings of sections that teach nothing: references, exercises. */
+  skippedHeadings: RegExp;
+  /** First words of a task or a learning objective. */
+  instructionVerbs: WordList;
+  /** Words that can directly precede a year. */
+  yearLeads: WordList;
+  months: WordList;
+  /** Units and scale words that make a number a figure worth asking. */
+  units: WordList;
+}
+
+/** All that the generator knows about one language. */
+export interface LanguageModule {
+  grammar: Grammar;
+  cues: Cues;
+  categories: CategoryTable;
+  dictionary: { words: BucketTable; concepts: BucketTable };
+}

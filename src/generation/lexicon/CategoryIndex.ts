@@ -1,0 +1,94 @@
+import type { TimeSlicer } from '../../tasks/TimeSlicer';
+import type { Category, TermListsByCategory } from '../categories/types';
+import { appendToList, forEachSliced } from '../collections';
+import type { LanguageModule } from '../languages/types';
+import { lookUpValue } from './bucketTable';
+import names from './data/names.json';
+import type { Gender } from './wordEntry';
+
+const MIN_SUFFIX_STEM_LENGTH = 2;
+const MIN_SUFFIX_LENGTH = 3;
+
+type CategoriesByKey = Map<string, Category[]>;
+
+/** The category tables of one language, by term key. */
+export class CategoryIndex {
+  readonly nouns: CategoriesByKey = new Map();
+  readonly names: CategoriesByKey = new Map();
+  readonly nameHeads: CategoriesByKey = new Map();
+  /** The categories that a term names as a whole: "organelle". */
+  readonly parents: CategoriesByKey = new Map();
+  /** The indexes of the synonym sets that hold a key. */
+  readonly synonymSets = new Map<string, number[]>();
+  readonly genericNouns: Set<string>;
+  readonly personTitles: Set<string>;
+  private readonly suffixes: CategoriesByKey = new Map();
+  private readonly givenNames: Set<string>;
+
+  private constructor(private readonly language: LanguageModule) {
+    const { genericNouns, personTitles, givenNames } = language.categories;
+    this.genericNouns = new Set(this.splitKeys(genericNouns));
+    this.personTitles = new Set(this.splitKeys(personTitles));
+    this.givenNames = new Set(this.splitKeys(givenNames));
+  }
+
+  static async create(
+    language: LanguageModule,
+    slicer: TimeSlicer,
+  ): Promise<CategoryIndex> {
+    const index = new CategoryIndex(language);
+    const table = language.categories;
+    await index.addLists(index.nouns, table.nouns, slicer);
+    await index.addLists(index.names, table.names, slicer);
+    await index.addLists(index.nameHeads, table.nameHeads, slicer);
+    await index.addLists(index.parents, table.parentTerms, slicer);
+    await index.addLists(index.suffixes, table.suffixes, slicer);
+    await forEachSliced(table.synonymSets, slicer, (list, setIndex) =>
+      index
+        .splitKeys(list)
+        .forEach(key => appendToList(index.synonymSets, key, setIndex)),
+    );
+    return index;
+  }
+
+  /** The categories of the longest known ending of `lemma`. */
+  findBySuffix(lemma: string): Category[] | undefined {
+    const lastStart = lemma.length - MIN_SUFFIX_LENGTH;
+    for (let start = MIN_SUFFIX_STEM_LENGTH; start <= lastStart; start += 1) {
+      const categories = this.suffixes.get(lemma.slice(start));
+      if (categories) {
+        return categories;
+      }
+    }
+    return undefined;
+  }
+
+  /** The category of a one-word name that WordNet lists. */
+  findWellKnownName(lower: string): Category | null {
+    return lookUpValue(names.categories, lower) as Category | null;
+  }
+
+  getGivenNameGender(lower: string): Gender | null {
+    return lookUpValue(names.givenNameGenders, lower) as Gender | null;
+  }
+
+  isGivenName(lower: string): boolean {
+    return this.givenNames.has(lower.split('-')[0]);
+  }
+
+  private splitKeys(list: string): string[] {
+    return this.language.grammar.normalizeKey(list.toLowerCase()).split(',');
+  }
+
+  private addLists(
+    target: CategoriesByKey,
+    lists: TermListsByCategory,
+    slicer: TimeSlicer,
+  ): Promise<void> {
+    return forEachSliced(Object.entries(lists), slicer, ([category, list]) =>
+      this.splitKeys(list).forEach(key =>
+        appendToList(target, key, category as Category),
+      ),
+    );
+  }
+}

@@ -1,0 +1,108 @@
+import type { LanguageModule } from '../languages/types';
+import { toLower, UPPERCASE_START, WORD_START } from '../text/splitWords';
+import { toWordSet } from '../text/wordLists';
+import type { FunctionRole, Tag, Word } from '../types';
+import { lookUpValue } from './bucketTable';
+import { decodeConcept, type Concept } from './concept';
+import { createEntry, decodeEntry, type WordEntry } from './wordEntry';
+
+const ROOT_LENGTH = 5;
+
+const TAG_BY_ROLE: Record<FunctionRole, Tag> = {
+  definiteArticle: 'determiner',
+  indefiniteArticle: 'determiner',
+  demonstrative: 'determiner',
+  possessive: 'determiner',
+  quantifier: 'determiner',
+  numeral: 'number',
+  preposition: 'preposition',
+  coordinator: 'conjunction',
+  subordinator: 'conjunction',
+  relative: 'pronoun',
+  anaphor: 'pronoun',
+  speaker: 'pronoun',
+  pronoun: 'pronoun',
+  copula: 'verb',
+  auxiliary: 'verb',
+  adverb: 'adverb',
+};
+
+function getSymbolTag(text: string): Tag | null {
+  if (!WORD_START.test(text)) {
+    return 'punctuation';
+  }
+  return /^\d/.test(text) ? 'number' : null;
+}
+
+/** Analyses each spelling of a document once. */
+export class Vocabulary {
+  /** The words that the text so far has capitalised inside a sentence. */
+  readonly names = new Set<Word>();
+  private readonly words = new Map<string, Word>();
+  private readonly roles = new Map<string, FunctionRole>();
+
+  constructor(private readonly language: LanguageModule) {
+    for (const [role, list] of Object.entries(language.grammar.functionWords)) {
+      toWordSet(list).forEach(word =>
+        this.roles.set(word, role as FunctionRole),
+      );
+    }
+  }
+
+  getWord(text: string): Word {
+    let word = this.words.get(text);
+    if (!word) {
+      word = this.analyzeWord(text);
+      this.words.set(text, word);
+    }
+    return word;
+  }
+
+  /** Whether the text so far has used exactly this spelling. */
+  hasSeen(text: string): boolean {
+    return this.words.has(text);
+  }
+
+  getConcept(lemma: string): Concept | null {
+    const value = lookUpValue(this.language.dictionary.concepts, lemma);
+    return value === null ? null : decodeConcept(value);
+  }
+
+  hasConcept(lemma: string): boolean {
+    return lookUpValue(this.language.dictionary.concepts, lemma) !== null;
+  }
+
+  readonly lookUpEntry = (lower: string): WordEntry | null => {
+    const value = lookUpValue(this.language.dictionary.words, lower);
+    return value === null ? null : decodeEntry(lower, value);
+  };
+
+  private analyzeWord(text: string): Word {
+    const lower = toLower(text);
+    // "US" and "WHO" are not function words.
+    const isAcronym = /^[A-Z]{2,3}$/.test(text);
+    const role = isAcronym ? null : this.roles.get(lower) ?? null;
+    const fixedTag = role ? TAG_BY_ROLE[role] : getSymbolTag(text);
+    const known =
+      fixedTag || isAcronym ? createEntry('', lower) : this.lookUpEntry(lower);
+    const entry =
+      known ?? this.language.grammar.guessEntry(lower, this.lookUpEntry);
+    return {
+      classes: entry.classes,
+      lemma: entry.lemma,
+      inflection: entry.inflection,
+      gender: entry.gender,
+      commonness: entry.commonness,
+      text,
+      lower,
+      role,
+      fixedTag,
+      isCapitalized: UPPERCASE_START.test(text),
+      isInDictionary:
+        !isAcronym &&
+        (known !== null ||
+          (entry.lemma !== lower && this.lookUpEntry(entry.lemma) !== null)),
+      root: entry.lemma.slice(0, ROOT_LENGTH),
+    };
+  }
+}

@@ -1,0 +1,210 @@
+import { MAX_CHOICE_LENGTH } from '../../domain/limits';
+import { findBest, sortByScore, sumFeatures } from '../collections';
+import type { LanguageContext } from '../languageContext';
+import { getTokenEnd } from '../text/tokens';
+import type { Candidate, Mention, Term } from '../types';
+import { createSlots, fitTerm, type Slot } from './agreement';
+import {
+  areOverlapping,
+  areSynonyms,
+  collectRoots,
+  listEchoedWords,
+  measureSharedContext,
+  toComparable,
+} from './conflicts';
+import { countWords } from './scoreSentence';
+import { canBeSimilar, scoreSimilarity } from './similarity';
+
+export const DISTRACTOR_COUNT = 3;
+
+const WEIGHTS = {
+  termImportance: 0.8,
+  stem: 1,
+  weakestDistractor: 1.3,
+  meanDistractor: 0.4,
+  /** The stem repeats a word that only the answer has. */
+  echo: -0.6,
+  articleInBlank: -0.08,
+  longestAnswer: -0.06,
+};
+
+const DISTRACTOR_WEIGHTS = {
+  similarity: 1,
+  /** Risks of being true as well; a definition rules out its siblings. */
+  sharedContext: -0.6,
+  lengthDifference: -0.08,
+  /** A surname among full names. */
+  nameShape: -0.25,
+};
+
+/** Above this similarity a sibling is no better a distractor. */
+const MAX_USEFUL_SIMILARITY = 1;
+const MIN_SIMILARITY = 0.1;
+const MAX_SIBLING_COUNT = 16;
+const MIN_STEM_WORD_COUNT = 8;
+const ACRONYM_ASIDE = /^ \([A-Z][A-Za-z]?[A-Z]{0,5}s?\)/;
+
+interface Sibling {
+  term: Term;
+  similarity: number;
+}
+
+interface Distractor extends Sibling {
+  text: string;
+  score: number;
+}
+
+/** The terms of the same sort as `answer` that cannot stand for it. */
+export function findSiblings(
+  answer: Term,
+  terms: Term[],
+  context: LanguageContext,
+): Sibling[] {
+  const similar = terms
+    .filter(
+      term =>
+        term !== answer &&
+        canBeSimilar(answer, term) &&
+        !context.categories.genericNouns.has(term.key),
+    )
+    .map(term => ({ term, similarity: scoreSimilarity(answer, term, context) }))
+    .filter(({ similarity }) => similarity >= MIN_SIMILARITY);
+  return sortByScore(similar, sibling => sibling.similarity)
+    .slice(0, 2 * MAX_SIBLING_COUNT)
+    .filter(({ term }) => !areOverlapping(answer, term, context))
+    .slice(0, MAX_SIBLING_COUNT);
+}
+
+function areNested(left: string, right: string): boolean {
+  return left.includes(right) || right.includes(left);
+}
+
+function selectDistractors(
+  slot: Slot,
+  siblings: Sibling[],
+  comparableStem: string,
+  context: LanguageContext,
+): Distractor[] {
+  const { mention, answer } = slot;
+  const stemRoots = collectRoots(mention.sentence, mention);
+  const fitting = siblings.flatMap(({ term, similarity }) => {
+    const text = fitTerm(slot, term, context);
+    const isInSentence = term.mentions.some(
+      ({ sentence }) => sentence === mention.sentence,
+    );
+    if (text === null || isInSentence || text.length > MAX_CHOICE_LENGTH) {
+      return [];
+    }
+    const score = sumFeatures(DISTRACTOR_WEIGHTS, {
+      similarity:
+        Math.min(similarity, MAX_USEFUL_SIMILARITY) + similarity / 100,
+      sharedContext:
+        measureSharedContext(stemRoots, term) * (mention.definition ? 0.4 : 1),
+      lengthDifference: Math.abs(Math.log(text.length / answer.length)),
+      nameShape:
+        term.categories[0] === 'person' &&
+        text.includes(' ') !== answer.includes(' '),
+    });
+    return [{ term, similarity, text, score }];
+  });
+  const selected: Distractor[] = [];
+  const comparableChoices = [toComparable(answer)];
+  for (const distractor of sortByScore(fitting, item => item.score)) {
+    const comparable = toComparable(distractor.text);
+    const isDistinct =
+      selected.length < DISTRACTOR_COUNT &&
+      !comparableStem.includes(comparable) &&
+      !comparableChoices.some(choice => areNested(choice, comparable)) &&
+      !selected.some(({ term }) => areSynonyms(term, distractor.term, context));
+    if (isDistinct) {
+      selected.push(distractor);
+      comparableChoices.push(comparable);
+    }
+  }
+  return selected;
+}
+
+function hasEcho(
+  { mention }: Slot,
+  distractors: Distractor[],
+  context: LanguageContext,
+): boolean {
+  const listEchoes = (term: Term): string[] =>
+    listEchoedWords(term, mention.sentence, mention, context);
+  const echoCount = listEchoes(mention.term).length;
+  return (
+    distractors.filter(({ term }) => listEchoes(term).length >= echoCount)
+      .length < 2
+  );
+}
+
+function fillSlot(
+  slot: Slot,
+  stemScore: number,
+  siblings: Sibling[],
+  context: LanguageContext,
+): Candidate | null {
+  const { mention, answer } = slot;
+  const { sentence, term } = mention;
+  const before = sentence.text.slice(0, sentence.tokens[slot.first].start);
+  const after = sentence.text
+    .slice(getTokenEnd(sentence.tokens[mention.last]))
+    .replace(ACRONYM_ASIDE, '');
+  const comparableStem = toComparable(`${before} 0 ${after}`);
+  const isAnswerVisible =
+    comparableStem.includes(toComparable(mention.text)) ||
+    term.mentions.some(
+      other => other !== mention && other.sentence === sentence,
+    );
+  if (
+    isAnswerVisible ||
+    answer.length > MAX_CHOICE_LENGTH ||
+    countWords(before + answer + after) < MIN_STEM_WORD_COUNT
+  ) {
+    return null;
+  }
+  const distractors = selectDistractors(
+    slot,
+    siblings,
+    comparableStem,
+    context,
+  );
+  if (distractors.length < DISTRACTOR_COUNT) {
+    return null;
+  }
+  const scores = distractors.map(({ score }) => score);
+  return {
+    kind: term.isName ? 'name' : 'concept',
+    sentence,
+    before,
+    after,
+    answer,
+    term,
+    distractors: distractors.map(({ text }) => text),
+    score: sumFeatures(WEIGHTS, {
+      termImportance: term.importance,
+      stem: stemScore,
+      weakestDistractor: Math.min(...scores),
+      meanDistractor:
+        scores.reduce((sum, score) => sum + score) / DISTRACTOR_COUNT,
+      echo: hasEcho(slot, distractors, context),
+      articleInBlank: slot.articles !== null,
+      longestAnswer: distractors.every(
+        ({ text }) => text.length < answer.length,
+      ),
+    }),
+  };
+}
+
+/** The best question that blanks `mention`, if it has three distractors. */
+export function buildTermQuestion(
+  mention: Mention,
+  stemScore: number,
+  siblings: Sibling[],
+  context: LanguageContext,
+): Candidate | undefined {
+  const candidates = createSlots(mention, context).flatMap(
+    slot => fillSlot(slot, stemScore, siblings, context) ?? [],
+  );
+  return findBest(candidates, candidate => candidate.score);
+}

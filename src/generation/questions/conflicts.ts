@@ -1,0 +1,209 @@
+import type { LanguageContext } from '../languageContext';
+import type { Concept } from '../lexicon/concept';
+import { isContentToken } from '../text/tokens';
+import type { Mention, Sentence, Term } from '../types';
+
+/** Two words that share this much of the shorter one are forms of one word. */
+const SAME_STEM_SHARE = 0.8;
+const MIN_STEM_LENGTH = 4;
+const SURNAME_START_LENGTH = 3;
+/** Bounds the work for a very frequent term. */
+const MAX_COMPARED_MENTION_COUNT = 30;
+
+/** Lowercase words without accents or a plural ending, between spaces. */
+export function toComparable(text: string): string {
+  const words = text
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .split(/[^0-9a-zß-žα-ω]+/)
+    .filter(word => word !== '')
+    .map(word => word.slice(0, 3) + word.slice(3).replace(/[eisy]*[esy]$/, ''));
+  return ` ${words.join(' ')} `;
+}
+
+function hasSameStem(left: string, right: string): boolean {
+  let length = 0;
+  while (length < left.length && left[length] === right[length]) {
+    length += 1;
+  }
+  return (
+    length >= MIN_STEM_LENGTH &&
+    length >= SAME_STEM_SHARE * Math.min(left.length, right.length) &&
+    !left.slice(length).includes(' ') &&
+    !right.slice(length).includes(' ')
+  );
+}
+
+/** "G. Colletis" and "Gabriel Colettis" may be one person. */
+function arePersonVariants(left: Term, right: Term): boolean {
+  const getSurnameStart = ({ key }: Term): string =>
+    key.slice(key.lastIndexOf(' ') + 1).slice(0, SURNAME_START_LENGTH);
+  return (
+    left.categories[0] === 'person' &&
+    left.key[0] === right.key[0] &&
+    !/ [ivx]+$/.test(left.key) &&
+    getSurnameStart(left) === getSurnameStart(right)
+  );
+}
+
+function isAcronymOf(acronym: Term, term: Term): boolean {
+  const initials = term.key
+    .split(/[ -]/)
+    .filter(word => word.length > 3)
+    .map(word => word[0])
+    .join('');
+  return initials.length > 1 && acronym.key === initials;
+}
+
+function isKindOf(child: Concept, parent: Concept): boolean {
+  return child.senses.some(sense =>
+    parent.senses.some(
+      ({ synset, domain }) =>
+        domain === sense.domain &&
+        (sense.synset === synset ||
+          sense.parent === synset ||
+          sense.grandparent === synset ||
+          sense.family === synset),
+    ),
+  );
+}
+
+function isParentOf(
+  parent: Term,
+  child: Term,
+  { categories }: LanguageContext,
+): boolean {
+  const isCompoundHead =
+    child.key.endsWith(parent.key) ||
+    toComparable(child.key).endsWith(toComparable(parent.key).slice(1));
+  const hasOwnConcept =
+    parent.key === parent.headLemma || parent.headLemma !== child.headLemma;
+  return (
+    isCompoundHead ||
+    child.genera.has(parent.key) ||
+    ` ${child.key} `.includes(` ${parent.key} `) ||
+    (categories.parents.get(parent.key) ?? []).some(category =>
+      child.categories.includes(category),
+    ) ||
+    (hasOwnConcept &&
+      !child.coordinatedTerms.has(parent) &&
+      child.concept !== null &&
+      parent.concept !== null &&
+      isKindOf(child.concept, parent.concept))
+  );
+}
+
+/** Whether two terms are names or forms of one thing. */
+export function areSynonyms(
+  left: Term,
+  right: Term,
+  { categories }: LanguageContext,
+): boolean {
+  const rightSets = categories.synonymSets.get(right.key) ?? [];
+  return (
+    left.synonyms.has(right) ||
+    (categories.synonymSets.get(left.key) ?? []).some(index =>
+      rightSets.includes(index),
+    ) ||
+    [...left.synonyms].some(synonym => right.synonyms.has(synonym)) ||
+    hasSameStem(left.key, right.key) ||
+    arePersonVariants(left, right) ||
+    isAcronymOf(left, right) ||
+    isAcronymOf(right, left)
+  );
+}
+
+/** Whether one term is a synonym, a parent or a kind of the other. */
+export function areOverlapping(
+  left: Term,
+  right: Term,
+  context: LanguageContext,
+): boolean {
+  return (
+    areSynonyms(left, right, context) ||
+    [left, ...left.synonyms].some(
+      term =>
+        isParentOf(term, right, context) || isParentOf(right, term, context),
+    ) ||
+    [...right.synonyms].some(
+      term =>
+        isParentOf(term, left, context) || isParentOf(left, term, context),
+    )
+  );
+}
+
+/** The roots of the content words of a sentence, outside `blank`. */
+export function collectRoots(
+  { tokens }: Sentence,
+  blank?: Mention,
+): Set<string> {
+  const roots = new Set<string>();
+  tokens.forEach((token, index) => {
+    const isBlanked = blank && index >= blank.first && index <= blank.last;
+    if (
+      !isBlanked &&
+      (isContentToken(token) || /^\d{3}/.test(token.word.text))
+    ) {
+      roots.add(token.word.root);
+    }
+  });
+  return roots;
+}
+
+/**
+ * The largest share of the stem's words that the document also uses in one
+ * sentence with `term`. A high share suggests that `term` is true as well.
+ */
+export function measureSharedContext(
+  stemRoots: Set<string>,
+  term: Term,
+): number {
+  let bestCount = 0;
+  for (const { sentence, definition } of term.mentions.slice(
+    0,
+    MAX_COMPARED_MENTION_COUNT,
+  )) {
+    const shared = new Set<string>();
+    for (const { word } of definition ? [] : sentence.tokens) {
+      if (word.fixedTag === null && stemRoots.has(word.root)) {
+        shared.add(word.root);
+      }
+    }
+    bestCount = Math.max(bestCount, shared.size);
+  }
+  return bestCount / Math.max(stemRoots.size, MIN_STEM_LENGTH);
+}
+
+/** The words of a term that the stem repeats, in any form. */
+export function listEchoedWords(
+  term: Term,
+  sentence: Sentence,
+  blank: Mention,
+  { grammar }: LanguageContext,
+): string[] {
+  const stemWords = sentence.tokens
+    .filter(
+      (token, index) =>
+        isContentToken(token) &&
+        (index < blank.first || index > blank.last) &&
+        token.word.lemma.length >= MIN_STEM_LENGTH,
+    )
+    .map(({ word }) => word);
+  return term.key
+    .split(/[ '-]/)
+    .filter(
+      part =>
+        part.length >= MIN_STEM_LENGTH &&
+        stemWords.some(
+          ({ root, lemma }) =>
+            (part.startsWith(root) &&
+              (root.length > MIN_STEM_LENGTH ||
+                grammar.capitalizesNouns ||
+                part.length <= root.length + 3)) ||
+            lemma.startsWith(part) ||
+            (grammar.capitalizesNouns &&
+              (part.includes(lemma) || lemma.includes(part))),
+        ),
+    );
+}

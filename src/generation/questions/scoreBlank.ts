@@ -1,0 +1,201 @@
+import { sumFeatures } from '../collections';
+import type { LanguageContext } from '../languageContext';
+import { findRoleNoun } from '../terms/classifyTerm';
+import { isSubjectPosition } from '../terms/findDefinition';
+import {
+  findLeadIndex,
+  findNextIndex,
+  getToken,
+  isContentToken,
+  isNominal,
+} from '../text/tokens';
+import type { Mention, Sentence, Term, TokenRange } from '../types';
+
+const WEIGHTS = {
+  label: 0.6,
+  naming: 0.6,
+  definedSubject: 0.48,
+  complement: 0.36,
+  apposition: 0.3,
+  topic: 0.27,
+  definedName: -0.2,
+  restrictiveClause: 0,
+  endsSentence: 0,
+  personName: 0,
+  specificTerms: 0,
+  earlyInDocument: 0,
+  emphasis: 0.2,
+  firstMention: 0.08,
+  subject: 0.15,
+  clues: 0.35,
+  distinction: 0.12,
+  /** A name in a sentence that reports a deed or an event. */
+  namedEvent: 0.3,
+  personWithRole: 0.15,
+  placeName: -0.2,
+  undefinedConcept: -0.15,
+  /** The title of the quiz, or the text as a whole, gives the answer away. */
+  documentTopic: -0.7,
+  partialPhrase: -0.45,
+  openComplement: -0.35,
+  listed: -0.45,
+  example: -0.35,
+  inBrackets: -0.8,
+  openingAdjunct: -0.2,
+  nounComplement: -0.15,
+  possessor: -0.3,
+  glossed: -0.4,
+  otherDeterminer: -0.2,
+};
+
+/** The number of telling words at which the clue feature reaches 1. */
+const SATURATION_CLUE_COUNT = 6;
+/** A term in more than this share of the sentences is the document's topic. */
+const TOPIC_SENTENCE_SHARE = 0.25;
+const MIN_TOPIC_COUNT = 6;
+const EVENT_STEM_LENGTHS = [3, 4, 5, 6, 7, 8, 9, 10, 11];
+const MAX_VERB_ENDING_LENGTH = 5;
+
+export function isInBrackets(
+  { tokens }: Sentence,
+  { first }: TokenRange,
+): boolean {
+  const marks = tokens.slice(0, first).map(({ word }) => word.text);
+  return marks.lastIndexOf('(') > marks.lastIndexOf(')');
+}
+
+/** How far the rest of the sentence narrows down the answer, from 0 to 1. */
+export function measureClues(
+  { tokens }: Sentence,
+  blank: TokenRange,
+  { categories }: LanguageContext,
+): number {
+  let clueCount = 0;
+  tokens.forEach((token, index) => {
+    const { word, tag } = token;
+    if (index >= blank.first && index <= blank.last) {
+      return;
+    }
+    if (tag === 'name' || /^\d{4}$/.test(word.text)) {
+      clueCount += 1;
+    } else if (
+      isContentToken(token) &&
+      !categories.genericNouns.has(word.lemma)
+    ) {
+      clueCount +=
+        (isNominal(token) ? 1 : 0.5) * (word.commonness >= 4 ? 0.6 : 1);
+    }
+  });
+  return Math.min(1, clueCount / SATURATION_CLUE_COUNT);
+}
+
+/** Whether a verb reports a deed or an event: "founded", "was signed". */
+export function reportsEvent(
+  { tokens }: Sentence,
+  { words }: LanguageContext,
+): boolean {
+  return tokens.some(
+    ({ tag, word }) =>
+      (tag === 'verb' || tag === 'participle') &&
+      EVENT_STEM_LENGTHS.some(
+        length =>
+          word.lower.length - length <= MAX_VERB_ENDING_LENGTH &&
+          words.eventStems.has(word.lower.slice(0, length)),
+      ),
+  );
+}
+
+function isDocumentTopic({ mentions }: Term, sentenceCount: number): boolean {
+  const [{ sentence }] = mentions;
+  const isInTitle = sentence.index === 0 && sentence.kind === 'heading';
+  return (
+    mentions.length >=
+    Math.max(
+      MIN_TOPIC_COUNT,
+      sentenceCount * TOPIC_SENTENCE_SHARE * (isInTitle ? 0.25 : 1),
+    )
+  );
+}
+
+/** Scores a mention as the blank of its sentence. */
+export function scoreBlank(
+  mention: Mention,
+  sentenceCount: number,
+  context: LanguageContext,
+): number {
+  const { sentence, phrase, term, definition } = mention;
+  const { tokens } = sentence;
+  const { phrases, words } = context;
+  const leadIndex = findLeadIndex(tokens, phrase.first);
+  const lead = getToken(tokens, leadIndex);
+  const next = getToken(tokens, mention.last + 1);
+  const afterAside = getToken(tokens, findNextIndex(tokens, mention.last));
+  const isBeforeVerb = tokens
+    .slice(0, mention.first)
+    .every(({ tag }) => tag !== 'verb' && tag !== 'participle');
+  const isGenitiveNext =
+    context.grammar.capitalizesNouns &&
+    /^(des|der|eines|einer|von)$/.test(next.word.lower);
+  return sumFeatures(WEIGHTS, {
+    label: definition === 'label',
+    naming: definition === 'naming',
+    definedSubject: definition === 'subject',
+    complement: definition === 'complement',
+    apposition: definition === 'apposition',
+    topic: definition === 'topic',
+    definedName: definition !== null && term.isName,
+    restrictiveClause:
+      definition !== null &&
+      tokens.some(({ word }) => word.role === 'relative'),
+    endsSentence: mention.last >= tokens.length - 3,
+    personName: term.categories[0] === 'person',
+    specificTerms:
+      Math.min(
+        2,
+        tokens.filter(
+          ({ tag }, index) =>
+            tag === 'name' && (index < phrase.first || index > phrase.last),
+        ).length,
+      ) / 2,
+    earlyInDocument: sentence.index < 8,
+    emphasis: mention.isEmphasized,
+    firstMention:
+      term.mentions.find(item => item.sentence.kind !== 'heading') === mention,
+    subject:
+      !definition &&
+      isSubjectPosition(tokens, leadIndex) &&
+      /verb|participle|adverb/.test(afterAside.tag),
+    clues: measureClues(sentence, mention, context),
+    distinction: tokens.some(({ word }) => words.distinctions.has(word.lower)),
+    namedEvent: term.isName && reportsEvent(sentence, context),
+    personWithRole:
+      term.categories[0] === 'person' &&
+      findRoleNoun(mention, context) !== null,
+    placeName: term.isName && term.groups[0] === 'place',
+    undefinedConcept: !term.isName && !definition,
+    documentTopic: isDocumentTopic(term, sentenceCount),
+    partialPhrase:
+      !term.isName &&
+      (mention.first > phrase.first || mention.last < phrase.last),
+    openComplement:
+      !definition && (words.termLinks.has(next.word.lower) || isGenitiveNext),
+    listed:
+      mention.isListed ||
+      (next.word.role === 'coordinator' && !definition) ||
+      (lead.word.role === 'coordinator' && afterAside.tag !== 'verb'),
+    example:
+      !definition && phrases.exampleLinks.measureTo(tokens, leadIndex) > 0,
+    inBrackets: isInBrackets(sentence, mention),
+    openingAdjunct: !definition && isBeforeVerb && lead.tag === 'preposition',
+    nounComplement:
+      !definition &&
+      (words.termLinks.has(lead.word.lower) || isNominal(lead)) &&
+      !term.isName,
+    possessor:
+      next.word.lower === "'s" || mention.head.inflection === 'genitive',
+    glossed:
+      next.word.text === '(' &&
+      !/^[A-Z]{2,6}s?$|^\d/.test(getToken(tokens, mention.last + 2).word.text),
+    otherDeterminer: mention.determiner === 'other',
+  });
+}

@@ -1,0 +1,220 @@
+import { MAX_STEM_LENGTH } from '../../domain/limits';
+import { sumFeatures } from '../collections';
+import type { LanguageContext } from '../languageContext';
+import { LOWERCASE, UPPERCASE } from '../text/splitWords';
+import { getToken, isContentToken, isNominal, isQuote } from '../text/tokens';
+import type { Mention, Sentence, Token } from '../types';
+
+const MIN_WORD_COUNT = 8;
+const MAX_WORD_COUNT = 40;
+/** Each further word makes a stem harder to read on a phone. */
+const COMFORTABLE_WORD_COUNT = 24;
+
+const WEIGHTS = {
+  backReference: -0.9,
+  weakBackReference: -0.25,
+  earlyDemonstrative: -1,
+  lateDemonstrative: -0.5,
+  unresolvedPronoun: -1,
+  laterPronoun: -0.12,
+  speaker: -0.5,
+  hedge: -0.15,
+  negation: -0.12,
+  lostOpener: -0.12,
+  vagueSubject: -0.4,
+  vagueReference: -0.05,
+  dateWithoutYear: -0.25,
+  quotation: -0.25,
+  brackets: -0.1,
+  secondClause: -0.15,
+  excessWords: -0.018,
+  paragraphStart: 0.08,
+  unpunctuated: -0.15,
+};
+
+const WORD = /[0-9A-Za-zÀ-ÖØ-öø-žΑ-ω]/;
+/** Formulas, addresses, blanks and what extraction leaves of a bad layout. */
+const NOISE = new RegExp(
+  `[=<>{}|\\\\_^©®•▪●→←⇒×±≈≤≥∑∫√−#*@§†…\\[\\]\\uFB00-\\uFB04\\uFFFD\\u00AD\\u0300-\\u036f]|https?:|www\\.|et al\\.|\\.\\.| \\+ | [.,]|[${LOWERCASE}]- (?!und |oder |and |or |bzw)|[${LOWERCASE}]{4}[${UPPERCASE}][${LOWERCASE}]|[${LOWERCASE}]{3}\\.?\\d+[ .,]`,
+);
+const CONTRACTED_ARTICLE = /^(al|del|aux?|du|[ai]m|vom|zu[mr]|beim)$/;
+const SENTENCE_START = new RegExp(`^[${UPPERCASE}\\d]`);
+
+export function countWords(text: string): number {
+  return text.split(' ').filter(word => WORD.test(word)).length;
+}
+
+function countCharacters(text: string, pattern: RegExp): number {
+  return text.match(pattern)?.length ?? 0;
+}
+
+function isWellFormed({ text, kind }: Sentence, hasLabel: boolean): boolean {
+  const wordCount = countWords(text);
+  const isClosed =
+    /\.["”»“]?$/.test(text) || (kind === 'note' && !/[:;,?!-]$/.test(text));
+  return (
+    wordCount >= MIN_WORD_COUNT &&
+    wordCount <= MAX_WORD_COUNT &&
+    text.length < MAX_STEM_LENGTH - MIN_WORD_COUNT &&
+    isClosed &&
+    (hasLabel || SENTENCE_START.test(text)) &&
+    countCharacters(text, /\(/g) === countCharacters(text, /\)/g) &&
+    countCharacters(text, /["“”„«»]/g) % 2 === 0 &&
+    !NOISE.test(text)
+  );
+}
+
+function refersToDocument(
+  tokens: Token[],
+  { words }: LanguageContext,
+): boolean {
+  return tokens.some(
+    ({ word }, index) =>
+      words.documentParts.has(word.lower) &&
+      (getToken(tokens, index + 1).tag === 'number' ||
+        getToken(tokens, index - 1).word.role === 'demonstrative'),
+  );
+}
+
+function isStatement({ tokens }: Sentence, context: LanguageContext): boolean {
+  const { phrases, words } = context;
+  const hasVerb = findVerbIndex(tokens, context) < tokens.length;
+  const startsWithVerb =
+    tokens[0].tag === 'verb' ||
+    words.instructionVerbs.has(tokens[0].word.lower);
+  const endsOpen = /determiner|preposition|conjunction/.test(
+    tokens[tokens.length - 1].tag,
+  );
+  return (
+    hasVerb &&
+    !startsWithVerb &&
+    !endsOpen &&
+    phrases.dependentOpeners.measureFrom(tokens, 0) === 0
+  );
+}
+
+/** The position of the first finite verb, which ends the subject. */
+function findVerbIndex(tokens: Token[], { grammar }: LanguageContext): number {
+  const index = tokens.findIndex(
+    ({ tag }) =>
+      tag === 'verb' || (tag === 'participle' && grammar.hasParticipleLikePast),
+  );
+  return index < 0 ? tokens.length : index;
+}
+
+/** "the city": a definite noun that only an earlier sentence explains. */
+function isVagueReference(
+  { sentence, determiner, term, definition, phrase, head }: Mention,
+  { words, grammar }: LanguageContext,
+): boolean {
+  const next = getToken(sentence.tokens, phrase.last + 1);
+  const isSpecified =
+    phrase.first < phrase.last ||
+    next.tag === 'name' ||
+    next.word.role === 'relative' ||
+    words.termLinks.has(next.word.lower) ||
+    (grammar.capitalizesNouns &&
+      (next.tag === 'determiner' || next.word.text === ','));
+  return (
+    determiner === 'definite' &&
+    !term.isName &&
+    !definition &&
+    !isSpecified &&
+    head.commonness >= 2 &&
+    term.definitionStrength === 0
+  );
+}
+
+function countRole(tokens: Token[], ...roles: Token['word']['role'][]): number {
+  return tokens.filter(
+    ({ word }, index) =>
+      roles.includes(word.role) &&
+      word.lower !== "'s" &&
+      getToken(tokens, index + 1).word.lower !== 'as' &&
+      !/^(cuy|whose|dessen|deren)/.test(word.lower) &&
+      !(
+        word.role === 'demonstrative' &&
+        /^(qu|como$)/.test(getToken(tokens, index + 1).word.lower)
+      ),
+  ).length;
+}
+
+/**
+ * Scores how well a sentence stands alone, from 0 for a clean one downwards.
+ * Returns null for a sentence that cannot be a stem.
+ */
+export function scoreSentence(
+  sentence: Sentence,
+  mentions: Mention[],
+  context: LanguageContext,
+): number | null {
+  const { tokens, text, kind } = sentence;
+  const { phrases, words } = context;
+  const hasLabel = mentions[0]?.definition === 'label';
+  if (
+    kind === 'heading' ||
+    kind === 'aside' ||
+    !isWellFormed(sentence, hasLabel) ||
+    refersToDocument(tokens, context) ||
+    !(hasLabel || isStatement(sentence, context))
+  ) {
+    return null;
+  }
+  // A pronoun can point inside the sentence only after a main-clause noun.
+  const verbIndex = findVerbIndex(tokens, context);
+  const vagueReferences = mentions.filter(mention =>
+    isVagueReference(mention, context),
+  );
+  const isVagueSubject = ({ phrase, last }: Mention): boolean =>
+    (last < verbIndex &&
+      getToken(tokens, phrase.first - 2).tag === 'punctuation' &&
+      getToken(tokens, last + 1).tag !== 'preposition' &&
+      getToken(tokens, last + 1).tag !== 'participle') ||
+    (last === 1 && verbIndex === 2);
+  const opensWithSubject =
+    (tokens[0].tag === 'determiner' &&
+      !CONTRACTED_ARTICLE.test(tokens[0].word.lower)) ||
+    isContentToken(tokens[0]);
+  const firstNounIndex = tokens.findIndex(isNominal);
+  const pronounLimit = opensWithSubject
+    ? firstNounIndex
+    : verbIndex + (context.grammar.capitalizesNouns ? 3 : 0);
+  const demonstrativeLimit = Math.max(verbIndex + 4, tokens.length / 2);
+  const quotedLength =
+    tokens.map(isQuote).lastIndexOf(true) - tokens.findIndex(isQuote);
+  return sumFeatures(WEIGHTS, {
+    backReference: phrases.backReferences.countIn(tokens),
+    weakBackReference: phrases.weakBackReferences.countIn(tokens),
+    earlyDemonstrative: countRole(
+      tokens.slice(0, demonstrativeLimit),
+      'demonstrative',
+    ),
+    lateDemonstrative: countRole(
+      tokens.slice(demonstrativeLimit),
+      'demonstrative',
+    ),
+    unresolvedPronoun: countRole(
+      tokens.slice(0, pronounLimit),
+      'anaphor',
+      'possessive',
+    ),
+    laterPronoun: countRole(tokens.slice(pronounLimit), 'anaphor'),
+    speaker: countRole(tokens, 'speaker') > 0,
+    hedge: phrases.hedges.countIn(tokens),
+    negation: tokens.some(({ word }) => words.negations.has(word.lower)),
+    lostOpener: sentence.hasLostOpener,
+    vagueSubject: vagueReferences.some(isVagueSubject),
+    vagueReference: vagueReferences.length,
+    dateWithoutYear:
+      tokens.some(
+        ({ word }, index) =>
+          words.months.has(word.lower) && word.lower !== 'may' && index > 0,
+      ) && !/\d{3,4}/.test(text),
+    quotation: quotedLength > 5,
+    brackets: countCharacters(text, /\(/g),
+    secondClause: countCharacters(text, /[;:—–]/g) - Number(hasLabel),
+    excessWords: Math.max(0, countWords(text) - COMFORTABLE_WORD_COUNT),
+    paragraphStart: sentence.isParagraphStart,
+    unpunctuated: !hasLabel && !text.endsWith('.'),
+  });
+}

@@ -1,0 +1,114 @@
+import type { TimeSlicer } from '../../tasks/TimeSlicer';
+import { findBest, forEachSliced, sumFeatures } from '../collections';
+import type { Candidate } from '../types';
+import { collectRoots, toComparable } from './conflicts';
+
+/** A weaker question is dropped, even if the quiz then falls short. */
+const MIN_SCORE = 0.5;
+
+/** What a chosen question costs each remaining candidate. */
+const PENALTIES = {
+  /** Divided by the question count, so that a longer quiz allows more. */
+  sameNumberKind: -1.5,
+  sameNameKind: -0.5,
+  sameRegion: -0.6,
+  sharedChoices: -0.03,
+  /** One stem shows the other's answer among the same words. */
+  leak: -1.2,
+};
+
+/** Stems that share this much of their content words state one fact. */
+const MIN_LEAK_OVERLAP = 0.25;
+
+interface Entry {
+  candidate: Candidate;
+  score: number;
+  comparableAnswer: string;
+  comparableStem: string;
+  roots: Set<string>;
+}
+
+function createEntry(candidate: Candidate): Entry {
+  return {
+    candidate,
+    score: candidate.score,
+    comparableAnswer: toComparable(candidate.answer),
+    comparableStem: toComparable(`${candidate.before} 0 ${candidate.after}`),
+    roots: collectRoots(candidate.sentence),
+  };
+}
+
+function isDuplicate(left: Entry, right: Entry): boolean {
+  const { term, sentence } = left.candidate;
+  const otherTerm = right.candidate.term;
+  return (
+    sentence.text === right.candidate.sentence.text ||
+    left.comparableAnswer === right.comparableAnswer ||
+    (term !== null &&
+      otherTerm !== null &&
+      (term === otherTerm || term.synonyms.has(otherTerm)))
+  );
+}
+
+function measureLeak(left: Entry, right: Entry): number {
+  const leakCount =
+    Number(left.comparableStem.includes(right.comparableAnswer)) +
+    Number(right.comparableStem.includes(left.comparableAnswer));
+  if (leakCount === 0) {
+    return 0;
+  }
+  const overlap =
+    [...left.roots].filter(root => right.roots.has(root)).length /
+    Math.min(left.roots.size, right.roots.size);
+  return leakCount === 2
+    ? Math.max(overlap, 0.5)
+    : overlap >= MIN_LEAK_OVERLAP
+    ? overlap
+    : 0;
+}
+
+/** Picks the best question in turn, and marks down those that resemble it. */
+export async function selectQuiz(
+  candidates: Candidate[],
+  questionCount: number,
+  sentenceCount: number,
+  slicer: TimeSlicer,
+): Promise<Candidate[]> {
+  let entries: Entry[] = [];
+  await forEachSliced(candidates, slicer, candidate => {
+    if (candidate.score >= MIN_SCORE) {
+      entries.push(createEntry(candidate));
+    }
+  });
+  const regionLength = sentenceCount / questionCount;
+  const quiz: Candidate[] = [];
+  while (quiz.length < questionCount) {
+    const chosen = findBest(entries, entry => entry.score);
+    if (!chosen) {
+      break;
+    }
+    const { kind, sentence, answer, distractors, term } = chosen.candidate;
+    const choices = [answer, ...distractors];
+    quiz.push(chosen.candidate);
+    entries = entries.filter(entry => !isDuplicate(entry, chosen));
+    await forEachSliced(entries, slicer, entry => {
+      const other = entry.candidate;
+      const distance = Math.abs(other.sentence.index - sentence.index);
+      entry.score += sumFeatures(PENALTIES, {
+        sameNumberKind:
+          Number(term === null && other.kind === kind) / questionCount,
+        sameNameKind:
+          Number(
+            kind === 'name' &&
+              other.term?.categories[0] === term?.categories[0],
+          ) / questionCount,
+        sameRegion: Math.max(0, 1 - distance / regionLength) / 8,
+        sharedChoices: [other.answer, ...other.distractors].filter(text =>
+          choices.includes(text),
+        ).length,
+        leak: measureLeak(entry, chosen),
+      });
+    });
+  }
+  return quiz;
+}

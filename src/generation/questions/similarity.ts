@@ -1,0 +1,185 @@
+import { sumFeatures } from '../collections';
+import type { LanguageContext } from '../languageContext';
+import { calculateDotProduct, type Concept } from '../lexicon/concept';
+import type { Term } from '../types';
+
+const WEIGHTS = {
+  sameCategory: 0.55,
+  sameGroup: 0.2,
+  differentGroup: -0.3,
+  coordinated: 0.35,
+  sameHead: 0.45,
+  sameModifier: 0.12,
+  sameGenus: 0.3,
+  sameEnding: 0.1,
+  wordNet: 0.35,
+  vectorCosine: 0.35,
+  bothDefined: 0.08,
+  definedTogether: 0.2,
+  loosePhrase: -0.2,
+  parentTerm: -0.15,
+  nearby: 0.12,
+  importance: 0.35,
+  differentShape: -0.12,
+};
+
+/** An inferred category is right about this often. */
+const INFERRED_CONFIDENCE = 0.75;
+const WORDNET_CLOSENESS = {
+  sibling: 1,
+  family: 0.7,
+  domain: 0.25,
+  unrelated: -0.4,
+};
+/** A later sense is less likely to be the one that the document means. */
+const LATER_SENSE_FACTOR = 0.85;
+const ENDING_LENGTH = 4;
+const MIN_COMPOUND_HEAD_LENGTH = 5;
+/** Terms introduced this many sentences apart count as half as near. */
+const NEARBY_SENTENCE_COUNT = 15;
+
+function hasOverlap<Item>(
+  left: readonly Item[],
+  right: readonly Item[],
+): boolean {
+  return left.some(item => right.includes(item));
+}
+
+function measureWordNetCloseness(left: Concept, right: Concept): number {
+  let best = WORDNET_CLOSENESS.unrelated;
+  left.senses.forEach((a, leftIndex) =>
+    right.senses.forEach((b, rightIndex) => {
+      if (a.domain === b.domain) {
+        const closeness =
+          a.parent === b.parent
+            ? WORDNET_CLOSENESS.sibling
+            : a.family === b.family || a.grandparent === b.grandparent
+            ? WORDNET_CLOSENESS.family
+            : WORDNET_CLOSENESS.domain;
+        best = Math.max(
+          best,
+          closeness * LATER_SENSE_FACTOR ** (leftIndex + rightIndex),
+        );
+      }
+    }),
+  );
+  return best;
+}
+
+function measureSharedEnding(left: string, right: string): number {
+  let length = 0;
+  while (
+    length < left.length &&
+    left[left.length - 1 - length] === right[right.length - 1 - length]
+  ) {
+    length += 1;
+  }
+  return length;
+}
+
+/** "active transport" and "passive transport"; "Herzkammer" and "Vorkammer". */
+export function hasSameHead(
+  left: Term,
+  right: Term,
+  { grammar, vocabulary }: LanguageContext,
+): boolean {
+  if (left.headLemma === right.headLemma) {
+    return true;
+  }
+  const length = grammar.capitalizesNouns
+    ? measureSharedEnding(left.headLemma, right.headLemma)
+    : 0;
+  for (let start = -length; start <= 1 - MIN_COMPOUND_HEAD_LENGTH; start += 1) {
+    const head = left.headLemma.slice(start);
+    if (
+      !/^(tion|ismus|ung|heit|keit|schaft)/.test(head) &&
+      vocabulary.lookUpEntry(head)?.classes.includes('n')
+    ) {
+      return true;
+    }
+  }
+  return false;
+}
+
+/** A cheap test that most unrelated pairs fail. */
+export function canBeSimilar(answer: Term, other: Term): boolean {
+  if (
+    answer.groups.length > 0 &&
+    other.groups.length > 0 &&
+    hasOverlap(answer.groups, other.groups)
+  ) {
+    return true;
+  }
+  if (
+    answer.coordinatedTerms.has(other) ||
+    answer.headLemma === other.headLemma
+  ) {
+    return true;
+  }
+  const areBothListed = !answer.isCategoryInferred && !other.isCategoryInferred;
+  return !answer.isName && !other.isName && !areBothListed;
+}
+
+/** Scores `other` as the same sort of thing as `answer`; 1 is a true sibling. */
+export function scoreSimilarity(
+  answer: Term,
+  other: Term,
+  context: LanguageContext,
+): number {
+  const confidence =
+    (answer.isCategoryInferred ? INFERRED_CONFIDENCE : 1) *
+    (other.isCategoryInferred ? INFERRED_CONFIDENCE : 1);
+  const areTyped = answer.groups.length > 0 && other.groups.length > 0;
+  const isSameGroup = hasOverlap(answer.groups, other.groups);
+  const isSameHead = hasSameHead(answer, other, context);
+  const hasConcepts =
+    answer.concept !== null &&
+    other.concept !== null &&
+    answer.headLemma !== other.headLemma;
+  const answerWords = answer.key.split(' ');
+  const otherWords = other.key.split(' ');
+  const distance = Math.abs(answer.introductionIndex - other.introductionIndex);
+  const nearness = NEARBY_SENTENCE_COUNT / (NEARBY_SENTENCE_COUNT + distance);
+  const bothDefined = Math.min(
+    answer.definitionStrength,
+    other.definitionStrength,
+  );
+  return sumFeatures(WEIGHTS, {
+    sameCategory: hasOverlap(answer.categories, other.categories)
+      ? confidence
+      : 0,
+    sameGroup: isSameGroup ? confidence : 0,
+    differentGroup: areTyped && !isSameGroup ? confidence : 0,
+    coordinated:
+      answer.coordinatedTerms.has(other) || other.coordinatedTerms.has(answer),
+    sameHead: isSameHead,
+    sameModifier:
+      !isSameHead &&
+      answerWords.some(word => word.length > 3 && otherWords.includes(word)),
+    sameGenus: [...answer.genera].some(genus => other.genera.has(genus)),
+    sameEnding:
+      !isSameHead &&
+      !answer.isName &&
+      measureSharedEnding(answer.headLemma, other.headLemma) >= ENDING_LENGTH,
+    wordNet:
+      hasConcepts && answer.concept && other.concept
+        ? measureWordNetCloseness(answer.concept, other.concept)
+        : 0,
+    vectorCosine:
+      hasConcepts &&
+      answer.concept?.vector.length &&
+      other.concept?.vector.length
+        ? calculateDotProduct(answer.concept.vector, other.concept.vector)
+        : 0,
+    bothDefined,
+    definedTogether: bothDefined * nearness,
+    nearby: nearness,
+    loosePhrase: other.isLoosePhrase,
+    parentTerm:
+      context.categories.parents.has(other.key) &&
+      !context.categories.parents.has(answer.key),
+    importance: Math.min(other.importance, 0.6),
+    differentShape:
+      answerWords.length > 1 !== otherWords.length > 1 && !answer.isName,
+  });
+}

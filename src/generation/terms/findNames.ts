@@ -1,0 +1,175 @@
+import type { LanguageContext } from '../languageContext';
+import { getToken, isNominal } from '../text/tokens';
+import type { Token, TokenRange } from '../types';
+
+const ROMAN_NUMERAL = /^[IVX]+$|^Ier$/;
+
+function isInitial(tokens: Token[], index: number): boolean {
+  return (
+    /^[A-Z]$/.test(getToken(tokens, index).word.text) &&
+    getToken(tokens, index + 1).word.text === '.'
+  );
+}
+
+/**
+ * Where every noun is capitalised, a name is a word that no dictionary knows
+ * and no article precedes, or a listed one.
+ */
+export function markNamesAmongNouns(
+  tokens: Token[],
+  { categories, words }: LanguageContext,
+): void {
+  tokens.forEach((token, index) => {
+    if (token.tag !== 'noun') {
+      return;
+    }
+    const { lower, lemma, classes, isInDictionary } = token.word;
+    const previous = getToken(tokens, index - 1);
+    const next = getToken(tokens, index + 1);
+    const nameBefore = words.nameParticles.has(previous.word.lower)
+      ? getToken(tokens, index - 2)
+      : previous;
+    const followsGivenName =
+      nameBefore.tag === 'name' &&
+      categories.isGivenName(nameBefore.word.lower);
+    const isKnownNoun = categories.nouns.has(lemma);
+    const isBare =
+      previous.tag !== 'determiner' && previous.tag !== 'adjective';
+    const startsFullName =
+      next.tag === 'noun' &&
+      (categories.isGivenName(lower) ||
+        (!isInDictionary && categories.getGivenNameGender(lower) !== null));
+    const isListedName =
+      categories.names.has(lower) ||
+      categories.names.has(lower.replace(/s$/, '')) ||
+      (!isInDictionary && categories.findWellKnownName(lower) !== null);
+    const followsNoun =
+      !isInDictionary &&
+      (previous.tag === 'name' ||
+        categories.personTitles.has(previous.word.lemma) ||
+        isInitial(tokens, index - 2));
+    if (
+      followsGivenName ||
+      startsFullName ||
+      (!isKnownNoun &&
+        (isListedName ||
+          followsNoun ||
+          (classes === '' &&
+            isBare &&
+            (isNominal(previous) || isNominal(next)))))
+    ) {
+      token.tag = 'name';
+    }
+  });
+}
+
+/** The number of tokens that join a name to a further name after `last`. */
+function measureLink(
+  tokens: Token[],
+  range: TokenRange,
+  context: LanguageContext,
+): number {
+  const { categories, words } = context;
+  const { word } = tokens[range.last];
+  const link = getToken(tokens, range.last + 1).word;
+  if (isInitial(tokens, range.last)) {
+    return 1;
+  }
+  const isPerson =
+    categories.isGivenName(word.lower) || isInitial(tokens, range.last - 2);
+  const isCommonNoun =
+    categories.nameHeads.has(word.lemma) ||
+    (word.isInDictionary &&
+      !categories.names.has(word.lower) &&
+      !categories.personTitles.has(word.lower) &&
+      !categories.isGivenName(tokens[range.first].word.lower));
+  const isLink =
+    words.termLinks.has(link.lower) && link.lower !== 'à'
+      ? isPerson || isCommonNoun
+      : words.nameParticles.has(link.lower) &&
+        (isPerson || !context.grammar.capitalizesNouns);
+  if (!isLink) {
+    return 0;
+  }
+  const afterLink = getToken(tokens, range.last + 2).word;
+  const hasArticle =
+    afterLink.role === 'definiteArticle' ||
+    words.nameParticles.has(afterLink.lower);
+  return hasArticle ? 2 : 1;
+}
+
+function isNamePart({ tag, word }: Token): boolean {
+  return (
+    tag === 'name' ||
+    (word.isCapitalized && (tag === 'number' || ROMAN_NUMERAL.test(word.text)))
+  );
+}
+
+/**
+ * The name that starts at `first`, if any. It may start with a lowercase noun
+ * such as "traité" in "traité de Paris".
+ */
+export function matchName(
+  tokens: Token[],
+  first: number,
+  context: LanguageContext,
+): TokenRange | null {
+  const { categories, grammar } = context;
+  const { tag, word } = tokens[first];
+  const hasCommonHead =
+    tag === 'noun' &&
+    grammar.modifierPosition === 'after' &&
+    categories.nameHeads.has(word.lemma) &&
+    word.inflection !== 'plural';
+  if (tag !== 'name' && !hasCommonHead) {
+    return null;
+  }
+  const range = { first, last: first };
+  for (;;) {
+    const next = range.last + 1 + measureLink(tokens, range, context);
+    if (!isNamePart(getToken(tokens, next))) {
+      break;
+    }
+    range.last = next;
+  }
+  if (hasCommonHead) {
+    return range.last > first ? range : null;
+  }
+  // "Union européenne"
+  const takesAdjective =
+    grammar.modifierPosition === 'after' &&
+    tokens[range.last].word.isInDictionary &&
+    !categories.isGivenName(word.lower) &&
+    getToken(tokens, range.last + 1).tag === 'adjective';
+  return takesAdjective ? { first, last: range.last + 1 } : range;
+}
+
+/** Leaves out "President" from "President Lincoln". */
+export function removeTitles(
+  tokens: Token[],
+  name: TokenRange,
+  { categories }: LanguageContext,
+): TokenRange {
+  let { first } = name;
+  const lastIsHead = categories.nameHeads.has(tokens[name.last].word.lemma);
+  for (let index = name.first; index < name.last && !lastIsHead; index += 1) {
+    const { lower } = tokens[index].word;
+    const isTitle =
+      categories.personTitles.has(lower) &&
+      !/^(saint|san|sankt|st)/.test(lower);
+    const startsWithGivenName =
+      index > name.first &&
+      (categories.isGivenName(lower) ||
+        categories.names.get(lower)?.[0] === 'person') &&
+      tokens[index - 1].word.classes[0] === 'a';
+    if (isTitle && tokens[index + 1].tag === 'name') {
+      first = index + 1;
+    } else if (
+      startsWithGivenName &&
+      !categories.isGivenName(tokens[index - 1].word.lower)
+    ) {
+      first = index;
+    }
+  }
+  return { first, last: name.last };
+}

@@ -1,0 +1,171 @@
+import type { LanguageContext } from '../languageContext';
+import { findLeadIndex, findNextIndex, getToken } from '../text/tokens';
+import type { Mention } from '../types';
+
+/** How far from a defined term its genus may stand. */
+const MAX_GENUS_DISTANCE = 7;
+
+type Separator = 'comma' | 'coordinator';
+
+function findSeparator(left: Mention, right: Mention): Separator | null {
+  const { tokens } = left.sentence;
+  const between = tokens
+    .slice(findNextIndex(tokens, left.phrase.last), right.phrase.first)
+    .filter(({ tag }) => tag !== 'determiner');
+  const leftLead = getToken(tokens, findLeadIndex(tokens, left.phrase.first));
+  const rest = between.filter(
+    ({ tag, word }) =>
+      word.text !== ',' &&
+      word.role !== 'coordinator' &&
+      !(tag === 'preposition' && word === leftLead.word),
+  );
+  if (between.length === 0 || rest.length > 0) {
+    return null;
+  }
+  if (between.some(({ word }) => word.role === 'coordinator')) {
+    return 'coordinator';
+  }
+  return between[0].word.text === ',' ? 'comma' : null;
+}
+
+function linkList(items: Mention[]): void {
+  for (const item of items) {
+    item.isListed = true;
+    items
+      .filter(other => other.term !== item.term)
+      .forEach(other => item.term.coordinatedTerms.add(other.term));
+  }
+}
+
+/** "X (Y)", "X, or Y," and "X, also called Y" give two names for one thing. */
+function isSynonymPair(
+  left: Mention,
+  right: Mention,
+  { phrases }: LanguageContext,
+): boolean {
+  const { tokens } = left.sentence;
+  const mark = getToken(tokens, left.phrase.last + 1).word.text;
+  const leadIndex = findLeadIndex(tokens, right.phrase.first);
+  const linkStart =
+    leadIndex + 1 - phrases.synonymLinks.measureTo(tokens, leadIndex);
+  const closingMark = getToken(tokens, right.phrase.last + 1).word.text;
+  if (mark === '(') {
+    return linkStart === left.phrase.last + 2 && closingMark === ')';
+  }
+  const isSetOff =
+    mark === ',' &&
+    linkStart === left.phrase.last + 2 &&
+    linkStart <= leadIndex &&
+    getToken(tokens, findLeadIndex(tokens, left.phrase.first)).word.text !==
+      ',';
+  const isSecondName =
+    left.definition === 'naming' &&
+    linkStart === left.phrase.last + 1 &&
+    linkStart <= leadIndex;
+  const namesSubject =
+    right.definition === 'naming' &&
+    findLeadIndex(tokens, left.phrase.first) < 0 &&
+    right.phrase.first - left.phrase.last <= 5 &&
+    !left.isListed &&
+    tokens
+      .slice(left.phrase.last + 1, right.phrase.first)
+      .every(({ tag }) => tag !== 'noun') &&
+    phrases.weakBackReferences.countIn(tokens.slice(left.last, right.first)) >
+      0;
+  return isSetOff || isSecondName || namesSubject;
+}
+
+/** The noun with which a definition classifies its term. */
+function findGenus(
+  mentions: Mention[],
+  index: number,
+  { words }: LanguageContext,
+): Mention | undefined {
+  const { definition, phrase, sentence } = mentions[index];
+  const isGenus = ({ term }: Mention): boolean =>
+    !words.kindNouns.has(term.key);
+  const earlier = mentions.slice(0, index).filter(isGenus);
+  const previous = earlier[earlier.length - 1];
+  if (definition === 'naming' || definition === 'complement') {
+    const isAdjacent =
+      previous &&
+      sentence.tokens
+        .slice(previous.phrase.last + 1, phrase.first)
+        .every(({ tag }) => tag !== 'verb');
+    const genus = isAdjacent ? previous : earlier[0];
+    const lead = genus && findLeadIndex(sentence.tokens, genus.phrase.first);
+    return isAdjacent || (lead ?? 0) < 0 ? genus : undefined;
+  }
+  const next = mentions
+    .slice(index + 1)
+    .filter(isGenus)
+    .find(
+      mention => mention.first > findNextIndex(sentence.tokens, phrase.last),
+    );
+  return definition !== 'topic' &&
+    next &&
+    next.first - phrase.last <= MAX_GENUS_DISTANCE
+    ? next
+    : undefined;
+}
+
+/** "two types of memory: episodic memory and semantic memory" */
+function linkKinds(mentions: Mention[], { words }: LanguageContext): void {
+  const kindIndex = mentions.findIndex(
+    ({ term, isPlural }) => isPlural && words.kindNouns.has(term.key),
+  );
+  const parent = kindIndex < 0 ? undefined : mentions[kindIndex + 1];
+  if (parent && parent.phrase.first - mentions[kindIndex].last <= 2) {
+    mentions
+      .filter(
+        ({ term, isListed }) =>
+          term !== parent.term &&
+          (isListed || term.headLemma === parent.term.headLemma),
+      )
+      .forEach(({ term }) => term.genera.add(parent.term.key));
+  }
+}
+
+/** Records the lists, synonyms and genera that one sentence states. */
+export function linkTerms(mentions: Mention[], context: LanguageContext): void {
+  let list: Mention[] = [];
+  mentions.forEach((mention, index) => {
+    const previous = mentions[index - 1] as Mention | undefined;
+    const isSynonym = previous && isSynonymPair(previous, mention, context);
+    const separator =
+      previous && !isSynonym ? findSeparator(previous, mention) : null;
+    if (isSynonym) {
+      previous.term.synonyms.add(mention.term);
+      mention.term.synonyms.add(previous.term);
+    }
+    list = separator ? [...list, mention] : [mention];
+    if (separator === 'coordinator' || list.length > 3) {
+      linkList(list);
+    }
+    if (separator === 'coordinator') {
+      list = [mention];
+    }
+    const genus = mention.definition && findGenus(mentions, index, context);
+    if (genus) {
+      mention.term.genera.add(genus.term.key).add(genus.term.headLemma);
+    }
+    // "organelles such as lysosomes"
+    const leadIndex = findLeadIndex(
+      mention.sentence.tokens,
+      mention.phrase.first,
+    );
+    const linkLength = context.phrases.exampleLinks.measureTo(
+      mention.sentence.tokens,
+      leadIndex,
+    );
+    if (
+      previous &&
+      linkLength > 0 &&
+      previous.isPlural &&
+      leadIndex - linkLength - previous.phrase.last <= 1
+    ) {
+      mention.term.genera.add(previous.term.key);
+    }
+  });
+  linkKinds(mentions, context);
+}

@@ -1,0 +1,103 @@
+import { findBest, sumFeatures } from '../collections';
+import type { LanguageContext } from '../languageContext';
+import { MAX_COMMONNESS } from '../lexicon/wordEntry';
+import type { BroadGroup } from '../categories/types';
+import type { DefinitionPattern, Mention, Term } from '../types';
+
+const WEIGHTS = {
+  /** The strongest pattern that defines it anywhere. */
+  definition: 0.4,
+  emphasis: 0.25,
+  heading: 0.12,
+  frequency: 0.3,
+  rarity: 0.12,
+  listedInCategory: 0.15,
+  multiword: 0.05,
+  typedName: 0.12,
+  untypedName: -0.15,
+  genericNoun: -0.5,
+  everydayThing: -0.2,
+  calendarWord: -1,
+  loosePhrase: -0.15,
+};
+
+export const DEFINITION_STRENGTH: Record<DefinitionPattern, number> = {
+  label: 1,
+  naming: 1,
+  subject: 0.8,
+  complement: 0.6,
+  apposition: 0.5,
+  topic: 0.45,
+};
+
+/** The number of mentions at which the frequency feature reaches 1. */
+const SATURATION_COUNT = 10;
+const EVERYDAY_GROUPS: BroadGroup[] = ['object', 'role', 'unit'];
+
+/** Estimates how likely a teacher of this document is to test the term. */
+function getStrength({ definition, isEmphasized }: Mention): number {
+  return definition
+    ? DEFINITION_STRENGTH[definition]
+    : Number(isEmphasized) / 2;
+}
+
+/** Whether a modifier is an everyday adjective or a participle. */
+function hasPlainModifier({ sentence, first, last, head }: Mention): boolean {
+  return sentence.tokens
+    .slice(first, last + 1)
+    .some(
+      ({ word, tag }) =>
+        word !== head &&
+        (tag === 'participle' ||
+          (tag === 'adjective' &&
+            (word.commonness >= 2 || word.classes.includes('p')))),
+    );
+}
+
+/** Estimates how likely a teacher of this document is to test the term. */
+export function scoreTerm(
+  term: Term,
+  { categories, vocabulary }: LanguageContext,
+): void {
+  const { mentions, isName, key } = term;
+  const isMultiword = key.includes(' ');
+  const isTyped = term.categories.length > 0;
+  const isListed = isTyped && !term.isCategoryInferred;
+  const introduction = findBest(mentions, getStrength) ?? mentions[0];
+  const isInHeading = mentions.some(
+    ({ sentence }) => sentence.kind === 'heading',
+  );
+  term.definitionStrength = getStrength(introduction);
+  term.introductionIndex = introduction.sentence.index;
+  term.isLoosePhrase =
+    isMultiword &&
+    !isName &&
+    !isListed &&
+    !isInHeading &&
+    term.definitionStrength === 0 &&
+    !vocabulary.hasConcept(key);
+  term.importance = sumFeatures(WEIGHTS, {
+    definition: term.definitionStrength * (isName ? 0.5 : 1),
+    emphasis: mentions.some(mention => mention.isEmphasized),
+    heading: isInHeading,
+    frequency: Math.min(
+      1,
+      Math.log(mentions.length) / Math.log(SATURATION_COUNT),
+    ),
+    rarity:
+      isMultiword || isName
+        ? 1
+        : 1 - mentions[0].head.commonness / MAX_COMMONNESS,
+    listedInCategory: isListed,
+    multiword: isMultiword,
+    loosePhrase: term.isLoosePhrase
+      ? 1 + Number(hasPlainModifier(mentions[0]))
+      : 0,
+    typedName: isName && isTyped,
+    untypedName: isName && !isTyped,
+    genericNoun: categories.genericNouns.has(key),
+    everydayThing:
+      !isName && term.groups.some(group => EVERYDAY_GROUPS.includes(group)),
+    calendarWord: term.categories.includes('calendarPeriod'),
+  });
+}

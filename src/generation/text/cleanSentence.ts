@@ -1,0 +1,60 @@
+import type { LanguageContext } from '../languageContext';
+import { capitalize, splitWords, toLower, UPPERCASE } from './splitWords';
+
+const BRACKETED_TEXT = / ?\(([^()]*)\)| ?\[([^[\]]*)\]/g;
+/** "Smith & Lee, 2004" or "Smith 2004", but not "Paris, 14 July 1789". */
+const CITATION = new RegExp(
+  `et al\\.|n\\.d\\.|^[^\\d]*[${UPPERCASE}][^ \\d]+,? (1[89]|20)\\d\\d[a-z]?($|[;,:] )`,
+);
+const FOOTNOTE_MARK = /^[\d ,–-]+$/;
+/** "Definition 2.1", or a list number that extraction left in the text. */
+const LEADING_NUMBER = new RegExp(
+  `^(?:D[eé]finition|Definición|Satz) \\d+(?:\\.\\d+)*:? (?=[${UPPERCASE}])`,
+);
+const MAX_OPENER_LENGTH = 24;
+
+function isReference(content: string, { words }: LanguageContext): boolean {
+  const tokens = splitWords(toLower(content));
+  return (
+    tokens.length === 0 ||
+    (CITATION.test(content) && !tokens.some(word => words.months.has(word))) ||
+    tokens.slice(0, 4).some(word => words.documentParts.has(word))
+  );
+}
+
+/** For a sentence that is all or part of a block quotation. */
+function removeOuterQuotes(text: string): string {
+  const inner = text.replace(/^["“„«] ?| ?["”“»]$/g, '');
+  return /["“”„«»]/.test(inner) ? text : inner;
+}
+
+function removeOpener(text: string, context: LanguageContext): string {
+  const commaIndex = text.indexOf(', ');
+  if (commaIndex < 0 || commaIndex > MAX_OPENER_LENGTH) {
+    return text;
+  }
+  const opener = toLower(text.slice(0, commaIndex));
+  return context.phrases.removableOpeners.has(opener)
+    ? capitalize(text.slice(commaIndex + 2))
+    : text;
+}
+
+/**
+ * Removes what ties a sentence to its page without being part of its fact:
+ * citations, figure references and an opener such as "However,".
+ */
+export function cleanSentence(
+  text: string,
+  context: LanguageContext,
+): { text: string; hasLostOpener: boolean } {
+  const withoutReferences = removeOuterQuotes(text.trim())
+    .replace(LEADING_NUMBER, '')
+    .replace(BRACKETED_TEXT, (match, round?: string, square?: string) =>
+      FOOTNOTE_MARK.test(square ?? '') ||
+      isReference(round ?? square ?? '', context)
+        ? ''
+        : match,
+    );
+  const cleaned = removeOpener(withoutReferences, context);
+  return { text: cleaned, hasLostOpener: cleaned !== withoutReferences };
+}

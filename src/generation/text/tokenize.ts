@@ -1,0 +1,94 @@
+import type { LanguageContext } from '../languageContext';
+import type { Token, Word } from '../types';
+import { splitWords } from './splitWords';
+import { getToken, isQuote } from './tokens';
+
+/** Whether a capital at the start of a sentence belongs to the word itself. */
+function isInitialName(
+  tokens: Token[],
+  index: number,
+  { categories, vocabulary }: LanguageContext,
+): boolean {
+  const { word } = tokens[index];
+  const next = getToken(tokens, index + 1).word;
+  const isKnownNoun = categories.nouns.has(word.lemma);
+  if (vocabulary.names.has(word) && !vocabulary.hasSeen(word.lower)) {
+    return true;
+  }
+  if (
+    categories.isGivenName(word.lower) ||
+    categories.personTitles.has(word.lower)
+  ) {
+    return next.isCapitalized || !word.isInDictionary;
+  }
+  if (categories.names.has(word.lower) && !isKnownNoun) {
+    return true;
+  }
+  if (
+    next.isCapitalized &&
+    next.fixedTag === null &&
+    /^[na]/.test(word.classes)
+  ) {
+    return (
+      categories.names.has(`${word.lower} ${next.lower}`) ||
+      categories.nameHeads.has(next.lower) ||
+      !word.isInDictionary ||
+      !next.isInDictionary
+    );
+  }
+  return (
+    !word.isInDictionary &&
+    !isKnownNoun &&
+    !vocabulary.hasSeen(word.lower) &&
+    word.classes[0] !== 'r' &&
+    /^n?$/.test(word.classes) &&
+    !word.text.includes('-')
+  );
+}
+
+function hasInnerCapital({ text }: Word): boolean {
+  return /^.+[A-Z]/.test(text) && !/^[A-ZÀ-Þ-]{6,}$/.test(text);
+}
+
+export function isSentenceStart(tokens: Token[], index: number): boolean {
+  return index === 0 || (index === 1 && isQuote(tokens[0]));
+}
+
+/** Splits a sentence into tokens and gives each its word class. */
+export function tokenize(
+  text: string,
+  isHeading: boolean,
+  context: LanguageContext,
+): Token[] {
+  const { grammar, vocabulary } = context;
+  const tokens: Token[] = [];
+  let position = 0;
+  for (const spelling of splitWords(text)) {
+    const word = vocabulary.getWord(spelling);
+    const start = text.indexOf(spelling, position);
+    tokens.push({ word, start, tag: word.fixedTag ?? 'noun' });
+    position = start + spelling.length;
+  }
+  for (let index = 0; index < tokens.length; index += 1) {
+    const { word } = tokens[index];
+    if (word.fixedTag !== null) {
+      continue;
+    }
+    const followsBreak =
+      isHeading ||
+      isSentenceStart(tokens, index) ||
+      tokens[index - 1].word.text === ':';
+    const isName =
+      !grammar.capitalizesNouns &&
+      (word.classes === '' ||
+        (word.isCapitalized &&
+          (!followsBreak ||
+            hasInnerCapital(word) ||
+            isInitialName(tokens, index, context))));
+    if (isName && !followsBreak) {
+      vocabulary.names.add(word);
+    }
+    tokens[index].tag = isName ? 'name' : grammar.resolveTag(tokens, index);
+  }
+  return tokens;
+}

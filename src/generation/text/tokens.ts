@@ -1,0 +1,74 @@
+import { createEntry } from '../lexicon/wordEntry';
+import type { Sentence, Token, TokenRange } from '../types';
+
+/** Stands for the positions before and after a sentence. */
+const BOUNDARY: Token = {
+  word: {
+    ...createEntry('', ''),
+    text: '',
+    lower: '',
+    root: '',
+    role: null,
+    fixedTag: 'punctuation',
+    isCapitalized: false,
+    isInDictionary: false,
+  },
+  start: 0,
+  tag: 'punctuation',
+};
+
+const QUOTES = '"“”„«»‘’\'';
+
+export function getToken(tokens: Token[], index: number): Token {
+  return index >= 0 && index < tokens.length ? tokens[index] : BOUNDARY;
+}
+
+export function isNominal({ tag }: Token): boolean {
+  return tag === 'noun' || tag === 'name';
+}
+
+export function isContentToken({ word }: Token): boolean {
+  return word.fixedTag === null;
+}
+
+export function isQuote({ word }: Token): boolean {
+  return word.text.length === 1 && QUOTES.includes(word.text);
+}
+
+export function getTokenEnd({ start, word }: Token): number {
+  return start + word.text.length;
+}
+
+export function getRangeText(
+  { text, tokens }: Sentence,
+  { first, last }: TokenRange,
+): string {
+  return text.slice(tokens[first].start, getTokenEnd(tokens[last]));
+}
+
+/** The index of the first token after `index` that is no quote or aside. */
+export function findNextIndex(tokens: Token[], index: number): number {
+  let next = index + 1;
+  if (isQuote(getToken(tokens, next))) {
+    next += 1;
+  }
+  if (getToken(tokens, next).word.text !== '(') {
+    return next;
+  }
+  while (next < tokens.length && tokens[next].word.text !== ')') {
+    next += 1;
+  }
+  return next + 1;
+}
+
+/** The index of the last token before `index` that is no quote or determiner. */
+export function findLeadIndex(tokens: Token[], index: number): number {
+  let lead = index - 1;
+  while (
+    lead >= 0 &&
+    (isQuote(tokens[lead]) || tokens[lead].tag === 'determiner')
+  ) {
+    lead -= 1;
+  }
+  return lead;
+}

@@ -1,0 +1,70 @@
+import { appendToList } from '../collections';
+import type { PhraseList, WordList } from '../languages/types';
+import type { Token } from '../types';
+import { splitWords } from './splitWords';
+
+export function toWordSet(list: WordList): Set<string> {
+  return new Set(list.split(/\s+/).filter(word => word !== ''));
+}
+
+function matchesAt(words: string[], tokens: Token[], start: number): boolean {
+  return words.every(
+    (word, offset) => tokens[start + offset]?.word.lower === word,
+  );
+}
+
+/** Finds fixed phrases in tokens with one map lookup for each position. */
+export class PhraseSet {
+  private readonly byFirstWord = new Map<string, string[][]>();
+  private readonly byLastWord = new Map<string, string[][]>();
+
+  constructor(list: PhraseList) {
+    const phrases = list
+      .split(',')
+      .map(phrase => splitWords(phrase))
+      .filter(words => words.length > 0);
+    for (const words of phrases) {
+      appendToList(this.byFirstWord, words[0], words);
+      appendToList(this.byLastWord, words[words.length - 1], words);
+    }
+  }
+
+  /** The token count of the longest phrase that starts at `index`, or 0. */
+  measureFrom(tokens: Token[], index: number): number {
+    const phrases = this.byFirstWord.get(tokens[index]?.word.lower);
+    return phrases
+      ? getMaxLength(phrases.filter(words => matchesAt(words, tokens, index)))
+      : 0;
+  }
+
+  /** The token count of the longest phrase that ends at `index`, or 0. */
+  measureTo(tokens: Token[], index: number): number {
+    const phrases = this.byLastWord.get(tokens[index]?.word.lower);
+    return phrases
+      ? getMaxLength(
+          phrases.filter(words =>
+            matchesAt(words, tokens, index + 1 - words.length),
+          ),
+        )
+      : 0;
+  }
+
+  has(phrase: string): boolean {
+    const words = splitWords(phrase);
+    return (this.byFirstWord.get(words[0]) ?? []).some(
+      candidate => candidate.join(' ') === words.join(' '),
+    );
+  }
+
+  countIn(tokens: Token[]): number {
+    let count = 0;
+    for (let index = 0; index < tokens.length; index += 1) {
+      count += this.measureFrom(tokens, index) > 0 ? 1 : 0;
+    }
+    return count;
+  }
+}
+
+function getMaxLength(phrases: string[][]): number {
+  return Math.max(0, ...phrases.map(words => words.length));
+}
