@@ -5,7 +5,7 @@ import type {
   TextStyle,
 } from 'unpdf/pdfjs';
 import { ImportError } from '../../domain/ImportError';
-import type { TimeSlicer } from '../../tasks/TimeSlicer';
+import { TimeSlicer } from '../../tasks/TimeSlicer';
 import type { ByteSource } from '../TextExtractor';
 import { loadPdfJs, type PdfJs } from './loadPdfJs';
 
@@ -48,6 +48,8 @@ function convertPdfJsError(cause: unknown): ImportError {
 export class PdfReader {
   private readonly source: ByteSource;
   private readonly slicer: TimeSlicer;
+  /** Not cancellable, because pdf.js cannot be closed cleanly during a read. */
+  private readonly readSlicer = new TimeSlicer();
   private readonly loadingTask: PDFDocumentLoadingTask;
   private rejectPendingCall: (error: unknown) => void = () => {};
 
@@ -74,6 +76,7 @@ export class PdfReader {
 
   async countPages(): Promise<number> {
     const { numPages } = await this.awaitPdfJs(this.loadingTask.promise);
+    this.slicer.throwIfCancelled();
     return numPages;
   }
 
@@ -112,7 +115,7 @@ export class PdfReader {
 
   /**
    * The range transport cannot report a failure to pdf.js, which would wait
-   * forever, so a failed or cancelled read rejects the pending call instead.
+   * forever, so a failed read rejects the pending call instead.
    */
   private awaitPdfJs<T>(call: Promise<T>): Promise<T> {
     return new Promise((resolve, reject) => {
@@ -132,12 +135,19 @@ export class PdfReader {
   }
 
   private async readInSlices(start: number, end: number): Promise<Uint8Array> {
+    if (end - start <= MAX_READ_BYTES) {
+      return this.readSlice(start, end);
+    }
     const bytes = new Uint8Array(end - start);
     for (let offset = start; offset < end; offset += MAX_READ_BYTES) {
-      await this.slicer.yieldIfExpired();
       const sliceEnd = Math.min(offset + MAX_READ_BYTES, end);
-      bytes.set(await this.source.readRange(offset, sliceEnd), offset - start);
+      bytes.set(await this.readSlice(offset, sliceEnd), offset - start);
     }
     return bytes;
+  }
+
+  private async readSlice(start: number, end: number): Promise<Uint8Array> {
+    await this.readSlicer.yieldIfExpired();
+    return this.source.readRange(start, end);
   }
 }

@@ -93,6 +93,7 @@ function hasVerticalGap(boundary: LineBoundary, style: DocumentStyle): boolean {
     return spacing > MAX_SPACING_BEFORE_CAPITAL * usualSpacing;
   }
   const mayBeDoubleSpaced =
+    !second &&
     isRunOn &&
     fill === 'full' &&
     line.text.length >= MIN_DOUBLE_SPACED_LINE_LENGTH &&

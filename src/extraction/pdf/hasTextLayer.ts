@@ -1,10 +1,9 @@
 import type { TextBlock } from '../../domain/textBlock';
 import { MIN_TEXT_LENGTH } from '../limits';
-import { endsSentence, maskDigits } from './textCues';
+import { addCount } from './collections';
+import { containsWord, endsSentence, maskDigits } from './textCues';
 
 const MIN_SENTENCE_WORD_COUNT = 6;
-/** A note that is merely too short fits on this many pages. */
-const MAX_SHORT_NOTE_PAGE_COUNT = 2;
 
 function isSentence(text: string): boolean {
   return (
@@ -20,20 +19,22 @@ export function hasTextLayer(
   blocks: readonly TextBlock[],
   pageCount: number,
 ): boolean {
-  const distinctTexts = new Set<string>();
+  const textCounts = new Map<string, number>();
   let distinctLength = 0;
   for (const block of blocks) {
     const text = maskDigits(block.text);
-    distinctLength += distinctTexts.has(text) ? 0 : text.length;
-    distinctTexts.add(text);
+    distinctLength += textCounts.has(text) ? 0 : text.length;
+    addCount(textCounts, text);
     if (distinctLength >= MIN_TEXT_LENGTH) {
       return true;
     }
   }
-  const hasRepeatedText = distinctTexts.size < blocks.length;
-  return (
-    pageCount <= MAX_SHORT_NOTE_PAGE_COUNT &&
-    !hasRepeatedText &&
-    blocks.some(block => isSentence(block.text))
+  // What remains is either a scan or a document that is merely too short.
+  const uniqueBlocks = blocks.filter(
+    ({ text }) => containsWord(text) && textCounts.get(maskDigits(text)) === 1,
   );
+  const textPageCount = new Set(uniqueBlocks.map(block => block.page)).size;
+  return pageCount === 1
+    ? uniqueBlocks.some(block => isSentence(block.text))
+    : textPageCount > pageCount / 2;
 }

@@ -21,6 +21,10 @@ export function removeDiagramLabels(
   return paragraphs.filter(
     (paragraph, index) =>
       !isLabel(paragraph) ||
-      !(isLabel(paragraphs[index - 1]) || isLabel(paragraphs[index + 1])),
+      !(
+        paragraph.lines.length > 1 ||
+        isLabel(paragraphs[index - 1]) ||
+        isLabel(paragraphs[index + 1])
+      ),
   );
 }

@@ -9,7 +9,7 @@ const WORD_WITH_UNMAPPED_GLYPH = /([a-zA-ZÀ-ÿ]{0,30})[\0\ufffd]([a-zß-ÿ]*)/g
  */
 const LIGATURE_CONTEXTS: [string, RegExp][] = [
   ['fi', /^(?:dé|wi-?|sci-)_$/],
-  ['fl', /^ré_é/],
+  ['fl', /^ré_é|p_[aeiouäüö]/],
   ['ffi', /^(?:(?:in)?(?:e|su)|coe|di|o|a|tra)_(?:c|z|ng$|n[ia]|rm|li|x)/],
   ['ffl', /^(?:a|e)_u|^(?:sou|si|ba|shu|wa|ra)_(?:e[sdr]?$|é|ing)|^o_ine/],
   [
