@@ -90,3 +90,18 @@ export function createTableXml(rows: string[][]): string {
   );
   return `<w:tbl>${rowsXml.join('')}</w:tbl>`;
 }
+
+/** Overwrites a 32-bit field in the directory record of the entry `name`. */
+export function patchDirectoryField(
+  zip: Uint8Array,
+  name: string,
+  field: 'flags' | 'unzippedSize',
+  value: number,
+): Uint8Array {
+  const recordSize = 46;
+  const fieldOffsets = { flags: 8, unzippedSize: 24 };
+  const patchedZip = Buffer.from(zip);
+  const recordOffset = patchedZip.lastIndexOf(name) - recordSize;
+  patchedZip.writeUInt32LE(value, recordOffset + fieldOffsets[field]);
+  return patchedZip;
+}

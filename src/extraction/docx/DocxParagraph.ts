@@ -5,10 +5,13 @@ import type { Formatting } from './formatting';
 
 /** The text between two manual line breaks. */
 export interface DocxLine {
+  paragraph: DocxParagraph;
   runs: TextRun[];
   length: number;
 }
 
+/** Longer raised or lowered text is small print, not an exponent or index. */
+const MAX_SCRIPT_LENGTH = 40;
 const TAIL_LENGTH = 4;
 const BRACKETED_CITATION = /^\s*(?:\[[^\]]*\]\s*)+$/;
 const NUMERIC_CITATION = /^\s*\d[\d\s,–-]*$/;
@@ -31,7 +34,7 @@ function isCitation(tail: string, superscript: string): boolean {
 /** The visible content of one `w:p`. */
 export class DocxParagraph {
   formatting: Formatting = {};
-  readonly lines: DocxLine[] = [{ runs: [], length: 0 }];
+  readonly lines: DocxLine[] = [{ paragraph: this, runs: [], length: 0 }];
   /** Set in a table row of several cells. */
   columnIndex: number | undefined;
   /** Its paragraph mark is deleted, or it is a drop cap. */
@@ -47,8 +50,14 @@ export class DocxParagraph {
 
   addText(text: string, formatting: Formatting): void {
     const isEmphasized = Boolean(formatting.isBold || formatting.isItalic);
-    const position = formatting.scriptPosition ?? 'baseline';
-    if (this.script?.position === position) {
+    const position =
+      text.length > MAX_SCRIPT_LENGTH
+        ? 'baseline'
+        : formatting.scriptPosition ?? 'baseline';
+    if (
+      this.script?.position === position &&
+      this.script.run.text.length < MAX_SCRIPT_LENGTH
+    ) {
       this.script.run.text += text;
       return;
     }
@@ -62,7 +71,7 @@ export class DocxParagraph {
 
   addLineBreak(): void {
     this.endScript();
-    this.lines.push({ runs: [], length: 0 });
+    this.lines.push({ paragraph: this, runs: [], length: 0 });
   }
 
   endScript(): void {

@@ -8,14 +8,14 @@ import { chooseLineJoin, type Vocabulary } from '../text/dehyphenation';
 import {
   endsMidPhrase,
   endsSentence,
-  isDefinition,
+  isNextDefinition,
   isSentenceContinued,
   isTitleLike,
   MIN_WRAPPED_LINE_LENGTH,
   startsLowercase,
 } from '../text/lineBreaks';
 import { findListMarker } from '../text/listMarker';
-import type { DocxParagraph } from './DocxParagraph';
+import type { DocxLine, DocxParagraph } from './DocxParagraph';
 
 /** Longer text in a heading style is a paragraph that was styled by mistake. */
 const MAX_HEADING_LENGTH = 200;
@@ -37,23 +37,24 @@ interface LineGroup {
   length: number;
 }
 
-function appendLines(lines: Line[], paragraph: DocxParagraph): void {
-  let isAfterEmptyLine = false;
-  for (const { runs } of paragraph.lines) {
-    const rawText = runs.map(run => run.text).join('');
-    const isMerged = lines[lines.length - 1]?.paragraph.isMergedWithNext;
-    const markerLength = isMerged ? 0 : findListMarker(rawText)?.length ?? 0;
-    const text = rawText.slice(markerLength).trim();
-    if (text !== '') {
-      lines.push({
-        paragraph,
-        runs: markerLength > 0 ? removeRunPrefix(runs, markerLength) : runs,
-        text,
-        hasMarker: markerLength > 0,
-        isAfterEmptyLine,
-      });
-    }
-    isAfterEmptyLine = text === '';
+function appendLine(
+  lines: Line[],
+  { paragraph, runs }: DocxLine,
+  previous: DocxLine | undefined,
+): void {
+  const rawText = runs.map(run => run.text).join('');
+  const markerLength = previous?.paragraph.isMergedWithNext
+    ? 0
+    : findListMarker(rawText)?.length ?? 0;
+  const text = rawText.slice(markerLength).trim();
+  if (text !== '') {
+    lines.push({
+      paragraph,
+      runs: markerLength > 0 ? removeRunPrefix(runs, markerLength) : runs,
+      text,
+      hasMarker: markerLength > 0,
+      isAfterEmptyLine: previous?.length === 0,
+    });
   }
 }
 
@@ -95,7 +96,7 @@ function isContinuation(group: LineGroup, line: Line): boolean {
     line.hasMarker ||
     line.isAfterEmptyLine ||
     group.length >= TARGET_BLOCK_LENGTH ||
-    (isDefinition(firstLine.text) && isDefinition(line.text))
+    isNextDefinition(firstLine.text, lastLine.text, line.text)
   ) {
     return false;
   }
@@ -176,9 +177,13 @@ export async function assembleDocxBlocks(
   paragraphs: DocxParagraph[],
   slicer: TimeSlicer,
 ): Promise<TextBlock[]> {
-  const lines: Line[] = [];
+  const rawLines: DocxLine[] = [];
   await forEachInSlices(paragraphs, slicer, paragraph =>
-    appendLines(lines, paragraph),
+    paragraph.lines.forEach(line => rawLines.push(line)),
+  );
+  const lines: Line[] = [];
+  await forEachInSlices(rawLines, slicer, (rawLine, index) =>
+    appendLine(lines, rawLine, rawLines[index - 1]),
   );
   const vocabulary = await collectVocabulary(lines, slicer);
 

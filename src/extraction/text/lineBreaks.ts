@@ -40,6 +40,20 @@ export function isDefinition(line: string): boolean {
   return DEFINITION.test(line);
 }
 
+/** True when `nextLine` is the glossary entry after `firstLine`..`lastLine`. */
+export function isNextDefinition(
+  firstLine: string,
+  lastLine: string,
+  nextLine: string,
+): boolean {
+  return (
+    isDefinition(nextLine) &&
+    isDefinition(firstLine) &&
+    startsLowercase(nextLine) === startsLowercase(firstLine) &&
+    !endsMidPhrase(lastLine)
+  );
+}
+
 /** True when the wording alone shows that `nextLine` continues `line`. */
 export function isSentenceContinued(line: string, nextLine: string): boolean {
   if (!startsLowercase(nextLine)) {

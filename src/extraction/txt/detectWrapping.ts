@@ -1,4 +1,8 @@
-import { endsSentence, startsLowercase } from '../text/lineBreaks';
+import {
+  endsMidPhrase,
+  endsSentence,
+  startsLowercase,
+} from '../text/lineBreaks';
 import type { TxtLine } from './parseLines';
 
 /** How the file breaks its paragraphs into lines. */
@@ -23,6 +27,14 @@ function findMedian(values: number[]): number {
   return [...values].sort((a, b) => a - b)[Math.floor(values.length / 2)];
 }
 
+function isEvidentlyWrapped(text: string, nextLine: TxtLine): boolean {
+  return (
+    !endsSentence(text) &&
+    !nextLine.marker &&
+    (startsLowercase(nextLine.text) || endsMidPhrase(text))
+  );
+}
+
 /** Returns null for a file that has each paragraph on one line. */
 export function detectWrapping(lines: TxtLine[]): Wrapping | null {
   const stride = Math.ceil(lines.length / MAX_SAMPLE_COUNT);
@@ -33,7 +45,7 @@ export function detectWrapping(lines: TxtLine[]): Wrapping | null {
     const { text } = lines[index];
     const next = lines[index + 1];
     sentenceLineCount += /[.!?]/.test(text) ? 1 : 0;
-    if (!endsSentence(text) && !next.marker && startsLowercase(next.text)) {
+    if (isEvidentlyWrapped(text, next)) {
       lengths.push(text.length);
       gaps.push(next.gapBefore);
     }

@@ -6,8 +6,9 @@ import { chooseLineJoin, type Vocabulary } from '../text/dehyphenation';
 import {
   endsMidPhrase,
   endsSentence,
-  isDefinition,
+  isNextDefinition,
   isSentenceContinued,
+  MIN_WRAPPED_LINE_LENGTH,
   startsLowercase,
 } from '../text/lineBreaks';
 import { detectWrapping, type Wrapping } from './detectWrapping';
@@ -41,6 +42,11 @@ function isLineFull(
   );
 }
 
+/** In prose, unlike in notes, a line that ends without a period is wrapped. */
+function isProse({ firstLine, lastLine }: LineGroup): boolean {
+  return !firstLine.marker && firstLine !== lastLine;
+}
+
 function canContinue(
   { firstLine, lastLine, text }: LineGroup,
   line: TxtLine,
@@ -51,11 +57,7 @@ function canContinue(
   return (
     text.length < maxLength &&
     !(lastLine.isHeading || line.isHeading || lastLine.cells || line.cells) &&
-    !(
-      isDefinition(line.text) &&
-      isDefinition(firstLine.text) &&
-      !endsMidPhrase(lastLine.text)
-    )
+    !isNextDefinition(firstLine.text, lastLine.text, line.text)
   );
 }
 
@@ -92,7 +94,16 @@ function isContinuation(
     const isIndentChanged = firstLine.marker
       ? line.indent < lastLine.indent
       : line.indent > lastLine.indent;
-    return !(isIndentChanged && endsSentence(lastLine.text));
+    // An indented second line is a hanging indent, not a new paragraph.
+    const canEndHere = endsSentence(lastLine.text) || firstLine !== lastLine;
+    return !(isIndentChanged && canEndHere) || startsLowercase(line.text);
+  }
+  if (
+    !wrapping &&
+    isProse(group) &&
+    lastLine.text.length >= MIN_WRAPPED_LINE_LENGTH
+  ) {
+    return !endsSentence(lastLine.text);
   }
   return (
     isSentenceContinued(lastLine.text, line.text) &&

@@ -19,6 +19,9 @@ export interface TxtLine {
 
 const MAX_COLUMN_COUNT = 12;
 
+/** A terminal's color codes. */
+// eslint-disable-next-line no-control-regex
+const COLOR_CODES = /\x1b\[[\d;]*[mK]/g;
 const STARTS_WITH_LETTER = /^[A-Za-zÀ-ÿ]/;
 const QUOTE_MARKS = /^(?:>(?: +|$|(?=>)))+/;
 const HEADING_MARKS = /^(?:#{1,6}[ \t]+|#{2,6}(?=[^#])|={2,6} +(?=.*=$))/;
@@ -83,8 +86,8 @@ export async function parseLines(
 
   await forEachInSlices(rawLines, slicer, (rawLine, index) => {
     const previous: TxtLine | undefined = lines[lines.length - 1];
-    let text = rawLine.trim();
-    const indent = rawLine.indexOf(text.charAt(0));
+    let text = rawLine.replace(COLOR_CODES, '').trim();
+    const indent = rawLine.length - rawLine.trimStart().length;
     let isHeading = false;
 
     if (!STARTS_WITH_LETTER.test(text)) {

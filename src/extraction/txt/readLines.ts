@@ -17,8 +17,9 @@ const TRAILING_CARRIAGE_RETURNS = /\r{0,2}$/;
 
 /** Signs of text that was decoded wrongly before it was saved as UTF-8. */
 // eslint-disable-next-line no-control-regex
-const DAMAGED_CHARACTERS = /[\x00\ufffd]|Ã[\xa0-\xbf]|â€/g;
+const DAMAGED_CHARACTERS = /\ufffd|\x00[^\x00]|Ã[\xa0-\xbf]|â€/g;
 const MAX_DAMAGED_SHARE = 0.002;
+const TOLERATED_DAMAGED_COUNT = 2;
 
 function createEncodingError(message: string, cause?: unknown): ImportError {
   return new ImportError('unsupported-encoding', message, { cause });
@@ -111,7 +112,10 @@ export async function readLines(
   }
   splitter.end();
 
-  if (damagedCount > textLength * MAX_DAMAGED_SHARE) {
+  if (
+    damagedCount >
+    Math.max(TOLERATED_DAMAGED_COUNT, textLength * MAX_DAMAGED_SHARE)
+  ) {
     throw createEncodingError(
       `${damagedCount} of ${textLength} characters are NUL, U+FFFD or mojibake`,
     );

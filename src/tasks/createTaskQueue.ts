@@ -1,0 +1,14 @@
+export type EnqueueTask = <Result>(
+  task: () => Promise<Result>,
+) => Promise<Result>;
+
+/** Returns a function that runs tasks one at a time, in call order. */
+export function createTaskQueue(): EnqueueTask {
+  let lastTask: Promise<unknown> = Promise.resolve();
+  return task => {
+    // A rejection goes to the caller that enqueued it; the next task still runs.
+    const result = lastTask.then(task, task);
+    lastTask = result;
+    return result;
+  };
+}
