@@ -210,8 +210,14 @@ export class BodyReader implements XmlHandler {
 
   private closeParagraph(): void {
     this.state?.paragraph.endScript();
-    if (this.paragraphs[this.paragraphs.length - 1]?.isEmpty()) {
-      this.paragraphs.pop();
+    const { paragraphs } = this;
+    if (paragraphs[paragraphs.length - 1]?.isEmpty()) {
+      const [emptyParagraph] = paragraphs.splice(-1);
+      if (paragraphs.length > 0) {
+        // A mark that survives ends the text that was merged up to it.
+        paragraphs[paragraphs.length - 1].isMergedWithNext &&=
+          emptyParagraph.isMergedWithNext;
+      }
     }
     this.state = this.outerStates.pop();
   }

@@ -25,7 +25,8 @@ export class ContentFilter implements XmlHandler {
   /** The depth of the open element whose content is being dropped. */
   private emptiedDepth = Infinity;
   private previousSiblingName = '';
-  private isControlGenerated = false;
+  private isPlaceholder = false;
+  private isInTableOfContents = false;
 
   constructor(target: Required<XmlHandler>) {
     this.target = target;
@@ -53,6 +54,7 @@ export class ContentFilter implements XmlHandler {
     if (this.depth <= this.emptiedDepth) {
       this.emptiedDepth = Infinity;
       this.previousSiblingName = name;
+      this.isInTableOfContents &&= name !== 'w:sdt';
       this.target.closeElement(name);
     }
     this.depth -= 1;
@@ -71,17 +73,20 @@ export class ContentFilter implements XmlHandler {
       case 'mc:Fallback':
         return this.previousSiblingName === 'mc:Choice';
       case 'w:sdt':
-        this.isControlGenerated = false;
+        this.isPlaceholder = false;
         return false;
       case 'w:showingPlcHdr':
-        this.isControlGenerated = true;
-        return false;
-      case 'w:docPartGallery':
-        this.isControlGenerated ||=
-          getWordAttribute(getAttributes) === 'Table of Contents';
+        this.isPlaceholder = true;
         return false;
       case 'w:sdtContent':
-        return this.isControlGenerated;
+        return this.isPlaceholder;
+      case 'w:docPartGallery':
+        this.isInTableOfContents =
+          getWordAttribute(getAttributes) === 'Table of Contents';
+        return false;
+      case 'w:hyperlink':
+        // Only the links: authors sometimes type on inside this control.
+        return this.isInTableOfContents;
       default:
         return false;
     }

@@ -12,6 +12,9 @@ export interface DocxLine {
 
 /** Longer raised or lowered text is small print, not an exponent or index. */
 const MAX_SCRIPT_LENGTH = 40;
+/** In half-points. */
+const MIN_SCRIPT_SHIFT = 3;
+const SHORT_NUMBER = /^[\d+−–-]{1,3} ?$/;
 const TAIL_LENGTH = 4;
 const BRACKETED_CITATION = /^\s*(?:\[[^\]]*\]\s*)+$/;
 const NUMERIC_CITATION = /^\s*\d[\d\s,–-]*$/;
@@ -43,6 +46,7 @@ export class DocxParagraph {
   /** Raised or lowered text is converted whole, although runs may split it. */
   private script: { position: ScriptPosition; run: TextRun } | undefined;
   private tail = '';
+  private baselineOffset = 0;
 
   isEmpty(): boolean {
     return this.lines.length === 1 && this.lines[0].length === 0;
@@ -50,10 +54,7 @@ export class DocxParagraph {
 
   addText(text: string, formatting: Formatting): void {
     const isEmphasized = Boolean(formatting.isBold || formatting.isItalic);
-    const position =
-      text.length > MAX_SCRIPT_LENGTH
-        ? 'baseline'
-        : formatting.scriptPosition ?? 'baseline';
+    const position = this.findPosition(text, formatting);
     if (
       this.script?.position === position &&
       this.script.run.text.length < MAX_SCRIPT_LENGTH
@@ -63,6 +64,7 @@ export class DocxParagraph {
     }
     this.endScript();
     if (position === 'baseline') {
+      this.baselineOffset = formatting.baselineOffset ?? 0;
       this.addRun(text, isEmphasized);
     } else {
       this.script = { position, run: { text, isEmphasized } };
@@ -88,6 +90,25 @@ export class DocxParagraph {
         : convertToScript(run.text, position),
       run.isEmphasized,
     );
+  }
+
+  private findPosition(
+    text: string,
+    { scriptPosition, baselineOffset = 0 }: Formatting,
+  ): ScriptPosition | 'baseline' {
+    if (text.length > MAX_SCRIPT_LENGTH) {
+      return 'baseline';
+    }
+    // Files converted from PDF shift a run instead of marking it as a script.
+    const shift = baselineOffset - this.baselineOffset;
+    const isShiftedNumber =
+      Math.abs(shift) >= MIN_SCRIPT_SHIFT &&
+      SHORT_NUMBER.test(text) &&
+      /\S$/.test(this.tail);
+    if (isShiftedNumber) {
+      return shift > 0 ? 'superscript' : 'subscript';
+    }
+    return scriptPosition ?? 'baseline';
   }
 
   private addRun(text: string, isEmphasized: boolean): void {

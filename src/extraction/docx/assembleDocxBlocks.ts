@@ -69,7 +69,8 @@ function isPlainParagraph({ formatting, columnIndex }: DocxParagraph): boolean {
 }
 
 /** A manual line break wraps a sentence, or separates notes or a title. */
-function isLineBreakInSentence(line: Line, nextLine: Line): boolean {
+function isLineBreakInSentence(group: LineGroup, nextLine: Line): boolean {
+  const { firstLine, lastLine: line } = group;
   if (line.paragraph.formatting.isHeading || endsMidPhrase(line.text)) {
     return true;
   }
@@ -77,10 +78,7 @@ function isLineBreakInSentence(line: Line, nextLine: Line): boolean {
     return false;
   }
   if (!endsSentence(nextLine.text)) {
-    return (
-      isSentenceContinued(line.text, nextLine.text) ||
-      (startsLowercase(nextLine.text) && !startsLowercase(line.text))
-    );
+    return startsLowercase(nextLine.text) && !startsLowercase(firstLine.text);
   }
   return (
     startsLowercase(nextLine.text) ||
@@ -101,13 +99,13 @@ function isContinuation(group: LineGroup, line: Line): boolean {
     return false;
   }
   if (line.paragraph === lastLine.paragraph) {
-    return isLineBreakInSentence(lastLine, line);
+    return isLineBreakInSentence(group, line);
   }
   // Text pasted from a PDF has a paragraph mark at the end of every line.
   return (
     isPlainParagraph(lastLine.paragraph) &&
     isPlainParagraph(line.paragraph) &&
-    isSentenceContinued(lastLine.text, line.text)
+    isSentenceContinued(firstLine.text, lastLine.text, line.text)
   );
 }
 

@@ -10,6 +10,8 @@ export interface Formatting {
   isStruck?: boolean;
   isSymbolFont?: boolean;
   scriptPosition?: ScriptPosition | 'baseline';
+  /** Half-points above the baseline, from character spacing. */
+  baselineOffset?: number;
   isHeading?: boolean;
   isListItem?: boolean;
   /** An entry of a generated table of contents or index. */
@@ -59,6 +61,9 @@ export function applyProperty(
         value === 'subscript' || value === 'superscript' ? value : 'baseline';
       break;
     }
+    case 'w:position':
+      formatting.baselineOffset = Number(getWordAttribute(getAttributes)) || 0;
+      break;
     case 'w:outlineLvl':
       formatting.isHeading =
         getWordAttribute(getAttributes) !== BODY_TEXT_OUTLINE_LEVEL;

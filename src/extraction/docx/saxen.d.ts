@@ -4,17 +4,20 @@ declare module 'saxen' {
 
   export function decode(text: string): string;
 
+  interface Listeners {
+    openTag(name: string, getAttributes: AttributeGetter): void;
+    closeTag(name: string): void;
+    text(text: string): void;
+    cdata(text: string): void;
+    error(error: Error): void;
+  }
+
   export class Parser {
     ns(prefixesByUri: Record<string, string>): this;
-    on(
-      event: 'openTag',
-      listener: (name: string, getAttributes: AttributeGetter) => void,
+    on<Name extends keyof Listeners>(
+      name: Name,
+      listener: Listeners[Name],
     ): this;
-    on(
-      event: 'closeTag' | 'text' | 'cdata',
-      listener: (value: string) => void,
-    ): this;
-    on(event: 'error', listener: (error: Error) => void): this;
     write(xml: string): this;
     end(): void;
   }

@@ -54,14 +54,23 @@ export function isNextDefinition(
   );
 }
 
-/** True when the wording alone shows that `nextLine` continues `line`. */
-export function isSentenceContinued(line: string, nextLine: string): boolean {
-  if (!startsLowercase(nextLine)) {
-    return line.length >= MIN_WRAPPED_LINE_LENGTH && endsMidPhrase(line);
+/** True when the wording shows that `nextLine` continues `firstLine`..`lastLine`. */
+export function isSentenceContinued(
+  firstLine: string,
+  lastLine: string,
+  nextLine: string,
+): boolean {
+  const isLong = lastLine.length >= MIN_WRAPPED_LINE_LENGTH;
+  if (endsMidPhrase(lastLine)) {
+    return isLong || startsLowercase(nextLine);
   }
-  return line.length >= MIN_WRAPPED_LINE_LENGTH
-    ? !endsSentence(line)
-    : endsMidPhrase(line);
+  return (
+    isLong &&
+    !endsSentence(lastLine) &&
+    startsLowercase(nextLine) &&
+    // Among notes typed in lowercase, a lowercase start means nothing.
+    !startsLowercase(firstLine)
+  );
 }
 
 /** Short, capitalized and without final punctuation. */

@@ -73,8 +73,7 @@ function isContinuation(
       !line.marker &&
       !firstLine.marker &&
       startsLowercase(line.text) &&
-      !startsLowercase(firstLine.text) &&
-      isSentenceContinued(lastLine.text, line.text)
+      isSentenceContinued(firstLine.text, lastLine.text, line.text)
     );
   }
   const isFull = isLineFull(lastLine, line, wrapping);
@@ -105,11 +104,7 @@ function isContinuation(
   ) {
     return !endsSentence(lastLine.text);
   }
-  return (
-    isSentenceContinued(lastLine.text, line.text) &&
-    // Each of a series of notes typed in lowercase is complete.
-    (!startsLowercase(firstLine.text) || endsMidPhrase(lastLine.text))
-  );
+  return isSentenceContinued(firstLine.text, lastLine.text, line.text);
 }
 
 function appendLine(
