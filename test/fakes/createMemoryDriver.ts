@@ -16,11 +16,10 @@ export interface MemoryDriver extends SqlDriver {
  */
 function loadSqlJs() {
   const WebAssembly = runInNewContext('WebAssembly');
-  const previousGlobals = {
-    TextDecoder: global.TextDecoder,
-    WebAssembly: global.WebAssembly,
-  };
-  Object.assign(global, { TextDecoder, WebAssembly });
+  const missingGlobals = Object.entries({ TextDecoder, WebAssembly }).filter(
+    ([name]) => !(name in global),
+  );
+  Object.assign(global, Object.fromEntries(missingGlobals));
   const sqlJs = initSqlJs({
     instantiateWasm(imports, onInstance) {
       const wasm = readFileSync(require.resolve('sql.js/dist/sql-wasm.wasm'));
@@ -30,7 +29,7 @@ function loadSqlJs() {
       return {};
     },
   });
-  Object.assign(global, previousGlobals);
+  missingGlobals.forEach(([name]) => delete global[name]);
   return sqlJs;
 }
 
