@@ -15,6 +15,7 @@ import { buildGermanWords } from './build-lexicon/german';
 import {
   buildGivenNameGenders,
   buildNameCategories,
+  buildPersonRoles,
 } from './build-lexicon/names';
 import { buildFrenchWords, buildSpanishWords } from './build-lexicon/romance';
 import { installSources } from './build-lexicon/sources';
@@ -52,6 +53,7 @@ const englishConcepts = buildEnglishConcepts(wordNet, vectors);
 
 writeTables('names', {
   categories: buildNameCategories(wordNet),
+  personRoles: buildPersonRoles(wordNet),
   givenNameGenders: buildGivenNameGenders(),
 });
 writeTables('en', {

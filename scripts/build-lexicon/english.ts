@@ -7,9 +7,9 @@ import { requireSource, toCommonness } from './sources';
 import type { WordNet } from './wordNet';
 import type { WordVectors } from './wordVectors';
 
-const MAX_WORD_RANK = 130000;
-const MAX_CONCEPT_RANK = 100000;
-const MAX_COLLOCATION_WORD_RANK = 60000;
+const MAX_WORD_RANK = 110000;
+const MAX_CONCEPT_RANK = 90000;
+const MAX_COLLOCATION_WORD_RANK = 50000;
 const MAX_SENSE_COUNT = 3;
 /** A class with less than this share of a word's weight is left out. */
 const MIN_CLASS_SHARE = 0.02;

@@ -65,7 +65,9 @@ function addNouns(words: WordCollector, commonness: Map<string, number>): void {
     ([key, { noun }]) => !isPredictable(key, noun),
   );
   const isInfinitive = ([key, { noun }]: (typeof stored)[number]): boolean =>
-    noun.G === 'N' && key.endsWith('n') && !noun.NOM?.PLU;
+    noun.G === 'N' &&
+    /[^h]en$|[lr]n$/.test(key) &&
+    [undefined, noun.NOM?.SIN].includes(noun.NOM?.PLU);
   const proper = stored.filter(item => !isInfinitive(item));
   // The first reading wins: a base form, then an inflection, and last an
   // infinitive used as a noun ("das Wellen").

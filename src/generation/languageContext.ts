@@ -10,7 +10,11 @@ import { PhraseSet, toWordSet } from './text/wordLists';
 const PHRASE_LISTS = [
   'namingBefore',
   'namingAfter',
+  'conceptLeads',
+  'paraphraseLinks',
+  'attributions',
   'definingVerbs',
+  'clauseLinks',
   'synonymLinks',
   'exampleLinks',
   'removableOpeners',
@@ -21,6 +25,7 @@ const PHRASE_LISTS = [
 ] as const;
 
 const WORD_LISTS = [
+  'etymologyLeads',
   'kindNouns',
   'negations',
   'distinctions',

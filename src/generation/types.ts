@@ -19,6 +19,8 @@ export type FunctionRole =
   /** Stands for the author or the reader: "we", "your". */
   | 'speaker'
   | 'pronoun'
+  /** Introduces a name: "llamado", "sogenannte". */
+  | 'namingParticiple'
   | 'copula'
   | 'auxiliary'
   | 'adverb';
@@ -68,7 +70,7 @@ export interface Sentence {
   /** `aside` is a caption or exercise: evidence about terms, never a stem. */
   kind: 'prose' | 'note' | 'heading' | 'aside';
   isParagraphStart: boolean;
-  /** True when cleaning removed an opener such as "However,". */
+  /** True when it followed an opener such as "However," or another clause. */
   hasLostOpener: boolean;
   /** Lowercase. */
   emphasizedTexts: string[];
@@ -93,7 +95,9 @@ export type DefinitionPattern =
   /** "…osmosis, the movement of…" */
   | 'apposition'
   /** "In osmosis, water moves…" */
-  | 'topic';
+  | 'topic'
+  /** "…the concept of osmosis." */
+  | 'concept';
 
 export type Determiner = 'definite' | 'indefinite' | 'other' | 'none';
 
@@ -114,6 +118,8 @@ export interface Mention extends TokenRange {
   isListed: boolean;
 }
 
+export type PersonRole = 'scholar' | 'leader' | 'artist';
+
 /** A concept or a name, with all that the document says about it. */
 export interface Term {
   /** The lemmas of its words, joined by spaces. */
@@ -127,6 +133,10 @@ export interface Term {
   isCategoryInferred: boolean;
   groups: BroadGroup[];
   concept: Concept | null;
+  /** Null unless the term is a person. */
+  person: { role: PersonRole | null; year: number | null } | null;
+  /** A name that the bundled tables know. */
+  isWellKnown: boolean;
   /** The lemmas of the nouns that definitions use for it: "organelle". */
   genera: Set<string>;
   coordinatedTerms: Set<Term>;

@@ -52,10 +52,20 @@ export interface Cues {
   namingBefore: PhraseList;
   /** Follow the term that a sentence defines: "genannt". */
   namingAfter: PhraseList;
+  /** Present the next term as a concept: "the notion of". */
+  conceptLeads: PhraseList;
+  /** Open a paraphrase of the term before the comma: "that is". */
+  paraphraseLinks: PhraseList;
+  /** Report what someone says, which is seldom a fact to learn. */
+  attributions: PhraseList;
   /** A word before the term, with verbs that complete it elsewhere. */
-  splitNaming: Record<string, WordList>;
+  splitNaming: Map<string, string[]>;
   /** Follow the subject that a sentence defines: "refers to". */
   definingVerbs: PhraseList;
+  /** After a comma, join two main clauses: "and", "whereas". */
+  clauseLinks: PhraseList;
+  /** Open a note on the origin or the grammar of a word. */
+  etymologyLeads: WordList;
   /** Join two names for one thing: "also called". */
   synonymLinks: PhraseList;
   /** Introduce a term as one example among others: "such as". */

@@ -2,12 +2,14 @@ import type { TimeSlicer } from '../../tasks/TimeSlicer';
 import type { Category, TermListsByCategory } from '../categories/types';
 import { appendToList, forEachSliced } from '../collections';
 import type { LanguageModule } from '../languages/types';
+import type { PersonRole } from '../types';
 import { lookUpValue } from './bucketTable';
 import names from './data/names.json';
 import type { Gender } from './wordEntry';
 
 const MIN_SUFFIX_STEM_LENGTH = 2;
 const MIN_SUFFIX_LENGTH = 3;
+const MIN_COMPOUND_HEAD_LENGTH = 5;
 
 type CategoriesByKey = Map<string, Category[]>;
 
@@ -52,10 +54,17 @@ export class CategoryIndex {
   }
 
   /** The categories of the longest known ending of `lemma`. */
-  findBySuffix(lemma: string): Category[] | undefined {
+  findBySuffix(lemma: string, hasCompounds: boolean): Category[] | undefined {
     const lastStart = lemma.length - MIN_SUFFIX_LENGTH;
     for (let start = MIN_SUFFIX_STEM_LENGTH; start <= lastStart; start += 1) {
-      const categories = this.suffixes.get(lemma.slice(start));
+      const ending = lemma.slice(start);
+      const isHead =
+        hasCompounds &&
+        start > MIN_SUFFIX_STEM_LENGTH &&
+        ending.length >= MIN_COMPOUND_HEAD_LENGTH;
+      const categories =
+        this.suffixes.get(ending) ??
+        (isHead ? this.nouns.get(ending) : undefined);
       if (categories) {
         return categories;
       }
@@ -66,6 +75,10 @@ export class CategoryIndex {
   /** The category of a one-word name that WordNet lists. */
   findWellKnownName(lower: string): Category | null {
     return lookUpValue(names.categories, lower) as Category | null;
+  }
+
+  findPersonRole(surname: string): PersonRole | null {
+    return lookUpValue(names.personRoles, surname) as PersonRole | null;
   }
 
   getGivenNameGender(lower: string): Gender | null {

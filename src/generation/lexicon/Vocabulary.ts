@@ -22,6 +22,7 @@ const TAG_BY_ROLE: Record<FunctionRole, Tag> = {
   anaphor: 'pronoun',
   speaker: 'pronoun',
   pronoun: 'pronoun',
+  namingParticiple: 'participle',
   copula: 'verb',
   auxiliary: 'verb',
   adverb: 'adverb',

@@ -8,12 +8,14 @@ import {
 } from '../text/splitWords';
 import { isSentenceStart } from '../text/tokenize';
 import {
+  findDeterminerIndex,
   findLeadIndex,
   findNextIndex,
   getRangeText,
   getToken,
 } from '../text/tokens';
 import type { Determiner, Mention, Term } from '../types';
+import { toComparable } from './conflicts';
 
 /** How far after the blank a word can still agree with it. */
 const AGREEMENT_DISTANCE = 4;
@@ -146,10 +148,15 @@ export function createSlots(
   const previous = getToken(tokens, first - 1);
   const agreesLater = hasLaterAgreement(mention, context);
   const showsGender = grammar.capitalizesNouns
-    ? mention.determiner !== 'none' && !mention.isPlural
-    : genderByDeterminer.has(getToken(tokens, phrase.first - 1).word.lower);
+    ? !mention.isPlural &&
+      (mention.determiner !== 'none' ||
+        previous.word.role === 'namingParticiple' ||
+        first < last)
+    : genderByDeterminer.has(
+        getToken(tokens, findDeterminerIndex(tokens, phrase.first)).word.lower,
+      );
   const hasGenders = genderByDeterminer.size > 0;
-  const isPerson = term.categories[0] === 'person';
+  const isPerson = term.person !== null;
   const plainSlot: Slot = {
     mention,
     first,
@@ -202,7 +209,7 @@ function fitsDeterminer(
   const { determiners, hasPlural } = usage;
   if (term.isName) {
     return (
-      term.categories[0] === 'person' ||
+      term.person !== null ||
       determiners.has('none') === (determiner === 'none') ||
       determiners.has(determiner) ||
       (determiners.size === 0 && determiner !== 'none')
@@ -272,6 +279,9 @@ function changeNumber(
   const tokens = sentence.tokens.slice(first, last + 1);
   const linkIndex = tokens.findIndex(({ word }) => word.fixedTag !== null);
   const spellings = text.split(' ');
+  if (spellings.length !== tokens.length) {
+    return null;
+  }
   const changed = spellings.map((spelling, index) => {
     const { word, tag } = tokens[index];
     const agrees =
@@ -285,11 +295,11 @@ function changeNumber(
     const form = isPlural ? word.lemma : grammar.pluralize(word.lower);
     const isRegular =
       form !== null &&
-      /^(e?s|e)?$/.test(isPlural ? word.lower.slice(form.length) : '') &&
-      (isPlural ? word.lower : form).startsWith(
-        (isPlural ? form : word.lower).slice(0, -2),
-      );
-    return isRegular && (word.isInDictionary || !grammar.capitalizesNouns)
+      (word.isInDictionary ||
+        !isPlural ||
+        grammar.modifierPosition === 'before') &&
+      toComparable(form) === toComparable(spelling);
+    return isRegular
       ? UPPERCASE_START.test(spelling)
         ? capitalize(form)
         : form
@@ -308,11 +318,13 @@ function fitsForm(
 ): boolean {
   const { mention } = slot;
   const isInvariant =
-    form.head.inflection === 'invariant' && form.first === form.last;
+    form.head.inflection === 'invariant' &&
+    form.first === form.last &&
+    !form.term.isName;
   return (
     (form.isPlural === mention.isPlural ||
       isInvariant ||
-      form.term.categories[0] === 'person') &&
+      form.term.person !== null) &&
     (!grammar.capitalizesNouns ||
       getCaseSignature(form) === getCaseSignature(mention))
   );
@@ -362,7 +374,7 @@ function choosePlainForm(
   );
   if (
     best &&
-    term.categories[0] === 'person' &&
+    term.person !== null &&
     !isFullName(mention) &&
     isFullName(best.mention)
   ) {

@@ -12,11 +12,11 @@ import { scoreSentence } from './scoreSentence';
 // These bound the work on a long book.
 const MAX_ANSWER_TERM_COUNT = 260;
 const MAX_SCORED_MENTION_COUNT = 20;
-const MAX_STEMS_PER_TERM = 3;
+const MAX_STEMS_PER_TERM = 4;
 const MAX_NUMBER_COUNT = 300;
 
-const MIN_ANSWER_IMPORTANCE = 0.05;
-const MIN_STEM_SCORE = -0.6;
+const MIN_ANSWER_IMPORTANCE = 0.1;
+const MIN_STEM_SCORE = -1.1;
 
 /** Builds the possible questions, several for each term. */
 export async function buildCandidates(

@@ -8,28 +8,32 @@ import { selectNumberDistractors } from './numberDistractors';
 import { isInBrackets, measureClues, reportsEvent } from './scoreBlank';
 
 const WEIGHTS = {
-  year: 1.35,
-  datedEvent: 0.4,
+  year: 1.3,
+  datedEvent: 0.5,
   decade: -0.7,
-  quantity: 1.2,
+  /** A recent year without an event usually dates a statistic. */
+  undatedState: -0.25,
+  overlyPrecise: -0.35,
+  quantity: 1.25,
   sentence: 1.2,
-  clues: 0.3,
+  clues: 0.5,
   /** The importance of the best term in the sentence. */
-  topic: 0.5,
-  namedSubject: 0.25,
-  distinction: 0.2,
+  topic: 0.35,
+  namedSubject: 0.2,
+  distinction: 0.15,
   repeatedYear: 0.1,
   paired: -0.6,
   inBrackets: -0.7,
   openEnded: -0.35,
-  otherNumbers: -0.15,
-  variations: -0.04,
+  otherNumbers: -0.3,
 };
 
 /** Before a year, these allow an earlier or a later one to be true as well. */
 const OPEN_ENDED_LEADS =
   /^(by|before|after|since|until|around|desde|hasta|hacia|depuis|dès|vers|avant|après|seit|bis|ab|um|vor|nach|than|over|über|als)$/;
 
+const MAX_MEMORABLE_DIGIT_COUNT = 2;
+const RECENT_YEAR = 1995;
 const DECADE_WORD = /^(década|años|décennie|années)$/;
 
 /** A question that blanks a year or a figure, if it has three distractors. */
@@ -59,11 +63,19 @@ export function buildNumberQuestion(
     after,
     answer: text,
     term: null,
-    distractors: distractors.texts,
+    distractors,
     score: sumFeatures(WEIGHTS, {
       year: kind === 'year',
       quantity: kind === 'quantity',
       datedEvent: kind === 'year' && reportsEvent(sentence, context),
+      overlyPrecise:
+        kind === 'quantity' &&
+        text.replace(/\D/g, '').replace(/^0+|0+$/g, '').length >
+          MAX_MEMORABLE_DIGIT_COUNT,
+      undatedState:
+        kind === 'year' &&
+        number.value >= RECENT_YEAR &&
+        !reportsEvent(sentence, context),
       decade: [1, 2].some(offset =>
         DECADE_WORD.test(getToken(tokens, index - offset).word.lower),
       ),
@@ -96,7 +108,6 @@ export function buildNumberQuestion(
         Number(
           kind === 'quantity' && number.unit !== '%' && /^\d\d?$/.test(text),
         ),
-      variations: distractors.variationCount,
     }),
   };
 }

@@ -18,12 +18,12 @@ import { canBeSimilar, scoreSimilarity } from './similarity';
 export const DISTRACTOR_COUNT = 3;
 
 const WEIGHTS = {
-  termImportance: 0.8,
+  termImportance: 0.7,
   stem: 1,
-  weakestDistractor: 1.3,
-  meanDistractor: 0.4,
+  weakestDistractor: 1.2,
+  meanDistractor: 0.2,
   /** The stem repeats a word that only the answer has. */
-  echo: -0.6,
+  echo: -0.5,
   articleInBlank: -0.08,
   longestAnswer: -0.06,
 };
@@ -38,11 +38,12 @@ const DISTRACTOR_WEIGHTS = {
 };
 
 /** Above this similarity a sibling is no better a distractor. */
-const MAX_USEFUL_SIMILARITY = 1;
-const MIN_SIMILARITY = 0.1;
+const MAX_USEFUL_SIMILARITY = 1.2;
+const MIN_SIMILARITY = 0;
 const MAX_SIBLING_COUNT = 16;
 const MIN_STEM_WORD_COUNT = 8;
-const ACRONYM_ASIDE = /^ \([A-Z][A-Za-z]?[A-Z]{0,5}s?\)/;
+/** An acronym or a gloss after the blank would give the answer away. */
+const GLOSS = /^ \((?!\d)[^()]*\)/;
 
 interface Sibling {
   term: Term;
@@ -102,8 +103,7 @@ function selectDistractors(
         measureSharedContext(stemRoots, term) * (mention.definition ? 0.4 : 1),
       lengthDifference: Math.abs(Math.log(text.length / answer.length)),
       nameShape:
-        term.categories[0] === 'person' &&
-        text.includes(' ') !== answer.includes(' '),
+        term.person !== null && text.includes(' ') !== answer.includes(' '),
     });
     return [{ term, similarity, text, score }];
   });
@@ -149,7 +149,7 @@ function fillSlot(
   const before = sentence.text.slice(0, sentence.tokens[slot.first].start);
   const after = sentence.text
     .slice(getTokenEnd(sentence.tokens[mention.last]))
-    .replace(ACRONYM_ASIDE, '');
+    .replace(GLOSS, '');
   const comparableStem = toComparable(`${before} 0 ${after}`);
   const isAnswerVisible =
     comparableStem.includes(toComparable(mention.text)) ||

@@ -1,5 +1,6 @@
 import type { LanguageContext } from '../languageContext';
 import type { Concept } from '../lexicon/concept';
+import { getLastWord } from '../terms/persons';
 import { isContentToken } from '../text/tokens';
 import type { Mention, Sentence, Term } from '../types';
 
@@ -37,10 +38,10 @@ function hasSameStem(left: string, right: string): boolean {
 
 /** "G. Colletis" and "Gabriel Colettis" may be one person. */
 function arePersonVariants(left: Term, right: Term): boolean {
-  const getSurnameStart = ({ key }: Term): string =>
-    key.slice(key.lastIndexOf(' ') + 1).slice(0, SURNAME_START_LENGTH);
+  const getSurnameStart = (term: Term): string =>
+    getLastWord(term).slice(0, SURNAME_START_LENGTH);
   return (
-    left.categories[0] === 'person' &&
+    left.person !== null &&
     left.key[0] === right.key[0] &&
     !/ [ivx]+$/.test(left.key) &&
     getSurnameStart(left) === getSurnameStart(right)

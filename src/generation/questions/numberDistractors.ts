@@ -99,12 +99,6 @@ function fitsStem(answer: NumberMention, { value }: Choice): boolean {
   );
 }
 
-export interface NumberDistractors {
-  texts: string[];
-  /** How many of them the document does not contain. */
-  variationCount: number;
-}
-
 /**
  * Prefers the document's own numbers of the same unit. The answer's rank among
  * the choices is drawn at random, so that it does not tend to the middle.
@@ -112,7 +106,7 @@ export interface NumberDistractors {
 export function selectNumberDistractors(
   answer: NumberMention,
   sameUnit: NumberMention[],
-): NumberDistractors | null {
+): string[] | null {
   const random = createSeededRandom(answer.sentence.text);
   const lowerCount = Math.floor(random() * (DISTRACTOR_COUNT + 1));
   const own = sortByScore(
@@ -127,7 +121,11 @@ export function selectNumberDistractors(
       const isNew = [answer, ...selected].every(
         ({ value, text }) => value !== choice.value && text !== choice.text,
       );
-      if (selected.length < targetCount && isNew && fitsStem(answer, choice)) {
+      if (
+        selected.length < Math.min(targetCount, DISTRACTOR_COUNT) &&
+        isNew &&
+        fitsStem(answer, choice)
+      ) {
         selected.push(choice);
       }
     }
@@ -149,7 +147,6 @@ export function selectNumberDistractors(
     addChoices(choices, DISTRACTOR_COUNT);
   };
   addBothSides(own);
-  const ownCount = selected.length;
   const latestYear =
     answer.kind === 'year' &&
     answer.value > AGE_REFERENCE_YEAR - MIN_YEAR_WINDOW
@@ -161,9 +158,6 @@ export function selectNumberDistractors(
     ),
   );
   return selected.length >= DISTRACTOR_COUNT
-    ? {
-        texts: selected.slice(0, DISTRACTOR_COUNT).map(({ text }) => text),
-        variationCount: DISTRACTOR_COUNT - ownCount,
-      }
+    ? selected.map(({ text }) => text)
     : null;
 }

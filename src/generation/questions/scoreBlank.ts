@@ -1,57 +1,65 @@
 import { sumFeatures } from '../collections';
 import type { LanguageContext } from '../languageContext';
-import { findRoleNoun } from '../terms/classifyTerm';
+import { findRoleBefore } from '../terms/persons';
 import { isSubjectPosition } from '../terms/findDefinition';
 import {
   findLeadIndex,
   findNextIndex,
   getToken,
+  getTokenEnd,
   isContentToken,
   isNominal,
 } from '../text/tokens';
 import type { Mention, Sentence, Term, TokenRange } from '../types';
 
 const WEIGHTS = {
-  label: 0.6,
+  label: 0.5,
   naming: 0.6,
-  definedSubject: 0.48,
+  definedSubject: 0.6,
   complement: 0.36,
   apposition: 0.3,
   topic: 0.27,
-  definedName: -0.2,
-  restrictiveClause: 0,
-  endsSentence: 0,
-  personName: 0,
-  specificTerms: 0,
-  earlyInDocument: 0,
+  concept: 0.1,
+  definedName: -0.15,
+  restrictiveClause: 0.1,
+  personName: -0.1,
+  /** A person who is not the one acting. */
+  passiveName: -0.2,
+  /** Mentioned once, and unknown to the bundled tables. */
+  obscureName: -0.35,
+  earlyInDocument: 0.1,
   emphasis: 0.2,
   firstMention: 0.08,
-  subject: 0.15,
+  subject: 0.25,
   clues: 0.35,
-  distinction: 0.12,
+  fewClues: -0.3,
+  distinction: 0.05,
   /** A name in a sentence that reports a deed or an event. */
   namedEvent: 0.3,
-  personWithRole: 0.15,
-  placeName: -0.2,
-  undefinedConcept: -0.15,
+  personWithRole: 0.2,
+  placeName: -0.05,
+  undefinedConcept: -0.3,
   /** The title of the quiz, or the text as a whole, gives the answer away. */
-  documentTopic: -0.7,
+  documentTopic: -0.85,
   partialPhrase: -0.45,
   openComplement: -0.35,
-  listed: -0.45,
+  listed: -0.6,
+  longList: -0.5,
   example: -0.35,
   inBrackets: -0.8,
-  openingAdjunct: -0.2,
+  openingAdjunct: -0.35,
   nounComplement: -0.15,
   possessor: -0.3,
-  glossed: -0.4,
-  otherDeterminer: -0.2,
+  /** "Lampen- oder…", "vitamin D" */
+  fragmentOfWord: -2,
+  otherDeterminer: -0.35,
 };
 
 /** The number of telling words at which the clue feature reaches 1. */
 const SATURATION_CLUE_COUNT = 6;
 /** A term in more than this share of the sentences is the document's topic. */
 const TOPIC_SENTENCE_SHARE = 0.25;
+const FEW_CLUES = 0.4;
 const MIN_TOPIC_COUNT = 6;
 const EVENT_STEM_LENGTHS = [3, 4, 5, 6, 7, 8, 9, 10, 11];
 const MAX_VERB_ENDING_LENGTH = 5;
@@ -125,7 +133,7 @@ export function scoreBlank(
 ): number {
   const { sentence, phrase, term, definition } = mention;
   const { tokens } = sentence;
-  const { phrases, words } = context;
+  const { phrases, words, grammar } = context;
   const leadIndex = findLeadIndex(tokens, phrase.first);
   const lead = getToken(tokens, leadIndex);
   const next = getToken(tokens, mention.last + 1);
@@ -134,29 +142,34 @@ export function scoreBlank(
     .slice(0, mention.first)
     .every(({ tag }) => tag !== 'verb' && tag !== 'participle');
   const isGenitiveNext =
-    context.grammar.capitalizesNouns &&
+    grammar.capitalizesNouns &&
     /^(des|der|eines|einer|von)$/.test(next.word.lower);
+  const clues = measureClues(sentence, mention, context);
+  const isSubjectLike =
+    /verb|participle|adverb/.test(afterAside.tag) ||
+    (isBeforeVerb && lead.tag !== 'preposition') ||
+    (grammar.capitalizesNouns &&
+      lead.tag !== 'preposition' &&
+      lead.tag !== 'noun');
   return sumFeatures(WEIGHTS, {
     label: definition === 'label',
     naming: definition === 'naming',
     definedSubject: definition === 'subject',
     complement: definition === 'complement',
     apposition: definition === 'apposition',
+    concept: definition === 'concept',
     topic: definition === 'topic',
     definedName: definition !== null && term.isName,
     restrictiveClause:
       definition !== null &&
       tokens.some(({ word }) => word.role === 'relative'),
-    endsSentence: mention.last >= tokens.length - 3,
-    personName: term.categories[0] === 'person',
-    specificTerms:
-      Math.min(
-        2,
-        tokens.filter(
-          ({ tag }, index) =>
-            tag === 'name' && (index < phrase.first || index > phrase.last),
-        ).length,
-      ) / 2,
+    obscureName: term.isName && !term.isWellKnown && term.mentions.length === 1,
+    passiveName:
+      term.person !== null &&
+      !isSubjectLike &&
+      !/^(by|por|par|von)$/.test(lead.word.lower) &&
+      findRoleBefore(mention, context) === null,
+    personName: term.person !== null,
     earlyInDocument: sentence.index < 8,
     emphasis: mention.isEmphasized,
     firstMention:
@@ -165,12 +178,12 @@ export function scoreBlank(
       !definition &&
       isSubjectPosition(tokens, leadIndex) &&
       /verb|participle|adverb/.test(afterAside.tag),
-    clues: measureClues(sentence, mention, context),
+    fewClues: clues < FEW_CLUES,
+    clues,
     distinction: tokens.some(({ word }) => words.distinctions.has(word.lower)),
     namedEvent: term.isName && reportsEvent(sentence, context),
     personWithRole:
-      term.categories[0] === 'person' &&
-      findRoleNoun(mention, context) !== null,
+      term.person !== null && findRoleBefore(mention, context) !== null,
     placeName: term.isName && term.groups[0] === 'place',
     undefinedConcept: !term.isName && !definition,
     documentTopic: isDocumentTopic(term, sentenceCount),
@@ -179,6 +192,7 @@ export function scoreBlank(
       (mention.first > phrase.first || mention.last < phrase.last),
     openComplement:
       !definition && (words.termLinks.has(next.word.lower) || isGenitiveNext),
+    longList: mention.isListed && term.coordinatedTerms.size > 3,
     listed:
       mention.isListed ||
       (next.word.role === 'coordinator' && !definition) ||
@@ -193,9 +207,11 @@ export function scoreBlank(
       !term.isName,
     possessor:
       next.word.lower === "'s" || mention.head.inflection === 'genitive',
-    glossed:
-      next.word.text === '(' &&
-      !/^[A-Z]{2,6}s?$|^\d/.test(getToken(tokens, mention.last + 2).word.text),
+    fragmentOfWord:
+      sentence.text[getTokenEnd(tokens[mention.last])] === '-' ||
+      sentence.text[tokens[mention.first].start - 1] === '-' ||
+      (next.tag === 'number' && !grammar.capitalizesNouns && !term.isName) ||
+      (/^[A-Z]$/.test(next.word.text) && !definition),
     otherDeterminer: mention.determiner === 'other',
   });
 }

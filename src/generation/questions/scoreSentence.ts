@@ -2,8 +2,15 @@ import { MAX_STEM_LENGTH } from '../../domain/limits';
 import { sumFeatures } from '../collections';
 import type { LanguageContext } from '../languageContext';
 import { LOWERCASE, UPPERCASE } from '../text/splitWords';
-import { getToken, isContentToken, isNominal, isQuote } from '../text/tokens';
-import type { Mention, Sentence, Token } from '../types';
+import {
+  getToken,
+  isContentToken,
+  isContractedArticle,
+  isFiniteVerb,
+  isNominal,
+  isQuote,
+} from '../text/tokens';
+import type { FunctionRole, Mention, Sentence, Token } from '../types';
 
 const MIN_WORD_COUNT = 8;
 const MAX_WORD_COUNT = 40;
@@ -12,32 +19,37 @@ const COMFORTABLE_WORD_COUNT = 24;
 
 const WEIGHTS = {
   backReference: -0.9,
-  weakBackReference: -0.25,
+  weakBackReference: -0.42,
   earlyDemonstrative: -1,
   lateDemonstrative: -0.5,
   unresolvedPronoun: -1,
   laterPronoun: -0.12,
   speaker: -0.5,
   hedge: -0.15,
-  negation: -0.12,
-  lostOpener: -0.12,
-  vagueSubject: -0.4,
-  vagueReference: -0.05,
+  documentPart: -0.5,
+  symbols: -0.12,
+  /** Spanish leaves out a subject that an earlier sentence names. */
+  impliedSubject: -0.6,
+  attribution: -0.25,
+  negation: -0.2,
+  lostOpener: -0.22,
+  vagueSubject: -0.3,
+  vagueReference: -0.03,
   dateWithoutYear: -0.25,
-  quotation: -0.25,
-  brackets: -0.1,
-  secondClause: -0.15,
-  excessWords: -0.018,
-  paragraphStart: 0.08,
+  quotation: -0.35,
+  brackets: -0.04,
+  secondClause: -0.12,
+  excessWords: -0.012,
+  paragraphStart: 0.15,
   unpunctuated: -0.15,
 };
 
 const WORD = /[0-9A-Za-zÀ-ÖØ-öø-žΑ-ω]/;
 /** Formulas, addresses, blanks and what extraction leaves of a bad layout. */
 const NOISE = new RegExp(
-  `[=<>{}|\\\\_^©®•▪●→←⇒×±≈≤≥∑∫√−#*@§†…\\[\\]\\uFB00-\\uFB04\\uFFFD\\u00AD\\u0300-\\u036f]|https?:|www\\.|et al\\.|\\.\\.| \\+ | [.,]|[${LOWERCASE}]- (?!und |oder |and |or |bzw)|[${LOWERCASE}]{4}[${UPPERCASE}][${LOWERCASE}]|[${LOWERCASE}]{3}\\.?\\d+[ .,]`,
+  `[=<>{}|\\\\_^©®•▪●→←⇒×±≈≤≥∑∫√−#*@§†…\\[\\]\\uFB00-\\uFB04\\uFFFD\\u00AD\\u0300-\\u036f]|et al\\.|\\.\\.| \\+ | [.,]|[${LOWERCASE}]- (?!und |oder |and |or |bzw)|[${LOWERCASE}]{4}[${UPPERCASE}][${LOWERCASE}]|[${LOWERCASE}]{3}\\.?\\d+[ .,]`,
 );
-const CONTRACTED_ARTICLE = /^(al|del|aux?|du|[ai]m|vom|zu[mr]|beim)$/;
+const ALSO = /^(also|también|aussi|également|auch|so)$/;
 const SENTENCE_START = new RegExp(`^[${UPPERCASE}\\d]`);
 
 export function countWords(text: string): number {
@@ -95,10 +107,7 @@ function isStatement({ tokens }: Sentence, context: LanguageContext): boolean {
 
 /** The position of the first finite verb, which ends the subject. */
 function findVerbIndex(tokens: Token[], { grammar }: LanguageContext): number {
-  const index = tokens.findIndex(
-    ({ tag }) =>
-      tag === 'verb' || (tag === 'participle' && grammar.hasParticipleLikePast),
-  );
+  const index = tokens.findIndex(token => isFiniteVerb(token, grammar));
   return index < 0 ? tokens.length : index;
 }
 
@@ -125,18 +134,51 @@ function isVagueReference(
   );
 }
 
-function countRole(tokens: Token[], ...roles: Token['word']['role'][]): number {
+/** "such as", "those who" and "whose" point to nothing earlier. */
+function isSelfContained(tokens: Token[], index: number): boolean {
+  const { lower, role } = tokens[index].word;
+  const next = getToken(tokens, index + 1).word;
+  return (
+    /^('s$|cuy|whose|dessen|deren)/.test(lower) ||
+    (role === 'demonstrative' &&
+      (/^(as|como|of|de)$/.test(next.lower) ||
+        next.role === 'relative' ||
+        next.role === 'speaker'))
+  );
+}
+
+function countRoles(
+  tokens: Token[],
+  roles: FunctionRole[],
+  start: number,
+  end: number,
+): number {
   return tokens.filter(
     ({ word }, index) =>
+      index >= start &&
+      index < end &&
+      word.role !== null &&
       roles.includes(word.role) &&
-      word.lower !== "'s" &&
-      getToken(tokens, index + 1).word.lower !== 'as' &&
-      !/^(cuy|whose|dessen|deren)/.test(word.lower) &&
-      !(
-        word.role === 'demonstrative' &&
-        /^(qu|como$)/.test(getToken(tokens, index + 1).word.lower)
-      ),
+      !isSelfContained(tokens, index),
   ).length;
+}
+
+/** The "also" of "also called" and "auch als" is no reference. */
+function countWeakBackReferences(
+  tokens: Token[],
+  mentions: Mention[],
+  { phrases }: LanguageContext,
+): number {
+  const givesName = mentions.some(
+    ({ definition, term }) =>
+      definition === 'naming' ||
+      (definition !== null && term.synonyms.size > 0),
+  );
+  const hasAlso = tokens.some(({ word }) => ALSO.test(word.lower));
+  return Math.max(
+    0,
+    phrases.weakBackReferences.countIn(tokens) - Number(givesName && hasAlso),
+  );
 }
 
 /**
@@ -152,6 +194,7 @@ export function scoreSentence(
   const { phrases, words } = context;
   const hasLabel = mentions[0]?.definition === 'label';
   if (
+    tokens.length === 0 ||
     kind === 'heading' ||
     kind === 'aside' ||
     !isWellFormed(sentence, hasLabel) ||
@@ -172,8 +215,7 @@ export function scoreSentence(
       getToken(tokens, last + 1).tag !== 'participle') ||
     (last === 1 && verbIndex === 2);
   const opensWithSubject =
-    (tokens[0].tag === 'determiner' &&
-      !CONTRACTED_ARTICLE.test(tokens[0].word.lower)) ||
+    (tokens[0].tag === 'determiner' && !isContractedArticle(tokens[0])) ||
     isContentToken(tokens[0]);
   const firstNounIndex = tokens.findIndex(isNominal);
   const pronounLimit = opensWithSubject
@@ -184,22 +226,39 @@ export function scoreSentence(
     tokens.map(isQuote).lastIndexOf(true) - tokens.findIndex(isQuote);
   return sumFeatures(WEIGHTS, {
     backReference: phrases.backReferences.countIn(tokens),
-    weakBackReference: phrases.weakBackReferences.countIn(tokens),
-    earlyDemonstrative: countRole(
-      tokens.slice(0, demonstrativeLimit),
-      'demonstrative',
+    weakBackReference: countWeakBackReferences(tokens, mentions, context),
+    earlyDemonstrative: countRoles(
+      tokens,
+      ['demonstrative'],
+      0,
+      demonstrativeLimit,
     ),
-    lateDemonstrative: countRole(
-      tokens.slice(demonstrativeLimit),
-      'demonstrative',
+    lateDemonstrative: countRoles(
+      tokens,
+      ['demonstrative'],
+      demonstrativeLimit,
+      Infinity,
     ),
-    unresolvedPronoun: countRole(
-      tokens.slice(0, pronounLimit),
-      'anaphor',
-      'possessive',
+    unresolvedPronoun: countRoles(
+      tokens,
+      ['anaphor', 'possessive'],
+      0,
+      pronounLimit,
     ),
-    laterPronoun: countRole(tokens.slice(pronounLimit), 'anaphor'),
-    speaker: countRole(tokens, 'speaker') > 0,
+    laterPronoun: countRoles(tokens, ['anaphor'], pronounLimit, Infinity),
+    speaker:
+      Math.min(1, countRoles(tokens, ['speaker'], 0, Infinity)) /
+      (mentions.some(({ definition }) => definition) ? 2 : 1),
+    attribution: phrases.attributions.countIn(tokens) > 0,
+    impliedSubject:
+      !opensWithSubject &&
+      context.grammar.modifierPosition === 'after' &&
+      getToken(tokens, verbIndex - 1).word.text === ',' &&
+      tokens.slice(0, verbIndex - 1).every(({ word }) => word.text !== ','),
+    symbols: countCharacters(text, /[₀-₉⁰-⁹¹²³⁺⁻/·]/g),
+    documentPart: tokens.some(({ word }) =>
+      words.documentParts.has(word.lower),
+    ),
     hedge: phrases.hedges.countIn(tokens),
     negation: tokens.some(({ word }) => words.negations.has(word.lower)),
     lostOpener: sentence.hasLostOpener,

@@ -4,7 +4,10 @@ import type { Candidate } from '../types';
 import { collectRoots, toComparable } from './conflicts';
 
 /** A weaker question is dropped, even if the quiz then falls short. */
-const MIN_SCORE = 0.5;
+const MIN_SCORE = 0.9;
+/** Down to this score, a question may still save a very short quiz. */
+const MIN_FALLBACK_SCORE = -0.2;
+const FALLBACK_QUESTION_COUNT = 6;
 
 /** What a chosen question costs each remaining candidate. */
 const PENALTIES = {
@@ -76,7 +79,7 @@ export async function selectQuiz(
 ): Promise<Candidate[]> {
   let entries: Entry[] = [];
   await forEachSliced(candidates, slicer, candidate => {
-    if (candidate.score >= MIN_SCORE) {
+    if (candidate.score >= MIN_FALLBACK_SCORE) {
       entries.push(createEntry(candidate));
     }
   });
@@ -90,7 +93,11 @@ export async function selectQuiz(
     const { kind, sentence, answer, distractors, term } = chosen.candidate;
     const choices = [answer, ...distractors];
     quiz.push(chosen.candidate);
-    entries = entries.filter(entry => !isDuplicate(entry, chosen));
+    const minScore =
+      quiz.length < FALLBACK_QUESTION_COUNT ? MIN_FALLBACK_SCORE : MIN_SCORE;
+    entries = entries.filter(
+      entry => entry.candidate.score >= minScore && !isDuplicate(entry, chosen),
+    );
     await forEachSliced(entries, slicer, entry => {
       const other = entry.candidate;
       const distance = Math.abs(other.sentence.index - sentence.index);

@@ -4,23 +4,29 @@ import { calculateDotProduct, type Concept } from '../lexicon/concept';
 import type { Term } from '../types';
 
 const WEIGHTS = {
-  sameCategory: 0.55,
-  sameGroup: 0.2,
-  differentGroup: -0.3,
+  sameCategory: 0.68,
+  sameGroup: 0.1,
+  differentGroup: -0.35,
   coordinated: 0.35,
-  sameHead: 0.45,
+  sameHead: 0.55,
   sameModifier: 0.12,
-  sameGenus: 0.3,
-  sameEnding: 0.1,
+  sameGenus: 0.4,
+  sameEnding: 0.18,
+  /** "prokaryotic cell" for "eukaryotic cell" */
+  contrastingModifier: 0.25,
+  unknownPerson: -0.15,
+  differentPeriod: -0.2,
+  /** Positive for two scholars, negative for a scholar and a king. */
+  personRole: 0.25,
   wordNet: 0.35,
-  vectorCosine: 0.35,
-  bothDefined: 0.08,
+  vectorCosine: 0.2,
+  bothDefined: 0.12,
   definedTogether: 0.2,
   loosePhrase: -0.2,
-  parentTerm: -0.15,
-  nearby: 0.12,
-  importance: 0.35,
-  differentShape: -0.12,
+  parentTerm: -0.08,
+  nearby: 0.08,
+  importance: 0.3,
+  differentShape: -0.16,
 };
 
 /** An inferred category is right about this often. */
@@ -33,6 +39,9 @@ const WORDNET_CLOSENESS = {
 };
 /** A later sense is less likely to be the one that the document means. */
 const LATER_SENSE_FACTOR = 0.85;
+const MAX_CONTEMPORARY_YEAR_COUNT = 120;
+const SAME_ROLE_SHARE = 0.4;
+const MAX_USEFUL_IMPORTANCE = 0.8;
 const ENDING_LENGTH = 4;
 const MIN_COMPOUND_HEAD_LENGTH = 5;
 /** Terms introduced this many sentences apart count as half as near. */
@@ -101,6 +110,20 @@ export function hasSameHead(
   return false;
 }
 
+function getModifier({ key, headLemma }: Term): string {
+  return key.replace(headLemma, '').trim();
+}
+
+function comparePersonRoles(
+  { person: left }: Term,
+  { person: right }: Term,
+): number {
+  if (!left?.role || !right?.role) {
+    return 0;
+  }
+  return left.role === right.role ? SAME_ROLE_SHARE : -1;
+}
+
 /** A cheap test that most unrelated pairs fail. */
 export function canBeSimilar(answer: Term, other: Term): boolean {
   if (
@@ -152,11 +175,26 @@ export function scoreSimilarity(
     differentGroup: areTyped && !isSameGroup ? confidence : 0,
     coordinated:
       answer.coordinatedTerms.has(other) || other.coordinatedTerms.has(answer),
-    sameHead: isSameHead,
+    // An undefined term with the same head is often a kind of the answer.
+    sameHead: isSameHead ? (1 + other.definitionStrength) / 2 : 0,
     sameModifier:
       !isSameHead &&
       answerWords.some(word => word.length > 3 && otherWords.includes(word)),
     sameGenus: [...answer.genera].some(genus => other.genera.has(genus)),
+    personRole: comparePersonRoles(answer, other),
+    differentPeriod:
+      Math.abs((answer.person?.year ?? NaN) - (other.person?.year ?? NaN)) >
+      MAX_CONTEMPORARY_YEAR_COUNT,
+    unknownPerson:
+      answer.person !== null &&
+      (answer.person.role === null || other.person?.role === null),
+    contrastingModifier:
+      isSameHead &&
+      !context.grammar.capitalizesNouns &&
+      answerWords.length === 2 &&
+      otherWords.length === 2 &&
+      measureSharedEnding(getModifier(answer), getModifier(other)) >=
+        ENDING_LENGTH,
     sameEnding:
       !isSameHead &&
       !answer.isName &&
@@ -178,7 +216,7 @@ export function scoreSimilarity(
     parentTerm:
       context.categories.parents.has(other.key) &&
       !context.categories.parents.has(answer.key),
-    importance: Math.min(other.importance, 0.6),
+    importance: Math.min(other.importance, MAX_USEFUL_IMPORTANCE),
     differentShape:
       answerWords.length > 1 !== otherWords.length > 1 && !answer.isName,
   });

@@ -3,25 +3,10 @@ import { findBest } from '../collections';
 import type { LanguageContext } from '../languageContext';
 import type { Gender } from '../lexicon/wordEntry';
 import { getToken } from '../text/tokens';
-import type { Mention, Term } from '../types';
+import type { Term } from '../types';
+import { actsAsPerson, findRoleBefore, getLastWord } from './persons';
 
 const GENDERS: Gender[] = ['m', 'f', 'n'];
-
-/** "the chemist Curie", "President Lincoln" */
-export function findRoleNoun(
-  { sentence, first }: Mention,
-  { categories }: LanguageContext,
-): string | null {
-  const { tokens } = sentence;
-  const skipsAdjective = getToken(tokens, first - 1).tag === 'adjective';
-  const { lemma } = getToken(tokens, first - (skipsAdjective ? 2 : 1)).word;
-  const isRole =
-    categories.personTitles.has(lemma) ||
-    (categories.nouns.get(lemma) ?? []).some(
-      category => BROAD_GROUP_BY_CATEGORY[category] === 'role',
-    );
-  return isRole ? lemma : null;
-}
 
 function classifyName(
   term: Term,
@@ -30,10 +15,11 @@ function classifyName(
   const { categories } = context;
   const [{ sentence, first, last, head }] = term.mentions;
   const firstWord = sentence.tokens[first].word;
+  const lastWord = sentence.tokens[last].word;
   const isBare = term.mentions.some(({ determiner }) => determiner === 'none');
   const hasGivenName =
     categories.isGivenName(firstWord.lower) ||
-    /^[A-Z]$/.test(firstWord.text) ||
+    (/^[A-Z]$/.test(firstWord.text) && lastWord.text.length > 1) ||
     (!firstWord.isInDictionary &&
       categories.getGivenNameGender(firstWord.lower) !== null);
   const byHead =
@@ -44,34 +30,36 @@ function classifyName(
   if (byHead && !(hasGivenName && isBare)) {
     return byHead;
   }
+  const isOrdinaryWord =
+    first === last && head.isInDictionary && head.commonness > 0;
+  const isAcronym =
+    /^[A-Z.]+$/.test(firstWord.text) && firstWord.text.length > 1;
+  if (isOrdinaryWord || isAcronym) {
+    return undefined;
+  }
   if (
     (first < last && hasGivenName && isBare) ||
-    term.mentions.some(mention => findRoleNoun(mention, context))
+    term.mentions.some(mention => findRoleBefore(mention, context))
   ) {
     return ['person'];
   }
-  const wellKnown = categories.findWellKnownName(
-    sentence.tokens[last].word.lower,
-  );
-  const isPerson = wellKnown === 'person';
-  return wellKnown &&
-    (first === last || isPerson) &&
-    (isBare || !isPerson) &&
-    !(head.isInDictionary && head.commonness > 1)
-    ? [wellKnown]
-    : undefined;
+  const wellKnown = categories.findWellKnownName(lastWord.lower);
+  if (wellKnown === 'person') {
+    return term.mentions.some(actsAsPerson) ? [wellKnown] : undefined;
+  }
+  return wellKnown && first === last ? [wellKnown] : undefined;
 }
 
 function inferCategories(
   term: Term,
-  { categories }: LanguageContext,
+  { categories, grammar }: LanguageContext,
 ): Category[] | undefined {
   const byGenus = [...term.genera].flatMap(
     genus => categories.parents.get(genus) ?? [],
   );
   return (
     categories.nouns.get(term.headLemma) ??
-    categories.findBySuffix(term.headLemma) ??
+    categories.findBySuffix(term.headLemma, grammar.capitalizesNouns) ??
     (term.key === term.headLemma
       ? undefined
       : categories.parents.get(term.headLemma)) ??
@@ -120,73 +108,16 @@ export function classifyTerm(term: Term, context: LanguageContext): void {
   term.categories =
     listed ?? (term.isName ? undefined : inferCategories(term, context)) ?? [];
   term.isCategoryInferred = !listed;
-  if (term.categories[0] === 'person') {
-    term.mentions
-      .flatMap(mention => findRoleNoun(mention, context) ?? [])
-      .forEach(role => term.genera.add(role));
-  }
   term.groups = term.categories.map(
     category => BROAD_GROUP_BY_CATEGORY[category],
   );
   term.concept = term.isName
     ? null
     : vocabulary.getConcept(term.key) ?? vocabulary.getConcept(term.headLemma);
-  term.gender =
-    term.categories[0] === 'person'
-      ? categories.getGivenNameGender(term.key.split(' ')[0])
-      : findGender(term, context);
-}
-
-/** Drops "Plancks", which would otherwise count as a name beside "Planck". */
-export function dropGenitiveNames(
-  terms: Term[],
-  { categories }: LanguageContext,
-): Term[] {
-  const getLastWord = ({ key }: Term): string =>
-    key.slice(key.lastIndexOf(' ') + 1);
-  const lastWords = new Set(terms.filter(term => term.isName).map(getLastWord));
-  return terms.filter(term => {
-    const word = getLastWord(term);
-    const base = word.slice(0, -1);
-    const isKnown = (name: string): boolean =>
-      categories.names.has(name) || categories.findWellKnownName(name) !== null;
-    return !(
-      term.isName &&
-      word.endsWith('s') &&
-      !isKnown(word) &&
-      (lastWords.has(base) || isKnown(base))
-    );
-  });
-}
-
-/** Folds "Darwin" into "Charles Darwin" when one person has that surname. */
-export function mergeSurnames(terms: Term[]): Term[] {
-  const personsBySurname = new Map<string, Term | null>();
-  for (const term of terms) {
-    const words = term.key.split(' ');
-    const surname = words[words.length - 1];
-    if (
-      term.categories[0] === 'person' &&
-      words.length > 1 &&
-      !/^[ivx]+$/.test(surname)
-    ) {
-      personsBySurname.set(
-        surname,
-        personsBySurname.has(surname) ? null : term,
-      );
-    }
-  }
-  return terms.filter(term => {
-    const person = term.isName ? personsBySurname.get(term.key) : null;
-    if (person) {
-      term.mentions.forEach(mention => {
-        mention.term = person;
-        person.mentions.push(mention);
-      });
-      term.coordinatedTerms.forEach(other =>
-        person.coordinatedTerms.add(other),
-      );
-    }
-    return !person;
-  });
+  term.gender = findGender(term, context);
+  term.isWellKnown =
+    term.isName &&
+    (listedName !== undefined ||
+      categories.names.has(getLastWord(term)) ||
+      categories.findWellKnownName(getLastWord(term)) !== null);
 }

@@ -3,7 +3,7 @@ import { forEachSliced } from '../collections';
 import type { LanguageContext } from '../languageContext';
 import { toLower, uncapitalize } from '../text/splitWords';
 import { isSentenceStart } from '../text/tokenize';
-import { findNextIndex, getRangeText, getToken, isQuote } from '../text/tokens';
+import { findDeterminerIndex, getRangeText, getToken } from '../text/tokens';
 import type {
   Determiner,
   Mention,
@@ -84,7 +84,13 @@ function isMarked(
     );
   return (
     pattern === 'label' ||
-    ((pattern === 'naming' || pattern === 'complement') && endsPhrase) ||
+    (pattern === 'apposition' &&
+      !hasDescriptiveEdge(sentence, reading, context) &&
+      reading.last === phrase.last) ||
+    ((pattern === 'naming' ||
+      pattern === 'complement' ||
+      pattern === 'concept') &&
+      endsPhrase) ||
     isPlainSubject ||
     (hasAcronym && reading.last === phrase.last)
   );
@@ -124,8 +130,7 @@ function isEstablished(
 }
 
 function classifyDeterminer(tokens: Token[], first: number): Determiner {
-  const offset = isQuote(getToken(tokens, first - 1)) ? 2 : 1;
-  const { tag, word } = getToken(tokens, first - offset);
+  const { tag, word } = getToken(tokens, findDeterminerIndex(tokens, first));
   if (word.role === 'definiteArticle') {
     return 'definite';
   }
@@ -171,6 +176,8 @@ function createTerm(key: string, headLemma: string, isName: boolean): Term {
     isCategoryInferred: false,
     groups: [],
     concept: null,
+    person: null,
+    isWellKnown: false,
     genera: new Set(),
     coordinatedTerms: new Set(),
     synonyms: new Set(),
@@ -193,15 +200,19 @@ function createMention(
     first: phrase.first,
     last: Math.max(phrase.last, reading.last),
   };
-  const next = getToken(
-    sentence.tokens,
-    findNextIndex(sentence.tokens, reading.last),
-  );
-  const isComplete =
-    (reading.first === wholePhrase.first &&
-      reading.last === wholePhrase.last &&
-      !context.words.termLinks.has(next.word.lower)) ||
-    phrase.isName;
+  const isWholePhrase =
+    phrase.isName ||
+    (reading.first === wholePhrase.first && reading.last === wholePhrase.last);
+  const pattern = isWholePhrase
+    ? findDefinition(sentence, wholePhrase, context)
+    : null;
+  // In "is called the law of X", "law" alone is not what is defined.
+  const nextWord = getToken(sentence.tokens, reading.last + 1).word.lower;
+  const isCutOff =
+    pattern !== 'subject' &&
+    reading.first === reading.last &&
+    context.words.termLinks.has(nextWord) &&
+    nextWord !== 'à';
   return {
     term,
     sentence,
@@ -212,19 +223,22 @@ function createMention(
     isPlural:
       phrase.isName && !head.isInDictionary
         ? PLURAL_ARTICLE.test(
-            getToken(sentence.tokens, phrase.first - 1).word.lower,
+            getToken(
+              sentence.tokens,
+              findDeterminerIndex(sentence.tokens, phrase.first),
+            ).word.lower,
           )
         : head.inflection === 'plural' ||
           (head.inflection === 'invariant' &&
             PLURAL_ARTICLE.test(
-              getToken(sentence.tokens, phrase.first - 1).word.lower,
+              getToken(
+                sentence.tokens,
+                findDeterminerIndex(sentence.tokens, phrase.first),
+              ).word.lower,
             )),
     determiner: classifyDeterminer(sentence.tokens, phrase.first),
     phrase: wholePhrase,
-    definition:
-      isComplete || next.word.lower === 'à'
-        ? findDefinition(sentence, wholePhrase, context)
-        : null,
+    definition: isCutOff ? null : pattern,
     isEmphasized: isEmphasized(sentence, reading),
     isListed: false,
   };

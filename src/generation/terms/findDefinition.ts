@@ -1,8 +1,11 @@
 import type { LanguageContext } from '../languageContext';
+import { MAX_COMMONNESS } from '../lexicon/wordEntry';
 import {
   findLeadIndex,
   findNextIndex,
   getToken,
+  getTokenEnd,
+  isContractedArticle,
   isQuote,
 } from '../text/tokens';
 import type { DefinitionPattern, Sentence, Token, TokenRange } from '../types';
@@ -15,36 +18,49 @@ function isArticle({ word }: Token): boolean {
   return word.role === 'definiteArticle' || word.role === 'indefiniteArticle';
 }
 
+/** A hyphen counts only with a space before it. */
+function isLabelSeparator(tokens: Token[], index: number): boolean {
+  const { word, start } = getToken(tokens, index);
+  return (
+    LABEL_SEPARATORS.includes(word.text) &&
+    (word.text !== '-' || getTokenEnd(tokens[index - 1]) < start)
+  );
+}
+
 function endsClause(token: Token): boolean {
   return token.tag === 'punctuation';
+}
+
+/** "wird als Osmose bezeichnet", "Unter Osmose versteht man…" */
+function hasSplitNaming(
+  tokens: Token[],
+  leadIndex: number,
+  nextIndex: number,
+  { cues }: LanguageContext,
+): boolean {
+  const verbs = cues.splitNaming.get(getToken(tokens, leadIndex).word.lower);
+  if (!verbs) {
+    return false;
+  }
+  const next = getToken(tokens, nextIndex);
+  const isFronted = leadIndex === 0 && next.tag === 'verb';
+  const searched = isFronted || endsClause(next) ? tokens : [next];
+  return searched.some(({ word }) => verbs.includes(word.lower));
 }
 
 function isNamed(
   tokens: Token[],
   leadIndex: number,
   nextIndex: number,
-  { phrases, cues }: LanguageContext,
+  context: LanguageContext,
 ): boolean {
-  const lead = getToken(tokens, leadIndex).word.lower;
-  if (phrases.namingBefore.measureTo(tokens, leadIndex) > 0) {
-    return true;
-  }
-  if (
-    phrases.namingAfter.measureFrom(tokens, nextIndex) > 0 &&
-    endsClause(getToken(tokens, nextIndex + 1))
-  ) {
-    return true;
-  }
-  const verbs = Object.keys(cues.splitNaming).includes(lead)
-    ? cues.splitNaming[lead].split(' ')
-    : [];
-  const isCompleted =
-    verbs.includes(getToken(tokens, nextIndex).word.lower) ||
-    (endsClause(getToken(tokens, nextIndex)) &&
-      tokens
-        .slice(0, leadIndex)
-        .some(({ word }) => verbs.includes(word.lower)));
-  return verbs.length > 0 && isCompleted;
+  const { namingBefore, namingAfter } = context.phrases;
+  return (
+    namingBefore.measureTo(tokens, leadIndex) > 0 ||
+    (namingAfter.measureFrom(tokens, nextIndex) > 0 &&
+      endsClause(getToken(tokens, nextIndex + 1))) ||
+    hasSplitNaming(tokens, leadIndex, nextIndex, context)
+  );
 }
 
 /** The subject opens the sentence, or follows a short opening phrase. */
@@ -52,50 +68,134 @@ export function isSubjectPosition(tokens: Token[], leadIndex: number): boolean {
   return (
     leadIndex < 0 ||
     (tokens[leadIndex].word.text === ',' &&
-      tokens[0].tag !== 'determiner' &&
-      tokens[0].tag !== 'noun' &&
-      tokens[0].tag !== 'name' &&
+      !/determiner|noun|name/.test(tokens[0].tag) &&
       tokens
         .slice(0, leadIndex)
         .every(({ tag, word }) => tag !== 'verb' && word.text !== ','))
   );
 }
 
-/** Skips the other name in "X, or Y, is…". */
+/** Skips "or Y" in "X, or Y, is…" and "of a gas" in "The X of a gas is…". */
 function findPredicateIndex(
   tokens: Token[],
   nextIndex: number,
-  { phrases }: LanguageContext,
+  { phrases, words, grammar }: LanguageContext,
 ): number {
-  const hasComma = getToken(tokens, nextIndex).word.text === ',';
+  const next = getToken(tokens, nextIndex).word;
   if (
-    !hasComma ||
-    phrases.synonymLinks.measureFrom(tokens, nextIndex + 1) === 0
+    next.text === ',' &&
+    phrases.synonymLinks.measureFrom(tokens, nextIndex + 1) > 0
   ) {
-    return nextIndex;
+    return (
+      tokens.findIndex(
+        ({ word }, index) => index > nextIndex && word.text === ',',
+      ) + 1
+    );
   }
-  return (
-    tokens.findIndex(
-      ({ word }, index) => index > nextIndex && word.text === ',',
-    ) + 1
-  );
+  const articleIndex = nextIndex + Number(words.termLinks.has(next.lower));
+  const hasOwner =
+    (articleIndex > nextIndex || grammar.capitalizesNouns) &&
+    getToken(tokens, articleIndex).word.role === 'indefiniteArticle';
+  if (hasOwner) {
+    return tokens.findIndex(
+      ({ tag }, index) =>
+        index > articleIndex && tag !== 'noun' && tag !== 'adjective',
+    );
+  }
+  // "Die Entropie S ist…"
+  return /^[A-Za-z]$/.test(next.text) && next.role === null
+    ? nextIndex + 1
+    : nextIndex;
 }
 
 function startsDefinition(
   tokens: Token[],
   index: number,
-  { phrases }: LanguageContext,
+  { phrases, grammar }: LanguageContext,
 ): boolean {
+  const verbLength = phrases.definingVerbs.measureFrom(tokens, index);
+  if (verbLength > 0) {
+    return getToken(tokens, index + verbLength).word.lower !== 'by';
+  }
   const complement = getToken(tokens, index + 1);
   const second = getToken(tokens, index + 2);
+  const isBareNoun =
+    (complement.tag === 'noun' &&
+      !/^[ap]/.test(complement.word.classes) &&
+      second.tag !== 'preposition') ||
+    (complement.tag === 'noun' && complement.word.inflection === 'plural') ||
+    (complement.tag === 'noun' &&
+      complement.word.classes === 'n' &&
+      !grammar.capitalizesNouns);
   const hasNounComplement =
-    isArticle(complement) ||
+    (isArticle(complement) && !isContractedArticle(complement)) ||
     complement.word.role === 'quantifier' ||
-    complement.tag === 'noun' ||
+    isBareNoun ||
     (complement.tag === 'adjective' && second.tag === 'noun');
+  return getToken(tokens, index).word.role === 'copula' && hasNounComplement;
+}
+
+/** "The organ that makes bile is the liver." */
+function isComplement(
+  tokens: Token[],
+  range: TokenRange,
+  leadIndex: number,
+  nextIndex: number,
+): boolean {
   return (
-    phrases.definingVerbs.measureFrom(tokens, index) > 0 ||
-    (getToken(tokens, index).word.role === 'copula' && hasNounComplement)
+    leadIndex >= MIN_DESCRIPTION_TOKEN_COUNT &&
+    tokens[leadIndex].word.role === 'copula' &&
+    tokens[0].word.role === 'definiteArticle' &&
+    endsClause(getToken(tokens, nextIndex)) &&
+    tokens[range.first - 1].word.role !== 'indefiniteArticle'
+  );
+}
+
+/** "In osmosis, …", for a term that is no everyday word. */
+function isTopic(
+  tokens: Token[],
+  range: TokenRange,
+  leadIndex: number,
+  nextIndex: number,
+  { grammar, words }: LanguageContext,
+): boolean {
+  const next = getToken(tokens, nextIndex);
+  const { tag, word } = tokens[range.last];
+  return (
+    leadIndex <= 0 &&
+    words.topicLeads.has(tokens[0].word.lower) &&
+    tag !== 'name' &&
+    word.commonness <= (range.first < range.last ? MAX_COMMONNESS : 1) &&
+    (grammar.capitalizesNouns ? next.tag === 'verb' : next.word.text === ',')
+  );
+}
+
+/** ", a softening of…", ", which is the…", ", that is, …" */
+function isApposition(
+  tokens: Token[],
+  leadIndex: number,
+  nextIndex: number,
+  { phrases }: LanguageContext,
+): boolean {
+  const [mark, first, second, third] = [0, 1, 2, 3].map(offset =>
+    getToken(tokens, nextIndex + offset),
+  );
+  if (mark.word.text === ':') {
+    return isArticle(first);
+  }
+  if (mark.word.text !== ',' || getToken(tokens, leadIndex).word.text === ',') {
+    return false;
+  }
+  const followsVerb = tokens
+    .slice(0, leadIndex + 1)
+    .some(({ tag }) => tag === 'verb' || tag === 'participle');
+  return (
+    phrases.paraphraseLinks.measureFrom(tokens, nextIndex + 1) > 0 ||
+    (first.word.role === 'indefiniteArticle' &&
+      (followsVerb || leadIndex < 0)) ||
+    (first.word.role === 'relative' &&
+      ((second.word.role === 'copula' && isArticle(third)) ||
+        phrases.definingVerbs.measureFrom(tokens, nextIndex + 2) > 0))
   );
 }
 
@@ -105,34 +205,41 @@ export function findDefinition(
   range: TokenRange,
   context: LanguageContext,
 ): DefinitionPattern | null {
-  const leadIndex = findLeadIndex(tokens, range.first);
-  const nextIndex = findNextIndex(tokens, range.last);
-  const lead = getToken(tokens, leadIndex);
-  const next = getToken(tokens, nextIndex);
-  const hasDescriptionAfter =
-    tokens.length - nextIndex > MIN_DESCRIPTION_TOKEN_COUNT;
   if (kind === 'heading') {
     return null;
   }
+  const leadIndex = findLeadIndex(tokens, range.first);
+  const nextIndex = findNextIndex(tokens, range.last);
+  const hasDescriptionAfter =
+    tokens.length - nextIndex > MIN_DESCRIPTION_TOKEN_COUNT;
   if (
     leadIndex < 0 &&
-    LABEL_SEPARATORS.includes(next.word.text) &&
-    hasDescriptionAfter
+    hasDescriptionAfter &&
+    isLabelSeparator(tokens, nextIndex)
   ) {
     return 'label';
   }
   if (isNamed(tokens, leadIndex, nextIndex, context)) {
     return 'naming';
   }
-  const hasPlainDeterminer = tokens
-    .slice(leadIndex + 1, range.first)
-    .every(token => isArticle(token) || isQuote(token));
-  if (!hasPlainDeterminer) {
+  const conceptLeadLength = context.phrases.conceptLeads.measureTo(
+    tokens,
+    leadIndex,
+  );
+  const subjectLeadIndex = leadIndex - conceptLeadLength;
+  if (isComplement(tokens, range, leadIndex, nextIndex)) {
+    return 'complement';
+  }
+  if (
+    !tokens
+      .slice(leadIndex + 1, range.first)
+      .every(token => isArticle(token) || isQuote(token))
+  ) {
     return null;
   }
   if (
     hasDescriptionAfter &&
-    isSubjectPosition(tokens, leadIndex) &&
+    isSubjectPosition(tokens, subjectLeadIndex) &&
     startsDefinition(
       tokens,
       findPredicateIndex(tokens, nextIndex, context),
@@ -141,36 +248,17 @@ export function findDefinition(
   ) {
     return 'subject';
   }
-  const previous = getToken(tokens, range.first - 1);
   if (
-    lead.word.role === 'copula' &&
-    leadIndex >= MIN_DESCRIPTION_TOKEN_COUNT &&
-    endsClause(next) &&
-    tokens[0].word.role === 'definiteArticle' &&
-    previous.word.role !== 'indefiniteArticle'
+    hasDescriptionAfter &&
+    isTopic(tokens, range, leadIndex, nextIndex, context)
   ) {
-    return 'complement';
-  }
-  const opensClause = context.grammar.capitalizesNouns
-    ? next.tag === 'verb'
-    : next.word.text === ',';
-  const isTopic =
-    leadIndex <= 0 &&
-    context.words.topicLeads.has(tokens[0].word.lower) &&
-    tokens[range.last].tag !== 'name' &&
-    (range.first < range.last || tokens[range.last].word.commonness <= 1);
-  if (isTopic && opensClause && hasDescriptionAfter) {
     return 'topic';
   }
-  const afterComma = getToken(tokens, nextIndex + 1);
-  const isApposition =
-    next.word.text === ',' &&
-    lead.word.text !== ',' &&
+  if (
     hasDescriptionAfter &&
-    tokens.slice(0, range.first).some(({ tag }) => tag === 'verb') &&
-    (afterComma.word.role === 'indefiniteArticle' ||
-      (afterComma.word.role === 'relative' &&
-        getToken(tokens, nextIndex + 2).word.role === 'copula' &&
-        isArticle(getToken(tokens, nextIndex + 3))));
-  return isApposition ? 'apposition' : null;
+    isApposition(tokens, leadIndex, nextIndex, context)
+  ) {
+    return 'apposition';
+  }
+  return conceptLeadLength > 0 ? 'concept' : null;
 }

@@ -140,7 +140,8 @@ export function matchName(
     grammar.modifierPosition === 'after' &&
     tokens[range.last].word.isInDictionary &&
     !categories.isGivenName(word.lower) &&
-    getToken(tokens, range.last + 1).tag === 'adjective';
+    getToken(tokens, range.last + 1).tag === 'adjective' &&
+    getToken(tokens, range.last + 1).word.classes === 'a';
   return takesAdjective ? { first, last: range.last + 1 } : range;
 }
 
@@ -161,9 +162,10 @@ export function removeTitles(
       index > name.first &&
       (categories.isGivenName(lower) ||
         categories.names.get(lower)?.[0] === 'person') &&
-      tokens[index - 1].word.classes[0] === 'a';
-    if (isTitle && tokens[index + 1].tag === 'name') {
-      first = index + 1;
+      tokens[index - 1].word.isInDictionary;
+    const next = tokens[index + 1].word.text === '.' ? index + 2 : index + 1;
+    if (isTitle && tokens[next].tag === 'name') {
+      first = next;
     } else if (
       startsWithGivenName &&
       !categories.isGivenName(tokens[index - 1].word.lower)

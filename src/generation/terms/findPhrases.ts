@@ -166,9 +166,15 @@ function matchHeadFirst(
     const hasArticle =
       getToken(tokens, last + 2).word.role === 'definiteArticle';
     const complement = last + (hasArticle ? 3 : 2);
-    last = isNominal(getToken(tokens, complement))
-      ? skipAdjectives(complement)
-      : last;
+    const name =
+      getToken(tokens, complement).tag === 'name'
+        ? matchName(tokens, complement, context)
+        : null;
+    last =
+      name?.last ??
+      (isNominal(getToken(tokens, complement))
+        ? skipAdjectives(complement)
+        : last);
   }
   const readings: Reading[] = [];
   for (

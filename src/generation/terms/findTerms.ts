@@ -2,9 +2,10 @@ import type { TimeSlicer } from '../../tasks/TimeSlicer';
 import { forEachSliced, sortByScore } from '../collections';
 import type { LanguageContext } from '../languageContext';
 import type { Sentence } from '../types';
-import { classifyTerm, dropGenitiveNames, mergeSurnames } from './classifyTerm';
+import { classifyTerm } from './classifyTerm';
 import { collectTerms, type TermIndex } from './collectTerms';
 import { linkTerms } from './linkTerms';
+import { describePerson, dropGenitiveNames, mergeSurnames } from './persons';
 import { scoreTerm } from './scoreTerm';
 
 /** Bounds the work on a long book. */
@@ -32,7 +33,12 @@ export async function findTerms(
       ? dropGenitiveNames(terms, context)
       : terms,
   );
-  await forEachSliced(mergedTerms, slicer, term => scoreTerm(term, context));
+  await forEachSliced(mergedTerms, slicer, term => {
+    if (term.categories[0] === 'person') {
+      describePerson(term, context);
+    }
+    scoreTerm(term, context);
+  });
   return {
     terms: sortByScore(mergedTerms, term => term.importance).slice(
       0,

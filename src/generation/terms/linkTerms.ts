@@ -103,6 +103,7 @@ function findGenus(
       mention => mention.first > findNextIndex(sentence.tokens, phrase.last),
     );
   return definition !== 'topic' &&
+    definition !== 'concept' &&
     next &&
     next.first - phrase.last <= MAX_GENUS_DISTANCE
     ? next

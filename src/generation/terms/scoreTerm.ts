@@ -6,12 +6,12 @@ import type { DefinitionPattern, Mention, Term } from '../types';
 
 const WEIGHTS = {
   /** The strongest pattern that defines it anywhere. */
-  definition: 0.4,
-  emphasis: 0.25,
+  definition: 0.35,
+  emphasis: 0.3,
   heading: 0.12,
   frequency: 0.3,
-  rarity: 0.12,
-  listedInCategory: 0.15,
+  rarity: 0.3,
+  listedInCategory: 0.2,
   multiword: 0.05,
   typedName: 0.12,
   untypedName: -0.15,
@@ -28,6 +28,7 @@ export const DEFINITION_STRENGTH: Record<DefinitionPattern, number> = {
   complement: 0.6,
   apposition: 0.5,
   topic: 0.45,
+  concept: 0.5,
 };
 
 /** The number of mentions at which the frequency feature reaches 1. */
@@ -98,6 +99,8 @@ export function scoreTerm(
     genericNoun: categories.genericNouns.has(key),
     everydayThing:
       !isName && term.groups.some(group => EVERYDAY_GROUPS.includes(group)),
-    calendarWord: term.categories.includes('calendarPeriod'),
+    calendarWord: term.categories.some(
+      category => category === 'calendarPeriod' || category === 'timeUnit',
+    ),
   });
 }

@@ -11,6 +11,7 @@ const FOOTNOTE_MARK = /^[\d ,–-]+$/;
 const LEADING_NUMBER = new RegExp(
   `^(?:D[eé]finition|Definición|Satz) \\d+(?:\\.\\d+)*:? (?=[${UPPERCASE}])`,
 );
+const LEAD_TOKEN_COUNT = 4;
 const MAX_OPENER_LENGTH = 24;
 
 function isReference(content: string, { words }: LanguageContext): boolean {
@@ -18,7 +19,12 @@ function isReference(content: string, { words }: LanguageContext): boolean {
   return (
     tokens.length === 0 ||
     (CITATION.test(content) && !tokens.some(word => words.months.has(word))) ||
-    tokens.slice(0, 4).some(word => words.documentParts.has(word))
+    /[=<>]|https?:|www\./.test(content) ||
+    tokens
+      .slice(0, LEAD_TOKEN_COUNT)
+      .some(
+        word => words.documentParts.has(word) || words.etymologyLeads.has(word),
+      )
   );
 }
 
@@ -41,7 +47,7 @@ function removeOpener(text: string, context: LanguageContext): string {
 
 /**
  * Removes what ties a sentence to its page without being part of its fact:
- * citations, figure references and an opener such as "However,".
+ * citations, figure references, etymologies and an opener such as "However,".
  */
 export function cleanSentence(
   text: string,

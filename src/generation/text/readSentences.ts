@@ -9,9 +9,12 @@ import {
   joinLabel,
   type Passage,
 } from './collectPassages';
+import { splitClauses } from './splitClauses';
 import { splitSentences } from './splitSentences';
 import { toLower } from './splitWords';
 import { tokenize } from './tokenize';
+
+const WEB_ADDRESS = /:\/\/|www\./;
 
 function getPage(
   { page, pageBreaks = [] }: Passage,
@@ -44,39 +47,66 @@ function isFragment(tokens: Token[]): boolean {
   );
 }
 
-function createSentence(
-  passage: Passage,
-  span: TextSpan,
+/** On a slide, the title is the subject of a first bullet that has none. */
+function addSlideTitle(
+  sentence: Sentence,
   previous: Sentence | undefined,
   context: LanguageContext,
 ): Sentence {
-  const { kind } = passage;
-  const cleaned = cleanSentence(
-    passage.text.slice(span.start, span.end),
-    context,
-  );
-  const tokens = tokenize(cleaned.text, kind === 'heading', context);
-  // On a slide, the title is the subject of the first bullet.
   const takesTitle =
-    kind === 'note' &&
+    sentence.kind === 'note' &&
     previous?.kind === 'heading' &&
     isLabel(previous.text) &&
-    !isLabel(cleaned.text) &&
-    !cleaned.text.includes(':') &&
-    isFragment(tokens);
-  const text = takesTitle
-    ? joinLabel(previous.text, cleaned.text)
-    : cleaned.text;
-  return {
-    index: previous ? previous.index + 1 : 0,
-    text,
-    tokens: takesTitle ? tokenize(text, false, context) : tokens,
-    page: getPage(passage, span.start),
-    kind,
-    isParagraphStart: span.start === 0,
-    hasLostOpener: cleaned.hasLostOpener,
-    emphasizedTexts: listEmphasizedTexts(passage, span),
+    !isLabel(sentence.text) &&
+    !sentence.text.includes(':') &&
+    isFragment(sentence.tokens);
+  if (!takesTitle) {
+    return sentence;
+  }
+  const text = joinLabel(previous.text, sentence.text);
+  return { ...sentence, text, tokens: tokenize(text, false, context) };
+}
+
+/** Appends the sentence at `span`, as two when it has two main clauses. */
+function appendSentence(
+  sentences: Sentence[],
+  passage: Passage,
+  span: TextSpan,
+  context: LanguageContext,
+): void {
+  const { kind } = passage;
+  const createSentence = (rawText: string): Sentence => {
+    const { text, hasLostOpener } = cleanSentence(rawText, context);
+    return {
+      index: sentences.length,
+      text,
+      tokens: WEB_ADDRESS.test(text)
+        ? []
+        : tokenize(text, kind === 'heading', context),
+      page: getPage(passage, span.start),
+      kind,
+      isParagraphStart: span.start === 0,
+      hasLostOpener,
+      emphasizedTexts: listEmphasizedTexts(passage, span),
+    };
   };
+  const whole = createSentence(passage.text.slice(span.start, span.end));
+  const clauses = splitClauses(whole.text, whole.tokens, context);
+  if (clauses) {
+    sentences.push({
+      ...createSentence(clauses[0]),
+      hasLostOpener: whole.hasLostOpener,
+    });
+    sentences.push({
+      ...createSentence(clauses[1]),
+      hasLostOpener: true,
+      isParagraphStart: false,
+    });
+  } else {
+    sentences.push(
+      addSlideTitle(whole, sentences[sentences.length - 1], context),
+    );
+  }
 }
 
 /** Turns blocks into cleaned sentences with tagged tokens. */
@@ -91,9 +121,7 @@ export async function readSentences(
   let readLength = 0;
   for (const passage of collectPassages(blocks, context)) {
     for (const span of splitSentences(passage.text, context)) {
-      sentences.push(
-        createSentence(passage, span, sentences[sentences.length - 1], context),
-      );
+      appendSentence(sentences, passage, span, context);
       readLength += span.end - span.start;
       if (slicer.isSliceExpired()) {
         onProgress(Math.min(1, readLength / totalLength));

@@ -21,7 +21,7 @@ function isAbbreviationStop(
     after.split(/[ ,]/)[0].replace(/(['’]).*/, '$1'),
   );
   const startsSentence =
-    nextWord.role !== null &&
+    (nextWord.role !== null || nextWord.classes === 'r') &&
     nextWord.text.length > 1 &&
     !/\.$/.test(nextWord.text);
   if (words.abbreviations.has(lastWord.toLowerCase())) {

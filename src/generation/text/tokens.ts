@@ -1,3 +1,4 @@
+import type { Grammar } from '../languages/types';
 import { createEntry } from '../lexicon/wordEntry';
 import type { Sentence, Token, TokenRange } from '../types';
 
@@ -27,12 +28,23 @@ export function isNominal({ tag }: Token): boolean {
   return tag === 'noun' || tag === 'name';
 }
 
+export function isFiniteVerb({ tag }: Token, grammar: Grammar): boolean {
+  return (
+    tag === 'verb' || (tag === 'participle' && grammar.hasParticipleLikePast)
+  );
+}
+
 export function isContentToken({ word }: Token): boolean {
   return word.fixedTag === null;
 }
 
 export function isQuote({ word }: Token): boolean {
   return word.text.length === 1 && QUOTES.includes(word.text);
+}
+
+/** An article that contains a preposition: "del", "au", "zum". */
+export function isContractedArticle({ word }: Token): boolean {
+  return /^(al|del|aux?|du|[ai]m|vom|zu[mr]|beim|[ai]ns)$/.test(word.lower);
 }
 
 export function getTokenEnd({ start, word }: Token): number {
@@ -71,4 +83,18 @@ export function findLeadIndex(tokens: Token[], index: number): number {
     lead -= 1;
   }
   return lead;
+}
+
+/** Where the determiner of the phrase at `first` stands, if it has one. */
+export function findDeterminerIndex(tokens: Token[], first: number): number {
+  let index = first - 1;
+  while (
+    index >= 0 &&
+    (isQuote(tokens[index]) ||
+      tokens[index].word.role === 'namingParticiple' ||
+      tokens[index].word.lower === 'so')
+  ) {
+    index -= 1;
+  }
+  return index;
 }

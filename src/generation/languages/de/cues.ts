@@ -1,19 +1,32 @@
 import type { Cues } from '../types';
 
 export const CUES: Cues = {
-  namingBefore: `nennt man, nennt man auch, nannte man, nennt sich, heißt, heißen,
-    spricht man von, spricht man vom, spricht man auch von, man spricht von,
-    sogenannte, sogenannten, sogenannter, sogenanntes, genannte, genannten,
-    sog., namens, der begriff, den begriff, die bezeichnung`,
+  namingBefore: `nennt man, nennt man auch, nannte man, nennt sich, heißt,
+    heißen, spricht man von, spricht man vom, spricht man auch von,
+    man spricht von, sogenannte, sogenannten, sogenannter, sogenanntes,
+    genannte, genannten, sog., namens, genannter, genanntes`,
   namingAfter: 'genannt, nennt, heißt, heißen',
-  splitNaming: {
-    als: 'bezeichnet bezeichnen bezeichnete bekannt definiert',
-    unter: 'versteht verstanden',
-    von: 'spricht gesprochen',
-  },
-  definingVerbs: `bezeichnet, beschreibt, bedeutet, besagt, besteht aus, bestehen aus,
-    umfasst, misst, dient, dienen, entsteht, entstehen, gibt an, liegt vor`,
-  synonymLinks: 'oder, auch, bzw., oder auch, also, d. h., kurz',
+  conceptLeads: `der begriff, den begriff, die bezeichnung, das wort,
+    der ausdruck`,
+  paraphraseLinks: `also, d. h., das heißt`,
+  attributions: `laut, zufolge, sagte, sagt, schreibt, meint, meinte, betont,
+    betonte, studie, publikation, stand`,
+  splitNaming: new Map([
+    [
+      'als',
+      ['bezeichnet', 'bezeichnen', 'bezeichnete', 'bekannt', 'definiert'],
+    ],
+    ['unter', ['versteht', 'verstanden']],
+    ['von', ['spricht', 'gesprochen']],
+    ['bei', ['handelt']],
+  ]),
+  definingVerbs: `bezeichnet, beschreibt, bedeutet, besagt, besteht aus,
+    bestehen aus, umfasst, misst, dient, dienen, entsteht, entstehen, gibt an,
+    liegt vor, untersucht, befasst sich, beschäftigt sich`,
+  clauseLinks: `und, aber, doch, denn`,
+  etymologyLeads: `lateinisch lat griechisch griech altgriechisch englisch engl
+    französisch plural singular`,
+  synonymLinks: `oder, auch, bzw., oder auch, kurz`,
   exampleLinks: `wie, zum beispiel, z. b., beispielsweise, etwa, insbesondere,
     vor allem, unter anderem, u. a., darunter, sowie, auch`,
   kindNouns: 'art form typ sorte beispiel begriff bezeichnung name',
@@ -43,7 +56,8 @@ export const CUES: Cues = {
     nun, jetzt, später, damals, wieder, erneut, wiederum, zum beispiel,
     beispielsweise, zweite, zweiten, schließlich, zunächst, noch, entsprechend,
     vielmehr, nämlich, dennoch, trotzdem, ferner, weiterhin, zusätzlich, ebenso,
-    so, inzwischen, zwischenzeitlich`,
+    so, inzwischen, zwischenzeitlich, dritte, dritten, beschriebene,
+    beschriebenen`,
   hedges: `könnte, könnten, vielleicht, wahrscheinlich, vermutlich, scheint, angenommen,
     wenn, sollte, würde, wäre, sei, seien, sagte, wichtig, wichtige, interessant,
     viele, einige, manche, oft, häufig, manchmal, kann, können`,
@@ -57,8 +71,8 @@ export const CUES: Cues = {
     gewann beschloss formul beschrieb bewies identifiz isolier entwarf patent
     komponier ausgeruf verkünd erklärt erließ trat`,
   topicLeads: `bei beim`,
-  documentParts: `abbildung abb tabelle tab kapitel abschnitt anhang gleichung formel
-    übung video folie`,
+  documentParts: `abbildung abb tabelle tab kapitel abschnitt anhang gleichung
+    übung folie`,
   skippedHeadings:
     /^(literatur(verzeichnis)?|quellen|einzelnachweise|anmerkungen|weblinks|siehe auch|(übungs)?aufgaben|übungen|fragen|danksagung|inhalt(sverzeichnis)?|stichwortverzeichnis|lernziele|vorwort)$/i,
   instructionVerbs: `beschreibe beschreiben erkläre erklären nenne nennen vergleiche

@@ -115,9 +115,9 @@ function resolveTag(tokens: Token[], index: number): Tag {
       return 'noun';
     }
   }
-  const opensPhrase = /determiner|preposition|adjective|number/.test(
-    previous.tag,
-  );
+  const opensPhrase =
+    /determiner|preposition|adjective|number/.test(previous.tag) ||
+    previous.word.role === 'namingParticiple';
   const canPrecedeNoun =
     precedesNoun ||
     (next.fixedTag === null &&
@@ -166,18 +166,21 @@ export const GRAMMAR: Grammar = {
     speaker: `ich mich mir mein meine du dich dir dein deine wir uns unser unsere
       unserem unseren unserer euch`,
     pronoun: 'es man sich etwas nichts jemand niemand einander alles',
+    namingParticiple: `sogenannte sogenannten sogenannter sogenanntes genannte
+      genannten genannter genanntes`,
     copula: 'ist sind war waren',
     auxiliary: `wird werden wurde wurden worden würde würden hat haben hatte
       hatten hätte sei seien wäre kann können konnte konnten könnte muss müssen
       musste mussten soll sollen sollte sollten darf dürfen will wollen wollte
       lässt habe könne könnten müsse werde gibt`,
-    adverb: `nicht auch nur noch schon sehr so dann dort hier heute jetzt nun oft immer
-      nie mehr weniger etwa fast ganz meist meistens bereits wieder also jedoch
-      daher deshalb dabei dadurch damit dazu dafür davon darauf daraus darin
-      danach daneben darüber darunter dagegen hingegen zudem außerdem ebenfalls
-      ebenso zunächst zuerst zuvor später erst sogar zwar allem allerdings
-      insbesondere besonders beispielsweise rund selbst zusammen somit
-      schließlich damals bald kaum eher gar anders`,
+    adverb: `nicht auch nur noch schon sehr so dann dort hier heute jetzt nun
+      oft immer nie mehr weniger etwa fast ganz meist meistens bereits wieder
+      also jedoch daher deshalb dabei dadurch damit dazu dafür davon darauf
+      daraus darin danach daneben darüber darunter dagegen hingegen zudem
+      außerdem ebenfalls ebenso zunächst zuerst zuvor später erst sogar zwar
+      allem allerdings insbesondere besonders beispielsweise rund selbst
+      zusammen somit schließlich damals bald kaum eher gar anders mittlerweile
+      andererseits inzwischen`,
   },
   modifierPosition: 'before',
   capitalizesNouns: true,
@@ -197,12 +200,12 @@ export const GRAMMAR: Grammar = {
   termLinks: '',
   nameParticles: 'von van de da di',
   descriptiveAdjectives: `allgemein ähnlich bekannt bestimmt bisherig damalig
-    eigen eigentlich einzeln entsprechend erst früh ganz genannt gering gesamt
-    gewiss gleich groß größer größt gut heutig hoh höher jeweilig klein kleiner
-    letzt meist möglich nächst neu notwendig sogenannt später speziell stark
-    typisch unterschiedlich ursprünglich verschieden weiter wesentlich wichtig
-    wichtigst zahlreich zusätzlich zweit dritt schwer schwach wenig einfach
-    normal verwendet gebildet betrachtet`,
+    eigen eigentlich einzeln entsprechend erst früh ganz gering gesamt gewiss
+    gleich groß größer größt gut heutig hoh höher jeweilig klein kleiner letzt
+    meist möglich nächst neu notwendig später speziell stark typisch
+    unterschiedlich ursprünglich verschieden weiter wesentlich wichtig wichtigst
+    zahlreich zusätzlich zweit dritt schwer schwach wenig einfach normal
+    verwendet gebildet betrachtet`,
   abbreviations: `abb abs allg art bd bspw bzw ca chr dr dt engl etc evtl franz geb gest
     ggf griech hl inkl jh kap lat mio mrd nr prof sog st tab usw vgl`,
   hasParticipleLikePast: false,

@@ -67,6 +67,7 @@ export const GRAMMAR: Grammar = {
     pronoun: `anyone anything everyone everything herself himself itself none
       nothing oneself ones others someone something themselves there what
       whatever`,
+    namingParticiple: `so-called`,
     copula: 'is are was were',
     auxiliary: `be been being can cannot could did do does had has have having
       may might must shall should will would don't doesn't didn't can't won't
@@ -100,8 +101,8 @@ export const GRAMMAR: Grammar = {
     necessary new next numerous old older original overall own particular
     possible powerful present previous proper recent related relevant remaining
     resulting same second separate significant similar single small smaller
-    smallest so-called special specialized specific subsequent substantial
-    sufficient third tiny true typical unique useful usual vast whole young`,
+    smallest special specialized specific subsequent substantial sufficient
+    third tiny true typical unique useful usual vast whole young`,
   abbreviations: `al approx ca capt cf ch co col corp dept dr e.g ed eds eq esp fig
     figs gen gov i.e inc jr lt ltd mr mrs ms mt no p pp prof rep rev sen sr st
     v vol vs`,

@@ -17,6 +17,7 @@ const MORPHOLOGY: SuffixMorphology = {
     [/ces$/, 'z'],
     [/anes$/, 'án'],
     [/eses$/, 'és'],
+    [/unes$/, 'ún'],
     [/([^aeiou])es$/, '$1'],
     [/ígenes$/, 'igen'],
   ],
@@ -64,6 +65,8 @@ export const GRAMMAR: Grammar = {
     speaker: `yo me mi mis tú te tu tus usted ustedes nos nosotros nuestro nuestra
       nuestros nuestras podemos hemos vamos tenemos sabemos vemos veremos vimos`,
     pronoun: 'se lo sí uno algo alguien nada nadie alguno ninguno',
+    namingParticiple: `llamado llamada llamados llamadas denominado denominada
+      denominados denominadas`,
     copula: 'es son era eran fue fueron',
     auxiliary: `ha han había habían hay hubo haya hayan habría sido ser siendo sea
       sean será serán sería está están estaba estaban estuvo puede pueden podía
@@ -104,9 +107,9 @@ export const GRAMMAR: Grammar = {
     disponible distinto distinta específico específica existente grande
     importante mayor menor mismo misma necesario necesaria nuevo nueva
     particular pequeño pequeña posible posterior presente principal propio
-    propia resultante siguiente similar suficiente típico típica llamado llamada
-    denominado denominada conocido conocida superior inferior original inicial
-    final real fijo fija total general relativo relativa`,
+    propia resultante siguiente similar suficiente típico típica conocido
+    conocida superior inferior original inicial final real fijo fija total
+    general relativo relativa`,
   abbreviations: `aprox art av cap cf d dr dra ed ee ej fig gral núm p pág págs prof
     s sr sra sta ud uds vol vs`,
   hasParticipleLikePast: false,

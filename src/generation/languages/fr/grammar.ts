@@ -69,16 +69,19 @@ export const GRAMMAR: Grammar = {
       "je j' me m' mon ma mes tu te t' ta tes nous notre nos vous votre vos",
     pronoun:
       "se s' ne n' on c' celui celle ceux celles chacun chacune rien quoi soi",
+    namingParticiple: `appelé appelée appelés appelées nommé nommée nommés
+      nommées dénommé dénommée`,
     copula: 'est sont était étaient fut furent',
     auxiliary: `a ont avait avaient eut eurent ait aura aurait auraient ayant été être
       étant soit soient sera seront serait peut peuvent pouvait pourrait put doit
       doivent devait dut faut va vont`,
-    adverb: `pas plus moins très déjà aussi ainsi alors ici là maintenant ensuite puis
-      toujours jamais presque encore bien mal même assez beaucoup peu trop tant
-      autant surtout souvent parfois donc cependant toutefois pourtant néanmoins
-      enfin environ près loin lors autour auprès grâce aujourd'hui tard tôt
-      plutôt non abord ailleurs désormais longtemps bientôt notamment quant
-      travers partir au-dessus au-delà davantage peut-être c'est-à-dire`,
+    adverb: `pas plus moins très déjà aussi ainsi alors ici là maintenant
+      ensuite puis toujours jamais presque encore bien mal même assez beaucoup
+      peu trop tant autant surtout souvent parfois donc cependant toutefois
+      pourtant néanmoins enfin environ près loin lors autour auprès grâce
+      aujourd'hui tard tôt plutôt non abord ailleurs désormais longtemps bientôt
+      notamment quant travers partir au-dessus au-delà davantage peut-être
+      c'est-à-dire aussitôt`,
   },
   modifierPosition: 'after',
   capitalizesNouns: false,
@@ -108,9 +111,8 @@ export const GRAMMAR: Grammar = {
     essentiel essentielle existant important importante majeur majeure
     nécessaire nouveau nouvelle particulier particulière possible précédent
     précédente précis présent principal principale propre récent récente
-    similaire spécifique suffisant suivant suivante supplémentaire appelé
-    appelée dit dite nommé nommée initial initiale final finale général
-    générale`,
+    similaire spécifique suffisant suivant suivante supplémentaire dit dite
+    initial initiale final finale général générale`,
   abbreviations:
     'apr art av cf chap dr éd env ex fig j m mgr mm mme p pp pr st vol',
   hasParticipleLikePast: false,
