@@ -10,6 +10,18 @@ const IRREGULAR_WHITESPACE = /[\s\x85]{2,}|[^\S ]|\x85/g;
 const TYPOGRAPHIC_HYPHENS = /[\u2010\u2011]/g;
 const LIGATURES = /[\ufb00-\ufb06]/g;
 
+/** Returns `text` in NFC with plain hyphens and expanded ligatures. */
+export function composeCharacters(text: string): string {
+  // `normalize` is a platform call on Hermes, so it runs only where needed.
+  if (!OUTSIDE_NFC_RANGE.test(text)) {
+    return text;
+  }
+  return text
+    .replace(TYPOGRAPHIC_HYPHENS, '-')
+    .replace(LIGATURES, ligature => ligature.normalize('NFKC'))
+    .normalize('NFC');
+}
+
 /**
  * Returns `text` in NFC with single spaces, plain hyphens, expanded ligatures
  * and no invisible characters. Leading and trailing spaces stay.
@@ -21,12 +33,5 @@ export function normalizeText(text: string): string {
   const visibleText = text
     .replace(INVISIBLE_CHARACTERS, '')
     .replace(IRREGULAR_WHITESPACE, ' ');
-  // `normalize` is a platform call on Hermes, so it runs only where needed.
-  if (!OUTSIDE_NFC_RANGE.test(visibleText)) {
-    return visibleText;
-  }
-  return visibleText
-    .replace(TYPOGRAPHIC_HYPHENS, '-')
-    .replace(LIGATURES, ligature => ligature.normalize('NFKC'))
-    .normalize('NFC');
+  return composeCharacters(visibleText);
 }

@@ -93,6 +93,16 @@ describe('hard wrapping', () => {
     },
   );
 
+  it('recognizes a preposition in NFD at a line end', async () => {
+    const lines = [
+      'Der Ätna ist seit langem ein großes Risiko für',
+      'Catania.',
+    ];
+    expect(await extractTexts(lines.join('\n').normalize('NFD'))).toEqual([
+      lines.join(' '),
+    ]);
+  });
+
   it('joins double-spaced lines', async () => {
     expect(await extractTexts(WRAPPED_LINES.join('\n\n'))).toEqual([PARAGRAPH]);
   });

@@ -4,7 +4,6 @@ import { MAX_BLOCK_LENGTH, TARGET_BLOCK_LENGTH } from '../text/blockLength';
 import { collectVocabulary } from '../text/collectVocabulary';
 import { chooseLineJoin, type Vocabulary } from '../text/dehyphenation';
 import {
-  endsMidPhrase,
   endsSentence,
   isNextDefinition,
   isSentenceContinued,

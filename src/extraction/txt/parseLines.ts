@@ -2,6 +2,7 @@ import { forEachInSlices } from '../../tasks/forEachInSlices';
 import type { TimeSlicer } from '../../tasks/TimeSlicer';
 import { isTitleLike } from '../text/lineBreaks';
 import { findListMarker, type ListMarker } from '../text/listMarker';
+import { composeCharacters } from '../text/normalizeText';
 
 /** A line that has content. */
 export interface TxtLine {
@@ -86,7 +87,8 @@ export async function parseLines(
 
   await forEachInSlices(rawLines, slicer, (rawLine, index) => {
     const previous: TxtLine | undefined = lines[lines.length - 1];
-    let text = rawLine.replace(COLOR_CODES, '').trim();
+    // Composed first, so that a line's length is its visible width.
+    let text = composeCharacters(rawLine.replace(COLOR_CODES, '').trim());
     const indent = rawLine.length - rawLine.trimStart().length;
     let isHeading = false;
 
