@@ -68,6 +68,7 @@ module.exports = {
   extends: ['@react-native', 'plugin:import/typescript'],
   plugins: ['import'],
   ignorePatterns: ['build/', 'coverage/', 'android/', 'ios/'],
+  settings: { 'import/ignore': ['node_modules'] },
   env: { es2022: true },
   rules: { 'react/react-in-jsx-scope': 'off' },
   overrides: [

@@ -57,6 +57,17 @@ export default defineConfig(({ mode }) => ({
   },
   server: { host: '127.0.0.1' },
   preview: { host: '127.0.0.1' },
+  build: {
+    outDir: '../build/preview',
+    emptyOutDir: true,
+    chunkSizeWarningLimit: Infinity,
+    rolldownOptions: {
+      // The libraries' 'use client' directives mean nothing here.
+      checks: { moduleLevelDirective: false, bundlerTimings: false },
+      input: `${import.meta.dirname}/app.html`,
+      moduleTypes: { '.js': 'jsx' },
+    },
+  },
   optimizeDeps: {
     rolldownOptions: {
       moduleTypes: { '.js': 'jsx' },

@@ -14,6 +14,8 @@ const LIBRARY_AGE_DAYS = 14;
 
 const ATTEMPTS: [daysAgo: number, quiz: NewQuiz, correctCount: number][] = [
   [13, ECONOMICS_QUIZ, 2],
+  [13, CELL_QUIZ, 3],
+  [13, CELL_QUIZ, 5],
   [11, CELL_QUIZ, 4],
   [11, CELL_QUIZ, 6],
   [10, REVOLUTION_QUIZ, 2],
@@ -55,12 +57,16 @@ export async function completeSeedAttempt(
   await repository.completeAttempt(attemptId);
 }
 
-/** Adds four quizzes and two weeks of study, unless a quiz already exists. */
+/**
+ * Adds four quizzes and two weeks of study, unless a quiz already exists.
+ * `mainQuiz` takes the place of `CELL_QUIZ`.
+ */
 export async function seedEmptyLibrary(
   services: Pick<
     DeviceServices,
     'openDatabase' | 'getCurrentTime' | 'createId' | 'locale'
   >,
+  mainQuiz: NewQuiz,
 ): Promise<void> {
   let clockDaysAgo = LIBRARY_AGE_DAYS;
   const repository = await openRepository({
@@ -75,7 +81,8 @@ export async function seedEmptyLibrary(
 
   const quizIds = new Map<NewQuiz, string>();
   for (const quiz of QUIZZES) {
-    quizIds.set(quiz, await repository.createQuiz(quiz));
+    const content = quiz === CELL_QUIZ ? mainQuiz : quiz;
+    quizIds.set(quiz, await repository.createQuiz(content));
   }
   for (const [daysAgo, quiz, correctCount] of ATTEMPTS) {
     clockDaysAgo = daysAgo;

@@ -1,9 +1,8 @@
 import type { Database } from 'sql.js';
-import type {
-  SqlDriver,
-  SqlExecutor,
-  SqlValue,
-} from '../../src/database/SqlDriver';
+import { createSerialDriver } from '../../src/database/createSerialDriver';
+import type { SqlDriver, SqlValue } from '../../src/database/SqlDriver';
+
+const TRANSACTION_STATEMENTS = ['BEGIN', 'COMMIT', 'ROLLBACK'];
 
 /** A SELECT, or a PRAGMA without an assignment. */
 const READ_ONLY_STATEMENT = /^\s*(SELECT\b|PRAGMA [^=]*$)/;
@@ -36,48 +35,24 @@ export function createSqlJsDriver(
   database: Database,
   onCommit?: () => Promise<void>,
 ): SqlDriver {
-  let queueTail: Promise<unknown> = Promise.resolve();
-  let hasWritten = false;
+  let isInTransaction = false;
+  let hasUnsavedWrite = false;
   database.run('PRAGMA foreign_keys = ON');
 
-  const executor: SqlExecutor = {
-    async execute(sql, parameters = []) {
-      hasWritten ||= !READ_ONLY_STATEMENT.test(sql);
-      return runStatement(database, sql, parameters);
-    },
-  };
-
-  function enqueueOperation<Result>(
-    operation: () => Promise<Result>,
-  ): Promise<Result> {
-    const completion = queueTail.then(async () => {
-      hasWritten = false;
-      const result = await operation();
-      if (hasWritten && onCommit) {
-        await onCommit();
+  return createSerialDriver({
+    async execute<Row>(sql: string, parameters: SqlValue[] = []) {
+      const rows = runStatement<Row>(database, sql, parameters);
+      if (TRANSACTION_STATEMENTS.includes(sql)) {
+        isInTransaction = sql === 'BEGIN';
+        hasUnsavedWrite &&= sql === 'COMMIT';
+      } else {
+        hasUnsavedWrite ||= !READ_ONLY_STATEMENT.test(sql);
       }
-      return result;
-    });
-    // The caller receives a rejection through `completion`.
-    queueTail = Promise.allSettled([completion]);
-    return completion;
-  }
-
-  return {
-    execute: (sql, parameters) =>
-      enqueueOperation(() => executor.execute(sql, parameters)),
-
-    runTransaction: operation =>
-      enqueueOperation(async () => {
-        database.run('BEGIN');
-        try {
-          const result = await operation(executor);
-          database.run('COMMIT');
-          return result;
-        } catch (error) {
-          database.run('ROLLBACK');
-          throw error;
-        }
-      }),
-  };
+      if (hasUnsavedWrite && !isInTransaction) {
+        hasUnsavedWrite = false;
+        await onCommit?.();
+      }
+      return rows;
+    },
+  });
 }

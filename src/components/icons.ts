@@ -19,7 +19,7 @@ export { default as FlameIcon } from 'lucide-react-native/icons/flame';
 export { default as InfoIcon } from 'lucide-react-native/icons/info';
 export { default as LanguagesIcon } from 'lucide-react-native/icons/languages';
 export { default as LayersIcon } from 'lucide-react-native/icons/layers';
-export { default as LibraryIcon } from 'lucide-react-native/icons/library';
+export { default as LibraryIcon } from 'lucide-react-native/icons/library-big';
 export { default as ListOrderedIcon } from 'lucide-react-native/icons/list-ordered';
 export { default as MinusIcon } from 'lucide-react-native/icons/minus';
 export { default as PencilIcon } from 'lucide-react-native/icons/pencil';

@@ -1,6 +1,6 @@
 import type { PaperSize } from '../services/DeviceServices';
 
-const PAGE_MARGIN_PT = 48;
+export const PAGE_MARGIN_PT = 48;
 const NAVY = '#1a1a2e';
 const GOLD = '#ffd700';
 const TEXT = '#1a1a1a';

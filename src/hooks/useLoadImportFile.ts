@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { createDefaultTitle } from '../domain/title';
 import type { TextExtractor } from '../extraction/TextExtractor';
+import { getFailureCause } from '../i18n/describeFileFailure';
 import type { LocalFile } from '../services/DeviceServices';
+import { logError } from '../services/logError';
 import { useServices } from '../services/ServicesContext';
 import {
   discardImportDraft,
@@ -26,6 +28,9 @@ async function inspectFile(
     const info = await textExtractor.inspectDocument(file, options);
     return { kind: 'document', info };
   } catch (error) {
+    if (getFailureCause(error) === 'unexpected') {
+      logError('inspectFile', error);
+    }
     return { kind: 'rejected', error };
   }
 }

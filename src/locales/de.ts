@@ -19,8 +19,8 @@ export const de: Translation = {
     percent: '{{value}}\u00A0%',
     ratio: '{{part}} / {{total}}',
     positionLabel: '{{position}} von {{total}}',
-    kilobytes: '{{value, number}} KB',
-    megabytes: '{{value, number}} MB',
+    kilobytes: '{{value, number}}\u00A0KB',
+    megabytes: '{{value, number}}\u00A0MB',
   },
   languages: {
     en: 'Englisch',
@@ -294,7 +294,7 @@ export const de: Translation = {
     name: 'Name',
     date: 'Datum',
     score: 'Punkte',
-    instructions: 'Kreise den Buchstaben der richtigen Antwort ein.',
+    instructions: 'Kreuze bei jeder Frage die richtige Antwort an.',
     answerKey: 'Lösungen',
   },
   backup: {

@@ -17,8 +17,8 @@ export const en = {
     percent: '{{value}}%',
     ratio: '{{part}} / {{total}}',
     positionLabel: '{{position}} of {{total}}',
-    kilobytes: '{{value, number}} KB',
-    megabytes: '{{value, number}} MB',
+    kilobytes: '{{value, number}}\u00A0KB',
+    megabytes: '{{value, number}}\u00A0MB',
   },
   languages: { en: 'English', es: 'Spanish', fr: 'French', de: 'German' },
   library: {
@@ -280,7 +280,7 @@ export const en = {
     name: 'Name',
     date: 'Date',
     score: 'Score',
-    instructions: 'Circle the letter of the correct answer.',
+    instructions: 'Mark the correct answer to each question.',
     answerKey: 'Answer key',
   },
   backup: {

@@ -19,8 +19,8 @@ export const es: Translation = {
     percent: '{{value}}\u00A0%',
     ratio: '{{part}} / {{total}}',
     positionLabel: '{{position}} de {{total}}',
-    kilobytes: '{{value, number}} KB',
-    megabytes: '{{value, number}} MB',
+    kilobytes: '{{value, number}}\u00A0KB',
+    megabytes: '{{value, number}}\u00A0MB',
   },
   languages: { en: 'inglés', es: 'español', fr: 'francés', de: 'alemán' },
   library: {
@@ -287,7 +287,7 @@ export const es: Translation = {
     name: 'Nombre',
     date: 'Fecha',
     score: 'Nota',
-    instructions: 'Rodea la letra de la respuesta correcta.',
+    instructions: 'Marca la respuesta correcta de cada pregunta.',
     answerKey: 'Soluciones',
   },
   backup: {

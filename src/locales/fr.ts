@@ -19,8 +19,8 @@ export const fr: Translation = {
     percent: '{{value}}\u00A0%',
     ratio: '{{part}} / {{total}}',
     positionLabel: '{{position}} sur {{total}}',
-    kilobytes: '{{value, number}} Ko',
-    megabytes: '{{value, number}} Mo',
+    kilobytes: '{{value, number}}\u00A0Ko',
+    megabytes: '{{value, number}}\u00A0Mo',
   },
   languages: { en: 'anglais', es: 'espagnol', fr: 'français', de: 'allemand' },
   library: {
@@ -292,7 +292,7 @@ export const fr: Translation = {
     name: 'Nom',
     date: 'Date',
     score: 'Note',
-    instructions: 'Entourez la lettre de la bonne réponse.',
+    instructions: 'Cochez la bonne réponse à chaque question.',
     answerKey: 'Corrigé',
   },
   backup: {

@@ -5,7 +5,7 @@ import type { ByteSource, TextExtractor } from '../extraction/TextExtractor';
 
 /** The app's temporary copy of a file that the learner chose. */
 export interface LocalFile extends ByteSource {
-  /** Null when the platform supplies no name, as with "Open with". */
+  /** Null when the platform supplies no name, as "Open with" may. */
   name: string | null;
   deleteCopy(): Promise<void>;
 }

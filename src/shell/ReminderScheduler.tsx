@@ -22,13 +22,15 @@ export function ReminderScheduler(): null {
     if (!reminderEnabled) {
       await reminders.cancelReminder();
     } else if (await reminders.hasPermission()) {
+      useReminderHintStore.setState({ isVisible: false });
       await reminders.scheduleReminder({
         firstTriggerAt: getNextReminderDate(reminderTime, getCurrentTime()),
         title: t('reminder.title'),
         body: t('reminder.body'),
         channelName: t('settings.reminder'),
       });
-    } else {
+    } else if (!useReminderHintStore.getState().isVisible) {
+      // Only once: a failed write restores the setting, which runs this again.
       updateSettings({ reminderEnabled: false });
       useReminderHintStore.setState({ isVisible: true });
       showToast('error', t('reminder.revoked'));

@@ -45,6 +45,7 @@ export const FONT = {
 
 export const TYPOGRAPHY = {
   display: { fontFamily: FONT.bold, fontSize: 32, lineHeight: 40 },
+  answer: { fontFamily: FONT.bold, fontSize: 28, lineHeight: 36 },
   title: { fontFamily: FONT.bold, fontSize: 24, lineHeight: 32 },
   heading: { fontFamily: FONT.semibold, fontSize: 20, lineHeight: 28 },
   stem: { fontFamily: FONT.semibold, fontSize: 20, lineHeight: 30 },

@@ -1,5 +1,11 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  BackHandler,
+  Keyboard,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -10,7 +16,7 @@ import { useTheme } from '../../theme/ThemeProvider';
 import { DURATION_MS, RADIUS, SIZE, SPACING } from '../../theme/tokens';
 
 const MAX_DIALOG_WIDTH = 400;
-const BACKDROP_OPACITY = 0.55;
+const BACKDROP_OPACITY = 0.65;
 
 /**
  * Renders the open dialog above `children` as a plain view. A native modal that
@@ -34,7 +40,18 @@ export function DialogHost({
   useEffect(() => {
     if (!isOpen) {
       Keyboard.dismiss();
+      return undefined;
     }
+    // Registered on opening, because Android calls the newest handler first and
+    // the modal's own handler is older than the navigator's.
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        dismissDialog();
+        return true;
+      },
+    );
+    return () => subscription.remove();
   }, [isOpen]);
 
   return (
@@ -52,9 +69,9 @@ export function DialogHost({
         animationOutTiming={durationMs}
         backdropTransitionInTiming={durationMs}
         backdropTransitionOutTiming={durationMs}
+        backdropColor={colors.backdrop}
         backdropOpacity={BACKDROP_OPACITY}
         onBackdropPress={dismissDialog}
-        onBackButtonPress={dismissDialog}
         style={[
           styles.modal,
           isSheet ? styles.sheetPlacement : styles.dialogPlacement,

@@ -18,7 +18,17 @@ export function FloatingTabBar({
   const { colors } = useTheme();
   const bottom = useBottomInset();
   return (
-    <View style={[styles.anchor, { bottom }]}>
+    <View style={[styles.anchor, { paddingBottom: bottom }]}>
+      {/* Hides the content that scrolls past the bar's lower edge. */}
+      <View
+        style={[
+          styles.mask,
+          {
+            height: bottom + SIZE.tabBar / 2,
+            backgroundColor: colors.backgroundBottom,
+          },
+        ]}
+      />
       <View
         role="tablist"
         style={[
@@ -69,11 +79,14 @@ export function FloatingTabBar({
 const styles = StyleSheet.create({
   anchor: {
     position: 'absolute',
-    left: SPACING.lg,
-    right: SPACING.lg,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: SPACING.lg,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  mask: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   bar: {
     width: '100%',
     maxWidth: SIZE.maxContentWidth,

@@ -46,7 +46,7 @@ export function Notice({
           {title}
         </AppText>
         <AppText variant="detail">{message}</AppText>
-        {children}
+        {children && <View style={styles.action}>{children}</View>}
       </View>
     </View>
   );
@@ -60,5 +60,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS.card,
   },
+  action: { marginTop: SPACING.sm },
   texts: { flex: 1, gap: SPACING.xs },
 });

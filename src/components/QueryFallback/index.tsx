@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useTabBarInset } from '../../hooks/useBottomInset';
 import { Button } from '../Button';
 import { CircleAlertIcon } from '../icons';
 import { ScrollArea } from '../ScrollArea';
@@ -21,7 +22,7 @@ export function QueryFallback({
   const { t } = useTranslation();
   const failedQueries = queries.filter(query => query.isError);
   return (
-    <ScrollArea>
+    <ScrollArea contentContainerStyle={{ paddingBottom: useTabBarInset() }}>
       {failedQueries.length === 0 ? (
         <Skeleton heights={skeletonHeights} />
       ) : (

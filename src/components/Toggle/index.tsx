@@ -12,6 +12,8 @@ const TRACK_WIDTH = 52;
 const THUMB_DIAMETER = 24;
 const TRACK_BORDER_WIDTH = 2;
 const TRACK_PADDING = 2;
+const OFF_THUMB_SCALE = 0.7;
+const TIMING = { duration: DURATION_MS.fast };
 const THUMB_TRAVEL =
   TRACK_WIDTH - THUMB_DIAMETER - 2 * (TRACK_BORDER_WIDTH + TRACK_PADDING);
 
@@ -25,11 +27,8 @@ export function Toggle({ label, isOn, onChange }: Props): ReactElement {
   const { colors } = useTheme();
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [
-      {
-        translateX: withTiming(isOn ? THUMB_TRAVEL : 0, {
-          duration: DURATION_MS.fast,
-        }),
-      },
+      { translateX: withTiming(isOn ? THUMB_TRAVEL : 0, TIMING) },
+      { scale: withTiming(isOn ? 1 : OFF_THUMB_SCALE, TIMING) },
     ],
   }));
   return (
@@ -44,15 +43,15 @@ export function Toggle({ label, isOn, onChange }: Props): ReactElement {
         style={[
           styles.track,
           {
-            backgroundColor: colors[isOn ? 'primary' : 'mutedSurface'],
-            borderColor: colors[isOn ? 'primary' : 'secondaryText'],
+            backgroundColor: colors[isOn ? 'primary' : 'surface'],
+            borderColor: colors[isOn ? 'primary' : 'controlOutline'],
           },
         ]}
       >
         <Animated.View
           style={[
             styles.thumb,
-            { backgroundColor: colors[isOn ? 'onPrimary' : 'secondaryText'] },
+            { backgroundColor: colors[isOn ? 'onPrimary' : 'controlOutline'] },
             thumbStyle,
           ]}
         />

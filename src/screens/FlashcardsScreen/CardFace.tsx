@@ -32,7 +32,7 @@ function BackContent({ question }: { question: Question }): ReactElement {
   return (
     <>
       <AppText
-        variant={answer.length > MAX_LARGE_ANSWER_LENGTH ? 'heading' : 'title'}
+        variant={answer.length > MAX_LARGE_ANSWER_LENGTH ? 'heading' : 'answer'}
         isCentered
       >
         {answer}

@@ -26,7 +26,7 @@ const PAN_ACTIVATION_DISTANCE = 10;
 const FLICK_PROJECTION_SECONDS = 0.1;
 const TILT_DEGREES_PER_POINT = 0.05;
 const EXIT_DISTANCE_IN_WINDOW_WIDTHS = 1.3;
-const MAX_CARD_HEIGHT = 640;
+const MAX_CARD_HEIGHT = 540;
 
 interface Props {
   question: Question;

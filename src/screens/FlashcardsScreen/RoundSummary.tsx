@@ -1,18 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Footer } from '../../components/Footer';
 import { IconButton } from '../../components/IconButton';
 import {
   CircleCheckIcon,
-  LayersIcon,
   RotateCcwIcon,
   Undo2Icon,
   ZapIcon,
 } from '../../components/icons';
 import { LevelUpBanner } from '../../components/LevelUpBanner';
+import { ProgressRing } from '../../components/ProgressRing';
 import { ScrollArea } from '../../components/ScrollArea';
 import { StatTile } from '../../components/StatTile';
 import { StatusMessage } from '../../components/StatusMessage';
@@ -23,7 +24,10 @@ import { getVisibleStreak } from '../../domain/streak';
 import { useProgress, useReviewStatus } from '../../hooks/queries/useReads';
 import { useToday } from '../../hooks/queries/useToday';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { SPACING } from '../../theme/tokens';
 import type { FlashcardRound } from './useFlashcardRound';
+
+const RING_DIAMETER = 156;
 
 interface Props {
   round: FlashcardRound;
@@ -59,10 +63,22 @@ export function RoundSummary({ round, onNextRound }: Props): ReactElement {
           />
         )}
       </TopBar>
-      <ScrollArea contentContainerStyle={styles.content}>
+      <ScrollArea>
         <StatusMessage
-          icon={againCount === 0 ? CircleCheckIcon : LayersIcon}
-          iconColor={againCount === 0 ? 'correct' : 'text'}
+          illustration={
+            <ProgressRing
+              diameter={RING_DIAMETER}
+              fraction={knownCount / round.deck.length}
+              label={t('flashcards.known')}
+            >
+              <AppText variant="title" isScaleCapped>
+                {t('common.ratio', {
+                  part: knownCount,
+                  total: round.deck.length,
+                })}
+              </AppText>
+            </ProgressRing>
+          }
           title={t(`flashcards.${outcome}Title`)}
           message={t(`flashcards.${outcome}Message`)}
         />
@@ -70,28 +86,30 @@ export function RoundSummary({ round, onNextRound }: Props): ReactElement {
           <LevelUpBanner totalXp={progress.totalXp} xpEarned={round.xpEarned} />
         )}
         <WrappingRow>
-          <StatTile
-            icon={CircleCheckIcon}
-            iconColor="correct"
-            value={String(knownCount)}
-            label={t('flashcards.known')}
-          />
-          <StatTile
-            icon={RotateCcwIcon}
-            iconColor="warning"
-            value={String(againCount)}
-            label={t('flashcards.reviewAgain')}
-          />
-        </WrappingRow>
-        <WrappingRow>
-          <StatTile
-            icon={ZapIcon}
-            value={t('result.xpGain', { value: round.xpEarned })}
-            label={t('result.xpEarned')}
-          />
-          {progress && (
-            <StreakTile dayCount={getVisibleStreak(progress, today)} />
-          )}
+          <View style={styles.column}>
+            <StatTile
+              icon={CircleCheckIcon}
+              iconColor="correct"
+              value={String(knownCount)}
+              label={t('flashcards.known')}
+            />
+            <StatTile
+              icon={ZapIcon}
+              value={t('result.xpGain', { value: round.xpEarned })}
+              label={t('result.xpEarned')}
+            />
+          </View>
+          <View style={styles.column}>
+            <StatTile
+              icon={RotateCcwIcon}
+              iconColor="warning"
+              value={String(againCount)}
+              label={t('flashcards.reviewAgain')}
+            />
+            {progress && (
+              <StreakTile dayCount={getVisibleStreak(progress, today)} />
+            )}
+          </View>
         </WrappingRow>
       </ScrollArea>
       <Footer>
@@ -119,5 +137,5 @@ export function RoundSummary({ round, onNextRound }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { justifyContent: 'center' },
+  column: { gap: SPACING.md },
 });

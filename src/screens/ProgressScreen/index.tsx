@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { AwardIcon, ChartColumnIcon } from '../../components/icons';
+import { LevelCard } from '../../components/LevelCard';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
 import { SectionLabel } from '../../components/SectionLabel';
@@ -23,7 +24,6 @@ import type { RootNavigation } from '../../navigation/routes';
 import { SPACING } from '../../theme/tokens';
 import { AttemptChart } from './AttemptChart';
 import { AttemptRow } from './AttemptRow';
-import { LevelCard } from './LevelCard';
 
 interface ContentProps {
   progress: Progress;

@@ -1,5 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState, type ReactElement } from 'react';
+import {
+  useDeferredValue,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { AppText } from '../../components/AppText';
@@ -50,6 +56,12 @@ export function QuestionForm({
   const { deleteQuestion } = useDeleteActions();
   const save = useWrite(repository => repository.saveQuestion(quiz.id, draft));
 
+  // Deferred, so that ranking the quiz's terms never delays a keystroke.
+  const deferredDraft = useDeferredValue(draft);
+  const suggestions = useMemo(
+    () => suggestChoices(deferredDraft, quiz.questions),
+    [deferredDraft, quiz.questions],
+  );
   const errors = validateQuestionDraft(draft);
   const visibleErrors = hasTriedSaving ? errors : null;
   const hasChanges = JSON.stringify(draft) !== JSON.stringify(initialDraft);
@@ -149,7 +161,7 @@ export function QuestionForm({
           <ChoiceFields
             choices={draft.choices}
             errors={visibleErrors}
-            suggestions={suggestChoices(draft, quiz.questions)}
+            suggestions={suggestions}
             onChange={choices => setDraft({ ...draft, choices })}
           />
         </Section>

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Footer } from '../../components/Footer';
 import { ZapIcon } from '../../components/icons';
+import { LevelCard } from '../../components/LevelCard';
 import { LevelUpBanner } from '../../components/LevelUpBanner';
 import { PressableSurface } from '../../components/PressableSurface';
 import {
@@ -34,11 +36,12 @@ export function ResultScreen({
   const missedCards = (useQuiz(quizId).data?.questions ?? [])
     .map((question, index) => ({ question, number: index + 1 }))
     .filter(card => missedQuestionIds.includes(card.question.id));
+  const isPerfect = missedQuestionIds.length === 0;
   const hasMissed = missedCards.length > 0;
 
   return (
     <Screen>
-      <ScrollArea>
+      <ScrollArea contentContainerStyle={isPerfect && styles.centered}>
         <ScoreSummary attempt={attempt} />
         <LevelUpBanner totalXp={progress.totalXp} xpEarned={attempt.xpEarned} />
         <WrappingRow>
@@ -49,6 +52,7 @@ export function ResultScreen({
           />
           <StreakTile dayCount={progress.currentStreak} />
         </WrappingRow>
+        {isPerfect && <LevelCard totalXp={progress.totalXp} />}
         {hasMissed && (
           <Section label={t('result.missed')}>
             {missedCards.map(card => (
@@ -96,3 +100,7 @@ export function ResultScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  centered: { justifyContent: 'center' },
+});

@@ -109,6 +109,7 @@ export function DataRows(): ReactElement {
         icon={RotateCcwIcon}
         title={t('settings.reset')}
         isDestructive
+        isBusy={reset.isPending}
         onPress={resetProgress}
       />
     </RowGroup>

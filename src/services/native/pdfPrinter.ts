@@ -1,14 +1,12 @@
 import { generatePDF } from 'react-native-html-to-pdf';
+import { PAGE_MARGIN_PT } from '../../export/worksheetStyle';
+import { createTaskQueue } from '../../tasks/createTaskQueue';
 import type { PaperSize } from '../DeviceServices';
-import { createTaskQueue } from './createTaskQueue';
 import { getFileSize } from './fileSystem';
 import { createExportName } from './temporaryFiles';
 
 /** Above Android's own 30 s, so that it is idle again before the next job. iOS has none. */
 const PRINT_TIMEOUT_MS = 35_000;
-
-/** Equal to the worksheet's `@page` margin. */
-const PAGE_MARGIN_PT = 48;
 
 /** Android rejects an overlapping job, and iOS drops the earlier promise. */
 const enqueueTask = createTaskQueue();

@@ -3,12 +3,8 @@ import {
   open,
   type NitroSQLiteConnection,
 } from 'react-native-nitro-sqlite';
-import type {
-  SqlDriver,
-  SqlExecutor,
-  SqlValue,
-} from '../../database/SqlDriver';
-import { createTaskQueue } from './createTaskQueue';
+import { createSerialDriver } from '../../database/createSerialDriver';
+import type { SqlDriver, SqlValue } from '../../database/SqlDriver';
 import { excludeFromBackup, getDocumentDirectory } from './fileSystem';
 
 /** A directory of its own, so that the backup exclusion covers the journal too. */
@@ -35,45 +31,18 @@ function openConnection(): NitroSQLiteConnection {
  * does not roll back when COMMIT fails.
  */
 function createDriver(connection: NitroSQLiteConnection): SqlDriver {
-  const enqueueTask = createTaskQueue();
-
-  async function execute<Row>(
-    sql: string,
-    parameters?: SqlValue[],
-  ): Promise<Row[]> {
-    const { rows } = await connection.executeAsync(sql, parameters);
-    return rows._array as Row[];
-  }
-
-  async function runTransaction<Result>(
-    operation: (transaction: SqlExecutor) => Promise<Result>,
-  ): Promise<Result> {
-    await execute('BEGIN');
-    try {
-      const result = await operation({ execute });
-      await execute('COMMIT');
-      return result;
-    } catch (error) {
-      // ROLLBACK fails if SQLite has already rolled back, as on a full disk.
-      await execute('ROLLBACK').catch(rollbackError =>
-        console.error('ROLLBACK failed', rollbackError),
-      );
-      throw error;
-    }
-  }
-
-  return {
-    execute: (sql, parameters) => enqueueTask(() => execute(sql, parameters)),
-    runTransaction: operation => enqueueTask(() => runTransaction(operation)),
-  };
+  return createSerialDriver({
+    async execute<Row>(sql: string, parameters?: SqlValue[]) {
+      const { rows } = await connection.executeAsync(sql, parameters);
+      return rows._array as Row[];
+    },
+  });
 }
 
 async function openDriver(): Promise<SqlDriver> {
   const connection = openConnection();
   try {
     await connection.executeAsync('PRAGMA foreign_keys = ON');
-    // Overwrites deleted text instead of leaving it in free pages.
-    await connection.executeAsync('PRAGMA secure_delete = ON');
     await excludeFromBackup(
       `${getDocumentDirectory()}/${DATABASE_LOCATION.location}`,
     );

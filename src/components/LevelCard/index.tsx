@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import { Circle } from '../../components/Circle';
-import { ProgressBar } from '../../components/ProgressBar';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { Circle } from '../Circle';
+import { ProgressBar } from '../ProgressBar';
 import {
   calculateLevel,
   calculateXpIntoLevel,
