@@ -14,6 +14,7 @@ import { flattenFormulas } from './flattenFormulas';
 import { findFootnoteLabel } from './footnotes';
 import { joinContinuations } from './joinParagraphs';
 import type { PageLayout, Paragraph } from './layoutTypes';
+import { LineJoiner } from './LineJoiner';
 import type { PageContent } from './PdfReader';
 import { removeDiagramLabels } from './removeDiagramLabels';
 import { removeOverprints } from './removeOverprints';
@@ -25,18 +26,22 @@ import { splitRegions } from './splitRegions';
 export class LayoutAnalyzer {
   private readonly slicer: TimeSlicer;
   private readonly pages: PageLayout[] = [];
-  private readonly context: BlockContext = {
-    style: new DocumentStyle(),
-    vocabulary: new Vocabulary(),
-    footnoteLabelsByPage: new Map(),
-  };
+  private readonly context: BlockContext;
 
   constructor(slicer: TimeSlicer) {
+    const vocabulary = new Vocabulary();
     this.slicer = slicer;
+    this.context = {
+      style: new DocumentStyle(),
+      vocabulary,
+      lineJoiner: new LineJoiner(vocabulary),
+      footnoteLabelsByPage: new Map(),
+    };
   }
 
   async addPage(content: PageContent, pageNumber: number): Promise<void> {
     for (const layer of createTextLayers(content)) {
+      await this.slicer.yieldIfExpired();
       repairBitmapFonts(layer.runs, content.type3FontNames);
       const runs = attachAccents(removeOverprints(layer.runs));
       alignInitials(runs);
@@ -46,6 +51,7 @@ export class LayoutAnalyzer {
       const page = { pageNumber, height: layer.height, segments };
       this.pages.push(page);
       this.context.style.addPage(page);
+      this.context.lineJoiner.addPage(page);
       this.context.vocabulary.addText(
         segments.map(segment => normalizeText(segment.text)).join(' '),
       );
@@ -87,9 +93,14 @@ export class LayoutAnalyzer {
     for (const page of this.pages) {
       const regions = splitRegions(runningTextFilter.getBodySegments(page));
       await this.slicer.yieldIfExpired();
-      for (const paragraph of removeDiagramLabels(
-        regions.flatMap(region => buildParagraphs(region, style)),
-      )) {
+      const pageParagraphs: Paragraph[] = [];
+      for (const region of regions) {
+        pageParagraphs.push(...buildParagraphs(region, style));
+        if (this.slicer.isSliceExpired()) {
+          await this.slicer.yieldToEventLoop();
+        }
+      }
+      for (const paragraph of removeDiagramLabels(pageParagraphs)) {
         paragraphs.push(paragraph);
         this.recordFootnoteLabel(paragraph);
       }

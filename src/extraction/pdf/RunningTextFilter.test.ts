@@ -46,6 +46,25 @@ it('removes the header and number of a page that is read alone', async () => {
   expect(await readTexts(page)).toEqual([SENTENCES[0]]);
 });
 
+it('removes a header of which only one half repeats', async () => {
+  const titles = ['Ice', 'Sand', 'Coral', 'Water', 'Wind', 'Rock'];
+  const pages = createPages(page => [
+    { text: 'Earth Science', y: 90 },
+    { text: titles[page - 1], x: 480, y: 90 },
+  ]);
+  expect(await readTexts(...pages)).toEqual(SENTENCES);
+});
+
+it('keeps a table row with a number at the top of a page', async () => {
+  const lines = [
+    { text: 'Nile', y: 80 },
+    { text: '6650', x: 300, y: 80 },
+    { text: 'Amazon', y: 110 },
+    { text: '6400', x: 300, y: 110 },
+  ];
+  expect(await readTexts(lines)).toEqual(['Nile', '6650', 'Amazon', '6400']);
+});
+
 it('keeps a title that the header repeats', async () => {
   const pages = createPages(() => [{ text: 'Earth Science', y: 40, size: 8 }]);
   pages[0].push({ text: 'Earth Science', y: 100, size: 20 });

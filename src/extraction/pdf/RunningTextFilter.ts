@@ -1,8 +1,13 @@
 import { addCount } from './collections';
 import type { DocumentStyle } from './DocumentStyle';
-import { groupIntoRows } from './geometry';
+import { groupIntoRows, isSameFontSize } from './geometry';
 import type { PageLayout, TextLine } from './layoutTypes';
-import { endsSentence, maskDigits, startsLowercase } from './textCues';
+import {
+  containsWord,
+  endsSentence,
+  maskDigits,
+  startsLowercase,
+} from './textCues';
 
 // Shares of the page's height.
 const MARGIN_DEPTH = 0.17;
@@ -14,6 +19,8 @@ const MIN_BODY_DISTANCE = 1.45;
 const SMALL_FONT_RATIO = 0.95;
 const LARGE_FONT_RATIO = 1.1;
 const MIN_WRAPPED_LINE_LENGTH = 55;
+const MAX_SHORT_CELL_LENGTH = 12;
+const MAX_HEADER_SEGMENT_COUNT = 3;
 const MIN_REPEAT_COUNT = 3;
 /** Odd and even pages may each have their own header. */
 const MIN_PAGE_SHARE = 0.3;
@@ -35,6 +42,21 @@ interface MarginRow {
   isInOuterMargin: boolean;
   /** A wide gap lies between the row, or the rows next to it, and the body. */
   isDetached: boolean;
+}
+
+/** A table row that ends in a number looks like a header with a page number. */
+function areTableRows(row: TextLine[], neighbour: TextLine[]): boolean {
+  return (
+    row.length > 1 &&
+    row.length === neighbour.length &&
+    neighbour.some(({ text }) => text.length <= MAX_SHORT_CELL_LENGTH) &&
+    row.every(
+      (cell, index) =>
+        isSameFontSize(cell.fontSize, neighbour[index].fontSize) &&
+        cell.left < neighbour[index].right &&
+        neighbour[index].left < cell.right,
+    )
+  );
 }
 
 /** Finds running headers, footers and page numbers by comparing pages. */
@@ -68,7 +90,10 @@ export class RunningTextFilter {
     for (const [outerRow] of [...this.marginsByPage.values()].flat()) {
       if (outerRow) {
         addCount(this.baselineCounts, outerRow.baselineKey);
-        if (this.isSetApart(outerRow) && this.isRepeated(outerRow, 0)) {
+        const hasRepeatedTitle = this.findRepeated(outerRow, 0).some(
+          ({ text }) => containsWord(text),
+        );
+        if (this.isSetApart(outerRow) && hasRepeatedTitle) {
           addCount(this.runningBaselineCounts, outerRow.baselineKey);
         }
       }
@@ -81,7 +106,8 @@ export class RunningTextFilter {
     for (const rows of this.marginsByPage.get(page) ?? []) {
       for (const [index, row] of rows.entries()) {
         const isRunningText =
-          this.isRepeated(row, MIN_PAGE_SHARE) ||
+          this.findRepeated(row, MIN_PAGE_SHARE).length ===
+            row.segments.length ||
           (index === 0 && this.isRunning(row));
         if (!isRunningText) {
           break;
@@ -102,11 +128,14 @@ export class RunningTextFilter {
     const marginRows = rows
       .slice(0, MAX_MARGIN_ROW_COUNT)
       .filter(row => getDepth(row) < MARGIN_DEPTH * pageHeight);
-    const proseIndex = marginRows.findIndex((row, index) =>
-      this.isWrappedBodyText(row, rows[index + 1]),
+    const bodyIndex = marginRows.findIndex(
+      (row, index) =>
+        index + 1 < rows.length &&
+        (this.isWrappedBodyText(row[0], rows[index + 1][0]) ||
+          areTableRows(row, rows[index + 1])),
     );
     const lastDetachedIndex = marginRows
-      .slice(0, proseIndex === -1 ? undefined : proseIndex)
+      .slice(0, bodyIndex === -1 ? undefined : bodyIndex)
       .findLastIndex(
         (row, index) =>
           index + 1 === rows.length ||
@@ -126,15 +155,9 @@ export class RunningTextFilter {
     }));
   }
 
-  /** Whether two neighbouring rows are lines of one paragraph of body text. */
-  private isWrappedBodyText(
-    [line]: TextLine[],
-    neighbours?: TextLine[],
-  ): boolean {
-    if (!neighbours) {
-      return false;
-    }
-    const [upper, lower] = [line, neighbours[0]].sort(
+  /** Whether two neighbouring lines belong to one paragraph of body text. */
+  private isWrappedBodyText(line: TextLine, neighbour: TextLine): boolean {
+    const [upper, lower] = [line, neighbour].sort(
       (a, b) => a.baseline - b.baseline,
     );
     return (
@@ -158,7 +181,8 @@ export class RunningTextFilter {
     return row.isDetached || this.isSmall(row);
   }
 
-  private isRepeated(row: MarginRow, minPageShare: number): boolean {
+  /** Returns the segments that recur on at least `minPageShare` of the pages. */
+  private findRepeated(row: MarginRow, minPageShare: number): TextLine[] {
     const pageCount = this.marginsByPage.size;
     const isShortDocument = pageCount < 2 * MIN_REPEAT_COUNT;
     const minCount = this.isLarge(row)
@@ -167,7 +191,9 @@ export class RunningTextFilter {
           isShortDocument ? 2 : MIN_REPEAT_COUNT,
           minPageShare * pageCount,
         );
-    return row.keys.every(key => (this.textCounts.get(key) ?? 0) >= minCount);
+    return row.segments.filter(
+      (_, index) => (this.textCounts.get(row.keys[index]) ?? 0) >= minCount,
+    );
   }
 
   /** Judges an outermost row whose text changes, or whose page stands alone. */
@@ -189,7 +215,7 @@ export class RunningTextFilter {
     );
     return (
       row.isDetached &&
-      ((hasPageNumber && texts.length <= 3) ||
+      ((hasPageNumber && texts.length <= MAX_HEADER_SEGMENT_COUNT) ||
         (row.isInOuterMargin && (this.isSmall(row) || !isProse)))
     );
   }

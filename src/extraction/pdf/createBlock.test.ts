@@ -33,6 +33,18 @@ describe('a hyphen at the end of a line', () => {
   });
 });
 
+it('keeps every line-end hyphen in a long document that splits no words', async () => {
+  const filler = stackLines(
+    Array(35).fill('Rivers carry sand down to the sea.'),
+  );
+  const lines = stackLines([
+    'The cytoplasm of a cell is a jelly-',
+    'like fluid.',
+  ]);
+  const texts = await readTexts(filler, filler, lines);
+  expect(texts.at(-1)).toBe('The cytoplasm of a cell is a jelly-like fluid.');
+});
+
 it('expands ligatures', async () => {
   expect(await readLine('The ﬁrst ﬂood came.')).toBe('The first flood came.');
 });
@@ -91,6 +103,7 @@ describe('scripts', () => {
       ['A litre is 10', raise('3'), ' cm', raise('3'), '.'],
       'A litre is 10³ cm³.',
     ],
+    [['Oxygen is O', lower('2(g)'), '.'], 'Oxygen is O₂(g).'],
     [['Dating uses ', raise('14'), 'C atoms.'], 'Dating uses ¹⁴C atoms.'],
     [
       [

@@ -1,17 +1,19 @@
 import type { TextBlock } from '../../domain/textBlock';
 import { buildBlock, removeRunPrefix, type TextRun } from '../text/buildBlock';
 import { convertToScript } from '../text/convertToScript';
-import { chooseLineJoin, type Vocabulary } from '../text/dehyphenation';
-import { normalizeText } from '../text/normalizeText';
-import { addCount, getLast } from './collections';
+import type { Vocabulary } from '../text/dehyphenation';
+
+import { addCount } from './collections';
 import { SLANTED_LETTERS, type DocumentStyle } from './DocumentStyle';
 import { findFootnoteLabel, isReferenceMark } from './footnotes';
 import type { LineSpan, Paragraph, TextLine } from './layoutTypes';
+import type { LineJoiner } from './LineJoiner';
 import { restoreLigatures } from './restoreLigatures';
 
 export interface BlockContext {
   style: DocumentStyle;
   vocabulary: Vocabulary;
+  lineJoiner: LineJoiner;
   footnoteLabelsByPage: Map<number, Set<string>>;
 }
 
@@ -85,7 +87,10 @@ function convertSpan(
       return '°';
     }
   }
-  return convertToScript(text, script);
+  // The count in O₂(g) is lowered even if Unicode cannot lower what follows it.
+  const parts =
+    script === 'subscript' ? text.split(/^(\d+)(?=[(a-z])/) : [text];
+  return parts.map(part => convertToScript(part, script)).join('');
 }
 
 function createRuns(
@@ -112,17 +117,10 @@ function getRunText(runs: readonly TextRun[]): string {
 function endLine(
   runs: TextRun[],
   nextRuns: readonly TextRun[],
-  vocabulary: Vocabulary,
+  lineJoiner: LineJoiner,
 ): void {
-  const lastRun = getLast(runs);
-  const text = getRunText(runs);
-  const join = /[-\u00ad\u2010\u2011–—/]/.test(lastRun.text.slice(-1))
-    ? chooseLineJoin(
-        normalizeText(text.slice(0, -1)) + text.slice(-1),
-        normalizeText(getRunText(nextRuns)),
-        vocabulary,
-      )
-    : 'space';
+  const lastRun = runs.findLast(run => run.text !== '') ?? runs[0];
+  const join = lineJoiner.chooseJoin(getRunText(runs), getRunText(nextRuns));
   if (join === 'space') {
     lastRun.text += ' ';
   } else if (join === 'remove-hyphen') {
@@ -140,7 +138,7 @@ export function createBlock(
   const plainFont = findPlainFont(lines, context.style);
   const runsByLine = lines.map(line => createRuns(line, plainFont, context));
   for (let index = 1; index < lines.length; index++) {
-    endLine(runsByLine[index - 1], runsByLine[index], context.vocabulary);
+    endLine(runsByLine[index - 1], runsByLine[index], context.lineJoiner);
   }
   const runs = runsByLine.flat();
   const block = buildBlock(

@@ -196,6 +196,13 @@ describe('a scan', () => {
   });
 });
 
+it('does not take a short note for a scan', async () => {
+  const { blocks } = await extractBytes(
+    await createPdf([stackLines([SENTENCES[0]])]),
+  );
+  expect(blocks).toHaveLength(1);
+});
+
 describe('a damaged file', () => {
   const PARAMETERS = { seed: 20270110, numRuns: 150 };
 

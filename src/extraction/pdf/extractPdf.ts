@@ -34,19 +34,18 @@ export async function countPdfPages(
   }
 }
 
-/** Reads the pages of `options.pageRange`, cut off at the document's end. */
-export async function extractPdf(
+/** Passes the pages of `pageRange`, cut off at the last page, to `analyzer`. */
+async function readPages(
   source: ByteSource,
   { pageRange, slicer, onProgress }: ExtractionOptions,
-): Promise<{ blocks: TextBlock[]; pageCount: number }> {
+  analyzer: LayoutAnalyzer,
+): Promise<{ pageCount: number; readPageCount: number }> {
   const reader = await PdfReader.open(source, slicer);
   try {
     const pageCount = await countPagesWithinLimit(reader);
     const last = Math.min(pageRange?.last ?? pageCount, pageCount);
     const first = Math.max(1, Math.min(pageRange?.first ?? 1, last));
-    const rangeLength = last - first + 1;
-
-    const analyzer = new LayoutAnalyzer(slicer);
+    const readPageCount = last - first + 1;
     let textLength = 0;
     for (let pageNumber = first; pageNumber <= last; pageNumber++) {
       const content = await reader.readPage(pageNumber);
@@ -54,21 +53,33 @@ export async function extractPdf(
       assertMaxTextLength(textLength);
       await analyzer.addPage(content, pageNumber);
       onProgress(
-        (READING_PROGRESS_SHARE * (pageNumber - first + 1)) / rangeLength,
+        (READING_PROGRESS_SHARE * (pageNumber - first + 1)) / readPageCount,
       );
       await slicer.yieldIfExpired();
     }
-
-    const blocks = await analyzer.createBlocks();
-    if (!hasTextLayer(blocks, rangeLength)) {
-      throw new ImportError(
-        'no-text-layer',
-        `Pages ${first}..${last} have no text besides stamps and page numbers`,
-      );
-    }
-    onProgress(1);
-    return { blocks, pageCount };
+    return { pageCount, readPageCount };
   } finally {
     await reader.close();
   }
+}
+
+export async function extractPdf(
+  source: ByteSource,
+  options: ExtractionOptions,
+): Promise<{ blocks: TextBlock[]; pageCount: number }> {
+  const analyzer = new LayoutAnalyzer(options.slicer);
+  const { pageCount, readPageCount } = await readPages(
+    source,
+    options,
+    analyzer,
+  );
+  const blocks = await analyzer.createBlocks();
+  if (!hasTextLayer(blocks, readPageCount)) {
+    throw new ImportError(
+      'no-text-layer',
+      `No text besides stamps and page numbers, with readPageCount ${readPageCount}`,
+    );
+  }
+  options.onProgress(1);
+  return { blocks, pageCount };
 }

@@ -1,6 +1,6 @@
 import type { TextBlock } from '../../domain/textBlock';
 import { MIN_TEXT_LENGTH } from '../limits';
-import { addCount } from './collections';
+
 import { containsWord, endsSentence, maskDigits } from './textCues';
 
 const MIN_SENTENCE_WORD_COUNT = 6;
@@ -19,19 +19,25 @@ export function hasTextLayer(
   blocks: readonly TextBlock[],
   pageCount: number,
 ): boolean {
-  const textCounts = new Map<string, number>();
-  let distinctLength = 0;
+  const firstPageByText = new Map<string, number | null>();
+  const repeatedTexts = new Set<string>();
+  let originalLength = 0;
   for (const block of blocks) {
     const text = maskDigits(block.text);
-    distinctLength += textCounts.has(text) ? 0 : text.length;
-    addCount(textCounts, text);
-    if (distinctLength >= MIN_TEXT_LENGTH) {
+    const firstPage = firstPageByText.get(text) ?? block.page;
+    firstPageByText.set(text, firstPage);
+    if (firstPage === block.page) {
+      originalLength += text.length;
+    } else {
+      repeatedTexts.add(text);
+    }
+    if (originalLength >= MIN_TEXT_LENGTH) {
       return true;
     }
   }
   // What remains is either a scan or a document that is merely too short.
   const uniqueBlocks = blocks.filter(
-    ({ text }) => containsWord(text) && textCounts.get(maskDigits(text)) === 1,
+    ({ text }) => containsWord(text) && !repeatedTexts.has(maskDigits(text)),
   );
   const textPageCount = new Set(uniqueBlocks.map(block => block.page)).size;
   return pageCount === 1

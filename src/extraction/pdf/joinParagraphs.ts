@@ -16,6 +16,8 @@ import {
 const MAX_PAGE_DISTANCE = 2;
 /** Bounds the search among the cells and labels of tables and figures. */
 const MAX_SKIPPED_COUNT = 200;
+/** A block is built in one step, which must fit in a time slice. */
+const MAX_LINE_COUNT = 300;
 const MIN_LINE_LENGTH = 20;
 const MIN_LONE_LINE_LENGTH = 40;
 
@@ -102,6 +104,10 @@ function looksLikeContinuation(
   );
 }
 
+/**
+ * The first body text after `paragraph` is the usual continuation. A later
+ * region of the page wins if it starts in lowercase, as it does past a sidebar.
+ */
 function findContinuation(
   paragraph: Paragraph,
   followers: readonly Paragraph[],
@@ -164,7 +170,11 @@ export function joinContinuations(
 ): void {
   const paragraph = paragraphs[index];
   let searchStart = index + 1;
-  while (isCutOff(paragraph) && !isHeading(paragraph, style)) {
+  while (
+    paragraph.lines.length < MAX_LINE_COUNT &&
+    isCutOff(paragraph) &&
+    !isHeading(paragraph, style)
+  ) {
     const continuation = findContinuation(
       paragraph,
       paragraphs.slice(searchStart, searchStart + MAX_SKIPPED_COUNT),
