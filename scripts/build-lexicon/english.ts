@@ -3,6 +3,7 @@ import {
   createEntry,
   type WordEntry,
 } from '../../src/generation/lexicon/wordEntry';
+import { createCategoryPropagator } from './categories';
 import { requireSource, toCommonness } from './sources';
 import type { WordNet } from './wordNet';
 import type { WordVectors } from './wordVectors';
@@ -10,7 +11,7 @@ import type { WordVectors } from './wordVectors';
 const MAX_WORD_RANK = 110000;
 const MAX_CONCEPT_RANK = 90000;
 const MAX_COLLOCATION_WORD_RANK = 50000;
-const MAX_SENSE_COUNT = 3;
+const MAX_SENSE_COUNT = 2;
 /** A class with less than this share of a word's weight is left out. */
 const MIN_CLASS_SHARE = 0.02;
 /** Animals, artefacts, food and plants: many collocations, seldom studied. */
@@ -40,6 +41,34 @@ function applyRules(word: string, rules: SuffixRule[]): string[] {
     .map(([suffix, replacement]) => word.replace(suffix, replacement));
 }
 
+/** Undefined unless `word` is more likely a plural than a noun of its own. */
+function findSingular(
+  word: string,
+  exception: string | undefined,
+  wordNet: WordNet,
+): string | undefined {
+  const getWeight = (lemma: string): number =>
+    wordNet.classWeights.get(lemma)?.n ?? 0;
+  const [synset] = wordNet.nounSynsets.get(word) ?? [];
+  const latinSingular = [exception ?? '', word.replace(/ia$/, 'ium')].find(
+    lemma =>
+      lemma !== word &&
+      /a$/.test(word) &&
+      !/^(data|media)$/.test(word) &&
+      getWeight(lemma) > 0 &&
+      (lemma === exception || synset?.words.includes(lemma)),
+  );
+  return (
+    latinSingular ??
+    [exception ?? '', ...applyRules(word, S_RULES)].find(
+      lemma =>
+        lemma !== word &&
+        getWeight(lemma) > 0 &&
+        getWeight(lemma) >= getWeight(word) / 2,
+    )
+  );
+}
+
 export function buildEnglishWords(
   wordNet: WordNet,
   vectors: WordVectors,
@@ -57,12 +86,7 @@ export function buildEnglishWords(
       continue;
     }
     const sStems = applyRules(word, S_RULES);
-    const singular = [wnNounExceptions[word], ...sStems].find(
-      lemma =>
-        lemma !== word &&
-        getWeight(lemma, 'n') >= getWeight(word, 'n') / 2 &&
-        getWeight(lemma, 'n') > 0,
-    );
+    const singular = findSingular(word, wnNounExceptions[word], wordNet);
     const isPlural = singular !== undefined && !/(ics|ss)$/.test(word);
     const irregularVerb = /(s|ing)$/.test(word) ? '' : wnVerbExceptions[word];
     const pastStems = applyRules(word, createStemRules('ed'));
@@ -105,6 +129,7 @@ export function buildEnglishConcepts(
   wordNet: WordNet,
   vectors: WordVectors,
 ): Map<string, string> {
+  const findCategory = createCategoryPropagator(wordNet);
   const concepts = new Map<string, string>();
   const lemmas = [...wordNet.nounSynsets.keys()]
     .filter(lemma => /^[a-z]{3,}( [a-z]+){0,2}$/.test(lemma))
@@ -127,7 +152,14 @@ export function buildEnglishConcepts(
       .slice(0, isCollocation ? 1 : MAX_SENSE_COUNT);
     if (synsets.length > 0) {
       const senses = synsets.map(synset => wordNet.describeSense(synset));
-      concepts.set(lemma, encodeConcept(senses, vectors.getComponents(lemma)));
+      concepts.set(
+        lemma,
+        encodeConcept(
+          senses,
+          vectors.getComponents(lemma),
+          findCategory(lemma),
+        ),
+      );
     }
   }
   return concepts;

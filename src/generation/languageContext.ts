@@ -26,6 +26,7 @@ const PHRASE_LISTS = [
 
 const WORD_LISTS = [
   'etymologyLeads',
+  'connectives',
   'kindNouns',
   'negations',
   'distinctions',

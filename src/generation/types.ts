@@ -70,8 +70,8 @@ export interface Sentence {
   /** `aside` is a caption or exercise: evidence about terms, never a stem. */
   kind: 'prose' | 'note' | 'heading' | 'aside';
   isParagraphStart: boolean;
-  /** True when it followed an opener such as "However," or another clause. */
-  hasLostOpener: boolean;
+  /** True when a connective such as "however" or a first clause was cut. */
+  hasLostLink: boolean;
   /** Lowercase. */
   emphasizedTexts: string[];
 }

@@ -74,6 +74,8 @@ export interface Cues {
   kindNouns: WordList;
   /** Openers that can be cut without changing the fact: "however". */
   removableOpeners: PhraseList;
+  /** The same, for adverbs inside a sentence. */
+  connectives: WordList;
   /** Openers that continue an earlier sentence. */
   dependentOpeners: PhraseList;
   /** Phrases that need an earlier sentence, wherever they stand. */

@@ -80,14 +80,25 @@ export class Vocabulary {
 
   private analyzeWord(text: string): Word {
     const lower = toLower(text);
+    const isCapitalized = UPPERCASE_START.test(text);
     // "US" and "WHO" are not function words.
     const isAcronym = /^[A-Z]{2,3}$/.test(text);
     const role = isAcronym ? null : this.roles.get(lower) ?? null;
     const fixedTag = role ? TAG_BY_ROLE[role] : getSymbolTag(text);
     const known =
       fixedTag || isAcronym ? createEntry('', lower) : this.lookUpEntry(lower);
+    // "Unterschalen" is a noun, although the dictionary knows only the verb.
+    const isConverted =
+      this.language.grammar.capitalizesNouns &&
+      isCapitalized &&
+      known?.classes === 'v';
+    const converted = isConverted
+      ? this.language.grammar.guessEntry(lower, this.lookUpEntry)
+      : null;
     const entry =
-      known ?? this.language.grammar.guessEntry(lower, this.lookUpEntry);
+      converted?.classes === 'n'
+        ? { ...converted, classes: 'vn' }
+        : known ?? this.language.grammar.guessEntry(lower, this.lookUpEntry);
     return {
       classes: entry.classes,
       lemma: entry.lemma,
@@ -98,7 +109,7 @@ export class Vocabulary {
       lower,
       role,
       fixedTag,
-      isCapitalized: UPPERCASE_START.test(text),
+      isCapitalized,
       isInDictionary:
         !isAcronym &&
         (known !== null ||

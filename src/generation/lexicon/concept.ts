@@ -1,3 +1,4 @@
+import type { Category } from '../categories/types';
 import { hashString } from './bucketTable';
 
 /** The position of one WordNet noun sense. The ids are short hashes. */
@@ -16,6 +17,8 @@ export interface Concept {
   senses: Sense[];
   /** Unit length; empty when the noun has no vector. */
   vector: number[];
+  /** The category that its neighbours in WordNet have. */
+  category: Category | null;
 }
 
 const DIGITS =
@@ -33,7 +36,11 @@ export function createSynsetId(synsetKey: string): string {
 }
 
 /** `components` must be standardised, and a multiple of three in number. */
-export function encodeConcept(senses: Sense[], components: number[]): string {
+export function encodeConcept(
+  senses: Sense[],
+  components: number[],
+  category: Category | null,
+): string {
   const encodedSenses = senses.map(
     ({ domain, family, grandparent, parent, synset }) =>
       DIGITS[domain] + family + grandparent + parent + synset,
@@ -46,7 +53,9 @@ export function encodeConcept(senses: Sense[], components: number[]): string {
     const [low, middle, high] = levels.slice(index, index + 3);
     encodedVector += DIGITS[low + 4 * middle + 16 * high];
   }
-  return `${encodedSenses.join('')} ${encodedVector}`.trimEnd();
+  return `${encodedSenses.join('')} ${encodedVector} ${
+    category ?? ''
+  }`.trimEnd();
 }
 
 export function normalizeVector(vector: number[]): number[] {
@@ -63,7 +72,7 @@ export function calculateDotProduct(left: number[], right: number[]): number {
 }
 
 export function decodeConcept(value: string): Concept {
-  const [encodedSenses, encodedVector = ''] = value.split(' ');
+  const [encodedSenses, encodedVector = '', category] = value.split(' ');
   const senses: Sense[] = [];
   for (let start = 0; start < encodedSenses.length; start += SENSE_LENGTH) {
     senses.push({
@@ -81,5 +90,9 @@ export function decodeConcept(value: string): Concept {
       components.push(LEVELS[Math.floor(digit / multiplier) % 4]);
     }
   }
-  return { senses, vector: normalizeVector(components) };
+  return {
+    senses,
+    vector: normalizeVector(components),
+    category: (category as Category | undefined) ?? null,
+  };
 }

@@ -55,7 +55,12 @@ export async function buildCandidates(
           mention,
           score:
             getSentenceScore(mention.sentence) +
-            scoreBlank(mention, sentences.length, context),
+            scoreBlank(
+              mention,
+              sentences.length,
+              context,
+              mentionsBySentence[mention.sentence.index],
+            ),
         }))
         .filter(({ score }) => score >= MIN_STEM_SCORE);
       const siblings =

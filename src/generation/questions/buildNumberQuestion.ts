@@ -8,15 +8,15 @@ import { selectNumberDistractors } from './numberDistractors';
 import { isInBrackets, measureClues, reportsEvent } from './scoreBlank';
 
 const WEIGHTS = {
-  year: 1.3,
+  year: 1.45,
   datedEvent: 0.5,
   decade: -0.7,
   /** A recent year without an event usually dates a statistic. */
-  undatedState: -0.25,
-  overlyPrecise: -0.35,
-  quantity: 1.25,
+  undatedState: -0.45,
+  overlyPrecise: -0.5,
+  quantity: 1.35,
   sentence: 1.2,
-  clues: 0.5,
+  clues: 0.55,
   /** The importance of the best term in the sentence. */
   topic: 0.35,
   namedSubject: 0.2,

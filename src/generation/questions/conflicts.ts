@@ -44,7 +44,9 @@ function arePersonVariants(left: Term, right: Term): boolean {
     left.person !== null &&
     left.key[0] === right.key[0] &&
     !/ [ivx]+$/.test(left.key) &&
-    getSurnameStart(left) === getSurnameStart(right)
+    (getSurnameStart(left) === getSurnameStart(right) ||
+      right.key.includes(getLastWord(left)) ||
+      left.key.includes(getLastWord(right)))
   );
 }
 

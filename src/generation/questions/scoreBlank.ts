@@ -15,40 +15,44 @@ import type { Mention, Sentence, Term, TokenRange } from '../types';
 const WEIGHTS = {
   label: 0.5,
   naming: 0.6,
-  definedSubject: 0.6,
+  definedSubject: 0.65,
   complement: 0.36,
   apposition: 0.3,
   topic: 0.27,
   concept: 0.1,
   definedName: -0.15,
   restrictiveClause: 0.1,
-  personName: -0.1,
+  personName: -0.2,
   /** A person who is not the one acting. */
-  passiveName: -0.2,
+  passiveName: -0.1,
   /** Mentioned once, and unknown to the bundled tables. */
   obscureName: -0.35,
-  earlyInDocument: 0.1,
+  earlyInDocument: 0.2,
   emphasis: 0.2,
-  firstMention: 0.08,
-  subject: 0.25,
+  firstMention: 0.14,
+  subject: 0.35,
   clues: 0.35,
-  fewClues: -0.3,
+  fewClues: -0.22,
   distinction: 0.05,
   /** A name in a sentence that reports a deed or an event. */
   namedEvent: 0.3,
-  personWithRole: 0.2,
-  placeName: -0.05,
-  undefinedConcept: -0.3,
+  personWithRole: 0.3,
+  placeName: 0.03,
+  undefinedConcept: -0.38,
   /** The title of the quiz, or the text as a whole, gives the answer away. */
   documentTopic: -0.85,
   partialPhrase: -0.45,
-  openComplement: -0.35,
-  listed: -0.6,
+  openComplement: -0.45,
+  listed: -0.7,
+  /** "Montgomery, Alabama" */
+  partOfAddress: -0.25,
+  /** The sentence teaches another term, which the stem would show. */
+  partOfOtherDefinition: -0.12,
   longList: -0.5,
   example: -0.35,
   inBrackets: -0.8,
   openingAdjunct: -0.35,
-  nounComplement: -0.15,
+  nounComplement: -0.22,
   possessor: -0.3,
   /** "Lampen- oder…", "vitamin D" */
   fragmentOfWord: -2,
@@ -130,6 +134,7 @@ export function scoreBlank(
   mention: Mention,
   sentenceCount: number,
   context: LanguageContext,
+  sentenceMentions: Mention[],
 ): number {
   const { sentence, phrase, term, definition } = mention;
   const { tokens } = sentence;
@@ -193,6 +198,13 @@ export function scoreBlank(
     openComplement:
       !definition && (words.termLinks.has(next.word.lower) || isGenitiveNext),
     longList: mention.isListed && term.coordinatedTerms.size > 3,
+    partOfOtherDefinition:
+      !definition &&
+      sentenceMentions.some(other => other.definition === 'naming'),
+    partOfAddress:
+      term.groups[0] === 'place' &&
+      lead.word.text === ',' &&
+      getToken(tokens, leadIndex - 1).tag === 'name',
     listed:
       mention.isListed ||
       (next.word.role === 'coordinator' && !definition) ||

@@ -17,29 +17,31 @@ const MAX_WORD_COUNT = 40;
 /** Each further word makes a stem harder to read on a phone. */
 const COMFORTABLE_WORD_COUNT = 24;
 
+const COMFORTABLE_COMMA_COUNT = 3;
+
 const WEIGHTS = {
   backReference: -0.9,
-  weakBackReference: -0.42,
+  weakBackReference: -0.48,
   earlyDemonstrative: -1,
   lateDemonstrative: -0.5,
   unresolvedPronoun: -1,
-  laterPronoun: -0.12,
+  laterPronoun: -0.22,
   speaker: -0.5,
   hedge: -0.15,
+  manyCommas: -0.06,
   documentPart: -0.5,
   symbols: -0.12,
   /** Spanish leaves out a subject that an earlier sentence names. */
   impliedSubject: -0.6,
   attribution: -0.25,
   negation: -0.2,
-  lostOpener: -0.22,
-  vagueSubject: -0.3,
-  vagueReference: -0.03,
+  lostLink: -0.35,
+  vagueSubject: -0.25,
   dateWithoutYear: -0.25,
   quotation: -0.35,
   brackets: -0.04,
   secondClause: -0.12,
-  excessWords: -0.012,
+  excessWords: -0.008,
   paragraphStart: 0.15,
   unpunctuated: -0.15,
 };
@@ -259,11 +261,14 @@ export function scoreSentence(
     documentPart: tokens.some(({ word }) =>
       words.documentParts.has(word.lower),
     ),
+    manyCommas: Math.max(
+      0,
+      countCharacters(text, /, /g) - COMFORTABLE_COMMA_COUNT,
+    ),
     hedge: phrases.hedges.countIn(tokens),
     negation: tokens.some(({ word }) => words.negations.has(word.lower)),
-    lostOpener: sentence.hasLostOpener,
+    lostLink: sentence.hasLostLink,
     vagueSubject: vagueReferences.some(isVagueSubject),
-    vagueReference: vagueReferences.length,
     dateWithoutYear:
       tokens.some(
         ({ word }, index) =>

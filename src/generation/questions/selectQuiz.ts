@@ -6,8 +6,8 @@ import { collectRoots, toComparable } from './conflicts';
 /** A weaker question is dropped, even if the quiz then falls short. */
 const MIN_SCORE = 0.9;
 /** Down to this score, a question may still save a very short quiz. */
-const MIN_FALLBACK_SCORE = -0.2;
-const FALLBACK_QUESTION_COUNT = 6;
+const MIN_FALLBACK_SCORE = 0.1;
+const FALLBACK_QUESTION_COUNT = 5;
 
 /** What a chosen question costs each remaining candidate. */
 const PENALTIES = {

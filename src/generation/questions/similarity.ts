@@ -4,29 +4,29 @@ import { calculateDotProduct, type Concept } from '../lexicon/concept';
 import type { Term } from '../types';
 
 const WEIGHTS = {
-  sameCategory: 0.68,
-  sameGroup: 0.1,
+  sameCategory: 0.75,
+  sameGroup: 0.03,
   differentGroup: -0.35,
-  coordinated: 0.35,
-  sameHead: 0.55,
+  coordinated: 0.45,
+  sameHead: 0.45,
   sameModifier: 0.12,
-  sameGenus: 0.4,
-  sameEnding: 0.18,
-  /** "prokaryotic cell" for "eukaryotic cell" */
-  contrastingModifier: 0.25,
-  unknownPerson: -0.15,
+  sameGenus: 0.45,
+  sameEnding: 0.22,
+  unknownPerson: -0.18,
   differentPeriod: -0.2,
   /** Positive for two scholars, negative for a scholar and a king. */
-  personRole: 0.25,
-  wordNet: 0.35,
-  vectorCosine: 0.2,
-  bothDefined: 0.12,
-  definedTogether: 0.2,
+  personRole: 0.4,
+  /** The stem often shows the sex of the person. */
+  differentSex: -0.12,
+  wordNet: 0.28,
+  vectorCosine: 0.12,
+  bothDefined: 0.05,
+  definedTogether: 0.18,
   loosePhrase: -0.2,
   parentTerm: -0.08,
-  nearby: 0.08,
-  importance: 0.3,
-  differentShape: -0.16,
+  nearby: 0.1,
+  importance: 0.25,
+  differentShape: -0.2,
 };
 
 /** An inferred category is right about this often. */
@@ -41,7 +41,7 @@ const WORDNET_CLOSENESS = {
 const LATER_SENSE_FACTOR = 0.85;
 const MAX_CONTEMPORARY_YEAR_COUNT = 120;
 const SAME_ROLE_SHARE = 0.4;
-const MAX_USEFUL_IMPORTANCE = 0.8;
+const MAX_USEFUL_IMPORTANCE = 0.9;
 const ENDING_LENGTH = 4;
 const MIN_COMPOUND_HEAD_LENGTH = 5;
 /** Terms introduced this many sentences apart count as half as near. */
@@ -108,10 +108,6 @@ export function hasSameHead(
     }
   }
   return false;
-}
-
-function getModifier({ key, headLemma }: Term): string {
-  return key.replace(headLemma, '').trim();
 }
 
 function comparePersonRoles(
@@ -181,6 +177,9 @@ export function scoreSimilarity(
       !isSameHead &&
       answerWords.some(word => word.length > 3 && otherWords.includes(word)),
     sameGenus: [...answer.genera].some(genus => other.genera.has(genus)),
+    differentSex:
+      answer.person !== null &&
+      (answer.gender === 'f') !== (other.gender === 'f'),
     personRole: comparePersonRoles(answer, other),
     differentPeriod:
       Math.abs((answer.person?.year ?? NaN) - (other.person?.year ?? NaN)) >
@@ -188,13 +187,6 @@ export function scoreSimilarity(
     unknownPerson:
       answer.person !== null &&
       (answer.person.role === null || other.person?.role === null),
-    contrastingModifier:
-      isSameHead &&
-      !context.grammar.capitalizesNouns &&
-      answerWords.length === 2 &&
-      otherWords.length === 2 &&
-      measureSharedEnding(getModifier(answer), getModifier(other)) >=
-        ENDING_LENGTH,
     sameEnding:
       !isSameHead &&
       !answer.isName &&

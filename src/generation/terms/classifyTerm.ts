@@ -63,7 +63,8 @@ function inferCategories(
     (term.key === term.headLemma
       ? undefined
       : categories.parents.get(term.headLemma)) ??
-    (byGenus.length === 1 ? byGenus : undefined)
+    (byGenus.length === 1 ? byGenus : undefined) ??
+    (term.concept?.category ? [term.concept.category] : undefined)
   );
 }
 
@@ -105,15 +106,15 @@ export function classifyTerm(term: Term, context: LanguageContext): void {
     ? listedName ?? listedNoun ?? classifyName(term, context)
     : listedNoun ??
       (isCapitalized || term.key.includes(' ') ? listedName : undefined);
+  term.concept = term.isName
+    ? null
+    : vocabulary.getConcept(term.key) ?? vocabulary.getConcept(term.headLemma);
   term.categories =
     listed ?? (term.isName ? undefined : inferCategories(term, context)) ?? [];
   term.isCategoryInferred = !listed;
   term.groups = term.categories.map(
     category => BROAD_GROUP_BY_CATEGORY[category],
   );
-  term.concept = term.isName
-    ? null
-    : vocabulary.getConcept(term.key) ?? vocabulary.getConcept(term.headLemma);
   term.gender = findGender(term, context);
   term.isWellKnown =
     term.isName &&

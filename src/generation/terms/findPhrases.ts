@@ -89,7 +89,10 @@ function matchHeadLast(
   context: LanguageContext,
 ): Omit<NounPhrase, 'sentence'> | null {
   const head = findFinalHead(tokens, first, context);
-  if (head < 0 || tokens[head].tag === 'name') {
+  // In "the word power", the term starts after "word".
+  const startsWithLead =
+    head > first && context.phrases.conceptLeads.measureTo(tokens, first) > 0;
+  if (head < 0 || tokens[head].tag === 'name' || startsWithLead) {
     return null;
   }
   const readings: Reading[] = [];

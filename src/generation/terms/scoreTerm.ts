@@ -10,10 +10,12 @@ const WEIGHTS = {
   emphasis: 0.3,
   heading: 0.12,
   frequency: 0.3,
-  rarity: 0.3,
-  listedInCategory: 0.2,
+  rarity: 0.35,
+  listedInCategory: 0.28,
   multiword: 0.05,
   typedName: 0.12,
+  /** Used once, and neither defined nor in a category. */
+  strayWord: -0.25,
   untypedName: -0.15,
   genericNoun: -0.5,
   everydayThing: -0.2,
@@ -94,6 +96,11 @@ export function scoreTerm(
     loosePhrase: term.isLoosePhrase
       ? 1 + Number(hasPlainModifier(mentions[0]))
       : 0,
+    strayWord:
+      mentions.length === 1 &&
+      !isName &&
+      !isTyped &&
+      term.definitionStrength === 0,
     typedName: isName && isTyped,
     untypedName: isName && !isTyped,
     genericNoun: categories.genericNouns.has(key),

@@ -52,7 +52,7 @@ function removeOpener(text: string, context: LanguageContext): string {
 export function cleanSentence(
   text: string,
   context: LanguageContext,
-): { text: string; hasLostOpener: boolean } {
+): { text: string; hasLostLink: boolean } {
   const withoutReferences = removeOuterQuotes(text.trim())
     .replace(LEADING_NUMBER, '')
     .replace(BRACKETED_TEXT, (match, round?: string, square?: string) =>
@@ -62,5 +62,5 @@ export function cleanSentence(
         : match,
     );
   const cleaned = removeOpener(withoutReferences, context);
-  return { text: cleaned, hasLostOpener: cleaned !== withoutReferences };
+  return { text: cleaned, hasLostLink: cleaned !== withoutReferences };
 }

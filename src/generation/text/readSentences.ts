@@ -9,6 +9,7 @@ import {
   joinLabel,
   type Passage,
 } from './collectPassages';
+import { removeConnectives } from './removeConnectives';
 import { splitClauses } from './splitClauses';
 import { splitSentences } from './splitSentences';
 import { toLower } from './splitWords';
@@ -76,17 +77,21 @@ function appendSentence(
 ): void {
   const { kind } = passage;
   const createSentence = (rawText: string): Sentence => {
-    const { text, hasLostOpener } = cleanSentence(rawText, context);
+    const cleaned = cleanSentence(rawText, context);
+    const tokens = WEB_ADDRESS.test(cleaned.text)
+      ? []
+      : tokenize(cleaned.text, kind === 'heading', context);
+    const shortened = removeConnectives(cleaned.text, tokens, context);
     return {
       index: sentences.length,
-      text,
-      tokens: WEB_ADDRESS.test(text)
-        ? []
-        : tokenize(text, kind === 'heading', context),
+      text: shortened ?? cleaned.text,
+      tokens: shortened
+        ? tokenize(shortened, kind === 'heading', context)
+        : tokens,
       page: getPage(passage, span.start),
       kind,
       isParagraphStart: span.start === 0,
-      hasLostOpener,
+      hasLostLink: cleaned.hasLostLink || shortened !== null,
       emphasizedTexts: listEmphasizedTexts(passage, span),
     };
   };
@@ -95,11 +100,11 @@ function appendSentence(
   if (clauses) {
     sentences.push({
       ...createSentence(clauses[0]),
-      hasLostOpener: whole.hasLostOpener,
+      hasLostLink: whole.hasLostLink,
     });
     sentences.push({
       ...createSentence(clauses[1]),
-      hasLostOpener: true,
+      hasLostLink: true,
       isParagraphStart: false,
     });
   } else {

@@ -4,7 +4,7 @@ import { capitalize } from './splitWords';
 import { getToken, isFiniteVerb } from './tokens';
 
 /** A shorter first clause could not be a stem, so the sentence stays whole. */
-const MIN_CLAUSE_TOKEN_COUNT = 9;
+const MIN_CLAUSE_TOKEN_COUNT = 8;
 const MAX_SUBJECT_TOKEN_COUNT = 8;
 /** A comma this close before "and" belongs to a list. */
 const LIST_ITEM_TOKEN_COUNT = 5;
@@ -58,11 +58,18 @@ function findNextClause(
   const isEnclosed =
     marks.lastIndexOf('(') > marks.lastIndexOf(')') ||
     marks.some(text => /^[:"“„«]$/.test(text));
+  const isInSubordinateClause =
+    mark === ',' &&
+    first.slice(1).some(({ word }) => word.role === 'subordinator');
   const start = index + 1 + linkLength;
   const isClause =
     startsWithSubject(tokens, start) ||
     (mark === ';' && tokens.slice(start).some(({ tag }) => tag === 'verb'));
-  return !isInList && !isEnclosed && isClause && isMainClause(first, context)
+  return !isInList &&
+    !isEnclosed &&
+    !isInSubordinateClause &&
+    isClause &&
+    isMainClause(first, context)
     ? start
     : -1;
 }

@@ -31,6 +31,9 @@ export const CUES: Cues = {
     vor allem, unter anderem, u. a., darunter, sowie, auch`,
   kindNouns: 'art form typ sorte beispiel begriff bezeichnung name',
   removableOpeners: '',
+  connectives: `jedoch aber also daher deshalb somit zudem außerdem allerdings
+    dagegen hingegen ebenfalls dabei nämlich wiederum vielmehr dennoch ferner
+    folglich`,
   dependentOpeners: `dies, diese, dieser, dieses, diesem, diesen, er, sie, es,
     sein, seine, ihr, ihre, dessen, deren, dabei, daher, damit, dadurch,
     deshalb, dort, hier, jedoch, aber, und, oder, denn, doch, außerdem,

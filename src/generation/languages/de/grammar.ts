@@ -24,7 +24,7 @@ const REGULAR_PLURAL = /(ung|heit|keit|ion|tät|schaft)en$/;
 const SINGULAR_RULES: SuffixRule[] = [
   [/(ion|ung|heit|keit|tät|schaft|[iyae]t|ist|or|om|on)en$/, '$1'],
   [/(ie|se|lle|ine|ere|ade|kke)n$/, '$1'],
-  [/(id|in|at|om|ol|yl|ym|on|oid|il)e$/, '$1'],
+  [/(id|in|at|om|ol|yl|ym|on|il|kt|yt)e$/, '$1'],
 ];
 
 const GENDER_RULES: SuffixRule[] = [
@@ -71,28 +71,28 @@ function guessEntry(word: string, lookUp: EntryLookup): WordEntry {
   if (word.includes('-')) {
     return guessHyphenated(
       word,
-      part => lookUp(part) ?? guessEntry(part, lookUp),
+      part =>
+        lookUpNoun(part, lookUp) ?? lookUp(part) ?? guessEntry(part, lookUp),
     );
   }
   const stem = word.replace(ADJECTIVE_ENDING, '');
-  const noun = lookUpNoun(word, lookUp);
-  const positive = stem.replace(/(er|e?st)$/, '');
-  if (
-    [stem, positive].some(
-      form => form !== word && /[ap]/.test(lookUp(form)?.classes ?? ''),
-    ) ||
-    (!noun && ADJECTIVE_SUFFIX.test(stem))
-  ) {
-    return { ...(noun ?? createEntry('', word)), classes: noun ? 'an' : 'a' };
+  const isKnownAdjective = [stem, stem.replace(/(er|e?st)$/, '')].some(
+    form => form !== word && /[ap]/.test(lookUp(form)?.classes ?? ''),
+  );
+  const noun =
+    lookUpNoun(word, lookUp) ??
+    (isKnownAdjective ? null : guessCompound(word, lookUp));
+  const isAdjective = isKnownAdjective || ADJECTIVE_SUFFIX.test(stem);
+  if (noun) {
+    return {
+      ...noun,
+      classes: isKnownAdjective ? 'an' : isAdjective ? 'na' : 'n',
+    };
   }
   const [singular] = rewriteSuffix(word, SINGULAR_RULES);
-  return (
-    noun ??
-    guessCompound(word, lookUp) ??
-    createEntry('', singular ?? word, {
-      inflection: singular ? 'plural' : 'singular',
-    })
-  );
+  return createEntry(isAdjective ? 'a' : '', singular ?? word, {
+    inflection: singular ? 'plural' : 'singular',
+  });
 }
 
 function resolveTag(tokens: Token[], index: number): Tag {
@@ -107,7 +107,7 @@ function resolveTag(tokens: Token[], index: number): Tag {
     const isAdjective =
       word.classes[0] === 'a' ||
       isPlaceAdjective ||
-      (index === 0 && !word.classes.includes('n'));
+      (index === 0 && word.classes !== 'n');
     if (precedesNoun && isInflected && isAdjective) {
       return 'adjective';
     }

@@ -6,7 +6,7 @@ export const CUES: Cues = {
     said to have, said to be`,
   namingAfter: '',
   conceptLeads: `the concept of, the notion of, the idea of, the term,
-    an example of`,
+    an example of, the word`,
   paraphraseLinks: `that is, i.e., meaning, which means`,
   attributions: `according to, says, said, stated, writes, argues, argued,
     suggests, notes, claims, reported, concludes, told`,
@@ -32,6 +32,8 @@ export const CUES: Cues = {
     meanwhile, for example, for instance, unfortunately, fortunately,
     as the name suggests, as its name implies, more specifically, simply put,
     put simply, in general, notably, overall, alternatively, hence`,
+  connectives: `however therefore thus also nevertheless moreover furthermore
+    likewise`,
   dependentOpeners: `this, these, those, that, it, its, they, their, he, his,
     she, her, such, here, however, thus, therefore, then, also, but, and, or,
     so, yet, another, other, others, both, each of, some of, one of these,

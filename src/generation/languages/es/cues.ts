@@ -35,6 +35,7 @@ export const CUES: Cues = {
     más técnicamente, en general, en particular, inmediatamente, de igual forma,
     de igual manera, en definitiva, en concreto, concretamente,
     por consiguiente`,
+  connectives: `también además asimismo igualmente`,
   dependentOpeners: `este, esta, estos, estas, esto, ese, esa, eso, esos, esas,
     él, ella, ellos, ellas, su, sus, dicho, dicha, sin embargo, por ejemplo,
     por tanto, por lo tanto, además, así, pero, y, o, también, tampoco, aquí,

@@ -32,6 +32,7 @@ export const CUES: Cues = {
     en résumé, autrement dit, par exemple, de même, or, d'ailleurs, par contre,
     d'abord, de son côté, plus généralement, plus précisément, en général,
     en particulier, de fait, de ce fait, d'un autre côté`,
+  connectives: `donc cependant toutefois pourtant néanmoins également aussi`,
   dependentOpeners: `ce, cet, cette, ces, cela, ceci, c', celui-ci, celle-ci, ceux-ci,
     il, ils, elle, elles, son, sa, ses, leur, leurs, cependant, toutefois, ainsi,
     mais, et, ou, or, car, donc, par exemple, de plus, ici, là, de là, puis,

@@ -1,0 +1,57 @@
+import type { LanguageContext } from '../languageContext';
+import type { Token } from '../types';
+import { getToken, getTokenEnd } from './tokens';
+
+/** Whether the sentence is still grammatical and true without this token. */
+function isRemovable(
+  tokens: Token[],
+  index: number,
+  { words, phrases }: LanguageContext,
+): boolean {
+  if (!words.connectives.has(tokens[index].word.text)) {
+    return false;
+  }
+  const previous = getToken(tokens, index - 1);
+  const next = getToken(tokens, index + 1);
+  if (previous.word.text === ',' && next.word.text === ',') {
+    return true;
+  }
+  // Keeps "but also", "aussi grand que" and "also called".
+  const isComparison =
+    next.tag === 'adjective' &&
+    tokens.slice(index).some(({ word }) => /^qu/.test(word.lower));
+  return (
+    /verb|noun|name|pronoun/.test(previous.tag) &&
+    next.word.role !== 'subordinator' &&
+    !isComparison &&
+    phrases.synonymLinks.measureFrom(tokens, index) < 2
+  );
+}
+
+/**
+ * Removes the adverbs that only tie a sentence to the one before it, such as
+ * "therefore" and "jedoch". Returns null when there is none.
+ */
+export function removeConnectives(
+  text: string,
+  tokens: Token[],
+  context: LanguageContext,
+): string | null {
+  let result = '';
+  let position = 0;
+  for (let index = 1; index < tokens.length; index += 1) {
+    if (
+      tokens[index].tag === 'adverb' &&
+      tokens[index].start > position &&
+      isRemovable(tokens, index, context)
+    ) {
+      const isSetOff = tokens[index - 1].word.text === ',';
+      result += text.slice(
+        position,
+        isSetOff ? tokens[index - 1].start : getTokenEnd(tokens[index - 1]),
+      );
+      position = getTokenEnd(tokens[isSetOff ? index + 1 : index]);
+    }
+  }
+  return position === 0 ? null : result + text.slice(position);
+}
