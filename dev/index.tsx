@@ -7,7 +7,7 @@ import { CELL_QUIZ } from './seed/seedQuizzes';
 import { browserServices } from './services/browserServices';
 import { FAULTS, injectFault } from './services/injectFault';
 
-/** The address takes `?seed`, `?seed=long` and `?fault=NAME`. */
+/** The address takes `?seed`, `?seed=long`, `?memory` and `?fault=NAME`. */
 async function startPreview(): Promise<void> {
   const parameters = new URLSearchParams(location.search);
   await loadFonts();

@@ -39,7 +39,7 @@ export const tourQuizDetail: Tour = async context => {
   await session.pressButton(t('common.save'));
   await visitState('editor-invalid');
   await session.pressButton(t('common.back'));
-  await session.pressButton(/^1\. /);
+  await session.pressButton(/^1 /);
   await visitState('editor');
   await session
     .getField(t('editor.choice', { number: 2 }))

@@ -65,7 +65,7 @@ export function Button({
       style={[
         styles.button,
         background && { backgroundColor: colors[background] },
-        border && [styles.outlined, { borderColor: colors[border] }],
+        border && { borderColor: colors[border] },
         style,
       ]}
     >
@@ -92,6 +92,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.control,
+    borderWidth: 1,
+    borderColor: 'transparent',
   },
-  outlined: { borderWidth: 1 },
 });

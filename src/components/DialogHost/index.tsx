@@ -55,7 +55,8 @@ export function DialogHost({
   }, [isOpen]);
 
   return (
-    <>
+    // A stacking context of its own keeps the backdrop beneath the toasts.
+    <View style={styles.host}>
       <View aria-hidden={isOpen} style={styles.app}>
         {children}
       </View>
@@ -96,11 +97,12 @@ export function DialogHost({
           </ScrollView>
         </View>
       </Modal>
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  host: { flex: 1, zIndex: 0 },
   app: { flex: 1 },
   modal: { margin: 0, alignItems: 'center' },
   dialogPlacement: { paddingHorizontal: SPACING.xl },

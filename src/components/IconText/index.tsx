@@ -9,6 +9,8 @@ import type { Icon } from '../icons';
 interface Props extends ViewProps {
   icon: Icon;
   text: string;
+  /** Read in place of `text` when the icon carries meaning. */
+  spokenText?: string;
   color?: ColorName;
   variant?: TextVariant;
 }
@@ -17,6 +19,7 @@ interface Props extends ViewProps {
 export function IconText({
   icon: LeadingIcon,
   text,
+  spokenText,
   color = 'secondaryText',
   variant = 'detail',
   style,
@@ -28,7 +31,7 @@ export function IconText({
       <View>
         <LeadingIcon size={SIZE.smallIcon} color={colors[color]} />
       </View>
-      <AppText variant={variant} color={color}>
+      <AppText aria-label={spokenText} variant={variant} color={color}>
         {text}
       </AppText>
     </View>

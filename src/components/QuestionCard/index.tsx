@@ -3,8 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { GeneratedQuestion } from '../../domain/entities';
 import { getCorrectChoice } from '../../domain/question';
-import { fillBlanks } from '../../domain/stem';
-import type { Translate } from '../../i18n/createI18n';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
@@ -22,24 +20,13 @@ interface Props {
   isAnswerHidden?: boolean;
 }
 
-/** The accessible name of a pressable that wraps a `QuestionCard`. */
-export function describeQuestionCard(
-  { question, number, isAnswerHidden }: Props,
-  t: Translate,
-): string {
-  const stem = fillBlanks(question.stem, t('question.blank'));
-  const answer = isAnswerHidden
-    ? t('question.answerHidden')
-    : t('question.answerIs', { answer: getCorrectChoice(question).text });
-  return `${number}. ${stem} ${answer}`;
-}
-
 export function QuestionCard({
   question,
   number,
   isAnswerHidden,
 }: Props): ReactElement {
   const { t } = useTranslation();
+  const answer = getCorrectChoice(question).text;
   return (
     <Card style={styles.card}>
       <Circle diameter={NUMBER_DIAMETER} text={String(number)} />
@@ -51,7 +38,8 @@ export function QuestionCard({
           ) : (
             <IconText
               icon={CircleCheckIcon}
-              text={getCorrectChoice(question).text}
+              text={answer}
+              spokenText={t('question.answerIs', { answer })}
               color="correct"
               variant="label"
             />

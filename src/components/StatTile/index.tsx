@@ -52,8 +52,9 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md - 2,
+    gap: SPACING.sm,
     padding: SPACING.md,
+    paddingRight: SPACING.xs,
   },
   texts: { flexShrink: 1 },
 });

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import type { ColorName } from '../../theme/colors';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../AppText';
@@ -7,6 +8,7 @@ import { Circle } from '../Circle';
 import type { Icon } from '../icons';
 
 const ICON_CIRCLE_DIAMETER = 104;
+const COMPACT_ICON_CIRCLE_DIAMETER = 64;
 
 interface Props {
   title: string;
@@ -28,12 +30,18 @@ export function StatusMessage({
   illustration,
   children,
 }: Props): ReactElement {
+  const isCompact = useIsShortWindow();
   return (
-    <View style={styles.status}>
-      <View aria-hidden style={styles.picture}>
+    <View style={[styles.status, isCompact && styles.compact]}>
+      <View
+        aria-hidden
+        style={[styles.picture, isCompact && styles.compactPicture]}
+      >
         {illustration ?? (
           <Circle
-            diameter={ICON_CIRCLE_DIAMETER}
+            diameter={
+              isCompact ? COMPACT_ICON_CIRCLE_DIAMETER : ICON_CIRCLE_DIAMETER
+            }
             icon={icon}
             background="surface"
             foreground={iconColor}
@@ -59,5 +67,7 @@ const styles = StyleSheet.create({
     padding: SPACING.lg,
   },
   picture: { alignItems: 'center', marginBottom: SPACING.lg },
+  compact: { padding: 0 },
+  compactPicture: { marginBottom: 0 },
   actions: { gap: SPACING.sm, marginTop: SPACING.lg },
 });

@@ -18,7 +18,8 @@ const ACTION_WIDTH = 80;
 interface Props {
   /** Identifies the item, because a list recycles its rows. */
   itemId: string;
-  label: string;
+  /** Without it, a screen reader reads the children. */
+  label?: string;
   onPress(): void;
   /** Asks for confirmation and deletes. The row closes when it resolves. */
   onDelete(): Promise<unknown>;

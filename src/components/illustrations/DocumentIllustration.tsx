@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { LIGHT_COLORS } from '../../theme/colors';
 import { useTheme } from '../../theme/ThemeProvider';
 
-const ASPECT_RATIO = 210 / 190;
+const HEIGHT = 190;
+const COMPACT_HEIGHT = 104;
+const ASPECT_RATIO = 210 / HEIGHT;
 
 /** A highlighted page with a quiz card in front of it. */
-export function DocumentIllustration({
-  height = 190,
-}: {
-  height?: number;
-}): ReactElement {
+export function DocumentIllustration(): ReactElement {
+  const height = useIsShortWindow() ? COMPACT_HEIGHT : HEIGHT;
   const { colors, isDark } = useTheme();
   const { feature, featureTrack, highlight, flame } = colors;
   return (

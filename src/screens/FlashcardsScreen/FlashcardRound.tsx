@@ -83,12 +83,14 @@ export function FlashcardRound({
             icon={RotateCcwIcon}
             label={t('flashcards.reviewAgain')}
             onPress={() => round.rateCard(false)}
+            style={styles.ratingButton}
           />
           <Button
             variant="correct"
             icon={CheckIcon}
             label={t('flashcards.known')}
             onPress={() => round.rateCard(true)}
+            style={styles.ratingButton}
           />
         </WrappingRow>
       </Footer>
@@ -98,6 +100,7 @@ export function FlashcardRound({
 
 const styles = StyleSheet.create({
   footer: { gap: SPACING.sm },
+  ratingButton: { paddingHorizontal: SPACING.xs },
   tools: {
     flexDirection: 'row',
     alignItems: 'center',

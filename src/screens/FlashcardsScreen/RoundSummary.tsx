@@ -24,10 +24,12 @@ import { getVisibleStreak } from '../../domain/streak';
 import { useProgress, useReviewStatus } from '../../hooks/queries/useReads';
 import { useToday } from '../../hooks/queries/useToday';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { SPACING } from '../../theme/tokens';
 import type { FlashcardRound } from './useFlashcardRound';
 
 const RING_DIAMETER = 156;
+const COMPACT_RING_DIAMETER = 112;
 
 interface Props {
   round: FlashcardRound;
@@ -37,6 +39,7 @@ interface Props {
 export function RoundSummary({ round, onNextRound }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isCompact = useIsShortWindow();
   const today = useToday();
   // Cached values predate the last card, so wait for the fresh ones.
   const progressQuery = useProgress();
@@ -67,11 +70,14 @@ export function RoundSummary({ round, onNextRound }: Props): ReactElement {
         <StatusMessage
           illustration={
             <ProgressRing
-              diameter={RING_DIAMETER}
+              diameter={isCompact ? COMPACT_RING_DIAMETER : RING_DIAMETER}
               fraction={knownCount / round.deck.length}
               label={t('flashcards.known')}
             >
-              <AppText variant="title" isScaleCapped>
+              <AppText
+                variant={isCompact ? 'subheading' : 'title'}
+                isScaleCapped
+              >
                 {t('common.ratio', {
                   part: knownCount,
                   total: round.deck.length,

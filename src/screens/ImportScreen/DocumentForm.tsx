@@ -48,15 +48,12 @@ export function DocumentForm({ fileCard, pageCount }: Props): ReactElement {
   return (
     <KeyboardForm
       footer={
-        <>
-          <PrivacyLine />
-          <Button
-            icon={SparklesIcon}
-            label={t('import.generate')}
-            isDisabled={validateTitle(draft.title) !== null}
-            onPress={startGeneration}
-          />
-        </>
+        <Button
+          icon={SparklesIcon}
+          label={t('import.generate')}
+          isDisabled={validateTitle(draft.title) !== null}
+          onPress={startGeneration}
+        />
       }
     >
       {fileCard}
@@ -91,6 +88,7 @@ export function DocumentForm({ fileCard, pageCount }: Props): ReactElement {
         getLabel={language => LANGUAGE_NAMES[language]}
         onSelect={language => updateImportDraft({ language })}
       />
+      <PrivacyLine />
     </KeyboardForm>
   );
 }

@@ -38,9 +38,9 @@ export function FilePrompt({
             pageCount: MAX_PAGE_COUNT,
           })}
         />
+        <PrivacyLine />
       </ScrollArea>
       <Footer>
-        <PrivacyLine />
         <Button
           icon={FileTextIcon}
           label={t('import.chooseFile')}

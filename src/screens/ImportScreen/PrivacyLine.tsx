@@ -16,5 +16,5 @@ export function PrivacyLine(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  line: { justifyContent: 'center' },
+  line: { justifyContent: 'center', marginTop: 'auto', flexShrink: 0 },
 });

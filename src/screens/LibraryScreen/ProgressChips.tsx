@@ -28,9 +28,6 @@ export function ProgressChips({
   const chipStyle = [styles.chip, { backgroundColor: colors.surface }];
   return (
     <PressableSurface
-      aria-label={`${t('library.streakLabel', {
-        count: streak,
-      })}, ${levelText}`}
       onPress={() => navigation.navigate('Tabs', { screen: 'Progress' })}
       style={styles.chips}
     >
@@ -40,7 +37,11 @@ export function ProgressChips({
           color={streak > 0 ? colors.flame : colors.secondaryText}
           fill={streak > 0 ? colors.highlight : 'none'}
         />
-        <AppText variant="label" isScaleCapped>
+        <AppText
+          aria-label={t('library.streakLabel', { count: streak })}
+          variant="label"
+          isScaleCapped
+        >
           {streak}
         </AppText>
       </View>

@@ -4,10 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge, getScoreTone } from '../../components/Badge';
-import {
-  describeQuestionCard,
-  QuestionCard,
-} from '../../components/QuestionCard';
+import { QuestionCard } from '../../components/QuestionCard';
 import { SectionLabel } from '../../components/SectionLabel';
 import { SwipeToDeleteRow } from '../../components/SwipeToDeleteRow';
 import { Toggle } from '../../components/Toggle';
@@ -54,7 +51,7 @@ export function QuestionList({ quiz, header }: Props): ReactElement {
                 />
               )}
             </View>
-            <View style={styles.group}>
+            <View style={[styles.group, styles.trailing]}>
               <SectionLabel text={t('quiz.hideAnswers')} />
               <Toggle
                 label={t('quiz.hideAnswers')}
@@ -65,28 +62,24 @@ export function QuestionList({ quiz, header }: Props): ReactElement {
           </View>
         </View>
       }
-      renderItem={({ item: question, index }) => {
-        const card = {
-          question,
-          number: index + 1,
-          isAnswerHidden: hideAnswers,
-        };
-        return (
-          <SwipeToDeleteRow
-            itemId={question.id}
-            label={describeQuestionCard(card, t)}
-            onPress={() =>
-              navigation.navigate('QuestionEditor', {
-                quizId: quiz.id,
-                questionId: question.id,
-              })
-            }
-            onDelete={() => deleteQuestion(quiz, question.id)}
-          >
-            <QuestionCard {...card} />
-          </SwipeToDeleteRow>
-        );
-      }}
+      renderItem={({ item: question, index }) => (
+        <SwipeToDeleteRow
+          itemId={question.id}
+          onPress={() =>
+            navigation.navigate('QuestionEditor', {
+              quizId: quiz.id,
+              questionId: question.id,
+            })
+          }
+          onDelete={() => deleteQuestion(quiz, question.id)}
+        >
+          <QuestionCard
+            question={question}
+            number={index + 1}
+            isAnswerHidden={hideAnswers}
+          />
+        </SwipeToDeleteRow>
+      )}
     />
   );
 }
@@ -97,9 +90,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     paddingBottom: SPACING.xs,
   },
+  trailing: { marginLeft: 'auto' },
   group: {
     maxWidth: '100%',
     flexDirection: 'row',

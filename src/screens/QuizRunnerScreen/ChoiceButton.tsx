@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Circle } from '../../components/Circle';
 import { CheckIcon, XIcon } from '../../components/icons';
@@ -35,7 +35,6 @@ export function ChoiceButton({
   return (
     <PressableSurface
       testID="choice"
-      aria-label={verdict ? t(`runner.${verdict}Choice`, { text }) : text}
       disabled={state !== 'selectable'}
       onPress={onPress}
       style={[
@@ -43,17 +42,23 @@ export function ChoiceButton({
         { backgroundColor, borderColor: colors[verdict ?? 'border'] },
       ]}
     >
-      {verdict ? (
-        <Circle
-          diameter={MARKER_DIAMETER}
-          icon={verdict === 'correct' ? CheckIcon : XIcon}
-          background={verdict}
-          foreground="surface"
-        />
-      ) : (
-        <Circle diameter={MARKER_DIAMETER} text={CHOICE_LETTERS[index]} />
-      )}
-      <AppText variant="option" color={verdict ?? 'text'}>
+      <View aria-hidden>
+        {verdict ? (
+          <Circle
+            diameter={MARKER_DIAMETER}
+            icon={verdict === 'correct' ? CheckIcon : XIcon}
+            background={verdict}
+            foreground="surface"
+          />
+        ) : (
+          <Circle diameter={MARKER_DIAMETER} text={CHOICE_LETTERS[index]} />
+        )}
+      </View>
+      <AppText
+        aria-label={verdict ? t(`runner.${verdict}Choice`, { text }) : text}
+        variant="option"
+        color={verdict ?? 'text'}
+      >
         {text}
       </AppText>
     </PressableSurface>

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useRef, type ReactElement } from 'react';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import { Card } from '../../components/Card';
 import { RiseIn } from '../../components/RiseIn';
 import { ScrollArea } from '../../components/ScrollArea';
@@ -39,25 +39,53 @@ export function QuestionView({
 }: Props): ReactElement {
   const isAnswered = pickedChoiceId !== undefined;
   const isLong = question.stem.length > MAX_LARGE_STEM_LENGTH;
+  const scrollView = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  const pickedChoice = useRef<View>(null);
+
+  /** The feedback panel shrinks the viewport and could hide the pick. */
+  function revealPickedChoice(viewportHeight: number): void {
+    if (content.current) {
+      pickedChoice.current?.measureLayout(
+        content.current,
+        (_x, y, _width, height) => {
+          const offset = y + height + SPACING.lg - viewportHeight;
+          scrollView.current?.scrollTo({ y: Math.max(0, offset) });
+        },
+      );
+    }
+  }
+
   return (
-    <ScrollArea contentContainerStyle={{ paddingBottom: useBottomInset() }}>
-      <RiseIn style={styles.content}>
-        <Card style={styles.stem}>
-          <StemText
-            variant={isLong ? 'longStem' : 'stem'}
-            stem={question.stem}
-            answer={isAnswered ? getCorrectChoice(question).text : undefined}
-          />
-        </Card>
-        {question.choices.map((choice, index) => (
-          <ChoiceButton
-            key={choice.id}
-            index={index}
-            text={choice.text}
-            state={getChoiceState(choice, pickedChoiceId)}
-            onPress={() => onPick(choice)}
-          />
-        ))}
+    <ScrollArea
+      ref={scrollView}
+      onLayout={event => revealPickedChoice(event.nativeEvent.layout.height)}
+      contentContainerStyle={{ paddingBottom: useBottomInset() }}
+    >
+      <RiseIn>
+        <View ref={content} collapsable={false} style={styles.content}>
+          <Card style={styles.stem}>
+            <StemText
+              variant={isLong ? 'longStem' : 'stem'}
+              stem={question.stem}
+              answer={isAnswered ? getCorrectChoice(question).text : undefined}
+            />
+          </Card>
+          {question.choices.map((choice, index) => (
+            <View
+              key={choice.id}
+              collapsable={false}
+              ref={choice.id === pickedChoiceId ? pickedChoice : undefined}
+            >
+              <ChoiceButton
+                index={index}
+                text={choice.text}
+                state={getChoiceState(choice, pickedChoiceId)}
+                onPress={() => onPick(choice)}
+              />
+            </View>
+          ))}
+        </View>
       </RiseIn>
     </ScrollArea>
   );

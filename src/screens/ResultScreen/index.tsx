@@ -8,10 +8,7 @@ import { ZapIcon } from '../../components/icons';
 import { LevelCard } from '../../components/LevelCard';
 import { LevelUpBanner } from '../../components/LevelUpBanner';
 import { PressableSurface } from '../../components/PressableSurface';
-import {
-  describeQuestionCard,
-  QuestionCard,
-} from '../../components/QuestionCard';
+import { QuestionCard } from '../../components/QuestionCard';
 import { Screen } from '../../components/Screen';
 import { ScrollArea } from '../../components/ScrollArea';
 import { Section } from '../../components/Section';
@@ -58,7 +55,6 @@ export function ResultScreen({
             {missedCards.map(card => (
               <PressableSurface
                 key={card.question.id}
-                aria-label={describeQuestionCard(card, t)}
                 onPress={() =>
                   navigation.navigate('QuestionEditor', {
                     quizId,
