@@ -13,11 +13,11 @@ export interface PipelineProgress {
   fraction: number;
 }
 
-/** Each stage's approximate share of the running time, in stage order. */
+/** Each stage's median share of the time on Hermes, over real documents. */
 const STAGE_WEIGHTS: Record<SourceType, number[]> = {
-  pdf: [0.85, 0.1, 0.05],
-  docx: [0.4, 0.4, 0.2],
-  txt: [0.1, 0.6, 0.3],
+  pdf: [0.6, 0.1, 0.3],
+  docx: [0.1, 0.2, 0.7],
+  txt: [0.1, 0.2, 0.7],
 };
 
 export function calculateOverallProgress(
