@@ -77,9 +77,11 @@ function addNouns(
     noun.G === 'N' &&
     /[^h]en$|[lr]n$/.test(key) &&
     [undefined, noun.NOM?.SIN].includes(noun.NOM?.PLU);
+  const isDerived = (item: (typeof stored)[number]): boolean =>
+    isInfinitive(item) || !item[1].noun.NOM?.SIN;
   const proper = stored.filter(
     item =>
-      !isInfinitive(item) && !(item[1].noun.G !== 'F' && isAdjectiveForm(item)),
+      !isDerived(item) && !(item[1].noun.G !== 'F' && isAdjectiveForm(item)),
   );
   // The first reading wins: a base form, then an inflection ("Schalen" is of
   // "Schale" before "Schal"), and last an
@@ -88,7 +90,13 @@ function addNouns(
     { items: proper, formRange: [0, 1] },
     { items: proper.filter(([key]) => key.endsWith('e')), formRange: [1] },
     { items: proper, formRange: [1] },
-    { items: stored.filter(isInfinitive), formRange: [0, 1] },
+    {
+      items: stored.filter(
+        item =>
+          isDerived(item) && !/(ung|heit|keit|ion|tät|schaft)en$/.test(item[0]),
+      ),
+      formRange: [0, 1],
+    },
   ];
   for (const { items, formRange } of passes) {
     for (const [key, { lemma, noun }] of items) {

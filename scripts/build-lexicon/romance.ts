@@ -46,6 +46,7 @@ export function buildSpanishWords(): Map<string, WordEntry> {
   const paradigms = readParadigms('dictionary-es', /./gu);
   const adjectives = new Set(listTaggedWords('es-compromise', /Adjective/));
   const commonVerbs = new Set(listTaggedWords('es-compromise', /Infinitive/));
+  const lemmas = new Set(paradigms.map(({ lemma }) => lemma));
   const isVerb = ({ lemma, forms }: Paradigm): boolean =>
     /[aeií]r$/.test(lemma) && forms.some(form => /(mos|[aií]do)$/.test(form));
 
@@ -55,7 +56,8 @@ export function buildSpanishWords(): Map<string, WordEntry> {
       feminine !== undefined ||
       adjectives.has(lemma) ||
       SPANISH_ADJECTIVE.test(lemma);
-    if (!/(mente|[aei]rse)$/.test(lemma)) {
+    const isPlural = /..es$/.test(lemma) && lemmas.has(lemma.slice(0, -2));
+    if (!isPlural && !/(mente|[aei]rse)$/.test(lemma)) {
       words.addReading(lemma, isAdjective ? 'a' : 'n');
     }
     if (feminine) {

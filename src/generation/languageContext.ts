@@ -77,7 +77,7 @@ export async function createLanguageContext(
     grammar,
     cues,
     categories,
-    vocabulary: new Vocabulary(module),
+    vocabulary: new Vocabulary(module, categories),
     phrases: createRecord(PHRASE_LISTS, name => new PhraseSet(lists[name])),
     words: createRecord(WORD_LISTS, name => toWordSet(lists[name])),
     genderByDeterminer: new Map(

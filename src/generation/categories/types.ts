@@ -1,7 +1,7 @@
 /**
  * A two-level taxonomy of study terms and the shape of the per-language tables that use it.
  * The tables are model-written for this project, from general knowledge of school and
- * university subjects. The tables are complete for all four languages.
+ * university subjects.
  */
 
 export type BroadGroup =
@@ -93,6 +93,7 @@ export const BROAD_GROUP_BY_CATEGORY = {
 
   subatomicParticle: 'particle',
   chemicalSpecies: 'particle',
+  atomicStructure: 'particle',
 
   cellularProcess: 'process',
   cellCyclePhase: 'process',
@@ -105,6 +106,8 @@ export const BROAD_GROUP_BY_CATEGORY = {
   socialProcess: 'process',
   politicalProcess: 'process',
   cognitiveProcess: 'process',
+  immuneDefence: 'process',
+  bodyMovement: 'process',
 
   medicalProcedure: 'method',
   labTechnique: 'method',
@@ -127,6 +130,8 @@ export const BROAD_GROUP_BY_CATEGORY = {
   naturalHazard: 'phenomenon',
   climate: 'phenomenon',
   ecologicalInteraction: 'phenomenon',
+  astronomicalEvent: 'phenomenon',
+  spectrum: 'phenomenon',
 
   physicalQuantity: 'quantity',
   materialProperty: 'quantity',
@@ -137,6 +142,8 @@ export const BROAD_GROUP_BY_CATEGORY = {
   tax: 'quantity',
   payment: 'quantity',
   geometricMeasure: 'quantity',
+  thresholdPoint: 'quantity',
+  mapProperty: 'quantity',
 
   unit: 'unit',
   timeUnit: 'unit',
@@ -167,6 +174,7 @@ export const BROAD_GROUP_BY_CATEGORY = {
   atmosphereLayer: 'naturalFeature',
   geographicLine: 'naturalFeature',
   celestialBody: 'naturalFeature',
+  faultFeature: 'naturalFeature',
 
   country: 'place',
   continent: 'place',
@@ -228,6 +236,7 @@ export const BROAD_GROUP_BY_CATEGORY = {
   businessDocument: 'document',
   publication: 'document',
   religiousText: 'document',
+  contract: 'document',
 
   ideology: 'doctrine',
   religion: 'doctrine',
@@ -236,6 +245,7 @@ export const BROAD_GROUP_BY_CATEGORY = {
   governmentForm: 'doctrine',
   economicSystem: 'doctrine',
   artMovement: 'doctrine',
+  votingSystem: 'doctrine',
 
   discipline: 'field',
   legalField: 'field',
@@ -251,6 +261,7 @@ export const BROAD_GROUP_BY_CATEGORY = {
   taxonomicRank: 'formalConcept',
   ecologicalLevel: 'formalConcept',
   geneticConcept: 'formalConcept',
+  chemicalNotation: 'formalConcept',
 
   right: 'socialConcept',
   crime: 'socialConcept',
@@ -262,11 +273,13 @@ export const BROAD_GROUP_BY_CATEGORY = {
   financialInstrument: 'socialConcept',
   marketForm: 'socialConcept',
   economicConcept: 'socialConcept',
+  intellectualProperty: 'socialConcept',
 
   emotion: 'mentalConcept',
   trait: 'mentalConcept',
   sense: 'mentalConcept',
   psychologicalConcept: 'mentalConcept',
+  defenceMechanism: 'mentalConcept',
 
   language: 'expression',
   literaryGenre: 'expression',

@@ -57,6 +57,7 @@ export function createRomanceTagger(
     const opensPhrase =
       previous.tag === 'determiner' ||
       previous.tag === 'number' ||
+      /^(término|palabra|terme|mot)$/.test(previous.word.lower) ||
       (previous.tag === 'adjective' &&
         (isPrenominal(previous) || classes === 'n') &&
         !isNominal(getToken(tokens, index - 2)) &&

@@ -3,6 +3,7 @@ import { toLower, UPPERCASE_START, WORD_START } from '../text/splitWords';
 import { toWordSet } from '../text/wordLists';
 import type { FunctionRole, Tag, Word } from '../types';
 import { lookUpValue } from './bucketTable';
+import type { CategoryIndex } from './CategoryIndex';
 import { decodeConcept, type Concept } from './concept';
 import { createEntry, decodeEntry, type WordEntry } from './wordEntry';
 
@@ -42,7 +43,10 @@ export class Vocabulary {
   private readonly words = new Map<string, Word>();
   private readonly roles = new Map<string, FunctionRole>();
 
-  constructor(private readonly language: LanguageModule) {
+  constructor(
+    private readonly language: LanguageModule,
+    private readonly categories: CategoryIndex,
+  ) {
     for (const [role, list] of Object.entries(language.grammar.functionWords)) {
       toWordSet(list).forEach(word =>
         this.roles.set(word, role as FunctionRole),
@@ -78,7 +82,32 @@ export class Vocabulary {
     return value === null ? null : decodeEntry(lower, value);
   };
 
+  /**
+   * Where nouns are capitalised, the capital outranks a dictionary that knows
+   * "unterschalen" only as a verb or lacks the plural "Makrophagen".
+   */
+  private reanalyzeAsNoun(lower: string, entry: WordEntry): WordEntry {
+    const { nouns } = this.categories;
+    const singular =
+      entry.lemma === lower &&
+      !nouns.has(lower) &&
+      [lower.replace(/[en]$/, ''), lower.replace(/en$/, '')].find(form =>
+        nouns.has(form),
+      );
+    if (singular) {
+      return { ...entry, classes: 'n', lemma: singular, inflection: 'plural' };
+    }
+    const guess =
+      entry.classes === 'v'
+        ? this.language.grammar.guessEntry(lower, this.lookUpEntry)
+        : entry;
+    return guess !== entry && guess.classes === 'n'
+      ? { ...guess, classes: 'vn' }
+      : entry;
+  }
+
   private analyzeWord(text: string): Word {
+    const { grammar } = this.language;
     const lower = toLower(text);
     const isCapitalized = UPPERCASE_START.test(text);
     // "US" and "WHO" are not function words.
@@ -87,18 +116,14 @@ export class Vocabulary {
     const fixedTag = role ? TAG_BY_ROLE[role] : getSymbolTag(text);
     const known =
       fixedTag || isAcronym ? createEntry('', lower) : this.lookUpEntry(lower);
-    // "Unterschalen" is a noun, although the dictionary knows only the verb.
-    const isConverted =
-      this.language.grammar.capitalizesNouns &&
+    const analysis = known ?? grammar.guessEntry(lower, this.lookUpEntry);
+    const isNoun =
+      grammar.capitalizesNouns &&
       isCapitalized &&
-      known?.classes === 'v';
-    const converted = isConverted
-      ? this.language.grammar.guessEntry(lower, this.lookUpEntry)
-      : null;
-    const entry =
-      converted?.classes === 'n'
-        ? { ...converted, classes: 'vn' }
-        : known ?? this.language.grammar.guessEntry(lower, this.lookUpEntry);
+      !fixedTag &&
+      !this.categories.names.has(lower) &&
+      analysis.classes[0] !== 'a';
+    const entry = isNoun ? this.reanalyzeAsNoun(lower, analysis) : analysis;
     return {
       classes: entry.classes,
       lemma: entry.lemma,

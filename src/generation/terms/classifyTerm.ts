@@ -63,7 +63,9 @@ function inferCategories(
     (term.key === term.headLemma
       ? undefined
       : categories.parents.get(term.headLemma)) ??
-    (byGenus.length === 1 ? byGenus : undefined) ??
+    (byGenus.length === 1 && byGenus[0] !== 'partOfSpeech'
+      ? byGenus
+      : undefined) ??
     (term.concept?.category ? [term.concept.category] : undefined)
   );
 }

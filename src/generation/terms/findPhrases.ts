@@ -139,7 +139,11 @@ function matchHeadFirst(
   head: number,
   context: LanguageContext,
 ): Omit<NounPhrase, 'sentence'> | null {
-  if (tokens[head].tag !== 'noun') {
+  // In "le terme éthique", the term starts after "terme".
+  if (
+    tokens[head].tag !== 'noun' ||
+    context.phrases.conceptLeads.measureTo(tokens, head) > 0
+  ) {
     return null;
   }
   const skipAdjectives = (start: number): number => {

@@ -105,7 +105,15 @@ function findGenus(
   return definition !== 'topic' &&
     definition !== 'concept' &&
     next &&
-    next.first - phrase.last <= MAX_GENUS_DISTANCE
+    next.first - phrase.last <= MAX_GENUS_DISTANCE &&
+    sentence.tokens
+      .slice(findNextIndex(sentence.tokens, phrase.last), next.phrase.first)
+      .every(
+        ({ tag, word }) =>
+          !/^(verb|participle|pronoun|conjunction)$/.test(tag) ||
+          word.role === 'copula' ||
+          (definition !== 'subject' && definition !== 'label'),
+      )
     ? next
     : undefined;
 }

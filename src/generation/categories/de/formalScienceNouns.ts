@@ -6,7 +6,7 @@ export const FORMAL_SCIENCE_NOUNS: TermListsByCategory = {
   mathematicalOperation:
     'addition,differentiation,division,drehung,extrapolation,faktorisierung,integration,interpolation,multiplikation,permutation,regression,rundung,spiegelung,subtraktion',
   computingOperation:
-    'authentifizierung,autorisierung,datensicherung,debugging,entschlüsselung,hashing,indexierung,kompilierung,multitasking,normalisierung,paging,routing,scheduling,verschlüsselung,virtualisierung',
+    'authentifizierung,autorisierung,caching,datenkompression,datensicherung,debugging,emulation,entschlüsselung,hashing,indexierung,kompilierung,leitungsvermittlung,multiplexing,multitasking,normalisierung,paging,paketvermittlung,parsing,refactoring,routing,scheduling,serialisierung,stapelverarbeitung,streaming,timesharing,verschlüsselung,virtualisierung',
   algorithm:
     'binäre suche,breitensuche,bubblesort,dynamische programmierung,entscheidungsbaum,lineare regression,lineare suche,mergesort,neuronales netz,quicksort,tiefensuche,überwachtes lernen,unüberwachtes lernen',
   statistic:
@@ -14,7 +14,7 @@ export const FORMAL_SCIENCE_NOUNS: TermListsByCategory = {
   geometricMeasure:
     'breite,durchmesser,fläche,flächeninhalt,höhe,länge,oberfläche,radius,steigung,tiefe,umfang,volumen,winkel',
   hardware:
-    'arbeitsspeicher,bildschirm,cache,computer,drucker,festplatte,grafikkarte,hauptplatine,hauptspeicher,mainboard,mikroprozessor,modem,monitor,prozessor,rechenwerk,rechner,register,router,scanner,server,smartphone,steuerwerk,switch,tastatur',
+    'abakus,arbeitsspeicher,bildschirm,cache,computer,diskette,drucker,elektronenröhre,festplatte,grafikkarte,großrechner,hauptplatine,hauptspeicher,integrierter schaltkreis,lochkarte,magnetband,mainboard,mikrocomputer,mikrocontroller,mikroprozessor,modem,monitor,prozessor,rechenwerk,rechner,register,router,scanner,server,smartphone,steuerwerk,supercomputer,switch,tablet,taschenrechner,tastatur',
   geometricShape:
     'dreieck,ellipse,fünfeck,hyperbel,kegel,kreis,kugel,parabel,parallelogramm,prisma,pyramide,quader,quadrat,raute,rechteck,sechseck,tetraeder,trapez,viereck,würfel,zylinder',
   geometricElement:
@@ -24,7 +24,7 @@ export const FORMAL_SCIENCE_NOUNS: TermListsByCategory = {
   numberType:
     'bruch,dezimalzahl,ganze zahl,irrationale zahl,komplexe zahl,natürliche zahl,primzahl,rationale zahl,reelle zahl',
   logicalConcept:
-    'axiom,beweis,deduktion,fehlschluss,induktion,konklusion,lemma,paradoxon,postulat,prämisse,syllogismus,tautologie,theorem,widerspruch',
+    'analogieschluss,axiom,beweis,deduktion,dilemma,falsifikation,fehlschluss,gedankenexperiment,gegenbeispiel,induktion,kausalität,konklusion,korollar,lemma,paradoxon,postulat,prämisse,syllogismus,tautologie,theorem,verifikation,vermutung,widerspruch',
   researchConcept:
     'abhängige variable,alternativhypothese,ausreißer,genauigkeit,grundgesamtheit,hypothese,kontrollgruppe,nullhypothese,objektivität,placebo,reliabilität,stichprobe,störvariable,theorie,unabhängige variable,validität,versuchsgruppe,verzerrung',
   chart:

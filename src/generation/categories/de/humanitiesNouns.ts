@@ -10,9 +10,9 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   socialProcess:
     'abwanderung,akkulturation,assimilation,auswanderung,automatisierung,christianisierung,demografischer wandel,digitalisierung,einwanderung,gentrifizierung,globalisierung,individualisierung,industrialisierung,integration,landflucht,mechanisierung,migration,modernisierung,rationalisierung,romanisierung,säkularisierung,sesshaftwerdung,soziale mobilität,sozialisation,spezialisierung,strukturwandel,suburbanisierung,urbanisierung,verstädterung,zuwanderung',
   politicalProcess:
-    'abdankung,abrüstung,annexion,aufrüstung,außenpolitik,bündnispolitik,dekolonisation,demokratisierung,dezentralisierung,diplomatie,einigung,emanzipation,entnazifizierung,entspannung,entspannungspolitik,gesetzgebung,gleichschaltung,innenpolitik,kapitulation,kolonisierung,machtergreifung,misstrauensvotum,mobilmachung,ostpolitik,propaganda,ratifizierung,referendum,sezession,unabhängigkeit,vertrauensfrage,veto,volksabstimmung,volksbegehren,volksentscheid,wahl,wehrpflicht,wiedervereinigung,zensur,zentralisierung',
+    'abdankung,abrüstung,abschreckung,amtsenthebung,annexion,appeasement,außenpolitik,aufrüstung,beitritt,bündnispolitik,dekolonisation,demokratisierung,dezentralisierung,diplomatie,einbürgerung,eindämmung,einigung,emanzipation,entnazifizierung,entspannung,entspannungspolitik,gesetzgebung,gleichschaltung,innenpolitik,kapitulation,kolonisierung,lobbyismus,machtergreifung,misstrauensvotum,mobilmachung,osterweiterung,ostpolitik,propaganda,ratifizierung,referendum,sezession,unabhängigkeit,verkündung,vertrauensfrage,veto,volksabstimmung,volksbegehren,volksentscheid,wahl,wehrpflicht,wettrüsten,wiedervereinigung,zensur,zentralisierung',
   cognitiveProcess:
-    'abruf,arbeitsgedächtnis,aufmerksamkeit,denken,empfindung,enkodierung,episodisches gedächtnis,fantasie,gedächtnis,habituation,intuition,klassische konditionierung,konditionierung,kurzzeitgedächtnis,langzeitgedächtnis,lernen,modelllernen,nachahmung,operante konditionierung,prägung,problemlösen,semantisches gedächtnis,sensorisches gedächtnis,vergessen,verstärkung,wahrnehmung',
+    'abruf,arbeitsgedächtnis,aufmerksamkeit,chunking,denken,empfindung,enkodierung,episodisches gedächtnis,fantasie,gedächtnis,habituation,introspektion,intuition,kategorisierung,klassische konditionierung,konditionierung,konsolidierung,kurzzeitgedächtnis,langzeitgedächtnis,lernen,löschung,modelllernen,nachahmung,operante konditionierung,prägung,problemlösen,prozedurales gedächtnis,semantisches gedächtnis,sensibilisierung,sensorisches gedächtnis,vergessen,verstärkung,wahrnehmung',
   legalProcedure:
     'amnestie,anfechtung,anklage,auslieferung,begnadigung,berufung,einspruch,freispruch,gerichtsverfahren,klage,kündigung,mahnung,mediation,normenkontrolle,revision,schlichtung,strafverfahren,urteil,verfassungsbeschwerde,verhaftung,verurteilung,widerruf,zeugenaussage,zivilprozess',
   economicPolicy:
@@ -24,7 +24,7 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   sport:
     'basketball,boxen,fußball,handball,leichtathletik,radsport,schach,schwimmen,tennis,turnen,volleyball',
   economicIndicator:
-    'angebot,arbeitslosenquote,bruttoinlandsprodukt,bruttonationaleinkommen,bruttosozialprodukt,ersparnis,export,geldmenge,gleichgewichtspreis,handelsbilanz,import,inflationsrate,investition,kaufkraft,konsum,lebensstandard,leistungsbilanz,leitzins,marktanteil,nachfrage,preis,preisniveau,pro-kopf-einkommen,produktivität,staatsverschuldung,volkseinkommen,wechselkurs,zahlungsbilanz,zinssatz',
+    'angebot,arbeitslosenquote,bonität,bruttoinlandsprodukt,bruttonationaleinkommen,bruttosozialprodukt,deflator,ersparnis,export,geldbasis,geldmenge,gesamtangebot,gesamtnachfrage,gini-koeffizient,gleichgewichtspreis,handelsbilanz,import,inflationsrate,investition,kaufkraft,konsum,konzentrationsrate,lebensstandard,leistungsbilanz,leitzins,marktanteil,marktkapitalisierung,multiplikator,nachfrage,preis,preisniveau,pro-kopf-einkommen,produktivität,reallohn,rendite,staatsverschuldung,umlaufgeschwindigkeit,verbraucherpreisindex,volkseinkommen,wechselkurs,zahlungsbilanz,zinssatz',
   demographicIndicator:
     'bevölkerungsdichte,bevölkerungswachstum,fertilität,geburtenrate,inzidenz,kindersterblichkeit,lebenserwartung,morbidität,mortalität,prävalenz,säuglingssterblichkeit,sterberate,sterblichkeit,wanderungssaldo',
   accountingItem:
@@ -110,7 +110,7 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   religion:
     'agnostizismus,animismus,atheismus,buddhismus,calvinismus,christentum,deismus,heidentum,hinduismus,islam,judentum,katholizismus,konfuzianismus,luthertum,monotheismus,pietismus,polytheismus,protestantismus,shintoismus,taoismus',
   philosophy:
-    'determinismus,dualismus,empirismus,epikureismus,existenzialismus,hedonismus,humanismus,idealismus,materialismus,nihilismus,phänomenologie,positivismus,pragmatismus,rationalismus,relativismus,scholastik,skeptizismus,stoa,stoizismus,utilitarismus',
+    'deontologie,determinismus,dialektik,dualismus,empirismus,epikureismus,existenzialismus,hedonismus,hermeneutik,humanismus,idealismus,kompatibilismus,konsequentialismus,kontraktualismus,materialismus,monismus,nihilismus,nominalismus,pantheismus,phänomenologie,platonismus,positivismus,pragmatismus,rationalismus,reduktionismus,relativismus,scholastik,skeptizismus,solipsismus,stoa,stoizismus,tugendethik,utilitarismus',
   theory:
     'behaviorismus,darwinismus,endosymbiontentheorie,evolutionstheorie,funktionalismus,keynesianismus,kognitivismus,konstruktivismus,kreationismus,lamarckismus,monetarismus,plattentektonik,psychoanalyse,quantentheorie,relativitätstheorie,spieltheorie,strukturalismus,systemtheorie,zelltheorie',
   governmentForm:
@@ -120,7 +120,7 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   artMovement:
     'barock,biedermeier,dadaismus,empfindsamkeit,expressionismus,futurismus,gotik,historismus,impressionismus,jugendstil,klassik,klassizismus,kubismus,manierismus,naturalismus,neue sachlichkeit,postmoderne,realismus,rokoko,romanik,romantik,sturm und drang,surrealismus,symbolismus,weimarer klassik',
   discipline:
-    'akustik,algebra,analysis,anatomie,anthropologie,archäologie,architektur,arithmetik,ästhetik,astronomie,astrophysik,betriebswirtschaftslehre,biochemie,biologie,botanik,chemie,demografie,epidemiologie,erkenntnistheorie,ethik,genetik,geografie,geographie,geologie,geometrie,germanistik,geschichte,grammatik,immunologie,informatik,kartografie,kinematik,kryptografie,künstliche intelligenz,linguistik,literatur,logik,makroökonomie,mathematik,mechanik,medizin,metaphysik,meteorologie,mikrobiologie,mikroökonomie,musik,ökologie,ökonomie,optik,pädagogik,paläontologie,pharmakologie,philosophie,phonetik,physik,physiologie,politikwissenschaft,psychiatrie,psychologie,quantenmechanik,rechtswissenschaft,rhetorik,robotik,semantik,soziologie,statistik,stochastik,syntax,taxonomie,theologie,thermodynamik,volkswirtschaftslehre,zoologie',
+    'akustik,algebra,analysis,anatomie,anthropologie,archäologie,architektur,arithmetik,ästhetik,astronomie,astrophysik,betriebswirtschaftslehre,biochemie,bioethik,biologie,biophysik,biotechnologie,botanik,chemie,demografie,elektrochemie,embryologie,epidemiologie,erkenntnistheorie,ethik,ethologie,genetik,geodäsie,geografie,geographie,geologie,geometrie,geomorphologie,geophysik,germanistik,geschichte,grammatik,histologie,hydrologie,immunologie,informatik,kartografie,kinematik,kinetik,klimatologie,kosmologie,kryptografie,künstliche intelligenz,kybernetik,linguistik,literatur,logik,makroökonomie,mathematik,mechanik,medizin,metaethik,metaphysik,meteorologie,mikrobiologie,mikroökonomie,mineralogie,musik,ökologie,ökonometrie,ökonomie,ontologie,optik,ozeanografie,pädagogik,paläontologie,pathologie,petrologie,pharmakologie,philologie,philosophie,phonetik,physik,physiologie,politikwissenschaft,psychiatrie,psychologie,quantenmechanik,rechtswissenschaft,rhetorik,robotik,seismologie,semantik,semiotik,soziologie,statistik,stochastik,stöchiometrie,stratigraphie,syntax,taxonomie,theologie,thermodynamik,topografie,virologie,volkswirtschaftslehre,zoologie,zytologie',
   legalField:
     'arbeitsrecht,erbrecht,europarecht,familienrecht,gewohnheitsrecht,handelsrecht,kirchenrecht,naturrecht,öffentliches recht,privatrecht,sachenrecht,schuldrecht,steuerrecht,strafrecht,verfassungsrecht,verwaltungsrecht,völkerrecht,zivilrecht',
   economicSector:
@@ -132,19 +132,19 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   punishment:
     'bewährung,bußgeld,deportation,exil,exkommunikation,folter,freiheitsstrafe,geldstrafe,haft,hinrichtung,kirchenbann,reichsacht,todesstrafe,verbannung',
   legalConcept:
-    'besitz,beweislast,eigentum,einwilligung,fahrlässigkeit,geschäftsfähigkeit,gewährleistung,haftung,immunität,juristische person,natürliche person,nichtigkeit,notwehr,rechtsfähigkeit,rechtsprechung,rechtswidrigkeit,schadensersatz,sorgerecht,tatbestand,unschuldsvermutung,verjährung,verzug,vorsatz,willenserklärung',
+    'arglistige täuschung,beihilfe,besitz,beweislast,eigentum,einwilligung,fahrlässigkeit,geschäftsfähigkeit,gewährleistung,haftung,höhere gewalt,immunität,juristische person,natürliche person,nichtigkeit,notwehr,präzedenzfall,rechtliches gehör,rechtsfähigkeit,rechtskraft,rechtsprechung,rechtssicherheit,rechtswidrigkeit,rücktritt,rückwirkung,schadensersatz,sorgerecht,staatsangehörigkeit,tatbestand,treu und glauben,unschuldsvermutung,verhältnismäßigkeit,verjährung,verzug,vormundschaft,vorsatz,willenserklärung,zwang',
   politicalPrinciple:
     'autonomie,autorität,brüderlichkeit,föderalismus,freiheit,gerechtigkeit,gesellschaftsvertrag,gewaltenteilung,gewaltmonopol,gleichheit,gottesgnadentum,hegemonie,legalität,legitimität,neutralität,pluralismus,rechtsstaat,rechtsstaatlichkeit,selbstbestimmung,solidarität,souveränität,sozialstaat,subsidiarität,volkssouveränität',
   socialConcept:
-    'anomie,brauch,chancengleichheit,devianz,ehe,entfremdung,ethnozentrismus,geschlecht,habitus,herrschaft,hierarchie,identität,kultur,kulturelles kapital,macht,monogamie,norm,patriarchat,polygamie,prestige,rollenkonflikt,sanktion,sitte,soziale kontrolle,soziale rolle,soziales kapital,sozialstruktur,status,stereotyp,stigma,tabu,tradition,verwandtschaft',
+    'anomie,brauch,bürokratie,chancengleichheit,devianz,ehe,entfremdung,ethnozentrismus,exogamie,gegenkultur,geschlecht,habitus,herrschaft,hierarchie,identität,kultur,kulturelles kapital,kulturrelativismus,macht,meritokratie,monogamie,norm,öffentliche meinung,patriarchat,polygamie,prestige,rollenkonflikt,sanktion,sitte,soziale kontrolle,soziale rolle,soziale schichtung,sozialer zusammenhalt,soziales kapital,sozialstruktur,status,stereotyp,stigma,tabu,tradition,verwandtschaft,zivilgesellschaft',
   religiousConcept:
     'ablass,auferstehung,buße,dharma,erlösung,fegefeuer,glaube,gnade,hölle,karma,nirwana,offenbarung,paradies,prädestination,seele,sünde,wiedergeburt',
   financialInstrument:
-    'aktie,anleihe,banknote,bargeld,buchgeld,darlehen,devisen,hypothek,investmentfonds,kredit,kreditkarte,leasing,münze,scheck,spareinlage,staatsanleihe,überweisung,versicherung',
+    'aktie,anleihe,banknote,bargeld,buchgeld,darlehen,debitkarte,derivat,devisen,dispositionskredit,hypothek,investmentfonds,kredit,kreditkarte,kryptowährung,leasing,münze,papiergeld,risikokapital,scheck,schuldschein,spareinlage,staatsanleihe,termingeschäft,überweisung,versicherung',
   marketForm:
     'duopol,kartell,monopol,monopson,oligopol,polypol,vollkommene konkurrenz',
   economicConcept:
-    'anreiz,arbeit,arbeitsteilung,bedürfnis,elastizität,externer effekt,gleichgewicht,grenznutzen,humankapital,innovation,kapital,komparativer vorteil,konsumentenrente,marktgleichgewicht,mehrwert,öffentliches gut,produzentenrente,skaleneffekt,wertschöpfung,wettbewerb',
+    'adverse selektion,anreiz,arbeit,arbeitsteilung,arbitrage,bedürfnis,diversifikation,dumping,elastizität,externer effekt,gleichgewicht,grenznutzen,hebelwirkung,humankapital,innovation,kapital,komparativer vorteil,konsumentenrente,marktgleichgewicht,marktzutrittsschranke,mehrwert,moralisches risiko,öffentliches gut,preisabsprache,preisdiskriminierung,produzentenrente,skaleneffekt,spekulation,transaktionskosten,trittbrettfahrer,unternehmenszusammenschluss,verbriefung,versunkene kosten,wertschöpfung,wettbewerb,zeitpräferenz',
   emotion:
     'angst,ärger,eifersucht,ekel,freude,frustration,furcht,glück,hass,hoffnung,liebe,neid,scham,schuldgefühl,sehnsucht,stolz,stress,trauer,überraschung,verzweiflung,wut,zorn',
   trait:
@@ -152,7 +152,7 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   sense:
     'gehör,geruchssinn,geschmackssinn,gleichgewichtssinn,hörsinn,sehsinn,tastsinn',
   psychologicalConcept:
-    'abwehrmechanismus,attribution,bewusstsein,egozentrismus,extrinsische motivation,gehorsam,gewissen,instinkt,intrinsische motivation,kognitive dissonanz,konformität,libido,motivation,persönlichkeit,projektion,reflex,reiz,selbstkonzept,selbstverwirklichung,selbstwertgefühl,selbstwirksamkeit,temperament,trieb,über-ich,unbewusste,verdrängung',
+    'abwehrmechanismus,aggression,archetyp,attribution,bestätigungsfehler,bewältigung,bewusstsein,egozentrismus,erlernte hilflosigkeit,extrinsische motivation,gehorsam,gewissen,gruppendenken,halo-effekt,heuristik,instinkt,intrinsische motivation,kognitive dissonanz,konformität,libido,metakognition,minderwertigkeitskomplex,motivation,objektpermanenz,persönlichkeit,projektion,reflex,reiz,selbstkonzept,selbstregulation,selbstverwirklichung,selbstwertgefühl,selbstwirksamkeit,temperament,trieb,über-ich,unbewusste,verdrängung',
   language:
     'althochdeutsch,arabisch,chinesisch,deutsch,englisch,französisch,griechisch,hebräisch,hindi,italienisch,japanisch,latein,mittelhochdeutsch,niederländisch,polnisch,portugiesisch,russisch,sanskrit,spanisch,türkisch',
   literaryGenre:
@@ -174,4 +174,12 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   colour: 'blau,braun,gelb,grau,grün,orange,rot,schwarz,violett,weiß',
   massMedium:
     'e-mail,fernsehen,film,internet,kino,presse,radio,rundfunk,soziale medien',
+  defenceMechanism:
+    'projektion,rationalisierung,reaktionsbildung,regression,sublimierung,verdrängung,verleugnung,verschiebung',
+  contract:
+    'bürgschaft,dienstbarkeit,dienstvertrag,nießbrauch,pachtvertrag,pfandrecht,schenkung,werkvertrag',
+  intellectualProperty:
+    'geistiges eigentum,gemeinfreiheit,geschäftsgeheimnis,markenrecht,nutzungsrecht,urheberrecht',
+  votingSystem:
+    'absolute mehrheit,allgemeines wahlrecht,einfache mehrheit,einstimmigkeit,konsens,mehrheitswahl,plebiszit,verhältniswahl,zensuswahlrecht,zweidrittelmehrheit',
 };

@@ -2,7 +2,7 @@ import type { TermListsByCategory } from '../types';
 
 export const LIFE_SCIENCE_NOUNS: TermListsByCategory = {
   organelle:
-    'amyloplast,centriol,chloroplast,chromoplast,cytoplasma,cytoskelett,cytosol,desmosom,dictyosom,endoplasmatisches retikulum,endosom,flagelle,geißel,glattes er,golgi-apparat,kapsid,kernhülle,kernkörperchen,kernmembran,kernpore,leukoplast,lysosom,mikrofilament,mikrotubuli,mikrotubulus,mikrovilli,mitochondrien,mitochondrium,nukleoid,nukleolus,nukleus,peroxisom,plasmamembran,plastid,raues er,retikulum,ribosom,spindelapparat,stroma,thylakoid,tonoplast,vakuole,vesikel,zellkern,zellmembran,zellplasma,zellwand,zentriol,zentrosom,zilie,zytoplasma,zytoskelett',
+    'amyloplast,centriol,chloroplast,chromoplast,cytoplasma,cytoskelett,cytosol,desmosom,dictyosom,endoplasmatisches retikulum,endosom,endospore,extrazelluläre matrix,flagelle,geißel,glattes er,glykokalyx,golgi-apparat,granum,ionenkanal,kapsid,kernhülle,kernkörperchen,kernmembran,kernpore,leukoplast,lysosom,mikrofilament,mikrotubuli,mikrotubulus,mikrovilli,mitochondrien,mitochondrium,nukleoid,nukleolus,nukleus,peroxisom,photosystem,pilus,plasmamembran,plasmodesmen,plastid,raues er,retikulum,ribosom,spindelapparat,stroma,thylakoid,tonoplast,vakuole,vesikel,zellkern,zellmembran,zellplasma,zellwand,zentriol,zentrosom,zilie,zytoplasma,zytoskelett',
   cellType:
     'astrozyt,b-zelle,blutkörperchen,blutplättchen,eizelle,erythrozyt,fibroblast,fresszelle,gamet,gedächtniszelle,geschlechtszelle,gliazelle,granulozyt,helferzelle,interneuron,keimzelle,killerzelle,körperzelle,leukozyt,lymphozyt,makrophage,mastzelle,melanozyt,monozyt,motoneuron,muskelzelle,nervenzelle,neuron,oligodendrozyt,osteoblast,osteoklast,pflanzenzelle,plasmazelle,rotes blutkörperchen,samenzelle,schließzelle,sinneszelle,spermien,spermium,spore,stäbchen,stammzelle,t-zelle,thrombozyt,tierzelle,weißes blutkörperchen,zapfen,zygote',
   organ:
@@ -19,7 +19,7 @@ export const LIFE_SCIENCE_NOUNS: TermListsByCategory = {
   externalBodyPart:
     'arm,auge,bauch,bein,brust,brustkorb,ellenbogen,feder,finger,flosse,flügel,fuß,haar,hals,handgelenk,hüfte,knie,kralle,lippe,mund,nase,oberschenkel,ohr,rücken,schnabel,schulter,schwanz,zahn,zehe,zunge',
   anatomicalStructure:
-    'alveole,aortenklappe,av-knoten,axon,bandscheibe,bronchie,bronchiole,darmzotte,dendrit,endknöpfchen,follikel,ganglion,gehörgang,gelenk,glomerulus,herzkammer,herzklappe,herzscheidewand,hornhaut,iris,lungenbläschen,mitralklappe,myelinscheide,nabelschnur,nephron,nerv,netzhaut,nierenkörperchen,pupille,sarkomer,segelklappe,sehnerv,sinusknoten,synapse,synaptischer spalt,taschenklappe,trikuspidalklappe,trommelfell,ventrikel,vorhof',
+    'alveole,amnion,aortenklappe,av-knoten,axon,bandscheibe,bauchfell,bronchie,bronchiole,brustfell,chorion,darmzotte,dendrit,dottersack,endknöpfchen,follikel,ganglion,gehörgang,gelenk,gelenkkapsel,glomerulus,haarfollikel,herzkammer,herzklappe,herzscheidewand,hirnhaut,hornhaut,hörschnecke,iris,kehldeckel,knochenhaut,lungenbläschen,meniskus,mitralklappe,myelinscheide,nabelschnur,nephron,nerv,netzhaut,nierenkörperchen,pupille,sarkomer,schweißdrüse,segelklappe,sehnerv,sinusknoten,synapse,synaptischer spalt,talgdrüse,taschenklappe,trikuspidalklappe,trommelfell,ventrikel,vorhof',
   organSystem:
     'atmungssystem,bewegungsapparat,blutkreislauf,herz-kreislauf-system,hormonsystem,immunsystem,körperkreislauf,lungenkreislauf,lymphsystem,nervensystem,parasympathikus,skelett,sympathikus,vegetatives nervensystem,verdauungssystem,verdauungstrakt,zentralnervensystem',
   plantPart:
@@ -43,12 +43,12 @@ export const LIFE_SCIENCE_NOUNS: TermListsByCategory = {
     'ahorn,baum,bedecktsamer,birke,buche,eiche,farn,fichte,flechte,gras,kaktus,kiefer,laubbaum,moos,nacktsamer,nadelbaum,orchidee,palme,samenpflanze,strauch,tanne',
   crop: 'banane,baumwolle,bohne,erbse,flachs,gerste,hafer,hirse,hopfen,kaffee,kakao,kartoffel,mais,maniok,olive,raps,reis,roggen,soja,sonnenblume,tabak,tee,tomate,weinrebe,weizen,zuckerrohr,zuckerrübe',
   ecologicalRole:
-    'aasfresser,allesfresser,bestäuber,beute,destruent,fleischfresser,fressfeind,konsument,parasit,pflanzenfresser,primärkonsument,produzent,räuber,sekundärkonsument,symbiont,wirt,zersetzer',
+    'aasfresser,aerobier,allesfresser,anaerobier,autotrophe,bestäuber,beute,destruent,detritusfresser,extremophile,fleischfresser,fressfeind,heterotrophe,konsument,parasit,pflanzenfresser,primärkonsument,produzent,räuber,saprophyt,sekundärkonsument,symbiont,wirt,zersetzer',
   hominin: 'australopithecus,hominide,neandertaler',
   disease:
     'adipositas,aids,allergie,anämie,aneurysma,arteriosklerose,arthritis,arthrose,asthma,bluterkrankheit,bluthochdruck,borreliose,bronchitis,cholera,diabetes,diphtherie,down-syndrom,embolie,epilepsie,gelbfieber,gicht,glaukom,grippe,hämophilie,hepatitis,herzinfarkt,herzinsuffizienz,hypertonie,influenza,karies,keuchhusten,kinderlähmung,krebs,leberzirrhose,lepra,leukämie,lungenentzündung,malaria,masern,melanom,meningitis,mukoviszidose,multiple sklerose,mumps,niereninsuffizienz,osteoporose,pest,pocken,rachitis,röteln,schlaganfall,sepsis,sichelzellanämie,skorbut,syphilis,tetanus,thrombose,tollwut,trisomie,tuberkulose,tumor,typhus,windpocken',
   symptom:
-    'atemnot,ausschlag,blutung,bradykardie,durchfall,entzündung,erbrechen,fieber,gelbsucht,husten,hypoxie,ischämie,juckreiz,kopfschmerz,krampf,lähmung,müdigkeit,ödem,rötung,schmerz,schwellung,schwindel,tachykardie,übelkeit,verstopfung',
+    'abszess,alkalose,arrhythmie,atemnot,atrophie,ausschlag,azidose,blutung,bradykardie,dehydrierung,durchfall,entzündung,erbrechen,erythem,fibrose,fieber,gelbsucht,geschwür,husten,hypertrophie,hypoglykämie,hypotonie,hypoxie,ischämie,juckreiz,knochenbruch,kopfschmerz,krampf,lähmung,luxation,müdigkeit,ödem,rötung,schmerz,schwellung,schwindel,stenose,synkope,tachykardie,tremor,übelkeit,unterkühlung,verstauchung,verstopfung,zyanose',
   mentalDisorder:
     'amnesie,angststörung,anorexie,aphasie,autismus,bipolare störung,bulimie,demenz,depression,halluzination,hysterie,legasthenie,magersucht,manie,neurose,paranoia,phobie,psychose,schizophrenie,schlafstörung,sucht,wahn,zwangsstörung',
   hormone:
@@ -66,15 +66,15 @@ export const LIFE_SCIENCE_NOUNS: TermListsByCategory = {
   drug: 'amphetamin,analgetikum,antibiotika,antibiotikum,antidepressivum,aspirin,beruhigungsmittel,betablocker,cannabis,diuretikum,halluzinogen,heroin,ibuprofen,impfstoff,koffein,kokain,kortison,morphin,neuroleptikum,nikotin,opioid,paracetamol,penicillin,schmerzmittel,statin',
   food: 'apfel,bier,brot,butter,ei,fleisch,gemüse,honig,joghurt,käse,mehl,milch,obst,schokolade,wein,wurst',
   cellularProcess:
-    'aktiver transport,alkoholische gärung,anabolismus,apoptose,assimilation,atmungskette,calvin-zyklus,chemosynthese,citratzyklus,crossing-over,depolarisation,differenzierung,diffusion,dissimilation,dunkelreaktion,endozytose,exozytose,fotosynthese,gärung,genexpression,glykolyse,katabolismus,knospung,lichtreaktion,meiose,milchsäuregärung,mitose,osmose,passiver transport,phagozytose,photosynthese,pinozytose,plasmolyse,proteinbiosynthese,replikation,repolarisation,spleißen,stoffwechsel,transkription,translation,zellatmung,zellteilung',
+    'aktiver transport,alkoholische gärung,anabolismus,apoptose,assimilation,atmungskette,autophagie,calvin-zyklus,chemiosmose,chemosynthese,chemotaxis,citratzyklus,crossing-over,denitrifikation,depolarisation,differenzierung,diffusion,dissimilation,dunkelreaktion,endozytose,erleichterte diffusion,exozytose,fotosynthese,gärung,genexpression,gentransfer,gluconeogenese,glykolyse,katabolismus,knospung,konjugation,lichtreaktion,lipolyse,meiose,methylierung,milchsäuregärung,mitose,nekrose,nitrifikation,osmose,passiver transport,phagozytose,photorespiration,photosynthese,phototaxis,pinozytose,plasmolyse,proteinbiosynthese,replikation,repolarisation,signaltransduktion,spleißen,sporenbildung,stickstofffixierung,stoffwechsel,transduktion,transkription,translation,zellatmung,zellteilung,zweiteilung',
   cellCyclePhase:
     'anaphase,interphase,metaphase,prometaphase,prophase,telophase,zytokinese',
   physiologicalProcess:
-    'atmung,ausatmung,ausscheidung,befruchtung,bestäubung,blutgerinnung,diastole,einatmung,einnistung,eisprung,ernährung,fortpflanzung,gasaustausch,geburt,homöostase,immunreaktion,keimung,kontraktion,menstruation,metamorphose,ovulation,peristaltik,resorption,schwangerschaft,sekretion,systole,thermoregulation,transpiration,verdauung,winterschlaf',
+    'atmung,ausatmung,ausscheidung,befruchtung,bestäubung,blutbildung,blutgerinnung,diastole,durchblutung,einatmung,einnistung,eisprung,ernährung,fortpflanzung,gasaustausch,gastrulation,geburt,hämostase,häutung,homöostase,immunreaktion,keimung,kontraktion,laktation,menstruation,metamorphose,oogenese,osmoregulation,ovulation,parthenogenese,peristaltik,phototropismus,regeneration,resorption,rückresorption,schlucken,schwangerschaft,sekretion,spermatogenese,systole,thermoregulation,transpiration,vasodilatation,vasokonstriktion,ventilation,verdauung,verhornung,verknöcherung,winterschlaf,wundheilung',
   evolutionaryProcess:
-    'adaptive radiation,anpassung,artbildung,auslese,aussterben,domestikation,gendrift,genfluss,isolation,koevolution,konvergenz,mutation,natürliche selektion,rekombination,selektion,sexuelle selektion,züchtung',
+    'adaptive radiation,anpassung,artbildung,auslese,aussterben,domestikation,endosymbiose,flaschenhalseffekt,gendrift,genfluss,gründereffekt,hybridisierung,inzucht,isolation,koevolution,konvergenz,mutation,natürliche selektion,ontogenese,phylogenese,rekombination,selektion,sexuelle selektion,züchtung',
   medicalProcedure:
-    'amputation,anästhesie,biopsie,chemotherapie,chirurgie,computertomografie,dialyse,elektrokardiogramm,endoskopie,immunisierung,impfung,intubation,mammografie,narkose,obduktion,physiotherapie,psychotherapie,quarantäne,reanimation,sonografie,strahlentherapie,transfusion,transplantation,verhaltenstherapie',
+    'amputation,anästhesie,angioplastie,auskultation,biopsie,chemotherapie,chirurgie,computertomografie,defibrillation,desinfektion,dialyse,echokardiografie,elektrokardiogramm,endoskopie,früherkennung,hypnose,immunisierung,impfung,intubation,katheterisierung,lumbalpunktion,mammografie,narkose,obduktion,palpation,physiotherapie,prophylaxe,psychotherapie,quarantäne,reanimation,rehabilitation,röntgenuntersuchung,sonografie,sterilisation,strahlentherapie,transfusion,transplantation,verhaltenstherapie',
   ecologicalInteraction:
     'kommensalismus,konkurrenz,mimese,mimikry,mutualismus,parasitismus,räuber-beute-beziehung,symbiose,tarnung',
   lifeStage:
@@ -83,5 +83,9 @@ export const LIFE_SCIENCE_NOUNS: TermListsByCategory = {
   ecologicalLevel:
     'biom,biosphäre,biotop,biozönose,habitat,lebensgemeinschaft,lebensraum,nahrungskette,nahrungsnetz,ökologische nische,ökosystem,organismus,population,trophieebene',
   geneticConcept:
-    'dominanz,erbgang,erbgut,genkopplung,genotyp,genpool,karyogramm,karyotyp,kodominanz,phänotyp,polyploidie,vererbung',
+    'allelfrequenz,dominanz,epistase,erbgang,erbgut,genkopplung,genotyp,genpool,heritabilität,heterozygotie,homozygotie,karyogramm,karyotyp,kodominanz,penetranz,phänotyp,pleiotropie,polyploidie,vererbung',
+  immuneDefence:
+    'adaptive immunabwehr,agglutination,angeborene immunabwehr,autoimmunität,herdenimmunität,humorale immunantwort,immundefekt,immunsuppression,opsonierung,zelluläre immunantwort',
+  bodyMovement:
+    'abduktion,adduktion,beugung,pronation,supination,zirkumduktion',
 };

@@ -8,9 +8,9 @@ export const PHYSICAL_SCIENCE_NOUNS: TermListsByCategory = {
   compound:
     'aceton,ammoniak,benzol,butan,calciumcarbonat,carbonat,chlorid,essigsäure,ethan,ethanol,ethen,harnstoff,kochsalz,kohlendioxid,kohlenmonoxid,kohlensäure,kohlenstoffdioxid,lachgas,methan,methanol,natriumchlorid,natriumhydroxid,natronlauge,nitrat,ozon,phosphat,propan,salpetersäure,salzsäure,sauerstoff,schwefeldioxid,schwefelsäure,schwefelwasserstoff,stickoxid,sulfat,wasser,wasserdampf,wasserstoffperoxid',
   compoundClass:
-    'aldehyd,alkalimetall,alkan,alken,alkin,alkohol,amid,amin,aromat,base,carbonsäure,edelgas,edelmetall,erdalkalimetall,ester,ether,halbmetall,halogen,hydroxid,keton,kohlenwasserstoff,lauge,metall,monomer,nichtmetall,oxid,polymer,salz,säure,übergangsmetall',
+    'actinoid,aldehyd,alkalimetall,alkan,alken,alkin,alkohol,amid,amin,ampholyt,aromat,base,carbonsäure,chalkogen,duroplast,edelgas,edelmetall,elastomer,erdalkalimetall,ester,ether,halbmetall,halogen,hydrat,hydrid,hydroxid,ionenverbindung,keton,kohlenwasserstoff,lanthanoid,lauge,metall,molekülverbindung,monomer,nichtmetall,nitril,oxid,oxosäure,phenol,polymer,salz,säure,silikat,tensid,thermoplast,übergangsmetall',
   mixture:
-    'aerosol,emulsion,gel,gemenge,kolloid,legierung,rauch,reinstoff,schaum,suspension',
+    'aerosol,emulsion,gel,gemenge,heterogenes gemisch,homogenes gemisch,kolloid,legierung,rauch,reinstoff,schaum,suspension',
   chemicalAgent:
     'coenzym,cofaktor,dünger,edukt,elektrolyt,farbstoff,gift,hemmstoff,herbizid,indikator,inhibitor,katalysator,lösungsmittel,oxidationsmittel,pestizid,pigment,puffer,reagenz,reduktionsmittel,schadstoff,substrat,toxin',
   stateOfMatter: 'dampf,festkörper,feststoff,flüssigkeit,gas,kristall,plasma',
@@ -19,21 +19,21 @@ export const PHYSICAL_SCIENCE_NOUNS: TermListsByCategory = {
   fuel: 'benzin,biogas,biomasse,braunkohle,diesel,erdgas,erdöl,heizöl,holzkohle,kerosin,kohle,koks,öl,steinkohle,torf',
   rock: 'andesit,basalt,bimsstein,dolomit,feuerstein,gabbro,gneis,granit,kalkstein,lava,magma,magmatit,marmor,metamorphit,obsidian,quarzit,rhyolith,sandstein,schiefer,sedimentgestein,tuff',
   mineral:
-    'bauxit,calcit,diamant,feldspat,gips,glimmer,graphit,hämatit,magnetit,olivin,pyrit,quarz,steinsalz,talk',
+    'amphibol,apatit,bauxit,calcit,diamant,feldspat,fluorit,fulleren,gips,glimmer,granat,graphen,graphit,hämatit,korund,magnetit,olivin,pyrit,pyroxen,quarz,steinsalz,talk,zirkon',
   sediment:
     'asche,boden,geröll,humus,kies,lehm,löss,permafrost,sand,schlamm,schluff,schotter,staub,ton',
   subatomicParticle:
     'alphateilchen,außenelektron,boson,elektron,fermion,gluon,hadron,lepton,myon,neutrino,neutron,nukleon,photon,positron,proton,quark,valenzelektron',
   chemicalSpecies:
-    'anion,atom,atomkern,dipol,ion,isomer,isotop,kation,molekül,nuklid,radikal',
+    'allotrop,anion,atom,atomkern,carbokation,diastereomer,dipol,elektrophil,enantiomer,ion,isomer,isotop,kation,ligand,molekül,nukleophil,nuklid,racemat,radikal,radionuklid,zwitterion',
   reactionType:
     'denaturierung,dissoziation,elektrolyse,eliminierung,hydrierung,hydrolyse,ionisation,katalyse,korrosion,neutralisation,oxidation,phosphorylierung,polykondensation,polymerisation,protolyse,redoxreaktion,reduktion,substitution,synthese,verbrennung,veresterung,verseifung,zersetzung',
   phaseChange:
-    'abfluss,erstarren,gefrieren,kondensation,kristallisation,niederschlag,resublimation,schmelzen,sieden,sublimation,verdampfung,verdunstung,versickerung',
+    'abfluss,erstarren,gefrieren,kondensation,kristallisation,niederschlag,resublimation,schmelzen,sieden,sublimation,verdampfung,verdunstung,verflüssigung,versickerung',
   physicalProcess:
-    'absorption,beugung,brechung,dispersion,dopplereffekt,emission,freier fall,induktion,influenz,interferenz,kernfusion,kernspaltung,kettenreaktion,kompression,konvektion,photoeffekt,polarisation,radioaktivität,reflexion,resonanz,rotation,schwingung,streuung,totalreflexion,wärmeleitung,wärmestrahlung,zerfall',
+    'absorption,adsorption,advektion,alphazerfall,annihilation,anregung,betazerfall,beugung,brechung,dämpfung,dispersion,dopplereffekt,dotierung,elektroneneinfang,emission,fluoreszenz,freier fall,induktion,influenz,interferenz,kernfusion,kernspaltung,kettenreaktion,kompression,konvektion,magnetisierung,phosphoreszenz,photoeffekt,polarisation,radioaktivität,reflexion,relaxation,resonanz,rotation,schwingung,streuung,totalreflexion,transmutation,turbulenz,überlagerung,wärmeausdehnung,wärmeleitung,wärmestrahlung,zerfall',
   geologicalProcess:
-    'ablagerung,abtragung,diagenese,erosion,faltung,gebirgsbildung,hebung,kontinentaldrift,metamorphose,sedimentation,subduktion,vergletscherung,verkarstung,verwitterung,vulkanismus',
+    'ablagerung,abrasion,absenkung,abtragung,auswaschung,denudation,diagenese,erosion,faltung,fossilisation,gebirgsbildung,hebung,intrusion,isostasie,kompaktion,kontinentaldrift,metamorphose,orogenese,ozeanbodenspreizung,sedimentation,subduktion,transgression,vergletscherung,verkarstung,verwitterung,vulkanismus,zementation',
   labTechnique:
     'chromatografie,chromatographie,dekantieren,destillation,elektrophorese,extraktion,färbung,filtration,kalorimetrie,klonierung,massenspektrometrie,mikroskopie,polymerase-kettenreaktion,radiokarbonmethode,sequenzierung,spektroskopie,titration,verdünnung,zentrifugation',
   industrialProcess:
@@ -52,27 +52,27 @@ export const PHYSICAL_SCIENCE_NOUNS: TermListsByCategory = {
   climate:
     'gemäßigte zone,kontinentalklima,mittelmeerklima,polarzone,seeklima,subtropen,tropen,wüstenklima',
   physicalQuantity:
-    'aktionspotenzial,albedo,amplitude,arbeit,atommasse,atomradius,beschleunigung,blutdruck,brechungsindex,brennweite,dichte,drehimpuls,drehmoment,druck,elektrisches feld,energie,entfernung,enthalpie,entropie,feldstärke,frequenz,geschwindigkeit,gewicht,halbwertszeit,helligkeit,herzfrequenz,impuls,induktivität,intensität,kapazität,konzentration,kraft,ladung,leistung,lichtgeschwindigkeit,luftdruck,luftfeuchtigkeit,magnetfeld,masse,massenzahl,molare masse,ordnungszahl,oxidationszahl,periodendauer,ph-wert,puls,reaktionsgeschwindigkeit,ruhepotenzial,salzgehalt,spannung,stoffmenge,strom,stromstärke,temperatur,trägheit,volumen,wärmekapazität,wellenlänge,widerstand,winkelgeschwindigkeit,wirkungsgrad',
+    'aktionspotenzial,albedo,amplitude,arbeit,atemzugvolumen,atommasse,atomradius,beschleunigung,bindungsenergie,blutdruck,brechungsindex,brennweite,dampfdruck,dichte,dipolmoment,drehimpuls,drehmoment,druck,durchfluss,elektrisches feld,energie,entfernung,enthalpie,entropie,feldstärke,frequenz,geschwindigkeit,gewicht,gleichgewichtskonstante,halbwertszeit,hämatokrit,helligkeit,herzfrequenz,herzzeitvolumen,impedanz,impuls,induktivität,intensität,kapazität,kernladungszahl,konzentration,kraft,ladung,latente wärme,leistung,leuchtkraft,lichtgeschwindigkeit,löslichkeitsprodukt,luftdruck,luftfeuchtigkeit,magnetfeld,magnetischer fluss,magnitude,masse,massenzahl,molalität,molare masse,molarität,ordnungszahl,osmolarität,osmotischer druck,oxidationszahl,partialdruck,periodendauer,ph-wert,puls,quantenzahl,reaktionsgeschwindigkeit,ruhepotenzial,salzgehalt,schlagvolumen,spannung,spezifische wärmekapazität,spezifischer widerstand,spin,stoffmenge,strom,stromstärke,temperatur,tonizität,trägheit,vitalkapazität,volumen,wärmekapazität,wellenlänge,widerstand,winkelgeschwindigkeit,wirkungsgrad',
   materialProperty:
-    'adhäsion,brennbarkeit,durchlässigkeit,elastizität,elektronegativität,festigkeit,giftigkeit,glanz,härte,ionisierungsenergie,kohäsion,leitfähigkeit,löslichkeit,oberflächenspannung,permeabilität,polarität,porosität,reaktivität,schmelzpunkt,schmelztemperatur,siedepunkt,siedetemperatur,verformbarkeit,viskosität,wärmeleitfähigkeit',
+    'acidität,adhäsion,allotropie,anisotropie,basizität,brennbarkeit,chiralität,diamagnetismus,duktilität,durchlässigkeit,elastizität,elektronegativität,elektronenaffinität,ferromagnetismus,festigkeit,flüchtigkeit,giftigkeit,glanz,härte,ionisierungsenergie,isomerie,kapillarität,kohäsion,kompressibilität,leitfähigkeit,löslichkeit,oberflächenspannung,paramagnetismus,permeabilität,polarisierbarkeit,polarität,porosität,reaktivität,schmelzpunkt,schmelztemperatur,siedepunkt,siedetemperatur,sprödigkeit,supraleitung,verformbarkeit,viskosität,wärmeleitfähigkeit',
   unit: 'ampere,becquerel,bit,byte,coulomb,dezibel,gigabyte,gramm,hektar,hertz,joule,kalorie,kelvin,kilogramm,kilometer,kilowatt,kilowattstunde,kubikmeter,lichtjahr,liter,megabyte,meile,meter,mikrometer,milligramm,milliliter,millimeter,mol,nanometer,newton,ohm,pascal,quadratkilometer,quadratmeter,tonne,volt,watt,zentimeter',
   timeUnit:
     'jahr,jahrhundert,jahrtausend,jahrzehnt,minute,monat,quartal,sekunde,stunde,tag,woche',
   instrument:
-    'amperemeter,barometer,becherglas,bunsenbrenner,bürette,elektronenmikroskop,erlenmeyerkolben,fernrohr,geigerzähler,kalorimeter,kompass,kraftmesser,lichtmikroskop,mikroskop,oszilloskop,pipette,radar,reagenzglas,seismograph,sextant,stethoskop,teleskop,thermometer,voltmeter,waage,zentrifuge',
+    'amperemeter,anemometer,astrolabium,barometer,becherglas,bunsenbrenner,bürette,elektronenmikroskop,erlenmeyerkolben,fernrohr,geigerzähler,hygrometer,interferometer,kalorimeter,kompass,kraftmesser,lichtmikroskop,manometer,mikroskop,oszilloskop,pipette,radar,raumsonde,reagenzglas,seismograph,sextant,sonar,spektrometer,stethoskop,teilchenbeschleuniger,teleskop,theodolit,thermometer,voltmeter,waage,zentrifuge,zyklotron',
   machine:
     'buchdruck,dampfmaschine,druckerpresse,elektromotor,flaschenzug,generator,getriebe,hebel,kolben,kühlschrank,motor,mühle,pumpe,reaktor,roboter,schiefe ebene,solarzelle,spinnmaschine,telefon,telegraf,turbine,verbrennungsmotor,wärmepumpe,webstuhl,windrad,zahnrad',
   electricalComponent:
     'akku,anode,batterie,brennstoffzelle,diode,draht,elektrode,elektromagnet,fotozelle,glühlampe,halbleiter,isolator,kabel,kathode,kondensator,leiter,magnet,relais,schalter,sensor,spule,transformator,transistor,verstärker',
   opticalComponent:
-    'blende,glasfaser,laser,linse,lupe,objektiv,okular,prisma,sammellinse,spiegel,zerstreuungslinse',
+    'beugungsgitter,blende,glasfaser,laser,linse,lupe,objektiv,okular,polarisator,prisma,reflektor,sammellinse,spiegel,zerstreuungslinse',
   tool: 'axt,faustkeil,hacke,hammer,meißel,messer,nadel,pflug,säge,schaufel,sense,sichel',
   vehicle:
     'auto,automobil,boot,bus,dampfschiff,fahrrad,flugzeug,hubschrauber,karavelle,kogge,kutsche,lastwagen,lokomotive,panzer,rakete,raumschiff,schiff,straßenbahn,u-boot,zeppelin',
   landform:
-    'archipel,becken,berg,caldera,delta,doline,düne,gebirge,gletscher,grabenbruch,halbinsel,hochebene,hochgebirge,höhle,hügel,insel,kap,klippe,krater,küste,landenge,mäander,mittelgebirge,moräne,sander,schelf,schlucht,strand,tal,tiefebene,tiefland,tiefseegraben,urstromtal,verwerfung,vulkan',
+    'archipel,atoll,becken,berg,caldera,delta,doline,drumlin,düne,flussaue,fumarole,gebirge,geysir,gletscher,grabenbruch,halbinsel,hochebene,hochgebirge,höhle,hügel,insel,kap,klippe,krater,küste,landenge,mäander,massiv,mittelgebirge,moräne,oase,sander,schelf,schichtstufe,schlucht,schwemmfächer,stalagmit,stalaktit,strand,tal,tiefebene,tiefland,tiefseeberg,tiefseeebene,tiefseegraben,urstromtal,verwerfung,vulkan,wasserscheide',
   bodyOfWater:
-    'ästuar,bach,bucht,fjord,fluss,golf,grundwasser,lagune,meer,meerenge,nebenfluss,ozean,see,stausee,teich,wasserfall',
+    'ästuar,bach,bucht,fjord,fluss,golf,grundwasser,grundwasserleiter,lagune,meer,meerenge,meeresströmung,nebenfluss,ozean,see,stausee,teich,thermalquelle,wasserfall',
   biome:
     'aue,feuchtgebiet,halbwüste,heide,korallenriff,laubwald,mangrove,mischwald,moor,nadelwald,prärie,regenwald,savanne,steppe,sumpf,taiga,tropischer regenwald,tundra,wald,wattenmeer,wiese,wüste',
   earthLayer:
@@ -85,4 +85,18 @@ export const PHYSICAL_SCIENCE_NOUNS: TermListsByCategory = {
     'asteroid,exoplanet,galaxie,komet,meteorit,mond,neutronenstern,planet,pulsar,quasar,roter riese,satellit,schwarzes loch,sonne,stern,sternbild,supernova,weißer zwerg,zwergplanet',
   geologicalPeriod:
     'archaikum,devon,eozän,holozän,jura,kambrium,känozoikum,karbon,kreide,mesozoikum,miozän,ordovizium,paläozoikum,perm,pleistozän,präkambrium,proterozoikum,quartär,silur,tertiär,trias',
+  atomicStructure:
+    'angeregter zustand,atomhülle,bandlücke,elektronenkonfiguration,elektronenschale,elementarzelle,energieniveau,freies elektronenpaar,grundzustand,kristallgitter,leitungsband,orbital,unterschale,valenzband,valenzschale',
+  chemicalNotation:
+    'elementsymbol,lewis-formel,periodensystem,reaktionsgleichung,strukturformel,summenformel,verhältnisformel',
+  faultFeature:
+    'abschiebung,antiklinale,epizentrum,erdbebenherd,horst,hotspot,hypozentrum,kontinentalplatte,kraton,magmakammer,mittelozeanischer rücken,plattengrenze,pluton,riftzone,subduktionszone,synklinale,transformstörung,überschiebung',
+  astronomicalEvent:
+    'akkretion,aphel,gezeiten,mondfinsternis,parallaxe,perihel,polarlicht,präzession,rotverschiebung,sonnenfinsternis,sonnenfleck,sonnenwind,tagundnachtgleiche',
+  spectrum:
+    'absorptionsspektrum,elektromagnetisches spektrum,emissionsspektrum,kontinuierliches spektrum,linienspektrum,spektrallinie',
+  thresholdPoint:
+    'absoluter nullpunkt,äquivalenzpunkt,gefrierpunkt,isoelektrischer punkt,kritischer punkt,schmelzpunkt,siedepunkt,taupunkt,tripelpunkt',
+  mapProperty:
+    'azimut,deklination,geografische breite,geografische länge,meereshöhe',
 };

@@ -2,6 +2,9 @@ import type { TermListsByCategory } from '../types';
 
 export const SUFFIXES: TermListsByCategory = {
   organelle: 'plast',
+  immuneDefence: 'immunabwehr,immunantwort',
+  thresholdPoint: 'ungspunkt',
+  spectrum: 'spektrum',
   cellType: 'blast,cyt,zelle,zyt',
   organ: 'darm,drüse',
   bloodVessel: 'arterie,blutgefäß,schlagader,vene',
@@ -98,7 +101,7 @@ export const SUFFIXES: TermListsByCategory = {
   treaty: 'abkommen,frieden,pakt,vertrag',
   publication: 'zeitschrift,zeitung',
   ideology: 'ismus',
-  theory: 'hypothese,theorie',
+  theory: 'modell,hypothese,theorie',
   governmentForm: 'archie,diktatur,kratie',
   artMovement: 'stil',
   discipline: 'chemie,ologie,onomie,physik,wissenschaft',

@@ -6,7 +6,7 @@ export const FORMAL_SCIENCE_NOUNS: TermListsByCategory = {
   mathematicalOperation:
     'addition,differentiation,division,exponentiation,extrapolation,factorization,integration,interpolation,multiplication,permutation,regression,rounding,subtraction',
   computingOperation:
-    'authentication,authorization,backup,caching,compilation,debugging,decryption,encryption,hashing,indexing,multitasking,normalization,paging,parsing,refactoring,routing,scheduling,virtualization',
+    'authentication,authorization,backup,batch processing,caching,circuit switching,compilation,data compression,debugging,decryption,emulation,encryption,hashing,indexing,multiplexing,multiprocessing,multiprogramming,multitasking,normalization,packet switching,paging,parsing,refactoring,routing,scheduling,serialization,streaming,time-sharing,virtualization',
   algorithm:
     'backpropagation,binary search,breadth-first search,bubble sort,clustering,decision tree,depth-first search,dynamic programming,gradient descent,insertion sort,linear regression,linear search,logistic regression,merge sort,neural network,quicksort,random forest,reinforcement learning,supervised learning,unsupervised learning',
   statistic:
@@ -14,7 +14,7 @@ export const FORMAL_SCIENCE_NOUNS: TermListsByCategory = {
   geometricMeasure:
     'angle,area,circumference,depth,diameter,height,length,perimeter,radius,slope,surface area,volume,width',
   hardware:
-    'cache,central processing unit,computer,graphics card,hard disk,hard drive,keyboard,laptop,main memory,microprocessor,modem,monitor,motherboard,printer,processor,register,router,scanner,server,smartphone,switch',
+    'abacus,cache,calculator,central processing unit,computer,floppy disk,graphics card,hard disk,hard drive,integrated circuit,keyboard,laptop,magnetic tape,main memory,mainframe,microcomputer,microcontroller,microprocessor,modem,monitor,motherboard,printer,processor,punched card,register,router,scanner,server,smartphone,supercomputer,switch,tablet,vacuum tube',
   geometricShape:
     'circle,cone,cube,cylinder,ellipse,hexagon,hyperbola,parabola,parallelogram,pentagon,polygon,prism,pyramid,quadrilateral,rectangle,rhombus,sphere,square,tetrahedron,trapezoid,triangle',
   geometricElement:
@@ -24,7 +24,7 @@ export const FORMAL_SCIENCE_NOUNS: TermListsByCategory = {
   numberType:
     'complex number,decimal,fraction,integer,irrational number,natural number,prime number,rational number,real number,whole number',
   logicalConcept:
-    'axiom,conjecture,contradiction,corollary,deduction,fallacy,induction,inference,lemma,paradox,postulate,premise,proof,proposition,syllogism,tautology,theorem',
+    'abductive reasoning,analogy,axiom,causality,conjecture,contradiction,corollary,counterexample,deduction,dilemma,fallacy,falsification,induction,inference,lemma,paradox,postulate,premise,proof,proposition,syllogism,tautology,theorem,thought experiment,verification',
   researchConcept:
     'accuracy,alternative hypothesis,bias,confounding variable,control group,dependent variable,experimental group,hypothesis,independent variable,informed consent,null hypothesis,outlier,peer review,placebo,precision,reliability,sample,theory,validity',
   chart:

@@ -10,9 +10,9 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   socialProcess:
     'acculturation,assimilation,automation,commercialization,deindustrialization,demographic transition,emigration,gentrification,globalisation,globalization,immigration,industrialisation,industrialization,integration,mechanization,migration,modernisation,modernization,resocialization,secularization,social mobility,socialisation,socialization,specialization,stratification,suburbanization,urbanisation,urbanization,westernization',
   politicalProcess:
-    'abdication,abolition,annexation,appeasement,apportionment,censorship,centralization,colonisation,colonization,conscription,containment,decentralization,decolonisation,decolonization,democratization,détente,devolution,diplomacy,disarmament,election,emancipation,enfranchisement,filibuster,gerrymandering,impeachment,independence,lobbying,mobilization,nullification,partition,plebiscite,propaganda,ratification,redistricting,referendum,reunification,secession,surrender,unification,veto',
+    'abdication,abolition,accession,annexation,appeasement,apportionment,arms race,censorship,centralization,colonisation,colonization,conscription,containment,decentralization,decolonisation,decolonization,democratization,détente,deterrence,devolution,diplomacy,disarmament,election,emancipation,enfranchisement,enlargement,filibuster,gerrymandering,impeachment,independence,lobbying,mobilization,naturalization,nullification,partition,plebiscite,promulgation,propaganda,ratification,redistricting,referendum,reunification,secession,surrender,unification,veto',
   cognitiveProcess:
-    'accommodation,attention,chunking,classical conditioning,conditioning,consolidation,decision-making,declarative memory,encoding,episodic memory,explicit memory,forgetting,generalization,habituation,imagination,imitation,implicit memory,intuition,latent learning,learning,long-term memory,memory,metacognition,negative reinforcement,observational learning,operant conditioning,perception,positive reinforcement,priming,problem solving,procedural memory,reasoning,recall,recognition,recollection,rehearsal,reinforcement,retrieval,semantic memory,sensation,sensory memory,short-term memory,working memory',
+    'accommodation,attention,categorization,chunking,classical conditioning,conditioning,consolidation,decision-making,declarative memory,encoding,episodic memory,explicit memory,extinction,forgetting,generalization,habituation,imagination,imitation,implicit memory,introspection,intuition,latent learning,learning,long-term memory,memory,metacognition,negative reinforcement,observational learning,operant conditioning,perception,positive reinforcement,priming,problem solving,procedural memory,reasoning,recall,recognition,recollection,rehearsal,reinforcement,relearning,retrieval,semantic memory,sensation,sensitization,sensory memory,short-term memory,working memory',
   legalProcedure:
     'acquittal,appeal,arbitration,arraignment,arrest,conviction,extradition,indictment,injunction,judicial review,lawsuit,litigation,mediation,plea bargain,prosecution,subpoena,testimony,trial,verdict',
   economicPolicy:
@@ -24,7 +24,7 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   sport:
     'athletics,baseball,basketball,boxing,chess,cricket,football,golf,gymnastics,hockey,rugby,soccer,swimming,tennis',
   economicIndicator:
-    'aggregate demand,aggregate supply,balance of payments,budget deficit,consumer price index,consumption,demand,disposable income,equilibrium price,equilibrium quantity,exchange rate,export,government spending,gross domestic product,gross national product,import,inflation rate,interest rate,investment,market share,money supply,national debt,national income,nominal gdp,per capita income,price,price level,productivity,public debt,purchasing power,quantity demanded,quantity supplied,real gdp,saving,standard of living,supply,trade balance,trade deficit,unemployment rate',
+    'aggregate demand,aggregate supply,balance of payments,budget deficit,concentration ratio,consumer price index,consumption,deflator,demand,disposable income,equilibrium price,equilibrium quantity,exchange rate,export,gini coefficient,government spending,gross domestic product,gross national product,import,inflation rate,interest rate,investment,market capitalization,market share,monetary base,money supply,multiplier,national debt,national income,nominal gdp,per capita income,price,price level,productivity,public debt,purchasing power,quantity demanded,quantity supplied,real gdp,real wage,saving,solvency,standard of living,supply,trade balance,trade deficit,unemployment rate,velocity of money,yield',
   demographicIndicator:
     'birth rate,carrying capacity,death rate,fertility,fertility rate,incidence,infant mortality,life expectancy,literacy rate,morbidity,mortality,population density,population growth,prevalence',
   accountingItem:
@@ -104,7 +104,7 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   religion:
     'agnosticism,anglicanism,animism,atheism,buddhism,calvinism,catholicism,christianity,confucianism,deism,hinduism,islam,jainism,judaism,lutheranism,monotheism,paganism,polytheism,protestantism,shinto,sikhism,taoism,zoroastrianism',
   philosophy:
-    'deontology,determinism,dualism,empiricism,epicureanism,existentialism,hedonism,humanism,idealism,materialism,nihilism,phenomenology,positivism,pragmatism,rationalism,relativism,scholasticism,skepticism,stoicism,utilitarianism',
+    'compatibilism,consequentialism,contractualism,deontology,determinism,dialectic,dualism,empiricism,epicureanism,existentialism,hedonism,hermeneutics,humanism,idealism,materialism,monism,nihilism,nominalism,pantheism,phenomenology,platonism,positivism,pragmatism,rationalism,reductionism,relativism,scholasticism,skepticism,solipsism,stoicism,utilitarianism,virtue ethics',
   theory:
     'atomic theory,behaviorism,big bang theory,catastrophism,cell theory,conflict theory,constructivism,creationism,darwinism,endosymbiotic theory,functionalism,game theory,general relativity,geocentrism,germ theory,heliocentrism,keynesianism,kinetic theory,labeling theory,monetarism,plate tectonics,psychoanalysis,quantum theory,relativity,social learning theory,special relativity,strain theory,string theory,structuralism,symbolic interactionism,uniformitarianism',
   governmentForm:
@@ -114,7 +114,7 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   artMovement:
     'art nouveau,baroque,classicism,cubism,dadaism,expressionism,futurism,gothic,impressionism,mannerism,minimalism,modernism,naturalism,neoclassicism,pop art,postmodernism,realism,rococo,romanesque,romanticism,surrealism,symbolism',
   discipline:
-    'aesthetics,algebra,anatomy,anthropology,archaeology,architecture,arithmetic,artificial intelligence,astronomy,astrophysics,biochemistry,biology,botany,calculus,cardiology,cartography,chemistry,computer science,cosmology,criminology,cryptography,demography,ecology,economics,engineering,epidemiology,epistemology,ethics,genetics,geography,geology,geometry,history,immunology,kinematics,linguistics,literature,logic,machine learning,macroeconomics,mathematics,mechanics,medicine,metaphysics,meteorology,microbiology,microeconomics,molecular biology,music,neurology,neuroscience,oceanography,optics,organic chemistry,paleontology,pathology,pedagogy,pharmacology,philosophy,phonetics,physics,physiology,political science,psychiatry,psychology,quantum mechanics,rhetoric,robotics,semantics,sociology,statistics,taxonomy,theology,thermodynamics,topology,trigonometry,zoology',
+    'aesthetics,algebra,anatomy,anthropology,archaeology,architecture,arithmetic,artificial intelligence,astronomy,astrophysics,biochemistry,bioethics,biology,biophysics,biotechnology,botany,calculus,calorimetry,cardiology,cartography,chemistry,climatology,computer science,cosmology,criminology,cryptography,cybernetics,cytology,demography,ecology,econometrics,economics,electrochemistry,embryology,engineering,epidemiology,epistemology,ethics,ethology,genetics,geodesy,geography,geology,geometry,geomorphology,geophysics,histology,history,hydrology,immunology,kinematics,kinetics,linguistics,literature,logic,machine learning,macroeconomics,mathematics,mechanics,medicine,metaethics,metaphysics,meteorology,microbiology,microeconomics,mineralogy,molecular biology,music,neurology,neuroscience,oceanography,ontology,optics,organic chemistry,paleontology,pathology,pedagogy,petrology,pharmacology,philology,philosophy,phonetics,physics,physiology,political science,psychiatry,psychology,quantum mechanics,rhetoric,robotics,seismology,semantics,semiotics,sociology,statistics,stoichiometry,stratigraphy,taxonomy,theology,thermodynamics,topography,topology,trigonometry,virology,zoology',
   legalField:
     'administrative law,canon law,case law,civil law,common law,constitutional law,contract law,criminal law,international law,natural law,private law,public law',
   economicSector:
@@ -126,26 +126,26 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   punishment:
     'capital punishment,community service,death penalty,deportation,excommunication,exile,imprisonment,parole,probation,torture',
   legalConcept:
-    'actus reus,breach,burden of proof,consent,damages,double jeopardy,duress,duty of care,easement,estoppel,immunity,intent,jurisdiction,liability,mens rea,misrepresentation,negligence,ownership,possession,precedent,probable cause,self-defense,stare decisis,strict liability,tort',
+    'actus reus,breach,burden of proof,complicity,consent,damages,double jeopardy,due process,duress,duty of care,easement,estoppel,force majeure,fraudulent misrepresentation,good faith,guardianship,immunity,intent,jurisdiction,legal certainty,liability,mens rea,misrepresentation,nationality,negligence,ownership,possession,precedent,probable cause,proportionality,res judicata,rescission,retroactivity,self-defense,stare decisis,strict liability,tort',
   politicalPrinciple:
     'accountability,authority,autonomy,checks and balances,equality,federalism,freedom,hegemony,justice,legitimacy,liberty,neutrality,pluralism,popular sovereignty,rule of law,secularism,self-determination,separation of powers,social contract,solidarity,sovereignty',
   socialConcept:
-    'achieved status,alienation,anomie,ascribed status,cultural capital,cultural relativism,culture,culture shock,custom,deviance,ethnicity,ethnocentrism,folkway,gender,hierarchy,identity,kinship,marriage,material culture,meritocracy,monogamy,mores,nationality,norm,patriarchy,polygamy,prestige,race,role conflict,role strain,sanction,social capital,social control,social role,social structure,status,stereotype,stigma,taboo,tradition',
+    'achieved status,alienation,anomie,ascribed status,bureaucracy,civil society,counterculture,cultural capital,cultural relativism,culture,culture shock,custom,deviance,ethnicity,ethnocentrism,exogamy,folkway,gender,hierarchy,identity,kinship,marriage,material culture,meritocracy,monogamy,mores,nationality,norm,patriarchy,polygamy,prestige,public opinion,race,role conflict,role strain,sanction,social capital,social cohesion,social control,social role,social stratification,social structure,status,stereotype,stigma,taboo,tradition',
   religiousConcept:
     'covenant,dharma,faith,grace,heaven,hell,indulgence,karma,nirvana,predestination,purgatory,redemption,reincarnation,resurrection,revelation,salvation,sin,soul',
   financialInstrument:
-    'annuity,banknote,bond,cash,cheque,coin,credit,credit card,debit card,deposit,insurance,loan,mortgage,mutual fund,share,stock,treasury bill',
+    'annuity,banknote,bill of exchange,bond,cash,cheque,coin,credit,credit card,cryptocurrency,debit card,deposit,derivative,futures contract,insurance,loan,mortgage,mutual fund,overdraft,paper money,promissory note,share,stock,treasury bill,venture capital',
   marketForm:
     'cartel,duopoly,monopolistic competition,monopoly,monopsony,natural monopoly,oligopoly,perfect competition',
   economicConcept:
-    'absolute advantage,adverse selection,barrier to entry,capital,comparative advantage,competitive advantage,consumer surplus,deadweight loss,diminishing returns,division of labor,economies of scale,elasticity,entrepreneurship,equilibrium,externality,human capital,incentive,inferior good,innovation,labor,labour,land,marginal utility,moral hazard,normal good,physical capital,private good,producer surplus,public good,trade-off,utility',
+    'absolute advantage,adverse selection,arbitrage,barrier to entry,capital,collusion,comparative advantage,competitive advantage,consumer surplus,deadweight loss,diminishing returns,diversification,division of labor,dumping,economies of scale,elasticity,entrepreneurship,equilibrium,externality,free rider,human capital,incentive,inferior good,innovation,intermediation,labor,labour,land,leverage,marginal utility,merger,moral hazard,normal good,physical capital,price discrimination,private good,producer surplus,public good,securitization,speculation,sunk cost,time preference,trade-off,transaction cost,utility',
   emotion:
     'anger,anxiety,despair,disgust,envy,fear,frustration,grief,guilt,happiness,hate,hope,jealousy,joy,love,pride,sadness,shame,stress,surprise',
   trait:
     'agreeableness,altruism,compassion,conscientiousness,courage,creativity,empathy,extraversion,honesty,humility,intelligence,introversion,loyalty,neuroticism,openness,prudence,resilience,temperance,wisdom',
   sense: 'hearing,olfaction,proprioception,sight,smell,taste,touch,vision',
   psychologicalConcept:
-    'arousal,attachment,attribution,circadian rhythm,cognitive dissonance,conditioned response,conditioned stimulus,confirmation bias,conformity,consciousness,defense mechanism,denial,displacement,ego,egocentrism,extrinsic motivation,groupthink,heuristic,id,instinct,intrinsic motivation,locus of control,motivation,obedience,object permanence,personality,projection,rationalization,reflex,repression,schema,self-actualization,self-concept,self-efficacy,self-esteem,stimulus,superego,temperament,unconditioned response,unconditioned stimulus,unconscious',
+    'aggression,archetype,arousal,attachment,attribution,circadian rhythm,cognitive dissonance,conditioned response,conditioned stimulus,confirmation bias,conformity,consciousness,coping,defense mechanism,denial,displacement,ego,egocentrism,extrinsic motivation,groupthink,halo effect,heuristic,id,inferiority complex,instinct,intrinsic motivation,learned helplessness,locus of control,metacognition,motivation,obedience,object permanence,personality,projection,rationalization,reflex,repression,schema,self-actualization,self-concept,self-determination,self-efficacy,self-esteem,self-regulation,stimulus,superego,temperament,unconditioned response,unconditioned stimulus,unconscious',
   language:
     'arabic,chinese,dutch,english,french,german,greek,hebrew,hindi,italian,japanese,latin,mandarin,persian,portuguese,russian,sanskrit,spanish,swahili',
   literaryGenre:
@@ -167,4 +167,12 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   colour:
     'black,blue,brown,gray,green,grey,orange,pink,purple,red,violet,white,yellow',
   massMedium: 'cinema,email,film,internet,radio,social media,television',
+  defenceMechanism:
+    'denial,projection,rationalization,reaction formation,regression,repression,sublimation',
+  contract:
+    'donation,easement,employment contract,lease,pledge,sales contract,surety,usufruct',
+  intellectualProperty:
+    'copyright,intellectual property,moral right,public domain,trade secret,trademark',
+  votingSystem:
+    'absolute majority,census suffrage,consensus,majority vote,plebiscite,proportional representation,qualified majority,simple majority,unanimity,universal suffrage',
 };

@@ -6,7 +6,7 @@ export const FORMAL_SCIENCE_NOUNS: TermListsByCategory = {
   mathematicalOperation:
     'adición,derivación,división,extrapolación,factorización,integración,interpolación,multiplicación,permutación,potenciación,radicación,redondeo,regresión,resta,suma,sustracción',
   computingOperation:
-    'autenticación,autorización,cifrado,compilación,copia de seguridad,depuración,descifrado,enrutamiento,indexación,multitarea,normalización,paginación,virtualización',
+    'almacenamiento en caché,análisis sintáctico,autenticación,autorización,cifrado,compilación,compresión de datos,conmutación de circuitos,conmutación de paquetes,copia de seguridad,depuración,descifrado,emulación,enrutamiento,indexación,multiplexación,multiprocesamiento,multiprogramación,multitarea,normalización,paginación,procesamiento por lotes,refactorización,serialización,streaming,tiempo compartido,virtualización',
   algorithm:
     'aprendizaje no supervisado,aprendizaje por refuerzo,aprendizaje supervisado,árbol de decisión,búsqueda binaria,búsqueda lineal,programación dinámica,red neuronal,regresión lineal,regresión logística',
   statistic:
@@ -14,7 +14,7 @@ export const FORMAL_SCIENCE_NOUNS: TermListsByCategory = {
   geometricMeasure:
     'altura,anchura,ángulo,apotema,área,diámetro,longitud,pendiente,perímetro,profundidad,radio,superficie,volumen',
   hardware:
-    'caché,computadora,conmutador,disco duro,enrutador,escáner,impresora,memoria principal,microprocesador,módem,monitor,ordenador,pantalla,placa base,procesador,router,servidor,tarjeta gráfica,teclado',
+    'ábaco,caché,calculadora,cinta magnética,circuito integrado,computadora,conmutador,disco duro,disquete,enrutador,escáner,impresora,mainframe,memoria principal,microcomputadora,microcontrolador,microprocesador,módem,monitor,ordenador,pantalla,placa base,procesador,router,servidor,supercomputadora,tableta,tarjeta gráfica,tarjeta perforada,teclado,tubo de vacío',
   geometricShape:
     'cilindro,círculo,circunferencia,cono,cuadrado,cuadrilátero,cubo,elipse,esfera,hexágono,hipérbola,parábola,paralelogramo,pentágono,pirámide,poliedro,polígono,prisma,rectángulo,rombo,tetraedro,trapecio,triángulo',
   geometricElement:
@@ -24,7 +24,7 @@ export const FORMAL_SCIENCE_NOUNS: TermListsByCategory = {
   numberType:
     'decimal,fracción,número complejo,número entero,número irracional,número natural,número primo,número racional,número real',
   logicalConcept:
-    'axioma,conjetura,contradicción,corolario,deducción,demostración,falacia,inducción,inferencia,paradoja,postulado,premisa,proposición,silogismo,tautología,teorema',
+    'analogía,axioma,causalidad,conjetura,contradicción,contraejemplo,corolario,deducción,demostración,dilema,experimento mental,falacia,falsación,inducción,inferencia,paradoja,postulado,premisa,proposición,razonamiento abductivo,silogismo,tautología,teorema,verificación',
   researchConcept:
     'consentimiento informado,exactitud,fiabilidad,grupo de control,grupo experimental,hipótesis,hipótesis alternativa,hipótesis nula,muestra,placebo,precisión,sesgo,teoría,validez,variable dependiente,variable independiente',
   chart:

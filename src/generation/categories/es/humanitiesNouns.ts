@@ -10,9 +10,9 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   socialProcess:
     'aculturación,alfabetización,asimilación,automatización,desindustrialización,deslocalización,despoblación,digitalización,emigración,envejecimiento,especialización,estratificación,evangelización,éxodo rural,gentrificación,globalización,industrialización,inmigración,integración,mecanización,mestizaje,migración,modernización,movilidad social,repoblación,romanización,secularización,sedentarización,socialización,terciarización,transición demográfica,urbanización',
   politicalProcess:
-    'abdicación,abolición,anexión,apaciguamiento,censura,centralización,colonización,democratización,desamortización,desarme,descentralización,descolonización,diplomacia,distensión,elecciones,emancipación,independencia,investidura,moción de censura,movilización,plebiscito,promulgación,propaganda,ratificación,referéndum,reforma agraria,rendición,reunificación,secesión,turnismo,unificación,veto',
+    'abdicación,abolición,adhesión,ampliación,anexión,apaciguamiento,cabildeo,carrera armamentística,censura,centralización,colonización,contención,democratización,desamortización,desarme,descentralización,descolonización,diplomacia,distensión,disuasión,elecciones,emancipación,independencia,investidura,juicio político,moción de censura,movilización,naturalización,obstruccionismo,plebiscito,promulgación,propaganda,ratificación,referéndum,reforma agraria,rendición,reunificación,secesión,turnismo,unificación,veto',
   cognitiveProcess:
-    'almacenamiento,aprendizaje,atención,codificación,condicionamiento,condicionamiento clásico,condicionamiento operante,habituación,imaginación,imitación,intuición,memoria,memoria a corto plazo,memoria a largo plazo,memoria de trabajo,memoria episódica,memoria procedimental,memoria semántica,memoria sensorial,olvido,pensamiento,percepción,razonamiento,refuerzo,refuerzo negativo,refuerzo positivo,sensación',
+    'agrupamiento,almacenamiento,aprendizaje,atención,categorización,codificación,condicionamiento,condicionamiento clásico,condicionamiento operante,consolidación,habituación,imaginación,imitación,introspección,intuición,memoria,memoria a corto plazo,memoria a largo plazo,memoria de trabajo,memoria episódica,memoria procedimental,memoria semántica,memoria sensorial,olvido,pensamiento,percepción,razonamiento,reaprendizaje,refuerzo,refuerzo negativo,refuerzo positivo,sensación,sensibilización',
   legalProcedure:
     'absolución,acusación,amnistía,apelación,arbitraje,casación,conciliación,condena,denuncia,detención,extradición,indulto,juicio,litigio,mediación,querella,recurso de amparo,sentencia,testimonio,veredicto',
   economicPolicy:
@@ -24,7 +24,7 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   sport:
     'ajedrez,atletismo,baloncesto,béisbol,boxeo,ciclismo,fútbol,gimnasia,golf,natación,rugby,tenis,voleibol',
   economicIndicator:
-    'ahorro,balanza comercial,balanza de pagos,cantidad demandada,cantidad ofrecida,competitividad,consumo,cuota de mercado,déficit público,demanda,demanda agregada,deuda pública,exportación,gasto público,importación,inversión,nivel de precios,nivel de vida,oferta,oferta agregada,oferta monetaria,poder adquisitivo,precio,precio de equilibrio,productividad,producto interior bruto,producto interno bruto,renta disponible,renta nacional,renta per cápita,tasa de desempleo,tasa de interés,tasa de paro,tipo de cambio,tipo de interés',
+    'ahorro,balanza comercial,balanza de pagos,base monetaria,cantidad demandada,cantidad ofrecida,capitalización bursátil,coeficiente de gini,competitividad,consumo,cuota de mercado,déficit público,deflactor,demanda,demanda agregada,deuda pública,exportación,gasto público,importación,índice de concentración,índice de precios al consumo,inversión,multiplicador,nivel de precios,nivel de vida,oferta,oferta agregada,oferta monetaria,poder adquisitivo,precio,precio de equilibrio,productividad,producto interior bruto,producto interno bruto,renta disponible,renta nacional,renta per cápita,rentabilidad,salario real,solvencia,tasa de desempleo,tasa de interés,tasa de paro,tipo de cambio,tipo de interés,velocidad de circulación',
   demographicIndicator:
     'crecimiento natural,crecimiento vegetativo,densidad de población,esperanza de vida,fecundidad,incidencia,morbilidad,mortalidad,mortalidad infantil,natalidad,prevalencia,saldo migratorio,tasa de mortalidad,tasa de natalidad',
   accountingItem:
@@ -109,7 +109,7 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   religion:
     'agnosticismo,anglicanismo,animismo,arrianismo,ateísmo,budismo,calvinismo,catolicismo,confucianismo,cristianismo,deísmo,hinduismo,islam,judaísmo,luteranismo,monoteísmo,paganismo,politeísmo,protestantismo,sijismo,sintoísmo,taoísmo,zoroastrismo',
   philosophy:
-    'determinismo,dualismo,empirismo,epicureísmo,escepticismo,escolástica,estoicismo,existencialismo,fenomenología,hedonismo,humanismo,idealismo,materialismo,nihilismo,positivismo,pragmatismo,racionalismo,relativismo,utilitarismo,vitalismo',
+    'compatibilismo,consecuencialismo,contractualismo,deontología,determinismo,dialéctica,dualismo,empirismo,epicureísmo,escepticismo,escolástica,estoicismo,ética de la virtud,existencialismo,fenomenología,hedonismo,hermenéutica,humanismo,idealismo,materialismo,monismo,nihilismo,nominalismo,panteísmo,platonismo,positivismo,pragmatismo,racionalismo,reduccionismo,relativismo,solipsismo,utilitarismo,vitalismo',
   theory:
     'catastrofismo,cognitivismo,conductismo,constructivismo,creacionismo,darwinismo,estructuralismo,fijismo,funcionalismo,generación espontánea,geocentrismo,heliocentrismo,interaccionismo simbólico,keynesianismo,lamarckismo,monetarismo,neodarwinismo,psicoanálisis,relatividad,tectónica de placas,teoría atómica,teoría celular,teoría cinética,teoría cuántica,teoría de juegos,teoría endosimbiótica',
   governmentForm:
@@ -119,7 +119,7 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   artMovement:
     'barroco,clasicismo,conceptismo,costumbrismo,cubismo,culteranismo,dadaísmo,expresionismo,fauvismo,futurismo,gótico,impresionismo,manierismo,minimalismo,modernismo,naturalismo,neoclasicismo,posmodernismo,realismo,realismo mágico,rococó,románico,romanticismo,simbolismo,surrealismo,ultraísmo',
   discipline:
-    'álgebra,anatomía,antropología,aritmética,arqueología,arquitectura,astrofísica,astronomía,biología,bioquímica,botánica,cardiología,cartografía,ciencia política,cinemática,cosmología,criminología,criptografía,demografía,dinámica,ecología,economía,epidemiología,epistemología,estadística,estética,ética,farmacología,filosofía,física,fisiología,fonética,genética,geografía,geología,geometría,gramática,historia,informática,ingeniería,inmunología,inteligencia artificial,lingüística,literatura,lógica,macroeconomía,matemática,matemáticas,mecánica,mecánica cuántica,medicina,metafísica,meteorología,microbiología,microeconomía,morfología,música,neurociencia,neurología,oceanografía,óptica,paleontología,pedagogía,psicología,psiquiatría,química,química orgánica,retórica,robótica,semántica,sintaxis,sociología,taxonomía,teología,termodinámica,trigonometría,zoología',
+    'álgebra,anatomía,antropología,aritmética,arqueología,arquitectura,astrofísica,astronomía,bioética,biofísica,biología,bioquímica,biotecnología,botánica,cardiología,cartografía,cibernética,ciencia política,cinemática,cinética,citología,climatología,cosmología,criminología,criptografía,demografía,dinámica,ecología,econometría,economía,electroquímica,embriología,epidemiología,epistemología,estadística,estequiometría,estética,estratigrafía,ética,etología,farmacología,filología,filosofía,física,fisiología,fonética,genética,geodesia,geofísica,geografía,geología,geometría,geomorfología,gramática,hidrología,histología,historia,informática,ingeniería,inmunología,inteligencia artificial,lingüística,literatura,lógica,macroeconomía,matemática,matemáticas,mecánica,mecánica cuántica,medicina,metaética,metafísica,meteorología,microbiología,microeconomía,mineralogía,morfología,música,neurociencia,neurología,oceanografía,ontología,óptica,paleontología,patología,pedagogía,petrología,psicología,psiquiatría,química,química orgánica,retórica,robótica,semántica,semiótica,sintaxis,sismología,sociología,taxonomía,teología,termodinámica,topografía,trigonometría,virología,zoología',
   legalField:
     'derecho administrativo,derecho canónico,derecho civil,derecho constitucional,derecho internacional,derecho laboral,derecho mercantil,derecho natural,derecho penal,derecho positivo,derecho privado,derecho público,derecho romano',
   economicSector:
@@ -131,26 +131,26 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   punishment:
     'cadena perpetua,deportación,destierro,encarcelamiento,excomunión,exilio,inhabilitación,multa,pena de muerte,tortura',
   legalConcept:
-    'caducidad,capacidad jurídica,consentimiento,cosa juzgada,custodia,dolo,fuerza mayor,incumplimiento,inmunidad,jurisdicción,jurisprudencia,legítima defensa,negligencia,nuda propiedad,nulidad,patria potestad,persona física,persona jurídica,posesión,prescripción,presunción de inocencia,responsabilidad civil,retroactividad,tutela,usufructo',
+    'buena fe,caducidad,capacidad jurídica,coacción,complicidad,consentimiento,cosa juzgada,custodia,debido proceso,dolo,fuerza mayor,incumplimiento,inmunidad,jurisdicción,jurisprudencia,legítima defensa,nacionalidad,negligencia,nuda propiedad,nulidad,patria potestad,persona física,persona jurídica,posesión,precedente,prescripción,presunción de inocencia,proporcionalidad,rescisión,responsabilidad civil,retroactividad,seguridad jurídica,tutela,usufructo',
   politicalPrinciple:
     'autodeterminación,autonomía,autoridad,contrato social,división de poderes,estado de derecho,federalismo,fraternidad,hegemonía,igualdad,justicia,laicidad,legalidad,legitimidad,libertad,neutralidad,pluralismo,separación de poderes,soberanía,soberanía nacional,soberanía popular,solidaridad',
   socialConcept:
-    'alienación,anomia,capital cultural,choque cultural,control social,costumbre,cultura,estatus,estereotipo,estigma,estructura social,etnocentrismo,género,hecho social,identidad,jerarquía,matrimonio,meritocracia,monogamia,norma,parentesco,patriarcado,poligamia,prestigio,raza,relativismo cultural,rol,sanción,tabú,tradición',
+    'alienación,anomia,burocracia,capital cultural,choque cultural,cohesión social,contracultura,control social,costumbre,cultura,estatus,estereotipo,estigma,estratificación social,estructura social,etnocentrismo,exogamia,género,hecho social,identidad,jerarquía,matrimonio,meritocracia,monogamia,norma,opinión pública,parentesco,patriarcado,poligamia,prestigio,raza,relativismo cultural,rol,sanción,sociedad civil,tabú,tradición',
   religiousConcept:
     'alma,dharma,fe,gracia,indulgencia,infierno,karma,nirvana,paraíso,pecado,predestinación,purgatorio,redención,reencarnación,resurrección,revelación,salvación',
   financialInstrument:
-    'acciones,billete,bono,cheque,crédito,depósito,divisa,fondo de inversión,hipoteca,letra de cambio,moneda,pagaré,préstamo,tarjeta de crédito',
+    'acciones,billete,bono,capital riesgo,cheque,contrato de futuros,crédito,criptomoneda,depósito,derivado financiero,descubierto bancario,divisa,fondo de inversión,hipoteca,letra de cambio,moneda,pagaré,papel moneda,préstamo,tarjeta de crédito,tarjeta de débito',
   marketForm:
     'cártel,competencia imperfecta,competencia monopolística,competencia perfecta,duopolio,monopolio,monopolio natural,monopsonio,oligopolio',
   economicConcept:
-    'barrera de entrada,bien complementario,bien inferior,bien normal,bien público,bien sustitutivo,capital,capital humano,división del trabajo,economías de escala,elasticidad,equilibrio,excedente del consumidor,excedente del productor,externalidad,incentivo,innovación,mano de obra,plusvalía,rendimientos decrecientes,trabajo,utilidad,utilidad marginal,valor añadido,ventaja absoluta,ventaja comparativa,ventaja competitiva',
+    'apalancamiento,arbitraje financiero,barrera de entrada,bien complementario,bien inferior,bien normal,bien público,bien sustitutivo,capital,capital humano,colusión,costo de transacción,costo hundido,discriminación de precios,diversificación,división del trabajo,dumping,economías de escala,elasticidad,equilibrio,especulación,excedente del consumidor,excedente del productor,externalidad,fusión de empresas,incentivo,innovación,intermediación,mano de obra,plusvalía,polizón,preferencia temporal,rendimientos decrecientes,riesgo moral,selección adversa,titulización,trabajo,utilidad,utilidad marginal,valor añadido,ventaja absoluta,ventaja comparativa,ventaja competitiva',
   emotion:
     'alegría,amor,angustia,ansiedad,asco,celos,culpa,envidia,esperanza,estrés,felicidad,frustración,ira,miedo,odio,orgullo,sorpresa,tristeza,vergüenza',
   trait:
     'altruismo,amabilidad,asertividad,compasión,creatividad,empatía,extraversión,honestidad,humildad,inteligencia,introversión,lealtad,neuroticismo,prudencia,resiliencia,sabiduría,templanza,tolerancia,valentía',
   sense: 'audición,gusto,oído,olfato,propiocepción,tacto,visión,vista',
   psychologicalConcept:
-    'actitud,apego,atribución,autoconcepto,autoeficacia,autoestima,autorrealización,conciencia,conformidad,disonancia cognitiva,ego,egocentrismo,estímulo,estímulo condicionado,estímulo incondicionado,inconsciente,instinto,libido,mecanismo de defensa,motivación,motivación extrínseca,motivación intrínseca,obediencia,personalidad,proyección,pulsión,reflejo,represión,respuesta condicionada,ritmo circadiano,superyó,temperamento',
+    'actitud,afrontamiento,agresividad,apego,arquetipo,atribución,autoconcepto,autodeterminación,autoeficacia,autoestima,autorrealización,autorregulación,complejo de inferioridad,conciencia,conformidad,disonancia cognitiva,efecto halo,ego,egocentrismo,estímulo,estímulo condicionado,estímulo incondicionado,heurística,inconsciente,indefensión aprendida,instinto,libido,mecanismo de defensa,metacognición,motivación,motivación extrínseca,motivación intrínseca,obediencia,pensamiento de grupo,permanencia del objeto,personalidad,proyección,pulsión,reflejo,represión,respuesta condicionada,ritmo circadiano,sesgo de confirmación,superyó,temperamento',
   language:
     'aimara,alemán,árabe,castellano,catalán,chino,español,euskera,francés,gallego,griego,guaraní,hebreo,hindi,inglés,italiano,japonés,latín,náhuatl,portugués,quechua,ruso,sánscrito',
   literaryGenre:
@@ -173,4 +173,12 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
     'amarillo,azul,blanco,gris,marrón,morado,naranja,negro,rojo,verde,violeta',
   massMedium:
     'cine,correo electrónico,internet,prensa,radio,red social,televisión',
+  defenceMechanism:
+    'desplazamiento,formación reactiva,negación,proyección,racionalización,regresión,sublimación',
+  contract:
+    'arrendamiento,compraventa,contrato de trabajo,donación,fianza,prenda,servidumbre,usufructo',
+  intellectualProperty:
+    'derecho de autor,derecho moral,dominio público,marca registrada,propiedad intelectual,secreto comercial',
+  votingSystem:
+    'consenso,mayoría absoluta,mayoría cualificada,mayoría simple,plebiscito,representación proporcional,sistema mayoritario,sufragio censitario,sufragio universal,unanimidad',
 };

@@ -6,7 +6,7 @@ export const FORMAL_SCIENCE_NOUNS: TermListsByCategory = {
   mathematicalOperation:
     'addition,dérivation,division,extrapolation,factorisation,homothétie,intégration,interpolation,multiplication,permutation,régression,soustraction,symétrie',
   computingOperation:
-    'authentification,autorisation,chiffrement,compilation,débogage,déchiffrement,hachage,indexation,normalisation,ordonnancement,pagination,routage,sauvegarde,virtualisation',
+    'analyse syntaxique,authentification,autorisation,chiffrement,commutation de circuits,commutation de paquets,compilation,compression de données,débogage,déchiffrement,émulation,hachage,indexation,mise en cache,multiplexage,multiprogrammation,multitraitement,normalisation,ordonnancement,pagination,refactorisation,routage,sauvegarde,sérialisation,streaming,temps partagé,traitement par lots,virtualisation',
   algorithm:
     'apprentissage non supervisé,apprentissage par renforcement,apprentissage supervisé,arbre de décision,programmation dynamique,recherche dichotomique,régression linéaire,réseau de neurones,tri fusion,tri par insertion,tri par sélection,tri rapide',
   statistic:
@@ -14,7 +14,7 @@ export const FORMAL_SCIENCE_NOUNS: TermListsByCategory = {
   geometricMeasure:
     'aire,angle,circonférence,diamètre,hauteur,largeur,longueur,pente,périmètre,profondeur,rayon,superficie,volume',
   hardware:
-    'carte graphique,carte mère,clavier,commutateur,disque dur,écran,imprimante,mémoire cache,mémoire morte,mémoire vive,microprocesseur,modem,ordinateur,processeur,registre,routeur,scanner,serveur,smartphone',
+    'bande magnétique,boulier,calculatrice,carte graphique,carte mère,carte perforée,circuit intégré,clavier,commutateur,disque dur,disquette,écran,imprimante,mémoire cache,mémoire morte,mémoire vive,micro-ordinateur,microcontrôleur,microprocesseur,modem,ordinateur,ordinateur central,processeur,registre,routeur,scanner,serveur,smartphone,superordinateur,tablette,tube à vide',
   geometricShape:
     'carré,cercle,cône,cube,cylindre,disque,ellipse,hexagone,hyperbole,losange,parabole,parallélogramme,pentagone,polyèdre,polygone,prisme,pyramide,quadrilatère,rectangle,sphère,tétraèdre,trapèze,triangle',
   geometricElement:
@@ -24,7 +24,7 @@ export const FORMAL_SCIENCE_NOUNS: TermListsByCategory = {
   numberType:
     'entier naturel,entier relatif,fraction,nombre complexe,nombre décimal,nombre entier,nombre irrationnel,nombre premier,nombre rationnel,nombre réel',
   logicalConcept:
-    'axiome,conjecture,contradiction,corollaire,déduction,démonstration,induction,inférence,lemme,paradoxe,postulat,prémisse,sophisme,syllogisme,tautologie,théorème',
+    'analogie,axiome,causalité,conjecture,contradiction,contre-exemple,corollaire,déduction,démonstration,dilemme,expérience de pensée,induction,inférence,lemme,paradoxe,postulat,prémisse,raisonnement abductif,réfutation,sophisme,syllogisme,tautologie,théorème,vérification',
   researchConcept:
     'biais,échantillon,exactitude,fiabilité,groupe expérimental,groupe témoin,hypothèse,hypothèse nulle,incertitude,placebo,précision,théorie,validité,variable dépendante,variable indépendante',
   chart:

@@ -10,9 +10,9 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   socialProcess:
     'acculturation,alphabétisation,assimilation,automatisation,christianisation,déclassement,dépeuplement,désindustrialisation,émigration,étalement urbain,exode rural,gentrification,immigration,individualisation,industrialisation,intégration,littoralisation,massification,mécanisation,métissage,métropolisation,migration,mobilité sociale,modernisation,mondialisation,moyennisation,numérisation,périurbanisation,reproduction sociale,romanisation,sécularisation,sédentarisation,socialisation,socialisation primaire,socialisation secondaire,spécialisation,stratification,tertiarisation,transition démographique,urbanisation,vieillissement',
   politicalProcess:
-    'abdication,abolition,abstention,alternance,annexion,capitulation,censure,centralisation,coexistence pacifique,cohabitation,collaboration,colonisation,conscription,décentralisation,décolonisation,déconcentration,démocratisation,désarmement,détente,diplomatie,élection,émancipation,endiguement,épuration,indépendance,mobilisation,motion de censure,plébiscite,promulgation,propagande,ratification,réarmement,référendum,réunification,sécession,unification,veto',
+    'abdication,abolition,abstention,adhésion,alternance,annexion,apaisement,capitulation,censure,centralisation,coexistence pacifique,cohabitation,collaboration,colonisation,conscription,course aux armements,décentralisation,décolonisation,déconcentration,démocratisation,désarmement,destitution,détente,diplomatie,dissuasion,élargissement,élection,émancipation,endiguement,épuration,indépendance,lobbying,mobilisation,motion de censure,naturalisation,obstruction parlementaire,plébiscite,promulgation,propagande,ratification,réarmement,référendum,réunification,sécession,unification,veto',
   cognitiveProcess:
-    'apprentissage,attention,conditionnement,conditionnement classique,conditionnement opérant,encodage,habituation,imagination,imitation,intuition,mémoire,mémoire à court terme,mémoire à long terme,mémoire de travail,mémoire épisodique,mémoire procédurale,mémoire sémantique,mémoire sensorielle,oubli,pensée,perception,raisonnement,renforcement,sensation',
+    'apprentissage,attention,catégorisation,conditionnement,conditionnement classique,conditionnement opérant,consolidation,encodage,habituation,imagination,imitation,introspection,intuition,mémoire,mémoire à court terme,mémoire à long terme,mémoire de travail,mémoire épisodique,mémoire procédurale,mémoire sémantique,mémoire sensorielle,oubli,pensée,perception,raisonnement,réapprentissage,renforcement,sensation,sensibilisation',
   legalProcedure:
     'accusation,acquittement,amnistie,appel,arbitrage,arrestation,cassation,conciliation,condamnation,extradition,garde à vue,jugement,litige,médiation,perquisition,plainte,pourvoi,procès,témoignage,verdict',
   economicPolicy:
@@ -24,7 +24,7 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   sport:
     'athlétisme,basket-ball,boxe,cyclisme,escrime,football,golf,gymnastique,handball,natation,rugby,ski,tennis',
   economicIndicator:
-    "balance commerciale,balance des paiements,compétitivité,consommation,déficit public,demande,demande globale,dépense publique,dette publique,épargne,exportation,importation,indice des prix,investissement,masse monétaire,niveau de vie,offre,part de marché,pouvoir d'achat,prix,prix d'équilibre,productivité,produit intérieur brut,revenu disponible,revenu national,taux d'activité,taux d'inflation,taux d'intérêt,taux de change,taux de chômage,taux de croissance,taux directeur",
+    "balance commerciale,balance des paiements,base monétaire,capitalisation boursière,coefficient de gini,compétitivité,consommation,déficit public,déflateur,demande,demande globale,dépense publique,dette publique,épargne,exportation,importation,indice des prix,investissement,masse monétaire,multiplicateur,niveau de vie,offre,offre globale,part de marché,pouvoir d'achat,prix,prix d'équilibre,productivité,produit intérieur brut,rendement,revenu disponible,revenu national,salaire réel,solvabilité,taux d'activité,taux d'inflation,taux d'intérêt,taux de change,taux de chômage,taux de concentration,taux de croissance,taux directeur,vitesse de circulation",
   demographicIndicator:
     'accroissement naturel,densité de population,espérance de vie,fécondité,incidence,morbidité,mortalité,mortalité infantile,natalité,prévalence,solde migratoire,solde naturel,taux de mortalité,taux de natalité',
   accountingItem:
@@ -108,7 +108,7 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   religion:
     'agnosticisme,anglicanisme,animisme,athéisme,bouddhisme,calvinisme,catholicisme,christianisme,confucianisme,déisme,hindouisme,islam,jansénisme,judaïsme,luthéranisme,monothéisme,paganisme,polythéisme,protestantisme,shintoïsme,sikhisme,taoïsme,zoroastrisme',
   philosophy:
-    'déterminisme,dualisme,empirisme,épicurisme,existentialisme,hédonisme,humanisme,idéalisme,matérialisme,nihilisme,phénoménologie,positivisme,pragmatisme,rationalisme,relativisme,scepticisme,scolastique,stoïcisme,utilitarisme',
+    'compatibilisme,conséquentialisme,contractualisme,déontologie,déterminisme,dialectique,dualisme,empirisme,épicurisme,éthique de la vertu,existentialisme,hédonisme,herméneutique,humanisme,idéalisme,matérialisme,monisme,nihilisme,nominalisme,panthéisme,phénoménologie,platonisme,positivisme,pragmatisme,rationalisme,réductionnisme,relativisme,scepticisme,scolastique,solipsisme,stoïcisme,utilitarisme',
   theory:
     "béhaviorisme,catastrophisme,cognitivisme,constructivisme,créationnisme,darwinisme,fixisme,fonctionnalisme,génération spontanée,géocentrisme,héliocentrisme,holisme,individualisme méthodologique,interactionnisme,keynésianisme,lamarckisme,monétarisme,psychanalyse,relativité,relativité générale,relativité restreinte,structuralisme,tectonique des plaques,théorie cellulaire,théorie de l'évolution,théorie des jeux",
   governmentForm:
@@ -118,7 +118,7 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   artMovement:
     'art gothique,art nouveau,art roman,baroque,classicisme,cubisme,dadaïsme,expressionnisme,fauvisme,futurisme,gothique,impressionnisme,maniérisme,minimalisme,modernisme,naturalisme,néoclassicisme,nouveau roman,pointillisme,préciosité,réalisme,rococo,romantisme,surréalisme,symbolisme',
   discipline:
-    'algèbre,anatomie,anthropologie,archéologie,architecture,arithmétique,astronomie,astrophysique,biochimie,biologie,botanique,cardiologie,cartographie,chimie,chimie organique,cinématique,cosmologie,criminologie,cryptographie,démographie,écologie,économie,épidémiologie,épistémologie,esthétique,éthique,ethnologie,génétique,géographie,géologie,géométrie,géopolitique,grammaire,histoire,immunologie,informatique,ingénierie,intelligence artificielle,linguistique,littérature,logique,macroéconomie,mathématiques,mécanique,mécanique quantique,médecine,métaphysique,météorologie,microbiologie,microéconomie,morphologie,musique,neurologie,neurosciences,océanographie,optique,paléontologie,pédagogie,pharmacologie,philosophie,phonétique,physiologie,physique,psychiatrie,psychologie,rhétorique,robotique,science politique,sémantique,sociologie,statistique,syntaxe,taxonomie,théologie,thermodynamique,trigonométrie,zoologie',
+    'algèbre,anatomie,anthropologie,archéologie,architecture,arithmétique,astronomie,astrophysique,biochimie,bioéthique,biologie,biophysique,biotechnologie,botanique,cardiologie,cartographie,chimie,chimie organique,cinématique,cinétique,climatologie,cosmologie,criminologie,cryptographie,cybernétique,cytologie,démographie,écologie,économétrie,économie,électrochimie,embryologie,épidémiologie,épistémologie,esthétique,éthique,ethnologie,éthologie,génétique,géodésie,géographie,géologie,géométrie,géomorphologie,géophysique,géopolitique,grammaire,histoire,histologie,hydrologie,immunologie,informatique,ingénierie,intelligence artificielle,linguistique,littérature,logique,macroéconomie,mathématiques,mécanique,mécanique quantique,médecine,méta-éthique,métaphysique,météorologie,microbiologie,microéconomie,minéralogie,morphologie,musique,neurologie,neurosciences,océanographie,ontologie,optique,paléontologie,pathologie,pédagogie,pétrologie,pharmacologie,philologie,philosophie,phonétique,physiologie,physique,psychiatrie,psychologie,rhétorique,robotique,science politique,sémantique,sémiotique,sismologie,sociologie,statistique,stœchiométrie,stratigraphie,syntaxe,taxonomie,théologie,thermodynamique,topographie,trigonométrie,virologie,zoologie',
   legalField:
     'droit administratif,droit canon,droit civil,droit commercial,droit constitutionnel,droit du travail,droit international,droit naturel,droit pénal,droit positif,droit privé,droit public,droit romain',
   economicSector:
@@ -130,26 +130,26 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   punishment:
     'amende,bagne,bannissement,déportation,emprisonnement,excommunication,exil,ostracisme,peine de mort,réclusion,sursis,torture',
   legalConcept:
-    "autorité parentale,capacité juridique,chose jugée,consentement,dol,dommage,dommages-intérêts,faute,force majeure,immunité,juridiction,jurisprudence,légitime défense,mise en demeure,négligence,nue-propriété,nullité,personne morale,personne physique,possession,préjudice,prescription,présomption d'innocence,responsabilité civile,responsabilité pénale,rétroactivité,servitude,tutelle,usufruit",
+    "autorité parentale,bonne foi,capacité juridique,chose jugée,complicité,consentement,contrainte,dol,dommage,dommages-intérêts,faute,force majeure,immunité,juridiction,jurisprudence,légitime défense,mise en demeure,nationalité,négligence,nue-propriété,nullité,personne morale,personne physique,possession,précédent judiciaire,préjudice,prescription,présomption d'innocence,procès équitable,proportionnalité,résiliation,responsabilité civile,responsabilité pénale,rétroactivité,sécurité juridique,servitude,tutelle,usufruit",
   politicalPrinciple:
     'autodétermination,autonomie,autorité,contrat social,égalité,état de droit,fédéralisme,fraternité,hégémonie,justice,laïcité,légalité,légitimité,liberté,neutralité,pluralisme,séparation des pouvoirs,solidarité,souveraineté,souveraineté nationale,souveraineté populaire,subsidiarité,volonté générale',
   socialConcept:
-    'aliénation,anomie,capital culturel,capital économique,capital social,cohésion sociale,contrôle social,coutume,culture,déviance,ethnocentrisme,fait social,habitus,hiérarchie,homogamie,identité,lien social,mariage,méritocratie,monogamie,norme,parenté,patriarcat,polygamie,prestige,race,rôle social,sanction,solidarité mécanique,solidarité organique,statut,stéréotype,stigmatisation,structure sociale,tabou,tradition',
+    'aliénation,anomie,bureaucratie,capital culturel,capital économique,capital social,cohésion sociale,contre-culture,contrôle social,coutume,culture,déviance,ethnocentrisme,exogamie,fait social,habitus,hiérarchie,homogamie,identité,lien social,mariage,méritocratie,monogamie,norme,opinion publique,parenté,patriarcat,polygamie,prestige,race,relativisme culturel,rôle social,sanction,société civile,solidarité mécanique,solidarité organique,statut,stéréotype,stigmatisation,stratification sociale,structure sociale,tabou,tradition',
   religiousConcept:
     'âme,dharma,enfer,foi,grâce,indulgence,karma,nirvana,paradis,péché,prédestination,purgatoire,rédemption,réincarnation,résurrection,révélation,salut',
   financialInstrument:
-    'assurance,billet,bon du trésor,carte bancaire,chèque,crédit,dépôt,devise,emprunt,hypothèque,lettre de change,monnaie,obligation,prêt,virement',
+    'assurance,billet,billet à ordre,bon du trésor,capital-risque,carte bancaire,carte de débit,chèque,contrat à terme,crédit,cryptomonnaie,découvert bancaire,dépôt,devise,emprunt,hypothèque,lettre de change,monnaie,obligation,papier-monnaie,prêt,produit dérivé,virement',
   marketForm:
     'cartel,concurrence imparfaite,concurrence monopolistique,concurrence parfaite,concurrence pure et parfaite,duopole,monopole,monopole naturel,monopsone,oligopole',
   economicConcept:
-    "aléa moral,asymétrie d'information,avantage absolu,avantage comparatif,avantage concurrentiel,barrière à l'entrée,bien collectif,bien commun,bien public,capital,capital humain,concurrence,destruction créatrice,division du travail,économie d'échelle,élasticité,équilibre,externalité,incitation,innovation,main-d'œuvre,plus-value,progrès technique,rendements décroissants,sélection adverse,surplus du consommateur,surplus du producteur,travail,utilité,utilité marginale",
+    "aléa moral,antisélection,arbitrage financier,asymétrie d'information,avantage absolu,avantage comparatif,avantage concurrentiel,barrière à l'entrée,bien collectif,bien commun,bien public,capital,capital humain,collusion,concurrence,coût de transaction,coût irrécupérable,destruction créatrice,discrimination par les prix,diversification,division du travail,dumping,économie d'échelle,effet de levier,élasticité,équilibre,externalité,fusion-acquisition,incitation,innovation,intermédiation,main-d'œuvre,passager clandestin,plus-value,préférence temporelle,progrès technique,rendements décroissants,sélection adverse,spéculation,surplus du consommateur,surplus du producteur,titrisation,travail,utilité,utilité marginale",
   emotion:
     'amour,angoisse,anxiété,bonheur,colère,culpabilité,dégoût,désespoir,désir,envie,espoir,fierté,frustration,haine,honte,jalousie,joie,mélancolie,peur,stress,surprise,tristesse',
   trait:
     'altruisme,compassion,courage,créativité,empathie,extraversion,générosité,honnêteté,humilité,intelligence,introversion,loyauté,névrosisme,prudence,résilience,sagesse,tempérance,tolérance',
   sense: 'audition,goût,odorat,ouïe,proprioception,toucher,vision,vue',
   psychologicalConcept:
-    'attachement,attitude,attribution,biais cognitif,conformisme,conscience,déni,dissonance cognitive,égocentrisme,estime de soi,inconscient,instinct,libido,mécanisme de défense,motivation,motivation extrinsèque,motivation intrinsèque,narcissisme,obéissance,personnalité,projection,pulsion,réflexe,refoulement,rythme circadien,stimulus,stimulus conditionnel,surmoi,tempérament',
+    "agressivité,archétype,attachement,attitude,attribution,autodétermination,autorégulation,biais cognitif,biais de confirmation,complexe d'infériorité,conformisme,conscience,coping,déni,dissonance cognitive,effet de halo,égocentrisme,estime de soi,heuristique,impuissance apprise,inconscient,instinct,libido,mécanisme de défense,métacognition,motivation,motivation extrinsèque,motivation intrinsèque,narcissisme,obéissance,pensée de groupe,permanence de l'objet,personnalité,projection,pulsion,réflexe,refoulement,rythme circadien,stimulus,stimulus conditionnel,surmoi,tempérament",
   language:
     'allemand,anglais,arabe,basque,breton,catalan,chinois,créole,espagnol,français,grec,hébreu,hindi,italien,japonais,latin,mandarin,néerlandais,occitan,portugais,russe,sanskrit',
   literaryGenre:
@@ -170,4 +170,12 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
     'contrepoint,gamme,harmonie,mélodie,octave,rythme,tempo,timbre,tonalité',
   colour: 'blanc,bleu,gris,jaune,marron,noir,orange,rouge,vert,violet',
   massMedium: 'cinéma,courriel,internet,presse,radio,réseau social,télévision',
+  defenceMechanism:
+    'déni,déplacement,formation réactionnelle,projection,rationalisation,refoulement,régression,sublimation',
+  contract:
+    'bail,cautionnement,contrat de travail,contrat de vente,donation,gage,servitude,usufruit',
+  intellectualProperty:
+    "domaine public,droit d'auteur,droit moral,marque déposée,propriété intellectuelle,secret des affaires",
+  votingSystem:
+    'consensus,majorité absolue,majorité qualifiée,majorité simple,plébiscite,scrutin majoritaire,scrutin proportionnel,suffrage censitaire,suffrage universel,unanimité',
 };

@@ -2,7 +2,7 @@ import type { TermListsByCategory } from '../types';
 
 export const LIFE_SCIENCE_NOUNS: TermListsByCategory = {
   organelle:
-    'amyloplaste,appareil de golgi,capside,centriole,centrosome,chloroplaste,chromoplaste,cil,cytoplasme,cytosol,cytosquelette,desmosome,dictyosome,endosome,enveloppe nucléaire,filament intermédiaire,flagelle,fuseau mitotique,hyaloplasme,lysosome,matrice extracellulaire,membrane cellulaire,membrane nucléaire,membrane plasmique,microfilament,microtubule,microvillosité,mitochondrie,noyau,nucléoïde,nucléole,nucléoplasme,paroi cellulaire,peroxysome,plasmodesme,plaste,pore nucléaire,réticulum endoplasmique,réticulum endoplasmique lisse,réticulum endoplasmique rugueux,ribosome,stroma,thylakoïde,vacuole,vésicule',
+    'amyloplaste,appareil de golgi,canal ionique,capside,centriole,centrosome,chloroplaste,chromoplaste,cil,cytoplasme,cytosol,cytosquelette,desmosome,dictyosome,endosome,endospore,enveloppe nucléaire,filament intermédiaire,flagelle,fuseau mitotique,glycocalyx,granum,hyaloplasme,jonction communicante,lysosome,matrice extracellulaire,membrane cellulaire,membrane nucléaire,membrane plasmique,microfilament,microtubule,microvillosité,mitochondrie,noyau,nucléoïde,nucléole,nucléoplasme,paroi cellulaire,peroxysome,photosystème,pilus,plasmodesme,plaste,pore nucléaire,réticulum endoplasmique,réticulum endoplasmique lisse,réticulum endoplasmique rugueux,ribosome,stroma,thylakoïde,vacuole,vésicule',
   cellType:
     'adipocyte,astrocyte,bâtonnet,cellule animale,cellule de schwann,cellule dendritique,cellule épithéliale,cellule eucaryote,cellule germinale,cellule gliale,cellule musculaire,cellule nerveuse,cellule procaryote,cellule somatique,cellule souche,cellule végétale,cellule-œuf,chondrocyte,érythrocyte,fibroblaste,gamète,globule blanc,globule rouge,granulocyte,hématie,hépatocyte,interneurone,kératinocyte,leucocyte,lymphocyte,lymphocyte b,lymphocyte t,macrophage,mastocyte,mélanocyte,microglie,monocyte,motoneurone,neurone,neutrophile,oligodendrocyte,ostéoblaste,ostéoclaste,ostéocyte,ovocyte,ovule,phagocyte,photorécepteur,plaquette,plasmocyte,spermatozoïde,spore,thrombocyte,zygote',
   organ:
@@ -18,7 +18,7 @@ export const LIFE_SCIENCE_NOUNS: TermListsByCategory = {
   externalBodyPart:
     'abdomen,aile,bec,bouche,bras,cheville,cou,coude,cuisse,dent,doigt,dos,épaule,genou,gorge,griffe,hanche,jambe,lèvre,mâchoire,nageoire,nez,œil,oreille,orteil,patte,pied,plume,poignet,poil,poitrine,tentacule,thorax,yeux',
   anatomicalStructure:
-    'alvéole,anse de henlé,articulation,axone,bronche,bronchiole,cardia,cochlée,cordon ombilical,cornée,cristallin,dendrite,endomètre,épiglotte,follicule,fosse nasale,fovéa,gaine de myéline,ganglion,glomérule,iris,méninge,néphron,nerf,nerf optique,nerf vague,nœud sinusal,oreillette,oreillette droite,oreillette gauche,pupille,pylore,rétine,sarcomère,septum,synapse,trompe de fallope,tympan,valve,valve aortique,valve mitrale,valve pulmonaire,valve tricuspide,valvule,ventricule,ventricule droit,ventricule gauche,villosité',
+    'alvéole,amnios,anse de henlé,articulation,axone,bronche,bronchiole,capsule articulaire,cardia,chorion,cochlée,cordon ombilical,cornée,cristallin,dendrite,endomètre,épiglotte,follicule,follicule pileux,fosse nasale,fovéa,gaine de myéline,ganglion,glande sébacée,glande sudoripare,glomérule,iris,ligament,méninge,ménisque,néphron,nerf,nerf optique,nerf vague,nœud sinusal,oreillette,oreillette droite,oreillette gauche,périoste,péritoine,plèvre,pupille,pylore,rétine,sarcomère,septum,sphincter,synapse,trompe de fallope,tympan,valve,valve aortique,valve mitrale,valve pulmonaire,valve tricuspide,valvule,ventricule,ventricule droit,ventricule gauche,villosité,vitellus',
   organSystem:
     'appareil circulatoire,appareil digestif,appareil locomoteur,appareil reproducteur,appareil respiratoire,appareil urinaire,système cardiovasculaire,système circulatoire,système digestif,système endocrinien,système immunitaire,système lymphatique,système nerveux,système nerveux central,système nerveux périphérique,système respiratoire',
   plantPart:
@@ -42,12 +42,12 @@ export const LIFE_SCIENCE_NOUNS: TermListsByCategory = {
     'angiosperme,arbre,arbuste,bouleau,bryophyte,cactus,chêne,conifère,dicotylédone,fougère,gymnosperme,herbe,hêtre,lichen,monocotylédone,mousse,orchidée,palmier,pin,sapin',
   crop: 'arachide,avoine,banane,betterave,blé,cacao,café,canne à sucre,colza,coton,haricot,lin,maïs,manioc,mil,olivier,orge,pois,pomme de terre,raisin,riz,seigle,soja,sorgho,tabac,thé,tomate,tournesol,vigne',
   ecologicalRole:
-    'autotrophe,carnivore,charognard,consommateur,consommateur primaire,décomposeur,détritivore,herbivore,hétérotrophe,hôte,omnivore,parasite,pollinisateur,prédateur,producteur,producteur primaire,proie',
+    'aérobie,anaérobie,autotrophe,carnivore,charognard,consommateur,consommateur primaire,décomposeur,détritivore,extrêmophile,herbivore,hétérotrophe,hôte,omnivore,ovipare,ovovivipare,parasite,pollinisateur,prédateur,producteur,producteur primaire,proie,saprophyte,vivipare',
   hominin: 'australopithèque,hominidé,néandertalien',
   disease:
     'accident vasculaire cérébral,allergie,anémie,anévrisme,angine,appendicite,arthrite,arthrose,arythmie,asthme,athérosclérose,bronchite,cancer,carie,cataracte,choléra,cirrhose,coqueluche,daltonisme,dengue,diabète,diphtérie,drépanocytose,embolie,emphysème,épilepsie,fièvre jaune,gastrite,glaucome,goitre,grippe,hémophilie,hépatite,hyperglycémie,hypertension,hypoglycémie,hypotension,infarctus,insuffisance cardiaque,insuffisance rénale,lèpre,leucémie,lymphome,mélanome,méningite,mucoviscidose,myopathie,obésité,ostéoporose,paludisme,peste,pneumonie,poliomyélite,rachitisme,rage,rougeole,rubéole,sclérose en plaques,scorbut,septicémie,sida,syphilis,tétanos,thrombose,trisomie,tuberculose,tumeur,typhus,ulcère,varicelle,variole',
   symptom:
-    'bradycardie,céphalée,constipation,convulsion,déshydratation,diarrhée,douleur,dyspnée,fatigue,fièvre,hémorragie,hypoxie,ictère,inflammation,ischémie,nausée,œdème,paralysie,rougeur,tachycardie,toux,vertige,vomissement',
+    'abcès,acidose,alcalose,arythmie,atrophie,bradycardie,céphalée,constipation,convulsion,cyanose,œdème,déshydratation,diarrhée,douleur,dyspnée,entorse,érythème,fatigue,fibrose,fièvre,fracture,hémorragie,hypertrophie,hypoglycémie,hypotension,hypothermie,hypoxie,ictère,inflammation,ischémie,luxation,nausée,paralysie,rougeur,sténose,syncope,tachycardie,toux,tremblement,ulcère,vertige,vomissement',
   mentalDisorder:
     'addiction,amnésie,anorexie,aphasie,autisme,boulimie,délire,démence,dépression,dyslexie,hallucination,hystérie,insomnie,manie,névrose,paranoïa,phobie,psychose,schizophrénie,trouble bipolaire',
   hormone:
@@ -65,15 +65,15 @@ export const LIFE_SCIENCE_NOUNS: TermListsByCategory = {
   drug: 'amphétamine,analgésique,anesthésique,antalgique,anti-inflammatoire,antibiotique,anticoagulant,antidépresseur,antiseptique,anxiolytique,aspirine,caféine,cannabis,cocaïne,diurétique,hallucinogène,ibuprofène,morphine,neuroleptique,nicotine,opioïde,paracétamol,pénicilline,sédatif,statine,stimulant,vaccin',
   food: 'beurre,bière,chocolat,farine,fromage,huile,lait,légume,miel,œuf,pain,pomme,viande,vin,yaourt',
   cellularProcess:
-    'anabolisme,apoptose,bourgeonnement,catabolisme,chaîne respiratoire,chimiosynthèse,conjugaison,crossing-over,cycle de calvin,cycle de krebs,dépolarisation,différenciation,diffusion,diffusion facilitée,division cellulaire,endocytose,épissage,exocytose,fermentation,fermentation alcoolique,fermentation lactique,gamétogenèse,glycogénolyse,glycolyse,méiose,métabolisme,mitose,nécrose,néoglucogenèse,osmose,ovogenèse,phagocytose,phosphorylation oxydative,photorespiration,photosynthèse,pinocytose,plasmolyse,réplication,respiration cellulaire,scissiparité,spermatogenèse,sporulation,traduction,transcription,transduction,transport actif,transport passif',
+    "anabolisme,apoptose,autophagie,bourgeonnement,catabolisme,chaîne respiratoire,chimiosmose,chimiosynthèse,chimiotaxie,conjugaison,crossing-over,cycle de calvin,cycle de krebs,dénitrification,dépolarisation,différenciation,diffusion,diffusion facilitée,division cellulaire,endocytose,épissage,exocytose,fermentation,fermentation alcoolique,fermentation lactique,fixation de l'azote,gamétogenèse,glycogénolyse,glycolyse,lipolyse,méiose,métabolisme,méthylation,mitose,nécrose,néoglucogenèse,nitrification,osmose,ovogenèse,phagocytose,phosphorylation oxydative,photorespiration,photosynthèse,phototaxie,pinocytose,plasmolyse,réplication,respiration cellulaire,scissiparité,signalisation cellulaire,spermatogenèse,sporulation,traduction,transcription,transduction,transfert de gènes,transport actif,transport passif",
   cellCyclePhase:
     'anaphase,cytocinèse,cytodiérèse,interphase,métaphase,prométaphase,prophase,télophase',
   physiologicalProcess:
-    'absorption,accouchement,circulation,coagulation,contraction,déglutition,diastole,digestion,excrétion,expiration,fécondation,gastrulation,germination,gestation,gravitropisme,grossesse,hibernation,homéostasie,ingestion,inspiration,lactation,mastication,menstruation,métamorphose,miction,nidation,nutrition,ossification,ovulation,péristaltisme,phototropisme,pollinisation,réabsorption,réaction inflammatoire,réponse immunitaire,reproduction,reproduction asexuée,reproduction sexuée,respiration,sécrétion,sudation,systole,thermorégulation,transpiration,vasoconstriction,vasodilatation,ventilation',
+    'absorption,accouchement,cicatrisation,circulation,coagulation,contraction,déglutition,diastole,digestion,éclosion,excrétion,expiration,fécondation,gastrulation,germination,gestation,gravitropisme,grossesse,hématopoïèse,hémostase,hibernation,homéostasie,incubation,ingestion,inspiration,kératinisation,lactation,mastication,menstruation,métamorphose,miction,mue,nidation,nutrition,osmorégulation,ossification,ovogenèse,ovulation,parthénogenèse,perfusion,péristaltisme,phototropisme,pollinisation,réabsorption,réaction inflammatoire,régénération,réponse immunitaire,reproduction,reproduction asexuée,reproduction sexuée,respiration,sécrétion,spermatogenèse,sudation,systole,thermorégulation,transpiration,vasoconstriction,vasodilatation,ventilation',
   evolutionaryProcess:
-    'adaptation,brassage génétique,coévolution,dérive génétique,domestication,extinction,hominisation,hybridation,mutation,radiation adaptative,recombinaison,sélection artificielle,sélection naturelle,sélection sexuelle,spéciation',
+    "adaptation,brassage génétique,coévolution,consanguinité,dérive génétique,domestication,effet fondateur,endosymbiose,extinction,goulot d'étranglement,hominisation,hybridation,mutation,ontogenèse,phylogénie,radiation adaptative,recombinaison,sélection artificielle,sélection naturelle,sélection sexuelle,spéciation",
   medicalProcedure:
-    'amputation,anesthésie,angioplastie,autopsie,biopsie,chimiothérapie,chirurgie,dépistage,dialyse,échographie,électrocardiogramme,endoscopie,greffe,immunisation,intubation,kinésithérapie,mammographie,psychothérapie,quarantaine,radiographie,radiothérapie,transfusion,transplantation,vaccination',
+    'amputation,anesthésie,angioplastie,auscultation,autopsie,biopsie,cathétérisme,chimiothérapie,chirurgie,défibrillation,dépistage,désinfection,dialyse,échocardiographie,échographie,électrocardiogramme,endoscopie,greffe,hypnose,immunisation,intubation,kinésithérapie,mammographie,palpation,ponction lombaire,prophylaxie,psychothérapie,quarantaine,radiographie,radiothérapie,rééducation,stérilisation,transfusion,transplantation,vaccination',
   ecologicalInteraction:
     'camouflage,commensalisme,compétition,mimétisme,mutualisme,parasitisme,prédation,symbiose',
   lifeStage:
@@ -82,5 +82,9 @@ export const LIFE_SCIENCE_NOUNS: TermListsByCategory = {
   ecologicalLevel:
     'biocénose,biome,biosphère,biotope,chaîne alimentaire,communauté,écosystème,habitat,niche écologique,niveau trophique,organisme,population,réseau trophique',
   geneticConcept:
-    'caryotype,codominance,dominance,épistasie,génotype,hérédité,héritabilité,hétérozygote,homozygote,phénotype,pléiotropie,polyploïdie,récessivité',
+    'caryotype,codominance,dominance,épistasie,fréquence allélique,génotype,hérédité,héritabilité,hétérozygote,homozygote,pénétrance,phénotype,pléiotropie,polyploïdie,récessivité',
+  immuneDefence:
+    'agglutination,auto-immunité,immunité adaptative,immunité cellulaire,immunité collective,immunité humorale,immunité innée,immunodéficience,immunosuppression,opsonisation',
+  bodyMovement:
+    'abduction,adduction,circumduction,flexion,pronation,supination',
 };

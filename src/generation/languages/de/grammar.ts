@@ -154,10 +154,10 @@ export const GRAMMAR: Grammar = {
       wenigen weitere weiteren weiterer weiteres`,
     numeral: `zwei drei vier fünf sechs sieben acht neun zehn elf zwölf zwanzig hundert
       tausend million millionen milliarde milliarden`,
-    preposition: `ab als an auf aufgrund aus außer außerhalb bei bis durch entlang für
-      gegen gegenüber gemäß hinter in infolge innerhalb je laut mit mithilfe
-      mittels nach neben ohne per pro seit statt trotz über um unter von vor
-      während wegen wie zu zwischen`,
+    preposition: `ab als an auf aufgrund aus außer außerhalb bei bis durch
+      entlang für gegen gegenüber gemäß hinter in infolge innerhalb je laut mit
+      mithilfe mittels nach neben ohne per pro seit statt trotz über um unter
+      von vor während wegen wie zu zwischen binnen`,
     coordinator: 'und oder sowie bzw beziehungsweise',
     subordinator: `aber bevor da dass daß denn doch falls indem nachdem ob obwohl sobald
       sodass sondern weil wenn wo wobei wodurch sowohl weder entweder desto`,
@@ -180,7 +180,7 @@ export const GRAMMAR: Grammar = {
       außerdem ebenfalls ebenso zunächst zuerst zuvor später erst sogar zwar
       allem allerdings insbesondere besonders beispielsweise rund selbst
       zusammen somit schließlich damals bald kaum eher gar anders mittlerweile
-      andererseits inzwischen`,
+      andererseits inzwischen weiterhin ferner`,
   },
   modifierPosition: 'before',
   capitalizesNouns: true,
@@ -205,7 +205,7 @@ export const GRAMMAR: Grammar = {
     meist möglich nächst neu notwendig später speziell stark typisch
     unterschiedlich ursprünglich verschieden weiter wesentlich wichtig wichtigst
     zahlreich zusätzlich zweit dritt schwer schwach wenig einfach normal
-    verwendet gebildet betrachtet`,
+    verwendet gebildet betrachtet hoch folgend modern gemessen`,
   abbreviations: `abb abs allg art bd bspw bzw ca chr dr dt engl etc evtl franz geb gest
     ggf griech hl inkl jh kap lat mio mrd nr prof sog st tab usw vgl`,
   hasParticipleLikePast: false,

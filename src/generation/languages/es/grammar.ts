@@ -11,6 +11,7 @@ import type { Grammar } from '../types';
 
 const MORPHOLOGY: SuffixMorphology = {
   singularRules: [
+    [/^iones$/, 'ion'],
     [/ones$/, 'ón'],
     [/([aeiou][lrd])es$/, '$1'],
     [/([aeo])s$/, '$1'],
