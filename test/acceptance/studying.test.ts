@@ -138,7 +138,7 @@ describe('8. Saving a question with no choice marked correct', () => {
 describe('9. The flashcard of an edited question', () => {
   beforeEach(async () => {
     await renderQuizDetail(3);
-    await press(/^1\. Fact 1/);
+    await press('Fact 1 is blank.');
     await typeText('Choice 2', 'the edited answer');
     await press('Choice 2 is correct', 'radio');
     await press('Save');

@@ -16,7 +16,7 @@ import {
 
 async function renderEditor(questionCount = 3) {
   await renderQuizDetail(questionCount);
-  await press(/^1\. Fact 1/);
+  await press('Fact 1 is blank.');
 }
 
 async function getFirstQuestion() {
@@ -47,7 +47,9 @@ describe('adding a question', () => {
     await fillInQuestion();
     await press('Save');
 
-    expect(getButton('3. Is water wet? Answer: Yes')).toBeOnTheScreen();
+    expect(
+      within(getButton('Is water wet?')).getByLabelText('Answer: Yes'),
+    ).toBeOnTheScreen();
   });
 
   it('saves it once on a double tap', async () => {
@@ -163,7 +165,7 @@ describe('leaving', () => {
     await press('Back');
     await press('Discard');
 
-    expect(getButton(/^1\. Fact 1/)).toBeOnTheScreen();
+    expect(getButton('Fact 1 is blank.')).toBeOnTheScreen();
   });
 });
 
@@ -221,7 +223,7 @@ describe('editing from Result', () => {
   beforeEach(async () => {
     await renderQuizDetail(3);
     await takeQuiz({ correct: 1, wrong: 2 });
-    await press(/^2\. Fact 2/);
+    await press('Fact 2 is blank.');
   });
 
   it('returns to Result with the edit shown and the score kept', async () => {
@@ -229,7 +231,9 @@ describe('editing from Result', () => {
     await press('Save');
 
     expect(
-      getButton('2. Fact 2 is blank. Answer: better answer'),
+      within(getButton('Fact 2 is blank.')).getByLabelText(
+        'Answer: better answer',
+      ),
     ).toBeOnTheScreen();
     expect(screen.getByText('1 / 3')).toBeOnTheScreen();
   });

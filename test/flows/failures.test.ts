@@ -58,7 +58,7 @@ describe('a failed write', () => {
 
   it('keeps the typed question in the editor', async () => {
     await renderQuizDetail();
-    await press(/^1\. Fact 1/);
+    await press('Fact 1 is blank.');
     await typeText('Question', 'New stem');
 
     await expectWriteFailure('Save');

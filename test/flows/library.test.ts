@@ -54,7 +54,9 @@ describe('the header', () => {
     });
     await renderApp();
 
-    await press('6-day streak, Level 3');
+    expect(getButton('6-day streak')).toHaveTextContent(/Level 3/);
+
+    await press('6-day streak');
 
     expect(getHeading('Progress')).toBeOnTheScreen();
   });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import {
   device,
   pressSystemBack,
@@ -12,6 +12,7 @@ import {
   openQuiz,
   press,
   pressTwice,
+  queryButton,
   renderQuizDetail,
   swipeRow,
   typeText,
@@ -30,8 +31,12 @@ describe('the overview', () => {
   it('lists each stem with its answer, and reads the blank as "blank"', async () => {
     await renderQuizDetail(2);
 
-    expect(getButton('1. Fact 1 is blank. Answer: answer 1')).toBeOnTheScreen();
-    expect(getButton('2. Fact 2 is blank. Answer: answer 2')).toBeOnTheScreen();
+    expect(
+      within(getButton('Fact 1 is blank.')).getByLabelText('Answer: answer 1'),
+    ).toBeOnTheScreen();
+    expect(
+      within(getButton('Fact 2 is blank.')).getByLabelText('Answer: answer 2'),
+    ).toBeOnTheScreen();
   });
 });
 
@@ -48,7 +53,8 @@ describe('Hide answers', () => {
     await press('Hide answers', 'switch');
 
     expect(screen.queryByText('answer 1')).toBeNull();
-    expect(getButton('1. Fact 1 is blank. Answer hidden')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Answer: answer 1')).toBeNull();
+    expect(getButton('Fact 1 is blank.')).toHaveTextContent(/Answer hidden/);
   });
 
   it('is remembered after a restart', async () => {
@@ -117,17 +123,17 @@ describe('deleting', () => {
   it('deletes a swiped question after a confirmation', async () => {
     await renderQuizDetail(3);
 
-    await swipeRow('2. Fact 2');
+    await swipeRow('Fact 2');
     await press('Delete');
 
     expect(screen.getByText('2 questions')).toBeOnTheScreen();
-    expect(getButton(/^2\. Fact 3/)).toBeOnTheScreen();
+    expect(queryButton('Fact 2 is blank.')).toBeNull();
   });
 
   it('keeps the last question when it is swiped', async () => {
     await renderQuizDetail(1);
 
-    await swipeRow('1. Fact 1');
+    await swipeRow('Fact 1');
     expect(getHeading('This is the last question')).toBeOnTheScreen();
     await press('OK');
 

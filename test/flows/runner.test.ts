@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { buildQuestion } from '../support/quizFixtures';
 import {
   device,
@@ -170,8 +170,12 @@ describe('Result', () => {
 
   it('lists the missed questions only', () => {
     expect(queryButton(/Fact 1/)).toBeNull();
-    expect(getButton('2. Fact 2 is blank. Answer: answer 2')).toBeOnTheScreen();
-    expect(getButton('3. Fact 3 is blank. Answer: answer 3')).toBeOnTheScreen();
+    expect(
+      within(getButton('Fact 2 is blank.')).getByLabelText('Answer: answer 2'),
+    ).toBeOnTheScreen();
+    expect(
+      within(getButton('Fact 3 is blank.')).getByLabelText('Answer: answer 3'),
+    ).toBeOnTheScreen();
   });
 
   it('announces the score and advises flashcards below 50%', () => {

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import {
   fireGestureHandler,
   getByGestureTestId,
@@ -85,7 +85,7 @@ export async function renderQuizDetail(questionCount = 3, fields = {}) {
 export function getChoiceTexts() {
   return screen
     .getAllByTestId('choice')
-    .map(choice => choice.props.accessibilityLabel);
+    .map(choice => within(choice).getAllByText(/./).at(-1).props.children);
 }
 
 /** Answers a question of `buildNewQuiz`. */
