@@ -23,3 +23,12 @@ input,
 textarea {
   outline: none;
 }
+
+/*
+ * A covered screen keeps its layout on a phone. With `display: none`, its list
+ * would measure every row as empty and render them all.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -1,3 +1,6 @@
+import { randomUUID } from 'node:crypto';
+import { mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
 import type {
   Browser,
   BrowserContextOptions,
@@ -7,6 +10,7 @@ import type {
 import type { Language } from '../../src/domain/entities';
 import { createI18n, type Translate } from '../../src/i18n/createI18n';
 
+const UPLOAD_DIRECTORY = 'build/uploads';
 const ACTION_TIMEOUT_MS = 60_000;
 /** The first load waits for Vite to bundle the dependencies. */
 const NAVIGATION_TIMEOUT_MS = 300_000;
@@ -98,11 +102,11 @@ export class PreviewSession {
       this.page.waitForEvent('filechooser'),
       this.pressButton(buttonName),
     ]);
-    await chooser.setFiles({
-      name: file.name,
-      mimeType: 'application/octet-stream',
-      buffer: Buffer.from(file.bytes),
-    });
+    // Through the disk, because Playwright refuses a buffer over 50 MB.
+    const filePath = path.join(UPLOAD_DIRECTORY, randomUUID(), file.name);
+    await mkdir(path.dirname(filePath), { recursive: true });
+    await writeFile(filePath, file.bytes);
+    await chooser.setFiles(filePath);
   }
 
   /** Presses a button that shares a text file, and returns that file. */
