@@ -115,6 +115,7 @@ module.exports = {
         REACT_LIBRARIES,
       ),
     },
+    { files: ['*.mjs'], parser: '@typescript-eslint/parser' },
     { files: TEST_FILES, env: { jest: true, node: true } },
   ],
 };
