@@ -33,7 +33,7 @@ async function findExistingId(
   return rows.length > 0 ? id : null;
 }
 
-async function acceptsAnswer(
+async function canRecordAnswer(
   transaction: SqlExecutor,
   attempt: Attempt,
   questionId: string,
@@ -100,7 +100,7 @@ export function createAttemptRepository({
       driver.runTransaction(async transaction => {
         const { attemptId, correct } = answer;
         const attempt = await readRowById(transaction, 'attempts', attemptId);
-        if (!(await acceptsAnswer(transaction, attempt, answer.questionId))) {
+        if (!(await canRecordAnswer(transaction, attempt, answer.questionId))) {
           return;
         }
         const questionId = await findExistingId(

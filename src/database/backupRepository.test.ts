@@ -154,7 +154,17 @@ describe('any library', () => {
   const textArbitrary = fc.stringOf(
     fc.oneof(
       fc.fullUnicode(),
-      fc.constantFrom('"', '\\', '\n', '\0', '\uD800', '\uFEFF', ']}}', ','),
+      fc.constantFrom(
+        '"',
+        '\\',
+        '\n',
+        '\0',
+        '\uD800',
+        '\uDC00',
+        '\uFEFF',
+        ']}}',
+        ',',
+      ),
     ),
     { maxLength: 12 },
   );

@@ -38,7 +38,7 @@ async function planRestore(
   const progress = mergeProgress(currentProgress, backup.progress);
 
   const currentSettings = await readSettings(transaction);
-  // The notification permission does not travel with the backup.
+  // This phone may not have granted the notification permission.
   const settings =
     existingIds.size === 0
       ? { ...backup.settings, reminderEnabled: false }

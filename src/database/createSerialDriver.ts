@@ -1,3 +1,4 @@
+import { logError } from '../services/logError';
 import { createTaskQueue } from '../tasks/createTaskQueue';
 import type { SqlDriver, SqlExecutor } from './SqlDriver';
 
@@ -17,9 +18,7 @@ export function createSerialDriver(connection: SqlExecutor): SqlDriver {
       // ROLLBACK fails if SQLite has already rolled back, as on a full disk.
       await connection
         .execute('ROLLBACK')
-        .catch(rollbackError =>
-          console.error('ROLLBACK failed', rollbackError),
-        );
+        .catch(rollbackError => logError('ROLLBACK', rollbackError));
       throw error;
     }
   }

@@ -94,7 +94,7 @@ async function revertCardRating(
     [sessionId],
   );
   await revertRating(transaction, receipt.questionId, previous.schedule);
-  // A total that has moved on means later study, whose streak must remain.
+  // A different totalXp means that a later write changed `progress`. Its streak stays.
   const progress = await readProgress(transaction);
   const totalXp = progress.totalXp - receipt.xpEarned;
   if (totalXp === previous.progress.totalXp) {

@@ -44,6 +44,16 @@ it('rejects for a file that is not a database', async () => {
   await expect(openWithLanguage(driver)).rejects.toThrow('not a database');
 });
 
+it('leaves no text of a deleted quiz in the file', async () => {
+  const { repository, driver, addQuiz } = await createRepositoryHarness();
+  const quiz = await addQuiz(50);
+  await repository.deleteQuiz(quiz.id);
+  const fileText = Buffer.from(driver.exportBytes()).toString('latin1');
+  expect(
+    fileText.match(/Cell biology|cells\.pdf|Fact \d|answer \d/g),
+  ).toBeNull();
+});
+
 describe('the committed version 1 database', () => {
   it('opens with all of its content', async () => {
     const { repository, setTime } = await createRepositoryHarness({

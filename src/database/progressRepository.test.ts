@@ -73,3 +73,10 @@ it('resets every table to its state before any study', async () => {
   await repository.resetProgress();
   expect(await harness.readTables()).toEqual(expected);
 });
+
+it('keeps every table and index definition after a reset', async () => {
+  const schemaQuery = 'SELECT name, sql FROM sqlite_schema ORDER BY name';
+  const expected = await harness.driver.execute(schemaQuery);
+  await repository.resetProgress();
+  expect(await harness.driver.execute(schemaQuery)).toEqual(expected);
+});

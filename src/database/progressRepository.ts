@@ -7,7 +7,7 @@ import type {
 } from './Repository';
 import type { RepositoryContext } from './RepositoryContext';
 import type { SqlExecutor } from './SqlDriver';
-import { listColumns, updateSingleton } from './tables';
+import { listColumns, truncateTable, updateSingleton } from './tables';
 
 const CHART_DAY_COUNT = 14;
 const RECENT_ATTEMPT_COUNT = 30;
@@ -71,11 +71,11 @@ export function createProgressRepository({
 
     resetProgress: () =>
       driver.runTransaction(async transaction => {
-        // One pass over the answers is faster than a cascade from each attempt.
-        await transaction.execute('DELETE FROM attemptAnswers');
+        // The answers go first, so that deleting the attempts cascades to no row.
+        await truncateTable(transaction, 'attemptAnswers');
         await transaction.execute('DELETE FROM attempts');
-        await transaction.execute('DELETE FROM flashcardSessions');
-        await transaction.execute('DELETE FROM reviewSchedules');
+        await truncateTable(transaction, 'flashcardSessions');
+        await truncateTable(transaction, 'reviewSchedules');
         await transaction.execute(
           'UPDATE quizzes SET lastStudiedAt = NULL, bestScorePct = NULL',
         );

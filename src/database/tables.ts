@@ -61,7 +61,7 @@ function toSqlValue(value: unknown): SqlValue {
   return typeof value === 'boolean' ? Number(value) : (value as SqlValue);
 }
 
-export function splitIntoBatches<Item>(items: Item[], size: number): Item[][] {
+function splitIntoBatches<Item>(items: Item[], size: number): Item[][] {
   return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
     items.slice(index * size, (index + 1) * size),
   );
@@ -116,6 +116,24 @@ export async function updateSingleton<Table extends 'progress' | 'settings'>(
      (${createPlaceholders(columns.length)})`,
     columns.map(column => toSqlValue(row[column])),
   );
+}
+
+/**
+ * Deletes all rows of a table that no foreign key refers to. It recreates the
+ * table, because with foreign keys on, DELETE updates each index row by row.
+ */
+export async function truncateTable(
+  transaction: SqlExecutor,
+  table: 'attemptAnswers' | 'flashcardSessions' | 'reviewSchedules',
+): Promise<void> {
+  const definitions = await transaction.execute<{ sql: string }>(
+    'SELECT sql FROM sqlite_schema WHERE tbl_name = ? AND sql IS NOT NULL ORDER BY rowid',
+    [table],
+  );
+  await transaction.execute(`DROP TABLE ${table}`);
+  for (const { sql } of definitions) {
+    await transaction.execute(sql);
+  }
 }
 
 /** Rejects if `table` has no row with this `id`. */

@@ -25,12 +25,24 @@ function readContent(content, slicer = new TimeSlicer()) {
   return readPagelightFile(createSource(content), slicer);
 }
 
+function sortTopLevelKeys(text) {
+  const entries = Object.entries(JSON.parse(text));
+  return JSON.stringify(Object.fromEntries(entries.sort()));
+}
+
 describe('a backup', () => {
   it.each([
     ['as it was written', BACKUP_TEXT],
     ['with a byte order mark', `\uFEFF${BACKUP_TEXT}`],
     ['with Windows line ends', BACKUP_TEXT.replaceAll('\n', '\r\n')],
     ['indented', JSON.stringify(JSON.parse(BACKUP_TEXT), null, 2)],
+    ['after a blank line', `\n${BACKUP_TEXT}`],
+    ['with spaces at line ends', BACKUP_TEXT.replace(',\n', ', \n')],
+    [
+      'with a wrapped line',
+      BACKUP_TEXT.replace(',"attempts"', ',\n"attempts"'),
+    ],
+    ['with sorted keys', sortTopLevelKeys(BACKUP_TEXT)],
     ['as UTF-16', Buffer.from(`\uFEFF${BACKUP_TEXT}`, 'utf16le')],
   ])('is read %s', async (_name, content) => {
     expect(await readContent(content)).toEqual({
@@ -172,6 +184,11 @@ describe('a refused file', () => {
 it.each([
   ['a backup', BACKUP_TEXT, true],
   ['a shared quiz', SHARED_QUIZ_TEXT, true],
+  [
+    'a shared quiz with its kind first',
+    '{"kind":"quiz","format":"pagelight"',
+    true,
+  ],
   [
     'a text that starts with a brace',
     '{Notes} on the "pagelight" format',

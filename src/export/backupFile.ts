@@ -7,15 +7,14 @@ import { decodeText } from '../extraction/text/decodeText';
 import type { ByteSource } from '../extraction/TextExtractor';
 import type { TimeSlicer } from '../tasks/TimeSlicer';
 import { BackupFileError } from './BackupFileError';
-import { parseFileLines, stringifyBackupLines } from './backupLayout';
+import { parseFile, stringifyBackupLines } from './backupLayout';
 import { MAX_BACKUP_SIZE_BYTES } from './backupLimits';
-import { backupQuizSchema, contentSchema } from './backupSchema';
+import { backupQuizSchema, contentSchema, headerSchema } from './backupSchema';
 
 const FILE_VERSION = 1;
-const SIGNATURE_FIELDS = { format: 'pagelight', version: FILE_VERSION };
-/** Every version of the file starts with these two fields. */
-const SIGNATURE =
-  /^\s*\{\s*"format"\s*:\s*"pagelight"\s*,\s*"version"\s*:\s*(\d+)/;
+const HEADER = { format: 'pagelight', version: FILE_VERSION };
+/** The app writes `format` first, but an editor can reorder the top-level keys. */
+const SIGNATURE = /^\s*\{\s*"(format|version|kind|backup|quiz)"\s*:/;
 const SIGNATURE_SIZE_BYTES = 256;
 
 export type PagelightFile =
@@ -36,7 +35,7 @@ export async function serializeBackup(
   backup: Backup,
   slicer: TimeSlicer,
 ): Promise<string> {
-  const envelope = { ...SIGNATURE_FIELDS, kind: 'backup' };
+  const envelope = { ...HEADER, kind: 'backup' };
   const pieces = await stringifyBackupLines(envelope, backup, slicer);
   const encoder = new TextEncoder();
   let sizeBytes = 0;
@@ -68,27 +67,38 @@ export function serializeSharedQuiz(quiz: QuizWithQuestions): string {
     })),
   };
   return JSON.stringify({
-    ...SIGNATURE_FIELDS,
+    ...HEADER,
     kind: 'quiz',
     quiz: sharedQuiz,
   });
 }
 
-/** Resolves with null for a file without the signature. */
-async function readFileVersion(source: ByteSource): Promise<number | null> {
+/** Reads only the first bytes; `readPagelightFile` can still reject the file. */
+export async function isPagelightFile(source: ByteSource): Promise<boolean> {
   if (source.size === 0) {
-    return null;
+    return false;
   }
   const leadingBytes = await source.readRange(
     0,
     Math.min(source.size, SIGNATURE_SIZE_BYTES),
   );
-  const match = SIGNATURE.exec(decodeText(leadingBytes));
-  return match ? Number(match[1]) : null;
+  return SIGNATURE.test(decodeText(leadingBytes));
 }
 
-export async function isPagelightFile(source: ByteSource): Promise<boolean> {
-  return (await readFileVersion(source)) !== null;
+function assertSupportedHeader(json: unknown): void {
+  const header = headerSchema.safeParse(json).data;
+  if (header?.format !== HEADER.format) {
+    throw new BackupFileError(
+      'not-a-backup',
+      `format must be "${HEADER.format}", with an integer version`,
+    );
+  }
+  if (header.version !== FILE_VERSION) {
+    throw new BackupFileError(
+      header.version > FILE_VERSION ? 'newer-version' : 'damaged',
+      `version must be ${FILE_VERSION}, got ${header.version}`,
+    );
+  }
 }
 
 function parseWithSchema<Output>(
@@ -140,20 +150,11 @@ export async function readPagelightFile(
   slicer: TimeSlicer,
 ): Promise<PagelightFile> {
   assertSizeLimit(source.size);
-  const version = await readFileVersion(source);
-  if (version === null) {
+  if (!(await isPagelightFile(source))) {
     throw new BackupFileError('not-a-backup', 'The file has no signature');
   }
-  if (version !== FILE_VERSION) {
-    throw new BackupFileError(
-      version > FILE_VERSION ? 'newer-version' : 'damaged',
-      `version must be ${FILE_VERSION}, got ${version}`,
-    );
-  }
-  const parsed = await parseFileLines(
-    await readAllBytes(source, slicer),
-    slicer,
-  );
+  const parsed = await parseFile(await readAllBytes(source, slicer), slicer);
+  assertSupportedHeader(parsed.json);
   const content = parseWithSchema(contentSchema, parsed.json);
   if (content.kind === 'quiz') {
     return content;

@@ -39,29 +39,45 @@ function parseJson(bytes: Uint8Array, suffix = ''): unknown {
   }
 }
 
-export interface ParsedFile {
+interface ParsedFile {
   json: unknown;
   /** The quizzes that were parsed separately, which `json` leaves out. */
   quizzes: unknown[];
 }
 
+/** Resolves with null unless the lines are those of `stringifyBackupLines`. */
+async function parseBackupLines(
+  bytes: Uint8Array,
+  slicer: TimeSlicer,
+): Promise<ParsedFile | null> {
+  const footerOffset = bytes.length - FOOTER.length;
+  if (decodeText(bytes.subarray(footerOffset)) !== FOOTER) {
+    return null;
+  }
+  try {
+    let lineEnd = bytes.indexOf(LINE_FEED);
+    const json = parseJson(bytes.subarray(0, lineEnd), CLOSING_BRACKETS);
+    const quizzes: unknown[] = [];
+    while (lineEnd < footerOffset) {
+      const lineStart = lineEnd + 1;
+      lineEnd = bytes.indexOf(LINE_FEED, lineStart);
+      quizzes.push(parseJson(bytes.subarray(lineStart, lineEnd)));
+      await slicer.yieldIfExpired();
+    }
+    return { json, quizzes };
+  } catch (error) {
+    if (error instanceof BackupFileError) {
+      return null;
+    }
+    throw error;
+  }
+}
+
 /** A shared quiz, or a backup that an editor has reformatted, is parsed whole. */
-export async function parseFileLines(
+export async function parseFile(
   bytes: Uint8Array,
   slicer: TimeSlicer,
 ): Promise<ParsedFile> {
-  const footerOffset = bytes.length - FOOTER.length;
-  if (decodeText(bytes.subarray(footerOffset)) !== FOOTER) {
-    return { json: parseJson(bytes), quizzes: [] };
-  }
-  let lineEnd = bytes.indexOf(LINE_FEED);
-  const json = parseJson(bytes.subarray(0, lineEnd), CLOSING_BRACKETS);
-  const quizzes: unknown[] = [];
-  while (lineEnd < footerOffset) {
-    const lineStart = lineEnd + 1;
-    lineEnd = bytes.indexOf(LINE_FEED, lineStart);
-    quizzes.push(parseJson(bytes.subarray(lineStart, lineEnd)));
-    await slicer.yieldIfExpired();
-  }
-  return { json, quizzes };
+  const parsedLines = await parseBackupLines(bytes, slicer);
+  return parsedLines ?? { json: parseJson(bytes), quizzes: [] };
 }

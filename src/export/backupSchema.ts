@@ -14,30 +14,30 @@ import { validateTitle } from '../domain/title';
 /** A backup whose quizzes have not been validated yet. */
 type BackupOutline = Omit<Backup, 'quizzes'> & { quizzes: unknown[] };
 
-const id = z.string().regex(/^[!-~]{1,100}$/);
-const text = z.string().overwrite(cleanText);
-const count = z.int().nonnegative();
+const idSchema = z.string().regex(/^[!-~]{1,100}$/);
+const textSchema = z.string().overwrite(cleanText);
+const countSchema = z.int().nonnegative();
 // One fixed format, because the database compares timestamps as text.
-const timestamp = z.iso.datetime({ precision: 3 });
-const localDate = z.iso.date();
+const timestampSchema = z.iso.datetime({ precision: 3 });
+const localDateSchema = z.iso.date();
 
 function isValidQuestion(question: QuestionContent): boolean {
   return validateQuestionDraft(question) === null;
 }
 
-const choiceFields = { text, isCorrect: z.boolean() };
+const choiceFields = { text: textSchema, isCorrect: z.boolean() };
 
 const questionFields = {
-  stem: text,
-  explanation: text,
-  sourceSentence: text,
+  stem: textSchema,
+  explanation: textSchema,
+  sourceSentence: textSchema,
   sourcePage: z.int().positive().nullable(),
   edited: z.boolean(),
 };
 
 const quizFields = {
-  title: text.refine(title => validateTitle(title) === null),
-  sourceFileName: text,
+  title: textSchema.refine(title => validateTitle(title) === null),
+  sourceFileName: textSchema,
   sourceType: z.enum(SOURCE_TYPES),
   contentLanguage: z.enum(LANGUAGES),
 };
@@ -56,31 +56,31 @@ const sharedQuizSchema: z.ZodType<NewQuiz> = z.object({
 const scheduleSchema = z.object({
   stability: z.number().min(S_MIN).max(S_MAX),
   difficulty: z.number().min(1).max(10),
-  lastRatedDate: localDate,
-  dueDate: localDate,
+  lastRatedDate: localDateSchema,
+  dueDate: localDateSchema,
 });
 
 const questionSchema = z
   .object({
-    id,
+    id: idSchema,
     ...questionFields,
-    choices: z.array(z.object({ id, ...choiceFields })),
+    choices: z.array(z.object({ id: idSchema, ...choiceFields })),
     schedule: scheduleSchema.nullable(),
   })
   .refine(isValidQuestion);
 
 const attemptSchema = z
   .object({
-    id,
+    id: idSchema,
     mode: z.enum(['full', 'missed']),
-    startedAt: timestamp,
-    finishedAt: timestamp.nullable(),
+    startedAt: timestampSchema,
+    finishedAt: timestampSchema.nullable(),
     status: z.enum(['completed', 'abandoned']),
-    correct: count,
+    correct: countSchema,
     total: z.int().positive(),
-    xpEarned: count,
+    xpEarned: countSchema,
     answers: z.array(
-      z.tuple([count.nullable(), count.nullable(), z.boolean()]),
+      z.tuple([countSchema.nullable(), countSchema.nullable(), z.boolean()]),
     ),
   })
   .refine(
@@ -93,13 +93,13 @@ const attemptSchema = z
 
 const sessionSchema = z
   .object({
-    id,
-    roundId: z.string(),
-    startedAt: timestamp,
-    localDate,
-    cardsSeen: count,
-    known: count,
-    xpEarned: count,
+    id: idSchema,
+    roundId: idSchema,
+    startedAt: timestampSchema,
+    localDate: localDateSchema,
+    cardsSeen: countSchema,
+    known: countSchema,
+    xpEarned: countSchema,
   })
   .refine(({ known, cardsSeen }) => known <= cardsSeen);
 
@@ -117,12 +117,12 @@ function hasValidReferences(
 
 export const backupQuizSchema: z.ZodType<BackupQuiz> = z
   .object({
-    id,
+    id: idSchema,
     ...quizFields,
-    createdAt: timestamp,
-    updatedAt: timestamp,
-    lastStudiedAt: timestamp.nullable(),
-    bestScorePct: count.max(100).nullable(),
+    createdAt: timestampSchema,
+    updatedAt: timestampSchema,
+    lastStudiedAt: timestampSchema.nullable(),
+    bestScorePct: countSchema.max(100).nullable(),
     questions: z.array(questionSchema).min(1),
     attempts: z.array(attemptSchema),
     flashcardSessions: z.array(sessionSchema),
@@ -136,7 +136,7 @@ export const backupQuizSchema: z.ZodType<BackupQuiz> = z
 
 /** The quizzes are validated one at a time, with `backupQuizSchema`. */
 const backupOutlineSchema: z.ZodType<BackupOutline> = z.object({
-  createdAt: timestamp,
+  createdAt: timestampSchema,
   settings: z
     .object({
       uiLanguage: z.enum(LANGUAGES),
@@ -149,16 +149,19 @@ const backupOutlineSchema: z.ZodType<BackupOutline> = z.object({
     .refine(areSettingsValid),
   progress: z
     .object({
-      totalXp: count,
-      currentStreak: count,
-      longestStreak: count,
-      lastStudyDate: localDate.nullable(),
+      totalXp: countSchema,
+      currentStreak: countSchema,
+      longestStreak: countSchema,
+      lastStudyDate: localDateSchema.nullable(),
     })
     .refine(
       ({ currentStreak, longestStreak }) => currentStreak <= longestStreak,
     ),
   quizzes: z.array(z.unknown()),
 });
+
+/** The fields that every version of the file has. */
+export const headerSchema = z.object({ format: z.string(), version: z.int() });
 
 export const contentSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('backup'), backup: backupOutlineSchema }),

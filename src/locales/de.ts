@@ -44,6 +44,7 @@ export const de: Translation = {
     quizCount_other: '{{count, number}} Quizze',
     notStudied: 'Nicht geübt',
     new: 'Neu',
+    levelChip: 'Level {{level}}',
     streakLabel_one: 'Serie: {{count}} Tag',
     streakLabel_other: 'Serie: {{count}} Tage',
   },

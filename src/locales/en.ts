@@ -36,6 +36,7 @@ export const en = {
     quizCount_other: '{{count, number}} quizzes',
     notStudied: 'Not studied',
     new: 'New',
+    levelChip: 'Level {{level}}',
     streakLabel_one: '{{count}}-day streak',
     streakLabel_other: '{{count}}-day streak',
   },

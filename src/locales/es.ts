@@ -39,6 +39,7 @@ export const es: Translation = {
     quizCount_other: '{{count, number}} tests',
     notStudied: 'Sin estudiar',
     new: 'Nuevo',
+    levelChip: 'Nivel {{level}}',
     streakLabel_one: 'Racha de {{count}} día',
     streakLabel_other: 'Racha de {{count}} días',
   },

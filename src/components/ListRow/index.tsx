@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
     columnGap: SPACING.xs,
     paddingVertical: SPACING.sm,
   },
-  wrapping: { flexWrap: 'wrap' },
+  wrapping: { flexWrap: 'wrap', alignContent: 'center' },
   description: {
     flexGrow: 1,
     flexShrink: 1,

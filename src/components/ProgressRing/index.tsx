@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
+  Easing,
   useAnimatedProps,
   useSharedValue,
   withTiming,
@@ -11,6 +12,11 @@ import { DURATION_MS } from '../../theme/tokens';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 const STROKE_WIDTH = 14;
+/** No ease-in, which would stall the arc while `fraction` keeps changing. */
+const ARC_TIMING = {
+  duration: DURATION_MS.slow,
+  easing: Easing.out(Easing.quad),
+};
 
 interface Props {
   diameter: number;
@@ -38,7 +44,7 @@ export function ProgressRing({
 
   const drawnFraction = useSharedValue(0);
   useEffect(() => {
-    drawnFraction.set(withTiming(fraction, { duration: DURATION_MS.slow }));
+    drawnFraction.set(withTiming(fraction, ARC_TIMING));
   }, [drawnFraction, fraction]);
   const arcProps = useAnimatedProps(() => ({
     strokeDashoffset: circumference * (1 - drawnFraction.get()),

@@ -66,28 +66,30 @@ export function RoundSummary({ round, onNextRound }: Props): ReactElement {
           />
         )}
       </TopBar>
-      <ScrollArea>
-        <StatusMessage
-          illustration={
-            <ProgressRing
-              diameter={isCompact ? COMPACT_RING_DIAMETER : RING_DIAMETER}
-              fraction={knownCount / round.deck.length}
-              label={t('flashcards.known')}
-            >
-              <AppText
-                variant={isCompact ? 'subheading' : 'title'}
-                isScaleCapped
+      <ScrollArea contentContainerStyle={styles.content}>
+        <View>
+          <StatusMessage
+            illustration={
+              <ProgressRing
+                diameter={isCompact ? COMPACT_RING_DIAMETER : RING_DIAMETER}
+                fraction={knownCount / round.deck.length}
+                label={t('flashcards.known')}
               >
-                {t('common.ratio', {
-                  part: knownCount,
-                  total: round.deck.length,
-                })}
-              </AppText>
-            </ProgressRing>
-          }
-          title={t(`flashcards.${outcome}Title`)}
-          message={t(`flashcards.${outcome}Message`)}
-        />
+                <AppText
+                  variant={isCompact ? 'subheading' : 'title'}
+                  isScaleCapped
+                >
+                  {t('common.ratio', {
+                    part: knownCount,
+                    total: round.deck.length,
+                  })}
+                </AppText>
+              </ProgressRing>
+            }
+            title={t(`flashcards.${outcome}Title`)}
+            message={t(`flashcards.${outcome}Message`)}
+          />
+        </View>
         {progress && (
           <LevelUpBanner totalXp={progress.totalXp} xpEarned={round.xpEarned} />
         )}
@@ -143,5 +145,6 @@ export function RoundSummary({ round, onNextRound }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  content: { justifyContent: 'center' },
   column: { gap: SPACING.md },
 });

@@ -22,7 +22,7 @@ export function ProgressChips({
   const { colors } = useTheme();
   const navigation = useNavigation<RootNavigation>();
   const streak = getVisibleStreak(progress, useToday());
-  const levelText = t('progress.level', {
+  const levelText = t('library.levelChip', {
     level: calculateLevel(progress.totalXp),
   });
   const chipStyle = [styles.chip, { backgroundColor: colors.surface }];

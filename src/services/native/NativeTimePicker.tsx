@@ -1,15 +1,10 @@
 import { format } from 'date-fns/format';
-import { set } from 'date-fns/set';
 import { useMemo, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import DateTimePickerModal from 'react-native-modal-datetime-picker';
+import { setTimeOfDay } from '../../domain/reminderTime';
 import type { TimePickerProps } from '../DeviceServices';
 import { localeService } from './localeService';
-
-function convertTimeToDate(time: string): Date {
-  const [hours, minutes] = time.split(':').map(Number);
-  return set(new Date(), { hours, minutes });
-}
 
 export function NativeTimePicker({
   isVisible,
@@ -22,7 +17,7 @@ export function NativeTimePicker({
   onCancel,
 }: TimePickerProps): ReactElement {
   // A changed `date` reopens the dialog on Android.
-  const date = useMemo(() => convertTimeToDate(time), [time]);
+  const date = useMemo(() => setTimeOfDay(new Date(), time), [time]);
 
   const platformProps =
     Platform.OS === 'ios'

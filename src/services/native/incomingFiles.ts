@@ -2,6 +2,7 @@ import { Linking } from 'react-native';
 import { ImportError } from '../../domain/ImportError';
 import { MAX_FILE_SIZE_BYTES } from '../../extraction/limits';
 import type { LocalFile } from '../DeviceServices';
+import { logError } from '../logError';
 import { copyToCache, type ExternalFile } from './documentPicker';
 import { convertUriToPath, getFileName, isFileUri } from './filePath';
 
@@ -58,7 +59,7 @@ function reportError(error: unknown): void {
   if (subscriber) {
     subscriber.onError(error);
   } else {
-    console.error('Receiving a file failed', error);
+    logError('receiveUrl', error);
   }
 }
 

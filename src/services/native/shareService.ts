@@ -1,5 +1,6 @@
 import Share from 'react-native-share';
 import type { ShareService } from '../DeviceServices';
+import { logError } from '../logError';
 import { convertPathToUri } from './filePath';
 import { moveFile, writeTextFile } from './fileSystem';
 import { printPdf } from './pdfPrinter';
@@ -14,7 +15,7 @@ function openShareSheet(path: string, mimeType: string): void {
     url: convertPathToUri(path),
     type: mimeType,
     failOnCancel: false,
-  }).catch(error => console.error('Share.open failed', error));
+  }).catch(error => logError('Share.open', error));
 }
 
 export const shareService: ShareService = {

@@ -50,6 +50,13 @@ describe('openDatabase', () => {
     ]);
   });
 
+  it('keeps temporary data in memory', async () => {
+    const driver = await loadOpenDatabase('android')();
+    expect(await driver.execute('PRAGMA temp_store')).toEqual([
+      { temp_store: 2 },
+    ]);
+  });
+
   it('excludes the directory of the database from iCloud backup', async () => {
     await loadOpenDatabase('ios')();
     expect(mockOpen).toHaveBeenCalledWith({

@@ -43,6 +43,9 @@ async function openDriver(): Promise<SqlDriver> {
   const connection = openConnection();
   try {
     await connection.executeAsync('PRAGMA foreign_keys = ON');
+    // Before Android 13, SQLite finds no directory for its temporary files, and
+    // a large write such as a restore fails with "disk I/O error".
+    await connection.executeAsync('PRAGMA temp_store = MEMORY');
     await excludeFromBackup(
       `${getDocumentDirectory()}/${DATABASE_LOCATION.location}`,
     );
