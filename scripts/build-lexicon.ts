@@ -18,9 +18,8 @@ import {
   buildPersonRoles,
 } from './build-lexicon/names';
 import { buildFrenchWords, buildSpanishWords } from './build-lexicon/romance';
-import { installSources } from './build-lexicon/sources';
+import { installSources, readEnglishRanks } from './build-lexicon/sources';
 import { WordNet } from './build-lexicon/wordNet';
-import { WordVectors } from './build-lexicon/wordVectors';
 
 const OUTPUT_DIRECTORY = 'src/generation/lexicon/data';
 
@@ -48,8 +47,8 @@ function encodeWords(words: Map<string, WordEntry>): Map<string, string> {
 
 installSources();
 const wordNet = new WordNet();
-const vectors = new WordVectors();
-const englishConcepts = buildEnglishConcepts(wordNet, vectors);
+const englishRanks = readEnglishRanks();
+const englishConcepts = buildEnglishConcepts(wordNet, englishRanks);
 
 writeTables('names', {
   categories: buildNameCategories(wordNet),
@@ -57,7 +56,7 @@ writeTables('names', {
   givenNameGenders: buildGivenNameGenders(),
 });
 writeTables('en', {
-  words: encodeWords(buildEnglishWords(wordNet, vectors)),
+  words: encodeWords(buildEnglishWords(wordNet, englishRanks)),
   concepts: englishConcepts,
 });
 for (const [language, words] of Object.entries({

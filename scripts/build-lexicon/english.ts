@@ -6,12 +6,11 @@ import {
 import { createCategoryPropagator } from './categories';
 import { requireSource, toCommonness } from './sources';
 import type { WordNet } from './wordNet';
-import type { WordVectors } from './wordVectors';
 
-const MAX_WORD_RANK = 110000;
-const MAX_CONCEPT_RANK = 90000;
-const MAX_COLLOCATION_WORD_RANK = 50000;
-const MAX_SENSE_COUNT = 2;
+const MAX_WORD_RANK = 160000;
+const MAX_CONCEPT_RANK = 160000;
+const MAX_COLLOCATION_WORD_RANK = 80000;
+const MAX_SENSE_COUNT = 3;
 /** A class with less than this share of a word's weight is left out. */
 const MIN_CLASS_SHARE = 0.02;
 /** Animals, artefacts, food and plants: many collocations, seldom studied. */
@@ -71,7 +70,7 @@ function findSingular(
 
 export function buildEnglishWords(
   wordNet: WordNet,
-  vectors: WordVectors,
+  ranks: Map<string, number>,
 ): Map<string, WordEntry> {
   const { wnNounExceptions, wnVerbExceptions } =
     requireSource<Record<string, Exceptions>>('wink-lexicon');
@@ -81,7 +80,7 @@ export function buildEnglishWords(
     Math.max(0, ...lemmas.map(lemma => getWeight(lemma, wordClass)));
 
   const entries = new Map<string, WordEntry>();
-  for (const [word, rank] of vectors.ranks) {
+  for (const [word, rank] of ranks) {
     if (rank > MAX_WORD_RANK || !/^[a-z]{2,}$/.test(word)) {
       continue;
     }
@@ -116,7 +115,9 @@ export function buildEnglishWords(
         word,
         createEntry(classes, lemma, {
           inflection: isPlural ? 'plural' : 'singular',
-          commonness: toCommonness(Math.min(rank, vectors.getRank(lemma))),
+          commonness: toCommonness(
+            Math.min(rank, ranks.get(lemma) ?? Infinity),
+          ),
         }),
       );
     }
@@ -127,7 +128,7 @@ export function buildEnglishWords(
 /** Encoded concepts by lemma, the most frequent word first. */
 export function buildEnglishConcepts(
   wordNet: WordNet,
-  vectors: WordVectors,
+  ranks: Map<string, number>,
 ): Map<string, string> {
   const findCategory = createCategoryPropagator(wordNet);
   const concepts = new Map<string, string>();
@@ -135,7 +136,9 @@ export function buildEnglishConcepts(
     .filter(lemma => /^[a-z]{3,}( [a-z]+){0,2}$/.test(lemma))
     .map(lemma => ({
       lemma,
-      rank: Math.max(...lemma.split(' ').map(word => vectors.getRank(word))),
+      rank: Math.max(
+        ...lemma.split(' ').map(word => ranks.get(word) ?? Infinity),
+      ),
     }))
     .filter(({ rank }) => rank <= MAX_CONCEPT_RANK)
     .sort((left, right) => left.rank - right.rank);
@@ -154,11 +157,7 @@ export function buildEnglishConcepts(
       const senses = synsets.map(synset => wordNet.describeSense(synset));
       concepts.set(
         lemma,
-        encodeConcept(
-          senses,
-          vectors.getComponents(lemma),
-          findCategory(lemma),
-        ),
+        encodeConcept({ senses, category: findCategory(lemma) }),
       );
     }
   }

@@ -2,8 +2,8 @@ import { detect } from 'tinyld/light';
 import { LANGUAGES, type Language } from '../domain/entities';
 import type { TextBlock } from '../domain/textBlock';
 
-const SAMPLE_COUNT = 7;
-const SAMPLE_LENGTH = 240;
+const SAMPLE_COUNT = 5;
+const SAMPLE_LENGTH = 200;
 /** Share of the samples that must agree for the text to be in one language. */
 const MIN_AGREEMENT = 0.7;
 

@@ -124,6 +124,8 @@ export type PersonRole = 'scholar' | 'leader' | 'artist';
 export interface Term {
   /** The lemmas of its words, joined by spaces. */
   key: string;
+  /** The parts of `key`. */
+  words: string[];
   headLemma: string;
   isName: boolean;
   mentions: Mention[];

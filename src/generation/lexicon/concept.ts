@@ -12,67 +12,37 @@ export interface Sense {
   synset: string;
 }
 
-/** The meaning of a noun: its commonest senses and its word vector. */
+/** The meaning of a noun. */
 export interface Concept {
+  /** The commonest first. */
   senses: Sense[];
-  /** Unit length; empty when the noun has no vector. */
-  vector: number[];
   /** The category that its neighbours in WordNet have. */
   category: Category | null;
 }
 
 const DIGITS =
   '0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz+/';
+/** The largest prime that fits in two digits. */
+const ID_MODULUS = 4093;
 const SENSE_LENGTH = 9;
-/** The optimal 2-bit quantiser of a standard normal variable. */
-const LEVELS = [-1.51, -0.45, 0.45, 1.51];
-const LEVEL_BOUNDARIES = [-0.98, 0, 0.98];
-/** Three 2-bit components fit in one base-64 digit. */
-const LEVEL_MULTIPLIERS = [1, 4, 16];
 
 export function createSynsetId(synsetKey: string): string {
-  const hash = hashString(synsetKey) % 4093;
-  return DIGITS[hash % 64] + DIGITS[Math.floor(hash / 64)];
+  const hash = hashString(synsetKey) % ID_MODULUS;
+  return (
+    DIGITS[hash % DIGITS.length] + DIGITS[Math.floor(hash / DIGITS.length)]
+  );
 }
 
-/** `components` must be standardised, and a multiple of three in number. */
-export function encodeConcept(
-  senses: Sense[],
-  components: number[],
-  category: Category | null,
-): string {
+export function encodeConcept({ senses, category }: Concept): string {
   const encodedSenses = senses.map(
     ({ domain, family, grandparent, parent, synset }) =>
       DIGITS[domain] + family + grandparent + parent + synset,
   );
-  const levels = components.map(
-    value => LEVEL_BOUNDARIES.filter(boundary => value > boundary).length,
-  );
-  let encodedVector = '';
-  for (let index = 0; index < levels.length; index += 3) {
-    const [low, middle, high] = levels.slice(index, index + 3);
-    encodedVector += DIGITS[low + 4 * middle + 16 * high];
-  }
-  return `${encodedSenses.join('')} ${encodedVector} ${
-    category ?? ''
-  }`.trimEnd();
-}
-
-export function normalizeVector(vector: number[]): number[] {
-  const length = Math.sqrt(calculateDotProduct(vector, vector));
-  return vector.map(value => value / length);
-}
-
-export function calculateDotProduct(left: number[], right: number[]): number {
-  let sum = 0;
-  for (let index = 0; index < left.length; index += 1) {
-    sum += left[index] * right[index];
-  }
-  return sum;
+  return `${encodedSenses.join('')} ${category ?? ''}`.trimEnd();
 }
 
 export function decodeConcept(value: string): Concept {
-  const [encodedSenses, encodedVector = '', category] = value.split(' ');
+  const [encodedSenses, category] = value.split(' ');
   const senses: Sense[] = [];
   for (let start = 0; start < encodedSenses.length; start += SENSE_LENGTH) {
     senses.push({
@@ -83,16 +53,5 @@ export function decodeConcept(value: string): Concept {
       synset: encodedSenses.slice(start + 7, start + 9),
     });
   }
-  const components: number[] = [];
-  for (let index = 0; index < encodedVector.length; index += 1) {
-    const digit = DIGITS.indexOf(encodedVector[index]);
-    for (const multiplier of LEVEL_MULTIPLIERS) {
-      components.push(LEVELS[Math.floor(digit / multiplier) % 4]);
-    }
-  }
-  return {
-    senses,
-    vector: normalizeVector(components),
-    category: (category as Category | undefined) ?? null,
-  };
+  return { senses, category: (category as Category | undefined) ?? null };
 }

@@ -2,7 +2,7 @@ import type { TimeSlicer } from '../../tasks/TimeSlicer';
 import { appendToList, forEachSliced, sortByScore } from '../collections';
 import type { LanguageContext } from '../languageContext';
 import type { TermIndex } from '../terms/collectTerms';
-import type { Candidate, Sentence } from '../types';
+import type { Candidate, Mention, Sentence } from '../types';
 import { buildNumberQuestion } from './buildNumberQuestion';
 import { buildTermQuestion, findSiblings } from './buildTermQuestion';
 import { findNumbers, type NumberMention } from './findNumbers';
@@ -10,10 +10,10 @@ import { scoreBlank } from './scoreBlank';
 import { scoreSentence } from './scoreSentence';
 
 // These bound the work on a long book.
-const MAX_ANSWER_TERM_COUNT = 260;
-const MAX_SCORED_MENTION_COUNT = 20;
-const MAX_STEMS_PER_TERM = 4;
-const MAX_NUMBER_COUNT = 300;
+const MAX_ANSWER_TERM_COUNT = 220;
+const MAX_SCORED_MENTION_COUNT = 10;
+const MAX_STEMS_PER_TERM = 3;
+const MAX_NUMBER_COUNT = 200;
 
 const MIN_ANSWER_IMPORTANCE = 0.1;
 const MIN_STEM_SCORE = -1.1;
@@ -35,6 +35,10 @@ export async function buildCandidates(
     sentenceScores.set(sentence, score);
     return score;
   };
+  const isRepeatedInSentence = (mention: Mention): boolean =>
+    mentionsBySentence[mention.sentence.index].some(
+      other => other !== mention && other.term === mention.term,
+    );
   const candidates: Candidate[] = [];
 
   const answerTerms = terms
@@ -50,7 +54,11 @@ export async function buildCandidates(
             mention.definition || index < MAX_SCORED_MENTION_COUNT,
         )
         .slice(0, 2 * MAX_SCORED_MENTION_COUNT)
-        .filter(({ sentence }) => getSentenceScore(sentence) > -Infinity)
+        .filter(
+          mention =>
+            !isRepeatedInSentence(mention) &&
+            getSentenceScore(mention.sentence) > -Infinity,
+        )
         .map(mention => ({
           mention,
           score:
@@ -69,7 +77,16 @@ export async function buildCandidates(
         stems,
         stem => stem.score,
       ).slice(0, MAX_STEMS_PER_TERM)) {
-        const candidate = buildTermQuestion(mention, score, siblings, context);
+        const candidate = buildTermQuestion(
+          mention,
+          score,
+          siblings.filter(sibling =>
+            mentionsBySentence[mention.sentence.index].every(
+              other => other.term !== sibling.term,
+            ),
+          ),
+          context,
+        );
         if (candidate) {
           candidates.push(candidate);
         }

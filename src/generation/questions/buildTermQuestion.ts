@@ -40,7 +40,8 @@ const DISTRACTOR_WEIGHTS = {
 /** Above this similarity a sibling is no better a distractor. */
 const MAX_USEFUL_SIMILARITY = 1.2;
 const MIN_SIMILARITY = 0;
-const MAX_SIBLING_COUNT = 16;
+const MAX_SIBLING_COUNT = 18;
+const MAX_FITTING_COUNT = 7;
 const MIN_STEM_WORD_COUNT = 8;
 /** An acronym or a gloss after the blank would give the answer away. */
 const GLOSS = /^ \((?!\d)[^()]*\)/;
@@ -71,9 +72,8 @@ export function findSiblings(
     .map(term => ({ term, similarity: scoreSimilarity(answer, term, context) }))
     .filter(({ similarity }) => similarity >= MIN_SIMILARITY);
   return sortByScore(similar, sibling => sibling.similarity)
-    .slice(0, 2 * MAX_SIBLING_COUNT)
-    .filter(({ term }) => !areOverlapping(answer, term, context))
-    .slice(0, MAX_SIBLING_COUNT);
+    .slice(0, MAX_SIBLING_COUNT)
+    .filter(({ term }) => !areOverlapping(answer, term, context));
 }
 
 function areNested(left: string, right: string): boolean {
@@ -88,13 +88,16 @@ function selectDistractors(
 ): Distractor[] {
   const { mention, answer } = slot;
   const stemRoots = collectRoots(mention.sentence, mention);
-  const fitting = siblings.flatMap(({ term, similarity }) => {
+  const fitting: Distractor[] = [];
+  for (
+    let index = 0;
+    index < siblings.length && fitting.length < MAX_FITTING_COUNT;
+    index += 1
+  ) {
+    const { term, similarity } = siblings[index];
     const text = fitTerm(slot, term, context);
-    const isInSentence = term.mentions.some(
-      ({ sentence }) => sentence === mention.sentence,
-    );
-    if (text === null || isInSentence || text.length > MAX_CHOICE_LENGTH) {
-      return [];
+    if (text === null || text.length > MAX_CHOICE_LENGTH) {
+      continue;
     }
     const score = sumFeatures(DISTRACTOR_WEIGHTS, {
       similarity:
@@ -105,14 +108,16 @@ function selectDistractors(
       nameShape:
         term.person !== null && text.includes(' ') !== answer.includes(' '),
     });
-    return [{ term, similarity, text, score }];
-  });
+    fitting.push({ term, similarity, text, score });
+  }
   const selected: Distractor[] = [];
   const comparableChoices = [toComparable(answer)];
   for (const distractor of sortByScore(fitting, item => item.score)) {
+    if (selected.length === DISTRACTOR_COUNT) {
+      break;
+    }
     const comparable = toComparable(distractor.text);
     const isDistinct =
-      selected.length < DISTRACTOR_COUNT &&
       !comparableStem.includes(comparable) &&
       !comparableChoices.some(choice => areNested(choice, comparable)) &&
       !selected.some(({ term }) => areSynonyms(term, distractor.term, context));
@@ -151,11 +156,7 @@ function fillSlot(
     .slice(getTokenEnd(sentence.tokens[mention.last]))
     .replace(GLOSS, '');
   const comparableStem = toComparable(`${before} 0 ${after}`);
-  const isAnswerVisible =
-    comparableStem.includes(toComparable(mention.text)) ||
-    term.mentions.some(
-      other => other !== mention && other.sentence === sentence,
-    );
+  const isAnswerVisible = comparableStem.includes(toComparable(mention.text));
   if (
     isAnswerVisible ||
     answer.length > MAX_CHOICE_LENGTH ||

@@ -9,7 +9,7 @@ const SAME_STEM_SHARE = 0.8;
 const MIN_STEM_LENGTH = 4;
 const SURNAME_START_LENGTH = 3;
 /** Bounds the work for a very frequent term. */
-const MAX_COMPARED_MENTION_COUNT = 30;
+const MAX_COMPARED_MENTION_COUNT = 8;
 
 /** Lowercase words without accents or a plural ending, between spaces. */
 export function toComparable(text: string): string {
@@ -51,12 +51,16 @@ function arePersonVariants(left: Term, right: Term): boolean {
 }
 
 function isAcronymOf(acronym: Term, term: Term): boolean {
-  const initials = term.key
-    .split(/[ -]/)
-    .filter(word => word.length > 3)
-    .map(word => word[0])
-    .join('');
-  return initials.length > 1 && acronym.key === initials;
+  return (
+    acronym.isName &&
+    term.words.length > 1 &&
+    acronym.key ===
+      term.key
+        .split(/[ -]/)
+        .filter(word => word.length > 3)
+        .map(word => word[0])
+        .join('')
+  );
 }
 
 function isKindOf(child: Concept, parent: Concept): boolean {
@@ -79,7 +83,7 @@ function isParentOf(
 ): boolean {
   const isCompoundHead =
     child.key.endsWith(parent.key) ||
-    toComparable(child.key).endsWith(toComparable(parent.key).slice(1));
+    child.key.replace('ó', 'o').endsWith(parent.key);
   const hasOwnConcept =
     parent.key === parent.headLemma || parent.headLemma !== child.headLemma;
   return (
@@ -154,6 +158,14 @@ export function collectRoots(
   return roots;
 }
 
+const rootsCache = new WeakMap<Sentence, string[]>();
+
+function listRoots(sentence: Sentence): string[] {
+  const roots = rootsCache.get(sentence) ?? [...collectRoots(sentence)];
+  rootsCache.set(sentence, roots);
+  return roots;
+}
+
 /**
  * The largest share of the stem's words that the document also uses in one
  * sentence with `term`. A high share suggests that `term` is true as well.
@@ -162,20 +174,14 @@ export function measureSharedContext(
   stemRoots: Set<string>,
   term: Term,
 ): number {
-  let bestCount = 0;
-  for (const { sentence, definition } of term.mentions.slice(
-    0,
-    MAX_COMPARED_MENTION_COUNT,
-  )) {
-    const shared = new Set<string>();
-    for (const { word } of definition ? [] : sentence.tokens) {
-      if (word.fixedTag === null && stemRoots.has(word.root)) {
-        shared.add(word.root);
-      }
-    }
-    bestCount = Math.max(bestCount, shared.size);
-  }
-  return bestCount / Math.max(stemRoots.size, MIN_STEM_LENGTH);
+  const countSharedRoots = ({ sentence, definition }: Mention): number =>
+    definition
+      ? 0
+      : listRoots(sentence).filter(root => stemRoots.has(root)).length;
+  const counts = term.mentions
+    .slice(0, MAX_COMPARED_MENTION_COUNT)
+    .map(countSharedRoots);
+  return Math.max(...counts) / Math.max(stemRoots.size, MIN_STEM_LENGTH);
 }
 
 /** The words of a term that the stem repeats, in any form. */

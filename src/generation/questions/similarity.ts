@@ -1,6 +1,6 @@
 import { sumFeatures } from '../collections';
 import type { LanguageContext } from '../languageContext';
-import { calculateDotProduct, type Concept } from '../lexicon/concept';
+import type { Concept } from '../lexicon/concept';
 import type { Term } from '../types';
 
 const WEIGHTS = {
@@ -18,8 +18,7 @@ const WEIGHTS = {
   personRole: 0.4,
   /** The stem often shows the sex of the person. */
   differentSex: -0.12,
-  wordNet: 0.28,
-  vectorCosine: 0.12,
+  wordNet: 0.35,
   bothDefined: 0.05,
   definedTogether: 0.18,
   loosePhrase: -0.2,
@@ -42,6 +41,8 @@ const LATER_SENSE_FACTOR = 0.85;
 const MAX_CONTEMPORARY_YEAR_COUNT = 120;
 const SAME_ROLE_SHARE = 0.4;
 const MAX_USEFUL_IMPORTANCE = 0.9;
+/** In sentences; further apart, two terms need a category or a head in common. */
+const MAX_UNRELATED_DISTANCE = 150;
 const ENDING_LENGTH = 4;
 const MIN_COMPOUND_HEAD_LENGTH = 5;
 /** Terms introduced this many sentences apart count as half as near. */
@@ -51,7 +52,12 @@ function hasOverlap<Item>(
   left: readonly Item[],
   right: readonly Item[],
 ): boolean {
-  return left.some(item => right.includes(item));
+  for (let index = 0; index < left.length; index += 1) {
+    if (right.includes(left[index])) {
+      return true;
+    }
+  }
+  return false;
 }
 
 function measureWordNetCloseness(left: Concept, right: Concept): number {
@@ -87,7 +93,7 @@ function measureSharedEnding(left: string, right: string): number {
 }
 
 /** "active transport" and "passive transport"; "Herzkammer" and "Vorkammer". */
-export function hasSameHead(
+function hasSameHead(
   left: Term,
   right: Term,
   { grammar, vocabulary }: LanguageContext,
@@ -120,23 +126,26 @@ function comparePersonRoles(
   return left.role === right.role ? SAME_ROLE_SHARE : -1;
 }
 
-/** A cheap test that most unrelated pairs fail. */
+/** A cheap test that spares most pairs of a long book the full comparison. */
 export function canBeSimilar(answer: Term, other: Term): boolean {
   if (
-    answer.groups.length > 0 &&
-    other.groups.length > 0 &&
-    hasOverlap(answer.groups, other.groups)
+    answer.headLemma === other.headLemma ||
+    answer.coordinatedTerms.has(other) ||
+    hasOverlap(answer.categories, other.categories)
   ) {
     return true;
   }
   if (
-    answer.coordinatedTerms.has(other) ||
-    answer.headLemma === other.headLemma
+    Math.abs(answer.introductionIndex - other.introductionIndex) >
+    MAX_UNRELATED_DISTANCE
   ) {
-    return true;
+    return false;
   }
   const areBothListed = !answer.isCategoryInferred && !other.isCategoryInferred;
-  return !answer.isName && !other.isName && !areBothListed;
+  return (
+    hasOverlap(answer.groups, other.groups) ||
+    (!answer.isName && !other.isName && !areBothListed)
+  );
 }
 
 /** Scores `other` as the same sort of thing as `answer`; 1 is a true sibling. */
@@ -155,8 +164,6 @@ export function scoreSimilarity(
     answer.concept !== null &&
     other.concept !== null &&
     answer.headLemma !== other.headLemma;
-  const answerWords = answer.key.split(' ');
-  const otherWords = other.key.split(' ');
   const distance = Math.abs(answer.introductionIndex - other.introductionIndex);
   const nearness = NEARBY_SENTENCE_COUNT / (NEARBY_SENTENCE_COUNT + distance);
   const bothDefined = Math.min(
@@ -175,8 +182,11 @@ export function scoreSimilarity(
     sameHead: isSameHead ? (1 + other.definitionStrength) / 2 : 0,
     sameModifier:
       !isSameHead &&
-      answerWords.some(word => word.length > 3 && otherWords.includes(word)),
-    sameGenus: [...answer.genera].some(genus => other.genera.has(genus)),
+      answer.words.some(word => word.length > 3 && other.words.includes(word)),
+    sameGenus:
+      answer.genera.size > 0 &&
+      other.genera.size > 0 &&
+      [...answer.genera].some(genus => other.genera.has(genus)),
     differentSex:
       answer.person !== null &&
       (answer.gender === 'f') !== (other.gender === 'f'),
@@ -195,12 +205,6 @@ export function scoreSimilarity(
       hasConcepts && answer.concept && other.concept
         ? measureWordNetCloseness(answer.concept, other.concept)
         : 0,
-    vectorCosine:
-      hasConcepts &&
-      answer.concept?.vector.length &&
-      other.concept?.vector.length
-        ? calculateDotProduct(answer.concept.vector, other.concept.vector)
-        : 0,
     bothDefined,
     definedTogether: bothDefined * nearness,
     nearby: nearness,
@@ -210,6 +214,6 @@ export function scoreSimilarity(
       !context.categories.parents.has(answer.key),
     importance: Math.min(other.importance, MAX_USEFUL_IMPORTANCE),
     differentShape:
-      answerWords.length > 1 !== otherWords.length > 1 && !answer.isName,
+      answer.words.length > 1 !== other.words.length > 1 && !answer.isName,
   });
 }

@@ -75,6 +75,9 @@ function findGender(
   term: Term,
   { genderByDeterminer, grammar }: LanguageContext,
 ): Gender | null {
+  if (genderByDeterminer.size === 0) {
+    return null;
+  }
   const observed = term.mentions.map(({ sentence, phrase }) => {
     const isRelative =
       getToken(sentence.tokens, phrase.first - 2).word.text === ',' &&

@@ -168,6 +168,7 @@ function getNeutralText(
 function createTerm(key: string, headLemma: string, isName: boolean): Term {
   return {
     key,
+    words: key.split(' '),
     headLemma,
     isName,
     mentions: [],

@@ -177,9 +177,9 @@ function isApposition(
   nextIndex: number,
   { phrases }: LanguageContext,
 ): boolean {
-  const [mark, first, second, third] = [0, 1, 2, 3].map(offset =>
-    getToken(tokens, nextIndex + offset),
-  );
+  const mark = getToken(tokens, nextIndex);
+  const first = getToken(tokens, nextIndex + 1);
+  const second = getToken(tokens, nextIndex + 2);
   if (mark.word.text === ':') {
     return isArticle(first);
   }
@@ -194,7 +194,8 @@ function isApposition(
     (first.word.role === 'indefiniteArticle' &&
       (followsVerb || leadIndex < 0)) ||
     (first.word.role === 'relative' &&
-      ((second.word.role === 'copula' && isArticle(third)) ||
+      ((second.word.role === 'copula' &&
+        isArticle(getToken(tokens, nextIndex + 3))) ||
         phrases.definingVerbs.measureFrom(tokens, nextIndex + 2) > 0))
   );
 }

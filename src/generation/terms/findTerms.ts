@@ -1,7 +1,7 @@
 import type { TimeSlicer } from '../../tasks/TimeSlicer';
 import { forEachSliced, sortByScore } from '../collections';
 import type { LanguageContext } from '../languageContext';
-import type { Sentence } from '../types';
+import type { Sentence, Term } from '../types';
 import { classifyTerm } from './classifyTerm';
 import { collectTerms, type TermIndex } from './collectTerms';
 import { linkTerms } from './linkTerms';
@@ -9,7 +9,11 @@ import { describePerson, dropGenitiveNames, mergeSurnames } from './persons';
 import { scoreTerm } from './scoreTerm';
 
 /** Bounds the work on a long book. */
-const MAX_TERM_COUNT = 700;
+const MAX_TERM_COUNT = 600;
+
+function keepBestTerms(terms: Term[]): Term[] {
+  return sortByScore(terms, term => term.importance).slice(0, MAX_TERM_COUNT);
+}
 
 /** Returns the terms of the document, the most important first. */
 export async function findTerms(
@@ -28,22 +32,23 @@ export async function findTerms(
     linkTerms(mentions, context),
   );
   await forEachSliced(terms, slicer, term => classifyTerm(term, context));
+  await slicer.yieldToEventLoop();
   const mergedTerms = mergeSurnames(
     context.grammar.capitalizesNouns
       ? dropGenitiveNames(terms, context)
       : terms,
   );
+  let bestTerms: Term[] = [];
   await forEachSliced(mergedTerms, slicer, term => {
     if (term.categories[0] === 'person') {
       describePerson(term, context);
     }
     scoreTerm(term, context);
+    bestTerms.push(term);
+    // One sort of all the terms of a book would overrun a time slice.
+    if (bestTerms.length === 2 * MAX_TERM_COUNT) {
+      bestTerms = keepBestTerms(bestTerms);
+    }
   });
-  return {
-    terms: sortByScore(mergedTerms, term => term.importance).slice(
-      0,
-      MAX_TERM_COUNT,
-    ),
-    mentionsBySentence,
-  };
+  return { terms: keepBestTerms(bestTerms), mentionsBySentence };
 }

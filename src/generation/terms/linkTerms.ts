@@ -9,8 +9,13 @@ type Separator = 'comma' | 'coordinator';
 
 function findSeparator(left: Mention, right: Mention): Separator | null {
   const { tokens } = left.sentence;
+  const start = findNextIndex(tokens, left.phrase.last);
+  const { text, role } = getToken(tokens, start).word;
+  if (text !== ',' && role !== 'coordinator') {
+    return null;
+  }
   const between = tokens
-    .slice(findNextIndex(tokens, left.phrase.last), right.phrase.first)
+    .slice(start, right.phrase.first)
     .filter(({ tag }) => tag !== 'determiner');
   const leftLead = getToken(tokens, findLeadIndex(tokens, left.phrase.first));
   const rest = between.filter(
@@ -45,6 +50,9 @@ function isSynonymPair(
 ): boolean {
   const { tokens } = left.sentence;
   const mark = getToken(tokens, left.phrase.last + 1).word.text;
+  if (mark !== '(' && mark !== ',' && !left.definition && !right.definition) {
+    return false;
+  }
   const leadIndex = findLeadIndex(tokens, right.phrase.first);
   const linkStart =
     leadIndex + 1 - phrases.synonymLinks.measureTo(tokens, leadIndex);

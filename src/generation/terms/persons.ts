@@ -14,8 +14,8 @@ const ROLE_OFFSETS_BEFORE = [1, 2, 3];
 const ROLE_OFFSETS_AFTER = [2, 3, 4];
 const MAX_INSPECTED_MENTION_COUNT = 10;
 
-export function getLastWord({ key }: Term): string {
-  return key.slice(key.lastIndexOf(' ') + 1);
+export function getLastWord({ words }: Term): string {
+  return words[words.length - 1];
 }
 
 function isRoleNoun(lemma: string, { categories }: LanguageContext): boolean {
@@ -87,7 +87,7 @@ export function describePerson(term: Term, context: LanguageContext): void {
     .flatMap(({ sentence }) => sentence.tokens)
     .find(({ word }) => /^(1\d|20)\d\d$/.test(word.text));
   roleNouns.forEach(noun => term.genera.add(noun));
-  term.gender = categories.getGivenNameGender(term.key.split(' ')[0]);
+  term.gender = categories.getGivenNameGender(term.words[0]);
   term.person = {
     role: role ?? categories.findPersonRole(getLastWord(term)),
     year: year ? Number(year.word.text) : null,

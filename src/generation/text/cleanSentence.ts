@@ -28,10 +28,25 @@ function isReference(content: string, { words }: LanguageContext): boolean {
   );
 }
 
+function removeReferences(text: string, context: LanguageContext): string {
+  return text.replace(
+    BRACKETED_TEXT,
+    (match, round?: string, square?: string) =>
+      FOOTNOTE_MARK.test(square ?? '') ||
+      isReference(round ?? square ?? '', context)
+        ? ''
+        : match,
+  );
+}
+
 /** For a sentence that is all or part of a block quotation. */
 function removeOuterQuotes(text: string): string {
-  const inner = text.replace(/^["“„«] ?| ?["”“»]$/g, '');
-  return /["“”„«»]/.test(inner) ? text : inner;
+  const start = '"“„«'.includes(text[0]) ? 1 : 0;
+  const end = text.length - ('"”“»'.includes(text[text.length - 1]) ? 1 : 0);
+  const inner = text.slice(start, end);
+  return inner.length === text.length || /["“”„«»]/.test(inner)
+    ? text
+    : inner.trim();
 }
 
 function removeOpener(text: string, context: LanguageContext): string {
@@ -53,14 +68,11 @@ export function cleanSentence(
   text: string,
   context: LanguageContext,
 ): { text: string; hasLostLink: boolean } {
-  const withoutReferences = removeOuterQuotes(text.trim())
-    .replace(LEADING_NUMBER, '')
-    .replace(BRACKETED_TEXT, (match, round?: string, square?: string) =>
-      FOOTNOTE_MARK.test(square ?? '') ||
-      isReference(round ?? square ?? '', context)
-        ? ''
-        : match,
-    );
+  const unquoted = removeOuterQuotes(text.trim()).replace(LEADING_NUMBER, '');
+  const hasBrackets = unquoted.includes('(') || unquoted.includes('[');
+  const withoutReferences = hasBrackets
+    ? removeReferences(unquoted, context)
+    : unquoted;
   const cleaned = removeOpener(withoutReferences, context);
   return { text: cleaned, hasLostLink: cleaned !== withoutReferences };
 }

@@ -15,7 +15,9 @@ import { splitSentences } from './splitSentences';
 import { toLower } from './splitWords';
 import { tokenize } from './tokenize';
 
-const WEB_ADDRESS = /:\/\/|www\./;
+function hasWebAddress(text: string): boolean {
+  return text.includes('://') || text.includes('www.');
+}
 
 function getPage(
   { page, pageBreaks = [] }: Passage,
@@ -78,7 +80,7 @@ function appendSentence(
   const { kind } = passage;
   const createSentence = (rawText: string): Sentence => {
     const cleaned = cleanSentence(rawText, context);
-    const tokens = WEB_ADDRESS.test(cleaned.text)
+    const tokens = hasWebAddress(cleaned.text)
       ? []
       : tokenize(cleaned.text, kind === 'heading', context);
     const shortened = removeConnectives(cleaned.text, tokens, context);

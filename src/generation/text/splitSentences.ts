@@ -1,11 +1,15 @@
 import type { TextSpan } from '../../domain/textBlock';
 import type { LanguageContext } from '../languageContext';
-import { UPPERCASE } from './splitWords';
+import { splitWords, UPPERCASE } from './splitWords';
 
 const SENTENCE_END = new RegExp(
   `[.!?…](?: ?["”»“’)\\]])*(?:\\[\\d+\\])* (?=["“„«¿¡(]? ?[${UPPERCASE}\\d])`,
   'g',
 );
+const INITIAL = /(^|[.-])[A-Za-zÉ]$|^UU$/;
+const ORDINAL = /^(\d{1,2}|[IVX]+)$/;
+/** Abbreviations that can also be the last word of a sentence. */
+const FINAL_ABBREVIATION = /^(chr|etc|inc|jr|al|no|m|s)$/i;
 /** The longest text around a full stop that the rules below look at. */
 const CONTEXT_LENGTH = 24;
 /** Bounds the work per step on text that has no punctuation. */
@@ -16,27 +20,22 @@ function isAbbreviationStop(
   after: string,
   { grammar, words, vocabulary }: LanguageContext,
 ): boolean {
-  const lastWord = before.slice(before.search(/[^ (“"«']*$/));
-  const nextWord = vocabulary.getWord(
-    after.split(/[ ,]/)[0].replace(/(['’]).*/, '$1'),
-  );
-  const startsSentence =
-    (nextWord.role !== null || nextWord.classes === 'r') &&
-    nextWord.text.length > 1 &&
-    !/\.$/.test(nextWord.text);
-  if (words.abbreviations.has(lastWord.toLowerCase())) {
-    return !(
-      startsSentence && /^(chr|etc|uu|inc|jr|al|no|m|s)$/i.test(lastWord)
-    );
+  const lastWord = before
+    .slice(before.lastIndexOf(' ') + 1)
+    .replace(/^[(“"«]|^.['’]/, '');
+  const isListed = words.abbreviations.has(lastWord.toLowerCase());
+  const isShortForm =
+    INITIAL.test(lastWord) ||
+    (grammar.hasOrdinalStops && ORDINAL.test(lastWord));
+  if (isListed && !FINAL_ABBREVIATION.test(lastWord)) {
+    return true;
   }
-  const isInitial = /(^|[.-])[A-Za-zÉ]$|^UU$/.test(lastWord);
-  const isOrdinal =
-    grammar.hasOrdinalStops && /^(\d{1,2}|[IVX]+)$/.test(lastWord);
-  return (
-    (isInitial || isOrdinal) &&
-    !startsSentence &&
-    !/^(En|In|Im)$/.test(nextWord.text)
-  );
+  if (!isListed && !isShortForm) {
+    return false;
+  }
+  // "…vitamin C. The body…": a function word starts a sentence, not a name.
+  const { role, classes, text } = vocabulary.getWord(splitWords(after)[0]);
+  return text.length === 1 || (role === null && classes !== 'r');
 }
 
 /** Finds the end of the sentence that starts at `start`. */

@@ -6,6 +6,8 @@ const WORD_CHARACTER = '[0-9A-Za-zÀ-ÖØ-öø-žΑ-ω]';
 
 const TOKEN_PATTERN = new RegExp(
   [
+    // The commonest case first, for speed.
+    '[a-z]+(?= )',
     // "12 000", "3.14"
     '\\d{1,3}(?:[ \\u00a0\\u202f]\\d{3})+(?!\\d)|\\d+(?:[.,]\\d+)+',
     // French elisions and the English possessive
@@ -34,5 +36,6 @@ export function uncapitalize(text: string): string {
 
 /** Lowercase, with a straight apostrophe. */
 export function toLower(text: string): string {
-  return text.toLowerCase().replace(/’/g, "'");
+  const lower = text.toLowerCase();
+  return lower.includes('’') ? lower.replace(/’/g, "'") : lower;
 }

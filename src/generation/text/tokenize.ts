@@ -54,6 +54,24 @@ export function isSentenceStart(tokens: Token[], index: number): boolean {
   return index === 0 || (index === 1 && isQuote(tokens[0]));
 }
 
+function isCapitalizedName(
+  tokens: Token[],
+  index: number,
+  isHeading: boolean,
+  context: LanguageContext,
+): boolean {
+  const { word } = tokens[index];
+  if (
+    isHeading ||
+    isSentenceStart(tokens, index) ||
+    tokens[index - 1].word.text === ':'
+  ) {
+    return hasInnerCapital(word) || isInitialName(tokens, index, context);
+  }
+  context.vocabulary.names.add(word);
+  return true;
+}
+
 /** Splits a sentence into tokens and gives each its word class. */
 export function tokenize(
   text: string,
@@ -61,34 +79,22 @@ export function tokenize(
   context: LanguageContext,
 ): Token[] {
   const { grammar, vocabulary } = context;
-  const tokens: Token[] = [];
   let position = 0;
-  for (const spelling of splitWords(text)) {
+  const tokens = splitWords(text).map((spelling): Token => {
     const word = vocabulary.getWord(spelling);
     const start = text.indexOf(spelling, position);
-    tokens.push({ word, start, tag: word.fixedTag ?? 'noun' });
     position = start + spelling.length;
-  }
+    return { word, start, tag: word.fixedTag ?? 'noun' };
+  });
   for (let index = 0; index < tokens.length; index += 1) {
-    const { word } = tokens[index];
-    if (word.fixedTag !== null) {
-      continue;
+    const token = tokens[index];
+    if (token.word.fixedTag === null) {
+      const isName =
+        token.word.isCapitalized &&
+        !grammar.capitalizesNouns &&
+        isCapitalizedName(tokens, index, isHeading, context);
+      token.tag = isName ? 'name' : grammar.resolveTag(tokens, index);
     }
-    const followsBreak =
-      isHeading ||
-      isSentenceStart(tokens, index) ||
-      tokens[index - 1].word.text === ':';
-    const isName =
-      !grammar.capitalizesNouns &&
-      (word.classes === '' ||
-        (word.isCapitalized &&
-          (!followsBreak ||
-            hasInnerCapital(word) ||
-            isInitialName(tokens, index, context))));
-    if (isName && !followsBreak) {
-      vocabulary.names.add(word);
-    }
-    tokens[index].tag = isName ? 'name' : grammar.resolveTag(tokens, index);
   }
   return tokens;
 }

@@ -39,7 +39,11 @@ export function isContentToken({ word }: Token): boolean {
 }
 
 export function isQuote({ word }: Token): boolean {
-  return word.text.length === 1 && QUOTES.includes(word.text);
+  return (
+    word.fixedTag === 'punctuation' &&
+    word.text !== '' &&
+    QUOTES.includes(word.text)
+  );
 }
 
 /** An article that contains a preposition: "del", "au", "zum". */
