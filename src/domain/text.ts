@@ -1,14 +1,20 @@
 export type TextError = 'required' | 'tooLong';
 
-/** With the `u` flag, the range matches only surrogates without a partner. */
-const LONE_SURROGATE = /[\uD800-\uDFFF]/gu;
+/**
+ * A surrogate pair or a lone surrogate. It has no `u` flag, because Babel's
+ * translation of that flag also matches the character before a low surrogate.
+ */
+const SURROGATES = /[\uD800-\uDBFF][\uDC00-\uDFFF]|[\uD800-\uDFFF]/g;
 
 /**
  * Returns the form in which text is validated and stored. The SQLite binding
  * truncates text at NUL, and UTF-8 cannot encode a lone surrogate.
  */
 export function cleanText(text: string): string {
-  return text.replace(/\0/g, '').replace(LONE_SURROGATE, '\uFFFD').trim();
+  return text
+    .replace(/\0/g, '')
+    .replace(SURROGATES, match => (match.length === 2 ? match : '\uFFFD'))
+    .trim();
 }
 
 export function validateRequiredText(

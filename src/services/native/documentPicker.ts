@@ -65,16 +65,22 @@ async function showPicker(purpose: PickPurpose): Promise<ExternalFile | null> {
   }
 }
 
+/** Import and "Open with" accept a backup too, which can exceed a document's limit. */
+function getMaxSizeBytes(purpose: PickPurpose, name: string | null): number {
+  const isBackup = purpose === 'backup' || /\.json$/i.test(name ?? '');
+  return isBackup ? MAX_BACKUP_SIZE_BYTES : MAX_FILE_SIZE_BYTES;
+}
+
 /**
  * Android supplies a `content://` URI, which is copied. iOS supplies the
  * `file://` URI of a copy that it has made, which is moved.
  */
 export async function copyToCache(
   { uri, name, size }: ExternalFile,
-  maxSizeBytes: number,
+  purpose: PickPurpose,
 ): Promise<LocalFile> {
   const isSystemCopy = isFileUri(uri);
-  if (!isSystemCopy && size !== null && size > maxSizeBytes) {
+  if (!isSystemCopy && size !== null && size > getMaxSizeBytes(purpose, name)) {
     return createOversizedFile(name, size);
   }
 
@@ -98,7 +104,5 @@ export async function pickFile(
   purpose: PickPurpose,
 ): Promise<LocalFile | null> {
   const file = await showPicker(purpose);
-  const maxSizeBytes =
-    purpose === 'backup' ? MAX_BACKUP_SIZE_BYTES : MAX_FILE_SIZE_BYTES;
-  return file && copyToCache(file, maxSizeBytes);
+  return file && copyToCache(file, purpose);
 }

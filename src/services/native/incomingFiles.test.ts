@@ -133,6 +133,13 @@ describe('subscribeToIncomingFiles', () => {
     expect(onFile.mock.calls[0][0].size).toBe(900_000_000);
   });
 
+  it('copies a backup that exceeds the limit of a document', async () => {
+    await subscribe(
+      createAndroidUrl('uri=content%3A%2F%2Fa&name=Backup.json&size=50000000'),
+    );
+    expect(listFiles()).toHaveLength(1);
+  });
+
   it('reports a share without a file as an unsupported format', async () => {
     await subscribe(createAndroidUrl(''));
     expect(onError.mock.calls[0][0].code).toBe('unsupported-format');

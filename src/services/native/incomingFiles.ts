@@ -1,6 +1,5 @@
 import { Linking } from 'react-native';
 import { ImportError } from '../../domain/ImportError';
-import { MAX_FILE_SIZE_BYTES } from '../../extraction/limits';
 import type { LocalFile } from '../DeviceServices';
 import { logError } from '../logError';
 import { copyToCache, type ExternalFile } from './documentPicker';
@@ -39,7 +38,7 @@ async function receiveUrl(url: string): Promise<void> {
     return;
   }
   receivedUrls.add(url);
-  const file = await copyToCache(parseIncomingUrl(url), MAX_FILE_SIZE_BYTES);
+  const file = await copyToCache(parseIncomingUrl(url), 'document');
   // The subscriber may have changed or left during the copy.
   if (subscriber) {
     subscriber.onFile(file);
