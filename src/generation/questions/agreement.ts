@@ -19,6 +19,8 @@ import { toComparable } from './conflicts';
 
 /** How far after the blank a word can still agree with it. */
 const AGREEMENT_DISTANCE = 4;
+const DATIVE_PREPOSITION =
+  /^(aus|bei|mit|nach|seit|von|zu|in|an|unter|zwischen|neben|vor)$/;
 
 /** A blank, with what the words around it demand of a choice. */
 export interface Slot {
@@ -243,28 +245,57 @@ function fitsDeterminer(
   );
 }
 
-/** The German case ending, which has to fit the words before the blank. */
+/** The German endings that have to fit the words before the blank. */
 function getCaseSignature({
-  text,
   head,
-  sentence,
+  sentence: { tokens },
   first,
   last,
   isPlural,
 }: Mention): string {
   const adjectiveEnding =
-    first < last && sentence.tokens[first].tag === 'adjective'
-      ? /e[mnrs]?$|$/.exec(text.split(' ')[0])?.[0]
+    first < last && tokens[first].tag === 'adjective'
+      ? /e[mnrs]?$|$/.exec(tokens[first].word.lower)?.[0]
       : '';
-  const isDative =
-    isPlural && /(ern|eln|[^e]n)$/.test(head.lower) && head.gender !== 'f';
   const isInflectedName =
-    sentence.tokens[last].tag === 'name' &&
-    head.lower !== head.lemma &&
-    !isPlural;
+    tokens[last].tag === 'name' && head.lower !== head.lemma && !isPlural;
   return `${adjectiveEnding} ${
     head.inflection === 'genitive' || isInflectedName
-  } ${isDative}`;
+  }`;
+}
+
+/** "Metallen", whose plural in the other cases is "Metalle". */
+function isDativePlural(
+  { head, isPlural }: Mention,
+  { vocabulary }: LanguageContext,
+): boolean {
+  const shorter = vocabulary.getWord(head.text.slice(0, -1));
+  return (
+    isPlural &&
+    head.lower.endsWith('n') &&
+    shorter.lemma === head.lemma &&
+    shorter.inflection !== 'singular'
+  );
+}
+
+function fitsGermanCase(
+  blank: Mention,
+  form: Mention,
+  context: LanguageContext,
+): boolean {
+  const { tokens } = blank.sentence;
+  const lead = getToken(tokens, findLeadIndex(tokens, blank.phrase.first)).word
+    .lower;
+  const needsDativePlural =
+    blank.isPlural &&
+    (isDativePlural(blank, context) ||
+      (DATIVE_PREPOSITION.test(lead) && /[ns]$/.test(blank.head.lower)));
+  return (
+    getCaseSignature(form) === getCaseSignature(blank) &&
+    (needsDativePlural
+      ? /[ns]$/.test(form.head.lower)
+      : !isDativePlural(form, context))
+  );
 }
 
 /** Puts a term into the other number, where its endings are regular. */
@@ -314,7 +345,7 @@ function changeNumber(
 function fitsForm(
   slot: Slot,
   form: Mention,
-  { grammar }: LanguageContext,
+  context: LanguageContext,
 ): boolean {
   const { mention } = slot;
   const isInvariant =
@@ -325,8 +356,8 @@ function fitsForm(
     (form.isPlural === mention.isPlural ||
       isInvariant ||
       form.term.person !== null) &&
-    (!grammar.capitalizesNouns ||
-      getCaseSignature(form) === getCaseSignature(mention))
+    (!context.grammar.capitalizesNouns ||
+      fitsGermanCase(mention, form, context))
   );
 }
 

@@ -24,6 +24,7 @@ const WEIGHTS = {
   meanDistractor: 0.2,
   /** The stem repeats a word that only the answer has. */
   echo: -0.5,
+  unrelatedDistractors: -0.2,
   articleInBlank: -0.08,
   longestAnswer: -0.06,
 };
@@ -39,6 +40,8 @@ const DISTRACTOR_WEIGHTS = {
 
 /** Above this similarity a sibling is no better a distractor. */
 const MAX_USEFUL_SIMILARITY = 1.2;
+/** Below this, nothing shows that a distractor is of the answer's sort. */
+const MIN_RELATED_SIMILARITY = 0.55;
 const MIN_SIMILARITY = 0;
 const MAX_SIBLING_COUNT = 18;
 const MAX_FITTING_COUNT = 7;
@@ -188,6 +191,9 @@ function fillSlot(
       weakestDistractor: Math.min(...scores),
       meanDistractor:
         scores.reduce((sum, score) => sum + score) / DISTRACTOR_COUNT,
+      unrelatedDistractors: distractors.filter(
+        ({ similarity }) => similarity < MIN_RELATED_SIMILARITY,
+      ).length,
       echo: hasEcho(slot, distractors, context),
       articleInBlank: slot.articles !== null,
       longestAnswer: distractors.every(

@@ -44,6 +44,9 @@ const WEIGHTS = {
   partialPhrase: -0.45,
   openComplement: -0.45,
   listed: -0.7,
+  /** "la placa India" */
+  nameAsModifier: -0.4,
+  genericAnswer: -0.5,
   /** "Montgomery, Alabama" */
   partOfAddress: -0.25,
   /** The sentence teaches another term, which the stem would show. */
@@ -205,6 +208,13 @@ export function scoreBlank(
       term.groups[0] === 'place' &&
       lead.word.text === ',' &&
       getToken(tokens, leadIndex - 1).tag === 'name',
+    genericAnswer:
+      context.categories.genericNouns.has(term.key) &&
+      !mention.isEmphasized &&
+      definition !== 'naming',
+    nameAsModifier:
+      term.groups[0] === 'place' &&
+      getToken(tokens, mention.first - 1).tag === 'noun',
     listed:
       mention.isListed ||
       (next.word.role === 'coordinator' && !definition) ||

@@ -3,6 +3,7 @@ import { sumFeatures } from '../collections';
 import type { LanguageContext } from '../languageContext';
 import { LOWERCASE, UPPERCASE } from '../text/splitWords';
 import {
+  findLeadIndex,
   getToken,
   isContentToken,
   isContractedArticle,
@@ -17,6 +18,7 @@ const MAX_WORD_COUNT = 40;
 /** Each further word makes a stem harder to read on a phone. */
 const COMFORTABLE_WORD_COUNT = 24;
 
+const COMFORTABLE_NUMBER_COUNT = 3;
 const COMFORTABLE_COMMA_COUNT = 3;
 
 const WEIGHTS = {
@@ -28,6 +30,9 @@ const WEIGHTS = {
   laterPronoun: -0.22,
   speaker: -0.5,
   hedge: -0.15,
+  statistics: -0.12,
+  /** "The event…", "Der Vorgang…" */
+  genericSubject: -0.35,
   manyCommas: -0.06,
   documentPart: -0.5,
   symbols: -0.12,
@@ -116,7 +121,7 @@ function findVerbIndex(tokens: Token[], { grammar }: LanguageContext): number {
 /** "the city": a definite noun that only an earlier sentence explains. */
 function isVagueReference(
   { sentence, determiner, term, definition, phrase, head }: Mention,
-  { words, grammar }: LanguageContext,
+  { words, grammar, categories }: LanguageContext,
 ): boolean {
   const next = getToken(sentence.tokens, phrase.last + 1);
   const isSpecified =
@@ -131,8 +136,43 @@ function isVagueReference(
     !term.isName &&
     !definition &&
     !isSpecified &&
-    head.commonness >= 2 &&
+    (head.commonness >= 2 || categories.genericNouns.has(term.key)) &&
     term.definitionStrength === 0
+  );
+}
+
+/** "En 1757 publicó…": only prepositional phrases come before the verb. */
+function hasImpliedSubject(
+  { tokens }: Sentence,
+  mentions: Mention[],
+  verbIndex: number,
+  { grammar }: LanguageContext,
+): boolean {
+  const followsPreposition = ({ phrase }: Mention): boolean => {
+    const lead = getToken(tokens, findLeadIndex(tokens, phrase.first));
+    return (
+      lead.tag === 'preposition' ||
+      lead.word.role === 'coordinator' ||
+      isContractedArticle(getToken(tokens, phrase.first - 1))
+    );
+  };
+  const hasComma = getToken(tokens, verbIndex - 1).word.text === ',';
+  return (
+    grammar.modifierPosition === 'after' &&
+    getToken(tokens, verbIndex - 1).tag !== 'pronoun' &&
+    !/^(hay|existen?|surg|aparec|comenz|estall)/.test(
+      getToken(tokens, verbIndex).word.lower,
+    ) &&
+    (tokens[0].tag === 'preposition' ||
+      (hasComma && !isNominal(tokens[0]) && tokens[0].tag !== 'determiner')) &&
+    mentions
+      .filter(({ last }) => last < verbIndex)
+      .every(
+        mention =>
+          followsPreposition(mention) ||
+          mention.term.categories[0] === 'calendarPeriod' ||
+          tokens[mention.first - 1]?.tag === 'nonFiniteVerb',
+      )
   );
 }
 
@@ -252,11 +292,7 @@ export function scoreSentence(
       Math.min(1, countRoles(tokens, ['speaker'], 0, Infinity)) /
       (mentions.some(({ definition }) => definition) ? 2 : 1),
     attribution: phrases.attributions.countIn(tokens) > 0,
-    impliedSubject:
-      !opensWithSubject &&
-      context.grammar.modifierPosition === 'after' &&
-      getToken(tokens, verbIndex - 1).word.text === ',' &&
-      tokens.slice(0, verbIndex - 1).every(({ word }) => word.text !== ','),
+    impliedSubject: hasImpliedSubject(sentence, mentions, verbIndex, context),
     symbols: countCharacters(text, /[₀-₉⁰-⁹¹²³⁺⁻/·]/g),
     documentPart: tokens.some(({ word }) =>
       words.documentParts.has(word.lower),
@@ -264,6 +300,16 @@ export function scoreSentence(
     manyCommas: Math.max(
       0,
       countCharacters(text, /, /g) - COMFORTABLE_COMMA_COUNT,
+    ),
+    genericSubject: vagueReferences.some(
+      mention =>
+        isVagueSubject(mention) &&
+        context.categories.genericNouns.has(mention.term.key),
+    ),
+    statistics: Math.max(
+      0,
+      tokens.filter(({ word }) => /^\d|^%/.test(word.text)).length -
+        COMFORTABLE_NUMBER_COUNT,
     ),
     hedge: phrases.hedges.countIn(tokens),
     negation: tokens.some(({ word }) => words.negations.has(word.lower)),

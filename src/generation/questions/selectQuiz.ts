@@ -5,9 +5,11 @@ import { collectRoots, toComparable } from './conflicts';
 
 /** A weaker question is dropped, even if the quiz then falls short. */
 const MIN_SCORE = 0.9;
-/** Down to this score, a question may still save a very short quiz. */
+/** Down to this score, a question still serves as a fallback. */
 const MIN_FALLBACK_SCORE = 0.1;
-const FALLBACK_QUESTION_COUNT = 5;
+/** The fallback fills a quiz up to the size that the text should support. */
+const MIN_EXPECTED_COUNT = 5;
+const SENTENCES_PER_EXPECTED_QUESTION = 7;
 
 /** What a chosen question costs each remaining candidate. */
 const PENALTIES = {
@@ -84,6 +86,10 @@ export async function selectQuiz(
     }
   });
   const regionLength = sentenceCount / questionCount;
+  const expectedCount = Math.max(
+    MIN_EXPECTED_COUNT,
+    sentenceCount / SENTENCES_PER_EXPECTED_QUESTION,
+  );
   const quiz: Candidate[] = [];
   while (quiz.length < questionCount) {
     const chosen = findBest(entries, entry => entry.score);
@@ -94,7 +100,7 @@ export async function selectQuiz(
     const choices = [answer, ...distractors];
     quiz.push(chosen.candidate);
     const minScore =
-      quiz.length < FALLBACK_QUESTION_COUNT ? MIN_FALLBACK_SCORE : MIN_SCORE;
+      quiz.length < expectedCount ? MIN_FALLBACK_SCORE : MIN_SCORE;
     entries = entries.filter(
       entry => entry.candidate.score >= minScore && !isDuplicate(entry, chosen),
     );

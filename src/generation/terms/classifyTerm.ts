@@ -78,16 +78,18 @@ function findGender(
   if (genderByDeterminer.size === 0) {
     return null;
   }
-  const observed = term.mentions.map(({ sentence, phrase }) => {
-    const isRelative =
-      getToken(sentence.tokens, phrase.first - 2).word.text === ',' &&
-      grammar.capitalizesNouns;
-    return isRelative
-      ? undefined
-      : genderByDeterminer.get(
-          getToken(sentence.tokens, phrase.first - 1).word.lower,
-        );
-  });
+  const observed = term.mentions.map(
+    ({ sentence: { tokens }, phrase, isPlural, head }) => {
+      const determiner = getToken(tokens, phrase.first - 1).word.lower;
+      // A German article is a relative pronoun after a comma, and "die" is plural too.
+      const isAmbiguous =
+        grammar.capitalizesNouns &&
+        (isPlural ||
+          head.inflection === 'invariant' ||
+          getToken(tokens, phrase.first - 2).word.text === ',');
+      return isAmbiguous ? undefined : genderByDeterminer.get(determiner);
+    },
+  );
   const countVotes = (gender: Gender): number =>
     observed.filter(item => item === gender).length;
   const majority = findBest(GENDERS, countVotes) ?? 'm';

@@ -11,6 +11,7 @@ import type {
   Term,
   Token,
   TokenRange,
+  Word,
 } from '../types';
 import { findDefinition } from './findDefinition';
 import {
@@ -140,6 +141,23 @@ function classifyDeterminer(tokens: Token[], first: number): Determiner {
   return tag === 'determiner' || tag === 'number' ? 'other' : 'none';
 }
 
+/** The article decides where the noun does not show its number. */
+function isPluralPhrase(
+  { sentence: { tokens }, first, isName }: NounPhrase,
+  head: Word,
+  { grammar }: LanguageContext,
+): boolean {
+  if (head.inflection !== 'invariant' && !(isName && !head.isInDictionary)) {
+    return head.inflection === 'plural';
+  }
+  const { word, tag } = getToken(tokens, findDeterminerIndex(tokens, first));
+  const isGermanPlural =
+    grammar.capitalizesNouns &&
+    !isName &&
+    (tag !== 'determiner' || word.lower === 'die');
+  return isGermanPlural || PLURAL_ARTICLE.test(word.lower);
+}
+
 /** Undoes the capitals that a term has only because of its position. */
 function getNeutralText(
   { sentence }: NounPhrase,
@@ -221,22 +239,7 @@ function createMention(
     last: reading.last,
     text: getNeutralText(phrase, reading, context),
     head,
-    isPlural:
-      phrase.isName && !head.isInDictionary
-        ? PLURAL_ARTICLE.test(
-            getToken(
-              sentence.tokens,
-              findDeterminerIndex(sentence.tokens, phrase.first),
-            ).word.lower,
-          )
-        : head.inflection === 'plural' ||
-          (head.inflection === 'invariant' &&
-            PLURAL_ARTICLE.test(
-              getToken(
-                sentence.tokens,
-                findDeterminerIndex(sentence.tokens, phrase.first),
-              ).word.lower,
-            )),
+    isPlural: isPluralPhrase(phrase, head, context),
     determiner: classifyDeterminer(sentence.tokens, phrase.first),
     phrase: wholePhrase,
     definition: isCutOff ? null : pattern,

@@ -103,7 +103,7 @@ function findPredicateIndex(
     );
   }
   // "Die Entropie S ist…"
-  return /^[A-Za-z]$/.test(next.text) && next.role === null
+  return /^[A-Za-zΑ-ω]$/.test(next.text) && next.role === null
     ? nextIndex + 1
     : nextIndex;
 }

@@ -36,7 +36,7 @@ export function markNamesAmongNouns(
     const isBare =
       previous.tag !== 'determiner' && previous.tag !== 'adjective';
     const startsFullName =
-      next.tag === 'noun' &&
+      (next.tag === 'noun' || isInitial(tokens, index + 1)) &&
       (categories.isGivenName(lower) ||
         (!isInDictionary && categories.getGivenNameGender(lower) !== null));
     const isListedName =
@@ -48,15 +48,17 @@ export function markNamesAmongNouns(
       (previous.tag === 'name' ||
         categories.personTitles.has(previous.word.lemma) ||
         isInitial(tokens, index - 2));
+    const followsInitial =
+      isInitial(tokens, index - 2) &&
+      getToken(tokens, index - 3).tag === 'name';
     if (
       followsGivenName ||
+      followsInitial ||
       startsFullName ||
       (!isKnownNoun &&
         (isListedName ||
           followsNoun ||
-          (classes === '' &&
-            isBare &&
-            (isNominal(previous) || isNominal(next)))))
+          (classes === '' && isBare && isNominal(previous))))
     ) {
       token.tag = 'name';
     }

@@ -6,7 +6,7 @@ import { classifyTerm } from './classifyTerm';
 import { collectTerms, type TermIndex } from './collectTerms';
 import { linkTerms } from './linkTerms';
 import { describePerson, dropGenitiveNames, mergeSurnames } from './persons';
-import { scoreTerm } from './scoreTerm';
+import { measureCategoryShares, scoreTerm } from './scoreTerm';
 
 /** Bounds the work on a long book. */
 const MAX_TERM_COUNT = 600;
@@ -38,12 +38,13 @@ export async function findTerms(
       ? dropGenitiveNames(terms, context)
       : terms,
   );
+  const categoryShares = measureCategoryShares(mergedTerms);
   let bestTerms: Term[] = [];
   await forEachSliced(mergedTerms, slicer, term => {
     if (term.categories[0] === 'person') {
       describePerson(term, context);
     }
-    scoreTerm(term, context);
+    scoreTerm(term, categoryShares, context);
     bestTerms.push(term);
     // One sort of all the terms of a book would overrun a time slice.
     if (bestTerms.length === 2 * MAX_TERM_COUNT) {

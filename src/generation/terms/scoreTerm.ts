@@ -1,7 +1,7 @@
 import { findBest, sumFeatures } from '../collections';
 import type { LanguageContext } from '../languageContext';
 import { MAX_COMMONNESS } from '../lexicon/wordEntry';
-import type { BroadGroup } from '../categories/types';
+import type { BroadGroup, Category } from '../categories/types';
 import type { DefinitionPattern, Mention, Term } from '../types';
 
 const WEIGHTS = {
@@ -11,9 +11,11 @@ const WEIGHTS = {
   heading: 0.12,
   frequency: 0.3,
   rarity: 0.35,
-  listedInCategory: 0.28,
+  listedInCategory: 0.2,
   multiword: 0.05,
-  typedName: 0.12,
+  typedName: 0.06,
+  /** Much of the document is about things of its category. */
+  topicalCategory: 0.2,
   /** Used once, and neither defined nor in a category. */
   strayWord: -0.25,
   untypedName: -0.15,
@@ -35,7 +37,24 @@ export const DEFINITION_STRENGTH: Record<DefinitionPattern, number> = {
 
 /** The number of mentions at which the frequency feature reaches 1. */
 const SATURATION_COUNT = 10;
+const TOPICAL_CATEGORY_SHARE = 0.08;
 const EVERYDAY_GROUPS: BroadGroup[] = ['object', 'role', 'unit'];
+
+/** Each category's share of the mentions of all terms that have one. */
+export function measureCategoryShares(terms: Term[]): Map<Category, number> {
+  const typedTerms = terms.filter(term => term.categories.length > 0);
+  const total = typedTerms.reduce((sum, term) => sum + term.mentions.length, 0);
+  const shares = new Map<Category, number>();
+  typedTerms.forEach(({ categories, mentions }) =>
+    categories.forEach(category =>
+      shares.set(
+        category,
+        (shares.get(category) ?? 0) + mentions.length / total,
+      ),
+    ),
+  );
+  return shares;
+}
 
 /** Estimates how likely a teacher of this document is to test the term. */
 function getStrength({ definition, isEmphasized }: Mention): number {
@@ -60,6 +79,7 @@ function hasPlainModifier({ sentence, first, last, head }: Mention): boolean {
 /** Estimates how likely a teacher of this document is to test the term. */
 export function scoreTerm(
   term: Term,
+  categoryShares: Map<Category, number>,
   { categories, vocabulary }: LanguageContext,
 ): void {
   const { mentions, isName, key } = term;
@@ -101,6 +121,13 @@ export function scoreTerm(
       !isName &&
       !isTyped &&
       term.definitionStrength === 0,
+    topicalCategory: Math.min(
+      1,
+      Math.max(
+        0,
+        ...term.categories.map(category => categoryShares.get(category) ?? 0),
+      ) / TOPICAL_CATEGORY_SHARE,
+    ),
     typedName: isName && isTyped,
     untypedName: isName && !isTyped,
     genericNoun: categories.genericNouns.has(key),

@@ -7,7 +7,7 @@ const SENTENCE_END = new RegExp(
   'g',
 );
 const INITIAL = /(^|[.-])[A-Za-zÉ]$|^UU$/;
-const ORDINAL = /^(\d{1,2}|[IVX]+)$/;
+const ORDINAL = /(^|[/–-])\d{1,2}$|^[IVX]+$/;
 /** Abbreviations that can also be the last word of a sentence. */
 const FINAL_ABBREVIATION = /^(chr|etc|inc|jr|al|no|m|s)$/i;
 /** The longest text around a full stop that the rules below look at. */

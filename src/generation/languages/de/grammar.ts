@@ -106,6 +106,7 @@ function resolveTag(tokens: Token[], index: number): Tag {
     const isPlaceAdjective = /er$/.test(word.lower) && word.classes === '';
     const isAdjective =
       word.classes[0] === 'a' ||
+      /.{3}(isch|lich)e[mnrs]?$/.test(word.lower) ||
       isPlaceAdjective ||
       (index === 0 && word.classes !== 'n');
     if (precedesNoun && isInflected && isAdjective) {
@@ -115,8 +116,11 @@ function resolveTag(tokens: Token[], index: number): Tag {
       return 'noun';
     }
   }
+  // "einer ganz bestimmten Temperatur"
+  const opener =
+    previous.tag === 'adverb' ? getToken(tokens, index - 2) : previous;
   const opensPhrase =
-    /determiner|preposition|adjective|number/.test(previous.tag) ||
+    /determiner|preposition|adjective|number/.test(opener.tag) ||
     previous.word.role === 'namingParticiple';
   const canPrecedeNoun =
     precedesNoun ||
@@ -180,7 +184,12 @@ export const GRAMMAR: Grammar = {
       außerdem ebenfalls ebenso zunächst zuerst zuvor später erst sogar zwar
       allem allerdings insbesondere besonders beispielsweise rund selbst
       zusammen somit schließlich damals bald kaum eher gar anders mittlerweile
-      andererseits inzwischen weiterhin ferner`,
+      andererseits inzwischen weiterhin ferner hierbei hierzu hierfür insofern
+      letztlich demnach daraufhin deswegen dennoch trotzdem folglich nämlich
+      wiederum vielmehr zumeist zumindest jeweils teils einzig vermutlich
+      beinahe nahezu derzeit zurzeit heutzutage oftmals erstmals bisher bislang
+      seitdem seither hinzu umso ansonsten gleichwohl überdies demgegenüber
+      infolgedessen zuletzt stets selten`,
   },
   modifierPosition: 'before',
   capitalizesNouns: true,
@@ -191,7 +200,7 @@ export const GRAMMAR: Grammar = {
   guessGender: lemma => matchSuffix(lemma, GENDER_RULES) as Gender | null,
   genderedDeterminers: {
     m: 'einen',
-    f: 'eine einer zur',
+    f: 'die eine einer zur',
     n: 'das ins ans',
   },
   articleSets: ['der die das', 'ein eine'],

@@ -45,7 +45,7 @@ export const CUES: Cues = {
     un ejemplo, lo que, lo cual, se trata, posteriormente, más tarde, por eso,
     por ello, es decir, de ahí, a continuación, algunos de, algunas de,
     como podrá, como veremos, como vimos, como se, de esta, de este,
-    al mismo tiempo, paralelamente, a modo de`,
+    al mismo tiempo, paralelamente, a modo de, ejemplos, un caso`,
   backReferences: `el siguiente, la siguiente, los siguientes, las siguientes,
     mencionado, mencionada, mencionados, citado, anteriormente, se muestra,
     se muestran, véase, aquí, mismo año, año siguiente, día siguiente,
