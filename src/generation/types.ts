@@ -155,13 +155,13 @@ export interface Term {
 
 /** A complete question, before the quiz is chosen. */
 export interface Candidate {
-  kind: 'concept' | 'name' | 'year' | 'quantity';
+  kind: 'concept' | 'name' | 'year' | 'quantity' | 'title';
   sentence: Sentence;
   /** The text on each side of the blank. */
   before: string;
   after: string;
   answer: string;
-  /** Null for a year or a quantity. */
+  /** Null unless the answer is a concept or a name. */
   term: Term | null;
   distractors: string[];
   score: number;

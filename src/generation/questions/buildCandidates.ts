@@ -2,99 +2,84 @@ import type { TimeSlicer } from '../../tasks/TimeSlicer';
 import { appendToList, forEachSliced, sortByScore } from '../collections';
 import type { LanguageContext } from '../languageContext';
 import type { TermIndex } from '../terms/collectTerms';
-import type { Candidate, Mention, Sentence } from '../types';
+import type { Candidate, Mention, Sentence, Term } from '../types';
 import { buildNumberQuestion } from './buildNumberQuestion';
 import { buildTermQuestion, findSiblings } from './buildTermQuestion';
+import { buildTitleQuestions } from './buildTitleQuestions';
 import { findNumbers, type NumberMention } from './findNumbers';
 import { scoreBlank } from './scoreBlank';
 import { scoreSentence } from './scoreSentence';
 
 // These bound the work on a long book.
 const MAX_ANSWER_TERM_COUNT = 220;
-const MAX_SCORED_MENTION_COUNT = 10;
+const MAX_PLAIN_MENTION_COUNT = 10;
+const MAX_DEFINITION_COUNT = 10;
 const MAX_STEMS_PER_TERM = 3;
 const MAX_NUMBER_COUNT = 200;
 
 const MIN_ANSWER_IMPORTANCE = 0.1;
 const MIN_STEM_SCORE = -1.1;
 
-/** Builds the possible questions, several for each term. */
-export async function buildCandidates(
-  sentences: Sentence[],
-  { terms, mentionsBySentence }: TermIndex,
-  context: LanguageContext,
-  slicer: TimeSlicer,
-  onProgress: (fraction: number) => void,
-): Promise<Candidate[]> {
-  const sentenceScores = new Map<Sentence, number>();
-  const getSentenceScore = (sentence: Sentence): number => {
-    const score =
-      sentenceScores.get(sentence) ??
-      scoreSentence(sentence, mentionsBySentence[sentence.index], context) ??
-      -Infinity;
-    sentenceScores.set(sentence, score);
-    return score;
-  };
-  const isRepeatedInSentence = (mention: Mention): boolean =>
-    mentionsBySentence[mention.sentence.index].some(
-      other => other !== mention && other.term === mention.term,
+/** The analysed document. */
+interface Source extends TermIndex {
+  sentences: Sentence[];
+  context: LanguageContext;
+  /** Minus infinity for a sentence that cannot be a stem. */
+  getSentenceScore(sentence: Sentence): number;
+}
+
+/** The mentions of a term that make the best stems, with their scores. */
+function selectStems(
+  term: Term,
+  source: Source,
+): { mention: Mention; score: number }[] {
+  const { sentences, mentionsBySentence, context, getSentenceScore } = source;
+  const mentions = [
+    ...term.mentions
+      .filter(mention => mention.definition)
+      .slice(0, MAX_DEFINITION_COUNT),
+    ...term.mentions
+      .filter(mention => !mention.definition)
+      .slice(0, MAX_PLAIN_MENTION_COUNT),
+  ];
+  const stems = mentions.flatMap(mention => {
+    const neighbours = mentionsBySentence[mention.sentence.index];
+    const isRepeated = neighbours.some(
+      other => other !== mention && other.term === term,
     );
-  const candidates: Candidate[] = [];
+    const sentenceScore = isRepeated
+      ? -Infinity
+      : getSentenceScore(mention.sentence);
+    const score =
+      sentenceScore === -Infinity
+        ? sentenceScore
+        : sentenceScore +
+          scoreBlank(mention, neighbours, sentences.length, context);
+    return score >= MIN_STEM_SCORE ? [{ mention, score }] : [];
+  });
+  return sortByScore(stems, stem => stem.score).slice(0, MAX_STEMS_PER_TERM);
+}
 
-  const answerTerms = terms
-    .slice(0, MAX_ANSWER_TERM_COUNT)
-    .filter(term => term.importance >= MIN_ANSWER_IMPORTANCE);
-  await forEachSliced(
-    answerTerms,
-    slicer,
-    term => {
-      const stems = term.mentions
-        .filter(
-          (mention, index) =>
-            mention.definition || index < MAX_SCORED_MENTION_COUNT,
-        )
-        .slice(0, 2 * MAX_SCORED_MENTION_COUNT)
-        .filter(
-          mention =>
-            !isRepeatedInSentence(mention) &&
-            getSentenceScore(mention.sentence) > -Infinity,
-        )
-        .map(mention => ({
-          mention,
-          score:
-            getSentenceScore(mention.sentence) +
-            scoreBlank(
-              mention,
-              sentences.length,
-              context,
-              mentionsBySentence[mention.sentence.index],
-            ),
-        }))
-        .filter(({ score }) => score >= MIN_STEM_SCORE);
-      const siblings =
-        stems.length > 0 ? findSiblings(term, terms, context) : [];
-      for (const { mention, score } of sortByScore(
-        stems,
-        stem => stem.score,
-      ).slice(0, MAX_STEMS_PER_TERM)) {
-        const candidate = buildTermQuestion(
-          mention,
-          score,
-          siblings.filter(sibling =>
-            mentionsBySentence[mention.sentence.index].every(
-              other => other.term !== sibling.term,
-            ),
-          ),
-          context,
-        );
-        if (candidate) {
-          candidates.push(candidate);
-        }
-      }
-    },
-    onProgress,
-  );
+function buildTermQuestions(term: Term, source: Source): Candidate[] {
+  const { terms, mentionsBySentence, context } = source;
+  const stems = selectStems(term, source);
+  const siblings = stems.length > 0 ? findSiblings(term, terms, context) : [];
+  return stems.flatMap(({ mention, score }) => {
+    const shownTerms = mentionsBySentence[mention.sentence.index].map(
+      other => other.term,
+    );
+    const hiddenSiblings = siblings.filter(
+      sibling => !shownTerms.includes(sibling.term),
+    );
+    return buildTermQuestion(mention, score, hiddenSiblings, context) ?? [];
+  });
+}
 
+async function buildNumberQuestions(
+  source: Source,
+  slicer: TimeSlicer,
+): Promise<Candidate[]> {
+  const { sentences, mentionsBySentence, context, getSentenceScore } = source;
   const allNumbers: NumberMention[] = [];
   await forEachSliced(sentences, slicer, sentence => {
     allNumbers.push(...findNumbers(sentence, context));
@@ -105,15 +90,18 @@ export async function buildCandidates(
   numbers.forEach(number =>
     appendToList(numbersByUnit, number.kind + number.unit, number),
   );
+
+  const candidates: Candidate[] = [];
   await forEachSliced(numbers, slicer, number => {
     const score = getSentenceScore(number.sentence);
+    const sameUnit = numbersByUnit.get(number.kind + number.unit) ?? [];
     const candidate =
       score >= MIN_STEM_SCORE &&
       buildNumberQuestion(
         number,
         score,
         mentionsBySentence[number.sentence.index],
-        numbersByUnit.get(number.kind + number.unit) ?? [],
+        sameUnit,
         context,
       );
     if (candidate) {
@@ -121,4 +109,44 @@ export async function buildCandidates(
     }
   });
   return candidates;
+}
+
+/** Builds the possible questions, often several for one term or sentence. */
+export async function buildCandidates(
+  sentences: Sentence[],
+  termIndex: TermIndex,
+  context: LanguageContext,
+  slicer: TimeSlicer,
+  onProgress: (fraction: number) => void,
+): Promise<Candidate[]> {
+  const sentenceScores = new Map<Sentence, number>();
+  const getSentenceScore = (sentence: Sentence): number => {
+    const score =
+      sentenceScores.get(sentence) ??
+      scoreSentence(
+        sentence,
+        termIndex.mentionsBySentence[sentence.index],
+        context,
+      ) ??
+      -Infinity;
+    sentenceScores.set(sentence, score);
+    return score;
+  };
+  const source = { ...termIndex, sentences, context, getSentenceScore };
+  const answerTerms = termIndex.terms
+    .slice(0, MAX_ANSWER_TERM_COUNT)
+    .filter(term => term.importance >= MIN_ANSWER_IMPORTANCE);
+
+  const termQuestions: Candidate[] = [];
+  await forEachSliced(
+    answerTerms,
+    slicer,
+    term => termQuestions.push(...buildTermQuestions(term, source)),
+    onProgress,
+  );
+  return [
+    ...termQuestions,
+    ...(await buildNumberQuestions(source, slicer)),
+    ...(await buildTitleQuestions(sentences, getSentenceScore, slicer)),
+  ];
 }

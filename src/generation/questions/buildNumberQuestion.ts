@@ -8,17 +8,17 @@ import { selectNumberDistractors } from './numberDistractors';
 import { isInBrackets, measureClues, reportsEvent } from './scoreBlank';
 
 const WEIGHTS = {
-  year: 1.45,
+  year: 1.55,
   datedEvent: 0.5,
   decade: -0.7,
   /** A recent year without an event usually dates a statistic. */
   undatedState: -0.45,
   overlyPrecise: -0.5,
-  quantity: 1.35,
+  quantity: 1.4,
   sentence: 1.2,
   clues: 0.55,
   /** The importance of the best term in the sentence. */
-  topic: 0.35,
+  topic: 0.4,
   namedSubject: 0.2,
   distinction: 0.15,
   repeatedYear: 0.1,

@@ -5,6 +5,7 @@ import { getTokenEnd } from '../text/tokens';
 import type { Candidate, Mention, Term } from '../types';
 import { createSlots, fitTerm, type Slot } from './agreement';
 import {
+  areNested,
   areOverlapping,
   areSynonyms,
   collectRoots,
@@ -12,18 +13,16 @@ import {
   measureSharedContext,
   toComparable,
 } from './conflicts';
-import { countWords } from './scoreSentence';
+import { DISTRACTOR_COUNT, hasStemLength } from './questionLimits';
 import { canBeSimilar, scoreSimilarity } from './similarity';
 
-export const DISTRACTOR_COUNT = 3;
-
 const WEIGHTS = {
-  termImportance: 0.7,
+  termImportance: 0.65,
   stem: 1,
   weakestDistractor: 1.2,
   meanDistractor: 0.2,
   /** The stem repeats a word that only the answer has. */
-  echo: -0.5,
+  echo: -0.4,
   unrelatedDistractors: -0.2,
   articleInBlank: -0.08,
   longestAnswer: -0.06,
@@ -45,7 +44,6 @@ const MIN_RELATED_SIMILARITY = 0.55;
 const MIN_SIMILARITY = 0;
 const MAX_SIBLING_COUNT = 18;
 const MAX_FITTING_COUNT = 7;
-const MIN_STEM_WORD_COUNT = 8;
 /** An acronym or a gloss after the blank would give the answer away. */
 const GLOSS = /^ \((?!\d)[^()]*\)/;
 
@@ -77,10 +75,6 @@ export function findSiblings(
   return sortByScore(similar, sibling => sibling.similarity)
     .slice(0, MAX_SIBLING_COUNT)
     .filter(({ term }) => !areOverlapping(answer, term, context));
-}
-
-function areNested(left: string, right: string): boolean {
-  return left.includes(right) || right.includes(left);
 }
 
 function selectDistractors(
@@ -163,7 +157,7 @@ function fillSlot(
   if (
     isAnswerVisible ||
     answer.length > MAX_CHOICE_LENGTH ||
-    countWords(before + answer + after) < MIN_STEM_WORD_COUNT
+    !hasStemLength(before + answer + after)
   ) {
     return null;
   }

@@ -23,6 +23,11 @@ export function toComparable(text: string): string {
   return ` ${words.join(' ')} `;
 }
 
+/** Takes two results of `toComparable`. */
+export function areNested(left: string, right: string): boolean {
+  return left.includes(right) || right.includes(left);
+}
+
 function hasSameStem(left: string, right: string): boolean {
   let length = 0;
   while (length < left.length && left[length] === right[length]) {

@@ -1,7 +1,7 @@
 import { createSeededRandom } from '../../domain/random';
 import { sortByScore } from '../collections';
-import { DISTRACTOR_COUNT } from './buildTermQuestion';
 import { parseNumber, type NumberMention } from './findNumbers';
+import { DISTRACTOR_COUNT } from './questionLimits';
 
 /** A year further from the answer than this share of its age is implausible. */
 const MAX_YEAR_DISTANCE_SHARE = 0.35;

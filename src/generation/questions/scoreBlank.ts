@@ -19,30 +19,27 @@ const WEIGHTS = {
   complement: 0.36,
   apposition: 0.3,
   topic: 0.27,
-  concept: 0.1,
+  concept: 0.18,
   definedName: -0.15,
   restrictiveClause: 0.1,
-  personName: -0.2,
-  /** A person who is not the one acting. */
-  passiveName: -0.1,
+  personName: -0.25,
   /** Mentioned once, and unknown to the bundled tables. */
   obscureName: -0.35,
-  earlyInDocument: 0.2,
+  earlyInDocument: 0.25,
   emphasis: 0.2,
-  firstMention: 0.14,
-  subject: 0.35,
+  firstMention: 0.18,
+  subject: 0.38,
   clues: 0.35,
-  fewClues: -0.22,
-  distinction: 0.05,
+  fewClues: -0.15,
   /** A name in a sentence that reports a deed or an event. */
   namedEvent: 0.3,
-  personWithRole: 0.3,
+  personWithRole: 0.35,
   placeName: 0.03,
   undefinedConcept: -0.38,
   /** The title of the quiz, or the text as a whole, gives the answer away. */
   documentTopic: -0.85,
   partialPhrase: -0.45,
-  openComplement: -0.45,
+  openComplement: -0.55,
   listed: -0.7,
   /** "la placa India" */
   nameAsModifier: -0.4,
@@ -59,7 +56,7 @@ const WEIGHTS = {
   possessor: -0.3,
   /** "Lampen- oder…", "vitamin D" */
   fragmentOfWord: -2,
-  otherDeterminer: -0.35,
+  otherDeterminer: -0.42,
 };
 
 /** The number of telling words at which the clue feature reaches 1. */
@@ -135,9 +132,9 @@ function isDocumentTopic({ mentions }: Term, sentenceCount: number): boolean {
 /** Scores a mention as the blank of its sentence. */
 export function scoreBlank(
   mention: Mention,
+  sentenceMentions: Mention[],
   sentenceCount: number,
   context: LanguageContext,
-  sentenceMentions: Mention[],
 ): number {
   const { sentence, phrase, term, definition } = mention;
   const { tokens } = sentence;
@@ -153,12 +150,6 @@ export function scoreBlank(
     grammar.capitalizesNouns &&
     /^(des|der|eines|einer|von)$/.test(next.word.lower);
   const clues = measureClues(sentence, mention, context);
-  const isSubjectLike =
-    /verb|participle|adverb/.test(afterAside.tag) ||
-    (isBeforeVerb && lead.tag !== 'preposition') ||
-    (grammar.capitalizesNouns &&
-      lead.tag !== 'preposition' &&
-      lead.tag !== 'noun');
   return sumFeatures(WEIGHTS, {
     label: definition === 'label',
     naming: definition === 'naming',
@@ -172,11 +163,6 @@ export function scoreBlank(
       definition !== null &&
       tokens.some(({ word }) => word.role === 'relative'),
     obscureName: term.isName && !term.isWellKnown && term.mentions.length === 1,
-    passiveName:
-      term.person !== null &&
-      !isSubjectLike &&
-      !/^(by|por|par|von)$/.test(lead.word.lower) &&
-      findRoleBefore(mention, context) === null,
     personName: term.person !== null,
     earlyInDocument: sentence.index < 8,
     emphasis: mention.isEmphasized,
@@ -188,7 +174,6 @@ export function scoreBlank(
       /verb|participle|adverb/.test(afterAside.tag),
     fewClues: clues < FEW_CLUES,
     clues,
-    distinction: tokens.some(({ word }) => words.distinctions.has(word.lower)),
     namedEvent: term.isName && reportsEvent(sentence, context),
     personWithRole:
       term.person !== null && findRoleBefore(mention, context) !== null,

@@ -1,4 +1,3 @@
-import { MAX_STEM_LENGTH } from '../../domain/limits';
 import { sumFeatures } from '../collections';
 import type { LanguageContext } from '../languageContext';
 import { LOWERCASE, UPPERCASE } from '../text/splitWords';
@@ -12,9 +11,8 @@ import {
   isQuote,
 } from '../text/tokens';
 import type { FunctionRole, Mention, Sentence, Token } from '../types';
+import { countWords, hasStemLength } from './questionLimits';
 
-const MIN_WORD_COUNT = 8;
-const MAX_WORD_COUNT = 40;
 /** Each further word makes a stem harder to read on a phone. */
 const COMFORTABLE_WORD_COUNT = 24;
 
@@ -39,19 +37,17 @@ const WEIGHTS = {
   /** Spanish leaves out a subject that an earlier sentence names. */
   impliedSubject: -0.6,
   attribution: -0.25,
-  negation: -0.2,
-  lostLink: -0.35,
-  vagueSubject: -0.25,
+  negation: -0.15,
+  lostLink: -0.45,
+  vagueSubject: -0.15,
   dateWithoutYear: -0.25,
   quotation: -0.35,
-  brackets: -0.04,
-  secondClause: -0.12,
+  secondClause: -0.18,
   excessWords: -0.008,
   paragraphStart: 0.15,
   unpunctuated: -0.15,
 };
 
-const WORD = /[0-9A-Za-zÀ-ÖØ-öø-žΑ-ω]/;
 /** Formulas, addresses, blanks and what extraction leaves of a bad layout. */
 const NOISE = new RegExp(
   `[=<>{}|\\\\_^©®•▪●→←⇒×±≈≤≥∑∫√−#*@§†…\\[\\]\\uFB00-\\uFB04\\uFFFD\\u00AD\\u0300-\\u036f]|et al\\.|\\.\\.| \\+ | [.,]|[${LOWERCASE}]- (?!und |oder |and |or |bzw)|[${LOWERCASE}]{4}[${UPPERCASE}][${LOWERCASE}]|[${LOWERCASE}]{3}\\.?\\d+[ .,]`,
@@ -59,22 +55,15 @@ const NOISE = new RegExp(
 const ALSO = /^(also|también|aussi|également|auch|so)$/;
 const SENTENCE_START = new RegExp(`^[${UPPERCASE}\\d]`);
 
-export function countWords(text: string): number {
-  return text.split(' ').filter(word => WORD.test(word)).length;
-}
-
 function countCharacters(text: string, pattern: RegExp): number {
   return text.match(pattern)?.length ?? 0;
 }
 
 function isWellFormed({ text, kind }: Sentence, hasLabel: boolean): boolean {
-  const wordCount = countWords(text);
   const isClosed =
     /\.["”»“]?$/.test(text) || (kind === 'note' && !/[:;,?!-]$/.test(text));
   return (
-    wordCount >= MIN_WORD_COUNT &&
-    wordCount <= MAX_WORD_COUNT &&
-    text.length < MAX_STEM_LENGTH - MIN_WORD_COUNT &&
+    hasStemLength(text) &&
     isClosed &&
     (hasLabel || SENTENCE_START.test(text)) &&
     countCharacters(text, /\(/g) === countCharacters(text, /\)/g) &&
@@ -321,7 +310,6 @@ export function scoreSentence(
           words.months.has(word.lower) && word.lower !== 'may' && index > 0,
       ) && !/\d{3,4}/.test(text),
     quotation: quotedLength > 5,
-    brackets: countCharacters(text, /\(/g),
     secondClause: countCharacters(text, /[;:—–]/g) - Number(hasLabel),
     excessWords: Math.max(0, countWords(text) - COMFORTABLE_WORD_COUNT),
     paragraphStart: sentence.isParagraphStart,

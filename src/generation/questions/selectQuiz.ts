@@ -14,8 +14,8 @@ const SENTENCES_PER_EXPECTED_QUESTION = 7;
 /** What a chosen question costs each remaining candidate. */
 const PENALTIES = {
   /** Divided by the question count, so that a longer quiz allows more. */
-  sameNumberKind: -1.5,
-  sameNameKind: -0.5,
+  sameKind: -1.5,
+  sameNameCategory: -0.5,
   sameRegion: -0.6,
   sharedChoices: -0.03,
   /** One stem shows the other's answer among the same words. */
@@ -108,9 +108,8 @@ export async function selectQuiz(
       const other = entry.candidate;
       const distance = Math.abs(other.sentence.index - sentence.index);
       entry.score += sumFeatures(PENALTIES, {
-        sameNumberKind:
-          Number(term === null && other.kind === kind) / questionCount,
-        sameNameKind:
+        sameKind: Number(term === null && other.kind === kind) / questionCount,
+        sameNameCategory:
           Number(
             kind === 'name' &&
               other.term?.categories[0] === term?.categories[0],

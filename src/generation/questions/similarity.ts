@@ -4,27 +4,27 @@ import type { Concept } from '../lexicon/concept';
 import type { Term } from '../types';
 
 const WEIGHTS = {
-  sameCategory: 0.75,
+  sameCategory: 0.8,
   sameGroup: 0.03,
-  differentGroup: -0.35,
-  coordinated: 0.45,
-  sameHead: 0.45,
+  differentGroup: -0.45,
+  coordinated: 0.52,
+  sameHead: 0.38,
   sameModifier: 0.12,
   sameGenus: 0.45,
-  sameEnding: 0.22,
+  sameEnding: 0.28,
   unknownPerson: -0.18,
   differentPeriod: -0.2,
   /** Positive for two scholars, negative for a scholar and a king. */
-  personRole: 0.4,
+  personRole: 0.5,
   /** The stem often shows the sex of the person. */
   differentSex: -0.12,
-  wordNet: 0.35,
+  wordNet: 0.28,
   bothDefined: 0.05,
   definedTogether: 0.18,
   loosePhrase: -0.2,
-  parentTerm: -0.08,
+  parentTerm: -0.05,
   nearby: 0.1,
-  importance: 0.25,
+  importance: 0.3,
   differentShape: -0.2,
 };
 

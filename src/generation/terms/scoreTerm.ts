@@ -10,8 +10,8 @@ const WEIGHTS = {
   emphasis: 0.3,
   heading: 0.12,
   frequency: 0.3,
-  rarity: 0.35,
-  listedInCategory: 0.2,
+  rarity: 0.42,
+  listedInCategory: 0.27,
   multiword: 0.05,
   typedName: 0.06,
   /** Much of the document is about things of its category. */

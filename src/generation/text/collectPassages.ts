@@ -6,7 +6,7 @@ import { toLower } from './splitWords';
 
 const MAX_LABEL_WORD_COUNT = 6;
 const MAX_HEADING_LENGTH = 80;
-const SECTION_NUMBER = /^[\d.]+ /;
+export const SECTION_NUMBER = /^[\d.]+ /;
 const CLOSING_PUNCTUATION = /[.!?:;,]["”»“)]?$/;
 
 /** A block with its function in the document. */

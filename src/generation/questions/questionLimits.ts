@@ -1,0 +1,21 @@
+import { BLANK } from '../../domain/entities';
+import { MAX_STEM_LENGTH } from '../../domain/limits';
+
+export const DISTRACTOR_COUNT = 3;
+
+const MIN_WORD_COUNT = 8;
+const MAX_WORD_COUNT = 40;
+const WORD = /[0-9A-Za-zÀ-ÖØ-öø-žΑ-ω]/;
+
+export function countWords(text: string): number {
+  return text.split(/\s/).filter(word => WORD.test(word)).length;
+}
+
+/** Whether a sentence has 8 to 40 words and fits a stem once it is blanked. */
+export function hasStemLength(text: string): boolean {
+  if (text.length + BLANK.length > MAX_STEM_LENGTH) {
+    return false;
+  }
+  const wordCount = countWords(text);
+  return wordCount >= MIN_WORD_COUNT && wordCount <= MAX_WORD_COUNT;
+}
