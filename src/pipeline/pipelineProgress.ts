@@ -13,11 +13,11 @@ export interface PipelineProgress {
   fraction: number;
 }
 
-/** Each stage's median share of the time on Hermes, over real documents. */
+/** Each stage's share of the time on Hermes, between a chapter's and a book's. */
 const STAGE_WEIGHTS: Record<SourceType, number[]> = {
-  pdf: [0.6, 0.1, 0.3],
-  docx: [0.1, 0.2, 0.7],
-  txt: [0.1, 0.2, 0.7],
+  pdf: [0.8, 0.1, 0.1],
+  docx: [0.2, 0.35, 0.45],
+  txt: [0.1, 0.4, 0.5],
 };
 
 export function calculateOverallProgress(
