@@ -46,6 +46,7 @@ export const browserServices: DeviceServices = {
     document.documentElement.style.colorScheme =
       mode === 'system' ? 'light dark' : mode;
   },
+  moveScreenReaderFocus: view => view.focus(),
   playHaptic: effect => console.debug(`Haptic effect: ${effect}`),
   getCurrentTime: () => new Date(),
   createId: () => crypto.randomUUID(),

@@ -5,14 +5,19 @@ import { DialogContent, type DialogContentProps } from './DialogContent';
 
 type DialogText = Omit<DialogContentProps, 'children'>;
 
-/** Resolves with true only when the learner presses the confirm button. */
-export async function confirmAction({
+/**
+ * Resolves with true for the confirm button, false for the cancel button, and
+ * undefined when the dialog is dismissed.
+ */
+export function confirmAction({
   confirmLabel,
   cancelLabel,
   ...text
 }: DialogText &
-  Pick<DialogActionsProps, 'confirmLabel' | 'cancelLabel'>): Promise<boolean> {
-  const isConfirmed = await openDialog<boolean>(close => (
+  Pick<DialogActionsProps, 'confirmLabel' | 'cancelLabel'>): Promise<
+  boolean | undefined
+> {
+  return openDialog<boolean>(close => (
     <DialogContent {...text}>
       <DialogActions
         confirmLabel={confirmLabel}
@@ -23,7 +28,6 @@ export async function confirmAction({
       />
     </DialogContent>
   ));
-  return isConfirmed === true;
 }
 
 export async function showAlert({

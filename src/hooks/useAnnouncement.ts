@@ -1,9 +1,11 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Has the screen reader speak `message` on mount and whenever it changes. */
-export function useAnnouncement(message: string): void {
+/** Has the screen reader speak `message` on mount and whenever it changes; null is silent. */
+export function useAnnouncement(message: string | null): void {
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
+    if (message !== null) {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
   }, [message]);
 }

@@ -19,14 +19,18 @@ export function useDeleteActions(): DeleteActions {
     repository.deleteQuestion(questionId),
   );
 
-  function confirmDeletion(title: string, message: string): Promise<boolean> {
-    return confirmAction({
+  async function confirmDeletion(
+    title: string,
+    message: string,
+  ): Promise<boolean> {
+    const isConfirmed = await confirmAction({
       title,
       message,
       icon: Trash2Icon,
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });
+    return isConfirmed === true;
   }
 
   return {

@@ -7,7 +7,7 @@ import { useRef } from 'react';
  */
 export function useLeaveConfirmation(
   isEnabled: boolean,
-  confirmLeaving: () => Promise<boolean>,
+  confirmLeaving: () => Promise<boolean | undefined>,
 ): () => void {
   const navigation = useNavigation();
   const isLeavingAllowed = useRef(false);

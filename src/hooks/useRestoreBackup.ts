@@ -63,7 +63,7 @@ export function useRestoreBackup(): {
       await repository.restoreBackup(backup);
       showToast('success', t('backup.restored'));
     }
-    return isConfirmed;
+    return isConfirmed === true;
   });
 
   return {

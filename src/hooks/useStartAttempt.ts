@@ -11,21 +11,19 @@ export function useStartAttempt(transition: 'push' | 'replace'): {
   isStarting: boolean;
 } {
   const navigation = useNavigation<RootNavigation>();
-  const start = useWrite((repository, request: AttemptRequest) =>
-    repository.startAttempt(request),
-  );
+  const start = useWrite(async (repository, request: AttemptRequest) => {
+    const attempt = await repository.startAttempt(request);
+    if (navigation.isFocused()) {
+      navigation[transition]('QuizRunner', { quizId: request.quizId, attempt });
+    } else {
+      await repository.abandonAttempt(attempt.attemptId);
+    }
+  });
 
   async function startAttempt(request: AttemptRequest): Promise<void> {
     // The second tap of a double tap can land while this screen slides away.
-    if (!navigation.isFocused()) {
-      return;
-    }
-    const result = await start.run(request);
-    if (result.isDone) {
-      navigation[transition]('QuizRunner', {
-        quizId: request.quizId,
-        attempt: result.value,
-      });
+    if (navigation.isFocused()) {
+      await start.run(request);
     }
   }
 

@@ -180,7 +180,7 @@ export const de: Translation = {
     finish: 'Ergebnis ansehen',
     editedNote:
       'Frage geändert. Deine Antwort zählt so, wie sie bewertet wurde.',
-    quitTitle: 'Versuch abbrechen?',
+    quitTitle: 'Versuch beenden?',
     quitMessage: 'Für einen abgebrochenen Versuch gibt es keine XP.',
     quit: 'Beenden',
     keepGoing: 'Weitermachen',
@@ -304,12 +304,13 @@ export const de: Translation = {
     fileName: 'Pagelight-Sicherung {{date}}',
     confirmTitle: 'Diese Sicherung wiederherstellen?',
     nothingNew: 'Die Sicherung enthält nichts Neues',
-    adds: 'Neu dazu kommen: {{quizzes}}, {{questions}} und {{attempts}}.',
+    adds: 'Hinzu kommen: {{quizzes}}, {{questions}} und {{attempts}}.',
     skips_one:
       '{{count, number}} Quiz ist schon vorhanden und wird übersprungen.',
     skips_other:
       '{{count, number}} Quizze sind schon vorhanden und werden übersprungen.',
-    raisesProgress: 'Deine XP und Serien holen den Stand der Sicherung auf.',
+    raisesProgress:
+      'Deine XP und Serien werden auf den Stand der Sicherung gebracht.',
     restoresSettings:
       'Deine Einstellungen werden übernommen, die Erinnerung bleibt aus.',
     losesNothing: 'Auf diesem Handy wird nichts gelöscht.',
@@ -349,7 +350,7 @@ export const de: Translation = {
         'Es sieht nach einem Scan aus. Versuch es mit einer Fassung, in der du die Wörter markieren kannst.',
     },
     'password-protected': {
-      title: 'Diese Datei hat ein Passwort',
+      title: 'Diese Datei ist passwortgeschützt',
       message:
         'Öffne sie, speichere eine Kopie ohne Passwort und importiere diese.',
     },

@@ -53,7 +53,7 @@ export const es: Translation = {
     upToDate: 'Todo al día',
     nothingDue: 'No hay nada pendiente hoy',
     practiseWeakest: 'Practicar las más difíciles',
-    nextRound: 'Siguiente ronda (faltan: {{dueCount, number}})',
+    nextRound: 'Siguiente ronda (pendientes: {{dueCount, number}})',
   },
   import: {
     title: 'Importar',
@@ -173,8 +173,7 @@ export const es: Translation = {
     incorrectChoice: '{{text}}, tu respuesta, incorrecta',
     next: 'Siguiente',
     finish: 'Ver el resultado',
-    editedNote:
-      'Pregunta actualizada. Tu respuesta cuenta tal como se corrigió.',
+    editedNote: 'Pregunta actualizada. Tu respuesta conserva su puntuación.',
     quitTitle: '¿Abandonar el intento?',
     quitMessage: 'Un intento abandonado no da XP.',
     quit: 'Abandonar',
@@ -294,7 +293,7 @@ export const es: Translation = {
   backup: {
     create: 'Hacer una copia',
     restore: 'Restaurar',
-    fileName: 'Copia de Pagelight {{date}}',
+    fileName: 'Copia de seguridad de Pagelight {{date}}',
     confirmTitle: '¿Restaurar esta copia?',
     nothingNew: 'No hay nada nuevo que restaurar',
     adds: 'Añade {{quizzes}} con {{questions}} y {{attempts}}.',
@@ -375,7 +374,7 @@ export const es: Translation = {
     'backup-too-large': {
       title: 'Este archivo ocupa más de {{size}}',
       message:
-        'Es demasiado para una copia de Pagelight. Comprueba que elegiste el archivo correcto.',
+        'Es demasiado para una copia de seguridad de Pagelight. Comprueba que elegiste el archivo correcto.',
     },
     'backup-newer-version': {
       title: 'Este archivo es de un Pagelight más reciente',
@@ -383,7 +382,7 @@ export const es: Translation = {
         'Actualiza la app y vuelve a intentarlo. No se ha cambiado nada.',
     },
     'backup-not-a-backup': {
-      title: 'No es una copia de Pagelight',
+      title: 'No es una copia de seguridad de Pagelight',
       message: 'Elige el archivo .json que creaste con «Hacer una copia».',
     },
     unexpected: {

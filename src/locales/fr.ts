@@ -139,7 +139,7 @@ export const fr: Translation = {
     deleteMessage: 'Vos anciens scores ne changent pas.',
     lastTitle: 'C’est la dernière question',
     lastMessage:
-      'Un quiz en a besoin d’au moins une. Ajoutez-en d’abord une autre, ou supprimez tout le quiz.',
+      'Un quiz doit en compter au moins une. Ajoutez-en d’abord une autre, ou supprimez tout le quiz.',
   },
   editor: {
     addTitle: 'Ajouter une question',
@@ -173,8 +173,7 @@ export const fr: Translation = {
     incorrectChoice: '{{text}}, votre réponse, fausse',
     next: 'Suivant',
     finish: 'Voir le résultat',
-    editedNote:
-      'Question modifiée. Votre réponse compte telle qu’elle a été corrigée.',
+    editedNote: 'Question modifiée. Votre réponse reste comptée comme avant.',
     quitTitle: 'Quitter cette tentative\u00A0?',
     quitMessage: 'Une tentative abandonnée ne rapporte pas de XP.',
     quit: 'Quitter',
@@ -201,7 +200,7 @@ export const fr: Translation = {
       tryFlashcards: [
         'Commencez par les cartes',
         'Échauffez-vous avec les cartes',
-        'Un tour de cartes à réviser vous aidera',
+        'Quelques cartes de révision vous aideront',
       ],
     },
     levelUp: 'Niveau supérieur\u00A0!',
@@ -228,7 +227,7 @@ export const fr: Translation = {
     repeat_other: 'Revoir {{count}} cartes',
   },
   progress: {
-    title: 'Progrès',
+    title: 'Progression',
     level: 'Niveau {{level}}',
     xp: '{{value, number}} XP',
     xpToNextLevel: '{{value}} XP avant le niveau {{level}}',
@@ -257,12 +256,12 @@ export const fr: Translation = {
     reminder: 'Rappel quotidien',
     reminderTime: 'Heure du rappel',
     data: 'Vos données',
-    reset: 'Réinitialiser les progrès',
-    resetTitle: 'Réinitialiser vos progrès\u00A0?',
+    reset: 'Réinitialiser la progression',
+    resetTitle: 'Réinitialiser votre progression\u00A0?',
     resetMessage:
       'Vos XP, séries, scores, tentatives et votre planning de révision seront effacés définitivement. Vos quiz sont conservés.',
     resetConfirm: 'Réinitialiser',
-    resetDone: 'Vos progrès ont été réinitialisés',
+    resetDone: 'Votre progression a été réinitialisée',
     privacy:
       'Tout reste sur ce téléphone. Sans compte, sans internet, sans pistage. Faites une sauvegarde pour changer de téléphone.',
     about: 'À propos',
@@ -423,7 +422,7 @@ export const fr: Translation = {
     },
     render: {
       title: 'Un problème est survenu',
-      message: 'Vos quiz enregistrés et vos progrès sont intacts.',
+      message: 'Vos quiz enregistrés et votre progression sont intacts.',
     },
   },
 };

@@ -18,7 +18,7 @@ export type DeckSource =
 
 export type RootParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  Import: undefined;
+  Import: { shouldOpenPicker: true } | undefined;
   Generation: undefined;
   QuizDetail: {
     quizId: string;

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { View } from 'react-native';
 import type { SqlDriver } from '../database/SqlDriver';
 import type { Language, ThemeMode } from '../domain/entities';
 import type { ByteSource, TextExtractor } from '../extraction/TextExtractor';
@@ -101,6 +102,7 @@ export interface DeviceServices {
   locale: LocaleService;
   /** Themes native views (keyboard, pickers), with `Appearance` on a phone. */
   applyThemeMode(mode: ThemeMode): void;
+  moveScreenReaderFocus(view: View): void;
   playHaptic(effect: HapticEffect): void;
   getCurrentTime(): Date;
   createId(): string;

@@ -1,7 +1,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { openRepository } from '../database/openRepository';
-import { RepositoryContext } from '../hooks/queries/RepositoryContext';
+import { RepositoryContext } from '../hooks/queries/useRepository';
 import { SETTINGS_QUERY_KEY } from '../hooks/queries/useSettings';
 import { LaunchScreen } from '../screens/LaunchScreen';
 import { useServices } from '../services/ServicesContext';

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 
 export type DialogPlacement = 'center' | 'bottom';
@@ -32,6 +33,8 @@ export function openDialog<Result>(
   placement: DialogPlacement = 'center',
 ): Promise<Result | undefined> {
   dismissDialog();
+  // Otherwise typing would go to a field behind the dialog.
+  Keyboard.dismiss();
   const id = (useDialogStore.getState().dialog?.id ?? 0) + 1;
   return new Promise(resolve => {
     function close(result?: Result): void {

@@ -4,8 +4,8 @@ import type { Backup } from '../domain/backup';
 import type { Language } from '../domain/entities';
 import { DEFAULT_QUESTION_COUNT } from '../domain/limits';
 import type { DocumentInfo, PageRange } from '../extraction/TextExtractor';
+import { deleteFileCopy } from '../services/deleteFileCopy';
 import type { LocalFile } from '../services/DeviceServices';
-import { logError } from '../services/logError';
 
 export type FileContent =
   | { kind: 'checking' }
@@ -36,11 +36,6 @@ export const useImportDraftStore = create<ImportDraft>(() => ({
 
 export function updateImportDraft(changes: Partial<ImportDraft>): void {
   useImportDraftStore.setState(changes);
-}
-
-export function deleteFileCopy(file: LocalFile): void {
-  // A copy that survives a failure here is deleted at the next launch.
-  file.deleteCopy().catch(error => logError('deleteCopy', error));
 }
 
 /** Resets the draft and deletes its file's copy. */

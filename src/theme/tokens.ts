@@ -33,6 +33,11 @@ export const SHADOW = {
   floating: '0 4px 16px rgba(0, 0, 0, 0.16)',
 };
 
+export const PRESSED_OPACITY = 0.75;
+
+/** The system font scale applies up to these factors. */
+export const MAX_FONT_SCALE = { normal: 2, capped: 1.2 };
+
 export const DURATION_MS = { fast: 150, normal: 220, slow: 300 };
 
 /** One font file per weight, so no style sets `fontWeight`. */

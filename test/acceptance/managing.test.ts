@@ -48,7 +48,7 @@ describe('11. Switching from English to Deutsch', () => {
   });
 
   it('renames all tabs', () => {
-    const tabs = screen.getAllByRole('tab');
+    const tabs = screen.getAllByTestId('tab');
 
     expect(tabs).toHaveLength(3);
     expect(tabs[0]).toHaveAccessibleName('Bibliothek');

@@ -81,8 +81,8 @@ describe('the preview', () => {
       await session.page.reload();
 
       assert.equal(
-        await session.getButton(/^Biology/).getAttribute('aria-label'),
-        `Biology, 10 questions, Today, Best ${10 * correctCount}%`,
+        await session.getButton(/^Biology/).innerText(),
+        `${format}\nBiology\n10 questions · Today\n${10 * correctCount}%`,
       );
     });
   }

@@ -33,6 +33,7 @@ export async function createFakeDevice() {
       uses24HourClock: jest.fn(() => true),
     },
     applyThemeMode: jest.fn(),
+    moveScreenReaderFocus: jest.fn(),
     playHaptic: jest.fn(),
     getCurrentTime: () => now,
     createId: () => `app-id-${(idCount += 1)}`,

@@ -6,7 +6,7 @@ import { createFakeFile } from '../fakes/createFakeFiles';
 import { device, takeConsoleMessages } from '../support/renderApp';
 import { readFixture } from '../support/studyDocuments';
 import {
-  getButton,
+  getRow,
   getHeading,
   getSwitch,
   openTab,
@@ -83,9 +83,7 @@ describe('Restore', () => {
     await openTab('Library');
 
     expect(screen.getByText('Backup restored')).toBeOnTheScreen();
-    expect(
-      getButton('Geology, 4 questions, Today, Best 75%'),
-    ).toBeOnTheScreen();
+    expect(getRow('Geology')).toHaveTextContent(/4 questions · Today75%/);
     expect(screen.getByText('Cell biology')).toBeOnTheScreen();
   });
 

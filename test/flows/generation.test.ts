@@ -16,6 +16,7 @@ import {
 } from '../support/studyDocuments';
 import {
   getButton,
+  getRow,
   getField,
   getHeading,
   pickFile,
@@ -60,7 +61,7 @@ describe('a successful generation', () => {
 
     await press('Back');
 
-    expect(getButton('History, 10 questions, Not studied')).toBeOnTheScreen();
+    expect(getRow('History')).toHaveTextContent(/10 questions · Not studied/);
   });
 
   it('deletes the copy of the file', async () => {

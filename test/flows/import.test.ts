@@ -11,6 +11,7 @@ import {
 import { createHistoryFile, createPdfFile } from '../support/studyDocuments';
 import {
   getButton,
+  getRow,
   getField,
   getHeading,
   pickFile,
@@ -206,7 +207,7 @@ describe('a shared quiz', () => {
     await press('Add to Library');
     await press('Back');
 
-    expect(getButton('From Ana, 4 questions, Not studied')).toBeOnTheScreen();
+    expect(getRow('From Ana')).toHaveTextContent(/4 questions · Not studied/);
     expect(screen.getByText('2 quizzes')).toBeOnTheScreen();
   });
 

@@ -20,9 +20,9 @@ describe('a quiz row', () => {
     device.setTime('2026-03-11T09:00');
     await renderApp();
 
-    expect(
-      getButton('Cell biology, 4 questions, Yesterday, Best 75%'),
-    ).toBeOnTheScreen();
+    expect(getRow('Cell biology')).toHaveTextContent(
+      /4 questions · Yesterday75%/,
+    );
   });
 
   it('marks a quiz that was never studied', async () => {
@@ -38,9 +38,7 @@ describe('a quiz row', () => {
     await press('Done');
     await press('Back');
 
-    expect(
-      getButton('Cell biology, 2 questions, Today, Best 50%'),
-    ).toBeOnTheScreen();
+    expect(getRow('Cell biology')).toHaveTextContent(/2 questions · Today50%/);
   });
 });
 

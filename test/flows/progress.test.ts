@@ -6,6 +6,7 @@ import {
 } from '../support/renderApp';
 import {
   getButton,
+  getRow,
   getHeading,
   openTab,
   press,
@@ -118,9 +119,9 @@ describe('Reset progress', () => {
     await press('Reset');
     await openTab('Library');
 
-    expect(
-      getButton('Cell biology, 3 questions, Not studied'),
-    ).toBeOnTheScreen();
+    expect(getRow('Cell biology')).toHaveTextContent(
+      /3 questions · Not studied/,
+    );
   });
 
   it('changes nothing on Cancel', async () => {

@@ -45,7 +45,7 @@ export async function pressTwice(name: Name) {
 }
 
 export function openTab(name: string) {
-  return press(name, 'tab');
+  return press(name);
 }
 
 export async function renderTab(name: string) {

@@ -15,7 +15,7 @@ export interface TourContext {
 export type Tour = (context: TourContext) => Promise<void>;
 
 export function getQuizRowName(quiz: NewQuiz): RegExp {
-  return new RegExp(`^${quiz.title},`);
+  return new RegExp(`^${quiz.title} `);
 }
 
 export async function openSeededQuiz({

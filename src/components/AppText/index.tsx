@@ -3,11 +3,17 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { ColorName } from '../../theme/colors';
 import { useTheme } from '../../theme/ThemeProvider';
-import { TYPOGRAPHY, type TextVariant } from '../../theme/tokens';
+import {
+  MAX_FONT_SCALE,
+  TYPOGRAPHY,
+  type TextVariant,
+} from '../../theme/tokens';
 
-/** The system font scale applies up to these factors. */
-const MAX_FONT_SCALE = 2;
-const MAX_CAPPED_FONT_SCALE = 1.2;
+/** The `testID` tells the large-text screenshots which text not to double. */
+export const CAPPED_SCALE_PROPS = {
+  maxFontSizeMultiplier: MAX_FONT_SCALE.capped,
+  testID: 'scale-capped-text',
+};
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -28,10 +34,8 @@ export function AppText({
   const { colors } = useTheme();
   return (
     <Text
-      maxFontSizeMultiplier={
-        isScaleCapped ? MAX_CAPPED_FONT_SCALE : MAX_FONT_SCALE
-      }
-      testID={isScaleCapped ? 'scale-capped-text' : undefined}
+      maxFontSizeMultiplier={MAX_FONT_SCALE.normal}
+      {...(isScaleCapped && CAPPED_SCALE_PROPS)}
       style={[
         styles.text,
         TYPOGRAPHY[variant],

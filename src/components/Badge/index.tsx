@@ -19,15 +19,26 @@ export function getScoreTone(scorePct: number): Tone {
 
 interface Props {
   text: string;
+  /** Read in place of `text`. */
+  spokenText?: string;
   tone?: Tone;
 }
 
-export function Badge({ text, tone = 'neutral' }: Props): ReactElement {
+export function Badge({
+  text,
+  spokenText,
+  tone = 'neutral',
+}: Props): ReactElement {
   const { colors } = useTheme();
   const { foreground, background } = TONE_COLORS[tone];
   return (
     <View style={[styles.badge, { backgroundColor: colors[background] }]}>
-      <AppText variant="badge" color={foreground} isScaleCapped>
+      <AppText
+        aria-label={spokenText}
+        variant="badge"
+        color={foreground}
+        isScaleCapped
+      >
         {text}
       </AppText>
     </View>

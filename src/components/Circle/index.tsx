@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { ColorName } from '../../theme/colors';
 import { useTheme } from '../../theme/ThemeProvider';
 import { RADIUS, type TextVariant } from '../../theme/tokens';
@@ -13,6 +13,8 @@ interface Props {
   background?: ColorName;
   foreground?: ColorName;
   icon?: Icon;
+  /** Shows a spinner in place of the icon. */
+  isBusy?: boolean;
   text?: string;
   textVariant?: TextVariant;
 }
@@ -23,6 +25,7 @@ export function Circle({
   background = 'mutedSurface',
   foreground = 'text',
   icon: CircleIcon,
+  isBusy,
   text,
   textVariant = 'badge',
 }: Props): ReactElement {
@@ -38,7 +41,8 @@ export function Circle({
         },
       ]}
     >
-      {CircleIcon && (
+      {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
+      {CircleIcon && !isBusy && (
         <CircleIcon
           size={diameter * ICON_TO_DIAMETER_RATIO}
           color={colors[foreground]}

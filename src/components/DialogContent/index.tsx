@@ -1,7 +1,7 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { SPACING } from '../../theme/tokens';
+import { useServices } from '../../services/ServicesContext';
+import { DURATION_MS, SPACING } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { Circle } from '../Circle';
 import type { Icon } from '../icons';
@@ -24,10 +24,20 @@ export function DialogContent({
   isDestructive,
   children,
 }: DialogContentProps): ReactElement {
-  useAnnouncement(title);
+  const { moveScreenReaderFocus } = useServices();
+  const heading = useRef<View>(null);
+  useEffect(() => {
+    // A screen reader cannot focus a view that is still transparent.
+    const timeout = setTimeout(
+      () => heading.current && moveScreenReaderFocus(heading.current),
+      DURATION_MS.slow,
+    );
+    return () => clearTimeout(timeout);
+  }, [moveScreenReaderFocus]);
+
   return (
     <View role="dialog" aria-label={title} style={styles.content}>
-      <View style={styles.heading}>
+      <View ref={heading} accessible style={styles.heading}>
         {icon && (
           <Circle
             diameter={ICON_CIRCLE_DIAMETER}

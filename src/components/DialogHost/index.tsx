@@ -2,6 +2,7 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import {
   BackHandler,
   Keyboard,
+  Pressable,
   ScrollView,
   StyleSheet,
   View,
@@ -57,7 +58,8 @@ export function DialogHost({
   return (
     // A stacking context of its own keeps the backdrop beneath the toasts.
     <View style={styles.host}>
-      <View aria-hidden={isOpen} style={styles.app}>
+      {/* If flattened, toggling `aria-hidden` would re-parent every screen. */}
+      <View aria-hidden={isOpen} collapsable={false} style={styles.app}>
         {children}
       </View>
       <Modal
@@ -70,9 +72,15 @@ export function DialogHost({
         animationOutTiming={durationMs}
         backdropTransitionInTiming={durationMs}
         backdropTransitionOutTiming={durationMs}
-        backdropColor={colors.backdrop}
         backdropOpacity={BACKDROP_OPACITY}
-        onBackdropPress={dismissDialog}
+        customBackdrop={
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={dismissDialog}
+            style={[styles.backdrop, { backgroundColor: colors.backdrop }]}
+          />
+        }
         style={[
           styles.modal,
           isSheet ? styles.sheetPlacement : styles.dialogPlacement,
@@ -104,6 +112,7 @@ export function DialogHost({
 const styles = StyleSheet.create({
   host: { flex: 1, zIndex: 0 },
   app: { flex: 1 },
+  backdrop: { flex: 1 },
   modal: { margin: 0, alignItems: 'center' },
   dialogPlacement: { paddingHorizontal: SPACING.xl },
   sheetPlacement: { justifyContent: 'flex-end' },

@@ -18,7 +18,7 @@ export function FileTypeIcon({ sourceType }: Props): ReactElement {
     ? SOURCE_TYPE_COLORS[sourceType]
     : { foreground: colors.secondaryText, background: colors.mutedSurface };
   return (
-    <View style={[styles.tile, { backgroundColor: background }]}>
+    <View aria-hidden style={[styles.tile, { backgroundColor: background }]}>
       <FileTextIcon size={SIZE.icon} color={foreground} />
       {sourceType && (
         <AppText

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useTheme } from '../../theme/ThemeProvider';
 import { RADIUS, SHADOW, SIZE, SPACING } from '../../theme/tokens';
@@ -9,6 +9,8 @@ import { PressableSurface } from '../PressableSurface';
 import { RiseIn } from '../RiseIn';
 
 const ACTIVE_CIRCLE_DIAMETER = 52;
+/** VoiceOver has no trait for the `tab` role. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function FloatingTabBar({
   state,
@@ -47,7 +49,8 @@ export function FloatingTabBar({
           return (
             <PressableSurface
               key={route.key}
-              role="tab"
+              role={TAB_ROLE}
+              testID="tab"
               aria-label={title}
               aria-selected={isActive}
               onPress={() => navigation.navigate(route.name)}

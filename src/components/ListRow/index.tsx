@@ -30,7 +30,7 @@ export function ListRow({
   const { colors } = useTheme();
   const color = isDestructive ? 'incorrect' : 'text';
   const description = (
-    <View style={styles.description}>
+    <View style={[styles.description, !onPress && styles.unshrinkable]}>
       {RowIcon && (
         <View>
           <RowIcon size={SIZE.icon} color={colors[color]} />
@@ -93,6 +93,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.md,
   },
+  // Yoga gives a lone flexible child a basis of 0, so the row would never wrap.
+  unshrinkable: { flexShrink: 0, maxWidth: '100%' },
   texts: { flexShrink: 1 },
   controls: {
     marginLeft: 'auto',

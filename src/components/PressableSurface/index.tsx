@@ -11,11 +11,10 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-import { DURATION_MS, SIZE } from '../../theme/tokens';
+import { DURATION_MS, PRESSED_OPACITY, SIZE } from '../../theme/tokens';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
-const PRESSED_OPACITY = 0.75;
 const PRESSED_SCALE = 0.98;
 
 interface Props extends Omit<PressableProps, 'style' | 'children'> {

@@ -14,21 +14,24 @@ interface Props {
  * The bottom inset belongs to whatever ends the screen: a list or a `Footer`.
  */
 export function Screen({ children }: Props): ReactElement {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const insets = useSafeAreaInsets();
   const gradientId = useId();
   return (
     <View style={[styles.screen, { backgroundColor: colors.backgroundMiddle }]}>
-      <Svg aria-hidden width="100%" height="100%" style={styles.background}>
-        <Defs>
-          <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-            <Stop offset="0" stopColor={colors.backgroundTop} />
-            <Stop offset="0.3" stopColor={colors.backgroundMiddle} />
-            <Stop offset="1" stopColor={colors.backgroundBottom} />
-          </LinearGradient>
-        </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-      </Svg>
+      {/* Dark is one colour, and Android keeps a bitmap for each SVG. */}
+      {!isDark && (
+        <Svg aria-hidden width="100%" height="100%" style={styles.background}>
+          <Defs>
+            <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
+              <Stop offset="0" stopColor={colors.backgroundTop} />
+              <Stop offset="0.3" stopColor={colors.backgroundMiddle} />
+              <Stop offset="1" stopColor={colors.backgroundBottom} />
+            </LinearGradient>
+          </Defs>
+          <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+        </Svg>
+      )}
       <View
         style={[
           styles.column,

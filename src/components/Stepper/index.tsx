@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useTheme } from '../../theme/ThemeProvider';
 import { FONT, SIZE, TYPOGRAPHY } from '../../theme/tokens';
+import { CAPPED_SCALE_PROPS } from '../AppText';
 import { Circle } from '../Circle';
 import { MinusIcon, PlusIcon, type Icon } from '../icons';
 import { PressableSurface } from '../PressableSurface';
@@ -71,10 +72,10 @@ export function Stepper({
         aria-label={label}
         inputMode="numeric"
         returnKeyType="done"
+        inputAccessoryViewButtonLabel={t('common.done')}
         selectTextOnFocus
         maxLength={String(max).length}
-        maxFontSizeMultiplier={1.2}
-        testID="scale-capped-text"
+        {...CAPPED_SCALE_PROPS}
         value={typedDigits ?? String(value)}
         onChangeText={handleTyping}
         onBlur={() => setTypedDigits(null)}

@@ -1,6 +1,6 @@
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Pressable } from 'react-native-gesture-handler';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
@@ -10,7 +10,7 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 import { useTheme } from '../../theme/ThemeProvider';
-import { RADIUS, SIZE, SPACING } from '../../theme/tokens';
+import { PRESSED_OPACITY, RADIUS, SIZE, SPACING } from '../../theme/tokens';
 import { Trash2Icon } from '../icons';
 
 const ACTION_WIDTH = 80;
@@ -18,8 +18,6 @@ const ACTION_WIDTH = 80;
 interface Props {
   /** Identifies the item, because a list recycles its rows. */
   itemId: string;
-  /** Without it, a screen reader reads the children. */
-  label?: string;
   onPress(): void;
   /** Asks for confirmation and deletes. The row closes when it resolves. */
   onDelete(): Promise<unknown>;
@@ -47,7 +45,6 @@ function DeleteAction({
 
 export function SwipeToDeleteRow({
   itemId,
-  label,
   onPress,
   onDelete,
   children,
@@ -65,6 +62,8 @@ export function SwipeToDeleteRow({
     <View style={styles.row}>
       <ReanimatedSwipeable
         ref={swipeable}
+        // Leaves a rightward drag to the iOS back gesture.
+        dragOffsetFromLeft={useWindowDimensions().width}
         overshootRight={false}
         containerStyle={styles.swipeable}
         renderRightActions={progress => <DeleteAction progress={progress} />}
@@ -73,7 +72,6 @@ export function SwipeToDeleteRow({
         {/* React Native's own Pressable also fires at the end of a swipe. */}
         <Pressable
           accessibilityRole="button"
-          accessibilityLabel={label}
           accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
           onAccessibilityAction={deleteAndClose}
           onPress={onPress}
@@ -89,7 +87,7 @@ export function SwipeToDeleteRow({
 const styles = StyleSheet.create({
   row: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
   swipeable: { overflow: 'visible' },
-  pressed: { opacity: 0.75 },
+  pressed: { opacity: PRESSED_OPACITY },
   action: {
     width: ACTION_WIDTH,
     marginLeft: SPACING.sm,

@@ -2,7 +2,13 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import type { ColorName } from '../../theme/colors';
 import { useTheme } from '../../theme/ThemeProvider';
-import { RADIUS, SIZE, SPACING, TYPOGRAPHY } from '../../theme/tokens';
+import {
+  MAX_FONT_SCALE,
+  RADIUS,
+  SIZE,
+  SPACING,
+  TYPOGRAPHY,
+} from '../../theme/tokens';
 import { FieldError } from '../FieldError';
 import type { Icon } from '../icons';
 
@@ -57,7 +63,7 @@ export function TextField({
         )}
         <TextInput
           aria-label={label}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE.normal}
           placeholderTextColor={colors.secondaryText}
           onFocus={() => {
             setIsFocused(true);

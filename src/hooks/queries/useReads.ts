@@ -7,7 +7,7 @@ import type {
   StudyHistory,
 } from '../../database/Repository';
 import type { Progress, QuizWithQuestions } from '../../domain/entities';
-import { useRepository } from './RepositoryContext';
+import { useRepository } from './useRepository';
 
 /**
  * Every write invalidates every read. Only the focused screen subscribes, so a

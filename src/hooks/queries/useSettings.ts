@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { showToast } from '../../components/ToastHost';
 import type { Settings } from '../../domain/entities';
 import { logError } from '../../services/logError';
-import { useRepository } from './RepositoryContext';
+import { useRepository } from './useRepository';
 
 export const SETTINGS_QUERY_KEY = ['settings'];
 
@@ -17,7 +17,6 @@ export function useSettings(): Settings {
   return useSuspenseQuery({
     queryKey: SETTINGS_QUERY_KEY,
     queryFn: () => repository.getSettings(),
-    staleTime: Infinity,
   }).data;
 }
 

@@ -5,7 +5,7 @@ import {
   useExclusiveAction,
   type ExclusiveAction,
 } from '../useExclusiveAction';
-import { useRepository } from './RepositoryContext';
+import { useRepository } from './useRepository';
 
 /** A repository write that refreshes the reads, or shows a toast if it fails. */
 export function useWrite<Input = void, Output = void>(

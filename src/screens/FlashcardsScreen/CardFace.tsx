@@ -1,6 +1,6 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useDerivedValue,
@@ -13,6 +13,7 @@ import { StemText } from '../../components/StemText';
 import type { Question } from '../../domain/entities';
 import { getCorrectChoice } from '../../domain/question';
 import { fillBlanks } from '../../domain/stem';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTheme } from '../../theme/ThemeProvider';
 import { DURATION_MS, RADIUS, SHADOW, SPACING } from '../../theme/tokens';
 
@@ -68,11 +69,7 @@ export function CardFace({ side, question, isFlipped }: Props): ReactElement {
   const spokenText = isBack
     ? t('question.answerIs', { answer: getCorrectChoice(question).text })
     : fillBlanks(question.stem, t('question.blank'));
-  useEffect(() => {
-    if (isShowing) {
-      AccessibilityInfo.announceForAccessibility(spokenText);
-    }
-  }, [isShowing, spokenText]);
+  useAnnouncement(isShowing ? spokenText : null);
 
   const hiddenAngle = isBack ? -180 : 180;
   const angle = useDerivedValue(() =>
@@ -95,6 +92,8 @@ export function CardFace({ side, question, isFlipped }: Props): ReactElement {
       ]}
     >
       <ScrollView
+        // A bounce on iOS would compete with the swipe.
+        alwaysBounceVertical={false}
         tabIndex={isShowing ? 0 : -1}
         contentContainerStyle={styles.content}
       >

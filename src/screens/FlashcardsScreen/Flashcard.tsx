@@ -19,7 +19,7 @@ import { useTheme } from '../../theme/ThemeProvider';
 import { RADIUS, SHADOW, SPACING } from '../../theme/tokens';
 import { CardFace } from './CardFace';
 import { RatingOverlay, SORT_DISTANCE } from './RatingOverlay';
-import { CARD_EXIT_DURATION_MS } from './useFlashcardRound';
+import { CARD_EXIT_DURATION_MS, type CardRating } from './useFlashcardRound';
 
 const PAN_ACTIVATION_DISTANCE = 10;
 /** A flick sorts the card if it would pass `SORT_DISTANCE` within this time. */
@@ -32,10 +32,10 @@ interface Props {
   question: Question;
   isFlipped: boolean;
   hasNextCard: boolean;
-  /** Sends the card off screen: to the right if true, to the left if false. */
-  exitingRating: boolean | null;
+  /** Sends the card off screen: to the right if known, otherwise to the left. */
+  exitingRating: CardRating | null;
   onFlip(): void;
-  onRate(isKnown: boolean): void;
+  onRate(rating: CardRating): void;
 }
 
 export function Flashcard({
@@ -53,7 +53,7 @@ export function Flashcard({
   const offsetX = useSharedValue(0);
 
   useEffect(() => {
-    const direction = exitingRating ? 1 : -1;
+    const direction = exitingRating === 'known' ? 1 : -1;
     const target = exitingRating === null ? 0 : direction * exitDistance;
     offsetX.set(withTiming(target, { duration: CARD_EXIT_DURATION_MS }));
   }, [exitDistance, exitingRating, offsetX]);
@@ -69,7 +69,7 @@ export function Flashcard({
       // The effect above takes over once the rating is accepted.
       offsetX.set(withTiming(0, { duration: CARD_EXIT_DURATION_MS }));
       if (!event.canceled && Math.abs(projectedX) >= SORT_DISTANCE) {
-        scheduleOnRN(onRate, projectedX > 0);
+        scheduleOnRN(onRate, projectedX > 0 ? 'known' : 'again');
       }
     },
   });

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -34,10 +34,6 @@ export function FlashcardRound({
   const { t } = useTranslation();
   const round = useFlashcardRound(roundId, questions);
   const { deck, ratings } = round;
-  // Flipping belongs to one showing of a card, and `ratings` changes with each.
-  const [flippedAt, setFlippedAt] = useState<boolean[] | null>(null);
-  const isFlipped = flippedAt === ratings;
-  const flipCard = (): void => setFlippedAt(isFlipped ? null : ratings);
 
   if (ratings.length === deck.length) {
     return <RoundSummary round={round} onNextRound={onNextRound} />;
@@ -49,10 +45,10 @@ export function FlashcardRound({
       <Flashcard
         key={question.id}
         question={question}
-        isFlipped={isFlipped}
+        isFlipped={round.isFlipped}
         hasNextCard={ratings.length + 1 < deck.length}
         exitingRating={round.exitingRating}
-        onFlip={flipCard}
+        onFlip={round.flipCard}
         onRate={round.rateCard}
       />
       <Footer style={styles.footer}>
@@ -60,7 +56,7 @@ export function FlashcardRound({
           <IconButton
             icon={Undo2Icon}
             label={t('flashcards.undo')}
-            isDisabled={round.lastReceipt === null}
+            isDisabled={!round.canUndo}
             onPress={round.undoRating}
           />
           <AppText
@@ -74,7 +70,7 @@ export function FlashcardRound({
           <IconButton
             icon={RefreshCwIcon}
             label={t('flashcards.flip')}
-            onPress={flipCard}
+            onPress={round.flipCard}
           />
         </View>
         <WrappingRow>
@@ -82,14 +78,14 @@ export function FlashcardRound({
             variant="warning"
             icon={RotateCcwIcon}
             label={t('flashcards.reviewAgain')}
-            onPress={() => round.rateCard(false)}
+            onPress={() => round.rateCard('again')}
             style={styles.ratingButton}
           />
           <Button
             variant="correct"
             icon={CheckIcon}
             label={t('flashcards.known')}
-            onPress={() => round.rateCard(true)}
+            onPress={() => round.rateCard('known')}
             style={styles.ratingButton}
           />
         </WrappingRow>

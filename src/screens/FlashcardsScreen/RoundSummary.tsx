@@ -26,13 +26,13 @@ import { useToday } from '../../hooks/queries/useToday';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { SPACING } from '../../theme/tokens';
-import type { FlashcardRound } from './useFlashcardRound';
+import type { RoundController } from './useFlashcardRound';
 
 const RING_DIAMETER = 156;
 const COMPACT_RING_DIAMETER = 112;
 
 interface Props {
-  round: FlashcardRound;
+  round: RoundController;
   onNextRound: (() => void) | undefined;
 }
 
@@ -49,7 +49,7 @@ export function RoundSummary({ round, onNextRound }: Props): ReactElement {
     ? reviewQuery.data?.dueCount ?? 0
     : 0;
 
-  const knownCount = round.ratings.filter(Boolean).length;
+  const knownCount = round.ratings.filter(rating => rating === 'known').length;
   const againCount = round.ratings.length - knownCount;
   const outcome = againCount === 0 ? 'allKnown' : 'someLeft';
   const hasNextRound = onNextRound !== undefined && dueCount > 0;
@@ -58,7 +58,7 @@ export function RoundSummary({ round, onNextRound }: Props): ReactElement {
   return (
     <>
       <TopBar>
-        {round.lastReceipt && (
+        {round.canUndo && (
           <IconButton
             icon={Undo2Icon}
             label={t('flashcards.undo')}
@@ -91,7 +91,7 @@ export function RoundSummary({ round, onNextRound }: Props): ReactElement {
           />
         </View>
         {progress && (
-          <LevelUpBanner totalXp={progress.totalXp} xpEarned={round.xpEarned} />
+          <LevelUpBanner totalXp={progress.totalXp} xpEarned={round.passXp} />
         )}
         <WrappingRow>
           <View style={styles.column}>
@@ -103,7 +103,7 @@ export function RoundSummary({ round, onNextRound }: Props): ReactElement {
             />
             <StatTile
               icon={ZapIcon}
-              value={t('result.xpGain', { value: round.xpEarned })}
+              value={t('result.xpGain', { value: round.roundXp })}
               label={t('result.xpEarned')}
             />
           </View>

@@ -9,7 +9,7 @@ import { StatusMessage } from '../../components/StatusMessage';
 import { TopBar } from '../../components/TopBar';
 import type { Repository } from '../../database/Repository';
 import type { Question } from '../../domain/entities';
-import { useRepository } from '../../hooks/queries/RepositoryContext';
+import { useRepository } from '../../hooks/queries/useRepository';
 import type { DeckSource, RootScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services/ServicesContext';
 import { FlashcardRound } from './FlashcardRound';

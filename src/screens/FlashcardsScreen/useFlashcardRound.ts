@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { CardRatingReceipt } from '../../database/Repository';
+import type { CardRatingReceipt, Repository } from '../../database/Repository';
 import type { Question } from '../../domain/entities';
 import { useWrite } from '../../hooks/queries/useWrite';
 import { useServices } from '../../services/ServicesContext';
@@ -7,20 +7,27 @@ import { DURATION_MS } from '../../theme/tokens';
 
 export const CARD_EXIT_DURATION_MS = DURATION_MS.normal;
 
-interface RoundState {
-  /** The cards of the current pass: all at first, then the repeated ones. */
+export type CardRating = 'known' | 'again';
+
+/** One pass over the cards: all of them at first, then the repeated ones. */
+interface Pass {
   deck: Question[];
-  /** Whether each sorted card of `deck` was known. */
-  ratings: boolean[];
-  xpEarned: number;
-  /** Set while the last rating can be undone. */
-  lastReceipt: CardRatingReceipt | null;
+  /** One entry for each card of `deck` that has been rated. */
+  ratedCards: { rating: CardRating; receipt: CardRatingReceipt }[];
+  earlierPassesXp: number;
 }
 
-export interface FlashcardRound extends RoundState {
-  /** The rating of the card that is leaving the screen, or null. */
-  exitingRating: boolean | null;
-  rateCard(isKnown: boolean): void;
+export interface RoundController {
+  deck: Question[];
+  ratings: CardRating[];
+  passXp: number;
+  roundXp: number;
+  isFlipped: boolean;
+  canUndo: boolean;
+  /** The rating of the card that is leaving the screen. */
+  exitingRating: CardRating | null;
+  flipCard(): void;
+  rateCard(rating: CardRating): void;
   undoRating(): void;
   repeatUnknownCards(): void;
 }
@@ -28,67 +35,86 @@ export interface FlashcardRound extends RoundState {
 export function useFlashcardRound(
   roundId: string,
   questions: Question[],
-): FlashcardRound {
+): RoundController {
   const { playHaptic } = useServices();
-  const [exitingRating, setExitingRating] = useState<boolean | null>(null);
-  const [state, setState] = useState<RoundState>({
+  const [pass, setPass] = useState<Pass>({
     deck: questions,
-    ratings: [],
-    xpEarned: 0,
-    lastReceipt: null,
+    ratedCards: [],
+    earlierPassesXp: 0,
   });
-  const { deck, ratings, xpEarned, lastReceipt } = state;
+  const [isFlipped, setIsFlipped] = useState(false);
+  const [canUndo, setCanUndo] = useState(false);
+  const [exitingRating, setExitingRating] = useState<CardRating | null>(null);
 
-  // One write for both actions, so that they cannot overlap.
-  const write = useWrite(async (repository, action: boolean | 'undo') => {
-    if (action !== 'undo') {
-      await sortCard(action, questionId =>
-        repository.rateCard({ roundId, questionId, isKnown: action }),
-      );
-    } else if (lastReceipt) {
-      await repository.undoCardRating(lastReceipt);
-      setState({
-        deck,
-        ratings: ratings.slice(0, -1),
-        xpEarned: xpEarned - lastReceipt.xpEarned,
-        lastReceipt: null,
-      });
-    }
-  });
+  const { deck, ratedCards } = pass;
+  const ratings = ratedCards.map(card => card.rating);
+  const passXp = ratedCards.reduce(
+    (sum, card) => sum + card.receipt.xpEarned,
+    0,
+  );
+  const roundXp = pass.earlierPassesXp + passXp;
 
-  async function sortCard(
-    isKnown: boolean,
-    storeRating: (questionId: string) => Promise<CardRatingReceipt>,
+  function showCard(nextPass: Pass, isUndoable: boolean): void {
+    setPass(nextPass);
+    setIsFlipped(false);
+    setCanUndo(isUndoable);
+  }
+
+  async function storeRating(
+    repository: Repository,
+    rating: CardRating,
   ): Promise<void> {
-    setExitingRating(isKnown);
+    setExitingRating(rating);
     playHaptic('selection');
     try {
       const [receipt] = await Promise.all([
-        storeRating(deck[ratings.length].id),
+        repository.rateCard({
+          roundId,
+          questionId: deck[ratedCards.length].id,
+          isKnown: rating === 'known',
+        }),
         new Promise(resolve => setTimeout(resolve, CARD_EXIT_DURATION_MS)),
       ]);
-      setState({
-        deck,
-        ratings: [...ratings, isKnown],
-        xpEarned: xpEarned + receipt.xpEarned,
-        lastReceipt: receipt,
-      });
+      showCard(
+        { ...pass, ratedCards: [...ratedCards, { rating, receipt }] },
+        true,
+      );
     } finally {
       setExitingRating(null);
     }
   }
 
+  async function revertRating(repository: Repository): Promise<void> {
+    await repository.undoCardRating(ratedCards[ratedCards.length - 1].receipt);
+    showCard({ ...pass, ratedCards: ratedCards.slice(0, -1) }, false);
+  }
+
+  // Rating and undoing share one write, so that they cannot overlap.
+  const write = useWrite((repository, action: CardRating | 'undo') =>
+    action === 'undo'
+      ? revertRating(repository)
+      : storeRating(repository, action),
+  );
+
   return {
-    ...state,
+    deck,
+    ratings,
+    passXp,
+    roundXp,
+    isFlipped,
+    canUndo,
     exitingRating,
+    flipCard: () => setIsFlipped(!isFlipped),
     rateCard: write.run,
     undoRating: () => write.run('undo'),
     repeatUnknownCards: () =>
-      setState({
-        deck: deck.filter((_, index) => !ratings[index]),
-        ratings: [],
-        xpEarned,
-        lastReceipt: null,
-      }),
+      showCard(
+        {
+          deck: deck.filter((_, index) => ratings[index] === 'again'),
+          ratedCards: [],
+          earlierPassesXp: roundXp,
+        },
+        false,
+      ),
   };
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Circle } from '../../components/Circle';
@@ -10,14 +10,12 @@ import {
   PIPELINE_STAGES,
   type PipelineStage,
 } from '../../pipeline/pipelineProgress';
-import { useTheme } from '../../theme/ThemeProvider';
 import { SPACING } from '../../theme/tokens';
 
 const MARKER_DIAMETER = 32;
 
 /** `offset` is the stage's index less the current stage's index. */
 function StageMarker({ offset }: { offset: number }): ReactElement {
-  const { colors } = useTheme();
   if (offset < 0) {
     return (
       <Circle
@@ -32,10 +30,12 @@ function StageMarker({ offset }: { offset: number }): ReactElement {
     return <Circle diameter={MARKER_DIAMETER} />;
   }
   return (
-    <View aria-hidden>
-      <Circle diameter={MARKER_DIAMETER} background="highlight" />
-      <ActivityIndicator color={colors.onHighlight} style={styles.spinner} />
-    </View>
+    <Circle
+      diameter={MARKER_DIAMETER}
+      isBusy
+      background="highlight"
+      foreground="onHighlight"
+    />
   );
 }
 
@@ -67,5 +67,4 @@ export function StageList({
 const styles = StyleSheet.create({
   card: { gap: SPACING.lg, padding: SPACING.lg + SPACING.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  spinner: { position: 'absolute', inset: 0 },
 });

@@ -9,7 +9,6 @@ import { ProgressRing } from '../../components/ProgressRing';
 import { Screen } from '../../components/Screen';
 import { ScrollArea } from '../../components/ScrollArea';
 import { TopBar } from '../../components/TopBar';
-import { usePickImportFile } from '../../hooks/usePickImportFile';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useImportDraftStore } from '../../store/importDraftStore';
 import { SPACING } from '../../theme/tokens';
@@ -23,7 +22,6 @@ export function GenerationScreen({
 }: RootScreenProps<'Generation'>): ReactElement {
   const { t } = useTranslation();
   const { stage, percent, failure, retry } = useGeneration();
-  const picker = usePickImportFile();
   const { file, title } = useImportDraftStore();
 
   if (failure) {
@@ -36,10 +34,9 @@ export function GenerationScreen({
         <Footer>
           <Button
             label={t('import.chooseAnother')}
-            onPress={() => {
-              navigation.popTo('Import');
-              picker.run();
-            }}
+            onPress={() =>
+              navigation.popTo('Import', { shouldOpenPicker: true })
+            }
           />
           <Button
             variant="secondary"

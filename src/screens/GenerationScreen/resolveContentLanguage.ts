@@ -38,5 +38,8 @@ export async function resolveContentLanguage(
     confirmLabel: t('generation.useDetected', names),
     cancelLabel: t('generation.keepSelected', names),
   });
+  if (shouldSwitch === undefined) {
+    throw new CancellationError();
+  }
   return shouldSwitch ? detectedLanguage : selectedLanguage;
 }

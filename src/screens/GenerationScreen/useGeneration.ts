@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { showToast } from '../../components/ToastHost';
 import type { NewQuiz } from '../../database/Repository';
 import { ImportError } from '../../domain/ImportError';
-import { useRepository } from '../../hooks/queries/RepositoryContext';
+import { useRepository } from '../../hooks/queries/useRepository';
 import type { RootNavigation } from '../../navigation/routes';
 import { generateQuiz } from '../../pipeline/generateQuiz';
 import type { PipelineStage } from '../../pipeline/pipelineProgress';
@@ -93,7 +93,8 @@ export function useGeneration(): Generation {
       await saveAndOpenQuiz(await buildQuiz(signal), signal);
     } catch (error) {
       if (error instanceof CancellationError) {
-        if (!signal.aborted) {
+        // The learner declined in a dialog, unless this screen has already gone.
+        if (navigation.isFocused()) {
           navigation.goBack();
         }
         return;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { FileTypeIcon } from '../../components/FileTypeIcon';
@@ -8,16 +8,24 @@ import { PressableSurface } from '../../components/PressableSurface';
 import { formatFileSize } from '../../i18n/formatFileSize';
 import type { LocalFile } from '../../services/DeviceServices';
 import type { FileContent } from '../../store/importDraftStore';
+import { useTheme } from '../../theme/ThemeProvider';
 import { SPACING } from '../../theme/tokens';
 
 interface Props {
   file: LocalFile;
   content: FileContent;
+  isBusy: boolean;
   onChange(): void;
 }
 
-export function FileCard({ file, content, onChange }: Props): ReactElement {
+export function FileCard({
+  file,
+  content,
+  isBusy,
+  onChange,
+}: Props): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const info = content.kind === 'document' ? content.info : null;
   const details = [
     formatFileSize(file.size, t),
@@ -36,12 +44,17 @@ export function FileCard({ file, content, onChange }: Props): ReactElement {
       </View>
       <PressableSurface
         aria-label={t('import.changeFileLabel')}
+        aria-busy={isBusy}
         onPress={() => onChange()}
         style={styles.change}
       >
-        <AppText variant="label" isScaleCapped style={styles.link}>
-          {t('import.changeFile')}
-        </AppText>
+        {isBusy ? (
+          <ActivityIndicator aria-hidden color={colors.text} />
+        ) : (
+          <AppText variant="label" isScaleCapped style={styles.link}>
+            {t('import.changeFile')}
+          </AppText>
+        )}
       </PressableSurface>
     </Card>
   );

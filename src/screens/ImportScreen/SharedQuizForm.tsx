@@ -36,7 +36,7 @@ export function SharedQuizForm({ fileCard, quiz }: Props): ReactElement {
       return;
     }
     const result = await creation.run();
-    if (result.isDone) {
+    if (result.isDone && navigation.isFocused()) {
       navigation.replace('QuizDetail', { quizId: result.value });
     }
   }

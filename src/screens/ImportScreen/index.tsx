@@ -1,8 +1,8 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
-import { usePickImportFile } from '../../hooks/usePickImportFile';
+import type { RootScreenProps } from '../../navigation/routes';
 import {
   discardImportDraft,
   useImportDraftStore,
@@ -16,20 +16,36 @@ import {
   RejectedFile,
 } from './FileStates';
 import { SharedQuizForm } from './SharedQuizForm';
+import { usePickImportFile } from './usePickImportFile';
 
-export function ImportScreen(): ReactElement {
+export function ImportScreen({
+  route,
+}: RootScreenProps<'Import'>): ReactElement {
   const { t } = useTranslation();
   const file = useImportDraftStore(draft => draft.file);
   const content = useImportDraftStore(draft => draft.content);
   const picker = usePickImportFile();
   useEffect(() => discardImportDraft, []);
 
+  // Each request from Generation Progress arrives as a new `params` object.
+  const openPicker = useEffectEvent(picker.run);
+  useEffect(() => {
+    if (route.params?.shouldOpenPicker) {
+      openPicker();
+    }
+  }, [route.params]);
+
   function renderContent(): ReactElement {
     if (!file) {
       return <FilePrompt isBusy={picker.isPending} onPick={picker.run} />;
     }
     const fileCard = (
-      <FileCard file={file} content={content} onChange={picker.run} />
+      <FileCard
+        file={file}
+        content={content}
+        isBusy={picker.isPending}
+        onChange={picker.run}
+      />
     );
     switch (content.kind) {
       case 'checking':

@@ -24,15 +24,8 @@ export function QuizRow({ quiz, onPress, onDelete }: Props): ReactElement {
     t('quiz.questionCount', { count: quiz.questionCount }),
     lastStudiedAt ? formatRelativeDate(lastStudiedAt) : t('library.notStudied'),
   ];
-  const bestScore =
-    bestScorePct === null ? [] : [t('quiz.bestScore', { value: bestScorePct })];
   return (
-    <SwipeToDeleteRow
-      itemId={quiz.id}
-      label={[quiz.title, ...details, ...bestScore].join(', ')}
-      onPress={onPress}
-      onDelete={onDelete}
-    >
+    <SwipeToDeleteRow itemId={quiz.id} onPress={onPress} onDelete={onDelete}>
       <Card style={styles.card}>
         <FileTypeIcon sourceType={quiz.sourceType} />
         <View style={styles.texts}>
@@ -46,6 +39,7 @@ export function QuizRow({ quiz, onPress, onDelete }: Props): ReactElement {
         {bestScorePct !== null && (
           <Badge
             text={t('common.percent', { value: bestScorePct })}
+            spokenText={t('quiz.bestScore', { value: bestScorePct })}
             tone={getScoreTone(bestScorePct)}
           />
         )}

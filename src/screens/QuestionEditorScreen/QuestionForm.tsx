@@ -65,16 +65,20 @@ export function QuestionForm({
   const errors = validateQuestionDraft(draft);
   const visibleErrors = hasTriedSaving ? errors : null;
   const hasChanges = JSON.stringify(draft) !== JSON.stringify(initialDraft);
-  const allowLeaving = useLeaveConfirmation(hasChanges, () =>
-    confirmAction({
+  const allowLeaving = useLeaveConfirmation(hasChanges, async () => {
+    // A pending save leaves the editor by itself.
+    if (save.isPending) {
+      return false;
+    }
+    return confirmAction({
       icon: PencilIcon,
       title: t('editor.discardTitle'),
       message: t('editor.discardMessage'),
       confirmLabel: t('editor.discard'),
       cancelLabel: t('editor.keepEditing'),
       isDestructive: true,
-    }),
-  );
+    });
+  });
 
   function leaveEditor(): void {
     allowLeaving();

@@ -12,16 +12,23 @@ const ICON_CIRCLE_DIAMETER = 44;
 interface Props {
   icon: Icon;
   label: string;
+  isBusy?: boolean;
   onPress(): void;
 }
 
-export function ActionTile({ icon, label, onPress }: Props): ReactElement {
+export function ActionTile({
+  icon,
+  label,
+  isBusy,
+  onPress,
+}: Props): ReactElement {
   return (
-    <PressableSurface onPress={() => onPress()}>
+    <PressableSurface aria-busy={isBusy} onPress={() => onPress()}>
       <Card style={styles.tile}>
         <Circle
           diameter={ICON_CIRCLE_DIAMETER}
           icon={icon}
+          isBusy={isBusy}
           background="accentSurface"
           foreground="onHighlight"
         />

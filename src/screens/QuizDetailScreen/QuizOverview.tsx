@@ -4,12 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import {
-  LayersIcon,
-  PlayIcon,
-  PlusIcon,
-  ShareIcon,
-} from '../../components/icons';
+import { LayersIcon, PlayIcon, PlusIcon } from '../../components/icons';
 import { Notice } from '../../components/Notice';
 import { WrappingRow } from '../../components/WrappingRow';
 import type { QuizWithQuestions } from '../../domain/entities';
@@ -18,7 +13,7 @@ import { useStartAttempt } from '../../hooks/useStartAttempt';
 import type { RootNavigation } from '../../navigation/routes';
 import { SPACING } from '../../theme/tokens';
 import { ActionTile } from './ActionTile';
-import { openExportPdfSheet } from './ExportPdfSheet';
+import { ExportPdfTile } from './ExportPdfTile';
 
 /** A longer title is set smaller, to keep Start Quiz on the first screen. */
 const MAX_DISPLAY_TITLE_LENGTH = 32;
@@ -53,7 +48,7 @@ export function QuizOverview({ quiz, shortfallCount }: Props): ReactElement {
           })}
         </AppText>
       </View>
-      {shortfallCount !== undefined && (
+      {shortfallCount === quiz.questions.length && (
         <Notice
           title={t('quiz.shortfallTitle', { generatedCount: shortfallCount })}
           message={t('quiz.shortfallMessage')}
@@ -73,11 +68,7 @@ export function QuizOverview({ quiz, shortfallCount }: Props): ReactElement {
             navigation.navigate('Flashcards', { kind: 'quiz', quizId })
           }
         />
-        <ActionTile
-          icon={ShareIcon}
-          label={t('quiz.exportPdf')}
-          onPress={() => openExportPdfSheet(quiz)}
-        />
+        <ExportPdfTile quiz={quiz} />
         <ActionTile
           icon={PlusIcon}
           label={t('quiz.addQuestion')}

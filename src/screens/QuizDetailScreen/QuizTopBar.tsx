@@ -20,7 +20,7 @@ export function QuizTopBar({
   const { deleteQuiz } = useDeleteActions();
 
   async function deleteAndLeave(): Promise<void> {
-    if (await deleteQuiz(quiz)) {
+    if ((await deleteQuiz(quiz)) && navigation.isFocused()) {
       navigation.goBack();
     }
   }

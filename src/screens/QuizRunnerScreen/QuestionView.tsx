@@ -1,4 +1,5 @@
 import { useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 import { Card } from '../../components/Card';
 import { RiseIn } from '../../components/RiseIn';
@@ -6,6 +7,8 @@ import { ScrollArea } from '../../components/ScrollArea';
 import { StemText } from '../../components/StemText';
 import type { Choice, Question } from '../../domain/entities';
 import { getCorrectChoice } from '../../domain/question';
+import { fillBlanks } from '../../domain/stem';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { SPACING } from '../../theme/tokens';
 import { ChoiceButton, type ChoiceState } from './ChoiceButton';
@@ -37,6 +40,8 @@ export function QuestionView({
   pickedChoiceId,
   onPick,
 }: Props): ReactElement {
+  const { t } = useTranslation();
+  useAnnouncement(fillBlanks(question.stem, t('question.blank')));
   const isAnswered = pickedChoiceId !== undefined;
   const isLong = question.stem.length > MAX_LARGE_STEM_LENGTH;
   const scrollView = useRef<ScrollView>(null);

@@ -1,3 +1,4 @@
+import { StackActions } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { confirmAction } from '../../components/dialogs';
@@ -6,7 +7,7 @@ import { Screen } from '../../components/Screen';
 import { StudyTopBar } from '../../components/StudyTopBar';
 import { useWrite } from '../../hooks/queries/useWrite';
 import { useLeaveConfirmation } from '../../hooks/useLeaveConfirmation';
-import type { RootScreenProps } from '../../navigation/routes';
+import type { RootParams, RootScreenProps } from '../../navigation/routes';
 import { FeedbackPanel } from './FeedbackPanel';
 import { QuestionView } from './QuestionView';
 import { useAttempt } from './useAttempt';
@@ -17,8 +18,8 @@ export function QuizRunnerScreen({
 }: RootScreenProps<'QuizRunner'>): ReactElement {
   const { t } = useTranslation();
   const { quizId, attempt } = route.params;
-  const running = useAttempt(quizId, attempt);
-  const { question, questionIndex, pickedChoice } = running;
+  const runningAttempt = useAttempt(quizId, attempt);
+  const { question, questionIndex, pickedChoice } = runningAttempt;
   const isLastQuestion = questionIndex === attempt.questions.length - 1;
   const completion = useWrite(repository =>
     repository.completeAttempt(attempt.attemptId),
@@ -28,6 +29,9 @@ export function QuizRunnerScreen({
   );
 
   const allowLeaving = useLeaveConfirmation(true, async () => {
+    if (completion.isPending) {
+      return false;
+    }
     const isConfirmed = await confirmAction({
       icon: XIcon,
       title: t('runner.quitTitle'),
@@ -44,19 +48,26 @@ export function QuizRunnerScreen({
   });
 
   async function advanceAttempt(): Promise<void> {
-    if (!(await running.waitUntilAnswerSaved()) || !navigation.isFocused()) {
+    if (
+      !(await runningAttempt.waitUntilAnswerSaved()) ||
+      !navigation.isFocused()
+    ) {
       return;
     }
     if (!isLastQuestion) {
-      running.showNextQuestion();
+      runningAttempt.showNextQuestion();
       return;
     }
     const result = await completion.run();
     if (result.isDone) {
       allowLeaving();
-      navigation.replace('Result', {
-        outcome: result.value,
-        missedQuestionIds: running.missedQuestionIds,
+      // `target` replaces this screen even if "Open with" has covered it.
+      navigation.dispatch({
+        ...StackActions.replace('Result', {
+          outcome: result.value,
+          missedQuestionIds: runningAttempt.missedQuestionIds,
+        } satisfies RootParams['Result']),
+        target: navigation.getState().key,
       });
     }
   }
@@ -71,13 +82,13 @@ export function QuizRunnerScreen({
         key={question.id}
         question={question}
         pickedChoiceId={pickedChoice?.id}
-        onPick={running.answerQuestion}
+        onPick={runningAttempt.answerQuestion}
       />
       {pickedChoice && (
         <FeedbackPanel
           question={question}
           isCorrect={pickedChoice.isCorrect}
-          isQuestionEdited={running.isQuestionEdited}
+          isQuestionEdited={runningAttempt.isQuestionEdited}
           nextLabel={isLastQuestion ? t('runner.finish') : t('runner.next')}
           isBusy={completion.isPending}
           onNext={advanceAttempt}

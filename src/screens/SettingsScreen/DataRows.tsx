@@ -12,14 +12,14 @@ import { RowGroup } from '../../components/RowGroup';
 import { showToast } from '../../components/ToastHost';
 import { BackupFileError } from '../../export/BackupFileError';
 import { createExportFileName } from '../../export/fileName';
-import { useRepository } from '../../hooks/queries/RepositoryContext';
+import { useRepository } from '../../hooks/queries/useRepository';
 import { useToday } from '../../hooks/queries/useToday';
 import { useWrite } from '../../hooks/queries/useWrite';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useRestoreBackup } from '../../hooks/useRestoreBackup';
 import { describeFileFailure } from '../../i18n/describeFileFailure';
+import { deleteFileCopy } from '../../services/deleteFileCopy';
 import { useServices } from '../../services/ServicesContext';
-import { deleteFileCopy } from '../../store/importDraftStore';
 import { TimeSlicer } from '../../tasks/TimeSlicer';
 
 export function DataRows(): ReactElement {

@@ -8,6 +8,7 @@ import { subscribeToIncomingFiles } from './incomingFiles';
 import { localeService } from './localeService';
 import { NativeTimePicker } from './NativeTimePicker';
 import { reminderService } from './reminderService';
+import { moveScreenReaderFocus } from './screenReader';
 import { shareService } from './shareService';
 import { openDatabase } from './sqliteDatabase';
 import { deleteTemporaryFiles } from './temporaryFiles';
@@ -20,6 +21,7 @@ export const nativeServices: DeviceServices = {
   reminders: reminderService,
   locale: localeService,
   applyThemeMode,
+  moveScreenReaderFocus,
   playHaptic,
   getCurrentTime: () => new Date(),
   createId: () => createUuid(),
