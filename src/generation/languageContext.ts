@@ -1,7 +1,7 @@
 import type { Language } from '../domain/entities';
 import type { TimeSlicer } from '../tasks/TimeSlicer';
 import { loadLanguage } from './languages/loadLanguage';
-import type { Cues, Grammar } from './languages/types';
+import type { Agreement, Cues, Grammar } from './languages/types';
 import { CategoryIndex } from './lexicon/CategoryIndex';
 import { Vocabulary } from './lexicon/Vocabulary';
 import type { Gender } from './lexicon/wordEntry';
@@ -22,6 +22,8 @@ const PHRASE_LISTS = [
   'backReferences',
   'weakBackReferences',
   'hedges',
+  'eraMarks',
+  'percentUnits',
 ] as const;
 
 const WORD_LISTS = [
@@ -42,11 +44,22 @@ const WORD_LISTS = [
   'nameParticles',
   'descriptiveAdjectives',
   'abbreviations',
+  'pluralArticles',
+  'contractedArticles',
+  'complementLeads',
+  'agentLeads',
+  'derivationalSuffixes',
+  'finalAbbreviations',
+  'namingAdverbs',
+  'strongYearLeads',
+  'decadeLeads',
+  'limitLeads',
 ] as const;
 
 /** A language module, indexed for lookups. It lives for one generation. */
 export interface LanguageContext {
   grammar: Grammar;
+  agreement: Agreement;
   cues: Cues;
   vocabulary: Vocabulary;
   categories: CategoryIndex;
@@ -70,11 +83,12 @@ export async function createLanguageContext(
 ): Promise<LanguageContext> {
   const module = await loadLanguage(language);
   await slicer.yieldIfExpired();
-  const { grammar, cues } = module;
+  const { grammar, agreement, cues } = module;
   const lists = { ...grammar, ...cues };
   const categories = await CategoryIndex.create(module, slicer);
   return {
     grammar,
+    agreement,
     cues,
     categories,
     vocabulary: new Vocabulary(module, categories),

@@ -118,6 +118,14 @@ export interface Mention extends TokenRange {
   isListed: boolean;
 }
 
+/** How the document uses a noun, which shows whether it is countable. */
+export interface NounUsage {
+  /** Its determiners in the singular. */
+  determiners: Set<Determiner>;
+  /** It occurs in the plural or with an indefinite article. */
+  isCountable: boolean;
+}
+
 export type PersonRole = 'scholar' | 'leader' | 'artist';
 
 /** A concept or a name, with all that the document says about it. */

@@ -38,12 +38,15 @@ function resolveAfterNoun(word: Word, next: Token, hasVerb: boolean): Tag {
 
 /**
  * Creates the tagger of Spanish or French. Their dictionaries hardly separate
- * nouns from adjectives, so the position in the phrase decides.
+ * nouns from adjectives, so the position in the phrase decides. A word after
+ * one of `quotingNouns` is a noun: "el término ósmosis".
  */
 export function createRomanceTagger(
   prenominalAdjectives: WordList,
+  quotingNouns: WordList,
 ): Grammar['resolveTag'] {
   const prenominalLemmas = toWordSet(prenominalAdjectives);
+  const quotingLemmas = toWordSet(quotingNouns);
   const isPrenominal = ({ word }: Token): boolean =>
     prenominalLemmas.has(word.lemma) || prenominalLemmas.has(word.lower);
 
@@ -57,7 +60,7 @@ export function createRomanceTagger(
     const opensPhrase =
       previous.tag === 'determiner' ||
       previous.tag === 'number' ||
-      /^(término|palabra|terme|mot)$/.test(previous.word.lower) ||
+      quotingLemmas.has(previous.word.lower) ||
       (previous.tag === 'adjective' &&
         (isPrenominal(previous) || classes === 'n') &&
         !isNominal(getToken(tokens, index - 2)) &&

@@ -1,7 +1,8 @@
 import type { CategoryTable } from '../categories/types';
+import type { LanguageContext } from '../languageContext';
 import type { BucketTable } from '../lexicon/bucketTable';
 import type { Gender, WordEntry } from '../lexicon/wordEntry';
-import type { FunctionRole, Tag, Token } from '../types';
+import type { FunctionRole, Mention, NounUsage, Tag, Token } from '../types';
 
 /** Lowercase words, separated by whitespace. */
 export type WordList = string;
@@ -28,6 +29,10 @@ export interface Grammar {
   guessGender(lemma: string): Gender | null;
   /** The determiners that show the gender of their noun. */
   genderedDeterminers: Partial<Record<Gender, WordList>>;
+  /** The articles that are always plural. */
+  pluralArticles: WordList;
+  /** Articles that contain a preposition: "del", "au", "zum". */
+  contractedArticles: WordList;
   /** Each row has the articles that differ only by gender or first sound. */
   articleSets: WordList[];
   /** Words whose form depends on whether a vowel sound follows. */
@@ -35,12 +40,22 @@ export interface Grammar {
   vowelOnset: RegExp;
   /** Prepositions that join the parts of a term: "law of effect". */
   termLinks: WordList;
+  /** Words after a noun that start its complement: "of", "des". */
+  complementLeads: WordList;
+  /** Introduce the agent of a passive verb: "by". */
+  agentLeads: WordList;
+  /** Endings that look like nouns without being the head of a compound. */
+  derivationalSuffixes: WordList;
+  /** Null where a verb needs a subject; else the verbs that precede theirs. */
+  verbsBeforeSubject: RegExp | null;
   /** Lowercase words inside the name of a person: "van". */
   nameParticles: WordList;
   /** Adjectives that describe a noun without naming a kind of it. */
   descriptiveAdjectives: WordList;
   /** Words that end in a full stop without ending the sentence. */
   abbreviations: WordList;
+  /** The abbreviations that can also be the last word of a sentence. */
+  finalAbbreviations: WordList;
   /** Whether the past tense is spelled like the participle: "formed". */
   hasParticipleLikePast: boolean;
   /** Whether "20." is an ordinal number. */
@@ -82,6 +97,8 @@ export interface Cues {
   backReferences: PhraseList;
   /** Like `backReferences`, but the sentence often still stands alone. */
   weakBackReferences: PhraseList;
+  /** No reference to the text in "also called" and the like. */
+  namingAdverbs: WordList;
   /** Signal an opinion, a guess or a made-up example. */
   hedges: PhraseList;
   negations: WordList;
@@ -99,14 +116,44 @@ export interface Cues {
   instructionVerbs: WordList;
   /** Words that can directly precede a year. */
   yearLeads: WordList;
+  /** The leads that are enough to mark a three-digit number as a year. */
+  strongYearLeads: WordList;
+  /** Make the year after them a decade. */
+  decadeLeads: WordList;
+  /** Make the number after them a limit, so that others are true as well. */
+  limitLeads: WordList;
+  /** Follow a year before the common era. */
+  eraMarks: PhraseList;
+  percentUnits: PhraseList;
   months: WordList;
   /** Units and scale words that make a number a figure worth asking. */
   units: WordList;
 }
 
+/** What the words around a blank show about its answer. */
+export interface Agreement {
+  /** Whether the determiner, or the ending of an adjective, shows the gender. */
+  showsGenderBefore(blank: Mention, context: LanguageContext): boolean;
+  /** Whether a later adjective, participle or pronoun shows the gender. */
+  showsGenderAfter(blank: Mention): boolean;
+  /** Whether any article can replace the one before the blank. */
+  isArticleReplaceable(blank: Mention): boolean;
+  /** Whether `article`, seen elsewhere before a noun of `gender`, fits there. */
+  fitsArticle(article: string, gender: Gender | null): boolean;
+  /** Whether `form` has the case endings that the blank needs. */
+  fitsCase(blank: Mention, form: Mention, context: LanguageContext): boolean;
+  /** Whether a singular noun with this usage fits the blank's determiner. */
+  fitsDeterminer(
+    blank: Mention,
+    usage: NounUsage,
+    answerUsage: NounUsage,
+  ): boolean;
+}
+
 /** All that the generator knows about one language. */
 export interface LanguageModule {
   grammar: Grammar;
+  agreement: Agreement;
   cues: Cues;
   categories: CategoryTable;
   dictionary: { words: BucketTable; concepts: BucketTable };

@@ -1,20 +1,20 @@
 import { sumFeatures } from '../collections';
 import type { LanguageContext } from '../languageContext';
-import { getToken, getTokenEnd } from '../text/tokens';
+import { getTokenEnd } from '../text/tokens';
 import type { Candidate, Mention } from '../types';
 import { toComparable } from './conflicts';
-import type { NumberMention } from './findNumbers';
+import { PERCENT, type NumberMention } from './findNumbers';
 import { selectNumberDistractors } from './numberDistractors';
-import { isInBrackets, measureClues, reportsEvent } from './scoreBlank';
+import { isInBrackets, measureClues, reportsEvent } from './sentenceEvidence';
 
 const WEIGHTS = {
-  year: 1.55,
+  year: 1.35,
   datedEvent: 0.5,
   decade: -0.7,
   /** A recent year without an event usually dates a statistic. */
   undatedState: -0.45,
   overlyPrecise: -0.5,
-  quantity: 1.4,
+  quantity: 1.25,
   sentence: 1.2,
   clues: 0.55,
   /** The importance of the best term in the sentence. */
@@ -24,17 +24,14 @@ const WEIGHTS = {
   repeatedYear: 0.1,
   paired: -0.6,
   inBrackets: -0.7,
-  openEnded: -0.35,
+  /** After "since" or "more than", another number is true as well. */
+  limit: -0.45,
   otherNumbers: -0.3,
 };
 
-/** Before a year, these allow an earlier or a later one to be true as well. */
-const OPEN_ENDED_LEADS =
-  /^(by|before|after|since|until|around|desde|hasta|hacia|depuis|dès|vers|avant|après|seit|bis|ab|um|vor|nach|than|over|über|als)$/;
-
 const MAX_MEMORABLE_DIGIT_COUNT = 2;
+const OTHER_FIGURE = /^\d{3}|^\d+[.,]|^%/;
 const RECENT_YEAR = 1995;
-const DECADE_WORD = /^(década|años|décennie|années)$/;
 
 /** A question that blanks a year or a figure, if it has three distractors. */
 export function buildNumberQuestion(
@@ -55,6 +52,10 @@ export function buildNumberQuestion(
   ) {
     return null;
   }
+  const { words } = context;
+  const leads = tokens
+    .slice(Math.max(0, index - 2), index)
+    .map(({ word }) => word.lower);
   const blank = { first: index, last: index };
   return {
     kind,
@@ -76,9 +77,7 @@ export function buildNumberQuestion(
         kind === 'year' &&
         number.value >= RECENT_YEAR &&
         !reportsEvent(sentence, context),
-      decade: [1, 2].some(offset =>
-        DECADE_WORD.test(getToken(tokens, index - offset).word.lower),
-      ),
+      decade: leads.some(lead => words.decadeLeads.has(lead)),
       sentence: sentenceScore,
       clues: measureClues(sentence, blank, context),
       topic: Math.max(
@@ -89,7 +88,7 @@ export function buildNumberQuestion(
         ({ term }) => term.isName && term.categories.length > 0,
       ),
       distinction: tokens.some(({ word }) =>
-        context.words.distinctions.has(word.lower),
+        words.distinctions.has(word.lower),
       ),
       repeatedYear:
         kind === 'year' &&
@@ -98,16 +97,15 @@ export function buildNumberQuestion(
         ),
       paired: number.isPaired,
       inBrackets: isInBrackets(sentence, blank),
-      openEnded: OPEN_ENDED_LEADS.test(getToken(tokens, index - 1).word.lower),
-      otherNumbers:
-        tokens.filter(
-          ({ word }) => /^\d{3}|^\d+[.,]/.test(word.text) || word.text === '%',
-        ).length -
-        1 -
-        Number(number.unit === '%' && /^\d{3}|[.,]/.test(text)) +
-        Number(
-          kind === 'quantity' && number.unit !== '%' && /^\d\d?$/.test(text),
-        ),
+      limit: leads
+        .slice(kind === 'year' ? -1 : 0)
+        .some(lead => words.limitLeads.has(lead)),
+      otherNumbers: tokens.filter(
+        ({ word }, position) =>
+          position !== index &&
+          OTHER_FIGURE.test(word.text) &&
+          !(position === index + 1 && word.text === PERCENT),
+      ).length,
     }),
   };
 }

@@ -3,7 +3,6 @@ import { findBest, sortByScore, sumFeatures } from '../collections';
 import type { LanguageContext } from '../languageContext';
 import { getTokenEnd } from '../text/tokens';
 import type { Candidate, Mention, Term } from '../types';
-import { createSlots, fitTerm, type Slot } from './agreement';
 import {
   areNested,
   areOverlapping,
@@ -13,6 +12,8 @@ import {
   measureSharedContext,
   toComparable,
 } from './conflicts';
+import { createSlots, type Slot } from './createSlots';
+import { fitTerm } from './fitTerm';
 import { DISTRACTOR_COUNT, hasStemLength } from './questionLimits';
 import { canBeSimilar, scoreSimilarity } from './similarity';
 

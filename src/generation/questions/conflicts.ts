@@ -55,6 +55,21 @@ function arePersonVariants(left: Term, right: Term): boolean {
   );
 }
 
+/** "Department of Justice" and "Justice Department" */
+function areReordered(left: Term, right: Term): boolean {
+  const containsWords = (term: Term, { words }: Term): boolean =>
+    words.every(
+      word => word.length < MIN_STEM_LENGTH || term.words.includes(word),
+    );
+  return (
+    left.isName &&
+    left.words.length > 1 &&
+    left.headLemma === right.headLemma &&
+    left.words.length !== right.words.length &&
+    (containsWords(left, right) || containsWords(right, left))
+  );
+}
+
 function isAcronymOf(acronym: Term, term: Term): boolean {
   return (
     acronym.isName &&
@@ -121,6 +136,7 @@ export function areSynonyms(
     [...left.synonyms].some(synonym => right.synonyms.has(synonym)) ||
     hasSameStem(left.key, right.key) ||
     arePersonVariants(left, right) ||
+    areReordered(left, right) ||
     isAcronymOf(left, right) ||
     isAcronymOf(right, left)
   );

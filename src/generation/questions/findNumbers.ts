@@ -1,10 +1,13 @@
 import type { LanguageContext } from '../languageContext';
-import { getToken } from '../text/tokens';
+import { getToken, hasTag, isNominal } from '../text/tokens';
 import type { Sentence, Token } from '../types';
 
-const MIN_YEAR = 100;
+export const PERCENT = '%';
+export const BEFORE_COMMON_ERA = 'BCE';
+
 const MIN_UNMARKED_YEAR = 1000;
 const MAX_YEAR = 2100;
+const PLAIN_NUMBER = /^(0[.,]|[1-9])[\d.,\s]{0,14}$/;
 const RANGE_MARKS = ['-', '–', '—', '/'];
 
 /** A year, or a number with a unit. */
@@ -29,80 +32,86 @@ export function parseNumber(text: string): number {
 function isPaired(tokens: Token[], index: number): boolean {
   return [-1, 1].some(step => {
     const { word, tag } = getToken(tokens, index + step);
-    const isLink =
-      RANGE_MARKS.includes(word.text) ||
-      word.role === 'coordinator' ||
-      /^(to|a|à|bis)$/.test(word.lower);
-    const isSign = tag === 'punctuation' && RANGE_MARKS.includes(word.text);
+    const isLink = word.role === 'coordinator' || tag === 'preposition';
     return (
-      isSign || (isLink && getToken(tokens, index + 2 * step).tag === 'number')
+      RANGE_MARKS.includes(word.text) ||
+      (isLink && getToken(tokens, index + 2 * step).tag === 'number')
     );
   });
+}
+
+function isPluralNoun({ tag, word }: Token): boolean {
+  return tag === 'noun' && word.inflection === 'plural';
+}
+
+function findUnit(
+  tokens: Token[],
+  index: number,
+  { words, phrases }: LanguageContext,
+): string | null {
+  const { word } = getToken(tokens, index + 1);
+  if (phrases.percentUnits.measureFrom(tokens, index + 1) > 0) {
+    return PERCENT;
+  }
+  if (!words.units.has(word.lower)) {
+    return null;
+  }
+  return word.text === '°'
+    ? `°${getToken(tokens, index + 2).word.text}`
+    : word.lemma;
+}
+
+function isYear(
+  tokens: Token[],
+  index: number,
+  value: number,
+  { words, grammar }: LanguageContext,
+): boolean {
+  const previous = getToken(tokens, index - 1).word;
+  const next = getToken(tokens, index + 1);
+  // "April 1861", "April 12, 1861"
+  const endsDate =
+    words.months.has(previous.lower) ||
+    (previous.text === ',' &&
+      words.months.has(getToken(tokens, index - 3).word.lower));
+  const hasStrongLead = words.strongYearLeads.has(previous.lower);
+  if (value < MIN_UNMARKED_YEAR) {
+    return endsDate || (hasStrongLead && !hasTag(next, 'noun', 'adjective'));
+  }
+  // German states a year without any preposition.
+  const hasWeakLead =
+    words.yearLeads.has(previous.lower) || grammar.capitalizesNouns;
+  return (
+    endsDate ||
+    hasStrongLead ||
+    (hasWeakLead &&
+      !isPluralNoun(next) &&
+      (next.tag !== 'noun' ||
+        next.word.isInDictionary ||
+        grammar.capitalizesNouns))
+  );
 }
 
 function classifyNumber(
   tokens: Token[],
   index: number,
   value: number,
-  { words, grammar }: LanguageContext,
+  context: LanguageContext,
 ): Pick<NumberMention, 'kind' | 'unit'> | null {
-  const previous = getToken(tokens, index - 1);
-  const next = getToken(tokens, index + 1);
-  const era =
-    /^(bce?|av|a|v)$/.test(next.word.lower) &&
-    (next.word.isCapitalized || getToken(tokens, index + 2).word.text === '.')
-      ? 'bc'
-      : '';
-  if (
-    words.units.has(next.word.lower) &&
-    !(
-      /^(por|pour)$/.test(next.word.lower) &&
-      !/^c(ien|en)t/.test(getToken(tokens, index + 2).word.lower)
-    )
-  ) {
-    const unit =
-      next.word.text === '°'
-        ? `°${getToken(tokens, index + 2).word.text}`
-        : next.word.lemma;
+  const unit = findUnit(tokens, index, context);
+  if (unit !== null) {
     return { kind: 'quantity', unit };
   }
-  const followsDate =
-    words.months.has(previous.word.lower) ||
-    (previous.word.text === ',' &&
-      words.months.has(getToken(tokens, index - 3).word.lower));
-  const followsLead = words.yearLeads.has(previous.word.lower);
-  const isFourDigitYear =
-    value >= MIN_UNMARKED_YEAR &&
-    (followsLead ||
-      followsDate ||
-      (grammar.capitalizesNouns &&
-        !(next.tag === 'noun' && next.word.inflection === 'plural')));
-  const isEarlyYear =
-    value >= MIN_YEAR &&
-    (era !== '' ||
-      followsDate ||
-      (/^(in|en|jahr|año)$/.test(previous.word.lower) &&
-        next.tag !== 'noun' &&
-        next.tag !== 'adjective'));
-  const countsNoun =
-    !grammar.capitalizesNouns &&
-    next.tag === 'noun' &&
-    next.word.inflection === 'plural' &&
-    !followsDate &&
-    !/^(in|en)$/.test(previous.word.lower);
-  if (
-    /^\d{3,4}$/.test(tokens[index].word.text) &&
-    value <= MAX_YEAR &&
-    !countsNoun &&
-    (isFourDigitYear || isEarlyYear)
-  ) {
-    return { kind: 'year', unit: era };
+  if (/^\d{3,4}$/.test(tokens[index].word.text) && value <= MAX_YEAR) {
+    if (context.phrases.eraMarks.measureFrom(tokens, index + 1) > 0) {
+      return { kind: 'year', unit: BEFORE_COMMON_ERA };
+    }
+    if (isYear(tokens, index, value, context)) {
+      return { kind: 'year', unit: '' };
+    }
   }
-  const isCount =
-    next.tag === 'noun' &&
-    next.word.inflection === 'plural' &&
-    previous.tag !== 'name' &&
-    previous.tag !== 'noun';
+  const next = getToken(tokens, index + 1);
+  const isCount = isPluralNoun(next) && !isNominal(getToken(tokens, index - 1));
   return isCount ? { kind: 'quantity', unit: next.word.lemma } : null;
 }
 
@@ -115,7 +124,7 @@ export function findNumbers(
   for (let index = 0; index < tokens.length; index += 1) {
     const { text, fixedTag, role } = tokens[index].word;
     const value =
-      fixedTag === 'number' && role === null && /^[\d.,\s]{1,15}$/.test(text)
+      fixedTag === 'number' && role === null && PLAIN_NUMBER.test(text)
         ? parseNumber(text)
         : NaN;
     const type =

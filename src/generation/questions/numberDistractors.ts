@@ -1,6 +1,11 @@
 import { createSeededRandom } from '../../domain/random';
 import { sortByScore } from '../collections';
-import { parseNumber, type NumberMention } from './findNumbers';
+import {
+  BEFORE_COMMON_ERA,
+  parseNumber,
+  PERCENT,
+  type NumberMention,
+} from './findNumbers';
 import { DISTRACTOR_COUNT } from './questionLimits';
 
 /** A year further from the answer than this share of its age is implausible. */
@@ -12,8 +17,13 @@ const MAX_QUANTITY_RATIO = 4;
 /** A figure closer than this to an approximate one would be true as well. */
 const MIN_QUANTITY_RATIO = 1.1;
 const VARIATION_SHARE = 0.1;
+const MAX_OWN_NUMBER_COUNT = 40;
 const MAX_PERCENTAGE = 100;
-const MAX_VARIATION_STEP_COUNT = 6;
+const STEP_MULTIPLES = [-1, 1, -2, 2, -3, 3, -4, 4, -5, 5];
+/** An early year that is a multiple of this is usually an estimate. */
+const ROUND_YEAR_STEP = 50;
+const MIN_EXACT_YEAR = 1500;
+const MIN_YEAR = 100;
 
 interface Choice {
   text: string;
@@ -42,26 +52,38 @@ function formatLike(value: number, model: Choice): string {
     : String(Math.round(value)).replace(/\B(?=(\d{3})+$)/g, separator);
 }
 
-/** Steps of one year, or of about 10% that are as round as the answer. */
-function listVariations(answer: NumberMention, direction: number): Choice[] {
+function getStep(answer: NumberMention): number {
+  if (answer.kind === 'year') {
+    const isApproximate =
+      answer.value % ROUND_YEAR_STEP === 0 && answer.value < MIN_EXACT_YEAR;
+    return isApproximate ? ROUND_YEAR_STEP : 1;
+  }
   const precision = getPrecision(answer);
-  const isRoundYear = answer.value % 50 === 0;
-  const step =
-    answer.kind === 'year'
-      ? isRoundYear
-        ? 50
-        : 1
-      : precision * Math.ceil((answer.value * VARIATION_SHARE) / precision);
-  return Array.from({ length: MAX_VARIATION_STEP_COUNT }, (_, index) => {
-    const value = answer.value + direction * (index + 1) * step;
-    return { text: formatLike(value, answer), value };
-  }).filter(({ value }) => value > precision / 2 && value !== 1);
+  return precision * Math.ceil((answer.value * VARIATION_SHARE) / precision);
+}
+
+/** Steps of one year, or of about 10% that are as round as the answer. */
+function listVariations(answer: NumberMention): Choice[] {
+  const step = getStep(answer);
+  const isRecentYear =
+    answer.kind === 'year' &&
+    answer.value > AGE_REFERENCE_YEAR - MIN_YEAR_WINDOW;
+  // A year after a recent one may still lie in the future.
+  const multiples = isRecentYear
+    ? STEP_MULTIPLES.filter(multiple => multiple < 0)
+    : STEP_MULTIPLES;
+  return multiples
+    .map(multiple => answer.value + multiple * step)
+    .filter(value => value > getPrecision(answer) / 2 && value !== 1)
+    .map(value => ({ text: formatLike(value, answer), value }));
 }
 
 function isPlausible(answer: NumberMention, other: Choice): boolean {
   if (answer.kind === 'year') {
     const age =
-      answer.unit === 'bc' ? answer.value : AGE_REFERENCE_YEAR - answer.value;
+      answer.unit === BEFORE_COMMON_ERA
+        ? answer.value
+        : AGE_REFERENCE_YEAR - answer.value;
     return (
       Math.abs(other.value - answer.value) <=
       Math.max(MIN_YEAR_WINDOW, age * MAX_YEAR_DISTANCE_SHARE)
@@ -84,7 +106,7 @@ function fitsStem(answer: NumberMention, { value }: Choice): boolean {
   const stemValues = answer.sentence.tokens
     .filter((token, index) => token.tag === 'number' && index !== answer.index)
     .flatMap(({ word }) => word.text.split('-').map(parseNumber));
-  const isPercentage = /^(%|percent|prozent|por|pour)$/.test(answer.unit);
+  const isPercentage = answer.unit === PERCENT;
   return (
     !stemValues.includes(value) &&
     !(
@@ -94,14 +116,24 @@ function fitsStem(answer: NumberMention, { value }: Choice): boolean {
     ) &&
     (answer.kind !== 'year' ||
       stemValues.every(
-        other => !(other >= 100) || other < value === other < answer.value,
+        other => !(other >= MIN_YEAR) || other < value === other < answer.value,
       ))
   );
 }
 
+function removeDuplicates(choices: Choice[], answer: Choice): Choice[] {
+  const all = [answer, ...choices];
+  const isFirst = (choice: Choice, index: number): boolean =>
+    all.findIndex(
+      ({ value, text }) => value === choice.value || text === choice.text,
+    ) === index;
+  return all.filter(isFirst).slice(1);
+}
+
 /**
- * Prefers the document's own numbers of the same unit. The answer's rank among
- * the choices is drawn at random, so that it does not tend to the middle.
+ * Uses the document's own numbers of the same unit, and variations of the
+ * answer where it has too few. The answer's rank among the choices is drawn at
+ * random, so that it does not tend to the middle.
  */
 export function selectNumberDistractors(
   answer: NumberMention,
@@ -109,55 +141,27 @@ export function selectNumberDistractors(
 ): string[] | null {
   const random = createSeededRandom(answer.sentence.text);
   const lowerCount = Math.floor(random() * (DISTRACTOR_COUNT + 1));
-  const own = sortByScore(
-    sameUnit.filter(
-      other => isPlausible(answer, other) && fitsStem(answer, other),
-    ),
+  const nearest = sortByScore(
+    sameUnit.filter(other => isPlausible(answer, other)),
     other => -Math.abs(other.value - answer.value) * (0.5 + random()),
-  );
-  const selected: Choice[] = [];
-  const addChoices = (choices: Choice[], targetCount: number): void => {
-    for (const choice of choices) {
-      const isNew = [answer, ...selected].every(
-        ({ value, text }) => value !== choice.value && text !== choice.text,
-      );
-      if (
-        selected.length < Math.min(targetCount, DISTRACTOR_COUNT) &&
-        isNew &&
-        fitsStem(answer, choice)
-      ) {
-        selected.push(choice);
-      }
-    }
-  };
-  const addBothSides = (choices: Choice[]): void => {
-    addChoices(
-      choices.filter(({ value }) => value < answer.value),
-      selected.length +
-        Math.max(
-          0,
-          lowerCount -
-            selected.filter(({ value }) => value < answer.value).length,
-        ),
+  ).slice(0, MAX_OWN_NUMBER_COUNT);
+  const listUsable = (choices: Choice[]): Choice[] =>
+    removeDuplicates(choices, answer).filter(choice =>
+      fitsStem(answer, choice),
     );
-    addChoices(
-      choices.filter(({ value }) => value > answer.value),
-      DISTRACTOR_COUNT,
-    );
-    addChoices(choices, DISTRACTOR_COUNT);
-  };
-  addBothSides(own);
-  const latestYear =
-    answer.kind === 'year' &&
-    answer.value > AGE_REFERENCE_YEAR - MIN_YEAR_WINDOW
-      ? answer.value
-      : Infinity;
-  addBothSides(
-    [...listVariations(answer, -1), ...listVariations(answer, 1)].filter(
-      ({ value }) => value <= latestYear,
-    ),
-  );
-  return selected.length >= DISTRACTOR_COUNT
+  const own = listUsable(nearest);
+  const pool =
+    own.length >= DISTRACTOR_COUNT
+      ? own
+      : listUsable([...own, ...listVariations(answer)]);
+  const lower = pool.filter(({ value }) => value < answer.value);
+  const higher = pool.filter(({ value }) => value > answer.value);
+  const selected = [
+    ...lower.slice(0, lowerCount),
+    ...higher,
+    ...lower.slice(lowerCount),
+  ].slice(0, DISTRACTOR_COUNT);
+  return selected.length === DISTRACTOR_COUNT
     ? selected.map(({ text }) => text)
     : null;
 }

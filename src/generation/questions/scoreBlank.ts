@@ -1,132 +1,197 @@
 import { sumFeatures } from '../collections';
 import type { LanguageContext } from '../languageContext';
-import { findRoleBefore } from '../terms/persons';
 import { isSubjectPosition } from '../terms/findDefinition';
+import { findRoleBefore } from '../terms/persons';
 import {
   findLeadIndex,
   findNextIndex,
   getToken,
   getTokenEnd,
-  isContentToken,
+  hasTag,
   isNominal,
+  isPossessiveMark,
 } from '../text/tokens';
-import type { Mention, Sentence, Term, TokenRange } from '../types';
+import type { DefinitionPattern, Mention, Term } from '../types';
+import { isInBrackets, measureClues, reportsEvent } from './sentenceEvidence';
 
-const WEIGHTS = {
-  label: 0.5,
+const DEFINITION_WEIGHTS: Record<DefinitionPattern, number> = {
+  subject: 0.65,
   naming: 0.6,
-  definedSubject: 0.65,
+  label: 0.5,
   complement: 0.36,
   apposition: 0.3,
   topic: 0.27,
   concept: 0.18,
-  definedName: -0.15,
+};
+
+/** Does the sentence teach this term? */
+const CONTENT_WEIGHTS = {
+  definitionPattern: 1,
   restrictiveClause: 0.1,
-  personName: -0.25,
-  /** Mentioned once, and unknown to the bundled tables. */
-  obscureName: -0.35,
-  earlyInDocument: 0.25,
-  emphasis: 0.2,
-  firstMention: 0.18,
-  subject: 0.38,
-  clues: 0.35,
-  fewClues: -0.15,
-  /** A name in a sentence that reports a deed or an event. */
-  namedEvent: 0.3,
-  personWithRole: 0.35,
-  placeName: 0.03,
   undefinedConcept: -0.38,
-  /** The title of the quiz, or the text as a whole, gives the answer away. */
-  documentTopic: -0.85,
-  partialPhrase: -0.45,
-  openComplement: -0.55,
-  listed: -0.7,
-  /** "la placa India" */
-  nameAsModifier: -0.4,
-  genericAnswer: -0.5,
-  /** "Montgomery, Alabama" */
-  partOfAddress: -0.25,
   /** The sentence teaches another term, which the stem would show. */
   partOfOtherDefinition: -0.12,
+  emphasis: 0.2,
+  firstMention: 0.18,
+  earlyInDocument: 0.25,
+  clues: 0.35,
+  fewClues: -0.15,
+  genericAnswer: -0.5,
+  /** The title of the quiz, or the text as a whole, gives the answer away. */
+  documentTopic: -0.85,
+};
+
+/** Is a name more than a passing mention? */
+const NAME_WEIGHTS = {
+  event: 0.3,
+  defined: -0.15,
+  person: -0.25,
+  personWithRole: 0.35,
+  /** Mentioned once, and unknown to the bundled tables. */
+  obscure: -0.35,
+  /** "Montgomery, Alabama" */
+  partOfAddress: -0.25,
+  /** "la placa India" */
+  placeAsModifier: -0.4,
+};
+
+/** Does its position leave one right answer and a whole term? */
+const POSITION_WEIGHTS = {
+  subject: 0.38,
+  listed: -0.7,
   longList: -0.5,
   example: -0.35,
   inBrackets: -0.8,
   openingAdjunct: -0.35,
+  partialPhrase: -0.45,
+  /** "the ____ of water" */
+  openComplement: -0.55,
+  /** "the flow of ____" */
   nounComplement: -0.22,
   possessor: -0.3,
-  /** "Lampen- oder…", "vitamin D" */
-  fragmentOfWord: -2,
   otherDeterminer: -0.42,
+  /** "Lampen- oder…", "vitamin D" */
+  fragmentOfTerm: -2,
 };
 
-/** The number of telling words at which the clue feature reaches 1. */
-const SATURATION_CLUE_COUNT = 6;
 /** A term in more than this share of the sentences is the document's topic. */
 const TOPIC_SENTENCE_SHARE = 0.25;
-const FEW_CLUES = 0.4;
+const TITLE_TOPIC_SENTENCE_SHARE = 0.06;
 const MIN_TOPIC_COUNT = 6;
-const EVENT_STEM_LENGTHS = [3, 4, 5, 6, 7, 8, 9, 10, 11];
-const MAX_VERB_ENDING_LENGTH = 5;
-
-export function isInBrackets(
-  { tokens }: Sentence,
-  { first }: TokenRange,
-): boolean {
-  const marks = tokens.slice(0, first).map(({ word }) => word.text);
-  return marks.lastIndexOf('(') > marks.lastIndexOf(')');
-}
-
-/** How far the rest of the sentence narrows down the answer, from 0 to 1. */
-export function measureClues(
-  { tokens }: Sentence,
-  blank: TokenRange,
-  { categories }: LanguageContext,
-): number {
-  let clueCount = 0;
-  tokens.forEach((token, index) => {
-    const { word, tag } = token;
-    if (index >= blank.first && index <= blank.last) {
-      return;
-    }
-    if (tag === 'name' || /^\d{4}$/.test(word.text)) {
-      clueCount += 1;
-    } else if (
-      isContentToken(token) &&
-      !categories.genericNouns.has(word.lemma)
-    ) {
-      clueCount +=
-        (isNominal(token) ? 1 : 0.5) * (word.commonness >= 4 ? 0.6 : 1);
-    }
-  });
-  return Math.min(1, clueCount / SATURATION_CLUE_COUNT);
-}
-
-/** Whether a verb reports a deed or an event: "founded", "was signed". */
-export function reportsEvent(
-  { tokens }: Sentence,
-  { words }: LanguageContext,
-): boolean {
-  return tokens.some(
-    ({ tag, word }) =>
-      (tag === 'verb' || tag === 'participle') &&
-      EVENT_STEM_LENGTHS.some(
-        length =>
-          word.lower.length - length <= MAX_VERB_ENDING_LENGTH &&
-          words.eventStems.has(word.lower.slice(0, length)),
-      ),
-  );
-}
+const FEW_CLUES = 0.4;
+const INTRODUCTION_SENTENCE_COUNT = 8;
+const MAX_SHORT_LIST_LENGTH = 3;
 
 function isDocumentTopic({ mentions }: Term, sentenceCount: number): boolean {
   const [{ sentence }] = mentions;
   const isInTitle = sentence.index === 0 && sentence.kind === 'heading';
+  const share = isInTitle ? TITLE_TOPIC_SENTENCE_SHARE : TOPIC_SENTENCE_SHARE;
+  return mentions.length >= Math.max(MIN_TOPIC_COUNT, sentenceCount * share);
+}
+
+function scoreContent(
+  mention: Mention,
+  sentenceMentions: Mention[],
+  sentenceCount: number,
+  context: LanguageContext,
+): number {
+  const { sentence, term, definition, isEmphasized } = mention;
+  const clues = measureClues(sentence, mention, context);
+  return sumFeatures(CONTENT_WEIGHTS, {
+    definitionPattern: definition ? DEFINITION_WEIGHTS[definition] : 0,
+    restrictiveClause:
+      definition !== null &&
+      sentence.tokens.some(({ word }) => word.role === 'relative'),
+    undefinedConcept: !term.isName && !definition,
+    partOfOtherDefinition:
+      !definition &&
+      sentenceMentions.some(other => other.definition === 'naming'),
+    emphasis: isEmphasized,
+    firstMention:
+      term.mentions.find(item => item.sentence.kind !== 'heading') === mention,
+    earlyInDocument: sentence.index < INTRODUCTION_SENTENCE_COUNT,
+    clues,
+    fewClues: clues < FEW_CLUES,
+    genericAnswer:
+      context.categories.genericNouns.has(term.key) &&
+      !isEmphasized &&
+      definition !== 'naming',
+    documentTopic: isDocumentTopic(term, sentenceCount),
+  });
+}
+
+function scoreName(mention: Mention, context: LanguageContext): number {
+  const { sentence, term, first } = mention;
+  const previous = getToken(sentence.tokens, first - 1);
+  const isPlace = term.groups[0] === 'place';
+  return sumFeatures(NAME_WEIGHTS, {
+    event: reportsEvent(sentence, context),
+    defined: mention.definition !== null,
+    person: term.person !== null,
+    personWithRole:
+      term.person !== null && findRoleBefore(mention, context) !== null,
+    obscure: !term.isWellKnown && term.mentions.length === 1,
+    partOfAddress:
+      isPlace &&
+      previous.word.text === ',' &&
+      getToken(sentence.tokens, first - 2).tag === 'name',
+    placeAsModifier: isPlace && previous.tag === 'noun',
+  });
+}
+
+function isFragmentOfTerm(
+  { sentence: { text, tokens }, first, last, term, definition }: Mention,
+  { grammar }: LanguageContext,
+): boolean {
+  const next = getToken(tokens, last + 1);
+  const touchesHyphen =
+    text[getTokenEnd(tokens[last])] === '-' ||
+    text[tokens[first].start - 1] === '-';
+  const hasNumberSuffix =
+    next.tag === 'number' && !grammar.capitalizesNouns && !term.isName;
   return (
-    mentions.length >=
-    Math.max(
-      MIN_TOPIC_COUNT,
-      sentenceCount * TOPIC_SENTENCE_SHARE * (isInTitle ? 0.25 : 1),
-    )
+    touchesHyphen ||
+    hasNumberSuffix ||
+    (/^[A-Z]$/.test(next.word.text) && !definition)
   );
+}
+
+function scorePosition(mention: Mention, context: LanguageContext): number {
+  const { sentence, phrase, term, first, last, isListed } = mention;
+  const { tokens } = sentence;
+  const { phrases, words } = context;
+  const isUndefined = mention.definition === null;
+  const leadIndex = findLeadIndex(tokens, phrase.first);
+  const lead = getToken(tokens, leadIndex);
+  const next = getToken(tokens, last + 1);
+  const predicate = getToken(tokens, findNextIndex(tokens, last));
+  const isBeforeVerb = !tokens
+    .slice(0, first)
+    .some(token => hasTag(token, 'verb', 'participle'));
+  const isBesideCoordinator =
+    (next.word.role === 'coordinator' && isUndefined) ||
+    (lead.word.role === 'coordinator' && predicate.tag !== 'verb');
+  return sumFeatures(POSITION_WEIGHTS, {
+    subject:
+      isUndefined &&
+      isSubjectPosition(tokens, leadIndex) &&
+      hasTag(predicate, 'verb', 'participle', 'adverb'),
+    listed: isListed || isBesideCoordinator,
+    longList: isListed && term.coordinatedTerms.size > MAX_SHORT_LIST_LENGTH,
+    example:
+      isUndefined && phrases.exampleLinks.measureTo(tokens, leadIndex) > 0,
+    inBrackets: isInBrackets(sentence, mention),
+    openingAdjunct: isUndefined && isBeforeVerb && lead.tag === 'preposition',
+    partialPhrase: !term.isName && (first > phrase.first || last < phrase.last),
+    openComplement: isUndefined && words.complementLeads.has(next.word.lower),
+    nounComplement:
+      isUndefined &&
+      !term.isName &&
+      (words.termLinks.has(lead.word.lower) || isNominal(lead)),
+    possessor: isPossessiveMark(next) || mention.head.inflection === 'genitive',
+    otherDeterminer: mention.determiner === 'other',
+    fragmentOfTerm: isFragmentOfTerm(mention, context),
+  });
 }
 
 /** Scores a mention as the blank of its sentence. */
@@ -136,89 +201,9 @@ export function scoreBlank(
   sentenceCount: number,
   context: LanguageContext,
 ): number {
-  const { sentence, phrase, term, definition } = mention;
-  const { tokens } = sentence;
-  const { phrases, words, grammar } = context;
-  const leadIndex = findLeadIndex(tokens, phrase.first);
-  const lead = getToken(tokens, leadIndex);
-  const next = getToken(tokens, mention.last + 1);
-  const afterAside = getToken(tokens, findNextIndex(tokens, mention.last));
-  const isBeforeVerb = tokens
-    .slice(0, mention.first)
-    .every(({ tag }) => tag !== 'verb' && tag !== 'participle');
-  const isGenitiveNext =
-    grammar.capitalizesNouns &&
-    /^(des|der|eines|einer|von)$/.test(next.word.lower);
-  const clues = measureClues(sentence, mention, context);
-  return sumFeatures(WEIGHTS, {
-    label: definition === 'label',
-    naming: definition === 'naming',
-    definedSubject: definition === 'subject',
-    complement: definition === 'complement',
-    apposition: definition === 'apposition',
-    concept: definition === 'concept',
-    topic: definition === 'topic',
-    definedName: definition !== null && term.isName,
-    restrictiveClause:
-      definition !== null &&
-      tokens.some(({ word }) => word.role === 'relative'),
-    obscureName: term.isName && !term.isWellKnown && term.mentions.length === 1,
-    personName: term.person !== null,
-    earlyInDocument: sentence.index < 8,
-    emphasis: mention.isEmphasized,
-    firstMention:
-      term.mentions.find(item => item.sentence.kind !== 'heading') === mention,
-    subject:
-      !definition &&
-      isSubjectPosition(tokens, leadIndex) &&
-      /verb|participle|adverb/.test(afterAside.tag),
-    fewClues: clues < FEW_CLUES,
-    clues,
-    namedEvent: term.isName && reportsEvent(sentence, context),
-    personWithRole:
-      term.person !== null && findRoleBefore(mention, context) !== null,
-    placeName: term.isName && term.groups[0] === 'place',
-    undefinedConcept: !term.isName && !definition,
-    documentTopic: isDocumentTopic(term, sentenceCount),
-    partialPhrase:
-      !term.isName &&
-      (mention.first > phrase.first || mention.last < phrase.last),
-    openComplement:
-      !definition && (words.termLinks.has(next.word.lower) || isGenitiveNext),
-    longList: mention.isListed && term.coordinatedTerms.size > 3,
-    partOfOtherDefinition:
-      !definition &&
-      sentenceMentions.some(other => other.definition === 'naming'),
-    partOfAddress:
-      term.groups[0] === 'place' &&
-      lead.word.text === ',' &&
-      getToken(tokens, leadIndex - 1).tag === 'name',
-    genericAnswer:
-      context.categories.genericNouns.has(term.key) &&
-      !mention.isEmphasized &&
-      definition !== 'naming',
-    nameAsModifier:
-      term.groups[0] === 'place' &&
-      getToken(tokens, mention.first - 1).tag === 'noun',
-    listed:
-      mention.isListed ||
-      (next.word.role === 'coordinator' && !definition) ||
-      (lead.word.role === 'coordinator' && afterAside.tag !== 'verb'),
-    example:
-      !definition && phrases.exampleLinks.measureTo(tokens, leadIndex) > 0,
-    inBrackets: isInBrackets(sentence, mention),
-    openingAdjunct: !definition && isBeforeVerb && lead.tag === 'preposition',
-    nounComplement:
-      !definition &&
-      (words.termLinks.has(lead.word.lower) || isNominal(lead)) &&
-      !term.isName,
-    possessor:
-      next.word.lower === "'s" || mention.head.inflection === 'genitive',
-    fragmentOfWord:
-      sentence.text[getTokenEnd(tokens[mention.last])] === '-' ||
-      sentence.text[tokens[mention.first].start - 1] === '-' ||
-      (next.tag === 'number' && !grammar.capitalizesNouns && !term.isName) ||
-      (/^[A-Z]$/.test(next.word.text) && !definition),
-    otherDeterminer: mention.determiner === 'other',
-  });
+  return (
+    scoreContent(mention, sentenceMentions, sentenceCount, context) +
+    scorePosition(mention, context) +
+    (mention.term.isName ? scoreName(mention, context) : 0)
+  );
 }

@@ -12,6 +12,8 @@ const WEIGHTS = {
   sameModifier: 0.12,
   sameGenus: 0.45,
   sameEnding: 0.28,
+  /** "English law" and "labour law" divide their head in different ways. */
+  differentModifierKind: -0.45,
   unknownPerson: -0.18,
   differentPeriod: -0.2,
   /** Positive for two scholars, negative for a scholar and a king. */
@@ -96,7 +98,7 @@ function measureSharedEnding(left: string, right: string): number {
 function hasSameHead(
   left: Term,
   right: Term,
-  { grammar, vocabulary }: LanguageContext,
+  { grammar, vocabulary, words }: LanguageContext,
 ): boolean {
   if (left.headLemma === right.headLemma) {
     return true;
@@ -107,13 +109,26 @@ function hasSameHead(
   for (let start = -length; start <= 1 - MIN_COMPOUND_HEAD_LENGTH; start += 1) {
     const head = left.headLemma.slice(start);
     if (
-      !/^(tion|ismus|ung|heit|keit|schaft)/.test(head) &&
+      !words.derivationalSuffixes.has(head) &&
       vocabulary.lookUpEntry(head)?.classes.includes('n')
     ) {
       return true;
     }
   }
   return false;
+}
+
+function hasNationality(
+  { words, headLemma }: Term,
+  { categories }: LanguageContext,
+): boolean {
+  return words.some(
+    word =>
+      word !== headLemma &&
+      categories.nouns
+        .get(word)
+        ?.some(category => category === 'language' || category === 'people'),
+  );
 }
 
 function comparePersonRoles(
@@ -197,6 +212,9 @@ export function scoreSimilarity(
     unknownPerson:
       answer.person !== null &&
       (answer.person.role === null || other.person?.role === null),
+    differentModifierKind:
+      isSameHead &&
+      hasNationality(answer, context) !== hasNationality(other, context),
     sameEnding:
       !isSameHead &&
       !answer.isName &&

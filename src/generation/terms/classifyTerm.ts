@@ -45,7 +45,9 @@ function classifyName(
   }
   const wellKnown = categories.findWellKnownName(lastWord.lower);
   if (wellKnown === 'person') {
-    return term.mentions.some(actsAsPerson) ? [wellKnown] : undefined;
+    return term.mentions.some(mention => actsAsPerson(mention, context))
+      ? [wellKnown]
+      : undefined;
   }
   return wellKnown && first === last ? [wellKnown] : undefined;
 }

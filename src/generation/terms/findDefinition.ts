@@ -5,7 +5,7 @@ import {
   findNextIndex,
   getToken,
   getTokenEnd,
-  isContractedArticle,
+  hasTag,
   isQuote,
 } from '../text/tokens';
 import type { DefinitionPattern, Sentence, Token, TokenRange } from '../types';
@@ -68,7 +68,7 @@ export function isSubjectPosition(tokens: Token[], leadIndex: number): boolean {
   return (
     leadIndex < 0 ||
     (tokens[leadIndex].word.text === ',' &&
-      !/determiner|noun|name/.test(tokens[0].tag) &&
+      !hasTag(tokens[0], 'determiner', 'noun', 'name', 'pronoun') &&
       tokens
         .slice(0, leadIndex)
         .every(({ tag, word }) => tag !== 'verb' && word.text !== ','))
@@ -111,24 +111,26 @@ function findPredicateIndex(
 function startsDefinition(
   tokens: Token[],
   index: number,
-  { phrases, grammar }: LanguageContext,
+  { phrases, grammar, words }: LanguageContext,
 ): boolean {
   const verbLength = phrases.definingVerbs.measureFrom(tokens, index);
   if (verbLength > 0) {
-    return getToken(tokens, index + verbLength).word.lower !== 'by';
+    return !words.agentLeads.has(
+      getToken(tokens, index + verbLength).word.lower,
+    );
   }
   const complement = getToken(tokens, index + 1);
   const second = getToken(tokens, index + 2);
-  const isBareNoun =
-    (complement.tag === 'noun' &&
-      !/^[ap]/.test(complement.word.classes) &&
-      second.tag !== 'preposition') ||
-    (complement.tag === 'noun' && complement.word.inflection === 'plural') ||
-    (complement.tag === 'noun' &&
-      complement.word.classes === 'n' &&
-      !grammar.capitalizesNouns);
+  // Not an adjective that the tagger took for a noun: "es responsable de".
+  const { classes, inflection } = complement.word;
+  const isClearNoun =
+    inflection === 'plural' ||
+    (!/^[ap]/.test(classes) &&
+      (second.tag !== 'preposition' || !grammar.capitalizesNouns));
+  const isBareNoun = complement.tag === 'noun' && isClearNoun;
   const hasNounComplement =
-    (isArticle(complement) && !isContractedArticle(complement)) ||
+    (isArticle(complement) &&
+      !words.contractedArticles.has(complement.word.lower)) ||
     complement.word.role === 'quantifier' ||
     isBareNoun ||
     (complement.tag === 'adjective' && second.tag === 'noun');

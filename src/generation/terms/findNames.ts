@@ -2,7 +2,7 @@ import type { LanguageContext } from '../languageContext';
 import { getToken, isNominal } from '../text/tokens';
 import type { Token, TokenRange } from '../types';
 
-const ROMAN_NUMERAL = /^[IVX]+$|^Ier$/;
+export const ROMAN_NUMERAL = /^[IVX]+$|^Ier$/;
 
 function isInitial(tokens: Token[], index: number): boolean {
   return (
@@ -86,7 +86,7 @@ function measureLink(
       !categories.personTitles.has(word.lower) &&
       !categories.isGivenName(tokens[range.first].word.lower));
   const isLink =
-    words.termLinks.has(link.lower) && link.lower !== 'à'
+    words.termLinks.has(link.lower) && words.complementLeads.has(link.lower)
       ? isPerson || isCommonNoun
       : words.nameParticles.has(link.lower) &&
         (isPerson || !context.grammar.capitalizesNouns);

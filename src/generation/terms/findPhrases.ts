@@ -43,17 +43,6 @@ function createReading(
   };
 }
 
-function isDescriptive(
-  { word }: Token,
-  { words, grammar }: LanguageContext,
-): boolean {
-  const stem = grammar.normalizeKey(`${word.lemma} `).trim();
-  return (
-    words.descriptiveAdjectives.has(stem) ||
-    words.descriptiveAdjectives.has(word.lemma)
-  );
-}
-
 function isModifier({ tag }: Token): boolean {
   return tag === 'adjective' || tag === 'noun' || tag === 'name';
 }
@@ -227,18 +216,6 @@ function matchNamePhrase(
     isName: true,
     readings: [createReading(tokens, range, headIndex, context)],
   };
-}
-
-/** Whether a reading starts or ends with an adjective such as "important". */
-export function hasDescriptiveEdge(
-  { tokens }: Sentence,
-  reading: Reading,
-  context: LanguageContext,
-): boolean {
-  return [reading.first, reading.last].some(
-    index =>
-      index !== reading.headIndex && isDescriptive(tokens[index], context),
-  );
 }
 
 export function findPhrases(

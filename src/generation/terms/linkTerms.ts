@@ -1,5 +1,5 @@
 import type { LanguageContext } from '../languageContext';
-import { findLeadIndex, findNextIndex, getToken } from '../text/tokens';
+import { findLeadIndex, findNextIndex, getToken, hasTag } from '../text/tokens';
 import type { Mention } from '../types';
 
 /** How far from a defined term its genus may stand. */
@@ -83,47 +83,71 @@ function isSynonymPair(
   return isSetOff || isSecondName || namesSubject;
 }
 
+/** "an organelle called the lysosome", "The organ that… is the liver" */
+function findGenusBefore(
+  earlier: Mention[],
+  { sentence: { tokens }, phrase }: Mention,
+): Mention | undefined {
+  const previous = earlier[earlier.length - 1] as Mention | undefined;
+  if (
+    previous &&
+    tokens
+      .slice(previous.phrase.last + 1, phrase.first)
+      .every(({ tag }) => tag !== 'verb')
+  ) {
+    return previous;
+  }
+  return earlier.find(
+    subject => findLeadIndex(tokens, subject.phrase.first) < 0,
+  );
+}
+
+/** "The lysosome is an organelle…" */
+function findGenusAfter(
+  later: Mention[],
+  { sentence: { tokens }, phrase, definition }: Mention,
+): Mention | undefined {
+  const start = findNextIndex(tokens, phrase.last);
+  const next = later.find(mention => mention.first > start);
+  if (!next || next.first - phrase.last > MAX_GENUS_DISTANCE) {
+    return undefined;
+  }
+  const isObjectOfVerb = tokens
+    .slice(start, next.phrase.first)
+    .some(
+      token =>
+        hasTag(token, 'verb', 'participle', 'conjunction') &&
+        token.word.role !== 'copula',
+    );
+  return isObjectOfVerb && definition !== 'apposition' ? undefined : next;
+}
+
 /** The noun with which a definition classifies its term. */
 function findGenus(
   mentions: Mention[],
   index: number,
   { words }: LanguageContext,
 ): Mention | undefined {
-  const { definition, phrase, sentence } = mentions[index];
-  const isGenus = ({ term }: Mention): boolean =>
+  const mention = mentions[index];
+  const canBeGenus = ({ term }: Mention): boolean =>
     !words.kindNouns.has(term.key);
-  const earlier = mentions.slice(0, index).filter(isGenus);
-  const previous = earlier[earlier.length - 1];
-  if (definition === 'naming' || definition === 'complement') {
-    const isAdjacent =
-      previous &&
-      sentence.tokens
-        .slice(previous.phrase.last + 1, phrase.first)
-        .every(({ tag }) => tag !== 'verb');
-    const genus = isAdjacent ? previous : earlier[0];
-    const lead = genus && findLeadIndex(sentence.tokens, genus.phrase.first);
-    return isAdjacent || (lead ?? 0) < 0 ? genus : undefined;
+  switch (mention.definition) {
+    case 'naming':
+    case 'complement':
+      return findGenusBefore(
+        mentions.slice(0, index).filter(canBeGenus),
+        mention,
+      );
+    case 'label':
+    case 'subject':
+    case 'apposition':
+      return findGenusAfter(
+        mentions.slice(index + 1).filter(canBeGenus),
+        mention,
+      );
+    default:
+      return undefined;
   }
-  const next = mentions
-    .slice(index + 1)
-    .filter(isGenus)
-    .find(
-      mention => mention.first > findNextIndex(sentence.tokens, phrase.last),
-    );
-  return definition !== 'topic' &&
-    definition !== 'concept' &&
-    next &&
-    next.first - phrase.last <= MAX_GENUS_DISTANCE &&
-    sentence.tokens
-      .slice(findNextIndex(sentence.tokens, phrase.last), next.phrase.first)
-      .every(
-        ({ tag, word }) =>
-          !/^(verb|participle|pronoun|conjunction)$/.test(tag) ||
-          word.role === 'copula' ||
-          (definition !== 'subject' && definition !== 'label'),
-      )
-    ? next
-    : undefined;
 }
 
 /** "two types of memory: episodic memory and semantic memory" */

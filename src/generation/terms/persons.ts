@@ -1,6 +1,6 @@
 import { BROAD_GROUP_BY_CATEGORY, type Category } from '../categories/types';
 import type { LanguageContext } from '../languageContext';
-import { getToken } from '../text/tokens';
+import { getToken, hasTag, isPossessiveMark } from '../text/tokens';
 import type { Mention, PersonRole, Term } from '../types';
 
 const ROLE_BY_CATEGORY: Partial<Record<Category, PersonRole>> = {
@@ -53,20 +53,18 @@ function findRoleAfter(
 }
 
 /** Whether a name acts like a person, and not like a place or a product. */
-export function actsAsPerson({
-  sentence: { tokens },
-  first,
-  last,
-  determiner,
-  isListed,
-}: Mention): boolean {
+export function actsAsPerson(
+  { sentence: { tokens }, first, last, determiner, isListed }: Mention,
+  { words }: LanguageContext,
+): boolean {
   const previous = getToken(tokens, first - 1);
   const next = getToken(tokens, last + 1);
   const isAgent =
-    /verb|participle|adverb/.test(next.tag) ||
-    next.word.lower === "'s" ||
+    hasTag(next, 'verb', 'participle', 'adverb') ||
+    isPossessiveMark(next) ||
     previous.tag === 'verb' ||
-    /^(by|por|par|von|de|d')$/.test(previous.word.lower);
+    words.agentLeads.has(previous.word.lower) ||
+    words.nameParticles.has(previous.word.lower);
   return (
     determiner === 'none' && previous.tag !== 'noun' && (isAgent || isListed)
   );

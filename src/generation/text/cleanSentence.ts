@@ -14,10 +14,13 @@ const LEADING_NUMBER = new RegExp(
 const LEAD_TOKEN_COUNT = 4;
 const MAX_OPENER_LENGTH = 24;
 
-function isReference(content: string, { words }: LanguageContext): boolean {
+function isReference(
+  content: string,
+  { words, vocabulary }: LanguageContext,
+): boolean {
   const tokens = splitWords(toLower(content));
   return (
-    tokens.length === 0 ||
+    tokens.every(word => vocabulary.getWord(word).role !== null) ||
     (CITATION.test(content) && !tokens.some(word => words.months.has(word))) ||
     /[=<>]|https?:|www\./.test(content) ||
     tokens

@@ -1,6 +1,8 @@
 import type { LanguageContext } from '../languageContext';
 import type { Token } from '../types';
-import { getToken, getTokenEnd } from './tokens';
+import { getToken, getTokenEnd, hasTag } from './tokens';
+
+const COMPARISON_LENGTH = 5;
 
 /** Whether the sentence is still grammatical and true without this token. */
 function isRemovable(
@@ -18,10 +20,12 @@ function isRemovable(
   }
   // Keeps "but also", "aussi grand que" and "also called".
   const isComparison =
-    next.tag === 'adjective' &&
-    tokens.slice(index).some(({ word }) => /^qu/.test(word.lower));
+    (next.tag === 'adjective' || next.tag === 'adverb') &&
+    tokens
+      .slice(index, index + COMPARISON_LENGTH)
+      .some(({ word }) => word.role === 'relative');
   return (
-    /verb|noun|name|pronoun/.test(previous.tag) &&
+    hasTag(previous, 'verb', 'noun', 'name', 'pronoun', 'adverb') &&
     next.word.role !== 'subordinator' &&
     !isComparison &&
     phrases.synonymLinks.measureFrom(tokens, index) < 2

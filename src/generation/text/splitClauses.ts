@@ -1,7 +1,7 @@
 import type { LanguageContext } from '../languageContext';
 import type { Token } from '../types';
 import { capitalize } from './splitWords';
-import { getToken, isFiniteVerb } from './tokens';
+import { getToken, hasTag, isFiniteVerb } from './tokens';
 
 /** A shorter first clause could not be a stem, so the sentence stays whole. */
 const MIN_CLAUSE_TOKEN_COUNT = 8;
@@ -30,7 +30,14 @@ function startsWithSubject(tokens: Token[], start: number): boolean {
   const verbIndex = opening.findIndex(({ tag }) => tag === 'verb');
   const subject = opening.slice(0, Math.max(0, verbIndex));
   return (
-    /determiner|noun|name|adjective/.test(subject[0]?.tag ?? '') &&
+    hasTag(
+      getToken(subject, 0),
+      'determiner',
+      'noun',
+      'name',
+      'adjective',
+      'pronoun',
+    ) &&
     subject.every(
       ({ tag, word }) =>
         tag !== 'punctuation' &&

@@ -8,8 +8,6 @@ const SENTENCE_END = new RegExp(
 );
 const INITIAL = /(^|[.-])[A-Za-zÉ]$|^UU$/;
 const ORDINAL = /(^|[/–-])\d{1,2}$|^[IVX]+$/;
-/** Abbreviations that can also be the last word of a sentence. */
-const FINAL_ABBREVIATION = /^(chr|etc|inc|jr|al|no|m|s)$/i;
 /** The longest text around a full stop that the rules below look at. */
 const CONTEXT_LENGTH = 24;
 /** Bounds the work per step on text that has no punctuation. */
@@ -27,7 +25,7 @@ function isAbbreviationStop(
   const isShortForm =
     INITIAL.test(lastWord) ||
     (grammar.hasOrdinalStops && ORDINAL.test(lastWord));
-  if (isListed && !FINAL_ABBREVIATION.test(lastWord)) {
+  if (isListed && !words.finalAbbreviations.has(lastWord.toLowerCase())) {
     return true;
   }
   if (!isListed && !isShortForm) {

@@ -54,6 +54,17 @@ export function isSentenceStart(tokens: Token[], index: number): boolean {
   return index === 0 || (index === 1 && isQuote(tokens[0]));
 }
 
+/** The "A" of "Edwin A. Locke" is no article. */
+function isMiddleInitial(tokens: Token[], index: number): boolean {
+  const { text, role, isCapitalized } = tokens[index].word;
+  return (
+    role !== null &&
+    isCapitalized &&
+    text.length === 1 &&
+    getToken(tokens, index + 1).word.text === '.'
+  );
+}
+
 function isCapitalizedName(
   tokens: Token[],
   index: number,
@@ -88,7 +99,9 @@ export function tokenize(
   });
   for (let index = 0; index < tokens.length; index += 1) {
     const token = tokens[index];
-    if (token.word.fixedTag === null) {
+    if (isMiddleInitial(tokens, index)) {
+      token.tag = 'name';
+    } else if (token.word.fixedTag === null) {
       const isName =
         token.word.isCapitalized &&
         !grammar.capitalizesNouns &&

@@ -1,6 +1,6 @@
 import type { Grammar } from '../languages/types';
 import { createEntry } from '../lexicon/wordEntry';
-import type { Sentence, Token, TokenRange } from '../types';
+import type { Sentence, Tag, Token, TokenRange } from '../types';
 
 /** Stands for the positions before and after a sentence. */
 const BOUNDARY: Token = {
@@ -24,6 +24,10 @@ export function getToken(tokens: Token[], index: number): Token {
   return index >= 0 && index < tokens.length ? tokens[index] : BOUNDARY;
 }
 
+export function hasTag({ tag }: Token, ...tags: Tag[]): boolean {
+  return tags.includes(tag);
+}
+
 export function isNominal({ tag }: Token): boolean {
   return tag === 'noun' || tag === 'name';
 }
@@ -38,17 +42,16 @@ export function isContentToken({ word }: Token): boolean {
   return word.fixedTag === null;
 }
 
+export function isPossessiveMark({ word }: Token): boolean {
+  return word.lower === "'s";
+}
+
 export function isQuote({ word }: Token): boolean {
   return (
     word.fixedTag === 'punctuation' &&
     word.text !== '' &&
     QUOTES.includes(word.text)
   );
-}
-
-/** An article that contains a preposition: "del", "au", "zum". */
-export function isContractedArticle({ word }: Token): boolean {
-  return /^(al|del|aux?|du|[ai]m|vom|zu[mr]|beim|[ai]ns)$/.test(word.lower);
 }
 
 export function getTokenEnd({ start, word }: Token): number {
@@ -96,7 +99,8 @@ export function findDeterminerIndex(tokens: Token[], first: number): number {
     index >= 0 &&
     (isQuote(tokens[index]) ||
       tokens[index].word.role === 'namingParticiple' ||
-      tokens[index].word.lower === 'so')
+      (tokens[index].tag === 'adverb' &&
+        tokens[index + 1].word.role === 'namingParticiple'))
   ) {
     index -= 1;
   }

@@ -8,7 +8,7 @@ export const CUES: Cues = {
   namingAfter: 'genannt, nennt, heißt, heißen',
   conceptLeads: `der begriff, den begriff, die bezeichnung, das wort,
     der ausdruck`,
-  paraphraseLinks: `also, d. h., das heißt`,
+  paraphraseLinks: 'also, d. h., das heißt',
   attributions: `laut, zufolge, sagte, sagt, schreibt, meint, meinte, betont,
     betonte, studie, publikation, stand`,
   splitNaming: new Map([
@@ -24,10 +24,10 @@ export const CUES: Cues = {
     bestehen aus, umfasst, misst, dient, dienen, entsteht, entstehen, gibt an,
     liegt vor, untersucht, befasst sich, beschäftigt sich, ist definiert als,
     sind definiert als, gilt als, ist teil`,
-  clauseLinks: `und, aber, doch, denn`,
+  clauseLinks: 'und, aber, doch, denn',
   etymologyLeads: `lateinisch lat griechisch griech altgriechisch englisch engl
     französisch plural singular`,
-  synonymLinks: `oder, auch, bzw., oder auch, kurz`,
+  synonymLinks: 'oder, auch, bzw., oder auch, kurz',
   exampleLinks: `wie, zum beispiel, z. b., beispielsweise, etwa, insbesondere,
     vor allem, unter anderem, u. a., darunter, sowie, auch`,
   kindNouns: 'art form typ sorte beispiel begriff bezeichnung name',
@@ -65,6 +65,7 @@ export const CUES: Cues = {
     so, inzwischen, zwischenzeitlich, dritte, dritten, beschriebene,
     beschriebenen, da bereits, nunmehr, bis dahin, letztlich, ähnliche,
     ähnlich`,
+  namingAdverbs: 'auch so',
   hedges: `könnte, könnten, vielleicht, wahrscheinlich, vermutlich, scheint, angenommen,
     wenn, sollte, würde, wäre, sei, seien, sagte, wichtig, wichtige, interessant,
     viele, einige, manche, oft, häufig, manchmal, kann, können`,
@@ -77,7 +78,7 @@ export const CUES: Cues = {
     kapitul ermord hingericht gekrönt annekt unabhäng begann geboren starb
     gewann beschloss formul beschrieb bewies identifiz isolier entwarf patent
     komponier ausgeruf verkünd erklärt erließ trat`,
-  topicLeads: `bei beim`,
+  topicLeads: 'bei beim',
   documentParts: `abbildung abb tabelle tab kapitel abschnitt anhang gleichung
     übung folie`,
   skippedHeadings:
@@ -85,9 +86,14 @@ export const CUES: Cues = {
   instructionVerbs: `beschreibe beschreiben erkläre erklären nenne nennen vergleiche
     berechne berechnen betrachte betrachten stelle gib zeichne bestimme beachte`,
   yearLeads: 'jahr jahre seit bis ab von um vor nach ende anfang',
+  strongYearLeads: 'jahr jahre',
+  decadeLeads: '',
+  limitLeads: 'seit bis ab um vor nach über als',
+  eraMarks: 'v. chr., v. u. z., vor christus',
+  percentUnits: '%, prozent',
   months: `januar februar märz april mai juni juli august september oktober november
     dezember`,
-  units: `% prozent million millionen milliarde milliarden km kilometer kilometern meter
+  units: `million millionen milliarde milliarden km kilometer kilometern meter
     metern m cm mm nm kg kilogramm gramm g tonnen grad ° k jahre jahren tage
     tagen stunden minuten sekunden wochen monate monaten liter ml hz volt mal
     einwohner einwohnern`,

@@ -3,7 +3,7 @@ import {
   type Gender,
   type WordEntry,
 } from '../../lexicon/wordEntry';
-import { getToken } from '../../text/tokens';
+import { getToken, hasTag } from '../../text/tokens';
 import type { Tag, Token } from '../../types';
 import {
   guessHyphenated,
@@ -120,7 +120,7 @@ function resolveTag(tokens: Token[], index: number): Tag {
   const opener =
     previous.tag === 'adverb' ? getToken(tokens, index - 2) : previous;
   const opensPhrase =
-    /determiner|preposition|adjective|number/.test(opener.tag) ||
+    hasTag(opener, 'determiner', 'preposition', 'adjective', 'number') ||
     previous.word.role === 'namingParticiple';
   const canPrecedeNoun =
     precedesNoun ||
@@ -150,12 +150,12 @@ export const GRAMMAR: Grammar = {
     demonstrative: `dieser diese dieses diesen diesem jener jene jenes jenen jenem
       solche solcher solches solchen solchem beide beiden beider derartige
       derartigen`,
-    possessive: `seine seinen seinem seiner seines sein ihr ihre ihren ihrem ihrer ihres
-      dessen deren`,
+    possessive: `seine seinen seinem seiner seines sein ihr ihre ihren ihrem
+      ihrer ihres`,
     quantifier: `alle allen aller andere anderen anderer anderes einige einigen
       einiger jede jeder jedes jeden jedem kein keine keinen keinem keiner
       manche manchen mehrere mehreren mehrerer viele vielen vieler wenige
-      wenigen weitere weiteren weiterer weiteres`,
+      wenigen weitere weiteren weiterer weiteres dessen deren`,
     numeral: `zwei drei vier fünf sechs sieben acht neun zehn elf zwölf zwanzig hundert
       tausend million millionen milliarde milliarden`,
     preposition: `ab als an auf aufgrund aus außer außerhalb bei bis durch
@@ -207,6 +207,12 @@ export const GRAMMAR: Grammar = {
   onsetSensitiveWords: '',
   vowelOnset: /^[aeiouäöü]/i,
   termLinks: '',
+  pluralArticles: '',
+  contractedArticles: 'im am vom zum zur beim ins ans',
+  complementLeads: 'des der eines einer von',
+  agentLeads: 'von',
+  derivationalSuffixes: 'tion ismus heit keit schaft ation',
+  verbsBeforeSubject: null,
   nameParticles: 'von van de da di',
   descriptiveAdjectives: `allgemein ähnlich bekannt bestimmt bisherig damalig
     eigen eigentlich einzeln entsprechend erst früh ganz gering gesamt gewiss
@@ -217,6 +223,7 @@ export const GRAMMAR: Grammar = {
     verwendet gebildet betrachtet hoch folgend modern gemessen`,
   abbreviations: `abb abs allg art bd bspw bzw ca chr dr dt engl etc evtl franz geb gest
     ggf griech hl inkl jh kap lat mio mrd nr prof sog st tab usw vgl`,
+  finalAbbreviations: 'chr etc usw',
   hasParticipleLikePast: false,
   hasOrdinalStops: true,
 };

@@ -1,11 +1,13 @@
 import { CATEGORY_TABLE } from '../../categories/de';
 import dictionary from '../../lexicon/data/de.json';
 import type { LanguageModule } from '../types';
+import { AGREEMENT } from './agreement';
 import { CUES } from './cues';
 import { GRAMMAR } from './grammar';
 
 export const LANGUAGE_MODULE: LanguageModule = {
   grammar: GRAMMAR,
+  agreement: AGREEMENT,
   cues: CUES,
   categories: CATEGORY_TABLE,
   dictionary,

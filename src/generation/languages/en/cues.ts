@@ -7,7 +7,7 @@ export const CUES: Cues = {
   namingAfter: '',
   conceptLeads: `the concept of, the notion of, the idea of, the term,
     an example of, the word`,
-  paraphraseLinks: `that is, i.e., meaning, which means`,
+  paraphraseLinks: 'that is, i.e., meaning, which means',
   attributions: `according to, says, said, stated, writes, argues, argued,
     suggests, notes, claims, reported, concludes, told`,
   splitNaming: new Map(),
@@ -16,8 +16,8 @@ export const CUES: Cues = {
     arises when, exists when, involves, consists of, states that, holds that,
     denotes, measures, is when, is used to, are used to, is responsible for,
     indicates, represents, holds, states, explains`,
-  clauseLinks: `and, but, whereas, while, yet`,
-  etymologyLeads: `latin greek plural singular pronounced meaning literally`,
+  clauseLinks: 'and, but, whereas, while, yet',
+  etymologyLeads: 'latin greek plural singular pronounced meaning literally',
   synonymLinks: `or, also called, also known as, also termed, sometimes called,
     often called, commonly called, commonly known as, also referred to as,
     known as`,
@@ -58,6 +58,7 @@ export const CUES: Cues = {
     there, the two, the three, the four, further, additional, next, still,
     in turn, for example, for instance, as well, remaining, second, third, both,
     ensuing, previously, subsequent, subsequently, resulting, final`,
+  namingAdverbs: 'also',
   hedges: `might, may, could, would, perhaps, probably, maybe, seem, seems, seemed,
     suppose, imagine, if, should, likely, say, says, said, important,
     interesting, many, some, often, sometimes`,
@@ -70,7 +71,7 @@ export const CUES: Cues = {
     independ began begun born died won passed enact formulat describ demonstrat
     identif isolat measur design patent painted composed led secede join collaps
     overthr proclaim issu`,
-  topicLeads: `in during`,
+  topicLeads: 'in during',
   documentParts: `figure figures fig table chapter chapters section appendix
     equation exercise website slide lecture graph diagram credit`,
   skippedHeadings:
@@ -80,9 +81,14 @@ export const CUES: Cues = {
     look think let try check find write give draw assume remember understand
     distinguish differentiate outline determine evaluate analyze apply take`,
   yearLeads: 'in since until by from around of before after year early late',
+  strongYearLeads: 'in year',
+  decadeLeads: '',
+  limitLeads: 'by before after since until around than over under',
+  eraMarks: 'bc, bce, b.c.',
+  percentUnits: '%, percent, per cent',
   months: `january february march april may june july august september october
     november december`,
-  units: `% percent million billion trillion km kilometers kilometres meters metres
-    m cm mm nm miles feet kg kilograms grams g tons tonnes degrees ° k years days
+  units: `million billion trillion km kilometers kilometres meters metres m cm
+    mm nm miles feet kg kilograms grams g tons tonnes degrees ° k years days
     hours minutes seconds weeks months liters litres ml hz volts times`,
 };

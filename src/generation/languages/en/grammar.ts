@@ -47,9 +47,9 @@ export const GRAMMAR: Grammar = {
     definiteArticle: 'the',
     indefiniteArticle: 'a an',
     demonstrative: 'this these those such',
-    possessive: "its their his her whose 's",
+    possessive: `its their his her`,
     quantifier: `all any another both each either every few fewer many much
-      neither no other several some various`,
+      neither no other several some various whose 's`,
     numeral: `one two three four five six seven eight nine ten eleven twelve
       thirteen twenty thirty forty fifty hundred thousand million billion
       trillion hundreds thousands millions billions dozens half`,
@@ -67,7 +67,7 @@ export const GRAMMAR: Grammar = {
     pronoun: `anyone anything everyone everything herself himself itself none
       nothing oneself ones others someone something themselves there what
       whatever`,
-    namingParticiple: `so-called`,
+    namingParticiple: 'so-called',
     copula: 'is are was were',
     auxiliary: `be been being can cannot could did do does had has have having
       may might must shall should will would don't doesn't didn't can't won't
@@ -91,6 +91,12 @@ export const GRAMMAR: Grammar = {
   onsetSensitiveWords: 'a an',
   vowelOnset: /^(?:[aeio]|u(?!ni|s[eu]|r[aei])|hour|hono|heir)/i,
   termLinks: 'of',
+  pluralArticles: '',
+  contractedArticles: '',
+  complementLeads: 'of',
+  agentLeads: 'by',
+  derivationalSuffixes: '',
+  verbsBeforeSubject: null,
   nameParticles: 'van von de da di del der du la le ibn bin',
   descriptiveAdjectives: `actual additional appropriate available bad best
     better big certain clear common considerable current different distinct
@@ -106,6 +112,7 @@ export const GRAMMAR: Grammar = {
   abbreviations: `al approx ca capt cf ch co col corp dept dr e.g ed eds eq esp fig
     figs gen gov i.e inc jr lt ltd mr mrs ms mt no p pp prof rep rev sen sr st
     v vol vs`,
+  finalAbbreviations: 'al inc jr no',
   hasParticipleLikePast: true,
   hasOrdinalStops: false,
 };

@@ -10,7 +10,7 @@ export const CUES: Cues = {
   namingAfter: '',
   conceptLeads: `el concepto de, la noción de, el término, la palabra,
     un ejemplo de`,
-  paraphraseLinks: `es decir, esto es, o sea`,
+  paraphraseLinks: 'es decir, esto es, o sea',
   attributions: `según, dice, dijo, afirma, escribe, señala, señaló, declara,
     sostiene, considera, consideró, opina`,
   splitNaming: new Map(),
@@ -19,8 +19,8 @@ export const CUES: Cues = {
     se produce cuando, ocurre cuando, se da cuando, mide, se encarga de,
     hace referencia a, se caracteriza por, se caracterizan por, sirve para,
     indica, representa, estudia`,
-  clauseLinks: `y, pero, mientras que`,
-  etymologyLeads: `latín griego inglés francés alemán plural literalmente`,
+  clauseLinks: 'y, pero, mientras que',
+  etymologyLeads: 'latín griego inglés francés alemán plural literalmente',
   synonymLinks: `o, u, también llamado, también llamada, también llamados,
     también llamadas, también denominado, también denominada,
     también conocido como, también conocida como`,
@@ -35,7 +35,7 @@ export const CUES: Cues = {
     más técnicamente, en general, en particular, inmediatamente, de igual forma,
     de igual manera, en definitiva, en concreto, concretamente,
     por consiguiente`,
-  connectives: `también además asimismo igualmente`,
+  connectives: 'también además asimismo igualmente',
   dependentOpeners: `este, esta, estos, estas, esto, ese, esa, eso, esos, esas,
     él, ella, ellos, ellas, su, sus, dicho, dicha, sin embargo, por ejemplo,
     por tanto, por lo tanto, además, así, pero, y, o, también, tampoco, aquí,
@@ -58,6 +58,7 @@ export const CUES: Cues = {
     de nuevo, a su vez, por ejemplo, en cambio, restante, restantes, segundo,
     segunda, posteriormente, más tarde, asimismo, igualmente, no obstante,
     nuevamente, resto, tercer, tercera`,
+  namingAdverbs: 'también',
   hedges: `podría, podrían, quizá, quizás, tal vez, probablemente, parece, parecen,
     suponga, supongamos, imagine, si, debería, sería, dijo, importante,
     interesante, muchos, muchas, algunos, algunas, a menudo, a veces, puede, pueden`,
@@ -69,7 +70,7 @@ export const CUES: Cues = {
     aboli conquist invad captur rindi asesin coron unific anexi independ comenz
     naci muri gan aprob formul describi demostr identific aisl midi diseñ patent
     pint compus proclam promulg constituy estall realiz present inaugur entr`,
-  topicLeads: `en`,
+  topicLeads: 'en',
   documentParts: `figura figuras fig tabla cuadro capítulo sección apartado
     apéndice página ecuación ejercicio diapositiva`,
   skippedHeadings:
@@ -79,9 +80,14 @@ export const CUES: Cues = {
     suponga supongamos vea visite lea haga observe recuerde escriba escribir
     determine utilice tenga consulte consideremos veamos`,
   yearLeads: 'en de desde hasta hacia año del para',
+  strongYearLeads: 'en año',
+  decadeLeads: 'década años',
+  limitLeads: 'desde hasta hacia más menos',
+  eraMarks: 'a. c., a. de c., a. n. e.',
+  percentUnits: '%, por ciento',
   months: `enero febrero marzo abril mayo junio julio agosto septiembre octubre
     noviembre diciembre`,
-  units: `% por millones mil km kilómetros metros m cm mm nm kg kilogramos gramos g
+  units: `millones mil km kilómetros metros m cm mm nm kg kilogramos gramos g
     toneladas grados ° k años días horas minutos segundos semanas meses litros
     ml hz voltios veces habitantes`,
 };

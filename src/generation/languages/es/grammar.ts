@@ -51,16 +51,18 @@ export const GRAMMAR: Grammar = {
     indefiniteArticle: 'un una unos unas',
     demonstrative: `este esta estos estas ese esa esos esas aquel aquella aquellos
       aquellas dicho dicha dichos dichas tal tales ambos ambas`,
-    possessive: 'su sus cuyo cuya cuyos cuyas',
+    possessive: `su sus`,
     quantifier: `algún alguna algunos algunas cada cierto cierta ciertos ciertas
       cualquier mucha muchos muchas ningún ninguna otro otra otros otras poca
-      pocos pocas todo toda todos todas varios varias tanta tantos tantas`,
+      pocos pocas todo toda todos todas varios varias tanta tantos tantas cuyo
+      cuya cuyos cuyas`,
     numeral: `dos tres cuatro cinco seis siete ocho nueve diez once doce trece
       quince veinte treinta cien mil millón millones miles cientos`,
     preposition: `a ante bajo con contra de desde durante en entre hacia hasta
       mediante para por según sin sobre tras como excepto salvo`,
     coordinator: 'y e o u ni',
-    subordinator: `aunque cuando cómo donde mientras pero porque pues si sino qué`,
+    subordinator:
+      'aunque cuando cómo donde mientras pero porque pues si sino qué',
     relative: 'que quien quienes cual cuales',
     anaphor: 'él ella ellos ellas ello esto eso éste ésta éstos éstas le les',
     speaker: `yo me mi mis tú te tu tus usted ustedes nos nosotros nuestro nuestra
@@ -82,13 +84,16 @@ export const GRAMMAR: Grammar = {
   modifierPosition: 'after',
   capitalizesNouns: false,
   guessEntry: (word, lookUp) => guessBySuffix(word, lookUp, MORPHOLOGY),
-  resolveTag: createRomanceTagger(`gran grande primer primero primera segundo
+  resolveTag: createRomanceTagger(
+    `gran grande primer primero primera segundo
     segunda tercer tercero tercera último última nuevo nueva antiguo antigua
     pequeño pequeña buen buena mayor menor mejor mismo misma propio propia único
     única principal diferente distinto distinta diverso diversa numeroso numerosa
     importante alto alta baja largo larga fuerte enorme famoso famosa siguiente
     verdadero verdadera posible determinado determinada múltiple amplio amplia
-    actual breve viejo vieja joven cuarto cuarta escaso escasa elevado elevada`),
+    actual breve viejo vieja joven cuarto cuarta escaso escasa elevado elevada`,
+    'término palabra',
+  ),
   normalizeKey: text => text,
   pluralize: word => rewriteSuffix(word, PLURAL_RULES)[0] ?? null,
   guessGender: lemma => matchSuffix(lemma, GENDER_RULES) as Gender | null,
@@ -102,6 +107,12 @@ export const GRAMMAR: Grammar = {
   onsetSensitiveWords: '',
   vowelOnset: /^h?[aeiouáéíóú]/i,
   termLinks: 'de del',
+  pluralArticles: 'los las',
+  contractedArticles: 'al del',
+  complementLeads: 'de del',
+  agentLeads: 'por',
+  derivationalSuffixes: '',
+  verbsBeforeSubject: /^(hay|exist|surg|aparec|comenz|estall)/,
   nameParticles: 'de del van von da di',
   descriptiveAdjectives: `actual adecuado adecuada anterior cierto común
     concreto concreta correspondiente determinado determinada diferente
@@ -113,6 +124,7 @@ export const GRAMMAR: Grammar = {
     general relativo relativa`,
   abbreviations: `aprox art av cap cf d dr dra ed ee ej fig gral núm p pág págs prof
     s sr sra sta ud uds vol vs`,
+  finalAbbreviations: 'd s',
   hasParticipleLikePast: false,
   hasOrdinalStops: false,
 };

@@ -1,11 +1,17 @@
 import { CATEGORY_TABLE } from '../../categories/es';
 import dictionary from '../../lexicon/data/es.json';
+import { createRomanceAgreement } from '../createRomanceAgreement';
 import type { LanguageModule } from '../types';
 import { CUES } from './cues';
 import { GRAMMAR } from './grammar';
 
 export const LANGUAGE_MODULE: LanguageModule = {
   grammar: GRAMMAR,
+  agreement: createRomanceAgreement({
+    perfectAuxiliaries: 'ha han había habían',
+    passiveParticiple: 'sido',
+    contractingPrepositions: 'de a',
+  }),
   cues: CUES,
   categories: CATEGORY_TABLE,
   dictionary,

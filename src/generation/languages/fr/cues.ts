@@ -32,7 +32,7 @@ export const CUES: Cues = {
     en résumé, autrement dit, par exemple, de même, or, d'ailleurs, par contre,
     d'abord, de son côté, plus généralement, plus précisément, en général,
     en particulier, de fait, de ce fait, d'un autre côté`,
-  connectives: `donc cependant toutefois pourtant néanmoins également aussi`,
+  connectives: 'donc cependant toutefois pourtant néanmoins également aussi',
   dependentOpeners: `ce, cet, cette, ces, cela, ceci, c', celui-ci, celle-ci,
     ceux-ci, il, ils, elle, elles, son, sa, ses, leur, leurs, cependant,
     toutefois, ainsi, mais, et, ou, or, car, donc, par exemple, de plus, ici,
@@ -54,18 +54,19 @@ export const CUES: Cues = {
     plus tard, quant, en effet, encore, enfin, d'ailleurs, néanmoins,
     par ailleurs, en outre, à son tour, de leur côté, de son côté,
     une première fois, troisième`,
+  namingAdverbs: 'aussi également',
   hedges: `pourrait, pourraient, peut-être, probablement, semble, semblent, supposons,
     imaginons, si, devrait, serait, aurait, important, importante, intéressant,
     beaucoup, nombreux, nombreuses, certains, certaines, souvent, parfois, peut,
     peuvent`,
   negations: 'pas jamais ni sans aucun aucune',
-  distinctions: `premier première seul seule principal principale capitale`,
+  distinctions: 'premier première seul seule principal principale capitale',
   eventStems: `découvr découvert invent fond propos développ sign introdui publi
     établi vain élu cré écri construi lanc déclar adopt ratifi aboli conqui
     envahi captur capitul assassin couronn sacré unifi annex indépend naît naqui
     meurt mour remport vot formul décri démontr identifi isol mesur conçu conçoi
     brevet peint compos proclam promulg institu éclat inaugur adhèr adhér entr`,
-  topicLeads: `dans`,
+  topicLeads: 'dans',
   documentParts: `figure fig tableau chapitre section annexe page équation
     exercice diapositive schéma`,
   skippedHeadings:
@@ -74,9 +75,14 @@ export const CUES: Cues = {
     comparez identifier calculer calculez considérons imaginons supposons prenons
     regardez lisez notez notons rappelons soit écrire déterminer montrer donner`,
   yearLeads: "en de depuis dès vers année an avant après fin début à d'",
+  strongYearLeads: 'en an',
+  decadeLeads: 'décennie années',
+  limitLeads: 'depuis dès vers avant après plus moins',
+  eraMarks: 'av., avant j',
+  percentUnits: '%, pour cent',
   months: `janvier février mars avril mai juin juillet août septembre octobre novembre
     décembre`,
-  units: `% pour million millions milliard milliards km kilomètres mètres m cm mm nm kg
+  units: `million millions milliard milliards km kilomètres mètres m cm mm nm kg
     kilogrammes grammes g tonnes degrés ° k ans années jours heures minutes
     secondes semaines mois litres ml hz volts fois habitants`,
 };

@@ -81,19 +81,21 @@ export const GRAMMAR: Grammar = {
       pourtant néanmoins enfin environ près loin lors autour auprès grâce
       aujourd'hui tard tôt plutôt non abord ailleurs désormais longtemps bientôt
       notamment quant travers partir au-dessus au-delà davantage peut-être
-      c'est-à-dire aussitôt`,
+      aussitôt est-à-dire`,
   },
   modifierPosition: 'after',
   capitalizesNouns: false,
   guessEntry: (word, lookUp) => guessBySuffix(word, lookUp, MORPHOLOGY),
-  resolveTag:
-    createRomanceTagger(`grand grande petit petite premier première second
+  resolveTag: createRomanceTagger(
+    `grand grande petit petite premier première second
     seconde deuxième troisième quatrième dernier dernière nouveau nouvel nouvelle
     ancien ancienne bon bonne mauvais mauvaise meilleur meilleure propre seul
     seule principal principale différent différente nombreux nombreuse important
     importante haut haute bas basse long longue fort forte faible gros grosse
     énorme célèbre véritable vrai vraie simple multiple vaste large jeune vieux
-    vieille beau belle futur future double unique immense mêmes`),
+    vieille beau belle futur future double unique immense mêmes`,
+    'terme mot',
+  ),
   normalizeKey: text => text,
   pluralize: word => rewriteSuffix(word, PLURAL_RULES)[0],
   guessGender: lemma => matchSuffix(lemma, GENDER_RULES) as Gender | null,
@@ -105,6 +107,12 @@ export const GRAMMAR: Grammar = {
   onsetSensitiveWords: "le la l' de d' du au que qu' ce cet sa lorsque lorsqu'",
   vowelOnset: /^[aeiouyhéèêâîœ]/i,
   termLinks: "de d' du des à",
+  pluralArticles: 'les des aux',
+  contractedArticles: 'au aux du',
+  complementLeads: `de d' du des`,
+  agentLeads: 'par',
+  derivationalSuffixes: '',
+  verbsBeforeSubject: null,
   nameParticles: "de d' du van von da di",
   descriptiveAdjectives: `actuel actuelle approprié commun considérable
     correspondant différent différente disponible donné donnée entier entière
@@ -115,6 +123,7 @@ export const GRAMMAR: Grammar = {
     initial initiale final finale général générale`,
   abbreviations:
     'apr art av cf chap dr éd env ex fig j m mgr mm mme p pp pr st vol',
+  finalAbbreviations: 'j m',
   hasParticipleLikePast: false,
   hasOrdinalStops: false,
 };

@@ -1,11 +1,17 @@
 import { CATEGORY_TABLE } from '../../categories/fr';
 import dictionary from '../../lexicon/data/fr.json';
+import { createRomanceAgreement } from '../createRomanceAgreement';
 import type { LanguageModule } from '../types';
 import { CUES } from './cues';
 import { GRAMMAR } from './grammar';
 
 export const LANGUAGE_MODULE: LanguageModule = {
   grammar: GRAMMAR,
+  agreement: createRomanceAgreement({
+    perfectAuxiliaries: 'a ont avait avaient',
+    passiveParticiple: 'été',
+    contractingPrepositions: 'de à',
+  }),
   cues: CUES,
   categories: CATEGORY_TABLE,
   dictionary,

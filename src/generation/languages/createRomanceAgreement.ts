@@ -1,0 +1,93 @@
+import {
+  findDeterminerIndex,
+  findLeadIndex,
+  findNextIndex,
+  getToken,
+  hasTag,
+} from '../text/tokens';
+import { toWordSet } from '../text/wordLists';
+import type { Mention, NounUsage } from '../types';
+import type { Agreement, WordList } from './types';
+
+/** How many tokens after the blank can still agree with it. */
+const AGREEMENT_DISTANCE = 4;
+
+interface RomanceWords {
+  /** Their participle does not agree with the subject. */
+  perfectAuxiliaries: WordList;
+  /** Makes the perfect passive, whose participle agrees again. */
+  passiveParticiple: string;
+  /** Prepositions that merge with some articles: "de" and "el" give "del". */
+  contractingPrepositions: WordList;
+}
+
+/** A count noun can be bare after "se llama", or where the answer is one. */
+function fitsDeterminer(
+  blank: Mention,
+  usage: NounUsage,
+  answerUsage: NounUsage,
+): boolean {
+  return (
+    blank.determiner !== 'none' ||
+    blank.definition === 'naming' ||
+    answerUsage.isCountable ||
+    !usage.isCountable ||
+    usage.determiners.has('none')
+  );
+}
+
+/** Creates the agreement rules of Spanish or French. */
+export function createRomanceAgreement(words: RomanceWords): Agreement {
+  const perfectAuxiliaries = toWordSet(words.perfectAuxiliaries);
+  const contractingPrepositions = toWordSet(words.contractingPrepositions);
+
+  function showsGenderAfter({
+    sentence: { tokens },
+    last,
+    phrase,
+    definition,
+  }: Mention): boolean {
+    const nextIndex = findNextIndex(tokens, last);
+    const following = tokens.slice(nextIndex, nextIndex + AGREEMENT_DISTANCE);
+    const isActivePerfect =
+      following.some(({ word }) => perfectAuxiliaries.has(word.lower)) &&
+      following.every(({ word }) => word.lower !== words.passiveParticiple);
+    const decisive = following.find(token =>
+      hasTag(
+        token,
+        'adjective',
+        'participle',
+        'noun',
+        'name',
+        'determiner',
+        'preposition',
+      ),
+    );
+    const hasAgreeingWord =
+      decisive !== undefined && hasTag(decisive, 'adjective', 'participle');
+    return (
+      definition !== 'label' &&
+      (last < phrase.last || (hasAgreeingWord && !isActivePerfect))
+    );
+  }
+
+  return {
+    showsGenderBefore: (
+      { sentence: { tokens }, phrase, first },
+      { genderByDeterminer },
+    ) =>
+      phrase.first < first ||
+      genderByDeterminer.has(
+        getToken(tokens, findDeterminerIndex(tokens, first)).word.lower,
+      ),
+    showsGenderAfter,
+    isArticleReplaceable: ({ sentence: { tokens }, first }) =>
+      getToken(tokens, first - 2).tag !== 'determiner' &&
+      !contractingPrepositions.has(
+        getToken(tokens, findLeadIndex(tokens, first)).word.lower,
+      ),
+    fitsArticle: () => true,
+    fitsCase: () => true,
+    fitsDeterminer,
+  };
+}

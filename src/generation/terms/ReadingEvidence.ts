@@ -1,0 +1,132 @@
+import type { LanguageContext } from '../languageContext';
+import { getToken } from '../text/tokens';
+import { isEmphasized } from './createMention';
+import { findDefinition } from './findDefinition';
+import type { NounPhrase, Reading } from './findPhrases';
+
+const MIN_TERM_COUNT = 2;
+/** A phrase with a preposition repeats by chance more often than one without. */
+const MIN_LINKED_TERM_COUNT = 3;
+const ACRONYM = /^[A-Z]{2,6}s?$/;
+
+/** Whether a reading starts or ends with an adjective such as "important". */
+function hasDescriptiveEdge(
+  { sentence }: NounPhrase,
+  reading: Reading,
+  { words, grammar }: LanguageContext,
+): boolean {
+  return [reading.first, reading.last].some(index => {
+    const { lemma } = sentence.tokens[index].word;
+    return (
+      index !== reading.headIndex &&
+      words.descriptiveAdjectives.has(grammar.normalizeKey(`${lemma} `).trim())
+    );
+  });
+}
+
+/** "type of cell", "size of the cell": a complement that makes no term. */
+function hasVagueLink(
+  phrase: NounPhrase,
+  reading: Reading,
+  { categories, words }: LanguageContext,
+): boolean {
+  const { tokens } = phrase.sentence;
+  const { lemma } = tokens[reading.headIndex].word;
+  return (
+    reading.last > phrase.last &&
+    (categories.genericNouns.has(lemma) ||
+      words.kindNouns.has(lemma) ||
+      tokens
+        .slice(reading.first, reading.last)
+        .some(({ tag }) => tag === 'determiner'))
+  );
+}
+
+/** Whether this sentence emphasises, defines or abbreviates the reading. */
+function isMarked(
+  phrase: NounPhrase,
+  reading: Reading,
+  context: LanguageContext,
+): boolean {
+  const { sentence } = phrase;
+  if (isEmphasized(sentence, reading)) {
+    return true;
+  }
+  if (reading.first > phrase.first || reading.last < phrase.last) {
+    return false;
+  }
+  const next = getToken(sentence.tokens, reading.last + 1);
+  const hasComplement = reading.last > phrase.last;
+  if (
+    !hasComplement &&
+    next.word.text === '(' &&
+    ACRONYM.test(getToken(sentence.tokens, reading.last + 2).word.text)
+  ) {
+    return true;
+  }
+  switch (findDefinition(sentence, reading, context)) {
+    case 'label':
+      return true;
+    case 'naming':
+    case 'complement':
+    case 'concept':
+      return hasComplement
+        ? next.tag === 'punctuation'
+        : !context.words.termLinks.has(next.word.lower);
+    case 'subject':
+      return (
+        !hasDescriptiveEdge(phrase, reading, context) &&
+        !hasVagueLink(phrase, reading, context)
+      );
+    case 'apposition':
+      return !hasDescriptiveEdge(phrase, reading, context) && !hasComplement;
+    default:
+      return false;
+  }
+}
+
+/** What the whole document shows about which words form one term. */
+export class ReadingEvidence {
+  private readonly counts = new Map<string, number>();
+  private readonly markedKeys = new Set<string>();
+
+  constructor(private readonly context: LanguageContext) {}
+
+  addPhrase(phrase: NounPhrase): void {
+    phrase.readings.slice(0, -1).forEach(reading => {
+      this.counts.set(reading.key, (this.counts.get(reading.key) ?? 0) + 1);
+      if (isMarked(phrase, reading, this.context)) {
+        this.markedKeys.add(reading.key);
+      }
+    });
+  }
+
+  /** The longest reading that is marked, listed or repeated; else the head. */
+  selectReading(phrase: NounPhrase): Reading {
+    const { readings } = phrase;
+    return (
+      readings
+        .slice(0, -1)
+        .find(reading => this.isEstablished(phrase, reading)) ??
+      readings[readings.length - 1]
+    );
+  }
+
+  private isEstablished(phrase: NounPhrase, reading: Reading): boolean {
+    const { context } = this;
+    const { key } = reading;
+    const minCount =
+      reading.last > phrase.last ? MIN_LINKED_TERM_COUNT : MIN_TERM_COUNT;
+    const isRepeated =
+      (this.counts.get(key) ?? 0) >= minCount &&
+      !hasVagueLink(phrase, reading, context) &&
+      !hasDescriptiveEdge(phrase, reading, context);
+    return (
+      isRepeated ||
+      this.markedKeys.has(key) ||
+      context.categories.nouns.has(key) ||
+      context.categories.names.has(key) ||
+      context.vocabulary.hasConcept(key)
+    );
+  }
+}
