@@ -20,5 +20,9 @@ Kräfte und Vorgänge
 
 Wenige Naturgesetze erklären fast alles, was am Himmel geschieht. Die gegenseitige Anziehung aller Massen nennt man Gravitation. Die Drehung eines Himmelskörpers um die eigene Achse nennt man Rotation. Die Verschmelzung leichter Atomkerne zu schwereren nennt man Kernfusion. Das Zurückwerfen von Licht an einer Oberfläche nennt man Reflexion. Das stetige Wachsen der Abstände im ganzen Universum nennt man Expansion.
 
+Die Erde und der Mond
+
+Die Erde ist der einzige Ort im All, an dem bisher Leben gefunden wurde. Sie dreht sich in knapp 24 Stunden einmal um sich selbst, und so entstehen Tag und Nacht. Weil ihre Achse geneigt ist, wechseln im Lauf eines Umlaufs die Jahreszeiten. Der Mond umkreist die Erde in einem mittleren Abstand von etwa 384.000 Kilometern. Seine Anziehung verursacht an den Küsten Ebbe und Flut.
+
 Für die gewaltigen Entfernungen benutzt die Astronomie eigene Einheiten. Das Licht der Sonne braucht etwa acht Minuten bis zur Erde. Bis zur nächsten Nachbarsonne ist es dagegen mehr als vier Jahre unterwegs.
 `;

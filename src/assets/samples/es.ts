@@ -14,9 +14,9 @@ El agua circula sin descanso entre los océanos, el aire y los continentes. El p
 
 Las rocas
 
-Las rocas se clasifican según la manera en que se originan. La roca de grano grueso que se forma cuando el magma se enfría despacio bajo tierra es el granito. La roca volcánica oscura que cubre la mayor parte del fondo oceánico es el basalto. La roca que se forma cuando la caliza sufre altas presiones y temperaturas es el mármol. La roca combustible que procede de restos de plantas enterrados durante millones de años es el carbón.
+Las rocas se clasifican según la manera en que se originan. La roca de grano grueso que se forma cuando el material fundido se enfría despacio bajo tierra es el granito. La roca volcánica oscura que cubre la mayor parte del fondo oceánico es el basalto. La roca que se forma cuando la caliza sufre altas presiones y temperaturas es el mármol. La roca combustible que procede de restos de plantas enterrados durante millones de años es el carbón.
 
 El relieve
 
-El agua, el hielo y el viento modelan poco a poco la superficie terrestre. El desgaste del terreno con arrastre de sus materiales se denomina erosión. El depósito de los materiales transportados en el fondo de mares y lagos se denomina sedimentación. Una gran masa de hielo que desciende lentamente por una montaña se llama glaciar. El terreno triangular que forman los sedimentos de un río en su desembocadura se llama delta. Un antiguo valle excavado por el hielo e inundado por el mar se llama fiordo. Una pared de roca casi vertical que se alza sobre la costa se llama acantilado. Un conjunto de islas próximas entre sí se llama archipiélago.
+El agua, el hielo y el viento modelan poco a poco la superficie terrestre. El desgaste del terreno con arrastre de sus materiales se denomina erosión. El depósito de los materiales transportados en el fondo de mares y lagos se denomina sedimentación. Una gran masa de hielo que desciende lentamente por una montaña se llama glaciar. El terreno triangular que forman los sedimentos de un río en su desembocadura se llama delta. Una colina de arena acumulada por el viento se llama duna. Una pared de roca casi vertical que se alza sobre la costa se llama acantilado. Un conjunto de islas próximas entre sí se llama archipiélago.
 `;

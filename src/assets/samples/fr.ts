@@ -16,6 +16,10 @@ Le squelette
 
 Le squelette d’un adulte compte environ 206 os, qui soutiennent le corps et protègent les organes. L’os de la cuisse, le plus long du corps humain, s’appelle le fémur. L’os plat qui relie les côtes à l’avant de la poitrine s’appelle le sternum. Le plus gros des deux os situés entre le genou et la cheville s’appelle le tibia. L’os de l’avant-bras situé du côté du pouce s’appelle le radius. La boîte osseuse qui protège l’encéphale s’appelle le crâne.
 
+La circulation
+
+Le sang parcourt tout le corps dans un réseau fermé de vaisseaux. Les vaisseaux qui partent du cœur et supportent une forte pression sont appelés artères. Les vaisseaux qui ramènent le sang vers le cœur sont appelés veines. Au repos, le cœur d’un adulte bat environ 70 fois par minute.
+
 Les cellules
 
 Le corps est formé de milliers de milliards de cellules spécialisées. Les cellules qui transmettent les messages nerveux sont appelées neurones. Les cellules du sang qui transportent le dioxygène sont appelées hématies. Les cellules du sang qui défendent l’organisme contre les microbes sont appelées leucocytes. Les cellules reproductrices de l’homme et de la femme sont appelées gamètes. Les cellules qui mettent les graisses en réserve sous la peau sont appelées adipocytes.

@@ -13,10 +13,10 @@ const SENTENCES_PER_EXPECTED_QUESTION = 7;
 
 /** What a chosen question costs each remaining candidate. */
 const PENALTIES = {
-  /** Divided by the question count, so that a longer quiz allows more. */
+  // These two are divided by the question count: a longer quiz allows more.
   sameKind: -1.5,
-  sameNameCategory: -0.5,
-  sameRegion: -0.6,
+  sameCategory: -0.9,
+  sameRegion: -0.08,
   sharedChoices: -0.03,
   /** One stem shows the other's answer among the same words. */
   leak: -1.2,
@@ -97,6 +97,7 @@ export async function selectQuiz(
       break;
     }
     const { kind, sentence, answer, distractors, term } = chosen.candidate;
+    const category = term?.categories[0];
     const choices = [answer, ...distractors];
     quiz.push(chosen.candidate);
     const minScore =
@@ -109,12 +110,11 @@ export async function selectQuiz(
       const distance = Math.abs(other.sentence.index - sentence.index);
       entry.score += sumFeatures(PENALTIES, {
         sameKind: Number(term === null && other.kind === kind) / questionCount,
-        sameNameCategory:
+        sameCategory:
           Number(
-            kind === 'name' &&
-              other.term?.categories[0] === term?.categories[0],
+            category !== undefined && other.term?.categories[0] === category,
           ) / questionCount,
-        sameRegion: Math.max(0, 1 - distance / regionLength) / 8,
+        sameRegion: Math.max(0, 1 - distance / regionLength),
         sharedChoices: [other.answer, ...other.distractors].filter(text =>
           choices.includes(text),
         ).length,

@@ -1,4 +1,9 @@
-import { getToken, isNominal } from '../../text/tokens';
+import {
+  getToken,
+  hasTag,
+  isNominal,
+  isPossessiveMark,
+} from '../../text/tokens';
 import type { Tag, Token, Word } from '../../types';
 
 const TAG_BY_CLASS: Record<string, Tag> = {
@@ -11,15 +16,27 @@ const TAG_BY_CLASS: Record<string, Tag> = {
   g: 'nonFiniteVerb',
 };
 
+function getLikeliestTag({ classes }: Word): Tag {
+  return TAG_BY_CLASS[classes[0]] ?? 'noun';
+}
+
+function isLikelyVerb({ classes }: Word): boolean {
+  return classes[0] === 'v' || classes[0] === 'i';
+}
+
 function canContinuePhrase({ word }: Token): boolean {
   return (
-    word.fixedTag === null && (/[na]/.test(word.classes) || word.isCapitalized)
+    word.fixedTag === null &&
+    (word.classes.includes('n') ||
+      word.classes.includes('a') ||
+      word.isCapitalized)
   );
 }
 
-function startsObject({ word, tag }: Token): boolean {
+function startsObject(token: Token): boolean {
+  const { word, tag } = token;
   return (
-    (tag === 'determiner' && word.lower !== "'s") ||
+    (tag === 'determiner' && !isPossessiveMark(token)) ||
     tag === 'number' ||
     word.role === 'anaphor' ||
     (word.fixedTag === null && (word.isCapitalized || word.classes[0] === 'a'))
@@ -33,33 +50,63 @@ function isClearVerb({ word, tag }: Token): boolean {
 }
 
 /** For a word that its left context puts inside a noun phrase. */
-function resolveInsidePhrase({ classes }: Word, next: Token): Tag {
+function resolveInsidePhrase(word: Word, next: Token): Tag {
+  const { classes } = word;
   const isModifier = canContinuePhrase(next);
-  if (classes[0] === 'r' && (isModifier || !classes.includes('n'))) {
+  const canBeNoun = classes.includes('n');
+  if (classes[0] === 'r' && (isModifier || !canBeNoun)) {
     return classes.includes('a') ? 'adjective' : 'adverb';
   }
-  if (!classes.includes('n')) {
+  if (!canBeNoun) {
     return isModifier || classes.includes('a')
       ? 'adjective'
-      : TAG_BY_CLASS[classes[0]];
+      : getLikeliestTag(word);
   }
-  const isNextVerbLike =
-    /^[vi]|^n[vi]/.test(next.word.classes) && next.word.inflection === 'plural';
-  return isModifier &&
-    /^[^n]*[ap]/.test(classes) &&
-    !(isNextVerbLike && classes[0] === 'n')
-    ? 'adjective'
-    : 'noun';
+  return isModifier && /^[^n]*[ap]/.test(classes) ? 'adjective' : 'noun';
+}
+
+/** Whether a word that can be a noun or a verb is the verb of its clause. */
+function isVerbAfterNoun(tokens: Token[], index: number): boolean {
+  const { word } = tokens[index];
+  const next = getToken(tokens, index + 1);
+  if (
+    isClearVerb(next) ||
+    (next.word.lower === 'of' && word.classes[0] === 'n')
+  ) {
+    return false;
+  }
+  const earlier = tokens.slice(0, index);
+  const needsVerb = !earlier.some(({ tag }) => tag === 'verb');
+  const followsPlural = tokens[index - 1].word.inflection === 'plural';
+  if (word.classes.includes('i')) {
+    // "Miners in Bolivia extract tin."
+    const hasPluralSubject =
+      needsVerb && earlier.some(token => token.word.inflection === 'plural');
+    return (
+      followsPlural ||
+      (hasPluralSubject &&
+        next.tag !== 'punctuation' &&
+        !tokens.slice(index).some(isClearVerb))
+    );
+  }
+  if (followsPlural || !word.classes.includes('v')) {
+    return false;
+  }
+  if (next.tag === 'punctuation') {
+    return (
+      next.word.text === '.' &&
+      needsVerb &&
+      !earlier.some(({ tag }) => tag === 'participle')
+    );
+  }
+  return startsObject(next) || needsVerb || isLikelyVerb(word);
 }
 
 /** Tells "the cell forms a wall" from "the life forms are". */
-function resolveAfterNoun(
-  word: Word,
-  previous: Word,
-  next: Token,
-  hasVerb: boolean,
-): Tag {
+function resolveAfterNoun(tokens: Token[], index: number): Tag {
+  const { word } = tokens[index];
   const { classes } = word;
+  const next = getToken(tokens, index + 1);
   if (classes.includes('g')) {
     const endsPhrase =
       isClearVerb(next) ||
@@ -68,59 +115,63 @@ function resolveAfterNoun(
     return classes.includes('n') && endsPhrase ? 'noun' : 'nonFiniteVerb';
   }
   if (!classes.includes('n') || classes[0] === 'p' || classes[0] === 'r') {
-    return TAG_BY_CLASS[classes[0]];
+    return getLikeliestTag(word);
   }
-  const agreesAsVerb = classes.includes(
-    previous.inflection === 'plural' ? 'i' : 'v',
-  );
-  if (
-    !agreesAsVerb ||
-    isClearVerb(next) ||
-    (next.word.lower === 'of' && classes[0] === 'n')
-  ) {
-    return classes[0] === 'a' &&
-      (next.tag === 'preposition' ||
-        (canContinuePhrase(next) && !isClearVerb(next)))
-      ? 'adjective'
-      : 'noun';
-  }
-  if (previous.inflection === 'plural' || startsObject(next)) {
+  if (isVerbAfterNoun(tokens, index)) {
     return 'verb';
   }
-  return next.tag !== 'punctuation' && (!hasVerb || classes[0] === 'v')
-    ? 'verb'
-    : 'noun';
+  const opensPhrase =
+    next.tag === 'preposition' ||
+    (canContinuePhrase(next) && !isClearVerb(next));
+  return classes[0] === 'a' && opensPhrase ? 'adjective' : 'noun';
 }
 
 function resolveGerund(word: Word, previous: Token, next: Token): Tag {
-  if (
-    previous.tag === 'verb' &&
-    previous.word.role !== null &&
-    word.classes[0] === 'g'
-  ) {
-    return 'nonFiniteVerb';
-  }
-  if (
+  const isProgressive = previous.tag === 'verb' && previous.word.role !== null;
+  const takesObject = canContinuePhrase(next) && previous.tag !== 'participle';
+  const isVerbal =
     startsObject(next) ||
-    (canContinuePhrase(next) &&
-      word.classes[0] === 'g' &&
-      previous.tag !== 'participle')
-  ) {
-    return 'nonFiniteVerb';
+    (word.classes[0] === 'g' && (isProgressive || takesObject));
+  return isVerbal || !word.classes.includes('n')
+    ? 'nonFiniteVerb'
+    : resolveInsidePhrase(word, next);
+}
+
+/** For a word that can be a verb and follows no part of a noun phrase. */
+function resolveAsVerb(word: Word, previous: Token, next: Token): Tag | null {
+  const isVerbal = isLikelyVerb(word) || startsObject(next);
+  if (isClearVerb(next) || (word.classes[0] === 'a' && !startsObject(next))) {
+    return null;
   }
-  return word.classes.includes('n')
-    ? resolveInsidePhrase(word, next)
-    : 'nonFiniteVerb';
+  if (
+    previous.word.role === 'auxiliary' &&
+    !/^(be|ha)/.test(previous.word.lower)
+  ) {
+    return 'verb';
+  }
+  if (hasTag(previous, 'pronoun', 'adverb')) {
+    return isVerbal || (next.word.lower !== 'of' && next.tag !== 'punctuation')
+      ? 'verb'
+      : null;
+  }
+  if (previous.word.lower === 'to') {
+    return word.classes.includes('i') && (isVerbal || canContinuePhrase(next))
+      ? 'nonFiniteVerb'
+      : null;
+  }
+  const followsBreak =
+    previous.tag === 'conjunction' || previous.word.text === ',';
+  return followsBreak && isVerbal && next.tag !== 'punctuation' ? 'verb' : null;
 }
 
 export function resolveTag(tokens: Token[], index: number): Tag {
   const { word } = tokens[index];
   const { classes } = word;
-  const previous = getToken(tokens, index - 1);
-  const next = getToken(tokens, index + 1);
   if (classes === 'n') {
     return 'noun';
   }
+  const previous = getToken(tokens, index - 1);
+  const next = getToken(tokens, index + 1);
   if (
     previous.tag === 'determiner' ||
     previous.tag === 'number' ||
@@ -129,10 +180,7 @@ export function resolveTag(tokens: Token[], index: number): Tag {
     return resolveInsidePhrase(word, next);
   }
   if (isNominal(previous)) {
-    const hasVerb = tokens.some(
-      (token, position) => position < index && token.tag === 'verb',
-    );
-    return resolveAfterNoun(word, previous.word, next, hasVerb);
+    return resolveAfterNoun(tokens, index);
   }
   if (classes.includes('g')) {
     return resolveGerund(word, previous, next);
@@ -144,36 +192,16 @@ export function resolveTag(tokens: Token[], index: number): Tag {
       (previous.tag === 'verb' && previous.word.role === null);
     return opensPhrase && canContinuePhrase(next) ? 'adjective' : 'participle';
   }
-  const isModal =
-    previous.word.role === 'auxiliary' && !/^(be|ha)/.test(previous.word.lower);
-  const expectsVerb =
-    isModal || previous.tag === 'pronoun' || previous.tag === 'adverb';
-  const isVerbLikely = /^[vi]/.test(classes) || startsObject(next);
-  if (
-    /[vi]/.test(classes) &&
-    !isClearVerb(next) &&
-    !(classes[0] === 'a' && !startsObject(next))
-  ) {
-    if (expectsVerb && (isModal || isVerbLikely || next.word.lower !== 'of')) {
-      return 'verb';
-    }
-    if (
-      previous.word.lower === 'to' &&
-      classes.includes('i') &&
-      (isVerbLikely || canContinuePhrase(next))
-    ) {
-      return 'nonFiniteVerb';
-    }
-    const followsBreak =
-      index > 0 &&
-      (previous.tag === 'conjunction' || previous.word.text === ',');
-    if (followsBreak && isVerbLikely && next.tag !== 'punctuation') {
-      return 'verb';
-    }
+  const verbTag =
+    classes.includes('v') || classes.includes('i')
+      ? resolveAsVerb(word, previous, next)
+      : null;
+  if (verbTag) {
+    return verbTag;
   }
-  return /[na]/.test(classes) && classes[0] !== 'r'
-    ? classes[0] === 'a' && previous.word.role === 'copula'
-      ? 'adjective'
-      : resolveInsidePhrase(word, next)
-    : TAG_BY_CLASS[classes[0]];
+  const isPredicate = classes[0] === 'a' && previous.word.role === 'copula';
+  const canBeNominal = classes[0] !== 'r' && canContinuePhrase(tokens[index]);
+  return canBeNominal && !isPredicate
+    ? resolveInsidePhrase(word, next)
+    : getLikeliestTag(word);
 }

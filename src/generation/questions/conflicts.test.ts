@@ -1,0 +1,90 @@
+import { analyzeText } from '../../../test/support/analyzeText';
+import { areOverlapping, listEchoedWords } from './conflicts';
+
+async function overlap(text: string, left: string, right: string) {
+  const { getTerm, context } = await analyzeText(text);
+  return areOverlapping(getTerm(left), getTerm(right), context);
+}
+
+describe('areOverlapping', () => {
+  it.each([
+    [
+      'a synonym in the text',
+      'They sell zorbite (glimstone).',
+      'zorbite',
+      'glimstone',
+    ],
+    [
+      'a synonym in the tables',
+      'They count erythrocytes. They count red blood cells.',
+      'erythrocytes',
+      'red blood cells',
+    ],
+    [
+      'the genus in the text',
+      'A zorb is a glim that rolls down hills.',
+      'zorb',
+      'glim',
+    ],
+    [
+      'the name of the category',
+      'They stain the lysosome. They stain an organelle.',
+      'lysosome',
+      'organelle',
+    ],
+    [
+      'a parent in WordNet',
+      'They fear the cobra. They fear a snake.',
+      'cobra',
+      'snake',
+    ],
+    [
+      'the head of a compound',
+      'They find an anion. They find an ion.',
+      'anion',
+      'ion',
+    ],
+    [
+      'an acronym',
+      'They join the World Health Organization. They fund the WHO.',
+      'World Health Organization',
+      'WHO',
+    ],
+    [
+      'another spelling of a person',
+      'They cite Erin Brockovich. They cite Erin Brokovich.',
+      'Erin Brockovich',
+      'Erin Brokovich',
+    ],
+    [
+      'a reordered name',
+      'They sue the Department of Justice. They sue the Justice Department.',
+      'Department of Justice',
+      'Justice Department',
+    ],
+  ])('is true for %s', async (_, text, left, right) => {
+    expect(await overlap(text, left, right)).toBe(true);
+  });
+
+  it('is false for siblings', async () => {
+    expect(
+      await overlap(
+        'They stain the lysosome. They stain a ribosome.',
+        'lysosome',
+        'ribosome',
+      ),
+    ).toBe(false);
+  });
+});
+
+describe('listEchoedWords', () => {
+  it('finds a word of the answer that the stem repeats in another form', async () => {
+    const { getMention, context } = await analyzeText(
+      'Water that condenses on glass shows condensation.',
+    );
+    const mention = getMention('condensation');
+    expect(
+      listEchoedWords(mention.term, mention.sentence, mention, context),
+    ).toEqual(['condensation']);
+  });
+});

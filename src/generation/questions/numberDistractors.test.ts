@@ -1,0 +1,84 @@
+import { analyzeText } from '../../../test/support/analyzeText';
+import type { Language } from '../../domain/entities';
+import { findNumbers } from './findNumbers';
+import { selectNumberDistractors } from './numberDistractors';
+
+async function readNumbers(text: string, language?: Language) {
+  const { sentences, context } = await analyzeText(text, language);
+  return sentences.flatMap(sentence => findNumbers(sentence, context));
+}
+
+/** The distractors of the first number, in ascending order. */
+async function listDistractors(text: string, language?: Language) {
+  const numbers = await readNumbers(text, language);
+  return selectNumberDistractors(numbers[0], numbers)!.sort();
+}
+
+describe('findNumbers', () => {
+  it.each([
+    ['en', 'The war ended in 1918.', 'year', ''],
+    ['en', 'Rome won in 202 BC.', 'year', 'BCE'],
+    ['en', 'The army of 1500 soldiers fled.', 'quantity', 'soldier'],
+    ['es', 'El agua cubre el 71 por ciento.', 'quantity', '%'],
+    ['fr', 'Le mur mesure 6 000 km.', 'quantity', 'km'],
+    ['de', 'Planck fand 1900 das Gesetz.', 'year', ''],
+  ] as const)(
+    'in %s, reads the number of "%s" as a %s',
+    async (language, text, kind, unit) => {
+      expect(await readNumbers(text, language)).toMatchObject([{ kind, unit }]);
+    },
+  );
+});
+
+describe('selectNumberDistractors', () => {
+  it('uses the years of the document', async () => {
+    expect(
+      await listDistractors(
+        'It began in 1914. It grew in 1916. It ended in 1918. Peace came in 1919.',
+      ),
+    ).toEqual(['1916', '1918', '1919']);
+  });
+
+  it('skips a year of another age', async () => {
+    expect(
+      await listDistractors('It began in 1914. A king won in 1066.'),
+    ).not.toContain('1066');
+  });
+
+  it('keeps the choices on the same side of another year in the stem', async () => {
+    expect(
+      await listDistractors('It began in 1914 and ended in 1915.'),
+    ).toEqual(['1911', '1912', '1913']);
+  });
+
+  it('varies a percentage by about a tenth, below 100', async () => {
+    expect(
+      await listDistractors('Nitrogen and oxygen are 99% of the air.'),
+    ).toEqual(['69', '79', '89']);
+  });
+
+  it('writes variations with the separator of the answer', async () => {
+    const distractors = await listDistractors(
+      'Das Seil misst 4,5 Meter.',
+      'de',
+    );
+    expect(distractors.join(' ')).toMatch(/^\d,\d \d,\d \d,\d$/);
+  });
+
+  it('puts the answer at each rank about equally often', async () => {
+    const text = Array.from(
+      { length: 400 },
+      (_, index) => `Ship number ${index} sank in 1805.`,
+    );
+    const numbers = await readNumbers(text.join(' '));
+    const ranks = numbers.map(
+      number =>
+        selectNumberDistractors(number, [])!.filter(year => year < '1805')
+          .length,
+    );
+    const counts = [0, 1, 2, 3].map(
+      rank => ranks.filter(item => item === rank).length,
+    );
+    expect(Math.min(...counts)).toBeGreaterThan(70);
+  });
+});

@@ -1,0 +1,77 @@
+import { analyzeText } from '../../../test/support/analyzeText';
+import { scoreBlank } from './scoreBlank';
+
+async function score(text: string, answer: string) {
+  const { getMention, mentionsBySentence, context } = await analyzeText(text);
+  return scoreBlank(getMention(answer), mentionsBySentence[0], 100, context);
+}
+
+describe('scoreBlank', () => {
+  it('prefers a term where the sentence defines it', async () => {
+    expect(
+      await score(
+        'The wearing away of rock by rivers is called erosion.',
+        'erosion',
+      ),
+    ).toBeGreaterThan(
+      await score(
+        'The wearing away of rock by rivers causes erosion.',
+        'erosion',
+      ),
+    );
+  });
+
+  it.each([
+    [
+      'an item of a list',
+      'Miners in the mountains of Bolivia extract tin, zinc and lead.',
+    ],
+    [
+      'an example',
+      'Miners in the mountains of Bolivia extract ores such as tin.',
+    ],
+    [
+      'a word in brackets',
+      'Miners in the mountains of Bolivia extract ore (mostly tin).',
+    ],
+    [
+      'the first part of a compound',
+      'Miners in the mountains of Bolivia extract tin- or zinc-rich ore.',
+    ],
+  ])('marks down %s', async (_, text) => {
+    const plainScore = await score(
+      'Miners in the mountains of Bolivia extract tin.',
+      'tin',
+    );
+    expect(await score(text, 'tin')).toBeLessThan(plainScore);
+  });
+
+  it('prefers a person in a sentence that reports a deed', async () => {
+    expect(
+      await score(
+        'Marie Curie discovered the element radium in Paris.',
+        'Marie Curie',
+      ),
+    ).toBeGreaterThan(
+      await score(
+        'Marie Curie liked the element radium in Paris.',
+        'Marie Curie',
+      ),
+    );
+  });
+
+  it('marks down the topic of the whole text', async () => {
+    const sentence = 'Tin is a soft metal that resists corrosion well.';
+    const { getMention, mentionsBySentence, context } = await analyzeText(
+      Array(8).fill(sentence),
+    );
+    const scoreAmong = (sentenceCount: number) =>
+      scoreBlank(
+        getMention('tin'),
+        mentionsBySentence[0],
+        sentenceCount,
+        context,
+      );
+    expect(scoreAmong(8)).toBeLessThan(scoreAmong(800));
+  });
+});

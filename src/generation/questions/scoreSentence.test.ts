@@ -1,0 +1,87 @@
+import { analyzeText } from '../../../test/support/analyzeText';
+import type { Language } from '../../domain/entities';
+import { scoreSentence } from './scoreSentence';
+
+async function score(text: string, language?: Language) {
+  const { sentences, mentionsBySentence, context } = await analyzeText(
+    text,
+    language,
+  );
+  return scoreSentence(sentences[0], mentionsBySentence[0], context);
+}
+
+describe('scoreSentence', () => {
+  it.each([
+    ['has 7 words', 'Green plants make sugar from bright light.'],
+    ['has 41 words', `Plants make ${'very '.repeat(37)}sweet sugar.`],
+    [
+      'opens with a pronoun',
+      'They make sugar from light, water and carbon dioxide.',
+    ],
+    ['is a question', 'Do green plants make sugar from light and water?'],
+    ['is a task', 'Describe the way in which plants make their sugar.'],
+    ['points to a figure', 'Plants make sugar in the way that Figure 3 shows.'],
+    ['has a formula', 'Plants store the energy E = mc in sweet sugar.'],
+    [
+      'has a broken word',
+      'Plants make sugar by photo- synthesis in their green leaves.',
+    ],
+    ['has no verb', 'A green leaf of a tall plant in the bright sun.'],
+    [
+      'has an unclosed bracket',
+      'Plants make sugar (from light and water in their leaves.',
+    ],
+  ])('rejects a sentence that %s', async (_, text) => {
+    expect(await score(text)).toBeNull();
+  });
+
+  it('accepts a glossary entry without a verb or a capital', async () => {
+    expect(
+      await score('reflex: an automatic response of the body to a stimulus.'),
+    ).not.toBeNull();
+  });
+
+  it.each([
+    [
+      'a demonstrative',
+      'Green plants use this energy to make sugar from water.',
+    ],
+    [
+      'a back reference',
+      'Green plants use the latter to make sugar from water.',
+    ],
+    ['a hedge', 'Green plants perhaps use light to make sugar from water.'],
+    ['the author', 'Green plants use light to make our sugar from water.'],
+    [
+      'an unresolved pronoun',
+      'In the summer they use light to make sugar from water.',
+    ],
+    [
+      'a generic subject',
+      'The event uses light to make sugar from fresh water.',
+    ],
+    [
+      'an attribution',
+      'According to botanists, plants use light to make sugar from water.',
+    ],
+    [
+      'a date without its year',
+      'Green plants used light to make sugar on 3 June.',
+    ],
+  ])('marks a sentence down for %s', async (_, text) => {
+    const plainScore = await score(
+      'Green plants use light to make sugar from fresh water.',
+    );
+    expect(await score(text)).toBeLessThan(plainScore!);
+  });
+
+  it('marks a Spanish sentence down for leaving out its subject', async () => {
+    const withSubject = await score(
+      'En 1605 Cervantes publicó en Madrid una novela muy larga.',
+      'es',
+    );
+    expect(
+      await score('En 1605 publicó en Madrid una novela muy larga.', 'es'),
+    ).toBeLessThan(withSubject!);
+  });
+});

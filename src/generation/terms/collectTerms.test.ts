@@ -1,0 +1,57 @@
+import { analyzeText } from '../../../test/support/analyzeText';
+
+describe('finding whole terms', () => {
+  it('keeps a collocation of the dictionary together', async () => {
+    const { mentionTexts } = await analyzeText(
+      'Proteins cross the endoplasmic reticulum.',
+    );
+    expect(mentionTexts).toEqual(['proteins', 'endoplasmic reticulum']);
+  });
+
+  it('keeps a repeated phrase together', async () => {
+    const { mentionTexts } = await analyzeText(
+      'The flashbulb memory fades. A flashbulb memory is vivid.',
+    );
+    expect(mentionTexts).toEqual(['flashbulb memory', 'flashbulb memory']);
+  });
+
+  it('keeps an emphasised phrase together', async () => {
+    const { mentionTexts } = await analyzeText([
+      {
+        text: 'Athletes use elaborative imagery.',
+        emphasis: [{ start: 13, end: 32 }],
+      },
+    ]);
+    expect(mentionTexts).toContain('elaborative imagery');
+  });
+
+  it('leaves a descriptive adjective out, even when it repeats', async () => {
+    const { mentionTexts } = await analyzeText(
+      'An important enzyme acts. The important enzyme stops.',
+    );
+    expect(mentionTexts).toEqual(['enzyme', 'enzyme']);
+  });
+
+  it('includes the complement of a named Spanish term', async () => {
+    const { mentionTexts } = await analyzeText(
+      'Ese valor se llama calor de fusión.',
+      'es',
+    );
+    expect(mentionTexts).toContain('calor de fusión');
+  });
+
+  it('treats the singular and the plural as one term', async () => {
+    const { getTerm } = await analyzeText(
+      'A ribosome is small. Cells have ribosomes.',
+    );
+    expect(getTerm('ribosomes')).toBe(getTerm('ribosome'));
+  });
+
+  it('treats the German case forms as one term', async () => {
+    const { getTerm } = await analyzeText(
+      'Die direkte Demokratie ist alt. In der direkten Demokratie entscheidet das Volk.',
+      'de',
+    );
+    expect(getTerm('direkten Demokratie')).toBe(getTerm('direkte Demokratie'));
+  });
+});

@@ -1,0 +1,77 @@
+import { analyzeText } from '../../../test/support/analyzeText';
+
+describe('recognising definitions', () => {
+  it.each([
+    [
+      'en',
+      'label',
+      'osmosis',
+      'Osmosis: the movement of water across a membrane',
+    ],
+    ['en', 'naming', 'osmosis', 'The movement of water is called osmosis.'],
+    [
+      'en',
+      'subject',
+      'osmosis',
+      'Osmosis is the movement of water across a membrane.',
+    ],
+    [
+      'en',
+      'subject',
+      'density',
+      'The density of a substance is the ratio of mass to volume.',
+    ],
+    [
+      'en',
+      'complement',
+      'liver',
+      'The organ that makes the bile is the liver.',
+    ],
+    [
+      'en',
+      'apposition',
+      'rickets',
+      'Children can develop rickets, a softening of the growing bones.',
+    ],
+    [
+      'en',
+      'topic',
+      'osmosis',
+      'In osmosis, water moves across a thin membrane.',
+    ],
+    ['en', 'concept', 'entropy', 'Clausius introduced the concept of entropy.'],
+    ['es', 'naming', 'ósmosis', 'El paso del agua se denomina ósmosis.'],
+    ['fr', 'naming', 'osmose', 'On appelle osmose le passage de l’eau.'],
+    [
+      'de',
+      'naming',
+      'Osmose',
+      'Den Durchtritt von Wasser bezeichnet man als Osmose.',
+    ],
+    [
+      'de',
+      'naming',
+      'Osmose',
+      'Als Osmose wird der Durchtritt von Wasser bezeichnet.',
+    ],
+    [
+      'de',
+      'naming',
+      'Osmose',
+      'Der Durchtritt von Wasser wird Osmose genannt.',
+    ],
+  ] as const)(
+    'in %s, finds the %s pattern for "%s" in: %s',
+    async (language, pattern, term, text) => {
+      const { getMention } = await analyzeText(text, language);
+      expect(getMention(term).definition).toBe(pattern);
+    },
+  );
+
+  it('does not take a remark about a term for its definition', async () => {
+    const { getMention } = await analyzeText(
+      'Osmosis is important in the roots of all plants.',
+    );
+    expect(getMention('osmosis').definition).toBeNull();
+  });
+});

@@ -1,0 +1,26 @@
+import { analyzeText } from '../../../test/support/analyzeText';
+
+describe('the importance of a term', () => {
+  it('is higher when the text defines it', async () => {
+    const { getTerm } = await analyzeText(
+      'The wearing away of rock is called erosion. Rivers cause sedimentation.',
+    );
+    expect(getTerm('erosion').importance).toBeGreaterThan(
+      getTerm('sedimentation').importance,
+    );
+  });
+
+  it('is lower for a generic noun than for a technical one', async () => {
+    const { getTerm } = await analyzeText(
+      'The factor changes. The enzyme changes.',
+    );
+    expect(getTerm('factor').importance).toBeLessThan(
+      getTerm('enzyme').importance,
+    );
+  });
+
+  it('is negative for the name of a month', async () => {
+    const { getTerm } = await analyzeText('La lluvia llega en abril.', 'es');
+    expect(getTerm('abril').importance).toBeLessThan(0);
+  });
+});

@@ -1,0 +1,53 @@
+import { analyzeText } from '../../../test/support/analyzeText';
+
+async function clean(text: string, language?: 'de') {
+  return (await analyzeText(text, language)).texts[0];
+}
+
+describe('cleaning a sentence', () => {
+  it('removes a figure reference', async () => {
+    expect(await clean('Cells have walls (Figure 3.5).')).toBe(
+      'Cells have walls.',
+    );
+  });
+
+  it('removes an author-year citation', async () => {
+    expect(await clean('Sleep aids recall (Smith & Lee, 2004).')).toBe(
+      'Sleep aids recall.',
+    );
+  });
+
+  it('removes a numbered citation', async () => {
+    expect(await clean('Sleep aids recall [3, 7].')).toBe('Sleep aids recall.');
+  });
+
+  it('removes an etymology', async () => {
+    expect(await clean('An atom (from Greek atomos) is small.')).toBe(
+      'An atom is small.',
+    );
+  });
+
+  it('keeps a date in brackets', async () => {
+    expect(await clean('The prison fell (Paris, 14 July 1789).')).toBe(
+      'The prison fell (Paris, 14 July 1789).',
+    );
+  });
+
+  it('removes an opening connective and restores the capital', async () => {
+    expect(await clean('However, bacteria lack a nucleus.')).toBe(
+      'Bacteria lack a nucleus.',
+    );
+  });
+
+  it('removes the number of a definition', async () => {
+    expect(
+      await clean('Definition 2.1 Eine Säure gibt Protonen ab.', 'de'),
+    ).toBe('Eine Säure gibt Protonen ab.');
+  });
+
+  it('removes the marks around a block quotation', async () => {
+    expect(await clean('“All people are born free.”')).toBe(
+      'All people are born free.',
+    );
+  });
+});

@@ -1,0 +1,25 @@
+import { analyzeText } from '../../../test/support/analyzeText';
+
+describe('removing connectives', () => {
+  it('removes one that is set off by commas', async () => {
+    const { texts } = await analyzeText('Bacteria, however, lack a nucleus.');
+    expect(texts).toEqual(['Bacteria lack a nucleus.']);
+  });
+
+  it('removes one after the verb', async () => {
+    const { texts } = await analyzeText('Gold ist jedoch sehr weich.', 'de');
+    expect(texts).toEqual(['Gold ist sehr weich.']);
+  });
+
+  it.each([
+    ['en', 'Plants need not only light but also water.'],
+    ['en', 'Table salt is also called halite.'],
+    ['fr', 'Le fer est aussi dur que le nickel.'],
+    ['de', 'Gold ist weich, daher wird es legiert.'],
+  ] as const)(
+    'in %s, keeps one that the sentence needs: %s',
+    async (language, text) => {
+      expect((await analyzeText(text, language)).texts).toEqual([text]);
+    },
+  );
+});

@@ -1,0 +1,37 @@
+import { analyzeText } from '../../../test/support/analyzeText';
+
+describe('tagging', () => {
+  it.each([
+    ['en', 'The cell forms a wall.', 'forms', 'verb'],
+    ['en', 'The life forms are small.', 'forms', 'noun'],
+    ['en', 'The conditioned stimulus is a bell.', 'conditioned', 'adjective'],
+    ['en', 'Darwin sailed south.', 'Darwin', 'name'],
+    ['en', 'Water boils quickly.', 'Water', 'noun'],
+    ['es', 'La membrana forma una barrera.', 'forma', 'verb'],
+    ['es', 'La forma de la célula cambia.', 'forma', 'noun'],
+    [
+      'es',
+      'Las fuerzas intermoleculares son débiles.',
+      'intermoleculares',
+      'adjective',
+    ],
+    ['fr', 'La membrane forme une barrière.', 'forme', 'verb'],
+    ['fr', 'Une grande cellule se divise.', 'cellule', 'noun'],
+    ['fr', 'La théorie vient de Edwin A. Locke.', 'A', 'name'],
+    ['de', 'Pflanzen bilden Zucker.', 'bilden', 'verb'],
+    [
+      'de',
+      'Eis schmilzt bei einer ganz bestimmten Temperatur.',
+      'bestimmten',
+      'adjective',
+    ],
+  ] as const)(
+    'in %s, reads "%s" with "%s" as %s',
+    async (language, text, spelling, tag) => {
+      const { sentences } = await analyzeText(text, language);
+      expect(
+        sentences[0].tokens.find(token => token.word.text === spelling)?.tag,
+      ).toBe(tag);
+    },
+  );
+});
