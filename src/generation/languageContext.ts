@@ -18,6 +18,7 @@ const PHRASE_LISTS = [
   'synonymLinks',
   'exampleLinks',
   'removableOpeners',
+  'removableLeads',
   'dependentOpeners',
   'backReferences',
   'weakBackReferences',

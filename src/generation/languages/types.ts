@@ -89,6 +89,8 @@ export interface Cues {
   kindNouns: WordList;
   /** Openers that can be cut without changing the fact: "however". */
   removableOpeners: PhraseList;
+  /** The same, for openers without a comma: "but", "this means that". */
+  removableLeads: PhraseList;
   /** The same, for adverbs inside a sentence. */
   connectives: WordList;
   /** Openers that continue an earlier sentence. */

@@ -6,6 +6,7 @@ import type { Candidate, Mention, Sentence, Term } from '../types';
 import { buildNumberQuestion } from './buildNumberQuestion';
 import { buildTermQuestion, findSiblings } from './buildTermQuestion';
 import { buildTitleQuestions } from './buildTitleQuestions';
+import { favourKeyTerms } from './favourKeyTerms';
 import { findNumbers, type NumberMention } from './findNumbers';
 import { scoreBlank } from './scoreBlank';
 import { scoreSentence } from './scoreSentence';
@@ -144,9 +145,10 @@ export async function buildCandidates(
     term => termQuestions.push(...buildTermQuestions(term, source)),
     onProgress,
   );
-  return [
+  const candidates = [
     ...termQuestions,
     ...(await buildNumberQuestions(source, slicer)),
     ...(await buildTitleQuestions(sentences, getSentenceScore, slicer)),
   ];
+  return favourKeyTerms(candidates, termIndex.terms);
 }

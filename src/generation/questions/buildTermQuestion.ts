@@ -1,5 +1,5 @@
 import { MAX_CHOICE_LENGTH } from '../../domain/limits';
-import { findBest, sortByScore, sumFeatures } from '../collections';
+import { sortByScore, sumFeatures } from '../collections';
 import type { LanguageContext } from '../languageContext';
 import { getTokenEnd } from '../text/tokens';
 import type { Candidate, Mention, Term } from '../types';
@@ -25,7 +25,6 @@ const WEIGHTS = {
   /** The stem repeats a word that only the answer has. */
   echo: -0.4,
   unrelatedDistractors: -0.2,
-  articleInBlank: -0.08,
   longestAnswer: -0.06,
 };
 
@@ -44,6 +43,8 @@ const MAX_USEFUL_SIMILARITY = 1.2;
 const MIN_RELATED_SIMILARITY = 0.55;
 const MIN_SIMILARITY = 0;
 const MAX_SIBLING_COUNT = 18;
+/** The term alone is the better answer, also on a flashcard. */
+const MIN_ARTICLED_ADVANTAGE = 0.45;
 const MAX_FITTING_COUNT = 7;
 /** An acronym or a gloss after the blank would give the answer away. */
 const GLOSS = /^ \((?!\d)[^()]*\)/;
@@ -190,11 +191,25 @@ function fillSlot(
         ({ similarity }) => similarity < MIN_RELATED_SIMILARITY,
       ).length,
       echo: hasEcho(slot, distractors, context),
-      articleInBlank: slot.articles !== null,
       longestAnswer: distractors.every(
         ({ text }) => text.length < answer.length,
       ),
     }),
+  };
+}
+
+/** An article that all four choices share belongs in the stem. */
+function moveSharedArticle(candidate: Candidate): Candidate {
+  const { before, answer, distractors } = candidate;
+  const [article] = /^[^ '’]*[ '’]/.exec(answer) ?? [''];
+  if (!distractors.every(text => text.startsWith(article))) {
+    return candidate;
+  }
+  return {
+    ...candidate,
+    before: before + article,
+    answer: answer.slice(article.length),
+    distractors: distractors.map(text => text.slice(article.length)),
   };
 }
 
@@ -204,9 +219,12 @@ export function buildTermQuestion(
   stemScore: number,
   siblings: Sibling[],
   context: LanguageContext,
-): Candidate | undefined {
-  const candidates = createSlots(mention, context).flatMap(
-    slot => fillSlot(slot, stemScore, siblings, context) ?? [],
+): Candidate | null {
+  const [plain, articled] = createSlots(mention, context).map(slot =>
+    fillSlot(slot, stemScore, siblings, context),
   );
-  return findBest(candidates, candidate => candidate.score);
+  const isArticledBetter =
+    articled &&
+    (!plain || articled.score > plain.score + MIN_ARTICLED_ADVANTAGE);
+  return isArticledBetter ? moveSharedArticle(articled) : plain;
 }

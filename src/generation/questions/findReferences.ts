@@ -32,14 +32,19 @@ export interface References {
   impliedSubject: boolean;
 }
 
-/** "such as" and "those who" point to nothing earlier. */
+/** "such as", "those who" and "When…, this is called" point to nothing earlier. */
 function isSelfContained(tokens: Token[], index: number): boolean {
   const next = getToken(tokens, index + 1);
+  const sumsUpCondition =
+    tokens[0].word.role === 'subordinator' &&
+    getToken(tokens, index - 1).word.text === ',' &&
+    next.word.role === 'copula';
   return (
-    tokens[index].word.role === 'demonstrative' &&
-    (next.tag === 'preposition' ||
-      next.word.role === 'relative' ||
-      next.word.role === 'speaker')
+    sumsUpCondition ||
+    (tokens[index].word.role === 'demonstrative' &&
+      (next.tag === 'preposition' ||
+        next.word.role === 'relative' ||
+        next.word.role === 'speaker'))
   );
 }
 

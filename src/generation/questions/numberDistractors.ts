@@ -96,7 +96,7 @@ function isPlausible(answer: NumberMention, other: Choice): boolean {
   return (
     ratio >= MIN_QUANTITY_RATIO &&
     ratio <= MAX_QUANTITY_RATIO &&
-    Number.isInteger(other.value) === Number.isInteger(answer.value) &&
+    getPrecision(other) < 1 === getPrecision(answer) < 1 &&
     other.value !== 1
   );
 }

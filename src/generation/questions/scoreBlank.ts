@@ -31,7 +31,7 @@ const CONTENT_WEIGHTS = {
   undefinedConcept: -0.38,
   /** The sentence teaches another term, which the stem would show. */
   partOfOtherDefinition: -0.12,
-  emphasis: 0.2,
+  emphasis: 0.35,
   firstMention: 0.18,
   earlyInDocument: 0.25,
   clues: 0.35,

@@ -66,6 +66,8 @@ export function scoreSentence(
     return null;
   }
   const hasSpeaker = tokens.some(({ word }) => word.role === 'speaker');
+  // "is often called" and "If…, it is called" are no hedges.
+  const givesName = mentions.some(({ definition }) => definition === 'naming');
   const hasMonth = tokens.some(
     ({ word }) => word.role === null && words.months.has(word.lower),
   );
@@ -82,7 +84,7 @@ export function scoreSentence(
     speaker: hasSpeaker,
     speakerInDefinition:
       hasSpeaker && mentions.some(({ definition }) => definition),
-    hedge: phrases.hedges.countIn(tokens),
+    hedge: givesName ? 0 : phrases.hedges.countIn(tokens),
     attribution: phrases.attributions.countIn(tokens) > 0,
     negation: tokens.some(({ word }) => words.negations.has(word.lower)),
     quotation: quotedLength > MAX_QUOTED_TERM_LENGTH,

@@ -12,6 +12,8 @@ const WEIGHTS = {
   sameModifier: 0.12,
   sameGenus: 0.45,
   sameEnding: 0.28,
+  /** A person who only appears in a list about something else. */
+  passingName: -0.2,
   /** "English law" and "labour law" divide their head in different ways. */
   differentModifierKind: -0.45,
   unknownPerson: -0.18,
@@ -22,7 +24,7 @@ const WEIGHTS = {
   differentSex: -0.12,
   wordNet: 0.28,
   bothDefined: 0.05,
-  definedTogether: 0.18,
+  definedTogether: 0.28,
   loosePhrase: -0.2,
   parentTerm: -0.05,
   nearby: 0.1,
@@ -215,6 +217,11 @@ export function scoreSimilarity(
     differentModifierKind:
       isSameHead &&
       hasNationality(answer, context) !== hasNationality(other, context),
+    passingName:
+      other.person !== null &&
+      other.mentions.length === 1 &&
+      other.mentions[0].isListed &&
+      !answer.coordinatedTerms.has(other),
     sameEnding:
       !isSameHead &&
       !answer.isName &&

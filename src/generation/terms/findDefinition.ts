@@ -18,12 +18,15 @@ function isArticle({ word }: Token): boolean {
   return word.role === 'definiteArticle' || word.role === 'indefiniteArticle';
 }
 
-/** A hyphen counts only with a space before it. */
+/** A hyphen needs a space before it, and a colon one after it. */
 function isLabelSeparator(tokens: Token[], index: number): boolean {
   const { word, start } = getToken(tokens, index);
   return (
     LABEL_SEPARATORS.includes(word.text) &&
-    (word.text !== '-' || getTokenEnd(tokens[index - 1]) < start)
+    (word.text === '-'
+      ? getTokenEnd(tokens[index - 1]) < start
+      : getTokenEnd(tokens[index]) < getToken(tokens, index + 1).start ||
+        word.text !== ':')
   );
 }
 
@@ -125,7 +128,8 @@ function startsDefinition(
   const { classes, inflection } = complement.word;
   const isClearNoun =
     inflection === 'plural' ||
-    (!/^[ap]/.test(classes) &&
+    (classes[0] !== 'a' &&
+      !classes.includes('p') &&
       (second.tag !== 'preposition' || !grammar.capitalizesNouns));
   const isBareNoun = complement.tag === 'noun' && isClearNoun;
   const hasNounComplement =
@@ -172,34 +176,60 @@ function isTopic(
   );
 }
 
-/** ", a softening of…", ", which is the…", ", that is, …" */
+/** ", a softening of…", ", or the idea that…", ", which is the…", ", whereby…" */
 function isApposition(
   tokens: Token[],
   leadIndex: number,
   nextIndex: number,
-  { phrases }: LanguageContext,
+  context: LanguageContext,
 ): boolean {
-  const mark = getToken(tokens, nextIndex);
+  const { phrases, words } = context;
+  const mark = getToken(tokens, nextIndex).word.text;
   const first = getToken(tokens, nextIndex + 1);
-  const second = getToken(tokens, nextIndex + 2);
-  if (mark.word.text === ':') {
+  if (mark === ':' || mark === '—') {
     return isArticle(first);
   }
-  if (mark.word.text !== ',' || getToken(tokens, leadIndex).word.text === ',') {
+  if (mark !== ',' || getToken(tokens, leadIndex).word.text === ',') {
     return false;
   }
+  if (phrases.paraphraseLinks.measureFrom(tokens, nextIndex + 1) > 0) {
+    return true;
+  }
+  if (first.word.role === 'relative') {
+    return startsDefinition(tokens, nextIndex + 2, context);
+  }
+  // Before the verb, the comma more often ends an opening phrase.
   const followsVerb = tokens
     .slice(0, leadIndex + 1)
-    .some(({ tag }) => tag === 'verb' || tag === 'participle');
+    .some(token => hasTag(token, 'verb', 'participle'));
+  if (!followsVerb && leadIndex >= 0) {
+    return false;
+  }
+  const articleIndex =
+    nextIndex + 1 + phrases.synonymLinks.measureFrom(tokens, nextIndex + 1);
+  const isDescribed = tokens
+    .slice(articleIndex, articleIndex + MIN_DESCRIPTION_TOKEN_COUNT)
+    .some(
+      ({ word }) => word.role === 'relative' || words.termLinks.has(word.lower),
+    );
+  const { role } = getToken(tokens, articleIndex).word;
   return (
-    phrases.paraphraseLinks.measureFrom(tokens, nextIndex + 1) > 0 ||
-    (first.word.role === 'indefiniteArticle' &&
-      (followsVerb || leadIndex < 0)) ||
-    (first.word.role === 'relative' &&
-      ((second.word.role === 'copula' &&
-        isArticle(getToken(tokens, nextIndex + 3))) ||
-        phrases.definingVerbs.measureFrom(tokens, nextIndex + 2) > 0))
+    role === 'indefiniteArticle' ||
+    (role === 'definiteArticle' &&
+      isDescribed &&
+      tokens[nextIndex - 1].tag !== 'name' &&
+      !hasListAfter(tokens, articleIndex))
   );
+}
+
+function hasListAfter(tokens: Token[], start: number): boolean {
+  return tokens
+    .slice(start)
+    .some(
+      ({ word }, offset) =>
+        word.role === 'coordinator' &&
+        getToken(tokens, start + offset + 1).word.role === 'definiteArticle',
+    );
 }
 
 /** Recognises the patterns with which a sentence defines the phrase `range`. */

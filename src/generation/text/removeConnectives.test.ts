@@ -6,6 +6,11 @@ describe('removing connectives', () => {
     expect(texts).toEqual(['Bacteria lack a nucleus.']);
   });
 
+  it('removes an opening conjunction', async () => {
+    const { texts } = await analyzeText('But bacteria lack a nucleus.');
+    expect(texts).toEqual(['Bacteria lack a nucleus.']);
+  });
+
   it('removes one after the verb', async () => {
     const { texts } = await analyzeText('Gold ist jedoch sehr weich.', 'de');
     expect(texts).toEqual(['Gold ist sehr weich.']);

@@ -1,5 +1,6 @@
 import type { LanguageContext } from '../languageContext';
 import type { Token } from '../types';
+import { capitalize } from './splitWords';
 import { getToken, getTokenEnd, hasTag } from './tokens';
 
 const COMPARISON_LENGTH = 5;
@@ -33,16 +34,19 @@ function isRemovable(
 }
 
 /**
- * Removes the adverbs that only tie a sentence to the one before it, such as
- * "therefore" and "jedoch". Returns null when there is none.
+ * Removes the words that only tie a sentence to the one before it, such as
+ * an opening "But", "therefore" and "jedoch". Returns null when there is none.
  */
 export function removeConnectives(
   text: string,
   tokens: Token[],
   context: LanguageContext,
 ): string | null {
+  const leadLength = context.phrases.removableLeads.measureFrom(tokens, 0);
+  const afterLead = getToken(tokens, leadLength);
   let result = '';
-  let position = 0;
+  let position =
+    leadLength > 0 && afterLead.tag !== 'punctuation' ? afterLead.start : 0;
   for (let index = 1; index < tokens.length; index += 1) {
     if (
       tokens[index].tag === 'adverb' &&
@@ -57,5 +61,5 @@ export function removeConnectives(
       position = getTokenEnd(tokens[isSetOff ? index + 1 : index]);
     }
   }
-  return position === 0 ? null : result + text.slice(position);
+  return position === 0 ? null : capitalize(result + text.slice(position));
 }

@@ -32,6 +32,7 @@ export const CUES: Cues = {
     vor allem, unter anderem, u. a., darunter, sowie, auch`,
   kindNouns: 'art form typ sorte beispiel begriff bezeichnung name',
   removableOpeners: '',
+  removableLeads: `aber, doch, und`,
   connectives: `jedoch aber also daher deshalb somit zudem außerdem allerdings
     dagegen hingegen ebenfalls dabei nämlich wiederum vielmehr dennoch ferner
     folglich`,
