@@ -45,10 +45,6 @@ export const documentExtractor: TextExtractor = {
   async inspectDocument(source, options) {
     assertFileSize(source);
     const sourceType = await detectSourceType(source, options);
-    if (sourceType === 'docx') {
-      const { inspectDocx } = await import('./docx/inspectDocx');
-      await inspectDocx(source, options.slicer);
-    }
     if (sourceType !== 'pdf') {
       return { sourceType, pageCount: null };
     }

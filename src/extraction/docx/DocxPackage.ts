@@ -1,11 +1,9 @@
 import { ImportError } from '../../domain/ImportError';
 import type { TimeSlicer } from '../../tasks/TimeSlicer';
 import { createTextDecoder, type StreamDecoder } from '../text/decodeText';
-import type { ByteSource } from '../TextExtractor';
 import { assertUnzippedSize, normalizePartName } from './inspectDocx';
-import { unzipEntry } from './unzipEntry';
 import { XmlStream, type XmlHandler } from './XmlStream';
-import type { ZipEntry } from './zipDirectory';
+import { unzipEntry, type ZipEntry } from './zipArchive';
 
 function resolveTarget(directory: string, target: string): string {
   const segments = target.startsWith('/') ? [] : directory.split('/');
@@ -21,16 +19,10 @@ function resolveTarget(directory: string, target: string): string {
 
 /** The XML parts of an Open XML package, each unzipped only when it is parsed. */
 export class DocxPackage {
-  private readonly source: ByteSource;
   private readonly entries: Map<string, ZipEntry>;
   private readonly slicer: TimeSlicer;
 
-  constructor(
-    source: ByteSource,
-    entries: Map<string, ZipEntry>,
-    slicer: TimeSlicer,
-  ) {
-    this.source = source;
+  constructor(entries: Map<string, ZipEntry>, slicer: TimeSlicer) {
     this.entries = entries;
     this.slicer = slicer;
   }
@@ -76,7 +68,7 @@ export class DocxPackage {
     assertUnzippedSize(entry);
     const xmlStream = new XmlStream(handler);
     let decoder: StreamDecoder | undefined;
-    await unzipEntry(this.source, entry, this.slicer, (chunk, fraction) => {
+    await unzipEntry(entry, this.slicer, (chunk, fraction) => {
       decoder ??= createTextDecoder(chunk, { fatal: false });
       xmlStream.write(decoder.decode(chunk, { stream: true }));
       onProgress?.(fraction);

@@ -40,11 +40,7 @@ export async function extractDocx(
   source: ByteSource,
   { slicer, onProgress }: ExtractionOptions,
 ): Promise<TextBlock[]> {
-  const docx = new DocxPackage(
-    source,
-    await inspectDocx(source, slicer),
-    slicer,
-  );
+  const docx = new DocxPackage(await inspectDocx(source, slicer), slicer);
   const mainPartName = await findMainPart(docx);
   const body = new BodyReader(await readStyleSheet(docx, mainPartName));
   await docx.parsePart(mainPartName, new ContentFilter(body), fraction =>

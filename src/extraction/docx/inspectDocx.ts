@@ -3,7 +3,7 @@ import { forEachInSlices } from '../../tasks/forEachInSlices';
 import type { TimeSlicer } from '../../tasks/TimeSlicer';
 import { MAX_UNZIPPED_SIZE_BYTES } from '../limits';
 import type { ByteSource } from '../TextExtractor';
-import { readZipDirectory, type ZipEntry } from './zipDirectory';
+import { readZipEntries, type ZipEntry } from './zipArchive';
 
 /** Entries of OpenDocument, EPUB, PowerPoint, Excel and Pages files. */
 const FOREIGN_ENTRY = /^(?:mimetype$|ppt\/|xl\/|index\/.*\.iwa$)/;
@@ -32,28 +32,18 @@ export async function inspectDocx(
   slicer: TimeSlicer,
 ): Promise<Map<string, ZipEntry>> {
   const entries = new Map<string, ZipEntry>();
-  await forEachInSlices(
-    await readZipDirectory(source, slicer),
-    slicer,
-    entry => {
-      const partName = normalizePartName(entry.name);
-      if (FOREIGN_ENTRY.test(partName)) {
-        throw new ImportError(
-          'unsupported-format',
-          `The ZIP archive has the entry ${entry.name}, which no DOCX has`,
-        );
-      }
-      if (entry.isEncrypted) {
-        throw new ImportError(
-          'password-protected',
-          `${entry.name} is encrypted`,
-        );
-      }
-      if (partName.endsWith('.xml')) {
-        assertUnzippedSize(entry);
-      }
-      entries.set(partName, entry);
-    },
-  );
+  await forEachInSlices(await readZipEntries(source, slicer), slicer, entry => {
+    const partName = normalizePartName(entry.name);
+    if (FOREIGN_ENTRY.test(partName)) {
+      throw new ImportError(
+        'unsupported-format',
+        `The ZIP archive has the entry ${entry.name}, which no DOCX has`,
+      );
+    }
+    if (partName.endsWith('.xml')) {
+      assertUnzippedSize(entry);
+    }
+    entries.set(partName, entry);
+  });
   return entries;
 }

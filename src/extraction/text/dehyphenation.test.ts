@@ -37,6 +37,10 @@ describe('chooseLineJoin', () => {
     );
   });
 
+  it('keeps a suspended hyphen after a Greek letter', () => {
+    expect(chooseJoin('die α-', 'und β-Strahlung')).toBe('space');
+  });
+
   it('keeps the hyphen before a capital', () => {
     expect(chooseJoin('in Baden-', 'Württemberg')).toBe('concatenate');
   });

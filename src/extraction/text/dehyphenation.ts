@@ -127,7 +127,9 @@ export function chooseLineJoin(
   const left = TRAILING_FRAGMENT.exec(line.slice(-MAX_FRAGMENT_LENGTH, -1));
   const right = LEADING_FRAGMENT.exec(nextLine);
   if (!left || !right) {
-    return /\s/.test(line.slice(-2)) ? 'space' : 'concatenate';
+    const isDetached = /\s/.test(line.slice(-2)) || nextLine.startsWith('=');
+    const isSuspended = right !== null && CONJUNCTIONS.has(right[0]);
+    return isDetached || isSuspended ? 'space' : 'concatenate';
   }
   return classifyHyphen(left[0], right[0], vocabulary);
 }
