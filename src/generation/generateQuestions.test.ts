@@ -52,6 +52,32 @@ describe('generateQuestions', () => {
     ]);
   });
 
+  it('prefers the terms in bold when the text has many', async () => {
+    const metals =
+      'iron copper zinc tin lead gold silver nickel cobalt sodium lithium calcium barium radium uranium mercury platinum titanium chromium aluminium magnesium potassium manganese tungsten vanadium'.split(
+        ' ',
+      );
+    const blocks = metals.map((metal, index) => ({
+      text: `${metal}: a chemical element that is sold in crates of kind ${index}.`,
+      emphasis: index === 0 ? [] : [{ start: 0, end: metal.length }],
+    }));
+    expect(
+      (await generateFromText(blocks, 'en', 20)).map(getAnswer),
+    ).not.toContain('iron');
+  });
+
+  it('leaves an article that all choices share in the stem', async () => {
+    const text = [
+      'La capa de gases que rodea todo el planeta es la atmósfera.',
+      'Vemos la hidrosfera. Vemos la litosfera. Vemos la biosfera.',
+    ];
+    const { stem } = findQuestion(
+      await generateFromText(text, 'es'),
+      'atmósfera',
+    );
+    expect(stem).toBe('La capa de gases que rodea todo el planeta es la ____.');
+  });
+
   it('removes the acronym after the blank', async () => {
     const text = [
       ...GLOSSARY,

@@ -149,6 +149,8 @@ export interface Term {
   isWellKnown: boolean;
   /** The lemmas of the nouns that definitions use for it: "organelle". */
   genera: Set<string>;
+  /** The subjects of the sections that define it, often its parents. */
+  sectionTopics: Set<Term>;
   coordinatedTerms: Set<Term>;
   synonyms: Set<Term>;
   /** The strongest pattern that defines it anywhere; 0 to 1. */

@@ -134,7 +134,7 @@ function hasEcho(
   context: LanguageContext,
 ): boolean {
   const listEchoes = (term: Term): string[] =>
-    listEchoedWords(term, mention.sentence, mention, context);
+    listEchoedWords(term, mention, context);
   const echoCount = listEchoes(mention.term).length;
   return (
     distractors.filter(({ term }) => listEchoes(term).length >= echoCount)

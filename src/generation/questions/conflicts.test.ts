@@ -27,6 +27,12 @@ describe('areOverlapping', () => {
       'glim',
     ],
     [
+      'the topic of the section',
+      'Cells\n\nEndocytosis\n\nThe uptake of large particles is called phagocytosis.',
+      'phagocytosis',
+      'endocytosis',
+    ],
+    [
       'the name of the category',
       'They stain the lysosome. They stain an organelle.',
       'lysosome',
@@ -83,8 +89,8 @@ describe('listEchoedWords', () => {
       'Water that condenses on glass shows condensation.',
     );
     const mention = getMention('condensation');
-    expect(
-      listEchoedWords(mention.term, mention.sentence, mention, context),
-    ).toEqual(['condensation']);
+    expect(listEchoedWords(mention.term, mention, context)).toEqual([
+      'condensation',
+    ]);
   });
 });

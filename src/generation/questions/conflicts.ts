@@ -2,11 +2,12 @@ import type { LanguageContext } from '../languageContext';
 import type { Concept } from '../lexicon/concept';
 import { getLastWord } from '../terms/persons';
 import { isContentToken } from '../text/tokens';
-import type { Mention, Sentence, Term } from '../types';
+import type { Mention, Sentence, Term, Word } from '../types';
 
 /** Two words that share this much of the shorter one are forms of one word. */
 const SAME_STEM_SHARE = 0.8;
 const MIN_STEM_LENGTH = 4;
+const MAX_ENDING_LENGTH = 3;
 const SURNAME_START_LENGTH = 3;
 /** Bounds the work for a very frequent term. */
 const MAX_COMPARED_MENTION_COUNT = 8;
@@ -109,6 +110,7 @@ function isParentOf(
   return (
     isCompoundHead ||
     child.genera.has(parent.key) ||
+    (child.sectionTopics.has(parent) && !child.coordinatedTerms.has(parent)) ||
     ` ${child.key} `.includes(` ${parent.key} `) ||
     (categories.parents.get(parent.key) ?? []).some(category =>
       child.categories.includes(category),
@@ -205,35 +207,41 @@ export function measureSharedContext(
   return Math.max(...counts) / Math.max(stemRoots.size, MIN_STEM_LENGTH);
 }
 
+function isEcho(
+  part: string,
+  { lemma, root }: Word,
+  hasCompounds: boolean,
+): boolean {
+  if (part.length < MIN_STEM_LENGTH || lemma.length < MIN_STEM_LENGTH) {
+    // "T-Zellen" and "T-Lymphozyten"
+    return lemma.startsWith(`${part}-`);
+  }
+  const isDerivative =
+    part.startsWith(root) &&
+    (root.length > MIN_STEM_LENGTH ||
+      part.length <= root.length + MAX_ENDING_LENGTH);
+  return (
+    isDerivative ||
+    lemma.startsWith(part) ||
+    (hasCompounds && (part.includes(lemma) || lemma.includes(part)))
+  );
+}
+
 /** The words of a term that the stem repeats, in any form. */
 export function listEchoedWords(
   term: Term,
-  sentence: Sentence,
   blank: Mention,
   { grammar }: LanguageContext,
 ): string[] {
-  const stemWords = sentence.tokens
+  const stemWords = blank.sentence.tokens
     .filter(
       (token, index) =>
-        isContentToken(token) &&
-        (index < blank.first || index > blank.last) &&
-        token.word.lemma.length >= MIN_STEM_LENGTH,
+        isContentToken(token) && (index < blank.first || index > blank.last),
     )
     .map(({ word }) => word);
   return term.key
     .split(/[ '-]/)
-    .filter(
-      part =>
-        part.length >= MIN_STEM_LENGTH &&
-        stemWords.some(
-          ({ root, lemma }) =>
-            (part.startsWith(root) &&
-              (root.length > MIN_STEM_LENGTH ||
-                grammar.capitalizesNouns ||
-                part.length <= root.length + 3)) ||
-            lemma.startsWith(part) ||
-            (grammar.capitalizesNouns &&
-              (part.includes(lemma) || lemma.includes(part))),
-        ),
+    .filter(part =>
+      stemWords.some(word => isEcho(part, word, grammar.capitalizesNouns)),
     );
 }

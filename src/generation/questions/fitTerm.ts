@@ -140,6 +140,9 @@ function chooseArticledForm(
   const form = getUsage(term).articledForms.find(
     ({ article, mention }) =>
       articles.includes(article) &&
+      (context.grammar.capitalizesNouns ||
+        UPPERCASE_START.test(mention.text) ===
+          UPPERCASE_START.test(blank.text)) &&
       context.agreement.fitsArticle(article, term.gender) &&
       fitsNumberAndCase(blank, mention, context),
   );

@@ -46,6 +46,20 @@ describe('scoreBlank', () => {
     expect(await score(text, 'tin')).toBeLessThan(plainScore);
   });
 
+  it('marks down an occupation that only stands for a person', async () => {
+    expect(
+      await score(
+        'The philosopher wrote a letter to a friend in Paris.',
+        'philosopher',
+      ),
+    ).toBeLessThan(
+      await score(
+        'The parliament wrote a letter to a friend in Paris.',
+        'parliament',
+      ),
+    );
+  });
+
   it('prefers a person in a sentence that reports a deed', async () => {
     expect(
       await score(

@@ -8,6 +8,7 @@ import {
   getToken,
   getTokenEnd,
   hasTag,
+  isContentToken,
   isNominal,
   isPossessiveMark,
 } from '../text/tokens';
@@ -37,6 +38,8 @@ const CONTENT_WEIGHTS = {
   clues: 0.35,
   fewClues: -0.15,
   genericAnswer: -0.5,
+  /** "The philosopher replied…" refers to a person; it teaches no term. */
+  undefinedRole: -0.5,
   /** The title of the quiz, or the text as a whole, gives the answer away. */
   documentTopic: -0.85,
 };
@@ -59,7 +62,7 @@ const NAME_WEIGHTS = {
 const POSITION_WEIGHTS = {
   subject: 0.38,
   listed: -0.7,
-  longList: -0.5,
+  longList: -1,
   example: -0.35,
   inBrackets: -0.8,
   openingAdjunct: -0.35,
@@ -112,6 +115,7 @@ function scoreContent(
     earlyInDocument: sentence.index < INTRODUCTION_SENTENCE_COUNT,
     clues,
     fewClues: clues < FEW_CLUES,
+    undefinedRole: !definition && !term.isName && term.groups[0] === 'role',
     genericAnswer:
       context.categories.genericNouns.has(term.key) &&
       !isEmphasized &&
@@ -149,7 +153,19 @@ function isFragmentOfTerm(
     text[tokens[first].start - 1] === '-';
   const hasNumberSuffix =
     next.tag === 'number' && !grammar.capitalizesNouns && !term.isName;
+  const previous = getToken(tokens, first - 1);
+  // "Y. pestis", "Digital Equipment Corporation"
+  const followsInitial = previous.word.text === '.' && !term.isName;
+  const followsNameStart =
+    first === 1 &&
+    first < last &&
+    term.isName &&
+    term.person === null &&
+    isContentToken(previous) &&
+    !grammar.capitalizesNouns;
   return (
+    followsInitial ||
+    followsNameStart ||
     touchesHyphen ||
     hasNumberSuffix ||
     (/^[A-Z]$/.test(next.word.text) && !definition)
@@ -183,7 +199,9 @@ function scorePosition(mention: Mention, context: LanguageContext): number {
     inBrackets: isInBrackets(sentence, mention),
     openingAdjunct: isUndefined && isBeforeVerb && lead.tag === 'preposition',
     partialPhrase: !term.isName && (first > phrase.first || last < phrase.last),
-    openComplement: isUndefined && words.complementLeads.has(next.word.lower),
+    openComplement:
+      isUndefined &&
+      (words.complementLeads.has(next.word.lower) || next.tag === 'name'),
     nounComplement:
       isUndefined &&
       !term.isName &&

@@ -16,7 +16,7 @@ const WEIGHTS = {
   laterPronoun: -0.22,
   vagueSubject: -0.15,
   genericSubject: -0.35,
-  impliedSubject: -0.6,
+  impliedSubject: -0.9,
   lostLink: -0.45,
   dateWithoutYear: -0.25,
   documentPart: -0.5,

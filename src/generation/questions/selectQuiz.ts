@@ -3,13 +3,14 @@ import { findBest, forEachSliced, sumFeatures } from '../collections';
 import type { Candidate } from '../types';
 import { collectRoots, toComparable } from './conflicts';
 
-/** A weaker question is dropped, even if the quiz then falls short. */
+// A weaker question is dropped, even if the quiz then falls short. The limit is
+// lower until the quiz is as long as the text should allow, and lower still
+// while it is so short that the import would hardly be of use.
 const MIN_SCORE = 0.9;
-/** Down to this score, a question still serves as a fallback. */
-const MIN_FALLBACK_SCORE = 0.1;
-/** The fallback fills a quiz up to the size that the text should support. */
-const MIN_EXPECTED_COUNT = 5;
+const MIN_SCORE_BELOW_EXPECTED_COUNT = 0.35;
+const MIN_SCORE_BELOW_USEFUL_COUNT = 0.1;
 const SENTENCES_PER_EXPECTED_QUESTION = 7;
+const USEFUL_QUESTION_COUNT = 6;
 
 /** What a chosen question costs each remaining candidate. */
 const PENALTIES = {
@@ -31,6 +32,15 @@ interface Entry {
   comparableAnswer: string;
   comparableStem: string;
   roots: Set<string>;
+}
+
+function getMinScore(chosenCount: number, sentenceCount: number): number {
+  if (chosenCount < USEFUL_QUESTION_COUNT) {
+    return MIN_SCORE_BELOW_USEFUL_COUNT;
+  }
+  return chosenCount < sentenceCount / SENTENCES_PER_EXPECTED_QUESTION
+    ? MIN_SCORE_BELOW_EXPECTED_COUNT
+    : MIN_SCORE;
 }
 
 function createEntry(candidate: Candidate): Entry {
@@ -81,15 +91,11 @@ export async function selectQuiz(
 ): Promise<Candidate[]> {
   let entries: Entry[] = [];
   await forEachSliced(candidates, slicer, candidate => {
-    if (candidate.score >= MIN_FALLBACK_SCORE) {
+    if (candidate.score >= getMinScore(0, sentenceCount)) {
       entries.push(createEntry(candidate));
     }
   });
   const regionLength = sentenceCount / questionCount;
-  const expectedCount = Math.max(
-    MIN_EXPECTED_COUNT,
-    sentenceCount / SENTENCES_PER_EXPECTED_QUESTION,
-  );
   const quiz: Candidate[] = [];
   while (quiz.length < questionCount) {
     const chosen = findBest(entries, entry => entry.score);
@@ -100,8 +106,7 @@ export async function selectQuiz(
     const category = term?.categories[0];
     const choices = [answer, ...distractors];
     quiz.push(chosen.candidate);
-    const minScore =
-      quiz.length < expectedCount ? MIN_FALLBACK_SCORE : MIN_SCORE;
+    const minScore = getMinScore(quiz.length, sentenceCount);
     entries = entries.filter(
       entry => entry.candidate.score >= minScore && !isDuplicate(entry, chosen),
     );

@@ -30,6 +30,7 @@ function createTerm(key: string, headLemma: string, isName: boolean): Term {
     person: null,
     isWellKnown: false,
     genera: new Set(),
+    sectionTopics: new Set(),
     coordinatedTerms: new Set(),
     synonyms: new Set(),
     definitionStrength: 0,

@@ -68,6 +68,14 @@ describe('recognising definitions', () => {
     },
   );
 
+  it('does not take a passing "sogenannte" for a naming', async () => {
+    const { getMention } = await analyzeText(
+      'Pflanzen nutzen die sogenannte Osmose sehr oft.',
+      'de',
+    );
+    expect(getMention('Osmose').definition).toBe('concept');
+  });
+
   it('does not take a remark about a term for its definition', async () => {
     const { getMention } = await analyzeText(
       'Osmosis is important in the roots of all plants.',

@@ -1,6 +1,7 @@
 import type { LanguageContext } from '../languageContext';
 import { MAX_COMMONNESS } from '../lexicon/wordEntry';
 import {
+  findDeterminerIndex,
   findLeadIndex,
   findNextIndex,
   getToken,
@@ -63,6 +64,20 @@ function isNamed(
     (namingAfter.measureFrom(tokens, nextIndex) > 0 &&
       endsClause(getToken(tokens, nextIndex + 1))) ||
     hasSplitNaming(tokens, leadIndex, nextIndex, context)
+  );
+}
+
+/** "die sogenannte X" explains nothing, unless it follows a description. */
+function isPassingName(tokens: Token[], leadIndex: number): boolean {
+  const { word } = getToken(tokens, leadIndex);
+  const determinerIndex = findDeterminerIndex(tokens, leadIndex);
+  const isAttribute =
+    word.role === 'namingParticiple' &&
+    hasTag(getToken(tokens, determinerIndex), 'determiner', 'preposition');
+  return (
+    isAttribute &&
+    getToken(tokens, findLeadIndex(tokens, determinerIndex + 1)).tag !==
+      'punctuation'
   );
 }
 
@@ -253,7 +268,7 @@ export function findDefinition(
     return 'label';
   }
   if (isNamed(tokens, leadIndex, nextIndex, context)) {
-    return 'naming';
+    return isPassingName(tokens, leadIndex) ? 'concept' : 'naming';
   }
   const conceptLeadLength = context.phrases.conceptLeads.measureTo(
     tokens,
@@ -270,8 +285,12 @@ export function findDefinition(
   ) {
     return null;
   }
+  const hasPreposition = context.words.contractedArticles.has(
+    getToken(tokens, range.first - 1).word.lower,
+  );
   if (
     hasDescriptionAfter &&
+    !hasPreposition &&
     isSubjectPosition(tokens, subjectLeadIndex) &&
     startsDefinition(
       tokens,

@@ -4,6 +4,9 @@ import type { Token, TokenRange } from '../types';
 
 export const ROMAN_NUMERAL = /^[IVX]+$|^Ier$/;
 
+/** This title is as often a part of the name of a place. */
+const SAINT = /^(sainte?|san|santa|sankt|st)$/;
+
 function isInitial(tokens: Token[], index: number): boolean {
   return (
     /^[A-Z]$/.test(getToken(tokens, index).word.text) &&
@@ -153,26 +156,30 @@ export function removeTitles(
   name: TokenRange,
   { categories }: LanguageContext,
 ): TokenRange {
+  if (categories.nameHeads.has(tokens[name.last].word.lemma)) {
+    return name;
+  }
   let { first } = name;
-  const lastIsHead = categories.nameHeads.has(tokens[name.last].word.lemma);
-  for (let index = name.first; index < name.last && !lastIsHead; index += 1) {
-    const { lower } = tokens[index].word;
-    const isTitle =
-      categories.personTitles.has(lower) &&
-      !/^(saint|san|sankt|st)/.test(lower);
-    const startsWithGivenName =
-      index > name.first &&
-      (categories.isGivenName(lower) ||
-        categories.names.get(lower)?.[0] === 'person') &&
-      tokens[index - 1].word.isInDictionary;
-    const next = tokens[index + 1].word.text === '.' ? index + 2 : index + 1;
-    if (isTitle && tokens[next].tag === 'name') {
-      first = next;
-    } else if (
-      startsWithGivenName &&
-      !categories.isGivenName(tokens[index - 1].word.lower)
+  for (let index = name.first; index < name.last; index += 1) {
+    const { lower, isInDictionary } = tokens[index].word;
+    const nextIndex =
+      tokens[index + 1].word.text === '.' ? index + 2 : index + 1;
+    const next = getToken(tokens, nextIndex);
+    const isTitle = categories.personTitles.has(lower) && !SAINT.test(lower);
+    // "the Greek Aristotle"
+    const describesPerson =
+      isInDictionary &&
+      !categories.isGivenName(lower) &&
+      (categories.isGivenName(next.word.lower) ||
+        (index === name.first &&
+          tokens[index].word.classes[0] === 'a' &&
+          categories.names.get(next.word.lower)?.[0] === 'person'));
+    if (
+      next.tag === 'name' &&
+      (isTitle ||
+        (describesPerson && tokens[index].tag === 'name' && lower.length > 1))
     ) {
-      first = index;
+      first = nextIndex;
     }
   }
   return { first, last: name.last };

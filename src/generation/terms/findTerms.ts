@@ -1,10 +1,10 @@
 import type { TimeSlicer } from '../../tasks/TimeSlicer';
 import { forEachSliced, sortByScore } from '../collections';
 import type { LanguageContext } from '../languageContext';
-import type { Sentence, Term } from '../types';
+import type { Mention, Sentence, Term } from '../types';
 import { classifyTerm } from './classifyTerm';
 import { collectTerms, type TermIndex } from './collectTerms';
-import { linkTerms } from './linkTerms';
+import { linkSectionTopic, linkTerms } from './linkTerms';
 import { describePerson, dropGenitiveNames, mergeSurnames } from './persons';
 import { measureCategoryShares, scoreTerm } from './scoreTerm';
 
@@ -28,9 +28,14 @@ export async function findTerms(
     slicer,
     onProgress,
   );
-  await forEachSliced(mentionsBySentence, slicer, mentions =>
-    linkTerms(mentions, context),
-  );
+  let headingMentions: Mention[] = [];
+  await forEachSliced(mentionsBySentence, slicer, (mentions, index) => {
+    if (sentences[index].kind === 'heading') {
+      headingMentions = index === 0 ? [] : mentions;
+    }
+    linkTerms(mentions, context);
+    linkSectionTopic(mentions, headingMentions);
+  });
   await forEachSliced(terms, slicer, term => classifyTerm(term, context));
   await slicer.yieldToEventLoop();
   const mergedTerms = mergeSurnames(

@@ -210,3 +210,15 @@ export function linkTerms(mentions: Mention[], context: LanguageContext): void {
   });
   linkKinds(mentions, context);
 }
+
+/** Links the terms that a sentence defines to the one term of its heading. */
+export function linkSectionTopic(
+  mentions: Mention[],
+  headingMentions: Mention[],
+): void {
+  if (headingMentions.length === 1) {
+    mentions
+      .filter(({ definition }) => definition !== null && definition !== 'label')
+      .forEach(({ term }) => term.sectionTopics.add(headingMentions[0].term));
+  }
+}

@@ -19,7 +19,7 @@ function isRemovable(
   if (previous.word.text === ',' && next.word.text === ',') {
     return true;
   }
-  // Keeps "but also", "aussi grand que" and "also called".
+  // Keeps "but also", "elle aussi", "aussi grand que" and "also called".
   const isComparison =
     (next.tag === 'adjective' || next.tag === 'adverb') &&
     tokens
@@ -27,6 +27,7 @@ function isRemovable(
       .some(({ word }) => word.role === 'relative');
   return (
     hasTag(previous, 'verb', 'noun', 'name', 'pronoun', 'adverb') &&
+    previous.word.role !== 'anaphor' &&
     next.word.role !== 'subordinator' &&
     !isComparison &&
     phrases.synonymLinks.measureFrom(tokens, index) < 2

@@ -89,7 +89,7 @@ export const GRAMMAR: Grammar = {
   genderedDeterminers: {},
   articleSets: ['a an'],
   onsetSensitiveWords: 'a an',
-  vowelOnset: /^(?:[aeio]|u(?!ni|s[eu]|r[aei])|hour|hono|heir)/i,
+  vowelOnset: /^(?:[aio]|e(?!u)|u(?!ni|s[eu]|r[aei])|hour|hono|heir)/i,
   termLinks: 'of',
   pluralArticles: '',
   contractedArticles: '',

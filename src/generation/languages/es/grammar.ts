@@ -65,8 +65,9 @@ export const GRAMMAR: Grammar = {
       'aunque cuando cómo donde mientras pero porque pues si sino qué',
     relative: 'que quien quienes cual cuales',
     anaphor: 'él ella ellos ellas ello esto eso éste ésta éstos éstas le les',
-    speaker: `yo me mi mis tú te tu tus usted ustedes nos nosotros nuestro nuestra
-      nuestros nuestras podemos hemos vamos tenemos sabemos vemos veremos vimos`,
+    speaker: `yo me mi mis tú te tu tus usted ustedes nos nosotros nuestro
+      nuestra nuestros nuestras podemos hemos vamos tenemos sabemos vemos
+      veremos vimos`,
     pronoun: 'se lo sí uno algo alguien nada nadie alguno ninguno',
     namingParticiple: `llamado llamada llamados llamadas denominado denominada
       denominados denominadas`,

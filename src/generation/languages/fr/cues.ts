@@ -43,7 +43,7 @@ export const CUES: Cues = {
     le résultat, la raison, le problème, l'idée, le but, l'objectif,
     la différence, le terme, le mot, un exemple, plus tard, certains, certaines,
     tous, celui, celle, ceux, d'où, en même temps, par la suite, dès lors,
-    voici, exemple, exemples`,
+    voici, exemple, exemples, d'une part, d'un côté, peu après`,
   backReferences: `suivant, suivante, suivants, suivantes, ci-dessus, ci-dessous,
     ci-contre, précédemment, mentionné, cité, voir, ici, même année,
     le lendemain, la veille, ans plus tard, mois plus tard, jours plus tard,
