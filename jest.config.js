@@ -7,7 +7,6 @@ const UNTRANSPILED_PACKAGES = [
   'unpdf',
   '@exodus/bytes',
   '@ungap',
-  '@orama',
   'saxen',
   'uuid',
 ];
