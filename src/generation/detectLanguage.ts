@@ -9,23 +9,14 @@ const MIN_AGREEMENT = 0.7;
 
 /** Cuts evenly spaced samples, so that the cost is the same for any length. */
 function takeSamples(blocks: TextBlock[]): string[] {
-  const totalLength = blocks.reduce((sum, { text }) => sum + text.length, 0);
-  const stride = Math.max(SAMPLE_LENGTH, totalLength / SAMPLE_COUNT);
-  const samples: string[] = [];
-  let blockStart = 0;
-  for (const { text } of blocks) {
-    const blockEnd = blockStart + text.length;
-    const lastIndex = Math.min(SAMPLE_COUNT - 1, blockEnd / stride);
-    for (let i = Math.floor(blockStart / stride); i <= lastIndex; i += 1) {
-      const start = i * stride - blockStart;
-      if (start + SAMPLE_LENGTH > 0) {
-        const part = text.slice(Math.max(0, start), start + SAMPLE_LENGTH);
-        samples[i] = `${samples[i] ?? ''} ${part}`;
-      }
-    }
-    blockStart = blockEnd;
-  }
-  return samples.filter(sample => sample.length >= SAMPLE_LENGTH / 2);
+  const text = blocks.map(block => block.text).join(' ');
+  const stride = Math.max(SAMPLE_LENGTH, text.length / SAMPLE_COUNT);
+  // From the middle of each part, which keeps the title page out of a book's.
+  const offset = (stride - SAMPLE_LENGTH) / 2;
+  return Array.from({ length: SAMPLE_COUNT }, (_, index) => {
+    const start = offset + index * stride;
+    return text.slice(start, start + SAMPLE_LENGTH);
+  }).filter(sample => sample.length >= SAMPLE_LENGTH / 2);
 }
 
 /**

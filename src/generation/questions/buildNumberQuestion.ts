@@ -8,13 +8,13 @@ import { selectNumberDistractors } from './numberDistractors';
 import { isInBrackets, measureClues, reportsEvent } from './sentenceEvidence';
 
 const WEIGHTS = {
-  year: 1.35,
+  year: 1.7,
   datedEvent: 0.5,
   decade: -0.7,
   /** A recent year without an event usually dates a statistic. */
   undatedState: -0.45,
   overlyPrecise: -0.5,
-  quantity: 1.25,
+  quantity: 1.6,
   sentence: 1.2,
   clues: 0.55,
   /** The importance of the best term in the sentence. */

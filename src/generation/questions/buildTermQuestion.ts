@@ -24,7 +24,7 @@ const WEIGHTS = {
   meanDistractor: 0.2,
   /** The stem repeats a word that only the answer has. */
   echo: -0.4,
-  unrelatedDistractors: -0.2,
+  unrelatedDistractors: -0.22,
   longestAnswer: -0.06,
 };
 

@@ -3,7 +3,7 @@ import type { Candidate, Term } from '../types';
 
 const PENALTIES = {
   /** In a text that introduces many concepts, names and figures are examples. */
-  notDefined: -0.6,
+  notDefined: -1.05,
   /** An author who prints key terms in bold has said what to learn. */
   notEmphasized: -0.4,
 };
@@ -17,11 +17,12 @@ function isEmphasized({ mentions }: Term): boolean {
   );
 }
 
+/** Squared, so that an article with a few definitions is hardly affected. */
 function measureSaturation(terms: Term[]): number {
-  return Math.min(1, terms.length / SATURATION_TERM_COUNT);
+  return Math.min(1, terms.length / SATURATION_TERM_COUNT) ** 2;
 }
 
-/** Marks down the questions whose answer is not among the text's key terms. */
+/** Ranks lower the questions whose answer is not among the text's key terms. */
 export function favourKeyTerms(
   candidates: Candidate[],
   terms: Term[],
@@ -41,6 +42,6 @@ export function favourKeyTerms(
       notDefined: isBold || isDefined ? 0 : definitionLevel,
       notEmphasized: isBold ? 0 : emphasisLevel,
     });
-    return { ...candidate, score: candidate.score + penalty };
+    return { ...candidate, rankPenalty: penalty };
   });
 }

@@ -46,7 +46,7 @@ function getMinScore(chosenCount: number, sentenceCount: number): number {
 function createEntry(candidate: Candidate): Entry {
   return {
     candidate,
-    score: candidate.score,
+    score: candidate.score + (candidate.rankPenalty ?? 0),
     comparableAnswer: toComparable(candidate.answer),
     comparableStem: toComparable(`${candidate.before} 0 ${candidate.after}`),
     roots: collectRoots(candidate.sentence),

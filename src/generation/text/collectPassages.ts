@@ -6,6 +6,7 @@ import { toLower } from './splitWords';
 
 const MAX_LABEL_WORD_COUNT = 6;
 const MAX_HEADING_LENGTH = 80;
+const MAX_CAPTION_LENGTH = 800;
 export const SECTION_NUMBER = /^[\d.]+ /;
 const CLOSING_PUNCTUATION = /[.!?:;,]["”»“)]?$/;
 
@@ -84,7 +85,10 @@ function collectRowPassages([label, ...cells]: TextBlock[]): Passage[] {
 
 function isCaption(text: string, { words }: LanguageContext): boolean {
   const firstWord = /^([^ .]+)\.? ?\d+(?:[.-]\d+)*[.:]? [^a-z]/.exec(text)?.[1];
-  return words.documentParts.has(toLower(firstWord ?? ''));
+  return (
+    text.length <= MAX_CAPTION_LENGTH &&
+    words.documentParts.has(toLower(firstWord ?? ''))
+  );
 }
 
 /**

@@ -52,6 +52,13 @@ describe('reading blocks', () => {
     expect(sentences[0].kind).toBe('aside');
   });
 
+  it('does not take a long paragraph for a caption', async () => {
+    const { sentences } = await analyzeText(
+      `Chapter 1 Cells divide.${' Roots grow.'.repeat(80)}`,
+    );
+    expect(sentences[1].kind).toBe('prose');
+  });
+
   it('gives a sentence the page on which it starts', async () => {
     const { sentences } = await analyzeText([
       {
