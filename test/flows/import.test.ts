@@ -143,7 +143,7 @@ describe('a file that cannot be imported', () => {
   });
 
   it.each([
-    ['Cut.docx', 'PK\x03\x04 cut short', 'This file is damaged'],
+    ['Cut.pdf', '%PDF-1.7\n1 0 obj', 'This file is damaged'],
     [
       'Photo.png',
       Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 13, 10, 26, 10, 0, 0, 0, 13),
@@ -175,8 +175,16 @@ describe('a file that cannot be imported', () => {
     expect(getAnnouncements()).toContain(title);
   });
 
-  it('can be replaced with another', async () => {
+  it('names the fault of a damaged DOCX on Generate', async () => {
     await renderImport(createFakeFile('Cut.docx', 'PK\x03\x04 cut short'));
+
+    await press('Generate');
+
+    expect(getHeading('This file is damaged')).toBeOnTheScreen();
+  });
+
+  it('can be replaced with another', async () => {
+    await renderImport(createFakeFile('Cut.pdf', '%PDF-1.7\n1 0 obj'));
 
     await pickFile(createHistoryFile(), 'Choose another file');
 
