@@ -81,6 +81,8 @@ describe('3. Airplane mode', () => {
     );
     await typeText('Questions', '5');
     await press('Generate');
+    // JSZip advances on real `setImmediate` callbacks, not on the fake timers.
+    await screen.findByText('Start Quiz', {}, { timeout: 60_000 });
   });
 
   it('generates a quiz from a DOCX without a network call', async () => {
