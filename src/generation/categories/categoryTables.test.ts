@@ -29,6 +29,7 @@ describe.each([
     ...Object.values(table.suffixes),
     ...Object.values(table.parentTerms),
     ...table.synonymSets,
+    ...table.relatedWords.flat(),
     table.personTitles,
     table.genericNouns,
   ];

@@ -315,6 +315,9 @@ export type TermList = string;
 
 export type TermListsByCategory = Readonly<Partial<Record<Category, TermList>>>;
 
+/** Lowercase names or nouns, and the lowercase prefixes of the words that refer to them. */
+export type RelatedWords = readonly [terms: TermList, stems: TermList];
+
 export interface CategoryTable {
   /**
    * Lowercase singular lemmas, German included; plural only where the term is used in the plural.
@@ -340,4 +343,6 @@ export interface CategoryTable {
   readonly synonymSets: readonly TermList[];
   /** Lowercase terms that name a category or a large part of it: "organelle", "metal". */
   readonly parentTerms: TermListsByCategory;
+  /** Adjectives that reveal a term: "French" for "France", "renal" for "kidney". A term may recur. */
+  readonly relatedWords: readonly RelatedWords[];
 }

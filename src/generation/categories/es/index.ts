@@ -5,8 +5,10 @@ import { GENERIC_NOUNS } from './genericNouns';
 import { HUMANITIES_NOUNS } from './humanitiesNouns';
 import { LIFE_SCIENCE_NOUNS } from './lifeScienceNouns';
 import { NAME_HEADS, NAMES, PERSON_TITLES } from './names';
+import { NOUN_ADJECTIVES } from './nounAdjectives';
 import { PARENT_TERMS } from './parentTerms';
 import { PHYSICAL_SCIENCE_NOUNS } from './physicalScienceNouns';
+import { PLACE_ADJECTIVES } from './placeAdjectives';
 import { SUFFIXES } from './suffixes';
 import { SYNONYM_SETS } from './synonymSets';
 
@@ -25,4 +27,5 @@ export const CATEGORY_TABLE: CategoryTable = {
   genericNouns: GENERIC_NOUNS,
   synonymSets: SYNONYM_SETS,
   parentTerms: PARENT_TERMS,
+  relatedWords: [...PLACE_ADJECTIVES, ...NOUN_ADJECTIVES],
 };
