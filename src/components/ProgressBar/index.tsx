@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Bar } from 'react-native-progress';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useTheme } from '../../theme/ThemeProvider';
+import { createProgressProps } from '../createProgressProps';
 
 const BAR_HEIGHT = 10;
 
@@ -20,14 +21,7 @@ export function ProgressBar({
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={Math.round(100 * fraction)}
-    >
+    <View {...createProgressProps(label, fraction)}>
       <Bar
         progress={fraction}
         width={null}

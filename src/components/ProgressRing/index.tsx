@@ -9,6 +9,7 @@ import Animated, {
 import Svg, { Circle } from 'react-native-svg';
 import { useTheme } from '../../theme/ThemeProvider';
 import { DURATION_MS } from '../../theme/tokens';
+import { createProgressProps } from '../createProgressProps';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 const STROKE_WIDTH = 14;
@@ -52,12 +53,7 @@ export function ProgressRing({
 
   return (
     <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={Math.round(100 * fraction)}
+      {...createProgressProps(label, fraction)}
       style={[styles.ring, { width: diameter, height: diameter }]}
     >
       <Svg width={diameter} height={diameter} style={styles.drawing}>
