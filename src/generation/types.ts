@@ -128,6 +128,12 @@ export interface NounUsage {
 
 export type PersonRole = 'scholar' | 'leader' | 'artist';
 
+export interface Person {
+  role: PersonRole | null;
+  /** A year in which the person was active; negative before the common era. */
+  year: number | null;
+}
+
 /** A concept or a name, with all that the document says about it. */
 export interface Term {
   /** The lemmas of its words, joined by spaces. */
@@ -141,10 +147,12 @@ export interface Term {
   categories: Category[];
   /** True when `categories` come from the head or the context alone. */
   isCategoryInferred: boolean;
+  /** How far `categories` can be trusted: 1 if listed, 0 if there are none. */
+  categoryConfidence: number;
   groups: BroadGroup[];
   concept: Concept | null;
   /** Null unless the term is a person. */
-  person: { role: PersonRole | null; year: number | null } | null;
+  person: Person | null;
   /** A name that the bundled tables know. */
   isWellKnown: boolean;
   /** The lemmas of the nouns that definitions use for it: "organelle". */

@@ -26,6 +26,7 @@ export class CategoryIndex {
   readonly personTitles: Set<string>;
   private readonly suffixes: CategoriesByKey = new Map();
   private readonly givenNames: Set<string>;
+  private readonly nounCounts = new Map<Category, number>();
 
   private constructor(private readonly language: LanguageModule) {
     const { genericNouns, personTitles, givenNames } = language.categories;
@@ -70,6 +71,16 @@ export class CategoryIndex {
       }
     }
     return undefined;
+  }
+
+  /** The number of nouns that the table lists under `category`. */
+  countNouns(category: Category): number {
+    const count =
+      this.nounCounts.get(category) ??
+      this.language.categories.nouns[category]?.split(',').length ??
+      0;
+    this.nounCounts.set(category, count);
+    return count;
   }
 
   /** The category of a one-word name that WordNet lists. */

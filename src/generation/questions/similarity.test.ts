@@ -38,6 +38,48 @@ describe('scoreSimilarity', () => {
       'Glimmel',
       'Flurn',
     ],
+    [
+      'the same adjacent word',
+      'They melt a zorb. They paint a flurn. They melt a glim.',
+      'zorb',
+      'glim',
+      'flurn',
+    ],
+    [
+      'a listed category, before an inferred one',
+      'They treat asthma. They treat zorbitis. They treat malaria.',
+      'asthma',
+      'malaria',
+      'zorbitis',
+    ],
+    [
+      'the same head in its name',
+      'They cross the Sea of Zorb. They cross the Gulf of Flurn. They cross the Sea of Glim.',
+      'Sea of Zorb',
+      'Sea of Glim',
+      'Gulf of Flurn',
+    ],
+    [
+      'the same period',
+      'They met Peter Zorbel in 1610. They met John Flurn in 1950. They met Paul Glimmel in 1620.',
+      'Peter Zorbel',
+      'Paul Glimmel',
+      'John Flurn',
+    ],
+    [
+      'the same title',
+      'They met President Zorbel. They met General Flurn. They met President Glimmel.',
+      'Zorbel',
+      'Glimmel',
+      'Flurn',
+    ],
+    [
+      'the nearer mention',
+      'They visit Spain. They visit Italy. They rest. They visit Japan.',
+      'Spain',
+      'Italy',
+      'Japan',
+    ],
   ])(
     'ranks first the term with %s',
     async (_, text, answer, sibling, stranger) => {

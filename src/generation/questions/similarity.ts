@@ -1,39 +1,46 @@
 import { sumFeatures } from '../collections';
 import type { LanguageContext } from '../languageContext';
 import type { Concept } from '../lexicon/concept';
+import { MAX_COMMONNESS } from '../lexicon/wordEntry';
 import type { Term } from '../types';
+import { scoreNameSimilarity } from './nameSimilarity';
+import {
+  areCoordinated,
+  getProfile,
+  hasOverlap,
+  haveSameAdjacentWord,
+  haveSameGenus,
+  measureDistance,
+} from './termProfile';
 
 const WEIGHTS = {
-  sameCategory: 0.8,
-  sameGroup: 0.03,
+  sameCategory: 0.68,
+  /** Two of a hundred diseases have less in common than two of five forces. */
+  broadCategory: -0.15,
+  sameGroup: 0.12,
   differentGroup: -0.45,
-  coordinated: 0.52,
-  sameHead: 0.38,
-  sameModifier: 0.12,
-  sameGenus: 0.45,
+  coordinated: 0.4,
+  sameHead: 0.6,
+  sameGenus: 0.22,
   sameEnding: 0.28,
-  /** A person who only appears in a list about something else. */
-  passingName: -0.2,
   /** "English law" and "labour law" divide their head in different ways. */
-  differentModifierKind: -0.45,
-  unknownPerson: -0.18,
-  differentPeriod: -0.2,
-  /** Positive for two scholars, negative for a scholar and a king. */
-  personRole: 0.5,
-  /** The stem often shows the sex of the person. */
-  differentSex: -0.12,
-  wordNet: 0.28,
-  bothDefined: 0.05,
-  definedTogether: 0.28,
-  loosePhrase: -0.2,
-  parentTerm: -0.05,
-  nearby: 0.1,
-  importance: 0.3,
-  differentShape: -0.2,
+  differentModifierKind: -0.6,
+  wordNet: 0.33,
+  definedTogether: 0.35,
+  bothInHeadings: 0.22,
+  sameAdjacentWord: 0.16,
+  nearby: 0.2,
+  importance: 0.2,
+  loosePhrase: -0.15,
+  parentTerm: -0.25,
+  /** An everyday word beside a technical term. */
+  commonnessDifference: -0.25,
+  differentShape: -0.22,
+  name: -0.15,
 };
 
-/** An inferred category is right about this often. */
-const INFERRED_CONFIDENCE = 0.75;
+/** The number of listed terms at which `broadCategory` reaches 1. */
+const BROAD_CATEGORY_SIZE = 120;
 const WORDNET_CLOSENESS = {
   sibling: 1,
   family: 0.7,
@@ -42,27 +49,13 @@ const WORDNET_CLOSENESS = {
 };
 /** A later sense is less likely to be the one that the document means. */
 const LATER_SENSE_FACTOR = 0.85;
-const MAX_CONTEMPORARY_YEAR_COUNT = 120;
-const SAME_ROLE_SHARE = 0.4;
 const MAX_USEFUL_IMPORTANCE = 0.9;
 /** In sentences; further apart, two terms need a category or a head in common. */
 const MAX_UNRELATED_DISTANCE = 150;
 const ENDING_LENGTH = 4;
 const MIN_COMPOUND_HEAD_LENGTH = 5;
-/** Terms introduced this many sentences apart count as half as near. */
+/** Terms this many sentences apart count as half as near. */
 const NEARBY_SENTENCE_COUNT = 15;
-
-function hasOverlap<Item>(
-  left: readonly Item[],
-  right: readonly Item[],
-): boolean {
-  for (let index = 0; index < left.length; index += 1) {
-    if (right.includes(left[index])) {
-      return true;
-    }
-  }
-  return false;
-}
 
 function measureWordNetCloseness(left: Concept, right: Concept): number {
   let best = WORDNET_CLOSENESS.unrelated;
@@ -133,14 +126,12 @@ function hasNationality(
   );
 }
 
-function comparePersonRoles(
-  { person: left }: Term,
-  { person: right }: Term,
-): number {
-  if (!left?.role || !right?.role) {
-    return 0;
-  }
-  return left.role === right.role ? SAME_ROLE_SHARE : -1;
+function getCommonness({ words, mentions }: Term): number {
+  return words.length > 1 ? 0 : mentions[0].head.commonness / MAX_COMMONNESS;
+}
+
+function measureNearness(distance: number): number {
+  return NEARBY_SENTENCE_COUNT / (NEARBY_SENTENCE_COUNT + distance);
 }
 
 /** A cheap test that spares most pairs of a long book the full comparison. */
@@ -165,80 +156,69 @@ export function canBeSimilar(answer: Term, other: Term): boolean {
   );
 }
 
+function scoreConceptSimilarity(
+  answer: Term,
+  other: Term,
+  context: LanguageContext,
+): number {
+  const { categories } = context;
+  const confidence = answer.categoryConfidence * other.categoryConfidence;
+  const category = answer.categories.find(item =>
+    other.categories.includes(item),
+  );
+  const isSameGroup = hasOverlap(answer.groups, other.groups);
+  const isSameHead = hasSameHead(answer, other, context);
+  const introductionDistance = Math.abs(
+    answer.introductionIndex - other.introductionIndex,
+  );
+  return sumFeatures(WEIGHTS, {
+    sameCategory: category ? confidence : 0,
+    broadCategory: category
+      ? confidence *
+        Math.min(1, categories.countNouns(category) / BROAD_CATEGORY_SIZE)
+      : 0,
+    sameGroup: isSameGroup ? confidence : 0,
+    differentGroup: isSameGroup ? 0 : confidence,
+    coordinated: areCoordinated(answer, other),
+    // An undefined term with the same head is often a kind of the answer.
+    sameHead: isSameHead ? (2 + other.definitionStrength) / 3 : 0,
+    sameGenus: haveSameGenus(answer, other),
+    sameEnding:
+      !isSameHead &&
+      measureSharedEnding(answer.headLemma, other.headLemma) >= ENDING_LENGTH,
+    differentModifierKind:
+      isSameHead &&
+      hasNationality(answer, context) !== hasNationality(other, context),
+    wordNet:
+      answer.concept && other.concept && answer.headLemma !== other.headLemma
+        ? measureWordNetCloseness(answer.concept, other.concept)
+        : 0,
+    definedTogether:
+      Math.min(answer.definitionStrength, other.definitionStrength) *
+      measureNearness(introductionDistance),
+    bothInHeadings:
+      getProfile(answer).isInHeading && getProfile(other).isInHeading,
+    sameAdjacentWord: haveSameAdjacentWord(answer, other),
+    nearby: measureNearness(measureDistance(answer, other)),
+    importance: Math.min(other.importance, MAX_USEFUL_IMPORTANCE),
+    loosePhrase: other.isLoosePhrase,
+    parentTerm:
+      categories.parents.has(other.key) && !categories.parents.has(answer.key),
+    commonnessDifference: Math.abs(
+      getCommonness(answer) - getCommonness(other),
+    ),
+    differentShape: answer.words.length > 1 !== other.words.length > 1,
+    name: other.isName,
+  });
+}
+
 /** Scores `other` as the same sort of thing as `answer`; 1 is a true sibling. */
 export function scoreSimilarity(
   answer: Term,
   other: Term,
   context: LanguageContext,
 ): number {
-  const confidence =
-    (answer.isCategoryInferred ? INFERRED_CONFIDENCE : 1) *
-    (other.isCategoryInferred ? INFERRED_CONFIDENCE : 1);
-  const areTyped = answer.groups.length > 0 && other.groups.length > 0;
-  const isSameGroup = hasOverlap(answer.groups, other.groups);
-  const isSameHead = hasSameHead(answer, other, context);
-  const hasConcepts =
-    answer.concept !== null &&
-    other.concept !== null &&
-    answer.headLemma !== other.headLemma;
-  const distance = Math.abs(answer.introductionIndex - other.introductionIndex);
-  const nearness = NEARBY_SENTENCE_COUNT / (NEARBY_SENTENCE_COUNT + distance);
-  const bothDefined = Math.min(
-    answer.definitionStrength,
-    other.definitionStrength,
-  );
-  return sumFeatures(WEIGHTS, {
-    sameCategory: hasOverlap(answer.categories, other.categories)
-      ? confidence
-      : 0,
-    sameGroup: isSameGroup ? confidence : 0,
-    differentGroup: areTyped && !isSameGroup ? confidence : 0,
-    coordinated:
-      answer.coordinatedTerms.has(other) || other.coordinatedTerms.has(answer),
-    // An undefined term with the same head is often a kind of the answer.
-    sameHead: isSameHead ? (1 + other.definitionStrength) / 2 : 0,
-    sameModifier:
-      !isSameHead &&
-      answer.words.some(word => word.length > 3 && other.words.includes(word)),
-    sameGenus:
-      answer.genera.size > 0 &&
-      other.genera.size > 0 &&
-      [...answer.genera].some(genus => other.genera.has(genus)),
-    differentSex:
-      answer.person !== null &&
-      (answer.gender === 'f') !== (other.gender === 'f'),
-    personRole: comparePersonRoles(answer, other),
-    differentPeriod:
-      Math.abs((answer.person?.year ?? NaN) - (other.person?.year ?? NaN)) >
-      MAX_CONTEMPORARY_YEAR_COUNT,
-    unknownPerson:
-      answer.person !== null &&
-      (answer.person.role === null || other.person?.role === null),
-    differentModifierKind:
-      isSameHead &&
-      hasNationality(answer, context) !== hasNationality(other, context),
-    passingName:
-      other.person !== null &&
-      other.mentions.length === 1 &&
-      other.mentions[0].isListed &&
-      !answer.coordinatedTerms.has(other),
-    sameEnding:
-      !isSameHead &&
-      !answer.isName &&
-      measureSharedEnding(answer.headLemma, other.headLemma) >= ENDING_LENGTH,
-    wordNet:
-      hasConcepts && answer.concept && other.concept
-        ? measureWordNetCloseness(answer.concept, other.concept)
-        : 0,
-    bothDefined,
-    definedTogether: bothDefined * nearness,
-    nearby: nearness,
-    loosePhrase: other.isLoosePhrase,
-    parentTerm:
-      context.categories.parents.has(other.key) &&
-      !context.categories.parents.has(answer.key),
-    importance: Math.min(other.importance, MAX_USEFUL_IMPORTANCE),
-    differentShape:
-      answer.words.length > 1 !== other.words.length > 1 && !answer.isName,
-  });
+  return answer.isName
+    ? scoreNameSimilarity(answer, other)
+    : scoreConceptSimilarity(answer, other, context);
 }

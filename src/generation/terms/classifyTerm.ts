@@ -8,6 +8,16 @@ import { actsAsPerson, findRoleBefore, getLastWord } from './persons';
 
 const GENDERS: Gender[] = ['m', 'f', 'n'];
 
+/** How far each source of a category can be trusted. */
+const CONFIDENCE = { table: 1, head: 0.82, wordNet: 0.6, genus: 0.45 };
+
+interface Classification {
+  categories: Category[];
+  confidence: number;
+}
+
+const UNCLASSIFIED: Classification = { categories: [], confidence: 0 };
+
 function classifyName(
   term: Term,
   context: LanguageContext,
@@ -55,21 +65,28 @@ function classifyName(
 function inferCategories(
   term: Term,
   { categories, grammar }: LanguageContext,
-): Category[] | undefined {
-  const byGenus = [...term.genera].flatMap(
-    genus => categories.parents.get(genus) ?? [],
-  );
-  return (
+): Classification {
+  const byHead =
     categories.nouns.get(term.headLemma) ??
     categories.findBySuffix(term.headLemma, grammar.capitalizesNouns) ??
     (term.key === term.headLemma
       ? undefined
-      : categories.parents.get(term.headLemma)) ??
-    (byGenus.length === 1 && byGenus[0] !== 'partOfSpeech'
-      ? byGenus
-      : undefined) ??
-    (term.concept?.category ? [term.concept.category] : undefined)
+      : categories.parents.get(term.headLemma));
+  if (byHead) {
+    return { categories: byHead, confidence: CONFIDENCE.head };
+  }
+  if (term.concept?.category) {
+    return {
+      categories: [term.concept.category],
+      confidence: CONFIDENCE.wordNet,
+    };
+  }
+  const byGenus = [...term.genera].flatMap(
+    genus => categories.parents.get(genus) ?? [],
   );
+  return byGenus.length === 1 && byGenus[0] !== 'partOfSpeech'
+    ? { categories: byGenus, confidence: CONFIDENCE.genus }
+    : UNCLASSIFIED;
 }
 
 /** The document's own articles outrank the dictionary and the ending. */
@@ -118,8 +135,10 @@ export function classifyTerm(term: Term, context: LanguageContext): void {
   term.concept = term.isName
     ? null
     : vocabulary.getConcept(term.key) ?? vocabulary.getConcept(term.headLemma);
-  term.categories =
-    listed ?? (term.isName ? undefined : inferCategories(term, context)) ?? [];
+  const unlisted =
+    listed || term.isName ? UNCLASSIFIED : inferCategories(term, context);
+  term.categories = listed ?? unlisted.categories;
+  term.categoryConfidence = listed ? CONFIDENCE.table : unlisted.confidence;
   term.isCategoryInferred = !listed;
   term.groups = term.categories.map(
     category => BROAD_GROUP_BY_CATEGORY[category],

@@ -25,6 +25,7 @@ function createTerm(key: string, headLemma: string, isName: boolean): Term {
     gender: null,
     categories: [],
     isCategoryInferred: false,
+    categoryConfidence: 0,
     groups: [],
     concept: null,
     person: null,

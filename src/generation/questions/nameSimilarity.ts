@@ -1,0 +1,137 @@
+import { sumFeatures } from '../collections';
+import type { Person, Term } from '../types';
+import {
+  areCoordinated,
+  hasOverlap,
+  haveSameAdjacentWord,
+  haveSameGenus,
+  measureDistance,
+} from './termProfile';
+
+const NAME_WEIGHTS = {
+  sameCategory: 0.78,
+  /** A city and a country are both places, but no alternatives. */
+  sameGroup: 0.05,
+  differentGroup: -0.45,
+  coordinated: 0.25,
+  /** An untyped name has only its list to show its sort. */
+  untypedCoordinated: 0.35,
+  sameGenus: 0.15,
+  sameHead: 0.25,
+  /** The only "Strait of…" among three "Sea of…" stands out. */
+  differentHead: -0.35,
+  /** "Missouri" and "Bull Run Creek" */
+  differentShape: -0.12,
+  sameAdjacentWord: 0.1,
+  nearby: 0.25,
+  differentFame: -0.15,
+  importance: 0.2,
+  commonNoun: -0.25,
+};
+
+const PERSON_WEIGHTS = {
+  base: 0.85,
+  coordinated: 0.2,
+  sameRole: 0.15,
+  differentRole: -0.55,
+  /** Only one of the two is known as a ruler or an artist. */
+  unmatchedRole: -0.25,
+  /** Both are called "president", or both "general". */
+  sameTitle: 0.15,
+  differentTitle: -0.1,
+  samePeriod: 0.12,
+  differentPeriod: -0.45,
+  /** "Plato" and "Bertrand Russell": the ancients have a single name. */
+  differentShape: -0.2,
+  /** The stem often shows the sex of the person. */
+  differentSex: -0.25,
+  differentFame: -0.18,
+  /** A person who only appears in a list about something else. */
+  passingName: -0.1,
+  sameAdjacentWord: 0.08,
+  nearby: 0.15,
+  importance: 0.2,
+};
+
+const MAX_CONTEMPORARY_YEAR_COUNT = 50;
+const MIN_ANACHRONISM_YEAR_COUNT = 120;
+/** Names mentioned this many sentences apart count as half as near. */
+const NEARBY_SENTENCE_COUNT = 20;
+
+function measureNearness(left: Term, right: Term): number {
+  return (
+    NEARBY_SENTENCE_COUNT /
+    (NEARBY_SENTENCE_COUNT + measureDistance(left, right))
+  );
+}
+
+function haveDifferentShape(left: Term, right: Term): boolean {
+  return left.words.length > 1 !== right.words.length > 1;
+}
+
+function scorePersonSimilarity(
+  answer: Term,
+  other: Term,
+  left: Person,
+  right: Person,
+): number {
+  const hasBothRoles = left.role !== null && right.role !== null;
+  const knownRole = left.role ?? right.role;
+  const yearDifference = Math.abs((left.year ?? NaN) - (right.year ?? NaN));
+  const isSameTitle = haveSameGenus(answer, other);
+  const isCoordinated = areCoordinated(answer, other);
+  return sumFeatures(PERSON_WEIGHTS, {
+    base: true,
+    coordinated: isCoordinated,
+    sameRole: hasBothRoles && left.role === right.role,
+    differentRole: hasBothRoles && left.role !== right.role,
+    unmatchedRole:
+      !hasBothRoles && knownRole !== null && knownRole !== 'scholar',
+    sameTitle: isSameTitle,
+    differentTitle:
+      !isSameTitle && answer.genera.size > 0 && other.genera.size > 0,
+    samePeriod: yearDifference <= MAX_CONTEMPORARY_YEAR_COUNT,
+    differentPeriod: yearDifference > MIN_ANACHRONISM_YEAR_COUNT,
+    differentShape: haveDifferentShape(answer, other),
+    differentSex: (answer.gender === 'f') !== (other.gender === 'f'),
+    differentFame: answer.isWellKnown !== other.isWellKnown,
+    passingName:
+      other.mentions.length === 1 &&
+      other.mentions[0].isListed &&
+      !isCoordinated,
+    sameAdjacentWord: haveSameAdjacentWord(answer, other),
+    nearby: measureNearness(answer, other),
+    importance: Math.min(other.importance, 1),
+  });
+}
+
+/** Scores `other` as the same sort of thing as the name `answer`. */
+export function scoreNameSimilarity(answer: Term, other: Term): number {
+  if (answer.person && other.person) {
+    return scorePersonSimilarity(answer, other, answer.person, other.person);
+  }
+  const areTyped = answer.groups.length > 0 && other.groups.length > 0;
+  const isSameGroup = hasOverlap(answer.groups, other.groups);
+  const isCoordinated = areCoordinated(answer, other);
+  const isSameHead = answer.headLemma === other.headLemma;
+  return sumFeatures(NAME_WEIGHTS, {
+    sameCategory: hasOverlap(answer.categories, other.categories),
+    sameGroup: isSameGroup,
+    differentGroup: areTyped && !isSameGroup,
+    coordinated: isCoordinated,
+    untypedCoordinated: isCoordinated && !areTyped,
+    sameGenus: haveSameGenus(answer, other),
+    sameHead: isSameHead,
+    differentHead:
+      !isSameHead &&
+      answer.words.length > 1 &&
+      other.words.length > 1 &&
+      answer.mentions[0].head.classes.includes('n'),
+    differentShape: haveDifferentShape(answer, other),
+    sameAdjacentWord: haveSameAdjacentWord(answer, other),
+    nearby: measureNearness(answer, other),
+    differentFame: answer.isWellKnown !== other.isWellKnown,
+    importance: Math.min(other.importance, 1),
+    commonNoun: !other.isName,
+  });
+}
