@@ -1,0 +1,77 @@
+import { analyzeText } from '../../../test/support/analyzeText';
+import type { Language } from '../../domain/entities';
+import { listEchoes } from './echoes';
+
+async function listEchoTexts(
+  text: string,
+  answer: string,
+  language: Language = 'en',
+) {
+  const { getMention, context } = await analyzeText(text, language);
+  return listEchoes(getMention(answer), context).map(word => word.text);
+}
+
+describe('listEchoes', () => {
+  it('finds a derivative of the answer', async () => {
+    expect(
+      await listEchoTexts(
+        'Water that condenses on glass shows condensation.',
+        'condensation',
+      ),
+    ).toEqual(['condenses']);
+  });
+
+  it('finds a root inside the answer', async () => {
+    expect(
+      await listEchoTexts(
+        'The length of one cycle is called the wavelength.',
+        'wavelength',
+      ),
+    ).toEqual(['length']);
+  });
+
+  it('ignores accents', async () => {
+    expect(
+      await listEchoTexts(
+        'El núcleo libera la energía nuclear.',
+        'núcleo',
+        'es',
+      ),
+    ).toEqual(['nuclear']);
+  });
+
+  it('finds a part that two German compounds share', async () => {
+    expect(
+      await listEchoTexts(
+        'Der Zeitpunkt des Bruchs ist die Herdzeit.',
+        'Herdzeit',
+        'de',
+      ),
+    ).toEqual(['Zeitpunkt']);
+  });
+
+  it('finds a symbol that is the initial of the answer', async () => {
+    expect(
+      await listEchoTexts('The symbol K stands for the kelvin.', 'kelvin'),
+    ).toEqual(['K']);
+  });
+
+  it('finds the nationality of a person', async () => {
+    expect(
+      await listEchoTexts(
+        'El filósofo alemán Immanuel Kant escribió tres libros.',
+        'Immanuel Kant',
+        'es',
+      ),
+    ).toEqual(['alemán']);
+  });
+
+  it('ignores a prefix that unrelated words share', async () => {
+    expect(
+      await listEchoTexts(
+        'Cells translate genes during transport.',
+        'transport',
+      ),
+    ).toEqual([]);
+  });
+});

@@ -1,0 +1,77 @@
+import { analyzeText } from '../../../test/support/analyzeText';
+import { createSlots } from './createSlots';
+import { listEchoes } from './echoes';
+import { selectDistractors } from './selectDistractors';
+
+/** `similarities` maps the spelling of each sibling to its similarity. */
+async function select(
+  stem: string,
+  answer: string,
+  similarities: Record<string, number>,
+) {
+  const sentences = Object.keys(similarities).map(text => `Cells use ${text}.`);
+  const { getMention, getTerm, context } = await analyzeText([
+    stem,
+    ...sentences,
+  ]);
+  const mention = getMention(answer);
+  return selectDistractors(
+    createSlots(mention, context)[0],
+    Object.entries(similarities).map(([text, similarity]) => ({
+      term: getTerm(text),
+      similarity,
+    })),
+    { comparable: '', echoes: listEchoes(mention, context) },
+    context,
+  );
+}
+
+describe('selectDistractors', () => {
+  it('takes the three most similar siblings', async () => {
+    const set = await select('Plants store starch.', 'starch', {
+      glucose: 1.3,
+      sucrose: 1.2,
+      lactose: 1.1,
+      iron: 0.6,
+    });
+    expect(set?.texts).toEqual(['glucose', 'sucrose', 'lactose']);
+  });
+
+  it('prefers siblings that share the root which the stem repeats', async () => {
+    const set = await select(
+      'Light drives photosynthesis with photons.',
+      'photosynthesis',
+      {
+        fermentation: 1.3,
+        glycolysis: 1.2,
+        transpiration: 1.1,
+        photolysis: 1,
+        photorespiration: 0.95,
+      },
+    );
+    expect(set?.texts).toEqual([
+      'photolysis',
+      'photorespiration',
+      'fermentation',
+    ]);
+  });
+
+  it('includes a long sibling when the answer is much longer than the others', async () => {
+    const set = await select('Bones store phosphorus.', 'phosphorus', {
+      iron: 1.3,
+      zinc: 1.2,
+      copper: 1.1,
+      magnesium: 1,
+    });
+    expect(set?.texts).toEqual(['magnesium', 'iron', 'zinc']);
+  });
+
+  it('returns null for fewer than three siblings', async () => {
+    expect(
+      await select('Plants store starch.', 'starch', {
+        glucose: 1,
+        sucrose: 1,
+      }),
+    ).toBeNull();
+  });
+});
