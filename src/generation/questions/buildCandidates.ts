@@ -8,6 +8,7 @@ import { buildTermQuestion, findSiblings } from './buildTermQuestion';
 import { buildTitleQuestions } from './buildTitleQuestions';
 import { favourKeyTerms } from './favourKeyTerms';
 import { findNumbers, type NumberMention } from './findNumbers';
+import { markDownTopic } from './markDownTopic';
 import { scoreBlank } from './scoreBlank';
 import { scoreSentence } from './scoreSentence';
 
@@ -34,7 +35,7 @@ function selectStems(
   term: Term,
   source: Source,
 ): { mention: Mention; score: number }[] {
-  const { sentences, mentionsBySentence, context, getSentenceScore } = source;
+  const { mentionsBySentence, context, getSentenceScore } = source;
   const mentions = [
     ...term.mentions
       .filter(mention => mention.definition)
@@ -54,8 +55,7 @@ function selectStems(
     const score =
       sentenceScore === -Infinity
         ? sentenceScore
-        : sentenceScore +
-          scoreBlank(mention, neighbours, sentences.length, context);
+        : sentenceScore + scoreBlank(mention, neighbours, context);
     return score >= MIN_STEM_SCORE ? [{ mention, score }] : [];
   });
   return sortByScore(stems, stem => stem.score).slice(0, MAX_STEMS_PER_TERM);
@@ -150,5 +150,8 @@ export async function buildCandidates(
     ...(await buildNumberQuestions(source, slicer)),
     ...(await buildTitleQuestions(sentences, getSentenceScore, slicer)),
   ];
-  return favourKeyTerms(candidates, termIndex.terms);
+  return favourKeyTerms(
+    markDownTopic(candidates, sentences, termIndex, context),
+    termIndex.terms,
+  );
 }

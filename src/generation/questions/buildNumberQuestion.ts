@@ -3,32 +3,61 @@ import type { LanguageContext } from '../languageContext';
 import { getTokenEnd } from '../text/tokens';
 import type { Candidate, Mention } from '../types';
 import { toComparable } from './conflicts';
-import { PERCENT, type NumberMention } from './findNumbers';
+import {
+  hasDistinction,
+  hasLandmark,
+  hasObscurePerson,
+  hasYear,
+  isInIntroduction,
+  isStatistic,
+} from './factEvidence';
+import { parseNumber, PERCENT, type NumberMention } from './findNumbers';
 import { selectNumberDistractors } from './numberDistractors';
 import { isInBrackets, measureClues, reportsEvent } from './sentenceEvidence';
 
 const WEIGHTS = {
-  year: 1.7,
-  datedEvent: 0.5,
-  decade: -0.7,
-  /** A recent year without an event usually dates a statistic. */
-  undatedState: -0.45,
-  overlyPrecise: -0.5,
-  quantity: 1.6,
+  year: 1.45,
+  quantity: 1.2,
   sentence: 1.2,
   clues: 0.55,
+
+  // Is it a landmark of the subject?
+  datedEvent: 0.4,
+  /** The sentence names a war, a treaty or a law. */
+  landmark: 0.45,
+  /** "the first", "the largest" */
+  distinction: 0.4,
   /** The importance of the best term in the sentence. */
-  topic: 0.4,
-  namedSubject: 0.2,
-  distinction: 0.15,
-  repeatedYear: 0.1,
+  topic: 0.45,
+  namedSubject: 0.15,
+  famousName: 0.2,
+  /** The figure is part of a definition, and so a constant of the subject. */
+  definingFigure: 0.3,
+  earlyInDocument: 0.25,
+
+  // Or is it incidental?
+  /** A recent year without an event usually dates a statistic. */
+  undatedState: -0.45,
+  /** The year of a statistic, or a figure that held in one year. */
+  datedStatistic: -0.7,
+  /** The year of a cited work, or of a minor figure's deed. */
+  obscurePerson: -0.3,
+  overlyPrecise: -0.5,
+  decade: -0.7,
   paired: -0.6,
-  inBrackets: -0.7,
+  inBrackets: -0.9,
+  otherNumbers: -0.5,
+
+  // Do the choices test knowledge?
   /** After "since" or "more than", another number is true as well. */
   limit: -0.45,
-  otherNumbers: -0.3,
+  /** The share of the distractors that the document does not contain. */
+  variations: -0.3,
+  /** The share of the distractors within `MAX_ADJACENT_YEAR_DISTANCE`. */
+  adjacentYears: -0.35,
 };
 
+const MAX_ADJACENT_YEAR_DISTANCE = 2;
 const MAX_MEMORABLE_DIGIT_COUNT = 2;
 const OTHER_FIGURE = /^\d{3}|^\d+[.,]|^%/;
 const RECENT_YEAR = 1995;
@@ -56,6 +85,9 @@ export function buildNumberQuestion(
   const leads = tokens
     .slice(Math.max(0, index - 2), index)
     .map(({ word }) => word.lower);
+  const isYear = kind === 'year';
+  const measureShare = (isMatch: (choice: string) => boolean): number =>
+    distractors.filter(isMatch).length / distractors.length;
   const blank = { first: index, last: index };
   return {
     kind,
@@ -66,15 +98,15 @@ export function buildNumberQuestion(
     term: null,
     distractors,
     score: sumFeatures(WEIGHTS, {
-      year: kind === 'year',
-      quantity: kind === 'quantity',
-      datedEvent: kind === 'year' && reportsEvent(sentence, context),
+      year: isYear,
+      quantity: !isYear,
+      datedEvent: isYear && reportsEvent(sentence, context),
       overlyPrecise:
-        kind === 'quantity' &&
+        !isYear &&
         text.replace(/\D/g, '').replace(/^0+|0+$/g, '').length >
           MAX_MEMORABLE_DIGIT_COUNT,
       undatedState:
-        kind === 'year' &&
+        isYear &&
         number.value >= RECENT_YEAR &&
         !reportsEvent(sentence, context),
       decade: leads.some(lead => words.decadeLeads.has(lead)),
@@ -87,18 +119,29 @@ export function buildNumberQuestion(
       namedSubject: mentions.some(
         ({ term }) => term.isName && term.categories.length > 0,
       ),
-      distinction: tokens.some(({ word }) =>
-        words.distinctions.has(word.lower),
+      famousName: mentions.some(({ term }) => term.isName && term.isWellKnown),
+      landmark: isYear && hasLandmark(mentions),
+      distinction: hasDistinction(sentence, context),
+      definingFigure: !isYear && mentions.some(({ definition }) => definition),
+      earlyInDocument: isInIntroduction(sentence),
+      datedStatistic: isYear
+        ? isStatistic(sentence, context)
+        : hasYear(sentence),
+      obscurePerson: hasObscurePerson(mentions),
+      variations: measureShare(
+        choice => !sameUnit.some(other => other.text === choice),
       ),
-      repeatedYear:
-        kind === 'year' &&
-        sameUnit.some(
-          other => other.value === number.value && other.sentence !== sentence,
-        ),
+      adjacentYears: isYear
+        ? measureShare(
+            year =>
+              Math.abs(parseNumber(year) - number.value) <=
+              MAX_ADJACENT_YEAR_DISTANCE,
+          )
+        : 0,
       paired: number.isPaired,
       inBrackets: isInBrackets(sentence, blank),
       limit: leads
-        .slice(kind === 'year' ? -1 : 0)
+        .slice(isYear ? -1 : 0)
         .some(lead => words.limitLeads.has(lead)),
       otherNumbers: tokens.filter(
         ({ word }, position) =>

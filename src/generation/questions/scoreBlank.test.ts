@@ -3,7 +3,7 @@ import { scoreBlank } from './scoreBlank';
 
 async function score(text: string, answer: string) {
   const { getMention, mentionsBySentence, context } = await analyzeText(text);
-  return scoreBlank(getMention(answer), mentionsBySentence[0], 100, context);
+  return scoreBlank(getMention(answer), mentionsBySentence[0], context);
 }
 
 describe('scoreBlank', () => {
@@ -74,18 +74,25 @@ describe('scoreBlank', () => {
     );
   });
 
-  it('marks down the topic of the whole text', async () => {
-    const sentence = 'Tin is a soft metal that resists corrosion well.';
-    const { getMention, mentionsBySentence, context } = await analyzeText(
-      Array(8).fill(sentence),
+  it('marks down an everyday word that the sentence only uses', async () => {
+    const stem = 'Miners in the mountains of Bolivia need more';
+    expect(await score(`${stem} water.`, 'water')).toBeLessThan(
+      await score(`${stem} dynamite.`, 'dynamite'),
     );
-    const scoreAmong = (sentenceCount: number) =>
-      scoreBlank(
-        getMention('tin'),
-        mentionsBySentence[0],
-        sentenceCount,
-        context,
-      );
-    expect(scoreAmong(8)).toBeLessThan(scoreAmong(800));
+  });
+
+  it('marks down a name in a statistic', async () => {
+    expect(
+      await score('Spain sends 49% of the tourists to the coast.', 'Spain'),
+    ).toBeLessThan(
+      await score('Spain sends ferries of tourists to the coast.', 'Spain'),
+    );
+  });
+
+  it('prefers a famous person to an unknown one', async () => {
+    const deed = 'discovered the element radium in Paris.';
+    expect(await score(`Marie Curie ${deed}`, 'Marie Curie')).toBeGreaterThan(
+      await score(`Marie Dulac ${deed}`, 'Marie Dulac'),
+    );
   });
 });

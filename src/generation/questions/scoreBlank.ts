@@ -1,5 +1,6 @@
 import { sumFeatures } from '../collections';
 import type { LanguageContext } from '../languageContext';
+import { MAX_COMMONNESS } from '../lexicon/wordEntry';
 import { isSubjectPosition } from '../terms/findDefinition';
 import { findRoleBefore } from '../terms/persons';
 import {
@@ -12,46 +13,70 @@ import {
   isNominal,
   isPossessiveMark,
 } from '../text/tokens';
-import type { DefinitionPattern, Mention, Term } from '../types';
+import type { DefinitionPattern, Mention } from '../types';
+import {
+  hasDistinction,
+  hasLandmark,
+  hasYear,
+  isInIntroduction,
+  isStatistic,
+} from './factEvidence';
 import { isInBrackets, measureClues, reportsEvent } from './sentenceEvidence';
 
 const DEFINITION_WEIGHTS: Record<DefinitionPattern, number> = {
   subject: 0.65,
   naming: 0.6,
-  label: 0.5,
+  label: 0.15,
   complement: 0.36,
-  apposition: 0.3,
-  topic: 0.27,
-  concept: 0.18,
+  apposition: 0.4,
+  topic: 0.33,
+  concept: 0.25,
 };
 
 /** Does the sentence teach this term? */
 const CONTENT_WEIGHTS = {
   definitionPattern: 1,
-  restrictiveClause: 0.1,
-  undefinedConcept: -0.38,
+  undefinedConcept: -0.3,
   /** The sentence teaches another term, which the stem would show. */
   partOfOtherDefinition: -0.12,
   emphasis: 0.35,
-  firstMention: 0.18,
-  earlyInDocument: 0.25,
+  firstMention: 0.1,
+  earlyInDocument: 0.15,
   clues: 0.35,
   fewClues: -0.15,
   genericAnswer: -0.5,
   /** "The philosopher replied…" refers to a person; it teaches no term. */
-  undefinedRole: -0.5,
-  /** The title of the quiz, or the text as a whole, gives the answer away. */
-  documentTopic: -0.85,
+  undefinedRole: -0.8,
+  /** A word of ordinary language that the sentence only uses: "distance". */
+  everydayWord: -0.7,
+  /** A section of the document is about the term. */
+  headingTerm: 0.2,
+  /** Its siblings are a guess, so the distractors are often of another sort. */
+  inferredCategory: -0.2,
+  /** The stem dates the fact, which singles out the answer. */
+  datedConcept: 0.25,
 };
 
 /** Is a name more than a passing mention? */
 const NAME_WEIGHTS = {
-  event: 0.3,
+  event: 0.35,
+  /** The sentence names a war, a treaty or a law. */
+  landmark: 0.3,
+  /** "the first", "the largest" */
+  distinction: 0.15,
+  statistic: -0.7,
+  /** The sentence reports what the person says or thinks. */
+  citedAuthor: -0.4,
+  famousPerson: 0.25,
+  /** The document returns to the person. */
+  recurringPerson: 0.15,
+  /** Nothing in the sentence ties its fact to this place and no other. */
+  incidentalPlace: -0.25,
   defined: -0.15,
   person: -0.25,
-  personWithRole: 0.35,
+  personWithRole: 0.25,
   /** Mentioned once, and unknown to the bundled tables. */
-  obscure: -0.35,
+  obscure: -0.45,
   /** "Montgomery, Alabama" */
   partOfAddress: -0.25,
   /** "la placa India" */
@@ -60,7 +85,7 @@ const NAME_WEIGHTS = {
 
 /** Does its position leave one right answer and a whole term? */
 const POSITION_WEIGHTS = {
-  subject: 0.38,
+  subject: 0.25,
   listed: -0.7,
   longList: -1,
   example: -0.35,
@@ -77,34 +102,19 @@ const POSITION_WEIGHTS = {
   fragmentOfTerm: -2,
 };
 
-/** A term in more than this share of the sentences is the document's topic. */
-const TOPIC_SENTENCE_SHARE = 0.25;
-const TITLE_TOPIC_SENTENCE_SHARE = 0.06;
-const MIN_TOPIC_COUNT = 6;
+const MIN_RECURRING_COUNT = 3;
 const FEW_CLUES = 0.4;
-const INTRODUCTION_SENTENCE_COUNT = 8;
 const MAX_SHORT_LIST_LENGTH = 3;
-
-function isDocumentTopic({ mentions }: Term, sentenceCount: number): boolean {
-  const [{ sentence }] = mentions;
-  const isInTitle = sentence.index === 0 && sentence.kind === 'heading';
-  const share = isInTitle ? TITLE_TOPIC_SENTENCE_SHARE : TOPIC_SENTENCE_SHARE;
-  return mentions.length >= Math.max(MIN_TOPIC_COUNT, sentenceCount * share);
-}
 
 function scoreContent(
   mention: Mention,
   sentenceMentions: Mention[],
-  sentenceCount: number,
   context: LanguageContext,
 ): number {
   const { sentence, term, definition, isEmphasized } = mention;
   const clues = measureClues(sentence, mention, context);
   return sumFeatures(CONTENT_WEIGHTS, {
     definitionPattern: definition ? DEFINITION_WEIGHTS[definition] : 0,
-    restrictiveClause:
-      definition !== null &&
-      sentence.tokens.some(({ word }) => word.role === 'relative'),
     undefinedConcept: !term.isName && !definition,
     partOfOtherDefinition:
       !definition &&
@@ -112,7 +122,7 @@ function scoreContent(
     emphasis: isEmphasized,
     firstMention:
       term.mentions.find(item => item.sentence.kind !== 'heading') === mention,
-    earlyInDocument: sentence.index < INTRODUCTION_SENTENCE_COUNT,
+    earlyInDocument: isInIntroduction(sentence),
     clues,
     fewClues: clues < FEW_CLUES,
     undefinedRole: !definition && !term.isName && term.groups[0] === 'role',
@@ -120,20 +130,48 @@ function scoreContent(
       context.categories.genericNouns.has(term.key) &&
       !isEmphasized &&
       definition !== 'naming',
-    documentTopic: isDocumentTopic(term, sentenceCount),
+    everydayWord:
+      !definition && !isEmphasized && !term.isName && term.words.length === 1
+        ? mention.head.commonness / MAX_COMMONNESS
+        : 0,
+    headingTerm: term.mentions.some(item => item.sentence.kind === 'heading'),
+    inferredCategory: !term.isName && term.isCategoryInferred,
+    datedConcept: !term.isName && hasYear(sentence),
   });
 }
 
-function scoreName(mention: Mention, context: LanguageContext): number {
+function scoreName(
+  mention: Mention,
+  sentenceMentions: Mention[],
+  context: LanguageContext,
+): number {
   const { sentence, term, first } = mention;
   const previous = getToken(sentence.tokens, first - 1);
   const isPlace = term.groups[0] === 'place';
+  const isPerson = term.person !== null;
+  const isEvent = reportsEvent(sentence, context);
+  const isLandmark = hasLandmark(sentenceMentions);
+  const isDistinction = hasDistinction(sentence, context);
   return sumFeatures(NAME_WEIGHTS, {
-    event: reportsEvent(sentence, context),
+    event: isEvent,
+    landmark: isLandmark,
+    distinction: isDistinction,
+    statistic: isStatistic(sentence, context),
+    citedAuthor:
+      isPerson &&
+      !term.isWellKnown &&
+      context.phrases.attributions.countIn(sentence.tokens) > 0,
+    famousPerson: isPerson && term.isWellKnown,
+    recurringPerson: isPerson && term.mentions.length >= MIN_RECURRING_COUNT,
+    incidentalPlace:
+      isPlace &&
+      !mention.definition &&
+      !isEvent &&
+      !isLandmark &&
+      !isDistinction,
     defined: mention.definition !== null,
-    person: term.person !== null,
-    personWithRole:
-      term.person !== null && findRoleBefore(mention, context) !== null,
+    person: isPerson,
+    personWithRole: isPerson && findRoleBefore(mention, context) !== null,
     obscure: !term.isWellKnown && term.mentions.length === 1,
     partOfAddress:
       isPlace &&
@@ -216,12 +254,11 @@ function scorePosition(mention: Mention, context: LanguageContext): number {
 export function scoreBlank(
   mention: Mention,
   sentenceMentions: Mention[],
-  sentenceCount: number,
   context: LanguageContext,
 ): number {
   return (
-    scoreContent(mention, sentenceMentions, sentenceCount, context) +
+    scoreContent(mention, sentenceMentions, context) +
     scorePosition(mention, context) +
-    (mention.term.isName ? scoreName(mention, context) : 0)
+    (mention.term.isName ? scoreName(mention, sentenceMentions, context) : 0)
   );
 }

@@ -6,9 +6,9 @@ import { collectRoots, toComparable } from './conflicts';
 // A weaker question is dropped, even if the quiz then falls short. The limit is
 // lower until the quiz is as long as the text should allow, and lower still
 // while it is so short that the import would hardly be of use.
-const MIN_SCORE = 0.9;
-const MIN_SCORE_BELOW_EXPECTED_COUNT = 0.35;
-const MIN_SCORE_BELOW_USEFUL_COUNT = 0.1;
+const MIN_SCORE = 0.7;
+const MIN_SCORE_BELOW_EXPECTED_COUNT = 0.2;
+const MIN_SCORE_BELOW_USEFUL_COUNT = 0.05;
 const SENTENCES_PER_EXPECTED_QUESTION = 7;
 const USEFUL_QUESTION_COUNT = 6;
 

@@ -1,0 +1,44 @@
+import { analyzeText } from '../../../test/support/analyzeText';
+import { buildNumberQuestion } from './buildNumberQuestion';
+import { findNumbers } from './findNumbers';
+
+/** The score of the question that blanks the first number of `text`. */
+async function scoreNumber(text: string) {
+  const { sentences, mentionsBySentence, context } = await analyzeText(text);
+  const numbers = sentences.flatMap(sentence => findNumbers(sentence, context));
+  const sameUnit = numbers.filter(({ unit }) => unit === numbers[0].unit);
+  const [mentions] = mentionsBySentence;
+  return buildNumberQuestion(numbers[0], 0, mentions, sameUnit, context)!.score;
+}
+
+describe('buildNumberQuestion', () => {
+  it.each([
+    [
+      'the year of a battle to that of a journey',
+      'In 1815, the army reached the Battle of Waterloo.',
+      'In 1815, the army reached the village of Waterloo.',
+    ],
+    [
+      'the year of a first to that of a repeat',
+      'In 1903, the first aircraft flew over the dunes.',
+      'In 1903, the new aircraft flew over the dunes.',
+    ],
+    [
+      'the year of a famous person to that of an unknown one',
+      'In 1898, Marie Curie discovered radium.',
+      'In 1898, Marie Dulac discovered radium.',
+    ],
+    [
+      'a constant to a figure of one year',
+      'Forests cover 30% of the land in the north.',
+      'Forests covered 30% of the land in 1990.',
+    ],
+    [
+      'distant years to adjacent ones as distractors',
+      'The mine opened in 1850. It grew in 1860, in 1870 and in 1880.',
+      'The mine opened in 1850. It grew in 1849, in 1851 and in 1852.',
+    ],
+  ])('prefers %s', async (_, better, worse) => {
+    expect(await scoreNumber(better)).toBeGreaterThan(await scoreNumber(worse));
+  });
+});

@@ -1,0 +1,68 @@
+// Signs that the fact of a sentence is a landmark of the subject, or incidental.
+import type { Category } from '../categories/types';
+import type { LanguageContext } from '../languageContext';
+import type { Mention, Sentence } from '../types';
+
+const LANDMARK_CATEGORIES: Category[] = [
+  'conflict',
+  'battle',
+  'revolution',
+  'historicalEvent',
+  'treaty',
+  'law',
+];
+const INTRODUCTION_SENTENCE_COUNT = 8;
+const MAX_OBSCURE_MENTION_COUNT = 2;
+const YEAR = /^(1\d|20)\d\d$/;
+
+export function isInIntroduction({ index }: Sentence): boolean {
+  return index < INTRODUCTION_SENTENCE_COUNT;
+}
+
+export function hasYear({ tokens }: Sentence): boolean {
+  return tokens.some(
+    ({ tag, word }) => tag === 'number' && YEAR.test(word.text),
+  );
+}
+
+/** Whether one of `mentions` is a war, a treaty, a law or the like. */
+export function hasLandmark(mentions: Mention[]): boolean {
+  return mentions.some(({ term }) =>
+    LANDMARK_CATEGORIES.includes(term.categories[0]),
+  );
+}
+
+/** Whether the sentence singles out one thing: "the first", "the largest". */
+export function hasDistinction(
+  { tokens }: Sentence,
+  { words }: LanguageContext,
+): boolean {
+  return tokens.some(({ word }) => words.distinctions.has(word.lower));
+}
+
+/** Whether the sentence has a percentage, or a number with a unit and a year. */
+export function isStatistic(
+  sentence: Sentence,
+  { words, phrases }: LanguageContext,
+): boolean {
+  const { tokens } = sentence;
+  const hasFigure = tokens.some(
+    ({ word }, index) =>
+      index > 0 &&
+      words.units.has(word.lower) &&
+      /^\d/.test(tokens[index - 1].word.text),
+  );
+  return (
+    phrases.percentUnits.countIn(tokens) > 0 || (hasFigure && hasYear(sentence))
+  );
+}
+
+/** Whether a person is neither in the bundled tables nor often in the text. */
+export function hasObscurePerson(mentions: Mention[]): boolean {
+  return mentions.some(
+    ({ term }) =>
+      term.person !== null &&
+      !term.isWellKnown &&
+      term.mentions.length <= MAX_OBSCURE_MENTION_COUNT,
+  );
+}

@@ -1,0 +1,103 @@
+import { sumFeatures } from '../collections';
+import type { LanguageContext } from '../languageContext';
+import type { TermIndex } from '../terms/collectTerms';
+import { isContentToken } from '../text/tokens';
+import type { Candidate, Sentence, Term } from '../types';
+import { toComparable } from './conflicts';
+
+const PENALTIES = {
+  /** The answer is what the whole document is about. */
+  topic: -3,
+  /** The title names a distractor too: "Temperature and Heat". */
+  oneOfSeveralTopics: 2.4,
+  /** The share of the title's words that only the answer repeats. */
+  titleEcho: -0.9,
+};
+
+/** A term in more than this share of the sentences is the document's topic. */
+const TOPIC_SENTENCE_SHARE = 0.25;
+/** The same, for a term of the first sentence of a document without a title. */
+const OPENING_TOPIC_SENTENCE_SHARE = 0.1;
+const MIN_TOPIC_MENTION_COUNT = 6;
+/** A shorter word is part of others by chance: "ion" in "nation". */
+const MIN_COMPOUND_PART_LENGTH = 4;
+
+interface Topic {
+  terms: Set<Term>;
+  /** The content words of the title, each a result of `toComparable`. */
+  titleWords: string[];
+}
+
+function findTopic(
+  sentences: Sentence[],
+  { terms, mentionsBySentence }: TermIndex,
+  { words }: LanguageContext,
+): Topic {
+  const hasTitle = sentences[0]?.kind === 'heading';
+  const openingTerms = (mentionsBySentence[0] ?? []).map(({ term }) => term);
+  const isInShare = ({ mentions }: Term, share: number): boolean =>
+    mentions.length >=
+    Math.max(MIN_TOPIC_MENTION_COUNT, sentences.length * share);
+  const topicTerms = [
+    ...openingTerms.filter(
+      term => hasTitle || isInShare(term, OPENING_TOPIC_SENTENCE_SHARE),
+    ),
+    ...terms.filter(term => isInShare(term, TOPIC_SENTENCE_SHARE)),
+  ];
+  return {
+    terms: new Set(topicTerms.flatMap(term => [term, ...term.synonyms])),
+    titleWords: (hasTitle ? sentences[0].tokens : [])
+      .filter(
+        token =>
+          isContentToken(token) && !words.documentParts.has(token.word.lower),
+      )
+      .map(({ word }) => toComparable(word.lemma)),
+  };
+}
+
+/** The share of `titleWords` that `choice` contains, whole or in a compound. */
+function measureTitleShare(choice: string, titleWords: string[]): number {
+  const comparable = toComparable(choice);
+  const repeatedWords = titleWords.filter(word =>
+    comparable.includes(
+      word.trim().length < MIN_COMPOUND_PART_LENGTH ? word : word.trim(),
+    ),
+  );
+  return repeatedWords.length / Math.max(1, titleWords.length);
+}
+
+function scoreTopic(
+  { term, answer, distractors }: Candidate,
+  { terms, titleWords }: Topic,
+): number {
+  if (term === null) {
+    return 0;
+  }
+  const answerShare = measureTitleShare(answer, titleWords);
+  const isTopic = terms.has(term);
+  if (answerShare === 0 && !isTopic) {
+    return 0;
+  }
+  const distractorShare = Math.max(
+    ...distractors.map(text => measureTitleShare(text, titleWords)),
+  );
+  return sumFeatures(PENALTIES, {
+    topic: isTopic,
+    oneOfSeveralTopics: isTopic && distractorShare > 0 && answerShare < 1,
+    titleEcho: isTopic ? 0 : Math.max(0, answerShare - distractorShare),
+  });
+}
+
+/** Lowers the score of each question that the quiz title would answer. */
+export function markDownTopic(
+  candidates: Candidate[],
+  sentences: Sentence[],
+  termIndex: TermIndex,
+  context: LanguageContext,
+): Candidate[] {
+  const topic = findTopic(sentences, termIndex, context);
+  return candidates.map(candidate => ({
+    ...candidate,
+    score: candidate.score + scoreTopic(candidate, topic),
+  }));
+}
