@@ -55,6 +55,9 @@ const WORD_LISTS = [
   'strongYearLeads',
   'decadeLeads',
   'limitLeads',
+  'objectPronouns',
+  'comparatives',
+  'contextNouns',
 ] as const;
 
 /** A language module, indexed for lookups. It lives for one generation. */

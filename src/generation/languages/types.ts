@@ -99,6 +99,14 @@ export interface Cues {
   backReferences: PhraseList;
   /** Like `backReferences`, but the sentence often still stands alone. */
   weakBackReferences: PhraseList;
+  /** Lemmas that, after a bare definite article, mean one named earlier. */
+  contextNouns: WordList;
+  /** Compare with an earlier thing unless a complement follows: "similar". */
+  comparatives: WordList;
+  /** Pronouns before a verb; most are spelled like an article. */
+  objectPronouns: WordList;
+  /** Of a verb with an implied "we"; null where the pronoun is written. */
+  firstPersonEnding: RegExp | null;
   /** No reference to the text in "also called" and the like. */
   namingAdverbs: WordList;
   /** Signal an opinion, a guess or a made-up example. */

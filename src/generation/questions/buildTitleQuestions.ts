@@ -26,14 +26,20 @@ interface Title {
   text: string;
 }
 
+/** Slides have pages or lists; a heading in unpaged prose is no slide title. */
+function isSlideTitle({ kind, index, page }: Sentence, sentences: Sentence[]): boolean {
+  const nextKind = sentences[index + 1]?.kind;
+  return (
+    kind === 'heading' &&
+    index > 0 &&
+    nextKind !== 'heading' &&
+    (nextKind === 'note' || page !== null)
+  );
+}
+
 function listTitles(sentences: Sentence[]): Title[] {
   return sentences
-    .filter(
-      ({ kind, index }) =>
-        kind === 'heading' &&
-        index > 0 &&
-        sentences[index + 1]?.kind !== 'heading',
-    )
+    .filter(sentence => isSlideTitle(sentence, sentences))
     .slice(0, MAX_TITLE_COUNT)
     .map(heading => ({
       heading,

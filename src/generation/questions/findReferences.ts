@@ -1,19 +1,24 @@
 import type { LanguageContext } from '../languageContext';
 import {
-  findLeadIndex,
   getToken,
-  hasTag,
   isContentToken,
   isFiniteVerb,
   isNominal,
 } from '../text/tokens';
-import type { FunctionRole, Mention, Sentence, Token } from '../types';
+import type {
+  FunctionRole,
+  Mention,
+  Sentence,
+  Token,
+  TokenRange,
+} from '../types';
+import { hasImpliedSubject } from './impliedSubjects';
+import { hasContextNoun, isVagueNoun } from './vagueNouns';
 
 /** In a verb-second language, the subject can stand this far after the verb. */
 const INVERTED_SUBJECT_LENGTH = 3;
 /** A demonstrative this close after the verb is still in the main clause. */
 const OBJECT_LENGTH = 4;
-const MIN_VAGUE_COMMONNESS = 2;
 
 /** The ways in which a sentence points to the text before it. */
 export interface References {
@@ -28,6 +33,12 @@ export interface References {
   vagueSubject: boolean;
   /** "The event…", "Der Vorgang…" */
   genericSubject: boolean;
+  /** "…fled the country" */
+  contextNoun: boolean;
+  /** "…a similar molecule" */
+  openComparison: boolean;
+  /** "La Somalie l'a ratifiée." */
+  objectPronoun: boolean;
   /** Spanish leaves out a subject that an earlier sentence names. */
   impliedSubject: boolean;
 }
@@ -62,62 +73,32 @@ function countBefore(indexes: number[], limit: number): number {
   return indexes.filter(index => index < limit).length;
 }
 
-/** A definite noun with nothing to say which one is meant. */
-function isVagueNoun(
-  mention: Mention,
-  { words, grammar, categories }: LanguageContext,
+/** "the study of cells", "the process by which", "years after the war" */
+function hasComplement(
+  tokens: Token[],
+  { first, last }: TokenRange,
+  { words }: LanguageContext,
 ): boolean {
-  const { sentence, determiner, term, phrase, head } = mention;
-  const next = getToken(sentence.tokens, phrase.last + 1);
-  const isSpecified =
-    phrase.first < phrase.last ||
-    hasTag(next, 'name', 'preposition', 'participle') ||
+  const next = getToken(tokens, last + 1);
+  const isRestricted =
+    getToken(tokens, first - 1).word.role === 'copula' ||
     next.word.role === 'relative' ||
-    words.complementLeads.has(next.word.lower) ||
-    (grammar.capitalizesNouns && next.word.text === ',');
-  const isEveryday =
-    head.commonness >= MIN_VAGUE_COMMONNESS ||
-    categories.genericNouns.has(term.key);
+    getToken(tokens, last + 2).word.role === 'relative';
   return (
-    determiner === 'definite' &&
-    !isSpecified &&
-    isEveryday &&
-    !term.isName &&
-    term.definitionStrength === 0
+    (first < last && words.complementLeads.has(next.word.lower)) ||
+    (tokens[last].tag === 'noun' && isRestricted)
   );
 }
 
-/** "En 1757 publicó…": only prepositional phrases come before the verb. */
-function hasImpliedSubject(
+function countBackReferences(
   tokens: Token[],
-  leadingMentions: Mention[],
-  verbIndex: number,
-  { grammar, words }: LanguageContext,
-): boolean {
-  const { verbsBeforeSubject } = grammar;
-  const beforeVerb = getToken(tokens, verbIndex - 1);
-  if (
-    !verbsBeforeSubject ||
-    verbsBeforeSubject.test(getToken(tokens, verbIndex).word.lower) ||
-    beforeVerb.tag === 'pronoun'
-  ) {
-    return false;
-  }
-  const canBeSubject = ({ phrase }: Mention): boolean =>
-    !hasTag(
-      getToken(tokens, findLeadIndex(tokens, phrase.first)),
-      'preposition',
-      'conjunction',
-      'nonFiniteVerb',
-    ) &&
-    !words.contractedArticles.has(
-      getToken(tokens, phrase.first - 1).word.lower,
-    );
-  const opensWithAdjunct =
-    tokens[0].tag === 'preposition' ||
-    (beforeVerb.word.text === ',' &&
-      !hasTag(tokens[0], 'noun', 'name', 'determiner'));
-  return opensWithAdjunct && !leadingMentions.some(canBeSubject);
+  context: LanguageContext,
+): number {
+  return tokens.filter((_, first) => {
+    const length = context.phrases.backReferences.measureFrom(tokens, first);
+    const last = first + length - 1;
+    return length > 0 && !hasComplement(tokens, { first, last }, context);
+  }).length;
 }
 
 /** The "also" of "also called" and "auch als" is no reference. */
@@ -155,6 +136,35 @@ function findPronounLimit(
   return verbIndex + (grammar.capitalizesNouns ? INVERTED_SUBJECT_LENGTH : 0);
 }
 
+function hasOpenComparison(
+  tokens: Token[],
+  { words }: LanguageContext,
+): boolean {
+  return tokens.some(({ word }, index) => {
+    const namesOtherSide = getToken(tokens, index + 1).tag === 'preposition';
+    const isInIndefinitePhrase = [index - 1, index - 2].some(
+      position => getToken(tokens, position).word.role === 'indefiniteArticle',
+    );
+    return (
+      words.comparatives.has(word.lower) &&
+      isInIndefinitePhrase &&
+      !namesOtherSide
+    );
+  });
+}
+
+/** Only the subject precedes the first verb, so its object is named earlier. */
+function hasObjectPronoun(
+  tokens: Token[],
+  verbIndex: number,
+  { words }: LanguageContext,
+): boolean {
+  return (
+    words.objectPronouns.has(getToken(tokens, verbIndex - 1).word.lower) &&
+    !tokens.slice(0, verbIndex).some(({ word }) => word.role === 'relative')
+  );
+}
+
 export function findReferences(
   { tokens }: Sentence,
   mentions: Mention[],
@@ -178,7 +188,7 @@ export function findReferences(
   const pronouns = listRoleIndexes(tokens, 'anaphor');
   const pronounLimit = findPronounLimit(tokens, verbIndex, context);
   return {
-    backReference: context.phrases.backReferences.countIn(tokens),
+    backReference: countBackReferences(tokens, context),
     weakBackReference: countWeakBackReferences(tokens, mentions, context),
     earlyDemonstrative,
     lateDemonstrative: demonstratives.length - earlyDemonstrative,
@@ -191,11 +201,9 @@ export function findReferences(
     genericSubject:
       vagueSubject !== undefined &&
       context.categories.genericNouns.has(vagueSubject.term.key),
-    impliedSubject: hasImpliedSubject(
-      tokens,
-      leadingMentions,
-      verbIndex,
-      context,
-    ),
+    contextNoun: hasContextNoun(mentions, context),
+    openComparison: hasOpenComparison(tokens, context),
+    objectPronoun: hasObjectPronoun(tokens, verbIndex, context),
+    impliedSubject: hasImpliedSubject(tokens, mentions, verbIndex, context),
   };
 }

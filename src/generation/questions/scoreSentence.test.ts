@@ -84,4 +84,67 @@ describe('scoreSentence', () => {
       await score('En 1605 publicó en Madrid una novela muy larga.', 'es'),
     ).toBeLessThan(withSubject!);
   });
+
+  it.each([
+    [
+      'a noun that stands for a name',
+      'en',
+      'Rebels fled the country after a long war in 1920.',
+      'Rebels fled to Peru after a long war in 1920.',
+    ],
+    [
+      'a comparison with nothing',
+      'en',
+      'Green plants use a similar molecule to store light.',
+      'Green plants use a large molecule to store light.',
+    ],
+    [
+      'an object pronoun',
+      'fr',
+      "La Somalie l'a signé à Genève en mars 2015.",
+      'La Somalie a signé un traité à Genève en mars 2015.',
+    ],
+    [
+      'a reflexive verb without a subject',
+      'es',
+      'Se extiende sobre una gran llanura de hierba seca.',
+      'Mongolia se extiende sobre una gran llanura de hierba seca.',
+    ],
+    [
+      'a verb in the first person',
+      'es',
+      'Los químicos medimos la masa con una balanza muy precisa.',
+      'Los químicos miden la masa con una balanza muy precisa.',
+    ],
+    [
+      'a missing main verb',
+      'fr',
+      'Une comète très brillante qui passe près du Soleil en 1986.',
+      'Une comète très brillante passe près du Soleil en 1986.',
+    ],
+    [
+      'a variable',
+      'en',
+      'A heavy cart with mass m is rolling down a steep hill.',
+      'A heavy cart with wheels is rolling down a steep hill.',
+    ],
+    [
+      'a label',
+      'en',
+      'Reflex: an automatic response to a sudden stimulus.',
+      'A reflex is an automatic response to a sudden stimulus.',
+    ],
+  ] as const)(
+    'marks a sentence down for %s',
+    async (_, language, text, plainText) => {
+      const plainScore = await score(plainText, language);
+      expect(await score(text, language)).toBeLessThan(plainScore!);
+    },
+  );
+
+  it('takes "the study of" for no back reference', async () => {
+    expect(await score('Botany is the study of green plants and algae.')).toBe(
+      await score('Botany is the science of green plants and algae.'),
+    );
+  });
 });

@@ -1,22 +1,26 @@
 import { sumFeatures } from '../collections';
 import type { LanguageContext } from '../languageContext';
-import { isQuote } from '../text/tokens';
-import type { Mention, Sentence } from '../types';
+import { UPPERCASE_START } from '../text/splitWords';
+import { getToken, isFiniteVerb, isQuote } from '../text/tokens';
+import type { Mention, Sentence, Token } from '../types';
 import { canBeStem, countMatches } from './canBeStem';
 import { findReferences } from './findReferences';
 import { countWords } from './questionLimits';
 
 const WEIGHTS = {
   // Does it need the text before it? `References` describes these.
-  backReference: -0.9,
-  weakBackReference: -0.48,
+  backReference: -1.1,
+  weakBackReference: -0.6,
   earlyDemonstrative: -1,
-  lateDemonstrative: -0.5,
+  lateDemonstrative: -0.7,
   unresolvedPronoun: -1,
   laterPronoun: -0.22,
-  vagueSubject: -0.15,
+  vagueSubject: -0.55,
   genericSubject: -0.35,
-  impliedSubject: -0.9,
+  contextNoun: -0.6,
+  openComparison: -1,
+  objectPronoun: -1,
+  impliedSubject: -1,
   lostLink: -0.45,
   dateWithoutYear: -0.25,
   documentPart: -0.5,
@@ -27,20 +31,26 @@ const WEIGHTS = {
   /** "We call…" and "when you…" are usual in a textbook's definitions. */
   speakerInDefinition: 0.25,
   hedge: -0.15,
-  attribution: -0.25,
+  attribution: -0.1,
   negation: -0.15,
   quotation: -0.35,
 
   // Is it easy to read?
-  excessWords: -0.008,
+  excessWords: -0.025,
   excessCommas: -0.06,
   excessNumbers: -0.12,
   symbols: -0.12,
   secondClause: -0.18,
+  /** "Osmosis: the movement of…" is an entry of a list, not a sentence. */
+  label: -0.6,
+  /** A glossary names the terms that its author wants learned. */
+  glossaryLabel: 0.4,
+  missingMainVerb: -0.7,
+  variable: -0.4,
   unpunctuated: -0.15,
 };
 
-const COMFORTABLE_WORD_COUNT = 24;
+const COMFORTABLE_WORD_COUNT = 28;
 const COMFORTABLE_COMMA_COUNT = 3;
 const COMFORTABLE_NUMBER_COUNT = 3;
 /** In tokens; quotation marks around fewer mark a term, not speech. */
@@ -48,6 +58,38 @@ const MAX_QUOTED_TERM_LENGTH = 5;
 
 function measureExcess(count: number, comfortableCount: number): number {
   return Math.max(0, count - comfortableCount);
+}
+
+function isFirstPerson(
+  { word, tag }: Token,
+  { cues: { firstPersonEnding } }: LanguageContext,
+): boolean {
+  return (
+    word.role === 'speaker' ||
+    (tag === 'verb' && firstPersonEnding?.test(word.lower) === true)
+  );
+}
+
+/** "Halley's comet, which returns every 76 years." */
+function lacksMainVerb(tokens: Token[], { grammar }: LanguageContext): boolean {
+  const verbs = tokens.filter(token => isFiniteVerb(token, grammar));
+  const relative = tokens.find(({ word }) => word.role === 'relative');
+  return (
+    verbs.length === 1 &&
+    relative !== undefined &&
+    relative.start < verbs[0].start
+  );
+}
+
+/** "the mass m": the symbol of a formula or of a worked example. */
+function hasVariable(tokens: Token[]): boolean {
+  return tokens.some(
+    ({ word }, index) =>
+      word.role === null &&
+      /^[a-z]$/.test(word.text) &&
+      getToken(tokens, index - 1).tag === 'noun' &&
+      getToken(tokens, index + 1).word.text !== '.',
+  );
 }
 
 /**
@@ -65,7 +107,8 @@ export function scoreSentence(
   if (!canBeStem(sentence, hasLabel, context)) {
     return null;
   }
-  const hasSpeaker = tokens.some(({ word }) => word.role === 'speaker');
+  const hasDefinition = mentions.some(({ definition }) => definition);
+  const hasSpeaker = tokens.some(token => isFirstPerson(token, context));
   // "is often called" and "If…, it is called" are no hedges.
   const givesName = mentions.some(({ definition }) => definition === 'naming');
   const hasMonth = tokens.some(
@@ -82,8 +125,7 @@ export function scoreSentence(
     ),
     paragraphStart: sentence.isParagraphStart,
     speaker: hasSpeaker,
-    speakerInDefinition:
-      hasSpeaker && mentions.some(({ definition }) => definition),
+    speakerInDefinition: hasSpeaker && hasDefinition,
     hedge: givesName ? 0 : phrases.hedges.countIn(tokens),
     attribution: phrases.attributions.countIn(tokens) > 0,
     negation: tokens.some(({ word }) => words.negations.has(word.lower)),
@@ -99,6 +141,10 @@ export function scoreSentence(
     ),
     symbols: countMatches(text, /[₀-₉⁰-⁹¹²³⁺⁻/·]/g),
     secondClause: countMatches(text, /[;:—–]/g) - Number(hasLabel),
+    label: hasLabel,
+    glossaryLabel: hasLabel && !UPPERCASE_START.test(text),
+    missingMainVerb: !hasDefinition && lacksMainVerb(tokens, context),
+    variable: !hasDefinition && hasVariable(tokens),
     unpunctuated: !hasLabel && !text.endsWith('.'),
   });
 }

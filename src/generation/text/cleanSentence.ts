@@ -12,7 +12,7 @@ const LEADING_NUMBER = new RegExp(
   `^(?:D[eé]finition|Definición|Satz) \\d+(?:\\.\\d+)*:? (?=[${UPPERCASE}])`,
 );
 const LEAD_TOKEN_COUNT = 4;
-const MAX_OPENER_LENGTH = 24;
+const MAX_OPENER_LENGTH = 28;
 
 function isReference(
   content: string,

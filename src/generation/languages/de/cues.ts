@@ -51,13 +51,19 @@ export const CUES: Cues = {
     anschließend, folglich, hinzu, vielmehr, des weiteren, darüber hinaus,
     im gegensatz dazu, beispiel, insofern, letztlich, demnach, daraufhin,
     hierbei, hierzu, seitdem, seither, demgegenüber, infolgedessen, freilich,
-    insgesamt`,
+    insgesamt, im umgekehrten fall, andernfalls, ansonsten, im gegenzug,
+    im gegensatz hierzu, in der folge, die folge, als folge, in anderen,
+    der dritte, die dritte, das zweite, das dritte, dazu, dafür, davon, daraus,
+    darauf, darunter, fortan, seinerseits, parallel dazu, entsprechend, ähnlich,
+    analog, gleichwohl, überdies`,
   backReferences: `letztere, letzterer, letzteres, letzteren, erstere, folgende,
     folgenden, folgendes, oben, unten, erwähnt, erwähnten, siehe, vgl., hier,
     hierbei, hierzu, hierfür, selben jahr, gleichen jahr, jahre später,
     jahr später, tage später, die studie, der versuch, der autor, die autoren,
     die ergebnisse, dabei, daraufhin, demnach, dort, danach, zuvor, deswegen,
-    der vorgang, das wort, der begriff wurde, darin`,
+    der vorgang, das wort, der begriff wurde, darin, unabhängig davon, hiervon,
+    hieraus, hierdurch, hiermit, hierin, jahr darauf, jahre zuvor, kurz darauf,
+    wenig später, obige, obigen, besagte, besagten, unserem beispiel`,
   weakBackReferences: `auch, ebenfalls, dann, daher, deshalb, dadurch, damit,
     dazu, dafür, davon, daraus, darauf, darin, jedoch, aber, also, somit, zudem,
     außerdem, allerdings, dagegen, hingegen, andere, anderen, weitere, weiteren,
@@ -65,8 +71,20 @@ export const CUES: Cues = {
     beispielsweise, zweite, zweiten, schließlich, zunächst, noch, entsprechend,
     vielmehr, nämlich, dennoch, trotzdem, ferner, weiterhin, zusätzlich, ebenso,
     so, inzwischen, zwischenzeitlich, dritte, dritten, beschriebene,
-    beschriebenen, da bereits, nunmehr, bis dahin, letztlich, ähnliche,
-    ähnlich`,
+    beschriebenen, da bereits, nunmehr, bis dahin, letztlich, ähnlich, weiter,
+    ihrerseits, seinerseits, stattdessen, anschließend, fortan`,
+  contextNouns: `abkommen angriff anlage armee aufstand ausschuss autor bericht
+    beschluss bewegung bündnis buch debatte dokument entscheidung entwurf
+    ereignis ergebnis expedition experiment feldzug forscher forscherteam frage
+    gebäude gebiet gerät gruppe hypothese idee insel kolonie kommission
+    konferenz konflikt konzept krise land manöver maßnahme methode mission
+    modell objekt organisation partei phänomen phase plan probe problem projekt
+    provinz reform region sachverhalt schlacht situation stadt team teilnehmer
+    text theorie treffen verfahren versammlung vertrag vorfall vorschlag werk`,
+  comparatives: `ähnliche ähnlichen ähnlicher ähnliches analoge analogen
+    vergleichbare vergleichbaren umgekehrte umgekehrten`,
+  objectPronouns: '',
+  firstPersonEnding: null,
   namingAdverbs: 'auch so',
   hedges: `könnte, könnten, vielleicht, wahrscheinlich, vermutlich, scheint, angenommen,
     wenn, sollte, würde, wäre, sei, seien, sagte, wichtig, wichtige, interessant,

@@ -32,9 +32,19 @@ export const CUES: Cues = {
     interestingly, importantly, specifically, first, second, third, lastly,
     meanwhile, for example, for instance, unfortunately, fortunately,
     as the name suggests, as its name implies, more specifically, simply put,
-    put simply, in general, notably, overall, alternatively, hence`,
+    put simply, in general, notably, overall, alternatively, hence,
+    in particular, in essence, essentially, basically, in effect, in conclusion,
+    to summarize, in sum, accordingly, even so, still, also, so, what is more,
+    besides, surprisingly, not surprisingly, ironically, remarkably,
+    more importantly, most importantly, put another way, that is, in any case,
+    by comparison, in comparison, on the contrary, naturally, clearly,
+    in simple terms, as we have seen, as you know, as you can see,
+    as mentioned above, as mentioned earlier, as noted above, as noted earlier,
+    as discussed earlier, as you have learned, as we will see, fourth`,
   removableLeads: `but, yet, and, this means that, note that, recall that,
-    remember that`,
+    remember that, it is important to note that, it should be noted that,
+    it is worth noting that, keep in mind that, it turns out that, we know that,
+    you may recall that, it follows that`,
   connectives: `however therefore thus also nevertheless moreover furthermore
     likewise`,
   dependentOpeners: `this, these, those, that, it, its, they, their, he, his,
@@ -48,19 +58,44 @@ export const CUES: Cues = {
     examples, eventually, ultimately, once again, which, there, we, our, you,
     to that end, after the process, at the same time, by the time, in response,
     hence, on one hand, on the one hand, previously, recall that, recall from,
-    note that, notice that, notice how`,
+    note that, notice that, notice how, in other cases, in other,
+    in either case, in both, in each case, in return, in doing so, by then,
+    since then, until then, from then, from there, at that, in that, after that,
+    for that, by that, shortly thereafter, thereafter, subsequently, once there,
+    of the remaining, neither, the same, the opposite, the reverse,
+    the consequence`,
   backReferences: `the latter, the former, the following, as follows, mentioned,
     aforementioned, discussed, shown, as seen, described above, see, here,
     the same year, that year, that time, that day, the next day, the next year,
     years later, year later, months later, days later, weeks later, the study,
     the experiment, the author, the authors, the participants, the researchers,
     the results, the example, respectively, the other two, the above, below,
-    the process, the first day, the two sides, the page, the text`,
+    the process, the first day, the two sides, the page, the text, we will,
+    we have seen, you will, the previous, the preceding, the remaining,
+    in question, do so, doing so, did so, that response, that way, that point,
+    that period, that case, that process`,
   weakBackReferences: `also, then, again, too, instead, however, therefore,
     thus, another, the same, later, earlier, previous, now, there, the two,
     the three, the four, further, additional, next, still, in turn, for example,
     for instance, as well, remaining, third, ensuing, previously, subsequent,
-    subsequently, resulting, final, the other`,
+    subsequently, resulting, final, the other, eventually, similarly, likewise,
+    in addition, in contrast, meanwhile, as a result`,
+  contextNouns: `accident act affair agency agreement alliance amendment area
+    army article attack author battle bill book building campaign case change
+    city coalition colony commission committee company concept conference
+    conflict council country crisis crowd debate decision device disease dispute
+    document empire episode event expedition experiment film firm group
+    hypothesis idea incident institution invasion island issue kingdom letter
+    measure meeting method mission model movement nation object operation
+    organization participant party passage period phenomenon plan policy problem
+    procedure project proposal province question rebellion reform region report
+    result revolt sample ship site situation speech story strike study subject
+    survey task team technique territory test theory town treaty trial uprising
+    village`,
+  comparatives: `similar analogous comparable equivalent rival corresponding
+    opposite`,
+  objectPronouns: '',
+  firstPersonEnding: null,
   namingAdverbs: 'also',
   hedges: `might, may, could, would, perhaps, probably, maybe, seem, seems, seemed,
     suppose, imagine, if, should, likely, say, says, said, important,

@@ -32,8 +32,15 @@ export const CUES: Cues = {
     à l'inverse, en effet, en fait, enfin, finalement, ainsi, par conséquent,
     en résumé, autrement dit, par exemple, de même, or, d'ailleurs, par contre,
     d'abord, de son côté, plus généralement, plus précisément, en général,
-    en particulier, de fait, de ce fait, d'un autre côté`,
-  removableLeads: `mais, et, cela signifie que`,
+    en particulier, de fait, de ce fait, d'un autre côté, parallèlement,
+    en parallèle, inversement, à l'opposé, de surcroît, qui plus est, en somme,
+    en conclusion, en définitive, en réalité, en bref, bref, en conséquence,
+    donc, aussi, bien sûr, évidemment, concrètement, en d'autres termes,
+    en tout cas, quoi qu'il en soit, malgré tout, pour autant, tout d'abord,
+    premièrement, deuxièmement, troisièmement, pour résumer, comme on l'a vu`,
+  removableLeads: `mais, et, cela signifie que, il faut noter que,
+    il faut noter qu', il est à noter que, à noter que, notons que, notons qu',
+    rappelons que, rappelons qu', on sait que, cela signifie qu'`,
   connectives: 'donc cependant toutefois pourtant néanmoins également aussi',
   dependentOpeners: `ce, cet, cette, ces, cela, ceci, c', celui-ci, celle-ci,
     ceux-ci, il, ils, elle, elles, son, sa, ses, leur, leurs, cependant,
@@ -43,19 +50,40 @@ export const CUES: Cues = {
     le résultat, la raison, le problème, l'idée, le but, l'objectif,
     la différence, le terme, le mot, un exemple, plus tard, certains, certaines,
     tous, celui, celle, ceux, d'où, en même temps, par la suite, dès lors,
-    voici, exemple, exemples, d'une part, d'un côté, peu après`,
-  backReferences: `suivant, suivante, suivants, suivantes, ci-dessus, ci-dessous,
-    ci-contre, précédemment, mentionné, cité, voir, ici, même année,
+    voici, exemple, exemples, d'une part, d'un côté, peu après,
+    dans le cas contraire, sinon, en réponse, en retour, en échange,
+    dans d'autres, dans un autre, dorénavant, désormais, depuis lors, jusque-là,
+    entre-temps, par extension, la conséquence, l'inverse, une première fois,
+    une seconde fois, une deuxième fois, pour cela, pour ce faire, quant`,
+  backReferences: `suivant, suivante, suivants, suivantes, ci-dessus,
+    ci-dessous, ci-contre, précédemment, mentionné, cité, voir, ici, même année,
     le lendemain, la veille, ans plus tard, mois plus tard, jours plus tard,
     l'étude, l'expérience, l'auteur, les auteurs, les résultats, l'exemple,
-    respectivement, ce dernier, cette dernière, ces derniers`,
+    respectivement, ce dernier, cette dernière, ces derniers, d'entre eux,
+    d'entre elles, elle aussi, lui aussi, eux aussi, elles aussi, ans après,
+    ans plus tôt, ans auparavant, en question, l'un et l'autre, notre exemple`,
   weakBackReferences: `aussi, également, alors, ensuite, donc, cependant,
     toutefois, pourtant, ainsi, autres, le même, la même, similaire, précédent,
     précédente, maintenant, désormais, là, les deux, les trois, à nouveau,
     de nouveau, par exemple, en revanche, second, seconde, deuxième, plus tard,
     quant, en effet, encore, enfin, d'ailleurs, néanmoins, par ailleurs,
     en outre, à son tour, de leur côté, de son côté, une première fois,
-    troisième, l'autre`,
+    troisième, l'autre, de plus, au contraire, par contre, à leur tour,
+    par la suite, finalement, dès lors, un autre, une autre`,
+  contextNouns: `accident accord affaire alliance armée article attaque auteur
+    bataille bâtiment campagne cité coalition colonie comité commission
+    compagnie concept conférence conflit conseil crise débat décision dispositif
+    document empire épisode équipe événement expédition foule groupe hypothèse
+    idée île incident insurrection invasion livre manifestation méthode mission
+    mobilisation modèle opération organisation ouvrage pacte participant parti
+    pays période phénomène plan problème procédé procès projet proposition
+    province question réforme région résultat réunion révolte royaume site
+    situation soulèvement territoire texte théorie traité ultimatum vainqueur
+    village ville zone`,
+  comparatives: `similaire similaires semblable semblables analogue analogues
+    comparable rival rivale inverse`,
+  objectPronouns: `le la les l' en lui leur`,
+  firstPersonEnding: null,
   namingAdverbs: 'aussi également',
   hedges: `pourrait, pourraient, peut-être, probablement, semble, semblent, supposons,
     imaginons, si, devrait, serait, aurait, important, importante, intéressant,
