@@ -1,5 +1,6 @@
 import type { Language } from '../domain/entities';
 import type { TimeSlicer } from '../tasks/TimeSlicer';
+import type { CategoryTable } from './categories/types';
 import { loadLanguage } from './languages/loadLanguage';
 import type { Agreement, Cues, Grammar } from './languages/types';
 import { CategoryIndex } from './lexicon/CategoryIndex';
@@ -55,6 +56,7 @@ const WORD_LISTS = [
   'strongYearLeads',
   'decadeLeads',
   'limitLeads',
+  'approximationWords',
   'objectPronouns',
   'comparatives',
   'contextNouns',
@@ -67,6 +69,7 @@ export interface LanguageContext {
   cues: Cues;
   vocabulary: Vocabulary;
   categories: CategoryIndex;
+  relatedWords: CategoryTable['relatedWords'];
   phrases: Record<(typeof PHRASE_LISTS)[number], PhraseSet>;
   words: Record<(typeof WORD_LISTS)[number], Set<string>>;
   genderByDeterminer: Map<string, Gender>;
@@ -95,6 +98,7 @@ export async function createLanguageContext(
     agreement,
     cues,
     categories,
+    relatedWords: module.categories.relatedWords,
     vocabulary: new Vocabulary(module, categories),
     phrases: createRecord(PHRASE_LISTS, name => new PhraseSet(lists[name])),
     words: createRecord(WORD_LISTS, name => toWordSet(lists[name])),

@@ -130,6 +130,8 @@ export interface Cues {
   strongYearLeads: WordList;
   /** Make the year after them a decade. */
   decadeLeads: WordList;
+  /** Mark a number beside them as an estimate: "about". */
+  approximationWords: WordList;
   /** Make the number after them a limit, so that others are true as well. */
   limitLeads: WordList;
   /** Follow a year before the common era. */

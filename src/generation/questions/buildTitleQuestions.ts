@@ -27,7 +27,10 @@ interface Title {
 }
 
 /** Slides have pages or lists; a heading in unpaged prose is no slide title. */
-function isSlideTitle({ kind, index, page }: Sentence, sentences: Sentence[]): boolean {
+function isSlideTitle(
+  { kind, index, page }: Sentence,
+  sentences: Sentence[],
+): boolean {
   const nextKind = sentences[index + 1]?.kind;
   return (
     kind === 'heading' &&

@@ -42,9 +42,9 @@ const WEIGHTS = {
   symbols: -0.12,
   secondClause: -0.18,
   /** "Osmosis: the movement of…" is an entry of a list, not a sentence. */
-  label: -0.6,
+  label: -0.45,
   /** A glossary names the terms that its author wants learned. */
-  glossaryLabel: 0.4,
+  glossaryLabel: 0.35,
   missingMainVerb: -0.7,
   variable: -0.4,
   unpunctuated: -0.15,

@@ -15,7 +15,7 @@ function isBareDefinite(
   const isSpecified =
     phrase.first < phrase.last ||
     opensAttribute ||
- hasTag(next, 'name', 'number', 'participle') ||
+    hasTag(next, 'name', 'number', 'participle') ||
     next.word.role === 'relative' ||
     words.complementLeads.has(next.word.lower) ||
     (grammar.capitalizesNouns && next.word.text === ',');

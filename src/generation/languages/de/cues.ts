@@ -108,6 +108,8 @@ export const CUES: Cues = {
   yearLeads: 'jahr jahre seit bis ab von um vor nach ende anfang',
   strongYearLeads: 'jahr jahre',
   decadeLeads: '',
+  approximationWords: `etwa rund ungefähr knapp fast circa ca um annähernd
+    geschätzt`,
   limitLeads: 'seit bis ab um vor nach über als',
   eraMarks: 'v. chr., v. u. z., vor christus',
   percentUnits: '%, prozent',

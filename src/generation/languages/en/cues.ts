@@ -121,6 +121,8 @@ export const CUES: Cues = {
   yearLeads: 'in since until by from around of before after year early late',
   strongYearLeads: 'in year',
   decadeLeads: '',
+  approximationWords: `about around approximately roughly nearly almost circa
+    estimated some`,
   limitLeads: 'by before after since until around than over under',
   eraMarks: 'bc, bce, b.c.',
   percentUnits: '%, percent, per cent',

@@ -119,6 +119,8 @@ export const CUES: Cues = {
   yearLeads: 'en de desde hasta hacia año del para',
   strongYearLeads: 'en año',
   decadeLeads: 'década años',
+  approximationWords: `aproximadamente alrededor unos unas casi cerca hacia
+    torno`,
   limitLeads: 'desde hasta hacia más menos',
   eraMarks: 'a. c., a. de c., a. n. e.',
   percentUnits: '%, por ciento',

@@ -107,6 +107,8 @@ export const CUES: Cues = {
   yearLeads: "en de depuis dès vers année an avant après fin début à d'",
   strongYearLeads: 'en an',
   decadeLeads: 'décennie années',
+  approximationWords: `environ vers près presque approximativement autour
+    quelque`,
   limitLeads: 'depuis dès vers avant après plus moins',
   eraMarks: 'av., avant j',
   percentUnits: '%, pour cent',
