@@ -130,6 +130,8 @@ export type PersonRole = 'scholar' | 'leader' | 'artist';
 
 export interface Person {
   role: PersonRole | null;
+  /** True when `role` is that of the best-known bearer of the surname. */
+  isRoleGuessed: boolean;
   /** A year in which the person was active; negative before the common era. */
   year: number | null;
 }
@@ -167,6 +169,8 @@ export interface Term {
   introductionIndex: number;
   /** Several words that only repetition joins: "lost heat". */
   isLoosePhrase: boolean;
+  /** An adjective or a fragment that was read as a noun; never a choice. */
+  isMalformed: boolean;
   /** How likely a teacher is to test the term; about 0 to 1. */
   importance: number;
 }

@@ -68,6 +68,18 @@ describe('areOverlapping', () => {
       'Department of Justice',
       'Justice Department',
     ],
+    [
+      'a term with one more modifier',
+      'One is called a zorbic gland. One is called a zorbic sweat gland.',
+      'zorbic gland',
+      'zorbic sweat gland',
+    ],
+    [
+      'a part and its whole',
+      'They stain the stroma of the chloroplast.',
+      'stroma',
+      'chloroplast',
+    ],
   ])('is true for %s', async (_, text, left, right) => {
     expect(await overlap(text, left, right)).toBe(true);
   });

@@ -1,7 +1,7 @@
 import type { LanguageContext } from '../languageContext';
 import type { Concept } from '../lexicon/concept';
 import { getLastWord } from '../terms/persons';
-import { isContentToken } from '../text/tokens';
+import { getToken, isContentToken } from '../text/tokens';
 import type { Mention, Sentence, Term, Word } from '../types';
 
 /** Two words that share this much of the shorter one are forms of one word. */
@@ -56,18 +56,29 @@ function arePersonVariants(left: Term, right: Term): boolean {
   );
 }
 
-/** "Department of Justice" and "Justice Department" */
-function areReordered(left: Term, right: Term): boolean {
-  const containsWords = (term: Term, { words }: Term): boolean =>
-    words.every(
-      word => word.length < MIN_STEM_LENGTH || term.words.includes(word),
-    );
+/** The words of a term without function words, accents and endings. */
+function listStems({ key }: Term): string[] {
+  return toComparable(key)
+    .split(' ')
+    .filter(word => word.length >= MIN_STEM_LENGTH);
+}
+
+/**
+ * One term has the head and all the modifiers of the other: "Department of
+ * Justice" and "Justice Department", "eccrine gland" and "eccrine sweat gland".
+ */
+function haveNestedModifiers(left: Term, right: Term): boolean {
+  if (left.headLemma !== right.headLemma) {
+    return false;
+  }
+  const containsAll = (outer: string[], inner: string[]): boolean =>
+    inner.length > 1 &&
+    inner.every(stem => outer.some(other => hasSameStem(stem, other)));
+  const leftStems = listStems(left);
+  const rightStems = listStems(right);
   return (
-    left.isName &&
-    left.words.length > 1 &&
-    left.headLemma === right.headLemma &&
     left.words.length !== right.words.length &&
-    (containsWords(left, right) || containsWords(right, left))
+    (containsAll(leftStems, rightStems) || containsAll(rightStems, leftStems))
   );
 }
 
@@ -95,6 +106,24 @@ function isKindOf(child: Concept, parent: Concept): boolean {
           sense.family === synset),
     ),
   );
+}
+
+/** "the stroma of the chloroplast" */
+function isPartOf(
+  part: Term,
+  whole: Term,
+  { words }: LanguageContext,
+): boolean {
+  return part.mentions
+    .slice(0, MAX_COMPARED_MENTION_COUNT)
+    .some(({ sentence: { tokens }, last }) => {
+      if (!words.complementLeads.has(getToken(tokens, last + 1).word.lower)) {
+        return false;
+      }
+      const hasDeterminer = getToken(tokens, last + 2).tag === 'determiner';
+      const { lemma } = getToken(tokens, last + (hasDeterminer ? 3 : 2)).word;
+      return lemma === whole.key;
+    });
 }
 
 function isParentOf(
@@ -138,13 +167,13 @@ export function areSynonyms(
     [...left.synonyms].some(synonym => right.synonyms.has(synonym)) ||
     hasSameStem(left.key, right.key) ||
     arePersonVariants(left, right) ||
-    areReordered(left, right) ||
+    haveNestedModifiers(left, right) ||
     isAcronymOf(left, right) ||
     isAcronymOf(right, left)
   );
 }
 
-/** Whether one term is a synonym, a parent or a kind of the other. */
+/** Whether one term is a synonym, a parent, a kind or a part of the other. */
 export function areOverlapping(
   left: Term,
   right: Term,
@@ -152,6 +181,8 @@ export function areOverlapping(
 ): boolean {
   return (
     areSynonyms(left, right, context) ||
+    isPartOf(left, right, context) ||
+    isPartOf(right, left, context) ||
     [left, ...left.synonyms].some(
       term =>
         isParentOf(term, right, context) || isParentOf(right, term, context),

@@ -53,6 +53,7 @@ const PERSON_WEIGHTS = {
   importance: 0.2,
 };
 
+const GUESSED_ROLE_CONFIDENCE = 0.55;
 const MAX_CONTEMPORARY_YEAR_COUNT = 50;
 const MIN_ANACHRONISM_YEAR_COUNT = 120;
 /** Names mentioned this many sentences apart count as half as near. */
@@ -77,6 +78,8 @@ function scorePersonSimilarity(
 ): number {
   const hasBothRoles = left.role !== null && right.role !== null;
   const knownRole = left.role ?? right.role;
+  const roleConfidence =
+    left.isRoleGuessed || right.isRoleGuessed ? GUESSED_ROLE_CONFIDENCE : 1;
   const yearDifference = Math.abs((left.year ?? NaN) - (right.year ?? NaN));
   const isSameTitle = haveSameGenus(answer, other);
   const isCoordinated = areCoordinated(answer, other);
@@ -84,9 +87,12 @@ function scorePersonSimilarity(
     base: true,
     coordinated: isCoordinated,
     sameRole: hasBothRoles && left.role === right.role,
-    differentRole: hasBothRoles && left.role !== right.role,
+    differentRole:
+      hasBothRoles && left.role !== right.role ? roleConfidence : 0,
     unmatchedRole:
-      !hasBothRoles && knownRole !== null && knownRole !== 'scholar',
+      !hasBothRoles && knownRole !== null && knownRole !== 'scholar'
+        ? roleConfidence
+        : 0,
     sameTitle: isSameTitle,
     differentTitle:
       !isSameTitle && answer.genera.size > 0 && other.genera.size > 0,
@@ -115,7 +121,9 @@ export function scoreNameSimilarity(answer: Term, other: Term): number {
   const isCoordinated = areCoordinated(answer, other);
   const isSameHead = answer.headLemma === other.headLemma;
   return sumFeatures(NAME_WEIGHTS, {
-    sameCategory: hasOverlap(answer.categories, other.categories),
+    sameCategory: hasOverlap(answer.categories, other.categories)
+      ? answer.categoryConfidence * other.categoryConfidence
+      : 0,
     sameGroup: isSameGroup,
     differentGroup: areTyped && !isSameGroup,
     coordinated: isCoordinated,

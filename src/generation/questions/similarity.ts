@@ -136,6 +136,9 @@ function measureNearness(distance: number): number {
 
 /** A cheap test that spares most pairs of a long book the full comparison. */
 export function canBeSimilar(answer: Term, other: Term): boolean {
+  if (answer.isMalformed || other.isMalformed) {
+    return false;
+  }
   if (
     answer.headLemma === other.headLemma ||
     answer.coordinatedTerms.has(other) ||

@@ -4,12 +4,19 @@ import type { LanguageContext } from '../languageContext';
 import type { Gender } from '../lexicon/wordEntry';
 import { getToken } from '../text/tokens';
 import type { Term } from '../types';
+import { isMalformedTerm } from './isMalformedTerm';
 import { actsAsPerson, findRoleBefore, getLastWord } from './persons';
 
 const GENDERS: Gender[] = ['m', 'f', 'n'];
 
 /** How far each source of a category can be trusted. */
-const CONFIDENCE = { table: 1, head: 0.82, wordNet: 0.6, genus: 0.45 };
+const CONFIDENCE = {
+  table: 1,
+  head: 0.82,
+  list: 0.8,
+  wordNet: 0.6,
+  genus: 0.45,
+};
 
 interface Classification {
   categories: Category[];
@@ -60,6 +67,38 @@ function classifyName(
       : undefined;
   }
   return wellKnown && first === last ? [wellKnown] : undefined;
+}
+
+/** The listed category of most of the names that a term is coordinated with. */
+function classifyByList(
+  { coordinatedTerms }: Term,
+  { categories }: LanguageContext,
+): Classification | null {
+  const votes = [...coordinatedTerms].flatMap(
+    ({ key }) => categories.names.get(key) ?? [],
+  );
+  const countVotes = (category: Category): number =>
+    votes.filter(vote => vote === category).length;
+  const majority = findBest(votes, countVotes);
+  return majority && 2 * countVotes(majority) > coordinatedTerms.size
+    ? { categories: [majority], confidence: CONFIDENCE.list }
+    : null;
+}
+
+/** "Spain, Zorbia and Italy", "rivers such as the Zorb" */
+function inferNameCategories(
+  term: Term,
+  context: LanguageContext,
+): Classification {
+  const [byGenus] = [...term.genera].flatMap(
+    genus => context.categories.nameHeads.get(genus) ?? [],
+  );
+  return (
+    classifyByList(term, context) ??
+    (byGenus
+      ? { categories: [byGenus], confidence: CONFIDENCE.genus }
+      : UNCLASSIFIED)
+  );
 }
 
 function inferCategories(
@@ -135,11 +174,14 @@ export function classifyTerm(term: Term, context: LanguageContext): void {
   term.concept = term.isName
     ? null
     : vocabulary.getConcept(term.key) ?? vocabulary.getConcept(term.headLemma);
-  const unlisted =
-    listed || term.isName ? UNCLASSIFIED : inferCategories(term, context);
+  const inferClassification = term.isName
+    ? inferNameCategories
+    : inferCategories;
+  const unlisted = listed ? UNCLASSIFIED : inferClassification(term, context);
   term.categories = listed ?? unlisted.categories;
   term.categoryConfidence = listed ? CONFIDENCE.table : unlisted.confidence;
   term.isCategoryInferred = !listed;
+  term.isMalformed = !listed && !term.isName && isMalformedTerm(term, context);
   term.groups = term.categories.map(
     category => BROAD_GROUP_BY_CATEGORY[category],
   );

@@ -37,6 +37,7 @@ function createTerm(key: string, headLemma: string, isName: boolean): Term {
     definitionStrength: 0,
     introductionIndex: 0,
     isLoosePhrase: false,
+    isMalformed: false,
     importance: 0,
   };
 }

@@ -34,12 +34,61 @@ describe('finding names', () => {
     expect(getTerm('Darwin')).toBe(getTerm('Charles Darwin'));
   });
 
+  it('folds a shared surname into its most mentioned bearer', async () => {
+    const { getTerm } = await analyzeText(
+      'They met Anna Zorbel. They met Peter Zorbel. They thanked Peter Zorbel. They quoted Zorbel.',
+    );
+    expect(getTerm('Zorbel')).toBe(getTerm('Peter Zorbel'));
+  });
+
+  it('takes a name for a person when its last word is used alone', async () => {
+    const { getTerm } = await analyzeText(
+      'They met Glimmo Zorbel. They quoted Zorbel.',
+    );
+    expect(getTerm('Glimmo Zorbel').categories).toEqual(['person']);
+  });
+
+  it('gives an unknown name the category of its list', async () => {
+    const { getTerm } = await analyzeText(
+      'They visit Spain, Zorbia and Italy.',
+    );
+    expect(getTerm('Zorbia').categories).toEqual(['country']);
+  });
+
+  it('ends a German name at its regnal number', async () => {
+    const { mentionTexts } = await analyzeText(
+      'Danach ächtete Karl V. Luther in Worms.',
+      'de',
+    );
+    expect(mentionTexts).toContain('Karl V');
+  });
+
+  it('does not join a lone letter to the place after it', async () => {
+    const { mentionTexts } = await analyzeText(
+      'They chose option C. Spain won.',
+    );
+    expect(mentionTexts).toContain('Spain');
+  });
+
+  it('takes a person with a regnal number for a leader', async () => {
+    const { getTerm } = await analyzeText('They served Henry IV for years.');
+    expect(getTerm('Henry IV').person?.role).toBe('leader');
+  });
+
+  it('reads a year before the common era as negative', async () => {
+    const { getTerm } = await analyzeText(
+      'The philosopher Zorbel (427–347 BC) taught here.',
+    );
+    expect(getTerm('Zorbel').person?.year).toBe(-427);
+  });
+
   it('reads the occupation and the period of a person', async () => {
     const { getTerm } = await analyzeText(
       'In 1911 the physicist Anna Zorbel measured it.',
     );
     expect(getTerm('Anna Zorbel').person).toEqual({
       role: 'scholar',
+      isRoleGuessed: false,
       year: 1911,
     });
   });

@@ -68,6 +68,30 @@ export function markNamesAmongNouns(
   });
 }
 
+/**
+ * Whether the letter that ends `range` belongs to no name after it: the ordinal
+ * in "Karl V. Luther", or the end of an abbreviation in "d. C. España".
+ */
+function isFalseInitial(
+  tokens: Token[],
+  { first, last }: TokenRange,
+  { categories, grammar }: LanguageContext,
+): boolean {
+  if (first < last) {
+    return (
+      grammar.hasOrdinalStops && ROMAN_NUMERAL.test(tokens[last].word.text)
+    );
+  }
+  const { lower, commonness } = getToken(tokens, last + 2).word;
+  const category =
+    categories.names.get(lower)?.[0] ?? categories.findWellKnownName(lower);
+  return (
+    !isInitial(tokens, last + 2) &&
+    !categories.isGivenName(lower) &&
+    (category ? category !== 'person' : commonness > 0)
+  );
+}
+
 /** The number of tokens that join a name to a further name after `last`. */
 function measureLink(
   tokens: Token[],
@@ -78,7 +102,7 @@ function measureLink(
   const { word } = tokens[range.last];
   const link = getToken(tokens, range.last + 1).word;
   if (isInitial(tokens, range.last)) {
-    return 1;
+    return isFalseInitial(tokens, range, context) ? 0 : 1;
   }
   const isPerson =
     categories.isGivenName(word.lower) || isInitial(tokens, range.last - 2);

@@ -1,18 +1,26 @@
 import { BROAD_GROUP_BY_CATEGORY, type Category } from '../categories/types';
+import { findBest } from '../collections';
 import type { LanguageContext } from '../languageContext';
 import { getToken, hasTag, isPossessiveMark } from '../text/tokens';
 import type { Mention, PersonRole, Term } from '../types';
+import { ROMAN_NUMERAL } from './findNames';
 
 const ROLE_BY_CATEGORY: Partial<Record<Category, PersonRole>> = {
   scholar: 'scholar',
   officeOrTitle: 'leader',
   militaryRole: 'leader',
+  religiousRole: 'leader',
   artist: 'artist',
 };
 /** Where a role noun can stand, relative to the first and last token. */
 const ROLE_OFFSETS_BEFORE = [1, 2, 3];
 const ROLE_OFFSETS_AFTER = [2, 3, 4];
 const MAX_INSPECTED_MENTION_COUNT = 10;
+const MODERN_YEAR = /^(1\d|20)\d\d$/;
+/** The first number of "(354-430)" or of "(427–347 BC)". */
+const EARLY_YEAR = /^\d{2,3}(?:[-–]\d{2,3})?$/;
+/** In tokens, from a year to its era mark. */
+const ERA_MARK_OFFSETS = [1, 3];
 
 export function getLastWord({ words }: Term): string {
   return words[words.length - 1];
@@ -70,25 +78,83 @@ export function actsAsPerson(
   );
 }
 
+/** The year that the token at `index` states, if any. */
+function readYear(
+  { sentence: { tokens }, last }: Mention,
+  index: number,
+  { phrases }: LanguageContext,
+): number | null {
+  const { text } = tokens[index].word;
+  if (MODERN_YEAR.test(text)) {
+    return Number(text);
+  }
+  if (!EARLY_YEAR.test(text)) {
+    return null;
+  }
+  const year = parseInt(text, 10);
+  if (
+    ERA_MARK_OFFSETS.some(
+      offset => phrases.eraMarks.measureFrom(tokens, index + offset) > 0,
+    )
+  ) {
+    return -year;
+  }
+  const isBirthYear =
+    index === last + 2 &&
+    tokens[index - 1].word.text === '(' &&
+    /[-–]/.test(text + getToken(tokens, index + 1).word.text);
+  return isBirthYear ? year : null;
+}
+
+/** The year that stands nearest to any mention of the person. */
+function findYear(
+  mentions: Mention[],
+  context: LanguageContext,
+): number | null {
+  const years = mentions.flatMap(mention =>
+    mention.sentence.tokens.flatMap(({ tag }, index) => {
+      const year = tag === 'number' ? readYear(mention, index, context) : null;
+      return year === null
+        ? []
+        : [{ year, distance: Math.abs(index - mention.last) }];
+    }),
+  );
+  return findBest(years, ({ distance }) => -distance)?.year ?? null;
+}
+
+/** "Charles V" */
+function hasRegnalNumber({ sentence, last }: Mention): boolean {
+  return ROMAN_NUMERAL.test(sentence.tokens[last].word.text);
+}
+
 /** Finds the occupation and the period that make two people comparable. */
 export function describePerson(term: Term, context: LanguageContext): void {
   const { categories } = context;
   const mentions = term.mentions.slice(0, MAX_INSPECTED_MENTION_COUNT);
-  const roleNouns = mentions.flatMap(
-    mention =>
-      findRoleBefore(mention, context) ?? findRoleAfter(mention, context) ?? [],
-  );
-  const [role] = roleNouns
-    .flatMap(noun => categories.nouns.get(noun) ?? [])
-    .flatMap(category => ROLE_BY_CATEGORY[category] ?? []);
-  const year = mentions
-    .flatMap(({ sentence }) => sentence.tokens)
-    .find(({ word }) => /^(1\d|20)\d\d$/.test(word.text));
-  roleNouns.forEach(noun => term.genera.add(noun));
+  const roleNouns = [
+    ...mentions.flatMap(
+      mention =>
+        findRoleBefore(mention, context) ??
+        findRoleAfter(mention, context) ??
+        [],
+    ),
+    ...[...term.genera].filter(genus => isRoleNoun(genus, context)),
+  ];
+  const statedRole = mentions.some(hasRegnalNumber)
+    ? 'leader'
+    : roleNouns
+        .flatMap(noun => categories.nouns.get(noun) ?? [])
+        .map(category => ROLE_BY_CATEGORY[category])
+        .find(role => role !== undefined);
+  const guessedRole = statedRole
+    ? null
+    : categories.findPersonRole(getLastWord(term));
+  term.genera = new Set(roleNouns);
   term.gender = categories.getGivenNameGender(term.words[0]);
   term.person = {
-    role: role ?? categories.findPersonRole(getLastWord(term)),
-    year: year ? Number(year.word.text) : null,
+    role: statedRole ?? guessedRole,
+    isRoleGuessed: guessedRole !== null,
+    year: findYear(mentions, context),
   };
 }
 
@@ -112,24 +178,56 @@ export function dropGenitiveNames(
   });
 }
 
-/** Folds "Darwin" into "Charles Darwin" when one person has that surname. */
+/** "Murray Rothbard" is a person when the text goes on with "Rothbard" alone. */
+function isUnlistedPerson(term: Term, nameKeys: Set<string>): boolean {
+  const [{ sentence, last }] = term.mentions;
+  return (
+    term.isName &&
+    term.categories.length === 0 &&
+    term.words.length === 2 &&
+    nameKeys.has(getLastWord(term)) &&
+    /^[A-Z][^A-Z\d]+$/.test(sentence.tokens[last].word.text) &&
+    !sentence.tokens[last].word.isInDictionary &&
+    term.mentions.every(({ determiner }) => determiner === 'none')
+  );
+}
+
+/** Also a surname that the dictionary has as a noun, if it is always capitalised. */
+function canBeSurname({ isName, mentions }: Term): boolean {
+  return (
+    isName ||
+    mentions.every(
+      ({ head, determiner }) => head.isCapitalized && determiner === 'none',
+    )
+  );
+}
+
+/** Folds "Darwin" into the most mentioned person with that surname. */
 export function mergeSurnames(terms: Term[]): Term[] {
-  const personsBySurname = new Map<string, Term | null>();
+  const nameKeys = new Set(
+    terms.filter(term => term.isName).map(term => term.key),
+  );
+  const personsBySurname = new Map<string, Term>();
   for (const term of terms) {
+    if (isUnlistedPerson(term, nameKeys)) {
+      term.categories = ['person'];
+      term.groups = ['person'];
+      term.categoryConfidence = 1;
+    }
     const surname = getLastWord(term);
+    const namesake = personsBySurname.get(surname);
     if (
       term.categories[0] === 'person' &&
       surname !== term.key &&
-      !/^[ivx]+$/.test(surname)
+      !/^[ivx]+$/.test(surname) &&
+      term.mentions.length > (namesake?.mentions.length ?? 0)
     ) {
-      personsBySurname.set(
-        surname,
-        personsBySurname.has(surname) ? null : term,
-      );
+      personsBySurname.set(surname, term);
     }
   }
   return terms.filter(term => {
-    const person = term.isName ? personsBySurname.get(term.key) : null;
+    const namesake = personsBySurname.get(term.key);
+    const person = namesake && canBeSurname(term) ? namesake : null;
     if (person) {
       term.mentions.forEach(mention => {
         mention.term = person;

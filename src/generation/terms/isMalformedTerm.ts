@@ -1,0 +1,53 @@
+import type { LanguageContext } from '../languageContext';
+import { getTokenEnd } from '../text/tokens';
+import type { Mention, Term } from '../types';
+
+/** A variable of a formula: "θc". */
+const SYMBOL = /^[α-ω].?$/;
+
+/** The first half of "Sammel- und Einzelurkunden". */
+function endsInHyphen({ sentence, last }: Mention): boolean {
+  return sentence.text[getTokenEnd(sentence.tokens[last])] === '-';
+}
+
+/** "in particular", "are called extrinsic" */
+function isAdjectiveUse({ head, determiner, definition }: Mention): boolean {
+  return (
+    /^[ar]/.test(head.classes) &&
+    determiner === 'none' &&
+    definition !== 'label'
+  );
+}
+
+/** A subject and its verb, read as one noun phrase: "the surface sheds". */
+function isClause({ words, mentions }: Term): boolean {
+  return (
+    words.length > 1 &&
+    mentions.length === 1 &&
+    mentions[0].head.classes[0] === 'v' &&
+    !mentions[0].isEmphasized
+  );
+}
+
+/** "du latin ethicus" */
+function isEtymology(
+  { words, headLemma }: Term,
+  { categories }: LanguageContext,
+): boolean {
+  return (
+    words.length > 1 &&
+    words[0] === headLemma &&
+    (categories.nouns.get(headLemma) ?? []).includes('language')
+  );
+}
+
+/** Whether a common noun that no table lists is a misreading of the text. */
+export function isMalformedTerm(term: Term, context: LanguageContext): boolean {
+  const isKnownNoun = context.categories.nouns.has(term.headLemma);
+  return (
+    SYMBOL.test(term.key) ||
+    isEtymology(term, context) ||
+    term.mentions.every(endsInHyphen) ||
+    (!isKnownNoun && (isClause(term) || term.mentions.every(isAdjectiveUse)))
+  );
+}
