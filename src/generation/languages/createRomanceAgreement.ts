@@ -6,7 +6,7 @@ import {
   hasTag,
 } from '../text/tokens';
 import { toWordSet } from '../text/wordLists';
-import type { Mention, NounUsage } from '../types';
+import type { Mention, NounUsage, Token } from '../types';
 import type { Agreement, WordList } from './types';
 
 /** How many tokens after the blank can still agree with it. */
@@ -19,6 +19,10 @@ interface RomanceWords {
   passiveParticiple: string;
   /** Prepositions that merge with some articles: "de" and "el" give "del". */
   contractingPrepositions: WordList;
+  /** Pronouns and nominalised participles that take the subject's gender. */
+  agreeingPredicates: WordList;
+  /** Relative pronouns that show the gender of their antecedent. */
+  agreeingRelatives: WordList;
 }
 
 /** A count noun can be bare after "se llama", or where the answer is one. */
@@ -40,6 +44,28 @@ function fitsDeterminer(
 export function createRomanceAgreement(words: RomanceWords): Agreement {
   const perfectAuxiliaries = toWordSet(words.perfectAuxiliaries);
   const contractingPrepositions = toWordSet(words.contractingPrepositions);
+  const agreeingPredicates = toWordSet(words.agreeingPredicates);
+  const agreeingRelatives = toWordSet(words.agreeingRelatives);
+
+  /** "es aquel que", "son las encargadas de", "es la que", "est l'une des" */
+  function hasAgreeingPredicate([verb, ...predicate]: Token[]): boolean {
+    const [first, second] = predicate;
+    if (second === undefined || verb.word.role !== 'copula') {
+      return false;
+    }
+    const hasArticle = first.word.role === 'definiteArticle';
+    const isNounOmitted =
+      hasArticle &&
+      (second.word.role === 'relative' ||
+        hasTag(second, 'preposition', 'adverb'));
+    return (
+      isNounOmitted ||
+      agreeingPredicates.has((hasArticle ? second : first).word.lower) ||
+      (hasArticle && second.word.role === 'indefiniteArticle') ||
+      (first.word.role === 'indefiniteArticle' &&
+        hasTag(second, 'preposition', 'determiner'))
+    );
+  }
 
   function showsGenderAfter({
     sentence: { tokens },
@@ -65,9 +91,15 @@ export function createRomanceAgreement(words: RomanceWords): Agreement {
     );
     const hasAgreeingWord =
       decisive !== undefined && hasTag(decisive, 'adjective', 'participle');
+    if (definition === 'label') {
+      // "Esqueleto: formado por…"
+      return getToken(tokens, nextIndex + 1).tag === 'participle';
+    }
     return (
-      definition !== 'label' &&
-      (last < phrase.last || (hasAgreeingWord && !isActivePerfect))
+      last < phrase.last ||
+      (hasAgreeingWord && !isActivePerfect) ||
+      hasAgreeingPredicate(following) ||
+      following.some(({ word }) => agreeingRelatives.has(word.lower))
     );
   }
 

@@ -114,7 +114,7 @@ export function buildTermQuestion(
   siblings: Sibling[],
   context: LanguageContext,
 ): Candidate | null {
-  const [plain, articled] = createSlots(mention, context).map(slot =>
+  const [plain = null, articled] = createSlots(mention, context).map(slot =>
     fillSlot(slot, stemScore, siblings, context),
   );
   const isArticledBetter =

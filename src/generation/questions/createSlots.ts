@@ -1,4 +1,5 @@
 import type { LanguageContext } from '../languageContext';
+import { findRoleBefore } from '../terms/persons';
 import { getRangeText, getToken } from '../text/tokens';
 import type { Mention } from '../types';
 
@@ -15,13 +16,48 @@ export interface Slot {
   needsOnset: boolean;
 }
 
-function needsGender(mention: Mention, context: LanguageContext): boolean {
-  const { term, phrase, first } = mention;
-  if (term.person) {
-    // "Queen ____"
-    return term.gender === 'f' && phrase.first < first;
-  }
+/** "Queen ____", "el filósofo ____" */
+function showsSex(mention: Mention, context: LanguageContext): boolean {
+  const { categories, genderByDeterminer } = context;
+  const roleNoun = findRoleBefore(mention, context);
   return (
+    roleNoun !== null &&
+    (genderByDeterminer.size > 0 || categories.personTitles.has(roleNoun))
+  );
+}
+
+/** "Werner ____" shows a part of the answer. */
+function splitsName(
+  { sentence, first, term }: Mention,
+  { categories }: LanguageContext,
+): boolean {
+  const { isCapitalized, lower, fixedTag } = getToken(
+    sentence.tokens,
+    first - 1,
+  ).word;
+  return (
+    term.isName &&
+    isCapitalized &&
+    fixedTag === null &&
+    !categories.personTitles.has(lower) &&
+    (categories.isGivenName(lower) ||
+      categories.getGivenNameGender(lower) !== null)
+  );
+}
+
+function needsGender(mention: Mention, context: LanguageContext): boolean {
+  const { term, sentence, first, text } = mention;
+  if (term.person) {
+    return showsSex(mention, context);
+  }
+  const { role, lower } = getToken(sentence.tokens, first - 1).word;
+  // French "son" is masculine, except before a vowel.
+  const followsGenderedPossessive =
+    role === 'possessive' &&
+    context.words.onsetSensitiveWords.has(lower) &&
+    !context.grammar.vowelOnset.test(text);
+  return (
+    followsGenderedPossessive ||
     context.agreement.showsGenderBefore(mention, context) ||
     context.agreement.showsGenderAfter(mention)
   );
@@ -30,11 +66,15 @@ function needsGender(mention: Mention, context: LanguageContext): boolean {
 /**
  * Returns the blank alone and, where its article would rule out choices of
  * another gender or first sound, also the blank with the article inside it.
+ * Returns none where the blank would split a name.
  */
 export function createSlots(
   mention: Mention,
   context: LanguageContext,
 ): Slot[] {
+  if (splitsName(mention, context)) {
+    return [];
+  }
   const { sentence, first, last, phrase } = mention;
   const { grammar, agreement, words } = context;
   const previous = getToken(sentence.tokens, first - 1).word.lower;

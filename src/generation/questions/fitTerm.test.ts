@@ -87,6 +87,72 @@ describe('fitting a distractor to a blank', () => {
     ).toEqual([null, null]);
   });
 
+  it.each([
+    ['a demonstrative', 'El hígado es aquel que filtra la sangre.'],
+    ['an article without a noun', 'El hígado es el que filtra la sangre.'],
+    ['a nominalised participle', 'El hígado es el encargado de filtrar.'],
+    ['a relative pronoun', 'Crece el hígado, el cual filtra la sangre.'],
+  ])('rejects another gender when %s agrees', async (_, stem) => {
+    expect(await fit(`${stem} Crece la piel.`, 'hígado', 'piel', 'es')).toEqual(
+      [null, null],
+    );
+  });
+
+  it('rejects a woman after a masculine title', async () => {
+    expect(
+      await fit(
+        'Luchó el rey Fernando Ruiz. Luchó la reina Isabel Gil.',
+        'Fernando Ruiz',
+        'Isabel Gil',
+        'es',
+      ),
+    ).toEqual([null]);
+  });
+
+  it('rejects a feminine noun with a consonant after French "son"', async () => {
+    expect(
+      await fit(
+        'Il montre son identité. Il aime la culture.',
+        'identité',
+        'culture',
+        'fr',
+      ),
+    ).toEqual([null]);
+  });
+
+  it('has no slot for a surname after its given name', async () => {
+    expect(
+      await fit(
+        'Es kam von Erwin Schrödinger und Werner Heisenberg.',
+        'Heisenberg',
+        'Erwin Schrödinger',
+        'de',
+      ),
+    ).toEqual([]);
+  });
+
+  it('rejects another gender after a German adjective', async () => {
+    expect(
+      await fit(
+        'Bei anhaltendem, chronischem Stress steigt der Puls. Furcht lähmt.',
+        'Stress',
+        'Furcht',
+        'de',
+      ),
+    ).toEqual([null]);
+  });
+
+  it('rejects a German dative plural with an umlaut in another case', async () => {
+    expect(
+      await fit(
+        'Wir sehen die Preise. Er spricht von Reallöhnen.',
+        'Preise',
+        'Reallöhnen',
+        'de',
+      ),
+    ).toEqual([null]);
+  });
+
   it('respects French elision', async () => {
     expect(
       await fit(

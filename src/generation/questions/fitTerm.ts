@@ -28,6 +28,13 @@ function fitsDeterminer(
   );
 }
 
+/** A person without a known given name counts as a man. */
+function hasSameGender(term: Term, answer: Term): boolean {
+  return answer.person
+    ? (term.gender === 'f') === (answer.gender === 'f')
+    : term.gender === answer.gender;
+}
+
 function fitsNumberAndCase(
   blank: Mention,
   form: Mention,
@@ -172,7 +179,7 @@ export function fitTerm(
   context: LanguageContext,
 ): string | null {
   const { mention, articles, answer } = slot;
-  if (slot.needsGender && term.gender !== mention.term.gender) {
+  if (slot.needsGender && !hasSameGender(term, mention.term)) {
     return null;
   }
   const text = articles

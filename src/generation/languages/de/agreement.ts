@@ -36,6 +36,10 @@ function isGenitive({ head, sentence, last, isPlural }: Mention): boolean {
   return head.inflection === 'genitive' || isInflectedName;
 }
 
+function countUmlauts(text: string): number {
+  return text.replace(/[^äöü]/g, '').length;
+}
+
 /** "Metallen", whose plural in the other cases is "Metalle". */
 function isDativePlural(
   { head, isPlural }: Mention,
@@ -45,7 +49,14 @@ function isDativePlural(
     return false;
   }
   const shorter = vocabulary.getWord(head.text.slice(0, -1));
-  return shorter.lemma === head.lemma && shorter.inflection !== 'singular';
+  // A plural with an umlaut ends in "n" only in the dative: "Löhnen".
+  const hasPluralUmlaut =
+    countUmlauts(head.lower) > countUmlauts(head.lemma) &&
+    !head.lemma.endsWith('en');
+  return (
+    hasPluralUmlaut ||
+    (shorter.lemma === head.lemma && shorter.inflection !== 'singular')
+  );
 }
 
 function fitsCase(
@@ -60,7 +71,7 @@ function fitsCase(
     blank.isPlural &&
     (followsDativePreposition || isDativePlural(blank, context));
   return (
-    getAdjectiveEnding(form) === getAdjectiveEnding(blank) &&
+    ['', getAdjectiveEnding(blank)].includes(getAdjectiveEnding(form)) &&
     isGenitive(form) === isGenitive(blank) &&
     (needsDativePlural
       ? DATIVE_PLURAL_ENDING.test(form.head.lower)
@@ -86,10 +97,11 @@ function showsGenderAfter({
 }
 
 export const AGREEMENT: Agreement = {
-  showsGenderBefore: ({ isPlural, determiner, sentence, phrase, last }) =>
+  showsGenderBefore: ({ isPlural, determiner, sentence, phrase, first }) =>
     !isPlural &&
     (determiner !== 'none' ||
-      phrase.first < last ||
+      phrase.first < first ||
+      getToken(sentence.tokens, first - 1).tag === 'adjective' ||
       getToken(sentence.tokens, phrase.first - 1).word.role ===
         'namingParticiple'),
   showsGenderAfter,

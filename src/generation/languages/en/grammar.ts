@@ -29,7 +29,8 @@ const PLURAL_RULES: SuffixRule[] = [
   [/(ss|x|ch|sh)$/, '$1es'],
   [/$/, 's'],
 ];
-const IRREGULAR_SINGULAR = /([^s]s|um|[^i]on|a|i|man|f|fe|o|ing|[ei]x)$/;
+const IRREGULAR_SINGULAR =
+  /([^s]s|um|[^i]on|a|i|man|f|fe|o|ing|[ei]x|sheep|fish|deer|craft)$/;
 
 function guessEntry(word: string, lookUp: EntryLookup): WordEntry {
   if (!word.includes('-')) {

@@ -21,6 +21,7 @@ const MORPHOLOGY: SuffixMorphology = {
     [/unes$/, 'ún'],
     [/([^aeiou])es$/, '$1'],
     [/ígenes$/, 'igen'],
+    [/([kptmb])s$/, '$1'],
   ],
   classRules: [
     [/.{3}mente$/, 'r'],
@@ -40,8 +41,15 @@ const PLURAL_RULES: SuffixRule[] = [
 ];
 
 const GENDER_RULES: SuffixRule[] = [
-  [/(ema|oma|sma|ama|ima|eta|ista)$|^(día|mapa)$/, 'm'],
-  [/(a|[csxg]ión|[dt]ad|tud|umbre|sis|itis|ie|ez|triz|ase)$/, 'f'],
+  [
+    /^(red|pared|salud|nube|noche|sangre|torre|gente|mente|fuente|parte|muerte|corriente|nieve|sal|señal|piel|imagen|razón|mano|mujer|flor|labor|ley|paz|luz|raíz|voz|lista|conquista|revista|yema|paloma)$/,
+    'f',
+  ],
+  [
+    /(ema|oma|sma|gma|grama|ista|crata|nauta)$|^(día|mapa|clima|planeta|cometa|poeta|profeta|análisis|énfasis|pie|pez)$/,
+    'm',
+  ],
+  [/(a|[csxgnt]ión|[dt]ad|tud|umbre|sis|itis|ie|ez|triz|ase)$/, 'f'],
   [/./, 'm'],
 ];
 

@@ -11,6 +11,9 @@ export const LANGUAGE_MODULE: LanguageModule = {
     perfectAuxiliaries: 'ha han había habían',
     passiveParticiple: 'sido',
     contractingPrepositions: 'de a',
+    agreeingPredicates: `aquel aquella aquellos aquellas uno encargado encargada
+      encargados encargadas primero primera`,
+    agreeingRelatives: 'cual cuales',
   }),
   cues: CUES,
   categories: CATEGORY_TABLE,

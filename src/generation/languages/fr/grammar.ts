@@ -39,6 +39,19 @@ const GENDER_RULES: SuffixRule[] = [
     'f',
   ],
   [
+    /^(page|plage|date|liste|loi|foi|main|fin|mer|nuit|part|mort|voix|dent|forêt|peau|cour|vertu|tribu)$/,
+    'f',
+  ],
+  [/(mémoire|ctoire|[eçh]oire|[lp]eur|[dg]eur|sson|çon|nion|nson)$/, 'f'],
+  [
+    /(graphe|logue|sophe|oïde|type|pole|nyme|aume|lume|[gr]ime|ôle|ône|ple|[aeiî][ns]?tre|[acis]tère|fice|vice|[hpt]ane|bone|phore|verbe|[eo]xe)$/,
+    'm',
+  ],
+  [
+    /^(monde|groupe|nombre|genre|cadre|terme|signe|siècle|modèle|principe|domaine|phénomène|risque|fleuve|code|stade|site|compte|commerce|sucre|chiffre|traité|comité|comté|côté)$/,
+    'm',
+  ],
+  [
     /(isme|asme|age|ège|ème|ome|ôme|amme|aire|oire|iste|phone|scope|mètre|cyte|gène|ide|ate|ure?ium|ium|cle|acte|exte|arbre|ordre|empire|organe|espace|homme|équilibre|axe|insecte|oxyde|ensemble|échange|angle|être|azote|intervalle|hémisphère)$/,
     'm',
   ],
@@ -104,7 +117,8 @@ export const GRAMMAR: Grammar = {
     f: 'la une cette sa toute toutes aucune certaines',
   },
   articleSets: ["le la l'", 'un une'],
-  onsetSensitiveWords: "le la l' de d' du au que qu' ce cet sa lorsque lorsqu'",
+  onsetSensitiveWords:
+    "le la l' de d' du au que qu' ce cet sa son lorsque lorsqu'",
   vowelOnset: /^[aeiouyhéèêâîœ]/i,
   termLinks: "de d' du des à",
   pluralArticles: 'les des aux',

@@ -11,6 +11,8 @@ export const LANGUAGE_MODULE: LanguageModule = {
     perfectAuxiliaries: 'a ont avait avaient',
     passiveParticiple: 'été',
     contractingPrepositions: 'de à',
+    agreeingPredicates: 'celui celle ceux celles',
+    agreeingRelatives: 'lequel laquelle lesquels lesquelles auquel duquel',
   }),
   cues: CUES,
   categories: CATEGORY_TABLE,
