@@ -26,6 +26,7 @@ const PHRASE_LISTS = [
   'hedges',
   'eraMarks',
   'percentUnits',
+  'remarkLinks',
 ] as const;
 
 const WORD_LISTS = [

@@ -79,6 +79,8 @@ export interface Cues {
   definingVerbs: PhraseList;
   /** After a comma, join two main clauses: "and", "whereas". */
   clauseLinks: PhraseList;
+  /** After a comma, open a remark that the main clause does not need. */
+  remarkLinks: PhraseList;
   /** Open a note on the origin or the grammar of a word. */
   etymologyLeads: WordList;
   /** Join two names for one thing: "also called". */

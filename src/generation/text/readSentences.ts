@@ -70,7 +70,7 @@ function addSlideTitle(
   return { ...sentence, text, tokens: tokenize(text, false, context) };
 }
 
-/** Appends the sentence at `span`, as two when it has two main clauses. */
+/** Appends the sentence at `span`, as two when its clauses can be split. */
 function appendSentence(
   sentences: Sentence[],
   passage: Passage,
@@ -101,11 +101,12 @@ function appendSentence(
   const clauses = splitClauses(whole.text, whole.tokens, context);
   if (clauses) {
     sentences.push({
-      ...createSentence(clauses[0]),
+      ...createSentence(clauses.first),
       hasLostLink: whole.hasLostLink,
     });
     sentences.push({
-      ...createSentence(clauses[1]),
+      ...createSentence(clauses.second),
+      kind: clauses.isSecondDependent ? 'aside' : kind,
       hasLostLink: true,
       isParagraphStart: false,
     });

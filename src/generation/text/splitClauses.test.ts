@@ -34,4 +34,47 @@ describe('splitting clauses', () => {
     );
     expect(texts).toHaveLength(1);
   });
+
+  it('splits two main clauses that only a comma joins', async () => {
+    const { texts } = await analyzeText(
+      "L'estuaire du Tage est nommé la mer de Paille, elle est située à Lisbonne.",
+      'fr',
+    );
+    expect(texts).toEqual([
+      "L'estuaire du Tage est nommé la mer de Paille.",
+      'Elle est située à Lisbonne.',
+    ]);
+  });
+
+  it('does not take an opening clause for a main clause', async () => {
+    const { texts } = await analyzeText(
+      'Since a merger combines two large firms into one, it can reduce competition.',
+    );
+    expect(texts).toHaveLength(1);
+  });
+
+  it('makes a closing remark an aside', async () => {
+    const { sentences } = await analyzeText(
+      'The liver makes the bile that breaks up fat, although this takes a long time.',
+    );
+    expect(sentences.map(({ text, kind }) => [text, kind])).toEqual([
+      ['The liver makes the bile that breaks up fat.', 'prose'],
+      ['Although this takes a long time.', 'aside'],
+    ]);
+  });
+
+  it('keeps a remark that names a term', async () => {
+    const { texts } = await analyzeText(
+      'El cloro gana un electrón en la reacción, por lo que se llama oxidante.',
+      'es',
+    );
+    expect(texts).toHaveLength(1);
+  });
+
+  it('keeps the second half of "not A, but B"', async () => {
+    const { texts } = await analyzeText(
+      'A virus does not divide like a living cell, but is copied by its host.',
+    );
+    expect(texts).toHaveLength(1);
+  });
 });

@@ -34,4 +34,12 @@ describe('tagging', () => {
       ).toBe(tag);
     },
   );
+
+  it('does not take the end of "d. C." for an initial', async () => {
+    const { mentionTexts } = await analyzeText(
+      'En el siglo II d. C. Roma dominaba el mar.',
+      'es',
+    );
+    expect(mentionTexts).toContain('Roma');
+  });
 });

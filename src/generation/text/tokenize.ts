@@ -65,6 +65,15 @@ function isMiddleInitial(tokens: Token[], index: number): boolean {
   );
 }
 
+/** The "C" of "d. C." is no initial of the name that follows. */
+function endsAbbreviation(tokens: Token[], index: number): boolean {
+  return (
+    tokens[index].word.text.length === 1 &&
+    getToken(tokens, index - 1).word.text === '.' &&
+    /^[a-z]$/.test(getToken(tokens, index - 2).word.text)
+  );
+}
+
 function isCapitalizedName(
   tokens: Token[],
   index: number,
@@ -99,7 +108,9 @@ export function tokenize(
   });
   for (let index = 0; index < tokens.length; index += 1) {
     const token = tokens[index];
-    if (isMiddleInitial(tokens, index)) {
+    if (endsAbbreviation(tokens, index)) {
+      token.tag = 'adverb';
+    } else if (isMiddleInitial(tokens, index)) {
       token.tag = 'name';
     } else if (token.word.fixedTag === null) {
       const isName =

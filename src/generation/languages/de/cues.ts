@@ -25,6 +25,9 @@ export const CUES: Cues = {
     liegt vor, untersucht, befasst sich, beschäftigt sich, ist definiert als,
     sind definiert als, gilt als, ist teil`,
   clauseLinks: 'und, aber, doch, denn',
+  remarkLinks: `obwohl, obgleich, auch wenn, wenngleich, wobei, weshalb,
+    weswegen, sodass, so dass, jedoch, allerdings, daher, deshalb, hierzu, dazu,
+    dabei`,
   etymologyLeads: `lateinisch lat griechisch griech altgriechisch englisch engl
     französisch plural singular`,
   synonymLinks: 'oder, auch, bzw., oder auch, kurz',

@@ -19,6 +19,8 @@ export const CUES: Cues = {
     se caractérise par, regroupe, constitue, indique, étudie, énonce,
     a lieu lorsque, a lieu quand, survient lorsque`,
   clauseLinks: `et, mais, tandis que, alors que, tandis qu', alors qu'`,
+  remarkLinks: `bien que, bien qu', même si, même s', mais, ce qui, si bien que,
+    de sorte que, c'est pourquoi, d'où, et donc, comme le montre, comme nous`,
   etymologyLeads: `latin grec anglais allemand prononcer prononcé
     littéralement`,
   synonymLinks: `ou, aussi appelé, aussi appelée, aussi appelés, aussi appelées,
@@ -89,7 +91,7 @@ export const CUES: Cues = {
     imaginons, si, devrait, serait, aurait, important, importante, intéressant,
     beaucoup, nombreux, nombreuses, certains, certaines, souvent, parfois, peut,
     peuvent`,
-  negations: 'pas jamais ni sans aucun aucune',
+  negations: `pas jamais ni sans aucun aucune ne n'`,
   distinctions: 'premier première seul seule principal principale capitale',
   eventStems: `découvr découvert invent fond propos développ sign introdui publi
     établi vain élu cré écri construi lanc déclar adopt ratifi aboli conqui
