@@ -12,12 +12,12 @@ import {
   isStatistic,
 } from './factEvidence';
 import { parseNumber, PERCENT, type NumberMention } from './findNumbers';
-import { selectNumberDistractors } from './numberDistractors';
+import { isAdjacentYear, selectNumberDistractors } from './numberDistractors';
 import { isInBrackets, measureClues, reportsEvent } from './sentenceEvidence';
 
 const WEIGHTS = {
-  year: 1.45,
-  quantity: 1.2,
+  year: 1.6,
+  quantity: 1.3,
   sentence: 1.2,
   clues: 0.55,
 
@@ -53,11 +53,10 @@ const WEIGHTS = {
   limit: -0.45,
   /** The share of the distractors that the document does not contain. */
   variations: -0.3,
-  /** The share of the distractors within `MAX_ADJACENT_YEAR_DISTANCE`. */
+  /** The share of the distractors that are a year or two from the answer. */
   adjacentYears: -0.35,
 };
 
-const MAX_ADJACENT_YEAR_DISTANCE = 2;
 const MAX_MEMORABLE_DIGIT_COUNT = 2;
 const OTHER_FIGURE = /^\d{3}|^\d+[.,]|^%/;
 const RECENT_YEAR = 1995;
@@ -131,13 +130,9 @@ export function buildNumberQuestion(
       variations: measureShare(
         choice => !sameUnit.some(other => other.text === choice),
       ),
-      adjacentYears: isYear
-        ? measureShare(
-            year =>
-              Math.abs(parseNumber(year) - number.value) <=
-              MAX_ADJACENT_YEAR_DISTANCE,
-          )
-        : 0,
+      adjacentYears: measureShare(choice =>
+        isAdjacentYear(number, parseNumber(choice)),
+      ),
       paired: number.isPaired,
       inBrackets: isInBrackets(sentence, blank),
       limit: leads

@@ -8,6 +8,8 @@ export const BEFORE_COMMON_ERA = 'BCE';
 const MIN_UNMARKED_YEAR = 1000;
 const MAX_YEAR = 2100;
 const PLAIN_NUMBER = /^(0[.,]|[1-9])[\d.,\s]{0,14}$/;
+/** "um das Jahr 1989", "206 huesos aproximadamente" */
+const APPROXIMATION_OFFSETS = [-3, -2, -1, 2];
 const RANGE_MARKS = ['-', '–', '—', '/'];
 
 /** A year, or a number with a unit. */
@@ -21,6 +23,8 @@ export interface NumberMention {
   unit: string;
   /** An end of a range or an item of a list. */
   isPaired: boolean;
+  /** A word such as "about" marks it as approximate. */
+  isEstimate: boolean;
 }
 
 /** Reads "12 000", "12,000" and "12.000" alike, and "3,5" like "3.5". */
@@ -38,6 +42,16 @@ function isPaired(tokens: Token[], index: number): boolean {
       (isLink && getToken(tokens, index + 2 * step).tag === 'number')
     );
   });
+}
+
+function isEstimate(
+  tokens: Token[],
+  index: number,
+  { words }: LanguageContext,
+): boolean {
+  return APPROXIMATION_OFFSETS.some(offset =>
+    words.approximationWords.has(getToken(tokens, index + offset).word.lower),
+  );
 }
 
 function isPluralNoun({ tag, word }: Token): boolean {
@@ -137,6 +151,7 @@ export function findNumbers(
         text,
         value,
         isPaired: isPaired(tokens, index),
+        isEstimate: isEstimate(tokens, index, context),
       });
     }
   }

@@ -64,4 +64,17 @@ describe('markDownTopic', () => {
       -3,
     );
   });
+
+  it('marks down an answer that is one word of the title', async () => {
+    expect(await scoreAnswer('copper', { title: 'Copper sulfate' })).toBe(-3);
+  });
+
+  it('marks down a derivative of the title', async () => {
+    expect(
+      await scoreAnswer('legislator', {
+        title: 'Legislatures',
+        body: ['A legislator is a delegate of the people.'],
+      }),
+    ).toBe(-3);
+  });
 });

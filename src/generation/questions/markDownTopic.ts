@@ -21,11 +21,23 @@ const OPENING_TOPIC_SENTENCE_SHARE = 0.1;
 const MIN_TOPIC_MENTION_COUNT = 6;
 /** A shorter word is part of others by chance: "ion" in "nation". */
 const MIN_COMPOUND_PART_LENGTH = 4;
+/** Derivatives of a long word differ in its ending: "socialism", "socialist". */
+const MIN_STEM_LENGTH = 7;
+const ENDING_LENGTH = 2;
 
 interface Topic {
   terms: Set<Term>;
-  /** The content words of the title, each a result of `toComparable`. */
+  /** A result of `toSearchText` for each content word of the title. */
   titleWords: string[];
+}
+
+/** What to search for in a result of `toComparable` to find `lemma`. */
+function toSearchText(lemma: string): string {
+  const comparable = toComparable(lemma);
+  const word = comparable.trim();
+  return word.length < MIN_COMPOUND_PART_LENGTH
+    ? comparable
+    : word.slice(0, Math.max(MIN_STEM_LENGTH, word.length - ENDING_LENGTH));
 }
 
 function findTopic(
@@ -51,18 +63,14 @@ function findTopic(
         token =>
           isContentToken(token) && !words.documentParts.has(token.word.lower),
       )
-      .map(({ word }) => toComparable(word.lemma)),
+      .map(({ word }) => toSearchText(word.lemma)),
   };
 }
 
 /** The share of `titleWords` that `choice` contains, whole or in a compound. */
 function measureTitleShare(choice: string, titleWords: string[]): number {
   const comparable = toComparable(choice);
-  const repeatedWords = titleWords.filter(word =>
-    comparable.includes(
-      word.trim().length < MIN_COMPOUND_PART_LENGTH ? word : word.trim(),
-    ),
-  );
+  const repeatedWords = titleWords.filter(word => comparable.includes(word));
   return repeatedWords.length / Math.max(1, titleWords.length);
 }
 
@@ -74,7 +82,9 @@ function scoreTopic(
     return 0;
   }
   const answerShare = measureTitleShare(answer, titleWords);
-  const isTopic = terms.has(term);
+  const isTopic =
+    terms.has(term) ||
+    term.words.every(word => titleWords.includes(toSearchText(word)));
   if (answerShare === 0 && !isTopic) {
     return 0;
   }

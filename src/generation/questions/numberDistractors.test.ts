@@ -81,4 +81,37 @@ describe('selectNumberDistractors', () => {
     );
     expect(Math.min(...counts)).toBeGreaterThan(70);
   });
+
+  it('prefers years of the document that are not adjacent', async () => {
+    expect(
+      await listDistractors(
+        'It began in 1914. It grew in 1915, in 1920, in 1925 and in 1930.',
+      ),
+    ).toEqual(['1920', '1925', '1930']);
+  });
+
+  it.each([
+    ['an estimated year', 'The mill was built around 1823.', 1823, 5],
+    ['a round year before the common era', 'It fell in 1700 BC.', 1700, 50],
+    ['an estimated figure', 'It covers about 22% of the land.', 22, 5],
+    ['a multiple of five', 'The wall has 35 towers.', 35, 5],
+  ])('varies %s in wide steps', async (_, text, answer, step) => {
+    const distractors = await listDistractors(text);
+    expect(
+      distractors.map(choice => Math.abs(Number(choice) - answer) % step),
+    ).toEqual([0, 0, 0]);
+  });
+
+  it('varies a power of two by powers of two', async () => {
+    const distractors = await listDistractors('The code has 128 characters.');
+    expect(distractors.map(choice => Math.log2(Number(choice)) % 1)).toEqual([
+      0, 0, 0,
+    ]);
+  });
+
+  it('offers no percentage above an answer of 100', async () => {
+    expect(
+      await listDistractors('The clones took 100% of the market.'),
+    ).toEqual(['70', '80', '90']);
+  });
 });

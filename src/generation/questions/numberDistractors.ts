@@ -10,12 +10,12 @@ import { DISTRACTOR_COUNT } from './questionLimits';
 
 /** A year further from the answer than this share of its age is implausible. */
 const MAX_YEAR_DISTANCE_SHARE = 0.35;
-const MIN_YEAR_WINDOW = 15;
+const MIN_YEAR_WINDOW = 20;
 const AGE_REFERENCE_YEAR = 2030;
 /** Another figure with the same unit is plausible within this factor. */
 const MAX_QUANTITY_RATIO = 4;
-/** A figure closer than this to an approximate one would be true as well. */
-const MIN_QUANTITY_RATIO = 1.1;
+/** A closer figure would be true of an estimate, or test mere detail. */
+const MIN_QUANTITY_RATIO = 1.25;
 const VARIATION_SHARE = 0.1;
 const MAX_OWN_NUMBER_COUNT = 40;
 const MAX_PERCENTAGE = 100;
@@ -24,6 +24,16 @@ const STEP_MULTIPLES = [-1, 1, -2, 2, -3, 3, -4, 4, -5, 5];
 const ROUND_YEAR_STEP = 50;
 const MIN_EXACT_YEAR = 1500;
 const MIN_YEAR = 100;
+/** Later years may still lie in the future. */
+const LATEST_VARIED_YEAR = 2020;
+/** Telling closer years apart tests mere detail, and sources may disagree. */
+const MIN_DISTINCT_YEAR_DISTANCE = 3;
+/** "About 1990" is true of the years closer than this as well. */
+const ESTIMATED_YEAR_STEP = 5;
+const HALF_DECIMAL_STEP = 5;
+const MIN_HALF_DECIMAL_VALUE = 25;
+/** From here on, a power of two among other counts stands out. */
+const MIN_POWER_OF_TWO = 32;
 
 interface Choice {
   text: string;
@@ -41,6 +51,12 @@ function getPrecision({ text, value }: Choice): number {
   return Number(`1e${zeroCount - decimalCount}`);
 }
 
+/** The precision of the answer; a percentage is varied by tens at most. */
+function getRoundness(answer: NumberMention): number {
+  const maxPrecision = answer.unit === PERCENT ? MAX_PERCENTAGE / 10 : Infinity;
+  return Math.min(getPrecision(answer), maxPrecision);
+}
+
 /** Writes `value` with the separators and decimals of `model`. */
 function formatLike(value: number, model: Choice): string {
   const separator = /\D/.exec(model.text)?.[0] ?? '';
@@ -52,29 +68,52 @@ function formatLike(value: number, model: Choice): string {
     : String(Math.round(value)).replace(/\B(?=(\d{3})+$)/g, separator);
 }
 
-function getStep(answer: NumberMention): number {
-  if (answer.kind === 'year') {
-    const isApproximate =
-      answer.value % ROUND_YEAR_STEP === 0 && answer.value < MIN_EXACT_YEAR;
-    return isApproximate ? ROUND_YEAR_STEP : 1;
+function getYearStep({ value, unit, isEstimate }: NumberMention): number {
+  const isEarly = value < MIN_EXACT_YEAR || unit === BEFORE_COMMON_ERA;
+  if (isEarly && value % ROUND_YEAR_STEP === 0) {
+    return ROUND_YEAR_STEP;
   }
-  const precision = getPrecision(answer);
-  return precision * Math.ceil((answer.value * VARIATION_SHARE) / precision);
+  return isEstimate ? ESTIMATED_YEAR_STEP : 1;
 }
 
-/** Steps of one year, or of about 10% that are as round as the answer. */
+/** About 10% of the figure, twice that for an estimate, and as round as it. */
+function getQuantityStep(answer: NumberMention): number {
+  const { value, isEstimate } = answer;
+  const isHalfDecimal =
+    value >= MIN_HALF_DECIMAL_VALUE && value % 10 === HALF_DECIMAL_STEP;
+  const precision = isHalfDecimal ? HALF_DECIMAL_STEP : getRoundness(answer);
+  const share = isEstimate ? 2 * VARIATION_SHARE : VARIATION_SHARE;
+  return precision * Math.ceil((value * share) / precision);
+}
+
+function isPowerOfTwo({ kind, unit, value }: NumberMention): boolean {
+  return (
+    kind === 'quantity' &&
+    unit !== PERCENT &&
+    value >= MIN_POWER_OF_TWO &&
+    2 ** Math.round(Math.log2(value)) === value
+  );
+}
+
+function vary(answer: NumberMention, multiple: number): number {
+  if (isPowerOfTwo(answer)) {
+    return answer.value * 2 ** multiple;
+  }
+  const getStep = answer.kind === 'year' ? getYearStep : getQuantityStep;
+  return answer.value + multiple * getStep(answer);
+}
+
+/** Numbers that look like the answer, the nearest first. */
 function listVariations(answer: NumberMention): Choice[] {
-  const step = getStep(answer);
-  const isRecentYear =
-    answer.kind === 'year' &&
-    answer.value > AGE_REFERENCE_YEAR - MIN_YEAR_WINDOW;
-  // A year after a recent one may still lie in the future.
-  const multiples = isRecentYear
-    ? STEP_MULTIPLES.filter(multiple => multiple < 0)
-    : STEP_MULTIPLES;
-  return multiples
-    .map(multiple => answer.value + multiple * step)
-    .filter(value => value > getPrecision(answer) / 2 && value !== 1)
+  const maxValue =
+    answer.kind === 'year' && answer.unit !== BEFORE_COMMON_ERA
+      ? Math.max(answer.value, LATEST_VARIED_YEAR)
+      : Infinity;
+  return STEP_MULTIPLES.map(multiple => vary(answer, multiple))
+    .filter(
+      value =>
+        value > getRoundness(answer) / 2 && value !== 1 && value <= maxValue,
+    )
     .map(value => ({ text: formatLike(value, answer), value }));
 }
 
@@ -84,9 +123,10 @@ function isPlausible(answer: NumberMention, other: Choice): boolean {
       answer.unit === BEFORE_COMMON_ERA
         ? answer.value
         : AGE_REFERENCE_YEAR - answer.value;
+    const distance = Math.abs(other.value - answer.value);
     return (
-      Math.abs(other.value - answer.value) <=
-      Math.max(MIN_YEAR_WINDOW, age * MAX_YEAR_DISTANCE_SHARE)
+      distance >= getYearStep(answer) &&
+      distance <= Math.max(MIN_YEAR_WINDOW, age * MAX_YEAR_DISTANCE_SHARE)
     );
   }
   const ratio = Math.max(
@@ -112,12 +152,19 @@ function fitsStem(answer: NumberMention, { value }: Choice): boolean {
     !(
       isPercentage &&
       value >= MAX_PERCENTAGE &&
-      answer.value < MAX_PERCENTAGE
+      answer.value <= MAX_PERCENTAGE
     ) &&
     (answer.kind !== 'year' ||
       stemValues.every(
         other => !(other >= MIN_YEAR) || other < value === other < answer.value,
       ))
+  );
+}
+
+export function isAdjacentYear(answer: NumberMention, value: number): boolean {
+  return (
+    answer.kind === 'year' &&
+    Math.abs(value - answer.value) < MIN_DISTINCT_YEAR_DISTANCE
   );
 }
 
@@ -150,10 +197,10 @@ export function selectNumberDistractors(
       fitsStem(answer, choice),
     );
   const own = listUsable(nearest);
+  const distinct = own.filter(choice => !isAdjacentYear(answer, choice.value));
   const pool =
-    own.length >= DISTRACTOR_COUNT
-      ? own
-      : listUsable([...own, ...listVariations(answer)]);
+    [distinct, own].find(choices => choices.length >= DISTRACTOR_COUNT) ??
+    listUsable([...own, ...listVariations(answer)]);
   const lower = pool.filter(({ value }) => value < answer.value);
   const higher = pool.filter(({ value }) => value > answer.value);
   const selected = [

@@ -95,4 +95,19 @@ describe('scoreBlank', () => {
       await score(`Marie Dulac ${deed}`, 'Marie Dulac'),
     );
   });
+
+  it('marks down a field of study that only sets the scene', async () => {
+    const rest = 'water moves across a thin membrane.';
+    expect(await score(`In cytology, ${rest}`, 'cytology')).toBeLessThan(
+      await score(`In osmosis, ${rest}`, 'osmosis'),
+    );
+  });
+
+  it('marks down a place that only completes a name', async () => {
+    expect(
+      await score('The delegates chose Stephens of Georgia.', 'Georgia'),
+    ).toBeLessThan(
+      await score('The delegates chose Stephens in Georgia.', 'Georgia'),
+    );
+  });
 });

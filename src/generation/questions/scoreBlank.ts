@@ -47,6 +47,8 @@ const CONTENT_WEIGHTS = {
   genericAnswer: -0.5,
   /** "The philosopher replied…" refers to a person; it teaches no term. */
   undefinedRole: -0.8,
+  /** "In astronomy, …" sets the scene; it defines nothing. */
+  fieldAsContext: -1,
   /** A word of ordinary language that the sentence only uses: "distance". */
   everydayWord: -0.7,
   /** A section of the document is about the term. */
@@ -71,14 +73,14 @@ const NAME_WEIGHTS = {
   /** The document returns to the person. */
   recurringPerson: 0.15,
   /** Nothing in the sentence ties its fact to this place and no other. */
-  incidentalPlace: -0.25,
+  incidentalPlace: -0.45,
   defined: -0.15,
   person: -0.25,
   personWithRole: 0.25,
   /** Mentioned once, and unknown to the bundled tables. */
   obscure: -0.45,
-  /** "Montgomery, Alabama" */
-  partOfAddress: -0.25,
+  /** "Montgomery, Alabama", "Erasmus of Rotterdam" */
+  partOfAddress: -0.6,
   /** "la placa India" */
   placeAsModifier: -0.4,
 };
@@ -126,6 +128,7 @@ function scoreContent(
     clues,
     fewClues: clues < FEW_CLUES,
     undefinedRole: !definition && !term.isName && term.groups[0] === 'role',
+    fieldAsContext: definition === 'topic' && term.groups[0] === 'field',
     genericAnswer:
       context.categories.genericNouns.has(term.key) &&
       !isEmphasized &&
@@ -175,7 +178,8 @@ function scoreName(
     obscure: !term.isWellKnown && term.mentions.length === 1,
     partOfAddress:
       isPlace &&
-      previous.word.text === ',' &&
+      (previous.word.text === ',' ||
+        context.words.termLinks.has(previous.word.lower)) &&
       getToken(sentence.tokens, first - 2).tag === 'name',
     placeAsModifier: isPlace && previous.tag === 'noun',
   });

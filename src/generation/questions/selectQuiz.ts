@@ -15,8 +15,8 @@ const USEFUL_QUESTION_COUNT = 6;
 /** What a chosen question costs each remaining candidate. */
 const PENALTIES = {
   // These two are divided by the question count: a longer quiz allows more.
-  sameKind: -1.5,
-  sameCategory: -0.9,
+  sameKind: -1.2,
+  sameCategory: -0.5,
   sameRegion: -0.08,
   sharedChoices: -0.03,
   /** One stem shows the other's answer among the same words. */

@@ -82,4 +82,11 @@ describe('recognising definitions', () => {
     );
     expect(getMention('osmosis').definition).toBeNull();
   });
+
+  it('finds a naming with an adverb before the term', async () => {
+    const { getMention } = await analyzeText(
+      'Protons and neutrons are called collectively nucleons.',
+    );
+    expect(getMention('nucleons').definition).toBe('naming');
+  });
 });

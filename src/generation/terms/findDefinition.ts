@@ -1,7 +1,6 @@
 import type { LanguageContext } from '../languageContext';
 import { MAX_COMMONNESS } from '../lexicon/wordEntry';
 import {
-  findDeterminerIndex,
   findLeadIndex,
   findNextIndex,
   getToken,
@@ -10,6 +9,7 @@ import {
   isQuote,
 } from '../text/tokens';
 import type { DefinitionPattern, Sentence, Token, TokenRange } from '../types';
+import { endsClause, isNamed, isPassingName } from './namingPatterns';
 
 const LABEL_SEPARATORS = [':', '–', '—', '-', '='];
 /** The shortest description that can single out one term. */
@@ -28,56 +28,6 @@ function isLabelSeparator(tokens: Token[], index: number): boolean {
       ? getTokenEnd(tokens[index - 1]) < start
       : getTokenEnd(tokens[index]) < getToken(tokens, index + 1).start ||
         word.text !== ':')
-  );
-}
-
-function endsClause(token: Token): boolean {
-  return token.tag === 'punctuation';
-}
-
-/** "wird als Osmose bezeichnet", "Unter Osmose versteht man…" */
-function hasSplitNaming(
-  tokens: Token[],
-  leadIndex: number,
-  nextIndex: number,
-  { cues }: LanguageContext,
-): boolean {
-  const verbs = cues.splitNaming.get(getToken(tokens, leadIndex).word.lower);
-  if (!verbs) {
-    return false;
-  }
-  const next = getToken(tokens, nextIndex);
-  const isFronted = leadIndex === 0 && next.tag === 'verb';
-  const searched = isFronted || endsClause(next) ? tokens : [next];
-  return searched.some(({ word }) => verbs.includes(word.lower));
-}
-
-function isNamed(
-  tokens: Token[],
-  leadIndex: number,
-  nextIndex: number,
-  context: LanguageContext,
-): boolean {
-  const { namingBefore, namingAfter } = context.phrases;
-  return (
-    namingBefore.measureTo(tokens, leadIndex) > 0 ||
-    (namingAfter.measureFrom(tokens, nextIndex) > 0 &&
-      endsClause(getToken(tokens, nextIndex + 1))) ||
-    hasSplitNaming(tokens, leadIndex, nextIndex, context)
-  );
-}
-
-/** "die sogenannte X" explains nothing, unless it follows a description. */
-function isPassingName(tokens: Token[], leadIndex: number): boolean {
-  const { word } = getToken(tokens, leadIndex);
-  const determinerIndex = findDeterminerIndex(tokens, leadIndex);
-  const isAttribute =
-    word.role === 'namingParticiple' &&
-    hasTag(getToken(tokens, determinerIndex), 'determiner', 'preposition');
-  return (
-    isAttribute &&
-    getToken(tokens, findLeadIndex(tokens, determinerIndex + 1)).tag !==
-      'punctuation'
   );
 }
 

@@ -1,0 +1,62 @@
+// The patterns with which a sentence gives a name: "is called osmosis".
+import type { LanguageContext } from '../languageContext';
+import {
+  findDeterminerIndex,
+  findLeadIndex,
+  getToken,
+  hasTag,
+} from '../text/tokens';
+import type { Token } from '../types';
+
+export function endsClause(token: Token): boolean {
+  return token.tag === 'punctuation';
+}
+
+/** "wird als Osmose bezeichnet", "Unter Osmose versteht man…" */
+function hasSplitNaming(
+  tokens: Token[],
+  leadIndex: number,
+  nextIndex: number,
+  { cues }: LanguageContext,
+): boolean {
+  const verbs = cues.splitNaming.get(getToken(tokens, leadIndex).word.lower);
+  if (!verbs) {
+    return false;
+  }
+  const next = getToken(tokens, nextIndex);
+  const isFronted = leadIndex === 0 && next.tag === 'verb';
+  const searched = isFronted || endsClause(next) ? tokens : [next];
+  return searched.some(({ word }) => verbs.includes(word.lower));
+}
+
+export function isNamed(
+  tokens: Token[],
+  leadIndex: number,
+  nextIndex: number,
+  context: LanguageContext,
+): boolean {
+  const { namingBefore, namingAfter } = context.phrases;
+  // "called simply X", "denominados conjuntamente X"
+  const adverbCount = Number(getToken(tokens, leadIndex).tag === 'adverb');
+  return (
+    namingBefore.measureTo(tokens, leadIndex) > 0 ||
+    namingBefore.measureTo(tokens, leadIndex - adverbCount) > 0 ||
+    (namingAfter.measureFrom(tokens, nextIndex) > 0 &&
+      endsClause(getToken(tokens, nextIndex + 1))) ||
+    hasSplitNaming(tokens, leadIndex, nextIndex, context)
+  );
+}
+
+/** "die sogenannte X" explains nothing, unless it follows a description. */
+export function isPassingName(tokens: Token[], leadIndex: number): boolean {
+  const { word } = getToken(tokens, leadIndex);
+  const determinerIndex = findDeterminerIndex(tokens, leadIndex);
+  const isAttribute =
+    word.role === 'namingParticiple' &&
+    hasTag(getToken(tokens, determinerIndex), 'determiner', 'preposition');
+  return (
+    isAttribute &&
+    getToken(tokens, findLeadIndex(tokens, determinerIndex + 1)).tag !==
+      'punctuation'
+  );
+}
