@@ -81,6 +81,8 @@ export interface Cues {
   clauseLinks: PhraseList;
   /** After a comma, open a remark that the main clause does not need. */
   remarkLinks: PhraseList;
+  /** Auxiliaries that make no main clause: "the price being high". */
+  absoluteVerbs: WordList;
   /** Open a note on the origin or the grammar of a word. */
   etymologyLeads: WordList;
   /** Join two names for one thing: "also called". */
@@ -109,6 +111,10 @@ export interface Cues {
   objectPronouns: WordList;
   /** Of a verb with an implied "we"; null where the pronoun is written. */
   firstPersonEnding: RegExp | null;
+  /** Pronouns and possessives that need a singular noun before them. */
+  singularReferences: WordList;
+  /** The same, for a plural noun. */
+  pluralReferences: WordList;
   /** No reference to the text in "also called" and the like. */
   namingAdverbs: WordList;
   /** Signal an opinion, a guess or a made-up example. */

@@ -29,6 +29,7 @@ export interface References {
   /** A pronoun before any noun that it could stand for. */
   unresolvedPronoun: number;
   laterPronoun: number;
+  disagreeingPronoun: boolean;
   /** "The city fell…" */
   vagueSubject: boolean;
   /** "The event…", "Der Vorgang…" */
@@ -130,7 +131,10 @@ function findPronounLimit(
     isContentToken(first) ||
     (first.tag === 'determiner' &&
       !words.contractedArticles.has(first.word.lower));
-  if (opensWithSubject) {
+  const hasPronounSubject =
+    getToken(tokens, verbIndex - 1).word.role === 'anaphor' &&
+    getToken(tokens, verbIndex - 2).word.text === ',';
+  if (opensWithSubject && !hasPronounSubject) {
     return tokens.findIndex(isNominal);
   }
   return verbIndex + (grammar.capitalizesNouns ? INVERTED_SUBJECT_LENGTH : 0);
@@ -165,6 +169,29 @@ function hasObjectPronoun(
   );
 }
 
+/** "Les calculs montrent que sa…": no earlier noun has the pronoun's number. */
+function hasDisagreeingPronoun(
+  tokens: Token[],
+  { words }: LanguageContext,
+): boolean {
+  return tokens.some(({ word }, index) => {
+    const isPlural = words.pluralReferences.has(word.lower);
+    if (!isPlural && !words.singularReferences.has(word.lower)) {
+      return false;
+    }
+    const excludedInflection = isPlural ? 'singular' : 'plural';
+    return !tokens
+      .slice(0, index)
+      .some(
+        token =>
+          token.tag === 'name' ||
+          (token.tag === 'noun' &&
+            token.word.inflection !== excludedInflection) ||
+          (isPlural && token.word.role === 'coordinator'),
+      );
+  });
+}
+
 export function findReferences(
   { tokens }: Sentence,
   mentions: Mention[],
@@ -197,6 +224,7 @@ export function findReferences(
       pronounLimit,
     ),
     laterPronoun: pronouns.length - countBefore(pronouns, pronounLimit),
+    disagreeingPronoun: hasDisagreeingPronoun(tokens, context),
     vagueSubject: vagueSubject !== undefined,
     genericSubject:
       vagueSubject !== undefined &&

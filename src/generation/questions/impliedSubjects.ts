@@ -38,18 +38,6 @@ function opensWithReflexiveVerb(tokens: Token[], mentions: Mention[]): boolean {
   );
 }
 
-/** "Forma numerosos pliegues…": a subject noun would have an article. */
-function opensWithAmbiguousVerb(
-  [first]: Token[],
-  mentions: Mention[],
-): boolean {
-  return (
-    first.tag === 'noun' &&
-    first.word.classes.includes('v') &&
-    !mentions[0]?.definition
-  );
-}
-
 /** Whether the sentence leaves out a subject that an earlier one names. */
 export function hasImpliedSubject(
   tokens: Token[],
@@ -66,7 +54,6 @@ export function hasImpliedSubject(
   }
   return (
     opensWithReflexiveVerb(tokens, mentions) ||
-    opensWithAmbiguousVerb(tokens, mentions) ||
     (getToken(tokens, verbIndex - 1).tag !== 'pronoun' &&
       hasOnlyAdjunctsBeforeVerb(tokens, mentions, verbIndex, context))
   );

@@ -123,6 +123,18 @@ describe('scoreSentence', () => {
       'Une comète très brillante passe près du Soleil en 1986.',
     ],
     [
+      'a pronoun that agrees with no noun',
+      'fr',
+      'Les calculs montrent que sa chute date de juillet 1992.',
+      'Les calculs montrent que leur chute date de juillet 1992.',
+    ],
+    [
+      'a subject without an article',
+      'fr',
+      'Théorie ancienne, la gravitation explique la chute des corps.',
+      'La gravitation explique la chute des corps sur le sol.',
+    ],
+    [
       'a variable',
       'en',
       'A heavy cart with mass m is rolling down a steep hill.',

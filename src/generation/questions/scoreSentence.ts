@@ -13,14 +13,15 @@ const WEIGHTS = {
   weakBackReference: -0.6,
   earlyDemonstrative: -1,
   lateDemonstrative: -0.7,
-  unresolvedPronoun: -1,
-  laterPronoun: -0.22,
+  unresolvedPronoun: -1.2,
+  laterPronoun: -0.15,
+  disagreeingPronoun: -0.6,
   vagueSubject: -0.55,
   genericSubject: -0.35,
-  contextNoun: -0.6,
-  openComparison: -1,
-  objectPronoun: -1,
-  impliedSubject: -1,
+  contextNoun: -0.75,
+  openComparison: -1.5,
+  objectPronoun: -1.5,
+  impliedSubject: -1.3,
   lostLink: -0.45,
   dateWithoutYear: -0.25,
   documentPart: -0.5,
@@ -47,6 +48,7 @@ const WEIGHTS = {
   glossaryLabel: 0.35,
   missingMainVerb: -0.7,
   variable: -0.4,
+  missingArticle: -0.6,
   unpunctuated: -0.15,
 };
 
@@ -78,6 +80,18 @@ function lacksMainVerb(tokens: Token[], { grammar }: LanguageContext): boolean {
     verbs.length === 1 &&
     relative !== undefined &&
     relative.start < verbs[0].start
+  );
+}
+
+/** "Théorie selon laquelle…": a Spanish or French subject has an article. */
+function opensWithBareNoun(
+  [{ tag, word }]: Token[],
+  { grammar }: LanguageContext,
+): boolean {
+  return (
+    grammar.modifierPosition === 'after' &&
+    tag === 'noun' &&
+    word.commonness > 0
   );
 }
 
@@ -125,7 +139,7 @@ export function scoreSentence(
     ),
     paragraphStart: sentence.isParagraphStart,
     speaker: hasSpeaker,
-    speakerInDefinition: hasSpeaker && hasDefinition,
+    speakerInDefinition: hasSpeaker && givesName,
     hedge: givesName ? 0 : phrases.hedges.countIn(tokens),
     attribution: phrases.attributions.countIn(tokens) > 0,
     negation: tokens.some(({ word }) => words.negations.has(word.lower)),
@@ -144,6 +158,7 @@ export function scoreSentence(
     label: hasLabel,
     glossaryLabel: hasLabel && !UPPERCASE_START.test(text),
     missingMainVerb: !hasDefinition && lacksMainVerb(tokens, context),
+    missingArticle: !hasLabel && opensWithBareNoun(tokens, context),
     variable: !hasDefinition && hasVariable(tokens),
     unpunctuated: !hasLabel && !text.endsWith('.'),
   });

@@ -27,4 +27,17 @@ describe('removing connectives', () => {
       expect((await analyzeText(text, language)).texts).toEqual([text]);
     },
   );
+
+  it('removes a phrase that commas set off after the verb', async () => {
+    const { texts } = await analyzeText(
+      'El oro es, sin embargo, muy blando.',
+      'es',
+    );
+    expect(texts).toEqual(['El oro es muy blando.']);
+  });
+
+  it('keeps a phrase that introduces an example', async () => {
+    const text = 'Plants need minerals, for example, iron.';
+    expect((await analyzeText(text)).texts).toEqual([text]);
+  });
 });

@@ -34,6 +34,31 @@ function isRemovable(
   );
 }
 
+/** The token count of ", sin embargo," beside a verb, from its first comma; else 0. */
+function measureInsertion(
+  tokens: Token[],
+  index: number,
+  { phrases }: LanguageContext,
+): number {
+  const length =
+    tokens[index].word.text === ','
+      ? phrases.removableOpeners.measureFrom(tokens, index + 1)
+      : 0;
+  const closingIndex = index + length + 1;
+  const isBesideVerb =
+    tokens[index - 1].tag === 'verb' ||
+    getToken(tokens, closingIndex + 1).tag === 'verb';
+  const isOnlyInsertion = tokens
+    .slice(0, index)
+    .every(({ word }) => word.text !== ',');
+  return length > 0 &&
+    getToken(tokens, closingIndex).word.text === ',' &&
+    isBesideVerb &&
+    isOnlyInsertion
+    ? length + 2
+    : 0;
+}
+
 /**
  * Removes the words that only tie a sentence to the one before it, such as
  * an opening "But", "therefore" and "jedoch". Returns null when there is none.
@@ -49,7 +74,14 @@ export function removeConnectives(
   let position =
     leadLength > 0 && afterLead.tag !== 'punctuation' ? afterLead.start : 0;
   for (let index = 1; index < tokens.length; index += 1) {
-    if (
+    const insertionLength =
+      tokens[index].tag === 'punctuation'
+        ? measureInsertion(tokens, index, context)
+        : 0;
+    if (insertionLength > 0 && tokens[index].start > position) {
+      result += text.slice(position, tokens[index].start);
+      position = getTokenEnd(tokens[index + insertionLength - 1]);
+    } else if (
       tokens[index].tag === 'adverb' &&
       tokens[index].start > position &&
       isRemovable(tokens, index, context)

@@ -77,4 +77,20 @@ describe('splitting clauses', () => {
     );
     expect(texts).toHaveLength(1);
   });
+
+  it('splits before a second subject that only a comma joins', async () => {
+    const { texts } = await analyzeText(
+      'La sonde Giotto a été lancée en 1985, son objectif est une comète.',
+      'fr',
+    );
+    expect(texts[0]).toBe('La sonde Giotto a été lancée en 1985.');
+  });
+
+  it('does not take a participle clause for a main clause', async () => {
+    const { texts } = await analyzeText(
+      'Le prix du blé étant très élevé en ville, le peuple se révolte.',
+      'fr',
+    );
+    expect(texts).toHaveLength(1);
+  });
 });

@@ -1,82 +1,66 @@
 import type { LanguageContext } from '../languageContext';
 import type { Token } from '../types';
+import { isCompleteClause, startsWithSubject } from './clauses';
+import { isBeforeRemark } from './remarks';
 import { capitalize } from './splitWords';
-import { getToken, hasTag, isFiniteVerb } from './tokens';
+import { getToken, isNominal } from './tokens';
 
 /** A shorter first clause could not be a stem, so the sentence stays whole. */
 const MIN_CLAUSE_TOKEN_COUNT = 8;
-const MAX_SUBJECT_TOKEN_COUNT = 8;
 /** A comma this close before "and" belongs to a list. */
 const LIST_ITEM_TOKEN_COUNT = 5;
-/** A second comma this close to the first closes an insertion. */
-const MAX_INSERTION_TOKEN_COUNT = 5;
 
-/** Whether a finite verb comes before any relative or subordinate clause. */
-function isMainClause(tokens: Token[], context: LanguageContext): boolean {
-  const hasOpeningClause = tokens[0].word.role === 'subordinator';
-  const commaIndex = tokens.findIndex(({ word }) => word.text === ',');
-  if (hasOpeningClause && commaIndex < 0) {
-    return false;
-  }
-  const decisive = tokens
-    .slice(hasOpeningClause ? commaIndex : 0)
-    .find(
-      token =>
-        isFiniteVerb(token, context.grammar) || token.word.role === 'relative',
-    );
-  return decisive !== undefined && decisive.word.role !== 'relative';
-}
-
-function startsWithSubject(tokens: Token[], start: number): boolean {
-  const opening = tokens.slice(start, start + MAX_SUBJECT_TOKEN_COUNT + 1);
-  const verbIndex = opening.findIndex(({ tag }) => tag === 'verb');
-  const subject = opening.slice(0, Math.max(0, verbIndex));
+function opensNounPhrase(token: Token): boolean {
+  const { role } = token.word;
   return (
-    hasTag(
-      getToken(subject, 0),
-      'determiner',
-      'noun',
-      'name',
-      'adjective',
-      'pronoun',
-    ) &&
-    subject.every(
-      ({ tag, word }) =>
-        tag !== 'punctuation' &&
-        word.role !== 'relative' &&
-        word.role !== 'subordinator',
-    )
+    isNominal(token) ||
+    role === 'definiteArticle' ||
+    role === 'indefiniteArticle'
   );
 }
 
-/** Whether brackets, quotation marks or a colon govern the end of `tokens`. */
-function isEnclosed(tokens: Token[]): boolean {
-  const marks = tokens.map(({ word }) => word.text);
+/** Whether a subject and its verb follow the comma or colon at `index`. */
+function isBeforeSubject(
+  tokens: Token[],
+  index: number,
+  { grammar, phrases }: LanguageContext,
+): boolean {
+  const mark = tokens[index].word.text;
+  const { role, lower } = getToken(tokens, index + 1).word;
+  const isPronoun = role === 'anaphor' || lower === "c'";
+  // In English and German, such a phrase is often a relative clause.
+  const isNounPhrase =
+    mark === ',' &&
+    grammar.modifierPosition === 'after' &&
+    (role === 'definiteArticle' || role === 'possessive');
   return (
-    marks.lastIndexOf('(') > marks.lastIndexOf(')') ||
-    marks.some(text => /^[:"“„«]$/.test(text))
+    (mark === ',' || mark === ':') &&
+    (isPronoun || isNounPhrase) &&
+    phrases.paraphraseLinks.measureFrom(tokens, index + 1) === 0 &&
+    startsWithSubject(tokens, index + 1)
   );
-}
-
-function isCompleteClause(tokens: Token[], context: LanguageContext): boolean {
-  return !isEnclosed(tokens) && isMainClause(tokens, context);
 }
 
 /** "…date de 1986, elle provient de…": two main clauses without a link. */
-function isCommaSplice(tokens: Token[], index: number): boolean {
-  const subject = getToken(tokens, index + 1).word;
+function isCommaSplice(
+  tokens: Token[],
+  index: number,
+  context: LanguageContext,
+): boolean {
+  if (!isBeforeSubject(tokens, index, context)) {
+    return false;
+  }
   const first = tokens.slice(0, index);
+  const subjectIndex = first.map(({ word }) => word.text).lastIndexOf(',') + 1;
   return (
-    /^[,:]$/.test(tokens[index].word.text) &&
-    (subject.role === 'anaphor' || subject.lower === "c'") &&
-    tokens.slice(index + 2, index + 4).some(({ tag }) => tag === 'verb') &&
-    first.some(({ tag }) => tag === 'verb') &&
-    hasTag(first[0], 'determiner', 'noun', 'name') &&
+    opensNounPhrase(getToken(first, subjectIndex)) &&
+    startsWithSubject(first, subjectIndex) &&
     first.every(
       ({ word }) =>
         word.role !== 'subordinator' &&
         word.role !== 'relative' &&
-        word.text !== ',',
+        word.text !== ';' &&
+        !context.words.absoluteVerbs.has(word.lower),
     )
   );
 }
@@ -89,7 +73,7 @@ function findNextClause(
 ): number {
   const mark = tokens[index].word.text;
   const linkLength = context.phrases.clauseLinks.measureFrom(tokens, index + 1);
-  if (isCommaSplice(tokens, index)) {
+  if (isCommaSplice(tokens, index, context)) {
     return isCompleteClause(tokens.slice(0, index), context) ? index + 1 : -1;
   }
   if (mark !== ';' && !(mark === ',' && linkLength > 0)) {
@@ -112,52 +96,6 @@ function findNextClause(
     isCompleteClause(first, context)
     ? start
     : -1;
-}
-
-/** Whether `tokens` give a term its name: "…, so it is called a base." */
-function givesName(
-  tokens: Token[],
-  { phrases, cues }: LanguageContext,
-): boolean {
-  const hasWord = (lower: string): boolean =>
-    tokens.some(({ word }) => word.lower === lower);
-  return (
-    phrases.namingBefore.countIn(tokens) > 0 ||
-    phrases.namingAfter.countIn(tokens) > 0 ||
-    tokens.some(({ word }) => cues.splitNaming.get(word.lower)?.some(hasWord))
-  );
-}
-
-/** Whether the comma at `index` ends the fact: "…, although…", "…, ce qui…". */
-function isBeforeRemark(
-  tokens: Token[],
-  index: number,
-  context: LanguageContext,
-): boolean {
-  const { phrases, words } = context;
-  if (
-    tokens[index].word.text !== ',' ||
-    phrases.remarkLinks.measureFrom(tokens, index + 1) === 0
-  ) {
-    return false;
-  }
-  const fact = tokens.slice(0, index);
-  const remark = tokens.slice(index + 1);
-  // "not A, but B" and "a small, but heavy, core" are no remarks.
-  const isContrast = fact.some(({ word }) => words.negations.has(word.lower));
-  const isInserted = remark
-    .slice(0, MAX_INSERTION_TOKEN_COUNT)
-    .some(({ word }) => word.text === ',');
-  return (
-    !isContrast &&
-    !isInserted &&
-    tokens[index - 1].tag !== 'adverb' &&
-    remark.some(token =>
-      hasTag(token, 'verb', 'nonFiniteVerb', 'participle'),
-    ) &&
-    !givesName(remark, context) &&
-    isCompleteClause(fact, context)
-  );
 }
 
 export interface Clauses {

@@ -28,6 +28,7 @@ export const CUES: Cues = {
   remarkLinks: `obwohl, obgleich, auch wenn, wenngleich, wobei, weshalb,
     weswegen, sodass, so dass, jedoch, allerdings, daher, deshalb, hierzu, dazu,
     dabei`,
+  absoluteVerbs: '',
   etymologyLeads: `lateinisch lat griechisch griech altgriechisch englisch engl
     französisch plural singular`,
   synonymLinks: 'oder, auch, bzw., oder auch, kurz',
@@ -88,6 +89,8 @@ export const CUES: Cues = {
     vergleichbare vergleichbaren umgekehrte umgekehrten`,
   objectPronouns: '',
   firstPersonEnding: null,
+  singularReferences: 'er ihn ihm',
+  pluralReferences: 'ihnen',
   namingAdverbs: 'auch so',
   hedges: `könnte, könnten, vielleicht, wahrscheinlich, vermutlich, scheint, angenommen,
     wenn, sollte, würde, wäre, sei, seien, sagte, wichtig, wichtige, interessant,

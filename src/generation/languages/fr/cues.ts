@@ -21,6 +21,7 @@ export const CUES: Cues = {
   clauseLinks: `et, mais, tandis que, alors que, tandis qu', alors qu'`,
   remarkLinks: `bien que, bien qu', même si, même s', mais, ce qui, si bien que,
     de sorte que, c'est pourquoi, d'où, et donc, comme le montre, comme nous`,
+  absoluteVerbs: 'étant ayant',
   etymologyLeads: `latin grec anglais allemand prononcer prononcé
     littéralement`,
   synonymLinks: `ou, aussi appelé, aussi appelée, aussi appelés, aussi appelées,
@@ -86,12 +87,14 @@ export const CUES: Cues = {
     comparable rival rivale inverse`,
   objectPronouns: `le la les l' en lui leur`,
   firstPersonEnding: null,
+  singularReferences: 'elle son sa ses',
+  pluralReferences: 'ils elles eux leurs',
   namingAdverbs: 'aussi également',
   hedges: `pourrait, pourraient, peut-être, probablement, semble, semblent, supposons,
     imaginons, si, devrait, serait, aurait, important, importante, intéressant,
     beaucoup, nombreux, nombreuses, certains, certaines, souvent, parfois, peut,
     peuvent`,
-  negations: `pas jamais ni sans aucun aucune ne n'`,
+  negations: `pas jamais ni sans aucun aucune ne n' non`,
   distinctions: 'premier première seul seule principal principale capitale',
   eventStems: `découvr découvert invent fond propos développ sign introdui publi
     établi vain élu cré écri construi lanc déclar adopt ratifi aboli conqui

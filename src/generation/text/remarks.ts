@@ -1,0 +1,53 @@
+import type { LanguageContext } from '../languageContext';
+import type { Token } from '../types';
+import { isCompleteClause } from './clauses';
+import { hasTag } from './tokens';
+
+/** A second comma this close to the first closes an insertion. */
+const MAX_INSERTION_TOKEN_COUNT = 5;
+
+/** Whether `tokens` give a term its name: "…, so it is called a base." */
+function givesName(
+  tokens: Token[],
+  { phrases, cues }: LanguageContext,
+): boolean {
+  const hasWord = (lower: string): boolean =>
+    tokens.some(({ word }) => word.lower === lower);
+  return (
+    phrases.namingBefore.countIn(tokens) > 0 ||
+    phrases.namingAfter.countIn(tokens) > 0 ||
+    tokens.some(({ word }) => cues.splitNaming.get(word.lower)?.some(hasWord))
+  );
+}
+
+/** Whether the comma at `index` ends the fact: "…, although…", "…, ce qui…". */
+export function isBeforeRemark(
+  tokens: Token[],
+  index: number,
+  context: LanguageContext,
+): boolean {
+  const { phrases, words } = context;
+  if (
+    tokens[index].word.text !== ',' ||
+    phrases.remarkLinks.measureFrom(tokens, index + 1) === 0
+  ) {
+    return false;
+  }
+  const fact = tokens.slice(0, index);
+  const remark = tokens.slice(index + 1);
+  // "not A, but B" and "a small, but heavy, core" are no remarks.
+  const isContrast = fact.some(({ word }) => words.negations.has(word.lower));
+  const isInserted = remark
+    .slice(0, MAX_INSERTION_TOKEN_COUNT)
+    .some(({ word }) => word.text === ',');
+  return (
+    !isContrast &&
+    !isInserted &&
+    tokens[index - 1].tag !== 'adverb' &&
+    remark.some(token =>
+      hasTag(token, 'verb', 'nonFiniteVerb', 'participle'),
+    ) &&
+    !givesName(remark, context) &&
+    isCompleteClause(fact, context)
+  );
+}
