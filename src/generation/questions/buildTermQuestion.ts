@@ -13,7 +13,6 @@ import { canBeSimilar, scoreSimilarity } from './similarity';
 const WEIGHTS = {
   termImportance: 0.65,
   stem: 1,
-  distractors: 1,
 };
 
 const MIN_SIMILARITY = 0;
@@ -70,7 +69,14 @@ function fillSlot(
   const distractors = selectDistractors(
     slot,
     siblings,
-    { comparable: comparableStem, echoes },
+    {
+      comparable: comparableStem,
+      echoes,
+      score: sumFeatures(WEIGHTS, {
+        termImportance: term.importance,
+        stem: stemScore,
+      }),
+    },
     context,
   );
   if (distractors === null) {
@@ -84,11 +90,7 @@ function fillSlot(
     answer,
     term,
     distractors: distractors.texts,
-    score: sumFeatures(WEIGHTS, {
-      termImportance: term.importance,
-      stem: stemScore,
-      distractors: distractors.score,
-    }),
+    score: distractors.score,
   };
 }
 

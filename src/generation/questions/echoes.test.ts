@@ -66,6 +66,12 @@ describe('listEchoes', () => {
     ).toEqual(['alemán']);
   });
 
+  it('finds an adjective of the answer that has another root', async () => {
+    expect(
+      await listEchoTexts('The renal artery supplies the kidney.', 'kidney'),
+    ).toEqual(['renal']);
+  });
+
   it('ignores a prefix that unrelated words share', async () => {
     expect(
       await listEchoTexts(

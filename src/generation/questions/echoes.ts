@@ -1,3 +1,4 @@
+import { appendToList } from '../collections';
 import type { LanguageContext } from '../languageContext';
 import { getToken, isContentToken } from '../text/tokens';
 import type { Mention, Term, Word } from '../types';
@@ -24,6 +25,9 @@ interface Spelling {
   root: string;
 }
 
+type StemsByKey = Map<string, string[]>;
+
+const relatedStemsCache = new WeakMap<LanguageContext, StemsByKey>();
 const wordCache = new WeakMap<Word, Spelling>();
 const termCache = new WeakMap<Term, Spelling[]>();
 
@@ -141,6 +145,29 @@ function isNationalityOf(
   );
 }
 
+function indexRelatedStems({
+  grammar,
+  relatedWords,
+}: LanguageContext): StemsByKey {
+  const stemsByKey: StemsByKey = new Map();
+  for (const [keys, stems] of relatedWords) {
+    for (const key of grammar.normalizeKey(keys).split(',')) {
+      stems.split(',').forEach(stem => appendToList(stemsByKey, key, stem));
+    }
+  }
+  return stemsByKey;
+}
+
+/** The starts of the adjectives that the tables relate to a term: "renal". */
+function listRelatedStems({ key }: Term, context: LanguageContext): string[] {
+  let stemsByKey = relatedStemsCache.get(context);
+  if (!stemsByKey) {
+    stemsByKey = indexRelatedStems(context);
+    relatedStemsCache.set(context, stemsByKey);
+  }
+  return stemsByKey.get(key) ?? [];
+}
+
 /** Whether `word` points to `term` for someone who has not read the text. */
 export function isEcho(
   word: Word,
@@ -148,7 +175,9 @@ export function isEcho(
   context: LanguageContext,
 ): boolean {
   return (
-    sharesRoot(word, term, context) || isNationalityOf(word, term, context)
+    sharesRoot(word, term, context) ||
+    listRelatedStems(term, context).some(stem => word.lower.startsWith(stem)) ||
+    isNationalityOf(word, term, context)
   );
 }
 

@@ -21,7 +21,7 @@ async function select(
       term: getTerm(text),
       similarity,
     })),
-    { comparable: '', echoes: listEchoes(mention, context) },
+    { comparable: '', echoes: listEchoes(mention, context), score: 1 },
     context,
   );
 }
@@ -64,6 +64,21 @@ describe('selectDistractors', () => {
       magnesium: 1,
     });
     expect(set?.texts).toEqual(['magnesium', 'iron', 'zinc']);
+  });
+
+  it('scores a question lower when the stem points to the answer alone', async () => {
+    const similarities = { fermentation: 1, glycolysis: 1, transpiration: 1 };
+    const cued = await select(
+      'Photons drive photosynthesis.',
+      'photosynthesis',
+      similarities,
+    );
+    const plain = await select(
+      'Light drives photosynthesis.',
+      'photosynthesis',
+      similarities,
+    );
+    expect(cued?.score).toBeLessThan(plain!.score / 2);
   });
 
   it('returns null for fewer than three siblings', async () => {

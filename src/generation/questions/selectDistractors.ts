@@ -26,21 +26,26 @@ const DISTRACTOR_WEIGHTS = {
 };
 
 const SET_WEIGHTS = {
-  weakestDistractor: 1.6,
+  weakestDistractor: 1.2,
+  /** How far the weakest distractor exceeds `CLOSE_SIBLING_SCORE`. */
+  closeSiblings: 0.45,
   meanDistractor: 0.2,
   unrelatedDistractors: -0.22,
-  /** The stem points to the answer, and to one distractor at most. */
-  echo: -1.3,
-  /** The stem points to all choices but one. */
-  partialEcho: -0.2,
   longestAnswer: -0.06,
-  muchLongerAnswer: -0.45,
-  /** Only the answer has several words, or only the answer is an acronym. */
-  uniqueShape: -0.4,
-  /** Keeps the score of an average set on the scale of `Candidate.score`. */
-  offset: -0.4,
 };
 
+/** The share of its score that a question loses to each cue. */
+const CUE_LOSSES = {
+  /** The stem points to the answer, and to one distractor at most. */
+  echo: 0.52,
+  /** The stem points to all choices but one. */
+  partialEcho: 0.1,
+  muchLongerAnswer: 0.2,
+  /** Only the answer has several words, or only the answer is an acronym. */
+  uniqueShape: 0.18,
+};
+
+const CLOSE_SIBLING_SCORE = 0.85;
 /** Above this similarity a sibling is no better a distractor. */
 const MAX_USEFUL_SIMILARITY = 1.4;
 /** Below this, nothing shows that a distractor is of the answer's sort. */
@@ -66,6 +71,7 @@ interface Distractor extends Sibling {
 
 export interface DistractorSet {
   texts: string[];
+  /** The score of the whole question. */
   score: number;
 }
 
@@ -75,6 +81,8 @@ export interface Stem {
   comparable: string;
   /** The words that point to the answer. */
   echoes: Word[];
+  /** The score of the question without its distractors. */
+  score: number;
 }
 
 function listFitting(
@@ -150,20 +158,26 @@ function takeDistinct(
 
 function scoreSet(distractors: Distractor[], answer: string): number {
   const scores = distractors.map(({ score }) => score);
-  const ruledOutCount = distractors.filter(item => !item.sharesEchoes).length;
+  const weakestScore = Math.min(...scores);
   return sumFeatures(SET_WEIGHTS, {
-    weakestDistractor: Math.min(...scores),
+    weakestDistractor: weakestScore,
+    closeSiblings: Math.max(0, weakestScore - CLOSE_SIBLING_SCORE),
     meanDistractor:
       scores.reduce((sum, score) => sum + score) / DISTRACTOR_COUNT,
     unrelatedDistractors: distractors.filter(
       ({ similarity }) => similarity < MIN_RELATED_SIMILARITY,
     ).length,
+    longestAnswer: distractors.every(({ text }) => text.length < answer.length),
+  });
+}
+
+function measureCueLoss(distractors: Distractor[]): number {
+  const ruledOutCount = distractors.filter(item => !item.sharesEchoes).length;
+  return sumFeatures(CUE_LOSSES, {
     echo: ruledOutCount > 1,
     partialEcho: ruledOutCount === 1,
-    longestAnswer: distractors.every(({ text }) => text.length < answer.length),
     muchLongerAnswer: distractors.every(item => item.isMuchShorter),
     uniqueShape: distractors.every(item => item.hasOtherShape),
-    offset: true,
   });
 }
 
@@ -207,7 +221,9 @@ export function selectDistractors(
     .filter(distractors => distractors.length === DISTRACTOR_COUNT)
     .map(distractors => ({
       texts: distractors.map(({ text }) => text),
-      score: scoreSet(distractors, answer),
+      score:
+        (stem.score + scoreSet(distractors, answer)) *
+        (1 - measureCueLoss(distractors)),
     }));
   return findBest(sets, set => set.score) ?? null;
 }
