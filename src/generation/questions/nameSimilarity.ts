@@ -30,7 +30,7 @@ const NAME_WEIGHTS = {
 };
 
 const PERSON_WEIGHTS = {
-  base: 0.85,
+  base: 0.8,
   coordinated: 0.2,
   sameRole: 0.15,
   differentRole: -0.55,
@@ -54,6 +54,7 @@ const PERSON_WEIGHTS = {
 };
 
 const GUESSED_ROLE_CONFIDENCE = 0.55;
+const END_OF_ANTIQUITY_YEAR = 600;
 const MAX_CONTEMPORARY_YEAR_COUNT = 50;
 const MIN_ANACHRONISM_YEAR_COUNT = 120;
 /** Names mentioned this many sentences apart count as half as near. */
@@ -68,6 +69,15 @@ function measureNearness(left: Term, right: Term): number {
 
 function haveDifferentShape(left: Term, right: Term): boolean {
   return left.words.length > 1 !== right.words.length > 1;
+}
+
+/** An undated person with a given name and a surname is seldom an ancient. */
+function isAncientBesideModern(ancient: Term, modern: Term): boolean {
+  return (
+    (ancient.person?.year ?? Infinity) < END_OF_ANTIQUITY_YEAR &&
+    modern.person?.year === null &&
+    modern.words.length > 1
+  );
 }
 
 function scorePersonSimilarity(
@@ -97,7 +107,7 @@ function scorePersonSimilarity(
     differentTitle:
       !isSameTitle && answer.genera.size > 0 && other.genera.size > 0,
     samePeriod: yearDifference <= MAX_CONTEMPORARY_YEAR_COUNT,
-    differentPeriod: yearDifference > MIN_ANACHRONISM_YEAR_COUNT,
+    differentPeriod: yearDifference > MIN_ANACHRONISM_YEAR_COUNT || isAncientBesideModern(answer, other) || isAncientBesideModern(other, answer),
     differentShape: haveDifferentShape(answer, other),
     differentSex: (answer.gender === 'f') !== (other.gender === 'f'),
     differentFame: answer.isWellKnown !== other.isWellKnown,

@@ -67,6 +67,13 @@ describe('scoreSimilarity', () => {
       'John Flurn',
     ],
     [
+      'a single name, like an ancient',
+      'They read the poet Zorbel (427–347 BC). They read the poet John Flurn. They read the poet Glimmel.',
+      'Zorbel',
+      'Glimmel',
+      'John Flurn',
+    ],
+    [
       'the same title',
       'They met President Zorbel. They met General Flurn. They met President Glimmel.',
       'Zorbel',
