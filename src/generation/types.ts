@@ -132,6 +132,8 @@ export interface Person {
   role: PersonRole | null;
   /** True when `role` is that of the best-known bearer of the surname. */
   isRoleGuessed: boolean;
+  /** The place that an adjective beside the name refers to. */
+  origin: string | null;
   /** A year in which the person was active; negative before the common era. */
   year: number | null;
 }

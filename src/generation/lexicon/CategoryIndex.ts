@@ -8,6 +8,7 @@ import names from './data/names.json';
 import type { Gender } from './wordEntry';
 
 const MIN_SUFFIX_STEM_LENGTH = 2;
+const MIN_PREFIX_LENGTH = 4;
 const MIN_SUFFIX_LENGTH = 3;
 const MIN_COMPOUND_HEAD_LENGTH = 5;
 
@@ -26,6 +27,7 @@ export class CategoryIndex {
   readonly personTitles: Set<string>;
   private readonly suffixes: CategoriesByKey = new Map();
   private readonly givenNames: Set<string>;
+  private readonly referentsByPrefix = new Map<string, string[]>();
   private readonly nounCounts = new Map<Category, number>();
 
   private constructor(private readonly language: LanguageModule) {
@@ -51,6 +53,13 @@ export class CategoryIndex {
         .splitKeys(list)
         .forEach(key => appendToList(index.synonymSets, key, setIndex)),
     );
+    await forEachSliced(table.relatedWords, slicer, ([terms, prefixes]) =>
+      prefixes
+        .split(',')
+        .forEach(prefix =>
+          index.referentsByPrefix.set(prefix, index.splitKeys(terms)),
+        ),
+    );
     return index;
   }
 
@@ -71,6 +80,17 @@ export class CategoryIndex {
       }
     }
     return undefined;
+  }
+
+  /** The terms that an adjective refers to: "france" and "paris" for "french". */
+  listReferents(lower: string): string[] {
+    for (let length = lower.length; length >= MIN_PREFIX_LENGTH; length -= 1) {
+      const referents = this.referentsByPrefix.get(lower.slice(0, length));
+      if (referents) {
+        return referents;
+      }
+    }
+    return [];
   }
 
   /** The number of nouns that the table lists under `category`. */

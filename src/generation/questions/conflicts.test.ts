@@ -80,6 +80,12 @@ describe('areOverlapping', () => {
       'stroma',
       'chloroplast',
     ],
+    [
+      'an adjective in place of its noun',
+      'They join the British Assembly. They join the UK Assembly.',
+      'British Assembly',
+      'UK Assembly',
+    ],
   ])('is true for %s', async (_, text, left, right) => {
     expect(await overlap(text, left, right)).toBe(true);
   });

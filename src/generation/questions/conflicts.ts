@@ -3,6 +3,7 @@ import type { Concept } from '../lexicon/concept';
 import { getLastWord } from '../terms/persons';
 import { getToken, isContentToken } from '../text/tokens';
 import type { Mention, Sentence, Term, Word } from '../types';
+import { haveEquivalentModifiers } from './modifiers';
 
 /** Two words that share this much of the shorter one are forms of one word. */
 const SAME_STEM_SHARE = 0.8;
@@ -156,8 +157,9 @@ function isParentOf(
 export function areSynonyms(
   left: Term,
   right: Term,
-  { categories }: LanguageContext,
+  context: LanguageContext,
 ): boolean {
+  const { categories } = context;
   const rightSets = categories.synonymSets.get(right.key) ?? [];
   return (
     left.synonyms.has(right) ||
@@ -168,6 +170,7 @@ export function areSynonyms(
     hasSameStem(left.key, right.key) ||
     arePersonVariants(left, right) ||
     haveNestedModifiers(left, right) ||
+    haveEquivalentModifiers(left, right, context) ||
     isAcronymOf(left, right) ||
     isAcronymOf(right, left)
   );

@@ -39,6 +39,7 @@ const PERSON_WEIGHTS = {
   /** Both are called "president", or both "general". */
   sameTitle: 0.15,
   differentTitle: -0.1,
+  sameOrigin: 0.15,
   samePeriod: 0.12,
   differentPeriod: -0.45,
   /** "Plato" and "Bertrand Russell": the ancients have a single name. */
@@ -48,6 +49,8 @@ const PERSON_WEIGHTS = {
   differentFame: -0.18,
   /** A person who only appears in a list about something else. */
   passingName: -0.1,
+  /** One word, used once, with nothing to show that it names a person. */
+  doubtfulPerson: -0.25,
   sameAdjacentWord: 0.08,
   nearby: 0.15,
   importance: 0.2,
@@ -106,11 +109,20 @@ function scorePersonSimilarity(
     sameTitle: isSameTitle,
     differentTitle:
       !isSameTitle && answer.genera.size > 0 && other.genera.size > 0,
+    sameOrigin: left.origin !== null && left.origin === right.origin,
     samePeriod: yearDifference <= MAX_CONTEMPORARY_YEAR_COUNT,
-    differentPeriod: yearDifference > MIN_ANACHRONISM_YEAR_COUNT || isAncientBesideModern(answer, other) || isAncientBesideModern(other, answer),
+    differentPeriod:
+      yearDifference > MIN_ANACHRONISM_YEAR_COUNT ||
+      isAncientBesideModern(answer, other) ||
+      isAncientBesideModern(other, answer),
     differentShape: haveDifferentShape(answer, other),
     differentSex: (answer.gender === 'f') !== (other.gender === 'f'),
     differentFame: answer.isWellKnown !== other.isWellKnown,
+    doubtfulPerson:
+      other.words.length === 1 &&
+      other.mentions.length === 1 &&
+      other.genera.size === 0 &&
+      other.coordinatedTerms.size === 0,
     passingName:
       other.mentions.length === 1 &&
       other.mentions[0].isListed &&

@@ -74,6 +74,20 @@ describe('scoreSimilarity', () => {
       'John Flurn',
     ],
     [
+      'the same origin',
+      'They read the Danish poet Zorbel. They read the Polish poet Flurn. They read the Danish poet Glimmel.',
+      'Zorbel',
+      'Glimmel',
+      'Flurn',
+    ],
+    [
+      'no nationality, like the answer',
+      'One is called latent zorb. One is called Brazilian zorb. One is called manifest zorb.',
+      'latent zorb',
+      'manifest zorb',
+      'Brazilian zorb',
+    ],
+    [
       'the same title',
       'They met President Zorbel. They met General Flurn. They met President Glimmel.',
       'Zorbel',

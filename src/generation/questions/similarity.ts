@@ -3,6 +3,7 @@ import type { LanguageContext } from '../languageContext';
 import type { Concept } from '../lexicon/concept';
 import { MAX_COMMONNESS } from '../lexicon/wordEntry';
 import type { Term } from '../types';
+import { getModifiers } from './modifiers';
 import { scoreNameSimilarity } from './nameSimilarity';
 import {
   areCoordinated,
@@ -32,6 +33,7 @@ const WEIGHTS = {
   nearby: 0.2,
   importance: 0.2,
   loosePhrase: -0.15,
+  description: -0.25,
   parentTerm: -0.25,
   /** An everyday word beside a technical term. */
   commonnessDifference: -0.25,
@@ -113,16 +115,14 @@ function hasSameHead(
   return false;
 }
 
-function hasNationality(
-  { words, headLemma }: Term,
-  { categories }: LanguageContext,
-): boolean {
-  return words.some(
-    word =>
-      word !== headLemma &&
-      categories.nouns
-        .get(word)
-        ?.some(category => category === 'language' || category === 'people'),
+/** A repeated phrase with a participle describes, and names nothing: "lost heat". */
+function isDescription({ isLoosePhrase, mentions }: Term): boolean {
+  const [{ sentence, first, last }] = mentions;
+  return (
+    isLoosePhrase &&
+    sentence.tokens
+      .slice(first, last + 1)
+      .some(({ word }) => word.classes.includes('p'))
   );
 }
 
@@ -191,7 +191,8 @@ function scoreConceptSimilarity(
       measureSharedEnding(answer.headLemma, other.headLemma) >= ENDING_LENGTH,
     differentModifierKind:
       isSameHead &&
-      hasNationality(answer, context) !== hasNationality(other, context),
+      getModifiers(answer, context).hasNationality !==
+        getModifiers(other, context).hasNationality,
     wordNet:
       answer.concept && other.concept && answer.headLemma !== other.headLemma
         ? measureWordNetCloseness(answer.concept, other.concept)
@@ -205,6 +206,7 @@ function scoreConceptSimilarity(
     nearby: measureNearness(measureDistance(answer, other)),
     importance: Math.min(other.importance, MAX_USEFUL_IMPORTANCE),
     loosePhrase: other.isLoosePhrase,
+    description: isDescription(other),
     parentTerm:
       categories.parents.has(other.key) && !categories.parents.has(answer.key),
     commonnessDifference: Math.abs(

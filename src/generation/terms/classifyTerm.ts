@@ -12,7 +12,8 @@ const GENDERS: Gender[] = ['m', 'f', 'n'];
 /** How far each source of a category can be trusted. */
 const CONFIDENCE = {
   table: 1,
-  head: 0.82,
+  suffix: 0.85,
+  head: 0.76,
   list: 0.8,
   wordNet: 0.6,
   genus: 0.45,
@@ -105,14 +106,18 @@ function inferCategories(
   term: Term,
   { categories, grammar }: LanguageContext,
 ): Classification {
-  const byHead =
-    categories.nouns.get(term.headLemma) ??
+  // "white light" is a kind of light, and so no sibling of "heat".
+  const byHead = categories.nouns.get(term.headLemma);
+  if (byHead) {
+    return { categories: byHead, confidence: CONFIDENCE.head };
+  }
+  const bySuffix =
     categories.findBySuffix(term.headLemma, grammar.capitalizesNouns) ??
     (term.key === term.headLemma
       ? undefined
       : categories.parents.get(term.headLemma));
-  if (byHead) {
-    return { categories: byHead, confidence: CONFIDENCE.head };
+  if (bySuffix) {
+    return { categories: bySuffix, confidence: CONFIDENCE.suffix };
   }
   if (term.concept?.category) {
     return {

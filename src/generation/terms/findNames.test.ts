@@ -89,6 +89,7 @@ describe('finding names', () => {
     expect(getTerm('Anna Zorbel').person).toEqual({
       role: 'scholar',
       isRoleGuessed: false,
+      origin: null,
       year: 1911,
     });
   });

@@ -122,6 +122,20 @@ function findYear(
   return findBest(years, ({ distance }) => -distance)?.year ?? null;
 }
 
+/** "the Greek philosopher Plato", "el físico danés Roemer" */
+function findOrigin(
+  mentions: Mention[],
+  { categories }: LanguageContext,
+): string | null {
+  const origin = mentions
+    .flatMap(({ sentence: { tokens }, first }) =>
+      ROLE_OFFSETS_BEFORE.map(offset => getToken(tokens, first - offset).word),
+    )
+    .flatMap(({ lower }) => categories.listReferents(lower))
+    .find(referent => categories.names.has(referent));
+  return origin ?? null;
+}
+
 /** "Charles V" */
 function hasRegnalNumber({ sentence, last }: Mention): boolean {
   return ROMAN_NUMERAL.test(sentence.tokens[last].word.text);
@@ -154,6 +168,7 @@ export function describePerson(term: Term, context: LanguageContext): void {
   term.person = {
     role: statedRole ?? guessedRole,
     isRoleGuessed: guessedRole !== null,
+    origin: findOrigin(mentions, context),
     year: findYear(mentions, context),
   };
 }
