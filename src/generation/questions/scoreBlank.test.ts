@@ -110,4 +110,11 @@ describe('scoreBlank', () => {
       await score('The delegates chose Stephens in Georgia.', 'Georgia'),
     );
   });
+
+  it('marks down a name among many of its sort', async () => {
+    const fact = 'Spain sends wine by ship to';
+    expect(
+      await score(`${fact} France, Italy and Greece.`, 'Spain'),
+    ).toBeLessThan(await score(`${fact} France and its ports.`, 'Spain'));
+  });
 });

@@ -2,7 +2,6 @@ import { sumFeatures } from '../collections';
 import type { LanguageContext } from '../languageContext';
 import { MAX_COMMONNESS } from '../lexicon/wordEntry';
 import { isSubjectPosition } from '../terms/findDefinition';
-import { findRoleBefore } from '../terms/persons';
 import {
   findLeadIndex,
   findNextIndex,
@@ -14,14 +13,9 @@ import {
   isPossessiveMark,
 } from '../text/tokens';
 import type { DefinitionPattern, Mention } from '../types';
-import {
-  hasDistinction,
-  hasLandmark,
-  hasYear,
-  isInIntroduction,
-  isStatistic,
-} from './factEvidence';
-import { isInBrackets, measureClues, reportsEvent } from './sentenceEvidence';
+import { hasYear, isInIntroduction } from './factEvidence';
+import { scoreName } from './scoreName';
+import { isInBrackets, measureClues } from './sentenceEvidence';
 
 const DEFINITION_WEIGHTS: Record<DefinitionPattern, number> = {
   subject: 0.65,
@@ -59,32 +53,6 @@ const CONTENT_WEIGHTS = {
   datedConcept: 0.25,
 };
 
-/** Is a name more than a passing mention? */
-const NAME_WEIGHTS = {
-  event: 0.35,
-  /** The sentence names a war, a treaty or a law. */
-  landmark: 0.3,
-  /** "the first", "the largest" */
-  distinction: 0.15,
-  statistic: -0.7,
-  /** The sentence reports what the person says or thinks. */
-  citedAuthor: -0.4,
-  famousPerson: 0.25,
-  /** The document returns to the person. */
-  recurringPerson: 0.15,
-  /** Nothing in the sentence ties its fact to this place and no other. */
-  incidentalPlace: -0.45,
-  defined: -0.15,
-  person: -0.25,
-  personWithRole: 0.25,
-  /** Mentioned once, and unknown to the bundled tables. */
-  obscure: -0.45,
-  /** "Montgomery, Alabama", "Erasmus of Rotterdam" */
-  partOfAddress: -0.6,
-  /** "la placa India" */
-  placeAsModifier: -0.4,
-};
-
 /** Does its position leave one right answer and a whole term? */
 const POSITION_WEIGHTS = {
   subject: 0.25,
@@ -104,7 +72,6 @@ const POSITION_WEIGHTS = {
   fragmentOfTerm: -2,
 };
 
-const MIN_RECURRING_COUNT = 3;
 const FEW_CLUES = 0.4;
 const MAX_SHORT_LIST_LENGTH = 3;
 
@@ -140,48 +107,6 @@ function scoreContent(
     headingTerm: term.mentions.some(item => item.sentence.kind === 'heading'),
     inferredCategory: !term.isName && term.isCategoryInferred,
     datedConcept: !term.isName && hasYear(sentence),
-  });
-}
-
-function scoreName(
-  mention: Mention,
-  sentenceMentions: Mention[],
-  context: LanguageContext,
-): number {
-  const { sentence, term, first } = mention;
-  const previous = getToken(sentence.tokens, first - 1);
-  const isPlace = term.groups[0] === 'place';
-  const isPerson = term.person !== null;
-  const isEvent = reportsEvent(sentence, context);
-  const isLandmark = hasLandmark(sentenceMentions);
-  const isDistinction = hasDistinction(sentence, context);
-  return sumFeatures(NAME_WEIGHTS, {
-    event: isEvent,
-    landmark: isLandmark,
-    distinction: isDistinction,
-    statistic: isStatistic(sentence, context),
-    citedAuthor:
-      isPerson &&
-      !term.isWellKnown &&
-      context.phrases.attributions.countIn(sentence.tokens) > 0,
-    famousPerson: isPerson && term.isWellKnown,
-    recurringPerson: isPerson && term.mentions.length >= MIN_RECURRING_COUNT,
-    incidentalPlace:
-      isPlace &&
-      !mention.definition &&
-      !isEvent &&
-      !isLandmark &&
-      !isDistinction,
-    defined: mention.definition !== null,
-    person: isPerson,
-    personWithRole: isPerson && findRoleBefore(mention, context) !== null,
-    obscure: !term.isWellKnown && term.mentions.length === 1,
-    partOfAddress:
-      isPlace &&
-      (previous.word.text === ',' ||
-        context.words.termLinks.has(previous.word.lower)) &&
-      getToken(sentence.tokens, first - 2).tag === 'name',
-    placeAsModifier: isPlace && previous.tag === 'noun',
   });
 }
 

@@ -82,7 +82,7 @@ describe('selectQuiz', () => {
       await selectAnswers(
         [
           ['Cows eat ____.', 'grass', 3],
-          ['Bees make ____.', 'honey', 0],
+          ['Bees make ____.', 'honey', -2],
         ],
         5,
       ),

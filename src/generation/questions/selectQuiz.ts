@@ -6,9 +6,9 @@ import { collectRoots, toComparable } from './conflicts';
 // A weaker question is dropped, even if the quiz then falls short. The limit is
 // lower until the quiz is as long as the text should allow, and lower still
 // while it is so short that the import would hardly be of use.
-const MIN_SCORE = 0.7;
-const MIN_SCORE_BELOW_EXPECTED_COUNT = 0.2;
-const MIN_SCORE_BELOW_USEFUL_COUNT = 0.05;
+const MIN_SCORE = 0.5;
+const MIN_SCORE_BELOW_EXPECTED_COUNT = -0.3;
+const MIN_SCORE_BELOW_USEFUL_COUNT = -1;
 const SENTENCES_PER_EXPECTED_QUESTION = 7;
 const USEFUL_QUESTION_COUNT = 6;
 
@@ -16,7 +16,7 @@ const USEFUL_QUESTION_COUNT = 6;
 const PENALTIES = {
   // These two are divided by the question count: a longer quiz allows more.
   sameKind: -1.2,
-  sameCategory: -0.5,
+  sameCategory: -0.8,
   sameRegion: -0.08,
   sharedChoices: -0.03,
   /** One stem shows the other's answer among the same words. */

@@ -89,4 +89,11 @@ describe('recognising definitions', () => {
     );
     expect(getMention('nucleons').definition).toBe('naming');
   });
+
+  it('does not take a bare classification for a definition', async () => {
+    const { getMention } = await analyzeText(
+      'Potassium is a metal, and iodine is not.',
+    );
+    expect(getMention('potassium').definition).toBeNull();
+  });
 });

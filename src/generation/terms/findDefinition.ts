@@ -76,11 +76,31 @@ function findPredicateIndex(
     : nextIndex;
 }
 
+/** "X is a metal, and…" names a class without describing the term. */
+function isBareClassification(
+  tokens: Token[],
+  copulaIndex: number,
+  { grammar }: LanguageContext,
+): boolean {
+  return tokens
+    .slice(copulaIndex, copulaIndex + MIN_DESCRIPTION_TOKEN_COUNT)
+    .some(({ word }, offset) => {
+      const { role } = getToken(tokens, copulaIndex + offset + 1).word;
+      // A German article after a comma usually opens a relative clause.
+      return (
+        word.text === ',' &&
+        (role === 'coordinator' ||
+          (role === 'definiteArticle' && !grammar.capitalizesNouns))
+      );
+    });
+}
+
 function startsDefinition(
   tokens: Token[],
   index: number,
-  { phrases, grammar, words }: LanguageContext,
+  context: LanguageContext,
 ): boolean {
+  const { phrases, grammar, words } = context;
   const verbLength = phrases.definingVerbs.measureFrom(tokens, index);
   if (verbLength > 0) {
     return !words.agentLeads.has(
@@ -103,7 +123,11 @@ function startsDefinition(
     complement.word.role === 'quantifier' ||
     isBareNoun ||
     (complement.tag === 'adjective' && second.tag === 'noun');
-  return getToken(tokens, index).word.role === 'copula' && hasNounComplement;
+  return (
+    getToken(tokens, index).word.role === 'copula' &&
+    hasNounComplement &&
+    !isBareClassification(tokens, index, context)
+  );
 }
 
 /** "The organ that makes bile is the liver." */
