@@ -4,6 +4,9 @@
  * university subjects.
  */
 
+import { SCIENCE_CATEGORIES } from './scienceCategories';
+import { SOCIETY_CATEGORIES } from './societyCategories';
+
 export type BroadGroup =
   | 'bodyPart'
   | 'organism'
@@ -37,272 +40,8 @@ export type BroadGroup =
 
 /** The broad group of each category. Members of one category are plausible quiz alternatives. */
 export const BROAD_GROUP_BY_CATEGORY = {
-  organelle: 'bodyPart',
-  cellType: 'bodyPart',
-  organ: 'bodyPart',
-  bloodVessel: 'bodyPart',
-  bone: 'bodyPart',
-  muscle: 'bodyPart',
-  tissue: 'bodyPart',
-  brainRegion: 'bodyPart',
-  externalBodyPart: 'bodyPart',
-  anatomicalStructure: 'bodyPart',
-  organSystem: 'bodyPart',
-  plantPart: 'bodyPart',
-  geneticElement: 'bodyPart',
-
-  microorganism: 'organism',
-  mammal: 'organism',
-  bird: 'organism',
-  aquaticAnimal: 'organism',
-  reptileOrAmphibian: 'organism',
-  invertebrate: 'organism',
-  animalGroup: 'organism',
-  plant: 'organism',
-  crop: 'organism',
-  ecologicalRole: 'organism',
-  hominin: 'organism',
-
-  disease: 'condition',
-  symptom: 'condition',
-  mentalDisorder: 'condition',
-  socialProblem: 'condition',
-  environmentalProblem: 'condition',
-  economicCondition: 'condition',
-
-  hormone: 'substance',
-  enzyme: 'substance',
-  protein: 'substance',
-  biomolecule: 'substance',
-  nutrient: 'substance',
-  bodyFluid: 'substance',
-  drug: 'substance',
-  chemicalElement: 'substance',
-  compound: 'substance',
-  compoundClass: 'substance',
-  mixture: 'substance',
-  chemicalAgent: 'substance',
-  stateOfMatter: 'substance',
-  material: 'substance',
-  fuel: 'substance',
-  rock: 'substance',
-  mineral: 'substance',
-  sediment: 'substance',
-  food: 'substance',
-  commodity: 'substance',
-
-  subatomicParticle: 'particle',
-  chemicalSpecies: 'particle',
-  atomicStructure: 'particle',
-
-  cellularProcess: 'process',
-  cellCyclePhase: 'process',
-  physiologicalProcess: 'process',
-  evolutionaryProcess: 'process',
-  reactionType: 'process',
-  phaseChange: 'process',
-  physicalProcess: 'process',
-  geologicalProcess: 'process',
-  socialProcess: 'process',
-  politicalProcess: 'process',
-  cognitiveProcess: 'process',
-  immuneDefence: 'process',
-  bodyMovement: 'process',
-
-  medicalProcedure: 'method',
-  labTechnique: 'method',
-  researchMethod: 'method',
-  mathematicalOperation: 'method',
-  industrialProcess: 'method',
-  legalProcedure: 'method',
-  economicPolicy: 'method',
-  businessFunction: 'method',
-  computingOperation: 'method',
-  algorithm: 'method',
-  artTechnique: 'method',
-  sport: 'method',
-
-  force: 'phenomenon',
-  energyForm: 'phenomenon',
-  radiation: 'phenomenon',
-  bond: 'phenomenon',
-  weatherPhenomenon: 'phenomenon',
-  naturalHazard: 'phenomenon',
-  climate: 'phenomenon',
-  ecologicalInteraction: 'phenomenon',
-  astronomicalEvent: 'phenomenon',
-  spectrum: 'phenomenon',
-
-  physicalQuantity: 'quantity',
-  materialProperty: 'quantity',
-  statistic: 'quantity',
-  economicIndicator: 'quantity',
-  demographicIndicator: 'quantity',
-  accountingItem: 'quantity',
-  tax: 'quantity',
-  payment: 'quantity',
-  geometricMeasure: 'quantity',
-  thresholdPoint: 'quantity',
-  mapProperty: 'quantity',
-
-  unit: 'unit',
-  timeUnit: 'unit',
-  currency: 'unit',
-
-  instrument: 'device',
-  machine: 'device',
-  electricalComponent: 'device',
-  opticalComponent: 'device',
-  tool: 'device',
-  weapon: 'device',
-  vehicle: 'device',
-  hardware: 'device',
-  musicalInstrument: 'device',
-
-  clothing: 'object',
-  householdItem: 'object',
-  artwork: 'object',
-
-  building: 'structure',
-  buildingPart: 'structure',
-  infrastructure: 'structure',
-
-  landform: 'naturalFeature',
-  bodyOfWater: 'naturalFeature',
-  biome: 'naturalFeature',
-  earthLayer: 'naturalFeature',
-  atmosphereLayer: 'naturalFeature',
-  geographicLine: 'naturalFeature',
-  celestialBody: 'naturalFeature',
-  faultFeature: 'naturalFeature',
-
-  country: 'place',
-  continent: 'place',
-  city: 'place',
-  region: 'place',
-  river: 'place',
-  sea: 'place',
-  lake: 'place',
-  mountain: 'place',
-  island: 'place',
-  desert: 'place',
-  historicalState: 'place',
-  planet: 'place',
-  settlement: 'place',
-  territorialUnit: 'place',
-
-  geologicalPeriod: 'time',
-  era: 'time',
-  lifeStage: 'time',
-  calendarPeriod: 'time',
-
-  conflict: 'event',
-  battle: 'event',
-  revolution: 'event',
-  historicalEvent: 'event',
-  ceremony: 'event',
-
-  person: 'person',
-  deity: 'person',
-
-  officeOrTitle: 'role',
-  occupation: 'role',
-  scholar: 'role',
-  artist: 'role',
-  religiousRole: 'role',
-  militaryRole: 'role',
-  legalRole: 'role',
-  economicRole: 'role',
-  relative: 'role',
-
-  people: 'peopleGroup',
-  socialClass: 'peopleGroup',
-  socialGroup: 'peopleGroup',
-  politicalGroup: 'peopleGroup',
-  religiousGroup: 'peopleGroup',
-  dynasty: 'peopleGroup',
-  militaryUnit: 'peopleGroup',
-
-  stateOrgan: 'organisation',
-  internationalOrganisation: 'organisation',
-  politicalParty: 'organisation',
-  company: 'organisation',
-  institution: 'organisation',
-  businessForm: 'organisation',
-
-  legalInstrument: 'document',
-  law: 'document',
-  treaty: 'document',
-  businessDocument: 'document',
-  publication: 'document',
-  religiousText: 'document',
-  contract: 'document',
-
-  ideology: 'doctrine',
-  religion: 'doctrine',
-  philosophy: 'doctrine',
-  theory: 'doctrine',
-  governmentForm: 'doctrine',
-  economicSystem: 'doctrine',
-  artMovement: 'doctrine',
-  votingSystem: 'doctrine',
-
-  discipline: 'field',
-  legalField: 'field',
-  economicSector: 'field',
-
-  geometricShape: 'formalConcept',
-  geometricElement: 'formalConcept',
-  mathematicalObject: 'formalConcept',
-  numberType: 'formalConcept',
-  logicalConcept: 'formalConcept',
-  researchConcept: 'formalConcept',
-  chart: 'formalConcept',
-  taxonomicRank: 'formalConcept',
-  ecologicalLevel: 'formalConcept',
-  geneticConcept: 'formalConcept',
-  chemicalNotation: 'formalConcept',
-
-  right: 'socialConcept',
-  crime: 'socialConcept',
-  punishment: 'socialConcept',
-  legalConcept: 'socialConcept',
-  politicalPrinciple: 'socialConcept',
-  socialConcept: 'socialConcept',
-  religiousConcept: 'socialConcept',
-  financialInstrument: 'socialConcept',
-  marketForm: 'socialConcept',
-  economicConcept: 'socialConcept',
-  intellectualProperty: 'socialConcept',
-
-  emotion: 'mentalConcept',
-  trait: 'mentalConcept',
-  sense: 'mentalConcept',
-  psychologicalConcept: 'mentalConcept',
-  defenceMechanism: 'mentalConcept',
-
-  language: 'expression',
-  literaryGenre: 'expression',
-  rhetoricalDevice: 'expression',
-  narrativeElement: 'expression',
-  partOfSpeech: 'expression',
-  linguisticUnit: 'expression',
-  grammaticalCategory: 'expression',
-  musicalForm: 'expression',
-  musicalElement: 'expression',
-  colour: 'expression',
-  massMedium: 'expression',
-
-  software: 'computingConcept',
-  programmingLanguage: 'computingConcept',
-  dataStructure: 'computingConcept',
-  programmingConcept: 'computingConcept',
-  databaseConcept: 'computingConcept',
-  networkConcept: 'computingConcept',
-  protocol: 'computingConcept',
-  securityConcept: 'computingConcept',
-  securityThreat: 'computingConcept',
-  systemQuality: 'computingConcept',
+  ...SCIENCE_CATEGORIES,
+  ...SOCIETY_CATEGORIES,
 } as const satisfies Record<string, BroadGroup>;
 
 export type Category = keyof typeof BROAD_GROUP_BY_CATEGORY;
@@ -317,6 +56,30 @@ export type TermListsByCategory = Readonly<Partial<Record<Category, TermList>>>;
 
 /** Lowercase names or nouns, and the lowercase prefixes of the words that refer to them. */
 export type RelatedWords = readonly [terms: TermList, stems: TermList];
+
+export type PersonField =
+  | 'philosophy'
+  | 'physicalScience'
+  | 'lifeScience'
+  | 'mathematics'
+  | 'psychology'
+  | 'economics'
+  | 'sociology'
+  | 'politics'
+  | 'religion'
+  | 'exploration'
+  | 'literature'
+  | 'visualArt'
+  | 'music';
+
+/** Famous people of one field and period. */
+export interface Contemporaries {
+  readonly field: PersonField;
+  /** The middle of the period; negative before the Common Era. */
+  readonly year: number;
+  /** The last word of each name, capitalised. */
+  readonly surnames: TermList;
+}
 
 export interface CategoryTable {
   /**

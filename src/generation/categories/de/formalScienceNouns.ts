@@ -12,19 +12,19 @@ export const FORMAL_SCIENCE_NOUNS: TermListsByCategory = {
   statistic:
     'absolute häufigkeit,arithmetisches mittel,durchschnitt,erwartungswert,konfidenzintervall,korrelation,kovarianz,median,mittelwert,modus,p-wert,perzentil,quartil,relative häufigkeit,schiefe,signifikanzniveau,spannweite,standardabweichung,standardfehler,varianz,wahrscheinlichkeit',
   geometricMeasure:
-    'breite,durchmesser,fläche,flächeninhalt,höhe,länge,oberfläche,radius,steigung,tiefe,umfang,volumen,winkel',
+    'breite,durchmesser,fläche,flächeninhalt,länge,radius,steigung,tiefe,umfang,volumen,winkel',
   hardware:
-    'abakus,arbeitsspeicher,bildschirm,cache,computer,diskette,drucker,elektronenröhre,festplatte,grafikkarte,großrechner,hauptplatine,hauptspeicher,integrierter schaltkreis,lochkarte,magnetband,mainboard,mikrocomputer,mikrocontroller,mikroprozessor,modem,monitor,prozessor,rechenwerk,rechner,register,router,scanner,server,smartphone,steuerwerk,supercomputer,switch,tablet,taschenrechner,tastatur',
+    'arbeitsspeicher,cache,elektronenröhre,grafikkarte,hauptplatine,hauptspeicher,integrierter schaltkreis,mainboard,mikrocontroller,mikroprozessor,modem,prozessor,rechenwerk,register,router,steuerwerk,switch',
   geometricShape:
     'dreieck,ellipse,fünfeck,hyperbel,kegel,kreis,kugel,parabel,parallelogramm,prisma,pyramide,quader,quadrat,raute,rechteck,sechseck,tetraeder,trapez,viereck,würfel,zylinder',
   geometricElement:
     'achse,asymptote,diagonale,ecke,gerade,hochpunkt,hypotenuse,kante,kathete,mittelpunkt,mittelsenkrechte,nullstelle,scheitelpunkt,schnittpunkt,sehne,sekante,strecke,tangente,tiefpunkt,wendepunkt,winkelhalbierende',
   mathematicalObject:
-    'ableitung,binomialverteilung,definitionsmenge,determinante,differenz,eigenwert,exponent,exponentialfunktion,gleichung,grenzwert,integral,koeffizient,konstante,kosinus,lineare funktion,logarithmus,matrix,nenner,normalverteilung,polynom,potenz,quadratische funktion,quadratwurzel,quotient,sinus,skalar,skalarprodukt,stammfunktion,summe,tangens,teiler,teilmenge,term,ungleichung,variable,vektor,wertemenge,zähler,zufallsvariable',
+    'ableitung,definitionsmenge,determinante,differenz,eigenwert,exponent,gleichung,grenzwert,integral,koeffizient,konstante,kosinus,logarithmus,matrix,nenner,polynom,potenz,quadratwurzel,quotient,sinus,skalar,skalarprodukt,summe,tangens,teiler,teilmenge,term,ungleichung,variable,vektor,wertemenge,zähler,zufallsvariable',
   numberType:
     'bruch,dezimalzahl,ganze zahl,irrationale zahl,komplexe zahl,natürliche zahl,primzahl,rationale zahl,reelle zahl',
   logicalConcept:
-    'analogieschluss,axiom,beweis,deduktion,dilemma,falsifikation,fehlschluss,gedankenexperiment,gegenbeispiel,induktion,kausalität,konklusion,korollar,lemma,paradoxon,postulat,prämisse,syllogismus,tautologie,theorem,verifikation,vermutung,widerspruch',
+    'axiom,beweis,dilemma,falsifikation,fehlschluss,gegenbeispiel,kausalität,konklusion,korollar,lemma,paradoxon,postulat,prämisse,syllogismus,tautologie,theorem,verifikation,vermutung,widerspruch',
   researchConcept:
     'abhängige variable,alternativhypothese,ausreißer,genauigkeit,grundgesamtheit,hypothese,kontrollgruppe,nullhypothese,objektivität,placebo,reliabilität,stichprobe,störvariable,theorie,unabhängige variable,validität,versuchsgruppe,verzerrung',
   chart:
@@ -38,11 +38,31 @@ export const FORMAL_SCIENCE_NOUNS: TermListsByCategory = {
   databaseConcept:
     'abfrage,attribut,datensatz,entität,fremdschlüssel,index,kardinalität,normalform,primärschlüssel,relation,spalte,transaktion,zeile',
   networkConcept:
-    'anwendungsschicht,bandbreite,bitübertragungsschicht,datenpaket,domain,gateway,ip-adresse,knoten,latenz,mac-adresse,paket,protokoll,sicherungsschicht,subnetz,topologie,transportschicht,vermittlungsschicht',
+    'bandbreite,datenpaket,domain,gateway,ip-adresse,knoten,latenz,mac-adresse,paket,protokoll,subnetz,topologie',
   securityConcept:
     'authentifizierung,biometrie,digitale signatur,firewall,öffentlicher schlüssel,passwort,privater schlüssel,verschlüsselung,virenscanner,zertifikat,zugriffskontrolle',
   securityThreat:
     'botnetz,computervirus,identitätsdiebstahl,phishing,ransomware,schadsoftware,social engineering,spam,spyware,trojaner',
   systemQuality:
     'authentizität,benutzerfreundlichkeit,integrität,interoperabilität,portabilität,skalierbarkeit,verfügbarkeit,vertraulichkeit,wartbarkeit,zuverlässigkeit',
+  computerType:
+    'abakus,computer,eingebettetes system,großrechner,laptop,mikrocomputer,minicomputer,notebook,personal computer,quantencomputer,rechner,server,smartphone,supercomputer,tablet,taschenrechner,workstation',
+  storageMedium:
+    'arbeitsspeicher,cache,diskette,festplatte,flash-speicher,lochkarte,lochstreifen,magnetband,speicherkarte,trommelspeicher,usb-stick',
+  peripheral:
+    'bildschirm,drucker,fernschreiber,joystick,lautsprecher,mikrofon,monitor,plotter,scanner,tastatur,touchscreen,webcam',
+  logicalFallacy:
+    'ad hominem,autoritätsargument,dammbruchargument,falsches dilemma,naturalistischer fehlschluss,strohmann-argument,zirkelschluss',
+  inferenceMethod:
+    'abduktion,analogie,analogieschluss,deduktion,gedankenexperiment,induktion,modus ponens,modus tollens,syllogismus,widerspruchsbeweis',
+  samplingMethod:
+    'geschichtete stichprobe,klumpenstichprobe,quotenstichprobe,teilerhebung,vollerhebung,zufallsstichprobe',
+  probabilityDistribution:
+    'binomialverteilung,exponentialverteilung,geometrische verteilung,gleichverteilung,hypergeometrische verteilung,normalverteilung,poisson-verteilung',
+  functionType:
+    'ableitungsfunktion,exponentialfunktion,ganzrationale funktion,kosinusfunktion,lineare funktion,logarithmusfunktion,potenzfunktion,quadratische funktion,sinusfunktion,stammfunktion,umkehrfunktion,wurzelfunktion',
+  networkLayer:
+    'anwendungsschicht,bitübertragungsschicht,darstellungsschicht,internetschicht,netzzugangsschicht,sicherungsschicht,sitzungsschicht,transportschicht,vermittlungsschicht',
+  programmingParadigm:
+    'deklarative programmierung,funktionale programmierung,imperative programmierung,logische programmierung,objektorientierte programmierung,prozedurale programmierung,strukturierte programmierung',
 };

@@ -10,9 +10,9 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   socialProcess:
     'abwanderung,akkulturation,assimilation,auswanderung,automatisierung,christianisierung,demografischer wandel,digitalisierung,einwanderung,gentrifizierung,globalisierung,individualisierung,industrialisierung,integration,landflucht,mechanisierung,migration,modernisierung,rationalisierung,romanisierung,säkularisierung,sesshaftwerdung,soziale mobilität,sozialisation,spezialisierung,strukturwandel,suburbanisierung,urbanisierung,verstädterung,zuwanderung',
   politicalProcess:
-    'abdankung,abrüstung,abschreckung,amtsenthebung,annexion,appeasement,außenpolitik,aufrüstung,beitritt,bündnispolitik,dekolonisation,demokratisierung,dezentralisierung,diplomatie,einbürgerung,eindämmung,einigung,emanzipation,entnazifizierung,entspannung,entspannungspolitik,gesetzgebung,gleichschaltung,innenpolitik,kapitulation,kolonisierung,lobbyismus,machtergreifung,misstrauensvotum,mobilmachung,osterweiterung,ostpolitik,propaganda,ratifizierung,referendum,sezession,unabhängigkeit,verkündung,vertrauensfrage,veto,volksabstimmung,volksbegehren,volksentscheid,wahl,wehrpflicht,wettrüsten,wiedervereinigung,zensur,zentralisierung',
+    'abdankung,abrüstung,abschreckung,amtsenthebung,annexion,appeasement,aufrüstung,außenpolitik,beitritt,bündnispolitik,dekolonisation,demokratisierung,dezentralisierung,diplomatie,einbürgerung,eindämmung,einigung,emanzipation,entnazifizierung,entspannung,entspannungspolitik,gesetzgebung,gleichschaltung,innenpolitik,kapitulation,kolonisierung,lobbyismus,machtergreifung,misstrauensvotum,mobilmachung,osterweiterung,ostpolitik,propaganda,ratifizierung,referendum,sezession,unabhängigkeit,verkündung,vertrauensfrage,veto,volksabstimmung,volksbegehren,volksentscheid,wahl,wehrpflicht,wettrüsten,wiedervereinigung,zensur,zentralisierung',
   cognitiveProcess:
-    'abruf,arbeitsgedächtnis,aufmerksamkeit,chunking,denken,empfindung,enkodierung,episodisches gedächtnis,fantasie,gedächtnis,habituation,introspektion,intuition,kategorisierung,klassische konditionierung,konditionierung,konsolidierung,kurzzeitgedächtnis,langzeitgedächtnis,lernen,löschung,modelllernen,nachahmung,operante konditionierung,prägung,problemlösen,prozedurales gedächtnis,semantisches gedächtnis,sensibilisierung,sensorisches gedächtnis,vergessen,verstärkung,wahrnehmung',
+    'abruf,aufmerksamkeit,chunking,denken,empfindung,enkodierung,fantasie,gedächtnis,introspektion,intuition,kategorisierung,konsolidierung,lernen,problemlösen,vergessen,wahrnehmung',
   legalProcedure:
     'amnestie,anfechtung,anklage,auslieferung,begnadigung,berufung,einspruch,freispruch,gerichtsverfahren,klage,kündigung,mahnung,mediation,normenkontrolle,revision,schlichtung,strafverfahren,urteil,verfassungsbeschwerde,verhaftung,verurteilung,widerruf,zeugenaussage,zivilprozess',
   economicPolicy:
@@ -24,11 +24,11 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   sport:
     'basketball,boxen,fußball,handball,leichtathletik,radsport,schach,schwimmen,tennis,turnen,volleyball',
   economicIndicator:
-    'angebot,arbeitslosenquote,bonität,bruttoinlandsprodukt,bruttonationaleinkommen,bruttosozialprodukt,deflator,ersparnis,export,geldbasis,geldmenge,gesamtangebot,gesamtnachfrage,gini-koeffizient,gleichgewichtspreis,handelsbilanz,import,inflationsrate,investition,kaufkraft,konsum,konzentrationsrate,lebensstandard,leistungsbilanz,leitzins,marktanteil,marktkapitalisierung,multiplikator,nachfrage,preis,preisniveau,pro-kopf-einkommen,produktivität,reallohn,rendite,staatsverschuldung,umlaufgeschwindigkeit,verbraucherpreisindex,volkseinkommen,wechselkurs,zahlungsbilanz,zinssatz',
+    'angebot,arbeitslosenquote,armutsquote,bonität,bruttoinlandsprodukt,bruttonationaleinkommen,bruttosozialprodukt,deflator,ersparnis,erwerbsquote,export,geldbasis,geldmenge,gesamtangebot,gesamtnachfrage,gini-koeffizient,gleichgewichtspreis,handelsbilanz,import,inflationsrate,investition,kapitalbilanz,kaufkraft,konsum,konzentrationsrate,lebensstandard,leistungsbilanz,leitzins,lohnquote,marktanteil,marktkapitalisierung,mindestreserve,multiplikator,nachfrage,preis,preisniveau,pro-kopf-einkommen,produktivität,reallohn,rendite,sparquote,staatsquote,staatsverschuldung,umlaufgeschwindigkeit,verbraucherpreisindex,volkseinkommen,wachstumsrate,wechselkurs,zahlungsbilanz,zinssatz',
   demographicIndicator:
     'bevölkerungsdichte,bevölkerungswachstum,fertilität,geburtenrate,inzidenz,kindersterblichkeit,lebenserwartung,morbidität,mortalität,prävalenz,säuglingssterblichkeit,sterberate,sterblichkeit,wanderungssaldo',
   accountingItem:
-    'abschreibung,aktiva,anlagevermögen,aufwand,cashflow,deckungsbeitrag,eigenkapital,einkommen,einnahme,erlös,ertrag,fixkosten,forderung,fremdkapital,gewinn,grenzkosten,kosten,liquidität,opportunitätskosten,passiva,rentabilität,rücklage,rückstellung,schulden,umlaufvermögen,umsatz,variable kosten,verbindlichkeit,verlust,vermögen',
+    'abschreibung,aktiva,anlagevermögen,aufwand,cashflow,eigenkapital,einkommen,einnahme,erlös,ertrag,forderung,fremdkapital,gewinn,kosten,liquidität,passiva,rentabilität,rücklage,rückstellung,schulden,umlaufvermögen,umsatz,verbindlichkeit,verlust,vermögen',
   tax: 'einkommensteuer,erbschaftsteuer,frondienst,gewerbesteuer,grundsteuer,körperschaftsteuer,lohnsteuer,maut,mehrwertsteuer,sozialabgabe,tribut,umsatzsteuer,zehnt,zoll',
   payment:
     'arbeitslosengeld,dividende,entschädigung,gebühr,gehalt,honorar,kindergeld,lohn,miete,mindestlohn,pacht,prämie,provision,rente,reparation,sozialhilfe,zins',
@@ -38,16 +38,14 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
     'armbrust,artillerie,atombombe,bombe,gewehr,giftgas,granate,kanone,katapult,lanze,maschinengewehr,muskete,pfeil,pistole,schießpulver,schwert,speer,torpedo',
   musicalInstrument:
     'bratsche,cello,cembalo,flöte,geige,gitarre,harfe,klarinette,klavier,oboe,orgel,pauke,posaune,saxofon,trommel,trompete,violine',
-  clothing:
-    'handschuh,helm,hemd,hose,hut,kleid,schleier,schuh,stiefel,toga,tunika',
-  householdItem:
-    'bett,flasche,kerze,korb,lampe,löffel,schrank,stuhl,tasse,teppich,tisch',
+  clothing: 'handschuh,helm,hose,hut,kleid,schleier,stiefel,toga,tunika',
+  householdItem: 'kerze,korb,lampe,schrank,teppich,tisch',
   artwork:
     'altarbild,denkmal,gemälde,malerei,mosaik,porträt,selbstbildnis,skulptur,statue,stillleben,wandteppich,zeichnung',
   building:
-    'abtei,amphitheater,basilika,burg,dom,fabrik,festung,grab,haus,hochhaus,kapelle,kathedrale,kirche,kloster,manufaktur,moschee,palast,pyramide,rathaus,schloss,synagoge,tempel,turm',
+    'abtei,amphitheater,basilika,burg,dom,fabrik,festung,grab,hochhaus,kapelle,kathedrale,kirche,kloster,manufaktur,moschee,palast,pyramide,rathaus,schloss,synagoge,tempel,turm',
   buildingPart:
-    'apsis,bogen,dach,fassade,fenster,fries,gewölbe,giebel,kapitell,kirchenschiff,kreuzgang,kuppel,mauer,pfeiler,querschiff,rundbogen,säule,spitzbogen,strebepfeiler,tür',
+    'apsis,bogen,dach,fassade,fries,gewölbe,giebel,kapitell,kirchenschiff,kreuzgang,kuppel,mauer,pfeiler,querschiff,rundbogen,säule,spitzbogen,strebepfeiler',
   infrastructure:
     'aquädukt,autobahn,bahnhof,brücke,deich,eisenbahn,flughafen,hafen,kanal,kanalisation,kläranlage,kraftwerk,pipeline,staudamm,straße,talsperre,tunnel',
   settlement:
@@ -78,9 +76,9 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   legalRole:
     'angeklagte,anwalt,beklagte,erblasser,kläger,notar,opfer,rechtsanwalt,richter,schöffe,staatsanwalt,täter,verteidiger,vormund,zeuge',
   economicRole:
-    'aktionär,anbieter,angestellte,anleger,arbeitgeber,arbeitnehmer,arbeitskraft,einzelhändler,fachkraft,führungskraft,geschäftsführer,gesellschafter,gläubiger,großhändler,hersteller,investor,käufer,konkurrent,konsument,kreditgeber,kreditnehmer,kunde,lieferant,mieter,nachfrager,produzent,schuldner,steuerzahler,unternehmer,verbraucher,verkäufer,vermieter',
+    'aktionär,anbieter,angestellte,anleger,arbeitgeber,arbeitnehmer,arbeitskraft,bürge,einzelhändler,emittent,exporteur,fachkraft,franchisegeber,franchisenehmer,führungskraft,geschäftsführer,gesellschafter,gläubiger,großhändler,hersteller,importeur,investor,käufer,konkurrent,konsument,kreditgeber,kreditnehmer,lieferant,makler,mieter,nachfrager,pächter,produzent,schuldner,sparer,steuerzahler,unternehmer,verbraucher,verkäufer,vermieter,versicherer,versicherungsnehmer',
   relative:
-    'bruder,cousin,ehefrau,ehemann,ehepartner,eltern,enkel,geschwister,großmutter,großvater,mutter,neffe,onkel,schwester,sohn,tante,tochter,vater',
+    'cousin,ehepartner,eltern,enkel,geschwister,großmutter,großvater,neffe,onkel,tante',
   people:
     'afrikaner,ägypter,alemanne,amerikaner,angelsachse,araber,assyrer,athener,azteke,babylonier,brite,engländer,etrusker,europäer,franke,franzose,gallier,germane,gote,grieche,hunne,inka,inuit,italiener,karthager,kelte,langobarde,maya,mongole,normanne,osmane,ostgote,perser,phönizier,römer,russe,slawe,spanier,spartaner,sumerer,türke,vandale,westgote,wikinger',
   socialClass:
@@ -94,7 +92,7 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   militaryUnit:
     'armee,bataillon,brigade,bundeswehr,flotte,freikorps,garnison,heer,infanterie,kavallerie,legion,luftwaffe,marine,miliz,regiment,reichswehr,streitkraft,wehrmacht',
   stateOrgan:
-    'amtsgericht,ausschuss,bundesgerichtshof,bundesrat,bundesregierung,bundestag,bundesverfassungsgericht,bundesversammlung,exekutive,fraktion,gemeinderat,generalstände,gericht,judikative,kabinett,kongress,landesregierung,landgericht,landtag,legislative,ministerium,nationalrat,nationalversammlung,opposition,parlament,regierung,reichsrat,reichstag,senat,verwaltung,volkskammer,volksversammlung',
+    'ausschuss,bundesrat,bundesregierung,bundestag,bundesverfassungsgericht,bundesversammlung,exekutive,fraktion,gemeinderat,generalstände,judikative,kabinett,kongress,landesregierung,landtag,legislative,ministerium,nationalrat,nationalversammlung,opposition,parlament,regierung,reichsrat,reichstag,senat,verwaltung,volkskammer,volksversammlung',
   institution:
     'arbeitgeberverband,bank,betriebsrat,bibliothek,börse,bürgerinitiative,gefängnis,gewerkschaft,gilde,krankenhaus,krankenkasse,museum,partei,polizei,schule,universität,verein,zentralbank,zunft',
   businessForm:
@@ -104,29 +102,29 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   businessDocument:
     'bilanz,budget,businessplan,gewinn- und verlustrechnung,hauptbuch,haushaltsplan,inventar,jahresabschluss,lieferschein,quittung,rechnung',
   publication:
-    'buch,enzyklopädie,flugblatt,flugschrift,handschrift,lexikon,manifest,tagebuch,wörterbuch,zeitschrift,zeitung',
+    'enzyklopädie,flugblatt,flugschrift,handschrift,lexikon,manifest,tagebuch,wörterbuch,zeitschrift,zeitung',
   ideology:
     'anarchismus,faschismus,feminismus,imperialismus,isolationismus,kolonialismus,kommunismus,konservatismus,liberalismus,marxismus,militarismus,nationalismus,nationalsozialismus,neoliberalismus,pazifismus,populismus,sozialdarwinismus,sozialdemokratie,sozialismus,stalinismus,zionismus',
   religion:
     'agnostizismus,animismus,atheismus,buddhismus,calvinismus,christentum,deismus,heidentum,hinduismus,islam,judentum,katholizismus,konfuzianismus,luthertum,monotheismus,pietismus,polytheismus,protestantismus,shintoismus,taoismus',
   philosophy:
-    'deontologie,determinismus,dialektik,dualismus,empirismus,epikureismus,existenzialismus,hedonismus,hermeneutik,humanismus,idealismus,kompatibilismus,konsequentialismus,kontraktualismus,materialismus,monismus,nihilismus,nominalismus,pantheismus,phänomenologie,platonismus,positivismus,pragmatismus,rationalismus,reduktionismus,relativismus,scholastik,skeptizismus,solipsismus,stoa,stoizismus,tugendethik,utilitarismus',
+    'analytische philosophie,atomismus,deontologie,determinismus,dialektik,diskursethik,dogmatismus,dualismus,emotivismus,empirismus,epikureismus,eudämonismus,existenzialismus,fallibilismus,fatalismus,hedonismus,hermeneutik,humanismus,idealismus,kompatibilismus,konsequentialismus,kontraktualismus,kritische theorie,kritischer rationalismus,kritizismus,kynismus,logischer empirismus,materialismus,monismus,neuplatonismus,nihilismus,nominalismus,objektivismus,pantheismus,pflichtethik,phänomenologie,physikalismus,platonismus,positivismus,pragmatismus,rationalismus,reduktionismus,relativismus,scholastik,skeptizismus,solipsismus,sophistik,stoa,stoizismus,subjektivismus,thomismus,tugendethik,utilitarismus,vitalismus',
   theory:
     'behaviorismus,darwinismus,endosymbiontentheorie,evolutionstheorie,funktionalismus,keynesianismus,kognitivismus,konstruktivismus,kreationismus,lamarckismus,monetarismus,plattentektonik,psychoanalyse,quantentheorie,relativitätstheorie,spieltheorie,strukturalismus,systemtheorie,zelltheorie',
   governmentForm:
-    'absolute monarchie,absolutismus,anarchie,aristokratie,autokratie,bundesstaat,demokratie,diktatur,direkte demokratie,konstitutionelle monarchie,monarchie,oligarchie,parlamentarische demokratie,räterepublik,repräsentative demokratie,republik,staatenbund,theokratie,totalitarismus,tyrannis,zentralstaat',
+    'absolute monarchie,absolutismus,anarchie,aristokratie,aufgeklärter absolutismus,autokratie,bundesstaat,deliberative demokratie,demokratie,despotie,diktatur,direkte demokratie,einparteienstaat,konstitutionelle monarchie,liberale demokratie,militärdiktatur,monarchie,oligarchie,parlamentarische demokratie,parlamentarische monarchie,parlamentarismus,plutokratie,präsidialsystem,räterepublik,repräsentative demokratie,republik,staatenbund,ständestaat,technokratie,theokratie,totalitarismus,tyrannis,zentralstaat',
   economicSystem:
     'feudalismus,freie marktwirtschaft,grundherrschaft,kapitalismus,lehnswesen,marktwirtschaft,merkantilismus,planwirtschaft,soziale marktwirtschaft,sozialismus,subsistenzwirtschaft,tauschhandel,volkswirtschaft,zentralverwaltungswirtschaft',
   artMovement:
     'barock,biedermeier,dadaismus,empfindsamkeit,expressionismus,futurismus,gotik,historismus,impressionismus,jugendstil,klassik,klassizismus,kubismus,manierismus,naturalismus,neue sachlichkeit,postmoderne,realismus,rokoko,romanik,romantik,sturm und drang,surrealismus,symbolismus,weimarer klassik',
   discipline:
-    'akustik,algebra,analysis,anatomie,anthropologie,archäologie,architektur,arithmetik,ästhetik,astronomie,astrophysik,betriebswirtschaftslehre,biochemie,bioethik,biologie,biophysik,biotechnologie,botanik,chemie,demografie,elektrochemie,embryologie,epidemiologie,erkenntnistheorie,ethik,ethologie,genetik,geodäsie,geografie,geographie,geologie,geometrie,geomorphologie,geophysik,germanistik,geschichte,grammatik,histologie,hydrologie,immunologie,informatik,kartografie,kinematik,kinetik,klimatologie,kosmologie,kryptografie,künstliche intelligenz,kybernetik,linguistik,literatur,logik,makroökonomie,mathematik,mechanik,medizin,metaethik,metaphysik,meteorologie,mikrobiologie,mikroökonomie,mineralogie,musik,ökologie,ökonometrie,ökonomie,ontologie,optik,ozeanografie,pädagogik,paläontologie,pathologie,petrologie,pharmakologie,philologie,philosophie,phonetik,physik,physiologie,politikwissenschaft,psychiatrie,psychologie,quantenmechanik,rechtswissenschaft,rhetorik,robotik,seismologie,semantik,semiotik,soziologie,statistik,stochastik,stöchiometrie,stratigraphie,syntax,taxonomie,theologie,thermodynamik,topografie,virologie,volkswirtschaftslehre,zoologie,zytologie',
+    'anthropologie,archäologie,architektur,astronomie,betriebswirtschaftslehre,biologie,chemie,demografie,geografie,geographie,geologie,germanistik,geschichte,informatik,kryptografie,künstliche intelligenz,kybernetik,linguistik,literatur,makroökonomie,mathematik,medizin,mikroökonomie,musik,ökonometrie,ökonomie,pädagogik,paläontologie,philologie,philosophie,physik,politikwissenschaft,psychologie,rechtswissenschaft,rhetorik,robotik,soziologie,statistik,theologie,volkswirtschaftslehre',
   legalField:
-    'arbeitsrecht,erbrecht,europarecht,familienrecht,gewohnheitsrecht,handelsrecht,kirchenrecht,naturrecht,öffentliches recht,privatrecht,sachenrecht,schuldrecht,steuerrecht,strafrecht,verfassungsrecht,verwaltungsrecht,völkerrecht,zivilrecht',
+    'arbeitsrecht,erbrecht,europarecht,familienrecht,gesellschaftsrecht,gewohnheitsrecht,handelsrecht,kirchenrecht,naturrecht,öffentliches recht,privatrecht,prozessrecht,sachenrecht,schuldrecht,sozialrecht,steuerrecht,strafrecht,umweltrecht,verfassungsrecht,verwaltungsrecht,völkerrecht,wettbewerbsrecht,zivilrecht',
   economicSector:
     'ackerbau,baugewerbe,bergbau,dienstleistung,einzelhandel,fischerei,forstwirtschaft,gesundheitswesen,handel,handwerk,industrie,landwirtschaft,maschinenbau,primärer sektor,schwerindustrie,sekundärer sektor,tertiärer sektor,textilindustrie,tourismus,verkehr,viehzucht',
   right:
-    'asylrecht,berufsfreiheit,briefgeheimnis,frauenwahlrecht,freizügigkeit,glaubensfreiheit,gleichberechtigung,meinungsfreiheit,menschenwürde,petitionsrecht,pressefreiheit,privatsphäre,religionsfreiheit,staatsbürgerschaft,streikrecht,vereinigungsfreiheit,versammlungsfreiheit,wahlrecht',
+    'asylrecht,berufsfreiheit,briefgeheimnis,eigentumsrecht,frauenwahlrecht,freizügigkeit,gewissensfreiheit,glaubensfreiheit,gleichberechtigung,koalitionsfreiheit,meinungsfreiheit,menschenwürde,persönlichkeitsrecht,petitionsrecht,pressefreiheit,privatsphäre,recht auf bildung,recht auf leben,religionsfreiheit,staatsbürgerschaft,streikrecht,vereinigungsfreiheit,versammlungsfreiheit,wahlrecht,widerstandsrecht',
   crime:
     'beleidigung,bestechung,betrug,brandstiftung,diebstahl,einbruch,entführung,erpressung,hochverrat,ketzerei,körperverletzung,meineid,mord,nötigung,piraterie,raub,sachbeschädigung,schmuggel,steuerhinterziehung,totschlag,unterschlagung,untreue,urkundenfälschung,verleumdung,völkermord',
   punishment:
@@ -134,9 +132,9 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   legalConcept:
     'arglistige täuschung,beihilfe,besitz,beweislast,eigentum,einwilligung,fahrlässigkeit,geschäftsfähigkeit,gewährleistung,haftung,höhere gewalt,immunität,juristische person,natürliche person,nichtigkeit,notwehr,präzedenzfall,rechtliches gehör,rechtsfähigkeit,rechtskraft,rechtsprechung,rechtssicherheit,rechtswidrigkeit,rücktritt,rückwirkung,schadensersatz,sorgerecht,staatsangehörigkeit,tatbestand,treu und glauben,unschuldsvermutung,verhältnismäßigkeit,verjährung,verzug,vormundschaft,vorsatz,willenserklärung,zwang',
   politicalPrinciple:
-    'autonomie,autorität,brüderlichkeit,föderalismus,freiheit,gerechtigkeit,gesellschaftsvertrag,gewaltenteilung,gewaltmonopol,gleichheit,gottesgnadentum,hegemonie,legalität,legitimität,neutralität,pluralismus,rechtsstaat,rechtsstaatlichkeit,selbstbestimmung,solidarität,souveränität,sozialstaat,subsidiarität,volkssouveränität',
+    'autonomie,autorität,brüderlichkeit,bundesstaatsprinzip,demokratieprinzip,föderalismus,freiheit,gerechtigkeit,gesellschaftsvertrag,gewaltenteilung,gewaltmonopol,gleichheit,gottesgnadentum,hegemonie,kollegialprinzip,legalität,legitimität,mehrheitsprinzip,minderheitenschutz,neutralität,pluralismus,rechtsstaat,rechtsstaatlichkeit,rechtsstaatsprinzip,ressortprinzip,richterliche unabhängigkeit,richtlinienkompetenz,selbstbestimmung,solidarität,souveränität,sozialstaat,sozialstaatsprinzip,subsidiarität,volkssouveränität',
   socialConcept:
-    'anomie,brauch,bürokratie,chancengleichheit,devianz,ehe,entfremdung,ethnozentrismus,exogamie,gegenkultur,geschlecht,habitus,herrschaft,hierarchie,identität,kultur,kulturelles kapital,kulturrelativismus,macht,meritokratie,monogamie,norm,öffentliche meinung,patriarchat,polygamie,prestige,rollenkonflikt,sanktion,sitte,soziale kontrolle,soziale rolle,soziale schichtung,sozialer zusammenhalt,soziales kapital,sozialstruktur,status,stereotyp,stigma,tabu,tradition,verwandtschaft,zivilgesellschaft',
+    'anomie,brauch,bürokratie,chancengleichheit,devianz,ehe,entfremdung,ethnozentrismus,exogamie,gegenkultur,geschlecht,habitus,herrschaft,hierarchie,identität,kultur,kulturelles kapital,kulturrelativismus,macht,meritokratie,monogamie,norm,öffentliche meinung,patriarchat,polygamie,prestige,rollenkonflikt,sanktion,sitte,soziale kontrolle,soziale rolle,soziale schichtung,sozialer zusammenhalt,soziales kapital,sozialstruktur,status,stereotyp,stigma,tabu,verwandtschaft,zivilgesellschaft',
   religiousConcept:
     'ablass,auferstehung,buße,dharma,erlösung,fegefeuer,glaube,gnade,hölle,karma,nirwana,offenbarung,paradies,prädestination,seele,sünde,wiedergeburt',
   financialInstrument:
@@ -144,7 +142,7 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   marketForm:
     'duopol,kartell,monopol,monopson,oligopol,polypol,vollkommene konkurrenz',
   economicConcept:
-    'adverse selektion,anreiz,arbeit,arbeitsteilung,arbitrage,bedürfnis,diversifikation,dumping,elastizität,externer effekt,gleichgewicht,grenznutzen,hebelwirkung,humankapital,innovation,kapital,komparativer vorteil,konsumentenrente,marktgleichgewicht,marktzutrittsschranke,mehrwert,moralisches risiko,öffentliches gut,preisabsprache,preisdiskriminierung,produzentenrente,skaleneffekt,spekulation,transaktionskosten,trittbrettfahrer,unternehmenszusammenschluss,verbriefung,versunkene kosten,wertschöpfung,wettbewerb,zeitpräferenz',
+    'adverse selektion,anreiz,arbeit,arbeitsteilung,arbitrage,bedürfnis,diversifikation,elastizität,externer effekt,gleichgewicht,grenznutzen,hebelwirkung,humankapital,innovation,kapital,komparativer vorteil,konsumentenrente,marktgleichgewicht,marktzutrittsschranke,mehrwert,moralisches risiko,produzentenrente,skaleneffekt,spekulation,transaktionskosten,trittbrettfahrer,verbriefung,versunkene kosten,wertschöpfung,wettbewerb,zeitpräferenz',
   emotion:
     'angst,ärger,eifersucht,ekel,freude,frustration,furcht,glück,hass,hoffnung,liebe,neid,scham,schuldgefühl,sehnsucht,stolz,stress,trauer,überraschung,verzweiflung,wut,zorn',
   trait:
@@ -152,13 +150,13 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   sense:
     'gehör,geruchssinn,geschmackssinn,gleichgewichtssinn,hörsinn,sehsinn,tastsinn',
   psychologicalConcept:
-    'abwehrmechanismus,aggression,archetyp,attribution,bestätigungsfehler,bewältigung,bewusstsein,egozentrismus,erlernte hilflosigkeit,extrinsische motivation,gehorsam,gewissen,gruppendenken,halo-effekt,heuristik,instinkt,intrinsische motivation,kognitive dissonanz,konformität,libido,metakognition,minderwertigkeitskomplex,motivation,objektpermanenz,persönlichkeit,projektion,reflex,reiz,selbstkonzept,selbstregulation,selbstverwirklichung,selbstwertgefühl,selbstwirksamkeit,temperament,trieb,über-ich,unbewusste,verdrängung',
+    'abwehrmechanismus,aggression,archetyp,attribution,bewältigung,bewusstsein,egozentrismus,erlernte hilflosigkeit,extrinsische motivation,gehorsam,gewissen,heuristik,instinkt,intrinsische motivation,kognitive dissonanz,konformität,libido,metakognition,minderwertigkeitskomplex,motivation,objektpermanenz,persönlichkeit,projektion,reflex,reiz,selbstkonzept,selbstregulation,selbstverwirklichung,selbstwertgefühl,selbstwirksamkeit,temperament,trieb,über-ich,unbewusste,verdrängung',
   language:
     'althochdeutsch,arabisch,chinesisch,deutsch,englisch,französisch,griechisch,hebräisch,hindi,italienisch,japanisch,latein,mittelhochdeutsch,niederländisch,polnisch,portugiesisch,russisch,sanskrit,spanisch,türkisch',
   literaryGenre:
     'anekdote,autobiografie,ballade,bildungsroman,biografie,chronik,drama,dramatik,elegie,epik,epos,erzählung,essay,fabel,gedicht,komödie,kurzgeschichte,legende,lustspiel,lyrik,märchen,mythos,novelle,ode,parabel,parodie,prosa,roman,sage,satire,sonett,tragödie,trauerspiel',
   rhetoricalDevice:
-    'allegorie,alliteration,anapher,antithese,assonanz,chiasmus,ellipse,enjambement,epipher,euphemismus,hyperbel,ironie,klimax,lautmalerei,litotes,metapher,metonymie,neologismus,oxymoron,parallelismus,personifikation,rhetorische frage,synekdoche',
+    'allegorie,alliteration,anadiplose,anapher,antiklimax,antithese,assonanz,asyndeton,chiasmus,ellipse,enjambement,epipher,euphemismus,hyperbel,ironie,klimax,lautmalerei,litotes,metapher,metonymie,neologismus,oxymoron,parallelismus,periphrase,personifikation,pleonasmus,polysyndeton,rhetorische frage,synästhesie,synekdoche,zeugma',
   narrativeElement:
     'antagonist,daktylus,dialog,erzähler,erzählperspektive,exposition,held,jambus,kreuzreim,leitmotiv,metrum,monolog,paarreim,peripetie,protagonist,reim,strophe,trochäus,vers',
   partOfSpeech:
@@ -182,4 +180,48 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
     'geistiges eigentum,gemeinfreiheit,geschäftsgeheimnis,markenrecht,nutzungsrecht,urheberrecht',
   votingSystem:
     'absolute mehrheit,allgemeines wahlrecht,einfache mehrheit,einstimmigkeit,konsens,mehrheitswahl,plebiszit,verhältniswahl,zensuswahlrecht,zweidrittelmehrheit',
+  philosophyBranch:
+    'angewandte ethik,ästhetik,bioethik,epistemologie,erkenntnistheorie,ethik,geschichtsphilosophie,logik,metaethik,metaphysik,moralphilosophie,naturphilosophie,normative ethik,ontologie,philosophie des geistes,politische philosophie,rechtsphilosophie,religionsphilosophie,rhetorik,sprachphilosophie,theologie,wissenschaftstheorie',
+  lifeScience:
+    'anatomie,bakteriologie,biochemie,biogeographie,biologie,biophysik,biotechnologie,botanik,dermatologie,embryologie,endokrinologie,entomologie,epidemiologie,ethologie,genetik,genomik,hämatologie,histologie,immunologie,kardiologie,medizin,mikrobiologie,molekularbiologie,mykologie,nephrologie,neurologie,neurowissenschaft,ökologie,onkologie,ornithologie,pädiatrie,paläontologie,pathologie,pharmakologie,physiologie,psychiatrie,radiologie,taxonomie,toxikologie,urologie,virologie,zellbiologie,zoologie,zytologie',
+  physicalScience:
+    'akustik,analytische chemie,anorganische chemie,astronomie,astrophysik,chemie,elektrochemie,elektrodynamik,elektrostatik,kernphysik,kinematik,kinetik,klassische mechanik,kosmologie,mechanik,optik,organische chemie,physik,physikalische chemie,quantenmechanik,statik,stöchiometrie,strömungsmechanik,teilchenphysik,thermodynamik,wärmelehre',
+  earthScience:
+    'bodenkunde,geochemie,geodäsie,geografie,geographie,geologie,geomorphologie,geophysik,glaziologie,hydrologie,kartografie,kartographie,klimatologie,meteorologie,mineralogie,ozeanografie,petrologie,sedimentologie,seismologie,stratigraphie,topografie,vulkanologie',
+  mathematicsBranch:
+    'algebra,analysis,arithmetik,differentialrechnung,geometrie,graphentheorie,integralrechnung,kombinatorik,lineare algebra,mathematik,mengenlehre,statistik,stochastik,topologie,trigonometrie,wahrscheinlichkeitsrechnung,zahlentheorie',
+  linguisticsBranch:
+    'dialektologie,etymologie,grammatik,lexikologie,linguistik,morphologie,orthographie,phonetik,phonologie,pragmatik,prosodie,psycholinguistik,semantik,semiotik,soziolinguistik,syntax',
+  memoryType:
+    'arbeitsgedächtnis,autobiografisches gedächtnis,deklaratives gedächtnis,episodisches gedächtnis,explizites gedächtnis,implizites gedächtnis,kurzzeitgedächtnis,langzeitgedächtnis,prozedurales gedächtnis,semantisches gedächtnis,sensorisches gedächtnis,ultrakurzzeitgedächtnis',
+  learningProcess:
+    'beobachtungslernen,bestrafung,extinktion,generalisierung,habituation,klassische konditionierung,konditionierung,latentes lernen,löschung,modelllernen,nachahmung,negative verstärkung,operante konditionierung,positive verstärkung,prägung,reizdiskrimination,reizgeneralisierung,sensibilisierung,spontanerholung,verstärkung',
+  cognitiveBias:
+    'ankereffekt,attributionsfehler,bestätigungsfehler,framing-effekt,gruppendenken,halo-effekt,kognitive dissonanz,placeboeffekt,primacy-effekt,rezenzeffekt,rückschaufehler,selbsterfüllende prophezeiung,soziales faulenzen,verfügbarkeitsheuristik,verlustaversion,zuschauereffekt',
+  court:
+    'amtsgericht,arbeitsgericht,bundesgerichtshof,finanzgericht,gericht,gerichtshof,landgericht,oberlandesgericht,schiedsgericht,sozialgericht,verfassungsgericht,verwaltungsgericht',
+  productionCost:
+    'deckungsbeitrag,durchschnittskosten,einzelkosten,fixkosten,gemeinkosten,gesamtkosten,gewinnschwelle,grenzerlös,grenzertrag,grenzkosten,opportunitätskosten,stückkosten,variable kosten',
+  unemploymentType:
+    'friktionelle arbeitslosigkeit,konjunkturelle arbeitslosigkeit,langzeitarbeitslosigkeit,saisonale arbeitslosigkeit,sockelarbeitslosigkeit,strukturelle arbeitslosigkeit,unterbeschäftigung,vollbeschäftigung',
+  goodType:
+    'allmendegut,freies gut,gebrauchsgut,giffen-gut,inferiores gut,investitionsgut,klubgut,komplementärgut,konsumgut,luxusgut,meritorisches gut,öffentliches gut,privates gut,substitutionsgut,verbrauchsgut',
+  knowledgeType:
+    'deklaratives wissen,erfahrungswissen,explizites wissen,implizites wissen,propositionales wissen,prozedurales wissen',
+  philosophicalConcept:
+    'ataraxie,ding an sich,eudaimonie,gemeinwille,hypothetischer imperativ,ideenlehre,immanenz,intentionalität,kategorischer imperativ,kontingenz,mäeutik,methodischer zweifel,monade,naturzustand,noumenon,qualia,schleier des nichtwissens,tabula rasa,teleologie,transzendenz,übermensch,wille zur macht,willensfreiheit',
+  humanNeed:
+    'existenzbedürfnis,grundbedürfnis,individualbedürfnis,kollektivbedürfnis,kulturbedürfnis,luxusbedürfnis,physiologisches bedürfnis,selbstverwirklichung,sicherheitsbedürfnis,soziales bedürfnis',
+  developmentStage:
+    'anale phase,formal-operationale phase,genitale phase,konkret-operationale phase,latenzphase,orale phase,phallische phase,präoperationale phase,sensomotorische phase',
+  businessCombination:
+    'feindliche übernahme,horizontale integration,joint venture,unternehmenszusammenschluss,vertikale integration',
+  marketPractice:
+    'arbitrage,dumping,insiderhandel,leerverkauf,preisabsprache,preisbindung,preisdifferenzierung,preisdiskriminierung,produktdifferenzierung,spekulation,unlauterer wettbewerb',
+  marketType:
+    'aktienmarkt,arbeitsmarkt,devisenmarkt,finanzmarkt,geldmarkt,gütermarkt,immobilienmarkt,kapitalmarkt,primärmarkt,rentenmarkt,schwarzmarkt,sekundärmarkt',
+  legalCapacity:
+    'deliktsfähigkeit,geschäftsfähigkeit,prozessfähigkeit,rechtsfähigkeit,schuldfähigkeit,strafmündigkeit,testierfähigkeit,volljährigkeit',
+  meterOrRhyme:
+    'alexandriner,anapäst,blankvers,daktylus,hexameter,jambus,knittelvers,kreuzreim,paarreim,pentameter,schweifreim,terzett,trochäus,umarmender reim',
 };

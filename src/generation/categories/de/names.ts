@@ -61,13 +61,15 @@ export const NAMES: TermListsByCategory = {
     'Augsburger Religionsfrieden,Hitler-Stalin-Pakt,Kyoto-Protokoll,Münchner Abkommen,Potsdamer Abkommen,Versailler Vertrag,Westfälischer Frieden,Zwei-plus-Vier-Vertrag',
   religiousText:
     'Altes Testament,Bibel,Genesis,Koran,Neues Testament,Talmud,Tora,Veden',
-  software:
-    'Android,Excel,Firefox,iOS,Linux,macOS,MySQL,PowerPoint,Unix,Windows',
+  software: 'Excel,Firefox,MySQL,PowerPoint',
   programmingLanguage:
     'C#,C++,COBOL,CSS,Fortran,Haskell,HTML,Java,JavaScript,JSON,Kotlin,Lisp,Perl,PHP,Python,Ruby,Rust,SQL,Swift,TypeScript,XML',
   networkConcept: 'LAN,URL,VPN,WAN,WLAN',
   protocol:
-    'ARP,Bluetooth,DHCP,DNS,Ethernet,FTP,HTTP,HTTPS,ICMP,IMAP,IP,IPv4,IPv6,POP3,SMTP,SSH,SSL,TCP,TCP/IP,TLS,UDP,Wi-Fi',
+    'ARP,BGP,Bluetooth,DHCP,DNS,Ethernet,FTP,HTTP,HTTPS,ICMP,IMAP,IP,IPsec,IPv4,IPv6,LDAP,NAT,NTP,OSPF,POP3,PPP,QUIC,SFTP,SMTP,SNMP,SSH,SSL,TCP,TCP/IP,Telnet,TLS,UDP,Wi-Fi',
+  operatingSystem:
+    'Android,CP/M,Debian,FreeBSD,iOS,Linux,macOS,Minix,MS-DOS,Multics,OS/2,Solaris,Ubuntu,Unix,Windows',
+  strait: 'Beringstraße,Bosporus,Dardanellen,Öresund',
 };
 
 export const NAME_HEADS: TermListsByCategory = {
@@ -103,6 +105,7 @@ export const NAME_HEADS: TermListsByCategory = {
     'abkommen,friede,frieden,konkordat,konvention,pakt,protokoll,vertrag,verträge',
   publication: 'zeitschrift,zeitung',
   theory: 'doktrin,hypothese,prinzip,theorem,theorie',
+  strait: 'meerenge',
 };
 
 export const PERSON_TITLES: TermList =

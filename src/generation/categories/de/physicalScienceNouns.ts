@@ -8,7 +8,7 @@ export const PHYSICAL_SCIENCE_NOUNS: TermListsByCategory = {
   compound:
     'aceton,ammoniak,benzol,butan,calciumcarbonat,carbonat,chlorid,essigsäure,ethan,ethanol,ethen,harnstoff,kochsalz,kohlendioxid,kohlenmonoxid,kohlensäure,kohlenstoffdioxid,lachgas,methan,methanol,natriumchlorid,natriumhydroxid,natronlauge,nitrat,ozon,phosphat,propan,salpetersäure,salzsäure,sauerstoff,schwefeldioxid,schwefelsäure,schwefelwasserstoff,stickoxid,sulfat,wasser,wasserdampf,wasserstoffperoxid',
   compoundClass:
-    'actinoid,aldehyd,alkalimetall,alkan,alken,alkin,alkohol,amid,amin,ampholyt,aromat,base,carbonsäure,chalkogen,duroplast,edelgas,edelmetall,elastomer,erdalkalimetall,ester,ether,halbmetall,halogen,hydrat,hydrid,hydroxid,ionenverbindung,keton,kohlenwasserstoff,lanthanoid,lauge,metall,molekülverbindung,monomer,nichtmetall,nitril,oxid,oxosäure,phenol,polymer,salz,säure,silikat,tensid,thermoplast,übergangsmetall',
+    'ampholyt,base,duroplast,elastomer,hydrat,hydrid,hydroxid,ionenverbindung,kohlenwasserstoff,lauge,molekülverbindung,monomer,oxid,oxosäure,polymer,salz,säure,silikat,tensid,thermoplast',
   mixture:
     'aerosol,emulsion,gel,gemenge,heterogenes gemisch,homogenes gemisch,kolloid,legierung,rauch,reinstoff,schaum,suspension',
   chemicalAgent:
@@ -31,7 +31,7 @@ export const PHYSICAL_SCIENCE_NOUNS: TermListsByCategory = {
   phaseChange:
     'abfluss,erstarren,gefrieren,kondensation,kristallisation,niederschlag,resublimation,schmelzen,sieden,sublimation,verdampfung,verdunstung,verflüssigung,versickerung',
   physicalProcess:
-    'absorption,adsorption,advektion,alphazerfall,annihilation,anregung,betazerfall,beugung,brechung,dämpfung,dispersion,dopplereffekt,dotierung,elektroneneinfang,emission,fluoreszenz,freier fall,induktion,influenz,interferenz,kernfusion,kernspaltung,kettenreaktion,kompression,konvektion,magnetisierung,phosphoreszenz,photoeffekt,polarisation,radioaktivität,reflexion,relaxation,resonanz,rotation,schwingung,streuung,totalreflexion,transmutation,turbulenz,überlagerung,wärmeausdehnung,wärmeleitung,wärmestrahlung,zerfall',
+    'absorption,adsorption,advektion,anregung,dotierung,emission,freier fall,induktion,influenz,kompression,konvektion,magnetisierung,relaxation,resonanz,rotation,schwingung,turbulenz,wärmeausdehnung,wärmeleitung,wärmestrahlung,zerfall',
   geologicalProcess:
     'ablagerung,abrasion,absenkung,abtragung,auswaschung,denudation,diagenese,erosion,faltung,fossilisation,gebirgsbildung,hebung,intrusion,isostasie,kompaktion,kontinentaldrift,metamorphose,orogenese,ozeanbodenspreizung,sedimentation,subduktion,transgression,vergletscherung,verkarstung,verwitterung,vulkanismus,zementation',
   labTechnique:
@@ -48,18 +48,18 @@ export const PHYSICAL_SCIENCE_NOUNS: TermListsByCategory = {
   weatherPhenomenon:
     'blitz,föhn,frost,gewitter,hagel,hochdruckgebiet,jetstream,kaltfront,monsun,nebel,passat,regen,schnee,sturm,tau,tiefdruckgebiet,warmfront,wind,wolke',
   naturalHazard:
-    'dürre,epidemie,erdbeben,erdrutsch,hitzewelle,hochwasser,hurrikan,lawine,orkan,pandemie,seuche,sturmflut,taifun,tornado,tsunami,überschwemmung,vulkanausbruch,waldbrand,wirbelsturm',
+    'dürre,epidemie,hitzewelle,hochwasser,hurrikan,lawine,orkan,pandemie,seuche,sturmflut,taifun,tornado,tsunami,überschwemmung,waldbrand,wirbelsturm',
   climate:
     'gemäßigte zone,kontinentalklima,mittelmeerklima,polarzone,seeklima,subtropen,tropen,wüstenklima',
   physicalQuantity:
-    'aktionspotenzial,albedo,amplitude,arbeit,atemzugvolumen,atommasse,atomradius,beschleunigung,bindungsenergie,blutdruck,brechungsindex,brennweite,dampfdruck,dichte,dipolmoment,drehimpuls,drehmoment,druck,durchfluss,elektrisches feld,energie,entfernung,enthalpie,entropie,feldstärke,frequenz,geschwindigkeit,gewicht,gleichgewichtskonstante,halbwertszeit,hämatokrit,helligkeit,herzfrequenz,herzzeitvolumen,impedanz,impuls,induktivität,intensität,kapazität,kernladungszahl,konzentration,kraft,ladung,latente wärme,leistung,leuchtkraft,lichtgeschwindigkeit,löslichkeitsprodukt,luftdruck,luftfeuchtigkeit,magnetfeld,magnetischer fluss,magnitude,masse,massenzahl,molalität,molare masse,molarität,ordnungszahl,osmolarität,osmotischer druck,oxidationszahl,partialdruck,periodendauer,ph-wert,puls,quantenzahl,reaktionsgeschwindigkeit,ruhepotenzial,salzgehalt,schlagvolumen,spannung,spezifische wärmekapazität,spezifischer widerstand,spin,stoffmenge,strom,stromstärke,temperatur,tonizität,trägheit,vitalkapazität,volumen,wärmekapazität,wellenlänge,widerstand,winkelgeschwindigkeit,wirkungsgrad',
+    'albedo,dampfdruck,dichte,druck,durchfluss,energie,gleichgewichtskonstante,helligkeit,intensität,konzentration,kraft,leistung,leuchtkraft,löslichkeitsprodukt,luftdruck,luftfeuchtigkeit,magnitude,masse,molalität,molare masse,molarität,osmolarität,osmotischer druck,partialdruck,ph-wert,reaktionsgeschwindigkeit,salzgehalt,stoffmenge,temperatur,tonizität,volumen,wirkungsgrad',
   materialProperty:
-    'acidität,adhäsion,allotropie,anisotropie,basizität,brennbarkeit,chiralität,diamagnetismus,duktilität,durchlässigkeit,elastizität,elektronegativität,elektronenaffinität,ferromagnetismus,festigkeit,flüchtigkeit,giftigkeit,glanz,härte,ionisierungsenergie,isomerie,kapillarität,kohäsion,kompressibilität,leitfähigkeit,löslichkeit,oberflächenspannung,paramagnetismus,permeabilität,polarisierbarkeit,polarität,porosität,reaktivität,schmelzpunkt,schmelztemperatur,siedepunkt,siedetemperatur,sprödigkeit,supraleitung,verformbarkeit,viskosität,wärmeleitfähigkeit',
-  unit: 'ampere,becquerel,bit,byte,coulomb,dezibel,gigabyte,gramm,hektar,hertz,joule,kalorie,kelvin,kilogramm,kilometer,kilowatt,kilowattstunde,kubikmeter,lichtjahr,liter,megabyte,meile,meter,mikrometer,milligramm,milliliter,millimeter,mol,nanometer,newton,ohm,pascal,quadratkilometer,quadratmeter,tonne,volt,watt,zentimeter',
+    'acidität,adhäsion,allotropie,anisotropie,basizität,brennbarkeit,chiralität,diamagnetismus,duktilität,durchlässigkeit,elastizität,ferromagnetismus,festigkeit,flüchtigkeit,giftigkeit,glanz,härte,isomerie,kapillarität,kohäsion,kompressibilität,leitfähigkeit,löslichkeit,oberflächenspannung,paramagnetismus,permeabilität,polarisierbarkeit,polarität,porosität,reaktivität,schmelzpunkt,schmelztemperatur,siedepunkt,siedetemperatur,sprödigkeit,supraleitung,verformbarkeit,viskosität,wärmeleitfähigkeit',
+  unit: 'ampere,becquerel,coulomb,dezibel,gramm,hektar,hertz,joule,kalorie,kelvin,kilogramm,kilowatt,kilowattstunde,kubikmeter,liter,milligramm,milliliter,mol,newton,ohm,pascal,quadratkilometer,quadratmeter,tonne,volt,watt',
   timeUnit:
     'jahr,jahrhundert,jahrtausend,jahrzehnt,minute,monat,quartal,sekunde,stunde,tag,woche',
   instrument:
-    'amperemeter,anemometer,astrolabium,barometer,becherglas,bunsenbrenner,bürette,elektronenmikroskop,erlenmeyerkolben,fernrohr,geigerzähler,hygrometer,interferometer,kalorimeter,kompass,kraftmesser,lichtmikroskop,manometer,mikroskop,oszilloskop,pipette,radar,raumsonde,reagenzglas,seismograph,sextant,sonar,spektrometer,stethoskop,teilchenbeschleuniger,teleskop,theodolit,thermometer,voltmeter,waage,zentrifuge,zyklotron',
+    'amperemeter,anemometer,astrolabium,barometer,elektronenmikroskop,fernrohr,hygrometer,interferometer,kalorimeter,kompass,kraftmesser,lichtmikroskop,manometer,mikroskop,oszilloskop,radar,raumsonde,seismograph,sextant,sonar,spektrometer,stethoskop,teleskop,theodolit,thermometer,voltmeter,waage,zentrifuge',
   machine:
     'buchdruck,dampfmaschine,druckerpresse,elektromotor,flaschenzug,generator,getriebe,hebel,kolben,kühlschrank,motor,mühle,pumpe,reaktor,roboter,schiefe ebene,solarzelle,spinnmaschine,telefon,telegraf,turbine,verbrennungsmotor,wärmepumpe,webstuhl,windrad,zahnrad',
   electricalComponent:
@@ -68,9 +68,9 @@ export const PHYSICAL_SCIENCE_NOUNS: TermListsByCategory = {
     'beugungsgitter,blende,glasfaser,laser,linse,lupe,objektiv,okular,polarisator,prisma,reflektor,sammellinse,spiegel,zerstreuungslinse',
   tool: 'axt,faustkeil,hacke,hammer,meißel,messer,nadel,pflug,säge,schaufel,sense,sichel',
   vehicle:
-    'auto,automobil,boot,bus,dampfschiff,fahrrad,flugzeug,hubschrauber,karavelle,kogge,kutsche,lastwagen,lokomotive,panzer,rakete,raumschiff,schiff,straßenbahn,u-boot,zeppelin',
+    'automobil,boot,bus,dampfschiff,fahrrad,flugzeug,hubschrauber,karavelle,kogge,kutsche,lastwagen,lokomotive,panzer,rakete,raumschiff,schiff,straßenbahn,u-boot,zeppelin',
   landform:
-    'archipel,atoll,becken,berg,caldera,delta,doline,drumlin,düne,flussaue,fumarole,gebirge,geysir,gletscher,grabenbruch,halbinsel,hochebene,hochgebirge,höhle,hügel,insel,kap,klippe,krater,küste,landenge,mäander,massiv,mittelgebirge,moräne,oase,sander,schelf,schichtstufe,schlucht,schwemmfächer,stalagmit,stalaktit,strand,tal,tiefebene,tiefland,tiefseeberg,tiefseeebene,tiefseegraben,urstromtal,verwerfung,vulkan,wasserscheide',
+    'archipel,atoll,becken,berg,delta,doline,düne,flussaue,gebirge,gletscher,grabenbruch,halbinsel,hochebene,hochgebirge,höhle,hügel,insel,kap,klippe,küste,landenge,mäander,massiv,mittelgebirge,oase,schelf,schichtstufe,schlucht,schwemmfächer,stalagmit,stalaktit,strand,tal,tiefebene,tiefland,tiefseeberg,tiefseeebene,tiefseegraben,verwerfung,vulkan,wasserscheide',
   bodyOfWater:
     'ästuar,bach,bucht,fjord,fluss,golf,grundwasser,grundwasserleiter,lagune,meer,meerenge,meeresströmung,nebenfluss,ozean,see,stausee,teich,thermalquelle,wasserfall',
   biome:
@@ -90,7 +90,7 @@ export const PHYSICAL_SCIENCE_NOUNS: TermListsByCategory = {
   chemicalNotation:
     'elementsymbol,lewis-formel,periodensystem,reaktionsgleichung,strukturformel,summenformel,verhältnisformel',
   faultFeature:
-    'abschiebung,antiklinale,epizentrum,erdbebenherd,horst,hotspot,hypozentrum,kontinentalplatte,kraton,magmakammer,mittelozeanischer rücken,plattengrenze,pluton,riftzone,subduktionszone,synklinale,transformstörung,überschiebung',
+    'epizentrum,erdbebenherd,hotspot,hypozentrum,kontinentalplatte,kraton,magmakammer,mittelozeanischer rücken,plattengrenze,pluton,riftzone,subduktionszone',
   astronomicalEvent:
     'akkretion,aphel,gezeiten,mondfinsternis,parallaxe,perihel,polarlicht,präzession,rotverschiebung,sonnenfinsternis,sonnenfleck,sonnenwind,tagundnachtgleiche',
   spectrum:
@@ -99,4 +99,51 @@ export const PHYSICAL_SCIENCE_NOUNS: TermListsByCategory = {
     'absoluter nullpunkt,äquivalenzpunkt,gefrierpunkt,isoelektrischer punkt,kritischer punkt,schmelzpunkt,siedepunkt,taupunkt,tripelpunkt',
   mapProperty:
     'azimut,deklination,geografische breite,geografische länge,meereshöhe',
+  lengthUnit:
+    'ångström,astronomische einheit,dezimeter,kilometer,lichtjahr,meile,meter,mikrometer,millimeter,nanometer,parsec,pikometer,seemeile,zentimeter',
+  dataUnit: 'bit,byte,gigabyte,kilobyte,megabit,megabyte,petabyte,terabyte',
+  mechanicalQuantity:
+    'arbeit,bahngeschwindigkeit,beschleunigung,drehimpuls,drehmoment,durchschnittsgeschwindigkeit,energie,fallbeschleunigung,federkonstante,geschwindigkeit,gewicht,impuls,kraft,kraftstoß,leistung,masse,momentangeschwindigkeit,reibungskoeffizient,trägheit,trägheitsmoment,winkelbeschleunigung,winkelgeschwindigkeit',
+  electricalQuantity:
+    'blindwiderstand,elektrische leistung,elektrisches feld,elektrisches potential,feldstärke,flussdichte,gleichspannung,impedanz,induktivität,kapazität,ladung,leitwert,magnetfeld,magnetischer fluss,permittivität,potentialdifferenz,spannung,spezifischer widerstand,strom,stromdichte,stromstärke,wechselspannung,widerstand',
+  waveQuantity:
+    'amplitude,brechkraft,brechungsindex,brennweite,eigenfrequenz,frequenz,intensität,kreisfrequenz,lautstärke,lichtgeschwindigkeit,periodendauer,phasenverschiebung,schallgeschwindigkeit,schwingungsdauer,wellenlänge,wellenzahl',
+  atomicQuantity:
+    'atommasse,atomradius,bindungsenergie,bindungslänge,dipolmoment,elektronegativität,elektronenaffinität,formalladung,halbwertszeit,hauptquantenzahl,ionenradius,ionisierungsenergie,kernladungszahl,magnetquantenzahl,massendefekt,massenzahl,molare masse,molekülmasse,nebenquantenzahl,neutronenzahl,ordnungszahl,oxidationszahl,protonenzahl,quantenzahl,spin,spinquantenzahl,wertigkeit',
+  physiologicalQuantity:
+    'aktionspotential,aktionspotenzial,atemfrequenz,atemzugvolumen,blutdruck,blutvolumen,blutzuckerspiegel,body-mass-index,ejektionsfraktion,glomeruläre filtrationsrate,grundumsatz,hämatokrit,herzfrequenz,herzminutenvolumen,herzzeitvolumen,kontraktilität,körpertemperatur,membranpotential,nachlast,puls,residualvolumen,ruhepotential,ruhepotenzial,sauerstoffsättigung,schlagvolumen,vitalkapazität,vorlast',
+  opticalPhenomenon:
+    'absorption,beugung,brechung,compton-effekt,dämpfung,destruktive interferenz,dispersion,doppelbrechung,doppler-effekt,dopplereffekt,emission,fluoreszenz,fotoeffekt,interferenz,konstruktive interferenz,lumineszenz,phosphoreszenz,photoeffekt,polarisation,reflexion,resonanz,schwebung,streuung,totalreflexion,überlagerung',
+  nuclearProcess:
+    'alpha-zerfall,alphazerfall,annihilation,beta-zerfall,betazerfall,elektroneneinfang,gammazerfall,kernfusion,kernspaltung,kettenreaktion,neutroneneinfang,nukleosynthese,paarbildung,paarvernichtung,radioaktiver zerfall,radioaktivität,transmutation',
+  deformation:
+    'biegung,dehnung,elastische verformung,knickung,kompression,plastische verformung,scherung,stauchung,torsion',
+  organicClass:
+    'aldehyd,alkan,alkanal,alkanol,alken,alkin,alkohol,amid,amin,aromat,carbonsäure,cycloalkan,ester,ether,halogenalkan,keton,kohlenwasserstoff,nitril,phenol,thiol',
+  elementGroup:
+    'actinoid,alkalimetall,chalkogen,edelgas,edelmetall,erdalkalimetall,halbmetall,halogen,hauptgruppenelement,lanthanoid,metall,nebengruppenelement,nichtmetall,seltene erden,übergangsmetall',
+  volcanicLandform:
+    'caldera,fumarole,geysir,krater,lavadom,lavastrom,maar,schichtvulkan,schildvulkan,schlackenkegel,solfatare,stratovulkan,thermalquelle,vulkan',
+  glacialLandform:
+    'drumlin,eisberg,endmoräne,findling,fjord,gletscher,gletscherspalte,grundmoräne,hängetal,inlandeis,kar,moräne,packeis,sander,schelfeis,seitenmoräne,trogtal,urstromtal',
+  faultType:
+    'abschiebung,antiklinale,aufschiebung,blattverschiebung,grabenbruch,horst,subduktionszone,synklinale,transformstörung,überschiebung',
+  geologicalHazard:
+    'bergsturz,erdbeben,erdrutsch,eruption,lahar,lawine,mure,nachbeben,pyroklastischer strom,seebeben,tsunami,vorbeben,vulkanausbruch',
+  acceleratorOrDetector:
+    'betatron,blasenkammer,geigerzähler,linearbeschleuniger,nebelkammer,speicherring,synchrotron,teilchenbeschleuniger,zählrohr,zyklotron',
+  labware:
+    'becherglas,bunsenbrenner,bürette,erlenmeyerkolben,messkolben,messzylinder,petrischale,pipette,reagenzglas,scheidetrichter,tiegel,trichter',
+  thermalQuantity:
+    'aktivierungsenergie,bildungsenthalpie,enthalpie,entropie,freie enthalpie,gitterenergie,innere energie,latente wärme,schmelzwärme,spezifische wärmekapazität,temperatur,verdampfungswärme,wärmekapazität,wärmeleitfähigkeit,wärmemenge',
+  mechanicalStress:
+    'biegespannung,druckspannung,elastizitätsgrenze,elastizitätsmodul,kompressionsmodul,scherspannung,schubmodul,schubspannung,streckgrenze,zugfestigkeit,zugspannung',
+  thermodynamicProcess:
+    'adiabatische zustandsänderung,carnot-prozess,isobare zustandsänderung,isochore zustandsänderung,isotherme zustandsänderung,kreisprozess',
+  solidType:
+    'amorpher festkörper,atomgitter,ionengitter,ionenkristall,kristalliner festkörper,metallgitter,molekülgitter,molekülkristall',
+  naturalCycle:
+    'gesteinskreislauf,kohlenstoffkreislauf,phosphorkreislauf,sauerstoffkreislauf,schwefelkreislauf,stickstoffkreislauf,wasserkreislauf',
+  mapProjection:
+    'azimutalprojektion,kegelprojektion,mercator-projektion,zylinderprojektion',
 };

@@ -2,7 +2,7 @@ import type { TermListsByCategory } from '../types';
 
 export const FORMAL_SCIENCE_NOUNS: TermListsByCategory = {
   researchMethod:
-    'case study,census,clinical trial,cluster sampling,content analysis,ethnography,experiment,fieldwork,focus group,interview,longitudinal study,meta-analysis,naturalistic observation,observation,participant observation,questionnaire,random sampling,sampling,simulation,stratified sampling,survey',
+    'case study,census,clinical trial,content analysis,ethnography,experiment,fieldwork,focus group,interview,longitudinal study,meta-analysis,naturalistic observation,observation,participant observation,questionnaire,sampling,simulation,survey',
   mathematicalOperation:
     'addition,differentiation,division,exponentiation,extrapolation,factorization,integration,interpolation,multiplication,permutation,regression,rounding,subtraction',
   computingOperation:
@@ -12,19 +12,19 @@ export const FORMAL_SCIENCE_NOUNS: TermListsByCategory = {
   statistic:
     'average,confidence interval,correlation,covariance,expected value,interquartile range,margin of error,mean,median,mode,p-value,percentile,probability,quartile,range,relative frequency,skewness,standard deviation,standard error,variance,z-score',
   geometricMeasure:
-    'angle,area,circumference,depth,diameter,height,length,perimeter,radius,slope,surface area,volume,width',
+    'angle,area,circumference,depth,diameter,length,perimeter,radius,slope,surface area,volume,width',
   hardware:
-    'abacus,cache,calculator,central processing unit,computer,floppy disk,graphics card,hard disk,hard drive,integrated circuit,keyboard,laptop,magnetic tape,main memory,mainframe,microcomputer,microcontroller,microprocessor,modem,monitor,motherboard,printer,processor,punched card,register,router,scanner,server,smartphone,supercomputer,switch,tablet,vacuum tube',
+    'cache,central processing unit,graphics card,integrated circuit,main memory,microcontroller,microprocessor,modem,motherboard,processor,register,router,switch,vacuum tube',
   geometricShape:
     'circle,cone,cube,cylinder,ellipse,hexagon,hyperbola,parabola,parallelogram,pentagon,polygon,prism,pyramid,quadrilateral,rectangle,rhombus,sphere,square,tetrahedron,trapezoid,triangle',
   geometricElement:
     'arc,asymptote,axis,bisector,chord,diagonal,edge,hypotenuse,intercept,plane,secant,segment,tangent,vertex',
   mathematicalObject:
-    'antiderivative,binomial,binomial distribution,coefficient,constant,cosine,denominator,derivative,determinant,differential equation,discriminant,divisor,eigenvalue,equation,exponent,exponential function,factorial,integral,linear equation,linear function,logarithm,matrix,monomial,normal distribution,numerator,polynomial,quadratic equation,quadratic function,quotient,random variable,ratio,scalar,sine,square root,subset,sum,variable,vector',
+    'antiderivative,binomial,coefficient,constant,cosine,denominator,derivative,determinant,differential equation,discriminant,divisor,eigenvalue,equation,exponent,factorial,integral,linear equation,logarithm,matrix,monomial,numerator,polynomial,quadratic equation,quotient,random variable,ratio,scalar,sine,square root,subset,sum,variable,vector',
   numberType:
     'complex number,decimal,fraction,integer,irrational number,natural number,prime number,rational number,real number,whole number',
   logicalConcept:
-    'abductive reasoning,analogy,axiom,causality,conjecture,contradiction,corollary,counterexample,deduction,dilemma,fallacy,falsification,induction,inference,lemma,paradox,postulate,premise,proof,proposition,syllogism,tautology,theorem,thought experiment,verification',
+    'analogy,axiom,causality,conjecture,contradiction,corollary,counterexample,dilemma,fallacy,falsification,inference,lemma,paradox,postulate,premise,proof,proposition,syllogism,tautology,theorem,verification',
   researchConcept:
     'accuracy,alternative hypothesis,bias,confounding variable,control group,dependent variable,experimental group,hypothesis,independent variable,informed consent,null hypothesis,outlier,peer review,placebo,precision,reliability,sample,theory,validity',
   chart:
@@ -38,11 +38,31 @@ export const FORMAL_SCIENCE_NOUNS: TermListsByCategory = {
   databaseConcept:
     'attribute,column,entity,foreign key,index,primary key,query,row,schema,transaction',
   networkConcept:
-    'application layer,bandwidth,domain name,gateway,ip address,latency,local area network,mac address,network layer,node,packet,physical layer,protocol,socket,subnet,topology,transport layer,wide area network',
+    'bandwidth,domain name,gateway,ip address,latency,local area network,mac address,node,packet,protocol,socket,subnet,topology,wide area network',
   securityConcept:
     'access control,antivirus,authentication,biometrics,certificate,cipher,digital signature,encryption,firewall,password,private key,public key',
   securityThreat:
     'botnet,denial of service,malware,phishing,ransomware,rootkit,social engineering,spam,spoofing,spyware,sql injection,trojan',
   systemQuality:
     'availability,confidentiality,integrity,interoperability,maintainability,portability,reliability,scalability,usability',
+  computerType:
+    'abacus,calculator,computer,embedded system,laptop,mainframe,microcomputer,minicomputer,personal computer,quantum computer,server,smartphone,supercomputer,tablet,workstation',
+  storageMedium:
+    'cache,flash memory,floppy disk,hard disk,hard drive,magnetic drum,magnetic tape,main memory,memory card,optical disc,paper tape,punch card,punched card,solid-state drive',
+  peripheral:
+    'joystick,keyboard,loudspeaker,microphone,monitor,plotter,printer,scanner,teleprinter,touchscreen,trackball,webcam',
+  logicalFallacy:
+    'ad hominem,appeal to authority,appeal to ignorance,begging the question,circular reasoning,equivocation,false cause,false dilemma,hasty generalization,red herring,slippery slope,straw man',
+  inferenceMethod:
+    'abductive reasoning,analogy,conceptual analysis,deduction,deductive reasoning,induction,inductive reasoning,modus ponens,modus tollens,reductio ad absurdum,syllogism,thought experiment',
+  samplingMethod:
+    'cluster sampling,convenience sampling,quota sampling,random sampling,simple random sampling,snowball sampling,stratified sampling,systematic sampling',
+  probabilityDistribution:
+    'binomial distribution,chi-square distribution,exponential distribution,geometric distribution,hypergeometric distribution,normal distribution,poisson distribution,uniform distribution',
+  functionType:
+    'composite function,constant function,even function,exponential function,inverse function,linear function,logarithmic function,odd function,polynomial function,power function,quadratic function,rational function,trigonometric function',
+  networkLayer:
+    'application layer,data link layer,internet layer,link layer,network layer,physical layer,presentation layer,session layer,transport layer',
+  programmingParadigm:
+    'declarative programming,functional programming,imperative programming,logic programming,object-oriented programming,procedural programming,structured programming',
 };

@@ -71,13 +71,15 @@ export const NAMES: TermListsByCategory = {
     'Kyoto Protocol,NAFTA,Paris Agreement,Peace of Westphalia,Treaty of Versailles',
   religiousText:
     'Bible,Genesis,Koran,New Testament,Old Testament,Quran,Talmud,Torah,Vedas',
-  software:
-    'Android,Excel,Firefox,iOS,Linux,macOS,MySQL,PowerPoint,Unix,Windows',
+  software: 'Excel,Firefox,MySQL,PowerPoint',
   programmingLanguage:
     'C#,C++,COBOL,CSS,Fortran,Haskell,HTML,Java,JavaScript,JSON,Kotlin,Lisp,Perl,PHP,Python,Ruby,Rust,SQL,Swift,TypeScript,XML',
   networkConcept: 'LAN,URL,VPN,WAN,WLAN',
   protocol:
-    'ARP,Bluetooth,DHCP,DNS,Ethernet,FTP,HTTP,HTTPS,ICMP,IMAP,IP,IPv4,IPv6,POP3,SMTP,SSH,SSL,TCP,TCP/IP,TLS,UDP,Wi-Fi',
+    'ARP,BGP,Bluetooth,DHCP,DNS,Ethernet,FTP,HTTP,HTTPS,ICMP,IMAP,IP,IPsec,IPv4,IPv6,LDAP,NAT,NTP,OSPF,POP3,PPP,QUIC,SFTP,SMTP,SNMP,SSH,SSL,TCP,TCP/IP,Telnet,TLS,UDP,Wi-Fi',
+  operatingSystem:
+    'Android,CP/M,Debian,FreeBSD,iOS,Linux,macOS,Minix,MS-DOS,Multics,OS/2,Solaris,Ubuntu,Unix,Windows',
+  strait: 'Bosporus,Dardanelles',
 };
 
 export const NAME_HEADS: TermListsByCategory = {
@@ -89,7 +91,7 @@ export const NAME_HEADS: TermListsByCategory = {
   region:
     'basin,coast,county,peninsula,plain,plains,plateau,province,territory,valley',
   river: 'creek,river',
-  sea: 'bay,gulf,ocean,sea,strait',
+  sea: 'bay,gulf,ocean,sea',
   lake: 'lake,loch',
   mountain: 'hills,mount,mountain,mountains,mt,peak',
   island: 'island,islands,isle,isles',
@@ -114,6 +116,7 @@ export const NAME_HEADS: TermListsByCategory = {
   treaty: 'accord,accords,agreement,compromise,pact,peace,protocol,treaty',
   publication: 'gazette,journal,magazine,times',
   theory: 'doctrine,hypothesis,principle,theorem,theory',
+  strait: 'strait',
 };
 
 export const PERSON_TITLES: TermList =

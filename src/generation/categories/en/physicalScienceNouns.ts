@@ -8,7 +8,7 @@ export const PHYSICAL_SCIENCE_NOUNS: TermListsByCategory = {
   compound:
     'acetic acid,acetone,acetylene,ammonia,ammonium,benzene,bicarbonate,butane,calcium carbonate,calcium oxide,carbon dioxide,carbon monoxide,carbonate,carbonic acid,chloride,citric acid,ethane,ethanol,ethene,ethylene,formaldehyde,hydrochloric acid,hydrogen chloride,hydrogen peroxide,hydrogen sulfide,iron oxide,methane,methanol,nitrate,nitric acid,nitric oxide,nitrogen dioxide,nitrous oxide,oxygen,ozone,phenol,phosphate,phosphoric acid,potassium chloride,propane,silica,sodium chloride,sodium hydroxide,sulfate,sulfur dioxide,sulfuric acid,sulphate,sulphur dioxide,sulphuric acid,toluene,urea,water,water vapor,water vapour',
   compoundClass:
-    'acid,actinide,alcohol,aldehyde,alkali,alkali metal,alkaline earth metal,alkane,alkene,alkyne,amide,amine,ampholyte,base,carboxylic acid,chalcogen,covalent compound,elastomer,ester,ether,halide,halogen,hydrate,hydride,hydrocarbon,hydroxide,inorganic compound,ionic compound,ketone,lanthanide,metal,metalloid,monomer,nitrile,noble gas,nonmetal,organic compound,oxide,oxyacid,phenol,polymer,salt,silicate,strong acid,strong base,surfactant,thermoplastic,thermoset,transition metal,weak acid,weak base',
+    'acid,alkali,ampholyte,base,covalent compound,elastomer,halide,hydrate,hydride,hydrocarbon,hydroxide,inorganic compound,ionic compound,monomer,organic compound,oxide,oxyacid,polymer,salt,silicate,strong acid,strong base,surfactant,thermoplastic,thermoset,weak acid,weak base',
   mixture:
     'aerosol,alloy,colloid,compound,emulsion,foam,gel,heterogeneous mixture,homogeneous mixture,precipitate,pure substance,solute,solution,suspension',
   chemicalAgent:
@@ -31,7 +31,7 @@ export const PHYSICAL_SCIENCE_NOUNS: TermListsByCategory = {
   phaseChange:
     'boiling,condensation,crystallization,deposition,evaporation,freezing,infiltration,liquefaction,melting,precipitation,runoff,solidification,sublimation,transpiration,vaporization',
   physicalProcess:
-    'absorption,adsorption,advection,alpha decay,annihilation,attenuation,beta decay,collision,compression,conduction,convection,diffraction,dispersion,doping,doppler effect,electron capture,emission,excitation,fission,fluorescence,free fall,fusion,induction,interference,magnetization,nuclear fission,nuclear fusion,oscillation,phosphorescence,photoelectric effect,polarization,radiation,radioactive decay,radioactivity,reflection,refraction,relaxation,resonance,rotation,scattering,superposition,thermal expansion,transmutation,turbulence,vibration',
+    'absorption,adsorption,advection,collision,compression,conduction,convection,doping,emission,excitation,free fall,induction,magnetization,oscillation,radiation,relaxation,resonance,rotation,thermal expansion,turbulence,vibration',
   geologicalProcess:
     'abrasion,cementation,compaction,continental drift,denudation,deposition,erosion,faulting,folding,fossilization,glaciation,intrusion,isostasy,leaching,metamorphism,orogeny,seafloor spreading,sedimentation,subduction,subsidence,transgression,uplift,volcanism,weathering',
   labTechnique:
@@ -48,18 +48,18 @@ export const PHYSICAL_SCIENCE_NOUNS: TermListsByCategory = {
   weatherPhenomenon:
     'air mass,anticyclone,breeze,cirrus,cloud,cold front,cumulonimbus,cumulus,dew,drizzle,fog,frost,hail,jet stream,lightning,mist,monsoon,occluded front,rain,rainfall,sleet,snow,storm,stratus,thunderstorm,trade wind,warm front,wind',
   naturalHazard:
-    'avalanche,blizzard,cyclone,drought,earthquake,epidemic,eruption,flood,heat wave,hurricane,landslide,pandemic,tornado,tsunami,typhoon,volcanic eruption,wildfire',
+    'avalanche,blizzard,cyclone,drought,epidemic,flood,heat wave,hurricane,pandemic,tornado,tsunami,typhoon,wildfire',
   climate:
     'arid climate,continental climate,mediterranean climate,oceanic climate,polar climate,temperate climate,tropical climate',
   physicalQuantity:
-    'acceleration,action potential,albedo,altitude,amplitude,angular momentum,angular velocity,atmospheric pressure,atomic mass,atomic number,atomic radius,binding energy,blood pressure,capacitance,cardiac output,charge,concentration,current,density,dipole moment,displacement,distance,efficiency,electric charge,electric current,electric field,electric potential,energy,enthalpy,entropy,equilibrium constant,flow rate,focal length,force,frequency,half-life,heart rate,heat capacity,hematocrit,humidity,impedance,impulse,inductance,inertia,intensity,latent heat,luminosity,magnetic field,magnetic flux,magnitude,mass,mass number,molality,molar mass,molarity,momentum,osmolarity,osmotic pressure,oxidation state,partial pressure,ph,potential difference,power,pressure,quantum number,reaction rate,refractive index,resistance,resistivity,resting potential,salinity,solubility product,specific heat,speed,spin,stroke volume,temperature,tidal volume,tonicity,torque,vapor pressure,velocity,vital capacity,voltage,volume,wave speed,wavelength,weight,work',
+    'albedo,altitude,atmospheric pressure,concentration,density,efficiency,energy,equilibrium constant,flow rate,force,humidity,intensity,luminosity,magnitude,mass,molality,molar mass,molarity,osmolarity,osmotic pressure,partial pressure,ph,power,pressure,reaction rate,salinity,solubility product,temperature,tonicity,vapor pressure,volume',
   materialProperty:
-    'acidity,adhesion,allotropy,anisotropy,basicity,boiling point,brittleness,capillarity,capillary action,chirality,cohesion,compressibility,conductivity,diamagnetism,ductility,elasticity,electron affinity,electronegativity,ferromagnetism,freezing point,hardness,ionization energy,isomerism,luster,malleability,melting point,paramagnetism,permeability,polarity,polarizability,porosity,reactivity,solubility,superconductivity,surface tension,toxicity,transparency,viscosity,volatility',
-  unit: 'acre,ampere,becquerel,bit,byte,calorie,centimeter,centimetre,coulomb,decibel,electronvolt,farad,gallon,gigabyte,gram,hectare,hertz,inch,joule,kelvin,kilobyte,kilogram,kilojoule,kilometer,kilometre,kilowatt,light-year,liter,litre,megabyte,meter,metre,micrometer,micrometre,mile,milligram,milliliter,millimeter,millimetre,mole,nanometer,nanometre,newton,ohm,ounce,parsec,pascal,ton,tonne,volt,watt',
+    'acidity,adhesion,allotropy,anisotropy,basicity,boiling point,brittleness,capillarity,capillary action,chirality,cohesion,compressibility,conductivity,diamagnetism,ductility,elasticity,ferromagnetism,freezing point,hardness,isomerism,luster,malleability,melting point,paramagnetism,permeability,polarity,polarizability,porosity,reactivity,solubility,superconductivity,surface tension,toxicity,transparency,viscosity,volatility',
+  unit: 'acre,ampere,becquerel,calorie,coulomb,decibel,electronvolt,farad,gallon,gram,hectare,hertz,joule,kelvin,kilogram,kilojoule,kilowatt,liter,litre,milligram,milliliter,mole,newton,ohm,ounce,pascal,ton,tonne,volt,watt',
   timeUnit:
     'century,day,decade,hour,millennium,millisecond,minute,month,second,week,year',
   instrument:
-    'ammeter,anemometer,astrolabe,barometer,beaker,burette,calorimeter,centrifuge,compass,cyclotron,electron microscope,flask,hygrometer,interferometer,light microscope,manometer,microscope,oscilloscope,particle accelerator,pipette,radar,seismograph,sextant,sonar,space probe,spectrometer,stethoscope,telescope,test tube,theodolite,thermometer,voltmeter',
+    'ammeter,anemometer,astrolabe,barometer,calorimeter,centrifuge,compass,electron microscope,hygrometer,interferometer,light microscope,manometer,microscope,oscilloscope,radar,seismograph,sextant,sonar,space probe,spectrometer,stethoscope,telescope,theodolite,thermometer,voltmeter',
   machine:
     'boiler,compressor,cotton gin,cotton mill,dynamo,electric motor,engine,furnace,gear,generator,heat pump,inclined plane,internal combustion engine,lever,loom,motor,piston,printing press,pulley,pump,reactor,refrigerator,robot,solar panel,spinning jenny,steam engine,telegraph,telephone,turbine,waterwheel,windmill',
   electricalComponent:
@@ -68,9 +68,9 @@ export const PHYSICAL_SCIENCE_NOUNS: TermListsByCategory = {
     'concave lens,convex lens,diffraction grating,eyepiece,laser,lens,mirror,optical fiber,polarizer,prism,reflector',
   tool: 'axe,chisel,hammer,hoe,knife,needle,plough,plow,shovel,sickle,wrench',
   vehicle:
-    'aircraft,airplane,automobile,bicycle,boat,bus,canoe,car,caravel,chariot,helicopter,locomotive,rocket,ship,spacecraft,steamboat,submarine,tank,train,truck,wagon',
+    'aircraft,airplane,automobile,bicycle,boat,bus,canoe,caravel,chariot,helicopter,locomotive,rocket,ship,spacecraft,steamboat,submarine,tank,train,truck,wagon',
   landform:
-    'abyssal plain,alluvial fan,anticline,archipelago,atoll,basin,beach,butte,caldera,canyon,cape,cave,cirque,cliff,coast,continental shelf,crater,delta,drumlin,dune,escarpment,esker,fault,floodplain,foothill,fumarole,geyser,glacier,gorge,highland,hill,island,isthmus,lowland,massif,meander,mesa,mid-ocean ridge,moraine,mountain,mountain range,oasis,peninsula,plain,plateau,ridge,rift valley,seamount,shield volcano,sinkhole,spit,stalactite,stalagmite,stratovolcano,syncline,trench,valley,volcano,watershed',
+    'abyssal plain,alluvial fan,anticline,archipelago,atoll,basin,beach,butte,canyon,cape,cave,cliff,coast,continental shelf,delta,dune,escarpment,fault,floodplain,foothill,glacier,gorge,highland,hill,island,isthmus,lowland,massif,meander,mesa,mid-ocean ridge,mountain,mountain range,oasis,peninsula,plain,plateau,ridge,rift valley,seamount,sinkhole,spit,stalactite,stalagmite,syncline,trench,valley,volcano,watershed',
   bodyOfWater:
     'aquifer,bay,estuary,fjord,groundwater,gulf,hot spring,lagoon,lake,ocean,ocean current,pond,reservoir,river,sea,strait,stream,tributary,waterfall',
   biome:
@@ -88,7 +88,7 @@ export const PHYSICAL_SCIENCE_NOUNS: TermListsByCategory = {
   chemicalNotation:
     'chemical equation,chemical symbol,empirical formula,lewis structure,molecular formula,periodic table,structural formula',
   faultFeature:
-    'anticline,batholith,craton,epicenter,epicentre,horst,hot spot,hotspot,hypocenter,magma chamber,mid-ocean ridge,normal fault,plate boundary,rift,subduction zone,syncline,tectonic plate,thrust fault,transform fault',
+    'batholith,craton,epicenter,epicentre,hot spot,hotspot,hypocenter,magma chamber,mid-ocean ridge,plate boundary,rift,subduction zone,tectonic plate',
   astronomicalEvent:
     'accretion,aphelion,aurora,eclipse,equinox,parallax,perihelion,precession,redshift,solar wind,solstice,sunspot,tide',
   spectrum:
@@ -96,4 +96,52 @@ export const PHYSICAL_SCIENCE_NOUNS: TermListsByCategory = {
   thresholdPoint:
     'absolute zero,boiling point,critical point,dew point,equivalence point,freezing point,isoelectric point,melting point,triple point',
   mapProperty: 'altitude,azimuth,declination,latitude,longitude,map scale',
+  lengthUnit:
+    'angstrom,astronomical unit,centimeter,centimetre,decimeter,inch,kilometer,kilometre,light-year,meter,metre,micrometer,micrometre,mile,millimeter,millimetre,nanometer,nanometre,nautical mile,parsec,picometer',
+  dataUnit:
+    'bit,byte,gigabit,gigabyte,kilobit,kilobyte,megabit,megabyte,nibble,petabyte,terabyte',
+  mechanicalQuantity:
+    'acceleration,angular acceleration,angular momentum,angular velocity,average velocity,centripetal acceleration,coefficient of friction,displacement,energy,escape velocity,force,impulse,inertia,instantaneous velocity,mass,moment of inertia,momentum,power,speed,spring constant,terminal velocity,torque,velocity,weight,work',
+  electricalQuantity:
+    'capacitance,charge,charge density,conductance,current,current density,electric charge,electric current,electric field,electric flux,electric potential,electric power,electromotive force,impedance,inductance,magnetic field,magnetic flux,permittivity,potential difference,reactance,resistance,resistivity,voltage',
+  waveQuantity:
+    'amplitude,angular frequency,focal length,frequency,index of refraction,intensity,loudness,magnification,phase shift,phase velocity,refractive index,resonant frequency,speed of light,speed of sound,wave speed,wavelength,wavenumber',
+  atomicQuantity:
+    'angular momentum quantum number,atomic mass,atomic number,atomic radius,binding energy,bond length,bond order,covalent radius,dipole moment,effective nuclear charge,electron affinity,electronegativity,formal charge,half-life,ionic radius,ionization energy,magnetic quantum number,mass defect,mass number,molar mass,molecular mass,oxidation number,oxidation state,principal quantum number,quantum number,spin,spin quantum number',
+  physiologicalQuantity:
+    'action potential,afterload,basal metabolic rate,blood pressure,blood volume,body mass index,body temperature,cardiac output,contractility,diastolic pressure,ejection fraction,glomerular filtration rate,heart rate,hematocrit,mean arterial pressure,membrane potential,oxygen saturation,peripheral resistance,preload,pulse pressure,residual volume,respiratory rate,resting potential,stroke volume,systolic pressure,tidal volume,total lung capacity,vital capacity',
+  opticalPhenomenon:
+    'attenuation,birefringence,chromatic aberration,compton effect,constructive interference,destructive interference,diffraction,diffuse reflection,dispersion,doppler effect,emission,fluorescence,interference,luminescence,phosphorescence,photoelectric effect,polarization,reflection,refraction,resonance,scattering,specular reflection,superposition,total internal reflection',
+  nuclearProcess:
+    'alpha decay,annihilation,beta decay,chain reaction,electron capture,fission,fusion,gamma decay,gamma emission,neutron capture,nuclear fission,nuclear fusion,nucleosynthesis,pair production,positron emission,radioactive decay,radioactivity,spontaneous fission,transmutation',
+  deformation:
+    'bending,buckling,compression,creep,elastic deformation,elongation,plastic deformation,shear,torsion',
+  organicClass:
+    'alcohol,aldehyde,alkane,alkene,alkyne,amide,amine,arene,aromatic compound,carboxylic acid,cycloalkane,ester,ether,haloalkane,hydrocarbon,ketone,nitrile,phenol,thiol',
+  elementGroup:
+    'actinide,alkali metal,alkaline earth metal,chalcogen,halogen,inner transition metal,lanthanide,main-group element,metal,metalloid,noble gas,nonmetal,pnictogen,rare earth,transition metal',
+  volcanicLandform:
+    'caldera,cinder cone,crater,fumarole,geyser,hot spring,lava dome,lava flow,maar,shield volcano,solfatara,stratovolcano,volcano',
+  glacialLandform:
+    'arête,cirque,crevasse,drumlin,esker,fjord,glacier,ground moraine,hanging valley,ice cap,ice sheet,ice shelf,iceberg,kame,lateral moraine,moraine,outwash plain,sea ice,terminal moraine,u-shaped valley',
+  faultType:
+    'anticline,convergent boundary,divergent boundary,graben,horst,monocline,normal fault,reverse fault,rift,strike-slip fault,subduction zone,syncline,thrust fault,transform boundary,transform fault',
+  geologicalHazard:
+    'aftershock,avalanche,earthquake,eruption,foreshock,lahar,landslide,mudflow,pyroclastic flow,rockfall,tsunami,volcanic eruption',
+  acceleratorOrDetector:
+    'betatron,bubble chamber,cloud chamber,collider,cyclotron,geiger counter,linear accelerator,particle accelerator,scintillation counter,synchrotron',
+  labware:
+    'beaker,bunsen burner,burette,crucible,erlenmeyer flask,flask,funnel,graduated cylinder,petri dish,pipette,test tube,volumetric flask',
+  thermalQuantity:
+    'activation energy,enthalpy,enthalpy of formation,enthalpy of fusion,enthalpy of vaporization,entropy,gibbs free energy,heat capacity,heat of fusion,heat of vaporization,internal energy,latent heat,lattice energy,specific heat,temperature,thermal conductivity',
+  mechanicalStress:
+    "bulk modulus,compressive stress,elastic limit,elastic modulus,shear modulus,shear strain,shear stress,tensile strain,tensile strength,tensile stress,yield strength,young's modulus",
+  thermodynamicProcess:
+    'adiabatic process,carnot cycle,irreversible process,isobaric process,isochoric process,isothermal process,otto cycle,reversible process',
+  solidType:
+    'amorphous solid,covalent network solid,crystalline solid,ionic solid,metallic solid,molecular solid',
+  naturalCycle:
+    'carbon cycle,hydrologic cycle,nitrogen cycle,oxygen cycle,phosphorus cycle,rock cycle,sulfur cycle,water cycle',
+  mapProjection:
+    'azimuthal projection,conformal projection,conic projection,cylindrical projection,equal-area projection,equidistant projection',
 };

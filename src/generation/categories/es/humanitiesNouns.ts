@@ -12,7 +12,7 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   politicalProcess:
     'abdicación,abolición,adhesión,ampliación,anexión,apaciguamiento,cabildeo,carrera armamentística,censura,centralización,colonización,contención,democratización,desamortización,desarme,descentralización,descolonización,diplomacia,distensión,disuasión,elecciones,emancipación,independencia,investidura,juicio político,moción de censura,movilización,naturalización,obstruccionismo,plebiscito,promulgación,propaganda,ratificación,referéndum,reforma agraria,rendición,reunificación,secesión,turnismo,unificación,veto',
   cognitiveProcess:
-    'agrupamiento,almacenamiento,aprendizaje,atención,categorización,codificación,condicionamiento,condicionamiento clásico,condicionamiento operante,consolidación,habituación,imaginación,imitación,introspección,intuición,memoria,memoria a corto plazo,memoria a largo plazo,memoria de trabajo,memoria episódica,memoria procedimental,memoria semántica,memoria sensorial,olvido,pensamiento,percepción,razonamiento,reaprendizaje,refuerzo,refuerzo negativo,refuerzo positivo,sensación,sensibilización',
+    'agrupamiento,almacenamiento,aprendizaje,atención,categorización,codificación,consolidación,imaginación,introspección,intuición,memoria,olvido,pensamiento,percepción,razonamiento,reaprendizaje,sensación',
   legalProcedure:
     'absolución,acusación,amnistía,apelación,arbitraje,casación,conciliación,condena,denuncia,detención,extradición,indulto,juicio,litigio,mediación,querella,recurso de amparo,sentencia,testimonio,veredicto',
   economicPolicy:
@@ -24,11 +24,11 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   sport:
     'ajedrez,atletismo,baloncesto,béisbol,boxeo,ciclismo,fútbol,gimnasia,golf,natación,rugby,tenis,voleibol',
   economicIndicator:
-    'ahorro,balanza comercial,balanza de pagos,base monetaria,cantidad demandada,cantidad ofrecida,capitalización bursátil,coeficiente de gini,competitividad,consumo,cuota de mercado,déficit público,deflactor,demanda,demanda agregada,deuda pública,exportación,gasto público,importación,índice de concentración,índice de precios al consumo,inversión,multiplicador,nivel de precios,nivel de vida,oferta,oferta agregada,oferta monetaria,poder adquisitivo,precio,precio de equilibrio,productividad,producto interior bruto,producto interno bruto,renta disponible,renta nacional,renta per cápita,rentabilidad,salario real,solvencia,tasa de desempleo,tasa de interés,tasa de paro,tipo de cambio,tipo de interés,velocidad de circulación',
+    'ahorro,balanza comercial,balanza de pagos,base monetaria,cantidad demandada,cantidad ofrecida,capitalización bursátil,coeficiente de caja,coeficiente de gini,competitividad,consumo,cuenta corriente,cuota de mercado,déficit público,deflactor,demanda,demanda agregada,deuda pública,exportación,gasto público,importación,índice de concentración,índice de desarrollo humano,índice de precios al consumo,inversión,multiplicador,nivel de precios,nivel de vida,oferta,oferta agregada,oferta monetaria,poder adquisitivo,precio,precio de equilibrio,prima de riesgo,productividad,producto interior bruto,producto interno bruto,renta disponible,renta nacional,renta per cápita,rentabilidad,salario real,solvencia,tasa de actividad,tasa de ahorro,tasa de crecimiento,tasa de desempleo,tasa de empleo,tasa de interés,tasa de paro,tasa de pobreza,tipo de cambio,tipo de interés,velocidad de circulación',
   demographicIndicator:
     'crecimiento natural,crecimiento vegetativo,densidad de población,esperanza de vida,fecundidad,incidencia,morbilidad,mortalidad,mortalidad infantil,natalidad,prevalencia,saldo migratorio,tasa de mortalidad,tasa de natalidad',
   accountingItem:
-    'activo,amortización,beneficio,capital social,coste,coste de oportunidad,coste fijo,coste marginal,coste medio,coste total,coste variable,costo,costo de oportunidad,costo fijo,costo marginal,costo medio,costo total,costo variable,depreciación,deuda,flujo de caja,fondo de maniobra,ganancia,gasto,ingreso,ingreso marginal,ingreso total,inventario,liquidez,pasivo,patrimonio,patrimonio neto,pérdida,rentabilidad,solvencia',
+    'activo,amortización,beneficio,capital social,coste,costo,depreciación,deuda,flujo de caja,fondo de maniobra,ganancia,gasto,ingreso,inventario,liquidez,pasivo,patrimonio,patrimonio neto,pérdida,rentabilidad,solvencia',
   tax: 'alcabala,arancel,diezmo,impuesto de sociedades,impuesto directo,impuesto indirecto,impuesto sobre la renta,peaje,tributo',
   payment:
     'alquiler,dividendo,honorario,indemnización,interés,jornal,pensión,prima,regalía,remesa,renta,salario,salario mínimo,sueldo',
@@ -37,16 +37,14 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
     'ametralladora,arcabuz,artillería,ballesta,bomba,bomba atómica,cañón,catapulta,espada,flecha,fusil,granada,lanza,misil,mosquete,pistola,pólvora,torpedo',
   musicalInstrument:
     'arpa,clarinete,clavecín,flauta,guitarra,laúd,oboe,piano,saxofón,tambor,trombón,trompeta,viola,violín,violonchelo',
-  clothing:
-    'abrigo,bota,camisa,casco,guante,sombrero,toga,túnica,velo,vestido,zapato',
-  householdItem:
-    'alfombra,botella,cama,cesta,cuchara,lámpara,mesa,reloj,silla,taza,vasija,vela',
+  clothing: 'abrigo,bota,casco,guante,sombrero,toga,túnica,velo,vestido',
+  householdItem: 'alfombra,cesta,lámpara,mesa,reloj,vasija,vela',
   artwork:
     'autorretrato,bodegón,dibujo,escultura,estatua,mosaico,mural,pintura,retablo,retrato,tapiz,vidriera',
   building:
-    'abadía,alcázar,almacén,anfiteatro,basílica,capilla,casa,castillo,catedral,convento,fábrica,fortaleza,iglesia,mezquita,monasterio,palacio,pirámide,rascacielos,sinagoga,templo,torre,tumba,vivienda,zigurat',
+    'abadía,alcázar,almacén,anfiteatro,basílica,capilla,castillo,catedral,convento,fábrica,fortaleza,iglesia,mezquita,monasterio,palacio,pirámide,rascacielos,sinagoga,templo,torre,tumba,vivienda,zigurat',
   buildingPart:
-    'ábside,arbotante,arco,bóveda,capitel,claustro,columna,contrafuerte,crucero,cúpula,fachada,friso,frontón,muralla,muro,pilar,puerta,techo,ventana',
+    'ábside,arbotante,arco,bóveda,capitel,claustro,columna,contrafuerte,crucero,cúpula,fachada,friso,frontón,muralla,muro,pilar,techo',
   infrastructure:
     'acueducto,aeropuerto,alcantarillado,autopista,calzada,canal,carretera,central eléctrica,ferrocarril,oleoducto,presa,puente,puerto,túnel',
   settlement:
@@ -77,9 +75,8 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   legalRole:
     'abogado,acusado,delincuente,demandado,demandante,fiscal,heredero,juez,jurado,magistrado,notario,procurador,testigo,víctima',
   economicRole:
-    'accionista,acreedor,arrendador,arrendatario,cliente,competidor,comprador,consumidor,contribuyente,deudor,empleado,empleador,emprendedor,empresario,gerente,inversor,mayorista,minorista,prestamista,productor,proveedor,socio,trabajador,vendedor',
-  relative:
-    'abuela,abuelo,cónyuge,esposa,esposo,hermana,hermano,hija,hijo,madre,marido,nieto,padre,primo,sobrino,tía,tío',
+    'accionista,acreedor,ahorrador,arrendador,arrendatario,asegurador,avalista,competidor,comprador,consumidor,contribuyente,deudor,empleado,empleador,emprendedor,empresario,exportador,fiador,franquiciado,gerente,importador,inversor,mayorista,minorista,obligacionista,prestamista,prestatario,productor,proveedor,socio,trabajador,vendedor',
+  relative: 'abuela,abuelo,cónyuge,esposo,nieto,primo,sobrino,tía,tío',
   people:
     'africano,árabe,asirio,ateniense,azteca,babilonio,bereber,bizantino,británico,cartaginés,celta,egipcio,eslavo,espartano,estadounidense,etrusco,europeo,fenicio,franco,galo,germano,godo,griego,guaraní,huno,ibero,íbero,inca,mapuche,maya,mexica,mongol,normando,olmeca,ostrogodo,otomano,persa,romano,sajón,suevo,sumerio,tolteca,turco,vándalo,vikingo,visigodo',
   socialClass:
@@ -93,7 +90,7 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   militaryUnit:
     'armada,aviación,batallón,brigada,caballería,ejército,flota,guarnición,infantería,legión,marina,milicia,regimiento',
   stateOrgan:
-    'asamblea,ayuntamiento,cabildo,comité,congreso,consejo,consejo de ministros,diputación,gabinete,gobierno,juzgado,ministerio,parlamento,poder ejecutivo,poder judicial,poder legislativo,senado,tribunal,tribunal constitucional,tribunal supremo',
+    'asamblea,ayuntamiento,cabildo,comité,congreso,consejo,consejo de ministros,diputación,gabinete,gobierno,ministerio,parlamento,poder ejecutivo,poder judicial,poder legislativo,senado',
   institution:
     'banco,banco central,biblioteca,bolsa,cárcel,escuela,gremio,hospital,museo,partido político,patronal,policía,prisión,sindicato,universidad',
   businessForm:
@@ -103,29 +100,29 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   businessDocument:
     'albarán,balance,cuenta de resultados,factura,libro diario,libro mayor,nómina,plan de negocio,presupuesto,recibo',
   publication:
-    'códice,diccionario,enciclopedia,libro,manifiesto,manuscrito,panfleto,periódico,revista',
+    'códice,diccionario,enciclopedia,manifiesto,manuscrito,panfleto,periódico,revista',
   ideology:
     'abolicionismo,aislacionismo,anarquismo,carlismo,colonialismo,comunismo,conservadurismo,ecologismo,fascismo,feminismo,franquismo,imperialismo,liberalismo,marxismo,militarismo,nacionalismo,nazismo,neoliberalismo,pacifismo,peronismo,populismo,republicanismo,sindicalismo,sionismo,socialdemocracia,socialismo',
   religion:
     'agnosticismo,anglicanismo,animismo,arrianismo,ateísmo,budismo,calvinismo,catolicismo,confucianismo,cristianismo,deísmo,hinduismo,islam,judaísmo,luteranismo,monoteísmo,paganismo,politeísmo,protestantismo,sijismo,sintoísmo,taoísmo,zoroastrismo',
   philosophy:
-    'compatibilismo,consecuencialismo,contractualismo,deontología,determinismo,dialéctica,dualismo,empirismo,epicureísmo,escepticismo,escolástica,estoicismo,ética de la virtud,existencialismo,fenomenología,hedonismo,hermenéutica,humanismo,idealismo,materialismo,monismo,nihilismo,nominalismo,panteísmo,platonismo,positivismo,pragmatismo,racionalismo,reduccionismo,relativismo,solipsismo,utilitarismo,vitalismo',
+    'atomismo,cinismo,coherentismo,compatibilismo,consecuencialismo,contractualismo,criticismo,deontología,determinismo,dialéctica,dogmatismo,dualismo,emotivismo,empirismo,epicureísmo,escepticismo,escolástica,estoicismo,ética de la virtud,eudemonismo,existencialismo,falibilismo,fatalismo,fenomenología,fisicalismo,fundacionalismo,hedonismo,hermenéutica,humanismo,idealismo,innatismo,materialismo,mecanicismo,monismo,neoplatonismo,nihilismo,nominalismo,objetivismo,panteísmo,platonismo,positivismo,positivismo lógico,pragmatismo,racionalismo,reduccionismo,relativismo,solipsismo,subjetivismo,tomismo,utilitarismo,vitalismo',
   theory:
     'catastrofismo,cognitivismo,conductismo,constructivismo,creacionismo,darwinismo,estructuralismo,fijismo,funcionalismo,generación espontánea,geocentrismo,heliocentrismo,interaccionismo simbólico,keynesianismo,lamarckismo,monetarismo,neodarwinismo,psicoanálisis,relatividad,tectónica de placas,teoría atómica,teoría celular,teoría cinética,teoría cuántica,teoría de juegos,teoría endosimbiótica',
   governmentForm:
-    'absolutismo,anarquía,aristocracia,autocracia,autoritarismo,confederación,democracia,democracia directa,democracia representativa,despotismo ilustrado,dictadura,federación,monarquía,monarquía absoluta,monarquía constitucional,monarquía parlamentaria,oligarquía,república,teocracia,tiranía,totalitarismo',
+    'absolutismo,anarquía,aristocracia,autocracia,autoritarismo,confederación,democracia,democracia deliberativa,democracia directa,democracia liberal,democracia parlamentaria,democracia participativa,democracia representativa,despotismo,despotismo ilustrado,dictadura,dictadura militar,estado federal,federación,monarquía,monarquía absoluta,monarquía constitucional,monarquía parlamentaria,oligarquía,parlamentarismo,plutocracia,presidencialismo,república,tecnocracia,teocracia,tiranía,totalitarismo',
   economicSystem:
     'capitalismo,economía de mercado,economía mixta,economía planificada,encomienda,feudalismo,fisiocracia,latifundio,mercantilismo,minifundio,mita,socialismo,trueque',
   artMovement:
     'barroco,clasicismo,conceptismo,costumbrismo,cubismo,culteranismo,dadaísmo,expresionismo,fauvismo,futurismo,gótico,impresionismo,manierismo,minimalismo,modernismo,naturalismo,neoclasicismo,posmodernismo,realismo,realismo mágico,rococó,románico,romanticismo,simbolismo,surrealismo,ultraísmo',
   discipline:
-    'álgebra,anatomía,antropología,aritmética,arqueología,arquitectura,astrofísica,astronomía,bioética,biofísica,biología,bioquímica,biotecnología,botánica,cardiología,cartografía,cibernética,ciencia política,cinemática,cinética,citología,climatología,cosmología,criminología,criptografía,demografía,dinámica,ecología,econometría,economía,electroquímica,embriología,epidemiología,epistemología,estadística,estequiometría,estética,estratigrafía,ética,etología,farmacología,filología,filosofía,física,fisiología,fonética,genética,geodesia,geofísica,geografía,geología,geometría,geomorfología,gramática,hidrología,histología,historia,informática,ingeniería,inmunología,inteligencia artificial,lingüística,literatura,lógica,macroeconomía,matemática,matemáticas,mecánica,mecánica cuántica,medicina,metaética,metafísica,meteorología,microbiología,microeconomía,mineralogía,morfología,música,neurociencia,neurología,oceanografía,ontología,óptica,paleontología,patología,pedagogía,petrología,psicología,psiquiatría,química,química orgánica,retórica,robótica,semántica,semiótica,sintaxis,sismología,sociología,taxonomía,teología,termodinámica,topografía,trigonometría,virología,zoología',
+    'antropología,arqueología,arquitectura,astronomía,biología,cibernética,ciencia política,criminología,criptografía,demografía,dinámica,econometría,economía,estadística,filología,filosofía,física,geografía,geología,historia,informática,ingeniería,inteligencia artificial,lingüística,literatura,macroeconomía,matemática,matemáticas,medicina,microeconomía,música,paleontología,pedagogía,psicología,química,retórica,robótica,sociología,teología',
   legalField:
-    'derecho administrativo,derecho canónico,derecho civil,derecho constitucional,derecho internacional,derecho laboral,derecho mercantil,derecho natural,derecho penal,derecho positivo,derecho privado,derecho público,derecho romano',
+    'derecho administrativo,derecho ambiental,derecho canónico,derecho civil,derecho constitucional,derecho consuetudinario,derecho de familia,derecho internacional,derecho laboral,derecho marítimo,derecho mercantil,derecho natural,derecho penal,derecho positivo,derecho privado,derecho procesal,derecho público,derecho romano,derecho tributario',
   economicSector:
     'agricultura,artesanía,banca,comercio,construcción,educación,ganadería,industria,metalurgia,minería,pesca,sanidad,sector primario,sector privado,sector público,sector secundario,sector terciario,siderurgia,silvicultura,transporte,turismo',
   right:
-    'asilo,ciudadanía,debido proceso,derecho a la vida,derecho al voto,habeas corpus,intimidad,libertad de asociación,libertad de expresión,libertad de prensa,libertad de reunión,libertad religiosa,nacionalidad,privacidad,propiedad privada,sufragio,sufragio censitario,sufragio universal',
+    'asilo,ciudadanía,debido proceso,derecho a la educación,derecho a la vida,derecho al honor,derecho al voto,derecho de huelga,derecho de petición,derecho de propiedad,derecho de reunión,habeas corpus,intimidad,libertad de asociación,libertad de cátedra,libertad de circulación,libertad de conciencia,libertad de expresión,libertad de prensa,libertad de reunión,libertad religiosa,nacionalidad,privacidad,propiedad privada,sufragio,sufragio censitario,sufragio universal,tutela judicial efectiva',
   crime:
     'asesinato,calumnia,cohecho,contrabando,difamación,estafa,extorsión,falsificación,fraude,genocidio,herejía,homicidio,hurto,injuria,malversación,narcotráfico,piratería,prevaricación,robo,secuestro,soborno,traición',
   punishment:
@@ -133,9 +130,9 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   legalConcept:
     'buena fe,caducidad,capacidad jurídica,coacción,complicidad,consentimiento,cosa juzgada,custodia,debido proceso,dolo,fuerza mayor,incumplimiento,inmunidad,jurisdicción,jurisprudencia,legítima defensa,nacionalidad,negligencia,nuda propiedad,nulidad,patria potestad,persona física,persona jurídica,posesión,precedente,prescripción,presunción de inocencia,proporcionalidad,rescisión,responsabilidad civil,retroactividad,seguridad jurídica,tutela,usufructo',
   politicalPrinciple:
-    'autodeterminación,autonomía,autoridad,contrato social,división de poderes,estado de derecho,federalismo,fraternidad,hegemonía,igualdad,justicia,laicidad,legalidad,legitimidad,libertad,neutralidad,pluralismo,separación de poderes,soberanía,soberanía nacional,soberanía popular,solidaridad',
+    'autodeterminación,autonomía,autoridad,bicameralismo,constitucionalismo,contrato social,división de poderes,estado de derecho,estado social,federalismo,fraternidad,hegemonía,igualdad,independencia judicial,justicia,laicidad,legalidad,legitimidad,libertad,neutralidad,pluralismo,principio de legalidad,separación de poderes,soberanía,soberanía nacional,soberanía popular,solidaridad,subsidiariedad',
   socialConcept:
-    'alienación,anomia,burocracia,capital cultural,choque cultural,cohesión social,contracultura,control social,costumbre,cultura,estatus,estereotipo,estigma,estratificación social,estructura social,etnocentrismo,exogamia,género,hecho social,identidad,jerarquía,matrimonio,meritocracia,monogamia,norma,opinión pública,parentesco,patriarcado,poligamia,prestigio,raza,relativismo cultural,rol,sanción,sociedad civil,tabú,tradición',
+    'alienación,anomia,burocracia,capital cultural,choque cultural,cohesión social,contracultura,control social,costumbre,cultura,estatus,estereotipo,estigma,estratificación social,estructura social,etnocentrismo,exogamia,género,hecho social,identidad,jerarquía,matrimonio,meritocracia,monogamia,norma,opinión pública,parentesco,patriarcado,poligamia,prestigio,raza,relativismo cultural,rol,sanción,sociedad civil,tabú',
   religiousConcept:
     'alma,dharma,fe,gracia,indulgencia,infierno,karma,nirvana,paraíso,pecado,predestinación,purgatorio,redención,reencarnación,resurrección,revelación,salvación',
   financialInstrument:
@@ -143,20 +140,20 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   marketForm:
     'cártel,competencia imperfecta,competencia monopolística,competencia perfecta,duopolio,monopolio,monopolio natural,monopsonio,oligopolio',
   economicConcept:
-    'apalancamiento,arbitraje financiero,barrera de entrada,bien complementario,bien inferior,bien normal,bien público,bien sustitutivo,capital,capital humano,colusión,costo de transacción,costo hundido,discriminación de precios,diversificación,división del trabajo,dumping,economías de escala,elasticidad,equilibrio,especulación,excedente del consumidor,excedente del productor,externalidad,fusión de empresas,incentivo,innovación,intermediación,mano de obra,plusvalía,polizón,preferencia temporal,rendimientos decrecientes,riesgo moral,selección adversa,titulización,trabajo,utilidad,utilidad marginal,valor añadido,ventaja absoluta,ventaja comparativa,ventaja competitiva',
+    'apalancamiento,arbitraje financiero,barrera de entrada,capital,capital humano,costo de transacción,costo hundido,diversificación,división del trabajo,economías de escala,elasticidad,equilibrio,especulación,excedente del consumidor,excedente del productor,externalidad,fusión de empresas,incentivo,innovación,intermediación,mano de obra,plusvalía,polizón,preferencia temporal,rendimientos decrecientes,riesgo moral,selección adversa,titulización,trabajo,utilidad,utilidad marginal,valor añadido,ventaja absoluta,ventaja comparativa,ventaja competitiva',
   emotion:
     'alegría,amor,angustia,ansiedad,asco,celos,culpa,envidia,esperanza,estrés,felicidad,frustración,ira,miedo,odio,orgullo,sorpresa,tristeza,vergüenza',
   trait:
     'altruismo,amabilidad,asertividad,compasión,creatividad,empatía,extraversión,honestidad,humildad,inteligencia,introversión,lealtad,neuroticismo,prudencia,resiliencia,sabiduría,templanza,tolerancia,valentía',
   sense: 'audición,gusto,oído,olfato,propiocepción,tacto,visión,vista',
   psychologicalConcept:
-    'actitud,afrontamiento,agresividad,apego,arquetipo,atribución,autoconcepto,autodeterminación,autoeficacia,autoestima,autorrealización,autorregulación,complejo de inferioridad,conciencia,conformidad,disonancia cognitiva,efecto halo,ego,egocentrismo,estímulo,estímulo condicionado,estímulo incondicionado,heurística,inconsciente,indefensión aprendida,instinto,libido,mecanismo de defensa,metacognición,motivación,motivación extrínseca,motivación intrínseca,obediencia,pensamiento de grupo,permanencia del objeto,personalidad,proyección,pulsión,reflejo,represión,respuesta condicionada,ritmo circadiano,sesgo de confirmación,superyó,temperamento',
+    'actitud,afrontamiento,agresividad,apego,arquetipo,atribución,autoconcepto,autodeterminación,autoeficacia,autoestima,autorrealización,autorregulación,complejo de inferioridad,conciencia,conformidad,disonancia cognitiva,ego,egocentrismo,estímulo,estímulo condicionado,estímulo incondicionado,heurística,inconsciente,indefensión aprendida,instinto,libido,mecanismo de defensa,metacognición,motivación,motivación extrínseca,motivación intrínseca,obediencia,pensamiento de grupo,permanencia del objeto,personalidad,proyección,pulsión,reflejo,represión,respuesta condicionada,ritmo circadiano,superyó,temperamento',
   language:
     'aimara,alemán,árabe,castellano,catalán,chino,español,euskera,francés,gallego,griego,guaraní,hebreo,hindi,inglés,italiano,japonés,latín,náhuatl,portugués,quechua,ruso,sánscrito',
   literaryGenre:
     'auto sacramental,autobiografía,biografía,cantar de gesta,comedia,copla,crónica,cuento,drama,égloga,elegía,ensayo,entremés,épica,epístola,epopeya,fábula,farsa,jarcha,leyenda,lírica,mito,narrativa,novela,novela picaresca,oda,parodia,poema,poesía,prosa,romance,sainete,sátira,soneto,teatro,tragedia,villancico',
   rhetoricalDevice:
-    'alegoría,aliteración,anáfora,antítesis,asíndeton,elipsis,epíteto,eufemismo,hipérbaton,hipérbole,ironía,metáfora,metonimia,onomatopeya,oxímoron,paralelismo,personificación,polisíndeton,prosopopeya,símil,sinécdoque,sinestesia',
+    'alegoría,aliteración,anadiplosis,anáfora,antítesis,asíndeton,elipsis,encabalgamiento,epífora,epíteto,eufemismo,hipérbaton,hipérbole,ironía,lítote,metáfora,metonimia,onomatopeya,oxímoron,paralelismo,paronomasia,perífrasis,personificación,pleonasmo,polisíndeton,pregunta retórica,prosopopeya,quiasmo,símil,sinécdoque,sinestesia',
   narrativeElement:
     'acotación,antagonista,clímax,desenlace,diálogo,estrofa,monólogo,narrador,personaje,protagonista,rima,soliloquio,trama,verso',
   partOfSpeech:
@@ -181,4 +178,48 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
     'derecho de autor,derecho moral,dominio público,marca registrada,propiedad intelectual,secreto comercial',
   votingSystem:
     'consenso,mayoría absoluta,mayoría cualificada,mayoría simple,plebiscito,representación proporcional,sistema mayoritario,sufragio censitario,sufragio universal,unanimidad',
+  philosophyBranch:
+    'axiología,bioética,epistemología,estética,ética,ética aplicada,ética normativa,filosofía de la ciencia,filosofía de la mente,filosofía del lenguaje,filosofía moral,filosofía natural,filosofía política,gnoseología,lógica,metaética,metafísica,ontología,retórica,teología,teoría del conocimiento',
+  lifeScience:
+    'anatomía,anatomía comparada,bacteriología,biofísica,biogeografía,biología,biología celular,biología molecular,bioquímica,biotecnología,botánica,cardiología,citología,dermatología,ecología,embriología,endocrinología,entomología,epidemiología,etología,farmacología,fisiología,genética,genómica,hematología,histología,inmunología,medicina,micología,microbiología,neurociencia,neurología,oncología,ornitología,paleontología,patología,pediatría,psiquiatría,radiología,taxonomía,toxicología,virología,zoología',
+  physicalScience:
+    'acústica,astrofísica,astronomía,cinemática,cinética,cosmología,electrodinámica,electroquímica,electrostática,estequiometría,física,física de partículas,física nuclear,fisicoquímica,mecánica,mecánica clásica,mecánica cuántica,mecánica de fluidos,mecánica estadística,óptica,química,química analítica,química inorgánica,química orgánica,termodinámica,termoquímica',
+  earthScience:
+    'cartografía,climatología,edafología,estratigrafía,geodesia,geofísica,geografía,geología,geomorfología,geoquímica,glaciología,hidrología,meteorología,mineralogía,oceanografía,petrología,sedimentología,sismología,topografía,vulcanología',
+  mathematicsBranch:
+    'álgebra,álgebra lineal,aritmética,cálculo diferencial,cálculo integral,combinatoria,estadística,geometría,geometría analítica,matemáticas,teoría de conjuntos,teoría de grafos,teoría de números,topología,trigonometría',
+  linguisticsBranch:
+    'dialectología,etimología,fonética,fonología,gramática,lexicología,lingüística,morfología,ortografía,pragmática,prosodia,psicolingüística,semántica,semiótica,sintaxis,sociolingüística',
+  memoryType:
+    'memoria a corto plazo,memoria a largo plazo,memoria autobiográfica,memoria de trabajo,memoria declarativa,memoria ecoica,memoria episódica,memoria explícita,memoria icónica,memoria implícita,memoria procedimental,memoria semántica,memoria sensorial',
+  learningProcess:
+    'aprendizaje asociativo,aprendizaje latente,aprendizaje por observación,aprendizaje significativo,aprendizaje vicario,castigo negativo,castigo positivo,condicionamiento,condicionamiento clásico,condicionamiento operante,extinción,generalización,habituación,imitación,impronta,moldeamiento,recuperación espontánea,refuerzo,refuerzo negativo,refuerzo positivo,sensibilización',
+  cognitiveBias:
+    'aversión a la pérdida,disonancia cognitiva,efecto de anclaje,efecto de primacía,efecto de recencia,efecto espectador,efecto halo,efecto placebo,error fundamental de atribución,heurística de disponibilidad,pensamiento grupal,polarización grupal,profecía autocumplida,sesgo de confirmación,sesgo retrospectivo',
+  court:
+    'audiencia nacional,audiencia provincial,corte suprema,juzgado,tribunal,tribunal constitucional,tribunal de apelación,tribunal de cuentas,tribunal de justicia,tribunal supremo',
+  productionCost:
+    'coste de oportunidad,coste fijo,coste hundido,coste marginal,coste medio,coste total,coste variable,costo de oportunidad,costo fijo,costo marginal,costo medio,costo total,costo variable,ingreso marginal,ingreso medio,ingreso total,margen de contribución,producto marginal',
+  unemploymentType:
+    'desempleo cíclico,desempleo estacional,desempleo estructural,desempleo friccional,paro estructural,pleno empleo,subempleo',
+  goodType:
+    'bien complementario,bien de capital,bien de consumo,bien de lujo,bien duradero,bien giffen,bien inferior,bien intermedio,bien normal,bien privado,bien público,bien sustitutivo',
+  knowledgeType:
+    'conocimiento declarativo,conocimiento empírico,conocimiento procedimental,conocimiento proposicional,conocimiento racional,conocimiento sensible,conocimiento tácito',
+  philosophicalConcept:
+    'ataraxia,cogito,cosa en sí,duda metódica,estado de naturaleza,eterno retorno,eudaimonía,idea innata,imperativo categórico,imperativo hipotético,inmanencia,intencionalidad,libre albedrío,mayéutica,mónada,noúmeno,superhombre,tabula rasa,teleología,trascendencia,velo de la ignorancia,voluntad de poder,voluntad general',
+  humanNeed:
+    'autorrealización,necesidad de afiliación,necesidad de estima,necesidad de logro,necesidad de poder,necesidad de seguridad,necesidad fisiológica,necesidad social',
+  developmentStage:
+    'etapa anal,etapa de las operaciones concretas,etapa de las operaciones formales,etapa de latencia,etapa fálica,etapa genital,etapa oral,etapa preoperacional,etapa sensoriomotora',
+  businessCombination:
+    'escisión,fusión horizontal,fusión vertical,integración horizontal,integración vertical,oferta pública de adquisición',
+  marketPractice:
+    'abuso de posición dominante,arbitraje,colusión,competencia desleal,diferenciación de productos,discriminación de precios,dumping,especulación,fijación de precios,venta atada',
+  marketType:
+    'mercado de bienes,mercado de capitales,mercado de divisas,mercado de trabajo,mercado de valores,mercado financiero,mercado inmobiliario,mercado laboral,mercado monetario,mercado negro,mercado primario,mercado secundario',
+  legalCapacity:
+    'capacidad de obrar,capacidad jurídica,imputabilidad,mayoría de edad,patria potestad,personalidad jurídica',
+  meterOrRhyme:
+    'alejandrino,cuarteto,endecasílabo,heptasílabo,octosílabo,pareado,redondilla,rima asonante,rima consonante,serventesio,terceto,verso libre',
 };

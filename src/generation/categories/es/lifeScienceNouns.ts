@@ -2,24 +2,24 @@ import type { TermListsByCategory } from '../types';
 
 export const LIFE_SCIENCE_NOUNS: TermListsByCategory = {
   organelle:
-    'amiloplasto,aparato de golgi,canal iónico,cápside,centriolo,centrosoma,cilio,citoesqueleto,citoplasma,citosol,cloroplasto,complejo de golgi,cromoplasto,desmosoma,dictiosoma,endosoma,endospora,envoltura nuclear,estroma,filamento intermedio,flagelo,fotosistema,glucocálix,grana,huso mitótico,leucoplasto,lisosoma,matriz extracelular,membrana celular,membrana nuclear,membrana plasmática,microfilamento,microtúbulo,microvellosidad,mitocondria,núcleo,nucleoide,nucleolo,nucléolo,nucleoplasma,pared celular,peroxisoma,pilus,plasmodesmo,plastidio,plasto,poro nuclear,retículo endoplasmático,retículo endoplasmático liso,retículo endoplasmático rugoso,retículo endoplásmico,retículo endoplásmico liso,retículo endoplásmico rugoso,ribosoma,tilacoide,unión comunicante,vacuola,vesícula',
+    'amiloplasto,aparato de golgi,canal iónico,cápside,centriolo,centrosoma,cilio,citoesqueleto,citoplasma,citosol,cloroplasto,complejo de golgi,cromoplasto,dictiosoma,endosoma,endospora,envoltura nuclear,filamento intermedio,flagelo,glucocálix,huso mitótico,leucoplasto,lisosoma,matriz extracelular,membrana celular,membrana nuclear,membrana plasmática,microfilamento,microtúbulo,microvellosidad,mitocondria,núcleo,nucleoide,nucleolo,nucléolo,nucleoplasma,pared celular,peroxisoma,pilus,plastidio,plasto,poro nuclear,retículo endoplasmático,retículo endoplasmático liso,retículo endoplasmático rugoso,retículo endoplásmico,retículo endoplásmico liso,retículo endoplásmico rugoso,ribosoma,vacuola,vesícula',
   cellType:
-    'adipocito,astrocito,basófilo,célula animal,célula de schwann,célula dendrítica,célula epitelial,célula eucariota,célula glial,célula madre,célula muscular,célula plasmática,célula procariota,célula somática,célula vegetal,cigoto,condrocito,eosinófilo,eritrocito,espermatozoide,espora,fagocito,fibroblasto,fotorreceptor,gameto,glóbulo blanco,glóbulo rojo,hematíe,hepatocito,interneurona,leucocito,linfocito,linfocito b,linfocito t,macrófago,mastocito,melanocito,microglía,monocito,motoneurona,neurona,neutrófilo,oligodendrocito,osteoblasto,osteocito,osteoclasto,ovocito,óvulo,plaqueta,queratinocito,trombocito',
+    'adipocito,astrocito,célula animal,célula de schwann,célula epitelial,célula eucariota,célula glial,célula madre,célula muscular,célula procariota,célula somática,célula vegetal,cigoto,condrocito,eritrocito,espermatozoide,espora,fibroblasto,fotorreceptor,gameto,glóbulo blanco,glóbulo rojo,hematíe,hepatocito,interneurona,leucocito,linfocito,macrófago,melanocito,microglía,motoneurona,neurona,oligodendrocito,osteoblasto,osteocito,osteoclasto,ovocito,óvulo,plaqueta,queratinocito',
   organ:
-    'amígdala,ano,bazo,branquia,cerebro,colon,corazón,duodeno,encéfalo,epidídimo,esófago,estómago,faringe,ganglio linfático,glándula mamaria,glándula pineal,glándula salival,glándula sudorípara,glándula suprarrenal,hígado,hipófisis,íleon,intestino,intestino delgado,intestino grueso,laringe,médula espinal,ovario,páncreas,paratiroides,pene,piel,placenta,próstata,pulmón,riñón,testículo,timo,tiroides,tráquea,uréter,uretra,útero,vagina,vejiga,vesícula biliar,yeyuno',
+    'amígdala,ano,bazo,branquia,cerebro,colon,corazón,duodeno,encéfalo,epidídimo,esófago,estómago,faringe,ganglio linfático,hígado,íleon,intestino,intestino delgado,intestino grueso,laringe,médula espinal,ovario,páncreas,pene,piel,placenta,próstata,pulmón,riñón,testículo,timo,tráquea,uréter,uretra,útero,vagina,vejiga,vesícula biliar,yeyuno',
   bloodVessel:
     'aorta,arteria,arteria coronaria,arteria pulmonar,arteriola,capilar,carótida,vena,vena cava,vena cava inferior,vena cava superior,vena porta,vena pulmonar,vénula,yugular',
   bone: 'carpo,clavícula,cóccix,columna vertebral,costilla,cráneo,cúbito,escápula,esternón,falange,fémur,húmero,mandíbula,maxilar,omóplato,pelvis,peroné,rótula,sacro,tarso,tibia,vértebra',
   muscle:
     'bíceps,cuádriceps,deltoides,diafragma,esfínter,glúteo,masetero,pectoral,tríceps',
   tissue:
-    'cartílago,colénquima,dermis,ectodermo,endocardio,endodermo,endotelio,epidermis,epitelio,esclerénquima,floema,hipodermis,ligamento,médula ósea,meristemo,mesodermo,miocardio,mucosa,músculo cardíaco,músculo esquelético,músculo liso,parénquima,pericardio,periostio,peritoneo,pleura,tejido adiposo,tejido conectivo,tejido conjuntivo,tejido epitelial,tejido muscular,tejido nervioso,tejido óseo,tendón,xilema',
+    'cartílago,colénquima,endotelio,epitelio,esclerénquima,floema,ligamento,médula ósea,meristemo,músculo cardíaco,músculo esquelético,músculo liso,parénquima,periostio,tejido adiposo,tejido conectivo,tejido conjuntivo,tejido epitelial,tejido muscular,tejido nervioso,tejido óseo,tendón,xilema',
   brainRegion:
     'amígdala,bulbo raquídeo,cerebelo,corteza cerebral,corteza prefrontal,cuerpo calloso,diencéfalo,hipocampo,hipotálamo,lóbulo frontal,lóbulo occipital,lóbulo parietal,lóbulo temporal,mesencéfalo,sistema límbico,tálamo,tronco encefálico',
   externalBodyPart:
     'abdomen,ala,aleta,boca,brazo,cadera,codo,cuello,dedo,diente,espalda,garganta,garra,hombro,labio,muñeca,muslo,nariz,oído,ojo,oreja,pata,pecho,pelo,pie,pierna,pluma,rodilla,tentáculo,tobillo,tórax',
   anatomicalStructure:
-    'alveolo,alvéolo,amnios,articulación,asa de henle,aurícula,aurícula derecha,aurícula izquierda,axón,bronquio,bronquiolo,cápsula articular,cardias,cóclea,cordón umbilical,corion,córnea,cristalino,dendrita,endometrio,epiglotis,esfínter,folículo,folículo piloso,fosa nasal,fóvea,ganglio,glándula sebácea,glándula sudorípara,glomérulo,iris,ligamento,meninge,menisco,nefrona,nervio,nervio óptico,nervio vago,nodo sinusal,periostio,peritoneo,píloro,pleura,pupila,retina,saco vitelino,sarcómero,sinapsis,tabique,tímpano,trompa de falopio,vaina de mielina,válvula,válvula aórtica,válvula mitral,válvula pulmonar,válvula tricúspide,vellosidad,ventrículo,ventrículo derecho,ventrículo izquierdo',
+    'articulación,cardias,esfínter,folículo,folículo piloso,ganglio,ligamento,nervio,nervio vago,píloro,sarcómero,tabique,trompa de falopio,vellosidad',
   organSystem:
     'aparato circulatorio,aparato digestivo,aparato excretor,aparato locomotor,aparato reproductor,aparato respiratorio,aparato urinario,sistema cardiovascular,sistema circulatorio,sistema digestivo,sistema endocrino,sistema inmune,sistema inmunitario,sistema linfático,sistema nervioso,sistema nervioso autónomo,sistema nervioso central,sistema nervioso periférico,sistema respiratorio',
   plantPart:
@@ -43,22 +43,22 @@ export const LIFE_SCIENCE_NOUNS: TermListsByCategory = {
     'abeto,alcornoque,angiosperma,árbol,arbusto,briofita,cactus,conífera,dicotiledónea,encina,eucalipto,gimnosperma,haya,helecho,hierba,liquen,monocotiledónea,musgo,orquídea,palmera,pino,roble',
   crop: 'algodón,arroz,avena,cacao,café,caña de azúcar,cebada,centeno,frijol,girasol,guisante,lino,maíz,mijo,olivo,patata,plátano,quinua,remolacha,soja,sorgo,tabaco,té,tomate,trigo,uva,vid,yuca',
   ecologicalRole:
-    'aerobio,anaerobio,autótrofo,carnívoro,carroñero,consumidor,consumidor primario,consumidor secundario,depredador,descomponedor,detritívoro,extremófilo,herbívoro,heterótrofo,hospedador,huésped,omnívoro,ovíparo,ovovivíparo,parásito,polinizador,presa,productor,saprófito,vivíparo',
+    'aerobio,anaerobio,autótrofo,carnívoro,carroñero,consumidor,consumidor primario,consumidor secundario,consumidor terciario,depredador,descomponedor,detritívoro,especie endémica,especie invasora,extremófilo,fotoautótrofo,halófilo,herbívoro,heterótrofo,hospedador,huésped,omnívoro,ovíparo,ovovivíparo,parásito,polinizador,presa,productor,productor primario,quimioautótrofo,saprófito,simbionte,superdepredador,termófilo,vivíparo',
   hominin: 'australopiteco,homínido,neandertal',
   disease:
-    'alergia,anemia,anemia falciforme,aneurisma,angina,arritmia,artritis,artrosis,asma,aterosclerosis,bocio,bronquitis,cáncer,caries,cirrosis,cólera,daltonismo,dengue,diabetes,difteria,embolia,enfisema,epilepsia,esclerosis múltiple,escorbuto,fibrosis quística,fiebre amarilla,glaucoma,gripe,hemofilia,hepatitis,hipertensión,hipotensión,ictus,infarto,infarto de miocardio,influenza,insuficiencia cardíaca,insuficiencia renal,lepra,leucemia,linfoma,malaria,melanoma,meningitis,neumonía,obesidad,osteoporosis,paludismo,peste,poliomielitis,rabia,raquitismo,rubéola,sarampión,sepsis,sida,sífilis,síndrome de down,tétanos,tifus,trombosis,tuberculosis,tumor,úlcera,varicela,viruela',
+    'acné,acromegalia,albinismo,alergia,anemia,anemia falciforme,aneurisma,angina,arritmia,artritis,artritis reumatoide,artrosis,asma,aterosclerosis,beriberi,bocio,botulismo,bronquitis,cáncer,caries,celiaquía,cirrosis,cólera,daltonismo,dengue,diabetes,difteria,disentería,distrofia muscular,eccema,embolia,embolia pulmonar,enfisema,epilepsia,esclerosis múltiple,escoliosis,escorbuto,fenilcetonuria,fibrilación auricular,fibrosis quística,fiebre amarilla,glaucoma,gonorrea,gripe,hemofilia,hepatitis,herpes,hipertensión,hipertiroidismo,hipotensión,hipotiroidismo,ictus,infarto,infarto de miocardio,influenza,insuficiencia cardíaca,insuficiencia renal,lepra,leucemia,linfoma,lupus,malaria,melanoma,meningitis,neumonía,obesidad,osteoartrosis,osteomalacia,osteoporosis,paludismo,paperas,pelagra,peste,poliomielitis,psoriasis,rabia,raquitismo,rubéola,sarampión,sepsis,sida,sífilis,síndrome de down,talasemia,tétanos,tifus,tos ferina,trombosis,tuberculosis,tumor,úlcera,varicela,viruela,vitíligo',
   symptom:
     'absceso,acidosis,alcalosis,arritmia,atrofia,bradicardia,cefalea,cianosis,convulsión,deshidratación,diarrea,disnea,dolor,edema,eritema,esguince,estenosis,estreñimiento,fatiga,fibrosis,fiebre,fractura,hemorragia,hinchazón,hipertrofia,hipoglucemia,hipotensión,hipotermia,hipoxia,ictericia,inflamación,isquemia,luxación,mareo,náusea,parálisis,síncope,taquicardia,temblor,tos,úlcera,vómito',
   mentalDisorder:
     'adicción,afasia,alucinación,amnesia,anorexia,autismo,bulimia,delirio,demencia,depresión,dislexia,esquizofrenia,fobia,insomnio,manía,narcolepsia,neurosis,paranoia,psicosis,trastorno bipolar',
   hormone:
-    'acetilcolina,adrenalina,aldosterona,andrógeno,angiotensina,auxina,calcitonina,cortisol,dopamina,endorfina,eritropoyetina,estrógeno,gastrina,giberelina,glucagón,glutamato,histamina,hormona antidiurética,hormona del crecimiento,insulina,leptina,melatonina,noradrenalina,oxitocina,parathormona,progesterona,prolactina,serotonina,testosterona,tiroxina,vasopresina',
+    'acetilcolina,ácido abscísico,adrenalina,aldosterona,andrógeno,angiotensina,auxina,calcitonina,calcitriol,citoquinina,colecistoquinina,cortisol,dopamina,endorfina,eritropoyetina,estradiol,estrógeno,gastrina,giberelina,glucagón,glutamato,grelina,histamina,hormona antidiurética,hormona del crecimiento,hormona foliculoestimulante,hormona luteinizante,insulina,leptina,melatonina,noradrenalina,oxitocina,parathormona,progesterona,prolactina,secretina,serotonina,somatostatina,testosterona,tirotropina,tiroxina,triyodotironina,vasopresina',
   enzyme:
-    'adn polimerasa,amilasa,arn polimerasa,atp sintasa,catalasa,helicasa,lactasa,ligasa,lipasa,lisozima,pepsina,polimerasa,proteasa,quinasa,rubisco,tripsina',
+    'acetilcolinesterasa,adn polimerasa,amilasa,anhidrasa carbónica,arn polimerasa,atp sintasa,catalasa,enzima de restricción,helicasa,lactasa,ligasa,lipasa,lisozima,maltasa,nucleasa,pepsina,polimerasa,primasa,proteasa,quimotripsina,quinasa,renina,rubisco,sacarasa,telomerasa,topoisomerasa,transcriptasa inversa,tripsina,trombina',
   protein:
     'actina,albúmina,anticuerpo,antígeno,citocina,colágeno,elastina,fibrina,fibrinógeno,hemoglobina,histona,inmunoglobulina,interferón,mioglobina,miosina,queratina,receptor,tubulina',
   biomolecule:
-    'ácido graso,ácido láctico,ácido nucleico,ácido pirúvico,adenina,alanina,almidón,aminoácido,arn de transferencia,arn mensajero,arn ribosómico,base nitrogenada,carbohidrato,carotenoide,celulosa,cisteína,citosina,clorofila,colesterol,desoxirribosa,disacárido,enzima,esteroide,fenilalanina,fosfolípido,fructosa,galactosa,glicerol,glicina,glúcido,glucógeno,glucolípido,glucoproteína,glucosa,guanina,hidrato de carbono,hormona,lactato,lactosa,lignina,lípido,lisina,maltosa,melanina,metionina,monosacárido,nucleótido,péptido,peptidoglicano,pirimidina,piruvato,polipéptido,polisacárido,proteína,purina,quitina,ribosa,sacarosa,timina,tirosina,triglicérido,triptófano,uracilo',
+    'ácido graso,ácido láctico,ácido nucleico,ácido pirúvico,aminoácido,arn de transferencia,arn mensajero,arn ribosómico,base nitrogenada,carbohidrato,colesterol,disacárido,enzima,esteroide,fosfolípido,glicerol,glúcido,glucolípido,glucoproteína,glucosa,hidrato de carbono,hormona,lactato,lignina,lípido,monosacárido,nucleótido,péptido,peptidoglicano,pirimidina,piruvato,polipéptido,polisacárido,proteína,purina,triglicérido',
   nutrient:
     'ácido fólico,carbohidrato,fibra,grasa,proteína,sal mineral,vitamina,vitamina a,vitamina c,vitamina d',
   bodyFluid:
@@ -66,15 +66,15 @@ export const LIFE_SCIENCE_NOUNS: TermListsByCategory = {
   drug: 'alucinógeno,analgésico,anestésico,anfetamina,ansiolítico,antibiótico,anticoagulante,antidepresivo,antiinflamatorio,antipsicótico,aspirina,cafeína,cannabis,cocaína,diurético,estatina,estimulante,heroína,ibuprofeno,morfina,nicotina,opioide,paracetamol,penicilina,sedante,vacuna',
   food: 'aceite,carne,cerveza,chocolate,fruta,harina,huevo,leche,legumbre,mantequilla,manzana,miel,pan,pescado,queso,verdura,vino,yogur',
   cellularProcess:
-    'anabolismo,apoptosis,autofagia,bipartición,cadena respiratoria,catabolismo,ciclo de calvin,ciclo de krebs,conjugación,desnitrificación,despolarización,diferenciación,difusión,difusión facilitada,difusión simple,división celular,endocitosis,entrecruzamiento,espermatogénesis,esporulación,exocitosis,expresión génica,fagocitosis,fase luminosa,fase oscura,fermentación,fermentación alcohólica,fermentación láctica,fijación del nitrógeno,fisión binaria,fosforilación oxidativa,fotorrespiración,fotosíntesis,fototaxis,gemación,glicólisis,glucólisis,gluconeogénesis,lipólisis,meiosis,metabolismo,metilación,mitosis,necrosis,nitrificación,ósmosis,ovogénesis,pinocitosis,quimiosíntesis,quimiosmosis,quimiotaxis,replicación,respiración aerobia,respiración anaerobia,respiración celular,síntesis de proteínas,traducción,transcripción,transducción,transducción de señales,transferencia génica,transporte activo,transporte pasivo',
+    'apoptosis,autofagia,bipartición,ciclo celular,conjugación,despolarización,diferenciación,difusión,división celular,entrecruzamiento,espermatogénesis,esporulación,expresión génica,fermentación,fisión binaria,fotosíntesis,fototaxis,gametogénesis,gemación,meiosis,metabolismo,metilación,mitosis,necrosis,ósmosis,ovogénesis,quimiotaxis,reparación del adn,replicación,respiración celular,señalización celular,síntesis de proteínas,traducción,transcripción,transcripción inversa,transducción,transducción de señales,transferencia génica',
   cellCyclePhase:
     'anafase,citocinesis,interfase,metafase,profase,prometafase,telofase',
   physiologicalProcess:
-    'absorción,cicatrización,circulación,coagulación,contracción,deglución,diástole,digestión,eclosión,embarazo,espermatogénesis,espiración,excreción,fecundación,fototropismo,gastrulación,geotropismo,germinación,gestación,hematopoyesis,hemostasia,hibernación,homeostasis,implantación,incubación,ingestión,inspiración,intercambio gaseoso,lactancia,masticación,menstruación,metamorfosis,micción,muda,nutrición,osificación,osmorregulación,ovogénesis,ovulación,partenogénesis,parto,perfusión,peristaltismo,polinización,queratinización,reabsorción,regeneración,reproducción,reproducción asexual,reproducción sexual,respiración,respuesta inmunitaria,secreción,sístole,sudoración,termorregulación,transpiración,vasoconstricción,vasodilatación,ventilación',
+    'absorción,angiogénesis,cicatrización,circulación,coagulación,contracción,contracción muscular,defecación,deglución,diástole,digestión,diuresis,eclosión,embarazo,eritropoyesis,espermatogénesis,espiración,excreción,fecundación,fibrinólisis,filtración glomerular,fototropismo,gastrulación,geotropismo,germinación,gestación,hematopoyesis,hematosis,hemostasia,hibernación,homeostasis,implantación,incubación,ingestión,inspiración,intercambio gaseoso,lactancia,masticación,menstruación,metamorfosis,micción,mielinización,muda,neurulación,nutrición,organogénesis,osificación,osmorregulación,ovogénesis,ovulación,partenogénesis,parto,perfusión,peristaltismo,polinización,queratinización,reabsorción,reabsorción tubular,regeneración,remodelación ósea,reproducción,reproducción asexual,reproducción sexual,respiración,respuesta inmunitaria,secreción,secreción tubular,sístole,sudoración,termorregulación,transpiración,vasoconstricción,vasodilatación,ventilación',
   evolutionaryProcess:
-    'adaptación,coevolución,cuello de botella,deriva genética,domesticación,efecto fundador,endogamia,endosimbiosis,especiación,evolución convergente,extinción,filogenia,flujo génico,hibridación,hominización,mutación,ontogenia,radiación adaptativa,recombinación,selección artificial,selección natural,selección sexual',
+    'adaptación,aislamiento geográfico,coevolución,cuello de botella,deriva genética,domesticación,efecto fundador,endogamia,endosimbiosis,equilibrio puntuado,especiación,especiación alopátrica,especiación simpátrica,evolución convergente,evolución divergente,evolución paralela,extinción,filogenia,flujo génico,gradualismo,hibridación,hominización,macroevolución,microevolución,mutación,ontogenia,radiación adaptativa,recombinación,selección artificial,selección de parentesco,selección direccional,selección disruptiva,selección estabilizadora,selección natural,selección sexual,vicarianza',
   medicalProcedure:
-    'amputación,anestesia,angioplastia,auscultación,autopsia,biopsia,cateterismo,cirugía,cribado,cuarentena,desfibrilación,desinfección,diálisis,ecocardiografía,ecografía,electrocardiograma,endoscopia,esterilización,fisioterapia,hipnosis,inmunización,intubación,mamografía,palpación,profilaxis,psicoterapia,punción lumbar,quimioterapia,radiografía,radioterapia,rehabilitación,resonancia magnética,tomografía,transfusión,trasplante,vacunación',
+    'amputación,anestesia,angioplastia,cateterismo,cirugía,cribado,cuarentena,desfibrilación,desinfección,diálisis,esterilización,fisioterapia,inmunización,intubación,profilaxis,psicoterapia,quimioterapia,radioterapia,rehabilitación,transfusión,trasplante,vacunación',
   ecologicalInteraction:
     'camuflaje,comensalismo,competencia,depredación,inquilinismo,mimetismo,mutualismo,parasitismo,simbiosis',
   lifeStage:
@@ -87,4 +87,49 @@ export const LIFE_SCIENCE_NOUNS: TermListsByCategory = {
   immuneDefence:
     'aglutinación,autoinmunidad,inmunidad adaptativa,inmunidad celular,inmunidad de grupo,inmunidad humoral,inmunidad innata,inmunodeficiencia,inmunosupresión,opsonización',
   bodyMovement: 'abducción,aducción,circunducción,flexión,pronación,supinación',
+  chloroplastPart:
+    'centro de reacción,complejo antena,cresta mitocondrial,espacio intermembrana,estroma,fotosistema,fotosistema i,fotosistema ii,grana,granum,matriz mitocondrial,membrana externa,membrana interna,membrana tilacoidal,tilacoide',
+  cellJunction:
+    'desmosoma,disco intercalar,hemidesmosoma,plasmodesmo,unión adherente,unión comunicante,unión estrecha,unión gap',
+  gland:
+    'adenohipófisis,corteza suprarrenal,glándula endocrina,glándula exocrina,glándula lagrimal,glándula mamaria,glándula pineal,glándula salival,glándula sebácea,glándula sudorípara,glándula suprarrenal,glándula tiroides,hipófisis,neurohipófisis,páncreas,paratiroides,parótida,próstata,timo,tiroides',
+  heartPart:
+    'aurícula,aurícula derecha,aurícula izquierda,fibra de purkinje,haz de his,músculo papilar,nodo auriculoventricular,nodo sinoauricular,nodo sinusal,nódulo auriculoventricular,nódulo sinusal,seno coronario,tabique interventricular,válvula,válvula aórtica,válvula mitral,válvula pulmonar,válvula semilunar,válvula tricúspide,ventrículo,ventrículo derecho,ventrículo izquierdo',
+  kidneyPart:
+    'aparato yuxtaglomerular,asa de henle,cápsula de bowman,conducto colector,corpúsculo renal,corteza renal,glomérulo,mácula densa,médula renal,nefrona,pelvis renal,pirámide renal,túbulo colector,túbulo contorneado distal,túbulo contorneado proximal,túbulo distal,túbulo proximal,túbulo renal',
+  eyePart:
+    'conjuntiva,córnea,coroides,cristalino,cuerpo ciliar,esclerótica,fóvea,humor acuoso,humor vítreo,iris,mácula,nervio óptico,párpado,punto ciego,pupila,retina',
+  earPart:
+    'canal semicircular,cóclea,conducto auditivo,estribo,huesecillo,membrana basilar,nervio auditivo,oído externo,oído interno,oído medio,órgano de corti,pabellón auricular,tímpano,trompa de eustaquio,ventana oval,yunque',
+  neuronPart:
+    'axón,botón sináptico,cono axónico,cuerpo celular,dendrita,hendidura sináptica,nódulo de ranvier,placa motora,sinapsis,soma,terminal axónico,vaina de mielina,vesícula sináptica',
+  jointType:
+    'anfiartrosis,articulación cartilaginosa,articulación fibrosa,articulación sinovial,artrodia,diartrosis,enartrosis,gonfosis,sinartrosis,sincondrosis,sindesmosis,sínfisis,sutura,tróclea',
+  jointPart:
+    'bolsa sinovial,cápsula articular,cartílago,cartílago articular,cavidad medular,diáfisis,disco intervertebral,epífisis,hueso compacto,hueso esponjoso,ligamento cruzado,membrana sinovial,menisco,osteona,periostio,tendón',
+  tissueLayer:
+    'aracnoides,dermis,duramadre,endocardio,endometrio,endotelio,epicardio,epidermis,estrato basal,estrato córneo,estrato espinoso,estrato granuloso,hipodermis,meninge,miocardio,miometrio,mucosa,pericardio,peritoneo,piamadre,pleura,submucosa,túnica íntima,túnica media',
+  embryonicStructure:
+    'alantoides,amnios,blastoporo,cordón umbilical,corion,cresta neural,ectodermo,endodermo,mesodermo,notocorda,placenta,saco vitelino,somita,trofoblasto,tubo neural',
+  airway:
+    'alveolo,alvéolo,bronquio,bronquiolo,cavidad nasal,cuerda vocal,epiglotis,faringe,fosa nasal,glotis,laringe,nasofaringe,tráquea',
+  immuneCell:
+    'basófilo,célula de memoria,célula dendrítica,célula plasmática,eosinófilo,eritrocito,fagocito,glóbulo blanco,glóbulo rojo,granulocito,leucocito,linfocito,linfocito b,linfocito t,macrófago,mastocito,megacariocito,monocito,neutrófilo,plaqueta,trombocito',
+  carbohydrate:
+    'almidón,amilopectina,amilosa,celulosa,desoxirribosa,disacárido,fructosa,galactosa,glucógeno,glucosa,lactosa,maltosa,monosacárido,oligosacárido,pectina,polisacárido,quitina,ribosa,sacarosa',
+  aminoAcid:
+    'ácido glutámico,alanina,arginina,asparagina,aspartato,cisteína,fenilalanina,glicina,glutamina,histidina,isoleucina,leucina,lisina,metionina,prolina,serina,tirosina,treonina,triptófano,valina',
+  nucleobase: 'adenina,citosina,guanina,timina,uracilo',
+  pigment:
+    'antocianina,bilirrubina,caroteno,carotenoide,clorofila,ficobilina,fitocromo,hemoglobina,melanina,rodopsina,xantofila',
+  membraneTransport:
+    'antiporte,cotransporte,difusión,difusión facilitada,difusión simple,endocitosis,exocitosis,fagocitosis,ósmosis,pinocitosis,plasmólisis,simporte,transcitosis,transporte activo,transporte pasivo',
+  metabolicPathway:
+    'amonificación,anabolismo,cadena de transporte de electrones,cadena respiratoria,catabolismo,cetogénesis,ciclo de calvin,ciclo de krebs,ciclo de la urea,ciclo del ácido cítrico,desnitrificación,fase luminosa,fase oscura,fermentación,fermentación alcohólica,fermentación láctica,fijación del carbono,fijación del nitrógeno,fosforilación oxidativa,fotofosforilación,fotorrespiración,fotosíntesis,glicólisis,glucogenólisis,glucólisis,gluconeogénesis,lipogénesis,lipólisis,nitrificación,quimiosíntesis,quimiosmosis,respiración aerobia,respiración aeróbica,respiración anaerobia,respiración anaeróbica,respiración celular',
+  mutationType:
+    'aneuploidía,deleción,duplicación,monosomía,mutación cromosómica,mutación génica,mutación puntual,mutación silenciosa,poliploidía,translocación,trisomía',
+  psychotherapy:
+    'asociación libre,desensibilización sistemática,hipnosis,hipnoterapia,psicoanálisis,psicoterapia,terapia cognitiva,terapia cognitivo-conductual,terapia conductual,terapia de exposición,terapia de grupo,terapia familiar',
+  diagnosticTest:
+    'amniocentesis,análisis de sangre,angiografía,auscultación,autopsia,biopsia,broncoscopia,colonoscopia,ecocardiografía,ecografía,electrocardiograma,electroencefalograma,endoscopia,espirometría,gammagrafía,mamografía,palpación,punción lumbar,radiografía,resonancia magnética,tomografía,tomografía computarizada',
 };

@@ -53,7 +53,7 @@ export const NAMES: TermListsByCategory = {
   stateOrgan:
     'Asamblea General,Asamblea Nacional,Cámara de Diputados,Comisión Europea,Congreso,Congreso de los Diputados,Consejo de Indias,Consejo de Seguridad,Corte Suprema,Cortes,Cortes Generales,Defensor del Pueblo,Estados Generales,Parlamento,Parlamento Europeo,Senado,Tribunal Constitucional,Tribunal Supremo',
   internationalOrganisation:
-    'Banco Mundial,CEE,Cruz Roja,FAO,FMI,Fondo Monetario Internacional,Mercosur,Naciones Unidas,OCDE,OEA,OIT,OMC,OMS,ONU,OPEP,OTAN,Pacto de Varsovia,Sociedad de Naciones,UE,Unesco,UNESCO,UNICEF,Unión Europea',
+    'Banco Mundial,CEE,Cruz Roja,FAO,FMI,Fondo Monetario Internacional,Mercosur,Naciones Unidas,OCDE,OEA,OIT,OMC,OMS,ONU,OPEP,OTAN,Pacto de Varsovia,Sociedad de Naciones,UE,UNESCO,Unesco,UNICEF,Unión Europea',
   politicalParty: 'CEDA,Falange,Frente Popular,PCE,PP,PRI,PSOE,UCD',
   company:
     'Airbus,Apple,Boeing,Coca-Cola,Facebook,General Motors,Google,IBM,Intel,Microsoft,Nestlé,Netflix,Nike,Renault,Samsung,Siemens,Sony,Toyota,Volkswagen,Walmart',
@@ -64,13 +64,15 @@ export const NAMES: TermListsByCategory = {
     'Paz de Westfalia,Protocolo de Kioto,Tratado de Tordesillas,Tratado de Utrecht,Tratado de Versalles',
   religiousText:
     'Antiguo Testamento,Biblia,Corán,Génesis,Nuevo Testamento,Popol Vuh,Talmud,Torá,Vedas',
-  software:
-    'Android,Excel,Firefox,iOS,Linux,macOS,MySQL,PowerPoint,Unix,Windows',
+  software: 'Excel,Firefox,MySQL,PowerPoint',
   programmingLanguage:
     'C#,C++,COBOL,CSS,Fortran,Haskell,HTML,Java,JavaScript,JSON,Kotlin,Lisp,Perl,PHP,Python,Ruby,Rust,SQL,Swift,TypeScript,XML',
   networkConcept: 'LAN,URL,VPN,WAN,WLAN',
   protocol:
-    'ARP,Bluetooth,DHCP,DNS,Ethernet,FTP,HTTP,HTTPS,ICMP,IMAP,IP,IPv4,IPv6,POP3,SMTP,SSH,SSL,TCP,TCP/IP,TLS,UDP,Wi-Fi',
+    'ARP,BGP,Bluetooth,DHCP,DNS,Ethernet,FTP,HTTP,HTTPS,ICMP,IMAP,IP,IPsec,IPv4,IPv6,LDAP,NAT,NTP,OSPF,POP3,PPP,QUIC,SFTP,SMTP,SNMP,SSH,SSL,TCP,TCP/IP,Telnet,TLS,UDP,Wi-Fi',
+  operatingSystem:
+    'Android,CP/M,Debian,FreeBSD,iOS,Linux,macOS,Minix,MS-DOS,Multics,OS/2,Solaris,Ubuntu,Unix,Windows',
+  strait: 'Bósforo,Dardanelos',
 };
 
 export const NAME_HEADS: TermListsByCategory = {
@@ -81,7 +83,7 @@ export const NAME_HEADS: TermListsByCategory = {
   city: 'ciudad',
   region: 'condado,cuenca,llanura,meseta,península,provincia,valle',
   river: 'río',
-  sea: 'bahía,estrecho,golfo,mar,océano',
+  sea: 'bahía,golfo,mar,océano',
   lake: 'lago,laguna',
   mountain: 'cerro,cordillera,macizo,montañas,monte,montes,pico,sierra,volcán',
   island: 'archipiélago,isla,islas',
@@ -106,6 +108,7 @@ export const NAME_HEADS: TermListsByCategory = {
   treaty: 'acuerdo,acuerdos,concordato,convenio,pacto,pactos,protocolo,tratado',
   publication: 'diario,gaceta,revista',
   theory: 'doctrina,hipótesis,principio,teorema,teoría',
+  strait: 'estrecho',
 };
 
 export const PERSON_TITLES: TermList =

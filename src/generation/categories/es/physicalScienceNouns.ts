@@ -8,7 +8,7 @@ export const PHYSICAL_SCIENCE_NOUNS: TermListsByCategory = {
   compound:
     'acetileno,acetona,ácido acético,ácido carbónico,ácido cítrico,ácido clorhídrico,ácido fosfórico,ácido nítrico,ácido sulfhídrico,ácido sulfúrico,agua,amoniaco,amoníaco,amonio,benceno,bicarbonato,butano,carbonato,carbonato de calcio,cloruro,cloruro de sodio,dióxido de azufre,dióxido de carbono,dióxido de nitrógeno,etano,etanol,eteno,etileno,fenol,fosfato,hidróxido de sodio,metano,metanol,monóxido de carbono,nitrato,óxido de calcio,óxido nitroso,oxígeno,ozono,peróxido de hidrógeno,propano,sílice,sulfato,tolueno,urea,vapor de agua',
   compoundClass:
-    'ácido,ácido carboxílico,ácido débil,ácido fuerte,actínido,álcali,alcano,alcohol,aldehído,alqueno,alquino,amida,amina,anfolito,anhídrido,base débil,base fuerte,calcógeno,cetona,compuesto covalente,compuesto inorgánico,compuesto iónico,elastómero,éster,éter,fenol,gas noble,halógeno,hidrácido,hidrato,hidrocarburo,hidróxido,hidruro,lantánido,metal,metal alcalino,metal de transición,metaloide,monómero,nitrilo,no metal,oxiácido,óxido,oxoácido,polímero,sal,silicato,tensioactivo,termoestable,termoplástico',
+    'ácido,ácido débil,ácido fuerte,álcali,anfolito,anhídrido,base débil,base fuerte,compuesto covalente,compuesto inorgánico,compuesto iónico,elastómero,hidrácido,hidrato,hidrocarburo,hidróxido,hidruro,monómero,oxiácido,óxido,oxoácido,polímero,sal,silicato,tensioactivo,termoestable,termoplástico',
   mixture:
     'aerosol,aleación,coloide,compuesto,disolución,emulsión,espuma,gel,mezcla heterogénea,mezcla homogénea,precipitado,soluto,suspensión,sustancia pura',
   chemicalAgent:
@@ -31,7 +31,7 @@ export const PHYSICAL_SCIENCE_NOUNS: TermListsByCategory = {
   phaseChange:
     'condensación,congelación,cristalización,deposición,ebullición,escorrentía,evaporación,evapotranspiración,fusión,infiltración,licuefacción,precipitación,solidificación,sublimación,vaporización',
   physicalProcess:
-    'absorción,adsorción,advección,aniquilación,atenuación,caída libre,captura de electrones,colisión,compresión,conducción,convección,desintegración,desintegración alfa,desintegración beta,difracción,dilatación,dilatación térmica,dispersión,dopaje,efecto doppler,efecto fotoeléctrico,emisión,excitación,fisión,fisión nuclear,fluorescencia,fosforescencia,fusión nuclear,inducción,interferencia,magnetización,oscilación,polarización,radiación,radiactividad,reflexión,refracción,relajación,resonancia,rotación,superposición,transmutación,traslación,turbulencia,vibración',
+    'absorción,adsorción,advección,caída libre,colisión,compresión,conducción,convección,desintegración,dilatación,dilatación térmica,dopaje,emisión,excitación,inducción,magnetización,oscilación,radiación,relajación,resonancia,rotación,traslación,turbulencia,vibración',
   geologicalProcess:
     'abrasión,cementación,compactación,denudación,deriva continental,diagénesis,erosión,expansión oceánica,fosilización,glaciación,intrusión,isostasia,lixiviación,magmatismo,metamorfismo,meteorización,orogénesis,plegamiento,sedimentación,subducción,subsidencia,transgresión marina,vulcanismo',
   labTechnique:
@@ -48,18 +48,18 @@ export const PHYSICAL_SCIENCE_NOUNS: TermListsByCategory = {
   weatherPhenomenon:
     'alisio,anticiclón,borrasca,brisa,cirro,cúmulo,escarcha,frente cálido,frente frío,granizo,helada,llovizna,lluvia,masa de aire,monzón,nevada,niebla,nieve,nube,rayo,rocío,tormenta,viento',
   naturalHazard:
-    'alud,avalancha,ciclón,deslizamiento,epidemia,erupción,erupción volcánica,huracán,incendio,inundación,maremoto,ola de calor,pandemia,seísmo,sequía,sismo,terremoto,tifón,tornado,tsunami',
+    'alud,avalancha,ciclón,epidemia,huracán,incendio,inundación,ola de calor,pandemia,sequía,tifón,tornado,tsunami',
   climate:
     'clima árido,clima continental,clima de montaña,clima desértico,clima ecuatorial,clima mediterráneo,clima oceánico,clima polar,clima templado,clima tropical',
   physicalQuantity:
-    'aceleración,albedo,altitud,amplitud,amplitud térmica,calor específico,calor latente,campo eléctrico,campo magnético,cantidad de movimiento,capacidad vital,capacitancia,carga,carga eléctrica,caudal,concentración,constante de equilibrio,corriente,corriente eléctrica,densidad,desplazamiento,diferencia de potencial,distancia,distancia focal,energía,energía de enlace,entalpía,entropía,espín,flujo magnético,frecuencia,frecuencia cardíaca,fuerza,gasto cardíaco,hematocrito,humedad,impedancia,impulso,índice de refracción,inductancia,inercia,intensidad,longitud de onda,luminosidad,magnitud sísmica,masa,masa atómica,masa molar,molalidad,molaridad,momento angular,momento dipolar,momento lineal,número atómico,número cuántico,número de masa,número de oxidación,número másico,osmolaridad,peso,ph,potencia,potencial de acción,potencial eléctrico,presión,presión arterial,presión atmosférica,presión de vapor,presión osmótica,presión parcial,producto de solubilidad,radio atómico,rapidez,rendimiento,resistencia,resistividad,salinidad,temperatura,tonicidad,torque,trabajo,valencia,velocidad,velocidad angular,velocidad de reacción,voltaje,volumen,volumen corriente,volumen sistólico',
+    'albedo,altitud,amplitud térmica,caudal,concentración,constante de equilibrio,densidad,energía,fuerza,humedad,intensidad,luminosidad,magnitud sísmica,masa,masa molar,molalidad,molaridad,osmolaridad,ph,potencia,presión,presión atmosférica,presión de vapor,presión osmótica,presión parcial,producto de solubilidad,salinidad,temperatura,tonicidad,valencia,velocidad de reacción,volumen',
   materialProperty:
-    'acción capilar,acidez,adhesión,afinidad electrónica,alotropía,anisotropía,basicidad,brillo,capilaridad,cohesión,compresibilidad,conductividad,diamagnetismo,ductilidad,dureza,elasticidad,electronegatividad,energía de ionización,ferromagnetismo,fragilidad,isomería,maleabilidad,opacidad,paramagnetismo,permeabilidad,polaridad,polarizabilidad,porosidad,punto de ebullición,punto de fusión,quiralidad,reactividad,solubilidad,superconductividad,tenacidad,tensión superficial,toxicidad,viscosidad,volatilidad',
-  unit: 'amperio,año luz,bit,byte,caloría,centímetro,culombio,decibelio,galón,gigabyte,gramo,hectárea,hercio,julio,kelvin,kilogramo,kilómetro,kilovatio,litro,megabyte,metro,micrómetro,miligramo,mililitro,milímetro,milla,mol,nanómetro,newton,ohmio,onza,pascal,pulgada,tonelada,vatio,voltio',
+    'acción capilar,acidez,adhesión,alotropía,anisotropía,basicidad,brillo,capilaridad,cohesión,compresibilidad,conductividad,diamagnetismo,ductilidad,dureza,elasticidad,ferromagnetismo,fragilidad,isomería,maleabilidad,opacidad,paramagnetismo,permeabilidad,polaridad,polarizabilidad,porosidad,punto de ebullición,punto de fusión,quiralidad,reactividad,solubilidad,superconductividad,tenacidad,tensión superficial,toxicidad,viscosidad,volatilidad',
+  unit: 'amperio,caloría,culombio,decibelio,galón,gramo,hectárea,hercio,julio,kelvin,kilogramo,kilovatio,litro,miligramo,mililitro,mol,newton,ohmio,onza,pascal,tonelada,vatio,voltio',
   timeUnit:
     'año,década,día,hora,mes,milenio,minuto,segundo,semana,siglo,trimestre',
   instrument:
-    'acelerador de partículas,amperímetro,anemómetro,astrolabio,balanza,barómetro,brújula,bureta,calorímetro,ciclotrón,dinamómetro,espectrómetro,estetoscopio,higrómetro,interferómetro,manómetro,matraz,microscopio,microscopio electrónico,microscopio óptico,osciloscopio,pipeta,pluviómetro,probeta,radar,sextante,sismógrafo,sonar,sonda espacial,telescopio,teodolito,termómetro,tubo de ensayo,voltímetro',
+    'amperímetro,anemómetro,astrolabio,balanza,barómetro,brújula,calorímetro,dinamómetro,espectrómetro,estetoscopio,higrómetro,interferómetro,manómetro,microscopio,microscopio electrónico,microscopio óptico,osciloscopio,pluviómetro,radar,sextante,sismógrafo,sonar,sonda espacial,telescopio,teodolito,termómetro,voltímetro',
   machine:
     'aerogenerador,alternador,compresor,dinamo,engranaje,generador,horno,imprenta,máquina de vapor,molino,motor,motor de combustión,motor eléctrico,noria,palanca,panel solar,pistón,plano inclinado,polea,reactor,robot,telar,teléfono,telégrafo,turbina',
   electricalComponent:
@@ -68,9 +68,9 @@ export const PHYSICAL_SCIENCE_NOUNS: TermListsByCategory = {
     'espejo,fibra óptica,láser,lente,lupa,ocular,polarizador,prisma,reflector,rejilla de difracción',
   tool: 'aguja,arado,azada,bifaz,cincel,cuchillo,hacha,hoz,martillo,pala',
   vehicle:
-    'autobús,automóvil,avión,barco,bicicleta,buque,camión,canoa,carabela,carro,coche,cohete,galeón,helicóptero,locomotora,nave espacial,submarino,tanque,tranvía,tren',
+    'autobús,automóvil,avión,barco,bicicleta,buque,camión,canoa,carabela,carro,cohete,galeón,helicóptero,locomotora,nave espacial,submarino,tanque,tranvía,tren',
   landform:
-    'abanico aluvial,acantilado,albufera,altiplanicie,altiplano,anticlinal,archipiélago,atolón,barranco,cabo,caldera,cerro,colina,cordillera,costa,cráter,cuenca,cuenca hidrográfica,cueva,delta,desfiladero,dolina,dorsal,drumlin,duna,escarpe,estalactita,estalagmita,falla,fosa,fumarola,géiser,glaciar,isla,istmo,llanura,llanura abisal,llanura aluvial,macizo,meandro,meseta,montaña,monte submarino,morrena,oasis,penillanura,península,plataforma continental,playa,pliegue,sierra,sinclinal,talud,tómbolo,valle,vertiente,volcán',
+    'abanico aluvial,acantilado,albufera,altiplanicie,altiplano,anticlinal,archipiélago,atolón,barranco,cabo,cerro,colina,cordillera,costa,cuenca,cuenca hidrográfica,cueva,delta,desfiladero,dolina,dorsal,duna,escarpe,estalactita,estalagmita,falla,fosa,glaciar,isla,istmo,llanura,llanura abisal,llanura aluvial,macizo,meandro,meseta,montaña,monte submarino,oasis,penillanura,península,plataforma continental,playa,pliegue,sierra,sinclinal,talud,tómbolo,valle,vertiente,volcán',
   bodyOfWater:
     'acuífero,afluente,agua subterránea,arroyo,bahía,cascada,corriente marina,embalse,estanque,estrecho,estuario,fiordo,fuente termal,golfo,lago,laguna,manantial,mar,océano,ría,río',
   biome:
@@ -88,7 +88,7 @@ export const PHYSICAL_SCIENCE_NOUNS: TermListsByCategory = {
   chemicalNotation:
     'ecuación química,estructura de lewis,fórmula empírica,fórmula estructural,fórmula molecular,símbolo químico,tabla periódica',
   faultFeature:
-    'anticlinal,batolito,cabalgamiento,cámara magmática,cratón,dorsal oceánica,epicentro,falla normal,falla transformante,hipocentro,horst,límite de placas,placa tectónica,punto caliente,rift,sinclinal,zona de subducción',
+    'batolito,cámara magmática,cratón,dorsal oceánica,epicentro,hipocentro,límite de placas,placa tectónica,punto caliente,rift,zona de subducción',
   astronomicalEvent:
     'acreción,afelio,aurora boreal,corrimiento al rojo,eclipse,equinoccio,mancha solar,marea,paralaje,perihelio,precesión,solsticio,viento solar',
   spectrum:
@@ -97,4 +97,52 @@ export const PHYSICAL_SCIENCE_NOUNS: TermListsByCategory = {
     'cero absoluto,punto crítico,punto de congelación,punto de ebullición,punto de equivalencia,punto de fusión,punto de rocío,punto isoeléctrico,punto triple',
   mapProperty:
     'acimut,altitud,azimut,declinación,escala cartográfica,latitud,longitud geográfica',
+  lengthUnit:
+    'angstrom,año luz,centímetro,decímetro,kilómetro,metro,micrómetro,milímetro,milla,nanómetro,pársec,picómetro,pulgada,unidad astronómica',
+  dataUnit:
+    'bit,byte,gigabyte,kilobyte,megabit,megabyte,octeto,petabyte,terabyte',
+  mechanicalQuantity:
+    'aceleración,aceleración angular,aceleración centrípeta,cantidad de movimiento,coeficiente de rozamiento,desplazamiento,energía,fuerza,impulso,inercia,masa,momento angular,momento de inercia,momento lineal,peso,potencia,rapidez,torque,trabajo,velocidad,velocidad angular,velocidad de escape,velocidad instantánea,velocidad media',
+  electricalQuantity:
+    'campo eléctrico,campo magnético,capacitancia,carga,carga eléctrica,conductancia,corriente,corriente eléctrica,densidad de corriente,diferencia de potencial,flujo eléctrico,flujo magnético,fuerza electromotriz,impedancia,inductancia,intensidad de corriente,permitividad,potencia eléctrica,potencial eléctrico,reactancia,resistencia,resistividad,tensión eléctrica,voltaje',
+  waveQuantity:
+    'amplitud,desfase,distancia focal,frecuencia,frecuencia angular,frecuencia de resonancia,índice de refracción,intensidad,longitud de onda,número de onda,velocidad de la luz,velocidad de propagación,velocidad del sonido',
+  atomicQuantity:
+    'afinidad electrónica,carga formal,carga nuclear efectiva,defecto de masa,electronegatividad,energía de enlace,energía de ionización,espín,estado de oxidación,longitud de enlace,masa atómica,masa molar,masa molecular,momento dipolar,número atómico,número cuántico,número cuántico magnético,número cuántico principal,número de masa,número de oxidación,número másico,periodo de semidesintegración,radio atómico,radio iónico,vida media',
+  physiologicalQuantity:
+    'capacidad vital,contractilidad,fracción de eyección,frecuencia cardíaca,frecuencia respiratoria,gasto cardíaco,glucemia,hematocrito,índice de masa corporal,metabolismo basal,poscarga,potencial de acción,potencial de membrana,potencial de reposo,precarga,presión arterial,presión diastólica,presión sanguínea,presión sistólica,resistencia periférica,saturación de oxígeno,tasa de filtración glomerular,temperatura corporal,volemia,volumen corriente,volumen residual,volumen sistólico',
+  opticalPhenomenon:
+    'aberración cromática,atenuación,birrefringencia,difracción,dispersión,efecto compton,efecto doppler,efecto fotoeléctrico,emisión,fluorescencia,fosforescencia,interferencia,interferencia constructiva,interferencia destructiva,luminiscencia,polarización,reflexión,reflexión difusa,reflexión interna total,reflexión total,refracción,resonancia,superposición',
+  nuclearProcess:
+    'aniquilación,captura de electrones,captura electrónica,captura neutrónica,decaimiento alfa,decaimiento beta,desintegración alfa,desintegración beta,desintegración radiactiva,emisión de positrones,emisión gamma,fisión,fisión nuclear,fusión nuclear,nucleosíntesis,radiactividad,reacción en cadena,transmutación',
+  deformation:
+    'alargamiento,cizalladura,compresión,deformación elástica,deformación plástica,pandeo,torsión,tracción',
+  organicClass:
+    'ácido carboxílico,alcano,alcohol,aldehído,alqueno,alquino,amida,amina,cetona,cicloalcano,compuesto aromático,éster,éter,fenol,haloalcano,hidrocarburo,nitrilo,tiol',
+  elementGroup:
+    'actínido,calcógeno,gas noble,halógeno,lantánido,metal,metal alcalino,metal alcalinotérreo,metal de transición,metaloide,no metal,semimetal,tierra rara',
+  volcanicLandform:
+    'caldera,colada de lava,cono volcánico,cráter,domo de lava,estratovolcán,fuente termal,fumarola,géiser,solfatara,volcán,volcán en escudo',
+  glacialLandform:
+    'banquisa,casquete glaciar,circo glaciar,drumlin,esker,fiordo,glaciar,iceberg,morrena,morrena lateral,morrena terminal,valle colgado,valle glaciar',
+  faultType:
+    'anticlinal,cabalgamiento,falla de desgarre,falla inversa,falla normal,falla transformante,fosa tectónica,graben,horst,límite convergente,límite divergente,rift,sinclinal,zona de subducción',
+  geologicalHazard:
+    'avalancha,deslizamiento,erupción,erupción volcánica,flujo piroclástico,lahar,maremoto,seísmo,sismo,terremoto,tsunami',
+  acceleratorOrDetector:
+    'acelerador de partículas,acelerador lineal,betatrón,cámara de burbujas,cámara de niebla,ciclotrón,colisionador,contador geiger,sincrotrón',
+  labware:
+    'bureta,crisol,embudo,matraz,matraz aforado,mechero bunsen,pipeta,placa de petri,probeta,tubo de ensayo,vaso de precipitados',
+  thermalQuantity:
+    'calor de fusión,calor de vaporización,calor específico,calor latente,capacidad calorífica,conductividad térmica,energía de activación,energía interna,energía libre de gibbs,energía reticular,entalpía,entalpía de formación,entalpía de fusión,entalpía de vaporización,entropía,temperatura',
+  mechanicalStress:
+    'esfuerzo cortante,esfuerzo de compresión,esfuerzo de tracción,límite elástico,módulo de compresibilidad,módulo de corte,módulo de elasticidad,módulo de young,resistencia a la tracción',
+  thermodynamicProcess:
+    'ciclo de carnot,ciclo de otto,proceso adiabático,proceso irreversible,proceso isobárico,proceso isocórico,proceso isotérmico,proceso reversible',
+  solidType:
+    'sólido amorfo,sólido covalente,sólido cristalino,sólido iónico,sólido metálico,sólido molecular',
+  naturalCycle:
+    'ciclo de las rocas,ciclo del agua,ciclo del azufre,ciclo del carbono,ciclo del fósforo,ciclo del nitrógeno,ciclo del oxígeno,ciclo hidrológico',
+  mapProjection:
+    'proyección acimutal,proyección cilíndrica,proyección conforme,proyección cónica,proyección equidistante,proyección equivalente',
 };

@@ -10,9 +10,8 @@ export const SUFFIXES: TermListsByCategory = {
   mentalDisorder: 'fobia,manía',
   enzyme: 'erasa,genasa,idasa,ilasa,inasa,olasa',
   protein: 'globina,globulina,proteína',
-  biomolecule: 'lípido,sacárido',
+  biomolecule: 'lípido',
   drug: 'azepam,cilina,micina,olol',
-  cellularProcess: 'citosis',
   medicalProcedure: 'ectomía,ostomía,otomía,plastia,terapia',
   labTechnique: 'metría,scopia',
   instrument: 'ímetro,ómetro,scopio',
@@ -21,4 +20,6 @@ export const SUFFIXES: TermListsByCategory = {
   governmentForm: 'arquía,cracia',
   discipline: 'logía,onomía',
   geometricShape: 'ágono,edro',
+  carbohydrate: 'sacárido',
+  membraneTransport: 'citosis',
 };

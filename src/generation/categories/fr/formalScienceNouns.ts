@@ -12,19 +12,19 @@ export const FORMAL_SCIENCE_NOUNS: TermListsByCategory = {
   statistic:
     "centile,corrélation,covariance,décile,écart type,écart-type,effectif,étendue,intervalle de confiance,marge d'erreur,médiane,moyenne,probabilité,quartile,variance",
   geometricMeasure:
-    'aire,angle,circonférence,diamètre,hauteur,largeur,longueur,pente,périmètre,profondeur,rayon,superficie,volume',
+    'aire,angle,circonférence,diamètre,largeur,longueur,pente,périmètre,profondeur,rayon,superficie,volume',
   hardware:
-    'bande magnétique,boulier,calculatrice,carte graphique,carte mère,carte perforée,circuit intégré,clavier,commutateur,disque dur,disquette,écran,imprimante,mémoire cache,mémoire morte,mémoire vive,micro-ordinateur,microcontrôleur,microprocesseur,modem,ordinateur,ordinateur central,processeur,registre,routeur,scanner,serveur,smartphone,superordinateur,tablette,tube à vide',
+    'carte graphique,carte mère,circuit intégré,commutateur,mémoire cache,mémoire morte,mémoire vive,microcontrôleur,microprocesseur,modem,processeur,registre,routeur,tube à vide',
   geometricShape:
     'carré,cercle,cône,cube,cylindre,disque,ellipse,hexagone,hyperbole,losange,parabole,parallélogramme,pentagone,polyèdre,polygone,prisme,pyramide,quadrilatère,rectangle,sphère,tétraèdre,trapèze,triangle',
   geometricElement:
     'abscisse,arc,arête,asymptote,axe,bissectrice,corde,diagonale,droite,hypoténuse,médiatrice,ordonnée,sécante,segment,sommet,tangente',
   mathematicalObject:
-    'antécédent,coefficient,constante,cosinus,dénominateur,dérivée,déterminant,discriminant,diviseur,équation,équation différentielle,exponentielle,exposant,factorielle,fonction affine,fonction linéaire,inconnue,inéquation,intégrale,intervalle,logarithme,loi binomiale,loi normale,matrice,numérateur,polynôme,primitive,produit scalaire,quotient,racine carrée,scalaire,sinus,somme,sous-ensemble,suite arithmétique,suite géométrique,variable,variable aléatoire,vecteur',
+    'antécédent,coefficient,constante,cosinus,dénominateur,dérivée,déterminant,discriminant,diviseur,équation,équation différentielle,exponentielle,exposant,factorielle,inconnue,inéquation,intégrale,intervalle,logarithme,matrice,numérateur,polynôme,primitive,produit scalaire,quotient,racine carrée,scalaire,sinus,somme,sous-ensemble,suite arithmétique,suite géométrique,variable,variable aléatoire,vecteur',
   numberType:
     'entier naturel,entier relatif,fraction,nombre complexe,nombre décimal,nombre entier,nombre irrationnel,nombre premier,nombre rationnel,nombre réel',
   logicalConcept:
-    'analogie,axiome,causalité,conjecture,contradiction,contre-exemple,corollaire,déduction,démonstration,dilemme,expérience de pensée,induction,inférence,lemme,paradoxe,postulat,prémisse,raisonnement abductif,réfutation,sophisme,syllogisme,tautologie,théorème,vérification',
+    'analogie,axiome,causalité,conjecture,contradiction,contre-exemple,corollaire,démonstration,dilemme,inférence,lemme,paradoxe,postulat,prémisse,raisonnement abductif,réfutation,sophisme,syllogisme,tautologie,théorème,vérification',
   researchConcept:
     'biais,échantillon,exactitude,fiabilité,groupe expérimental,groupe témoin,hypothèse,hypothèse nulle,incertitude,placebo,précision,théorie,validité,variable dépendante,variable indépendante',
   chart:
@@ -38,11 +38,31 @@ export const FORMAL_SCIENCE_NOUNS: TermListsByCategory = {
   databaseConcept:
     'attribut,clé étrangère,clé primaire,enregistrement,entité,index,jointure,requête,transaction',
   networkConcept:
-    'adresse ip,adresse mac,bande passante,couche application,couche physique,couche réseau,couche transport,latence,nœud,nom de domaine,paquet,passerelle,protocole,réseau local,sous-réseau,topologie,trame',
+    'adresse ip,adresse mac,bande passante,latence,nœud,nom de domaine,paquet,passerelle,protocole,réseau local,sous-réseau,topologie,trame',
   securityConcept:
     "antivirus,authentification,biométrie,certificat,chiffrement,clé privée,clé publique,contrôle d'accès,mot de passe,pare-feu,signature numérique",
   securityThreat:
     "botnet,cheval de troie,déni de service,hameçonnage,ingénierie sociale,logiciel espion,phishing,rançongiciel,spam,usurpation d'identité",
   systemQuality:
     'confidentialité,disponibilité,ergonomie,évolutivité,fiabilité,intégrité,interopérabilité,maintenabilité,portabilité,traçabilité',
+  computerType:
+    'boulier,calculateur,calculatrice,mainframe,micro-ordinateur,mini-ordinateur,ordinateur,ordinateur central,ordinateur personnel,ordinateur portable,serveur,smartphone,station de travail,supercalculateur,superordinateur,système embarqué,tablette',
+  storageMedium:
+    'bande magnétique,carte mémoire,carte perforée,clé usb,disque dur,disque optique,disquette,mémoire cache,mémoire flash,mémoire vive,ruban perforé,tambour magnétique',
+  peripheral:
+    'clavier,écran,écran tactile,haut-parleur,imprimante,joystick,microphone,moniteur,scanner,téléscripteur,webcam',
+  logicalFallacy:
+    "ad hominem,argument d'autorité,faux dilemme,généralisation hâtive,homme de paille,pente glissante,pétition de principe,raisonnement circulaire",
+  inferenceMethod:
+    "analogie,déduction,expérience de pensée,induction,modus ponens,modus tollens,raisonnement déductif,raisonnement inductif,raisonnement par l'absurde,raisonnement par récurrence,syllogisme",
+  samplingMethod:
+    'échantillonnage aléatoire,échantillonnage par grappes,échantillonnage stratifié,échantillonnage systématique,méthode des quotas',
+  probabilityDistribution:
+    'loi binomiale,loi de bernoulli,loi de poisson,loi exponentielle,loi géométrique,loi hypergéométrique,loi normale,loi uniforme',
+  functionType:
+    'fonction affine,fonction carré,fonction constante,fonction exponentielle,fonction impaire,fonction inverse,fonction linéaire,fonction logarithme,fonction paire,fonction polynôme,fonction rationnelle,fonction réciproque,fonction trigonométrique',
+  networkLayer:
+    'couche application,couche liaison,couche physique,couche présentation,couche réseau,couche session,couche transport',
+  programmingParadigm:
+    'programmation déclarative,programmation fonctionnelle,programmation impérative,programmation logique,programmation orientée objet,programmation procédurale,programmation structurée',
 };

@@ -12,9 +12,9 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   politicalProcess:
     'abdication,abolition,abstention,adhésion,alternance,annexion,apaisement,capitulation,censure,centralisation,coexistence pacifique,cohabitation,collaboration,colonisation,conscription,course aux armements,décentralisation,décolonisation,déconcentration,démocratisation,désarmement,destitution,détente,diplomatie,dissuasion,élargissement,élection,émancipation,endiguement,épuration,indépendance,lobbying,mobilisation,motion de censure,naturalisation,obstruction parlementaire,plébiscite,promulgation,propagande,ratification,réarmement,référendum,réunification,sécession,unification,veto',
   cognitiveProcess:
-    'apprentissage,attention,catégorisation,conditionnement,conditionnement classique,conditionnement opérant,consolidation,encodage,habituation,imagination,imitation,introspection,intuition,mémoire,mémoire à court terme,mémoire à long terme,mémoire de travail,mémoire épisodique,mémoire procédurale,mémoire sémantique,mémoire sensorielle,oubli,pensée,perception,raisonnement,réapprentissage,renforcement,sensation,sensibilisation',
+    'apprentissage,attention,catégorisation,consolidation,encodage,imagination,introspection,intuition,mémoire,oubli,pensée,perception,raisonnement,réapprentissage,sensation',
   legalProcedure:
-    'accusation,acquittement,amnistie,appel,arbitrage,arrestation,cassation,conciliation,condamnation,extradition,garde à vue,jugement,litige,médiation,perquisition,plainte,pourvoi,procès,témoignage,verdict',
+    'accusation,acquittement,amnistie,arbitrage,arrestation,cassation,conciliation,condamnation,extradition,garde à vue,jugement,litige,médiation,perquisition,plainte,pourvoi,procès,témoignage,verdict',
   economicPolicy:
     'austérité,autarcie,collectivisation,déréglementation,dévaluation,embargo,expropriation,libéralisation,libre-échange,nationalisation,politique budgétaire,politique monétaire,privatisation,protectionnisme,quota,rationnement,redistribution,relance,subvention',
   businessFunction:
@@ -24,11 +24,11 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   sport:
     'athlétisme,basket-ball,boxe,cyclisme,escrime,football,golf,gymnastique,handball,natation,rugby,ski,tennis',
   economicIndicator:
-    "balance commerciale,balance des paiements,base monétaire,capitalisation boursière,coefficient de gini,compétitivité,consommation,déficit public,déflateur,demande,demande globale,dépense publique,dette publique,épargne,exportation,importation,indice des prix,investissement,masse monétaire,multiplicateur,niveau de vie,offre,offre globale,part de marché,pouvoir d'achat,prix,prix d'équilibre,productivité,produit intérieur brut,rendement,revenu disponible,revenu national,salaire réel,solvabilité,taux d'activité,taux d'inflation,taux d'intérêt,taux de change,taux de chômage,taux de concentration,taux de croissance,taux directeur,vitesse de circulation",
+    "balance commerciale,balance courante,balance des paiements,base monétaire,capitalisation boursière,coefficient de gini,compétitivité,consommation,déficit public,déflateur,demande,demande globale,dépense publique,dette publique,épargne,exportation,importation,indice de développement humain,indice des prix,investissement,masse monétaire,multiplicateur,niveau de vie,offre,offre globale,part de marché,pouvoir d'achat,prix,prix d'équilibre,productivité,produit intérieur brut,rendement,revenu disponible,revenu national,salaire réel,solvabilité,taux d'activité,taux d'emploi,taux d'épargne,taux d'inflation,taux d'intérêt,taux de change,taux de chômage,taux de concentration,taux de croissance,taux de marge,taux de pauvreté,taux directeur,termes de l'échange,vitesse de circulation",
   demographicIndicator:
     'accroissement naturel,densité de population,espérance de vie,fécondité,incidence,morbidité,mortalité,mortalité infantile,natalité,prévalence,solde migratoire,solde naturel,taux de mortalité,taux de natalité',
   accountingItem:
-    "actif,amortissement,bénéfice,capitaux propres,chiffre d'affaires,consommation intermédiaire,coût,coût d'opportunité,coût fixe,coût marginal,coût moyen,coût total,coût variable,créance,dépense,dette,excédent brut d'exploitation,fonds de roulement,immobilisation,liquidité,passif,patrimoine,perte,profit,recette,rentabilité,résultat net,revenu,solvabilité,stock,trésorerie,valeur ajoutée",
+    "actif,amortissement,bénéfice,capitaux propres,chiffre d'affaires,consommation intermédiaire,coût,créance,dépense,dette,excédent brut d'exploitation,fonds de roulement,immobilisation,liquidité,passif,patrimoine,perte,profit,recette,rentabilité,résultat net,revenu,solvabilité,stock,trésorerie,valeur ajoutée",
   tax: 'cens,corvée,cotisation sociale,dîme,droit de douane,gabelle,impôt direct,impôt indirect,impôt sur le revenu,impôt sur les sociétés,péage,taxe foncière,tribut',
   payment:
     'allocation,dividende,honoraires,indemnité,intérêt,loyer,pension,prime,redevance,rente,salaire,salaire minimum',
@@ -37,15 +37,14 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
     'arbalète,arquebuse,artillerie,baïonnette,bombe,bombe atomique,canon,catapulte,épée,flèche,fusil,grenade,lance,missile,mitrailleuse,mousquet,obus,pistolet,torpille',
   musicalInstrument:
     'alto,clarinette,clavecin,flûte,guitare,harpe,hautbois,luth,orgue,piano,saxophone,tambour,trombone,trompette,violon,violoncelle',
-  clothing: 'botte,casque,chapeau,chaussure,chemise,gant,robe,toge,tunique',
-  householdItem:
-    'amphore,bougie,bouteille,chaise,cuillère,horloge,lampe,lit,panier,tapis,tasse',
+  clothing: 'botte,casque,chapeau,gant,robe,toge,tunique',
+  householdItem: 'amphore,bougie,horloge,lampe,panier,tapis',
   artwork:
     'autoportrait,bas-relief,dessin,mosaïque,nature morte,peinture,portrait,retable,sculpture,statue,tapisserie,vitrail',
   building:
-    'abbaye,amphithéâtre,basilique,cathédrale,chapelle,château,couvent,donjon,église,entrepôt,forteresse,gratte-ciel,immeuble,maison,manufacture,monastère,mosquée,palais,pyramide,synagogue,temple,tombeau,usine,ziggourat',
+    'abbaye,amphithéâtre,basilique,cathédrale,chapelle,château,couvent,donjon,église,entrepôt,forteresse,gratte-ciel,immeuble,manufacture,monastère,mosquée,palais,pyramide,synagogue,temple,tombeau,usine,ziggourat',
   buildingPart:
-    'abside,arc-boutant,chapiteau,chœur,clocher,cloître,colonne,contrefort,coupole,dôme,façade,fenêtre,frise,fronton,mur,nef,pilier,rempart,toit,transept,voûte',
+    'abside,arc-boutant,chapiteau,chœur,clocher,cloître,colonne,contrefort,coupole,dôme,façade,frise,fronton,mur,nef,pilier,rempart,toit,transept,voûte',
   infrastructure:
     'aéroport,aqueduc,autoroute,barrage,canal,centrale nucléaire,chemin de fer,digue,égout,gare,oléoduc,pont,port,route,tunnel,voie ferrée',
   settlement:
@@ -76,9 +75,9 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   legalRole:
     'accusé,avocat,défendeur,délinquant,demandeur,greffier,héritier,huissier,juge,juré,jury,magistrat,notaire,prévenu,procureur,témoin,victime',
   economicRole:
-    'acheteur,actionnaire,associé,client,concurrent,consommateur,contribuable,créancier,débiteur,détaillant,employé,employeur,emprunteur,entrepreneur,épargnant,fournisseur,grossiste,investisseur,locataire,ménage,prêteur,producteur,propriétaire,salarié,travailleur,vendeur',
+    'acheteur,actionnaire,associé,assureur,bailleur,concurrent,consommateur,contribuable,courtier,créancier,débiteur,déposant,détaillant,employé,employeur,emprunteur,entrepreneur,épargnant,exportateur,fournisseur,franchisé,franchiseur,grossiste,importateur,investisseur,locataire,mandataire,ménage,prêteur,producteur,propriétaire,salarié,sous-traitant,souscripteur,travailleur,vendeur',
   relative:
-    'conjoint,cousin,épouse,époux,fille,fils,frère,grand-mère,grand-père,mari,mère,neveu,oncle,père,petit-fils,sœur,tante',
+    'conjoint,cousin,époux,grand-mère,grand-père,neveu,oncle,petit-fils,tante',
   people:
     'amérindien,athénien,aztèque,celte,gaulois,germain,inca,maya,romain,spartiate,viking',
   socialClass:
@@ -92,7 +91,7 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   militaryUnit:
     'armée,aviation,bataillon,brigade,cavalerie,flotte,garnison,infanterie,légion,marine,milice,régiment',
   stateOrgan:
-    "assemblée,comité,congrès,conseil,conseil des ministres,conseil municipal,cour d'appel,cour d'assises,cour suprême,gouvernement,ministère,parlement,pouvoir exécutif,pouvoir judiciaire,pouvoir législatif,préfecture,sénat,tribunal",
+    'assemblée,comité,congrès,conseil,conseil des ministres,conseil municipal,gouvernement,ministère,parlement,pouvoir exécutif,pouvoir judiciaire,pouvoir législatif,préfecture,sénat',
   institution:
     'association,banque,banque centrale,bibliothèque,bourse,corporation,école,hôpital,lycée,musée,parti politique,patronat,police,prison,syndicat,université',
   businessForm:
@@ -102,29 +101,29 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   businessDocument:
     'bilan,bon de commande,budget,bulletin de paie,compte de résultat,devis,facture,grand livre',
   publication:
-    'dictionnaire,encyclopédie,journal,livre,manifeste,manuscrit,pamphlet,revue',
+    'dictionnaire,encyclopédie,journal,manifeste,manuscrit,pamphlet,revue',
   ideology:
     'abolitionnisme,anarchisme,bonapartisme,colonialisme,communisme,conservatisme,écologisme,fascisme,féminisme,gaullisme,impérialisme,isolationnisme,libéralisme,marxisme,militarisme,nationalisme,nazisme,néolibéralisme,pacifisme,populisme,républicanisme,sionisme,social-démocratie,socialisme,stalinisme,syndicalisme',
   religion:
     'agnosticisme,anglicanisme,animisme,athéisme,bouddhisme,calvinisme,catholicisme,christianisme,confucianisme,déisme,hindouisme,islam,jansénisme,judaïsme,luthéranisme,monothéisme,paganisme,polythéisme,protestantisme,shintoïsme,sikhisme,taoïsme,zoroastrisme',
   philosophy:
-    'compatibilisme,conséquentialisme,contractualisme,déontologie,déterminisme,dialectique,dualisme,empirisme,épicurisme,éthique de la vertu,existentialisme,hédonisme,herméneutique,humanisme,idéalisme,matérialisme,monisme,nihilisme,nominalisme,panthéisme,phénoménologie,platonisme,positivisme,pragmatisme,rationalisme,réductionnisme,relativisme,scepticisme,scolastique,solipsisme,stoïcisme,utilitarisme',
+    'atomisme,cartésianisme,cohérentisme,compatibilisme,conséquentialisme,contractualisme,criticisme,cynisme,déontologie,déterminisme,dialectique,dogmatisme,dualisme,émotivisme,empirisme,épicurisme,éthique de la vertu,eudémonisme,existentialisme,faillibilisme,fatalisme,finalisme,fondationnalisme,hédonisme,herméneutique,humanisme,idéalisme,innéisme,kantisme,matérialisme,monisme,néoplatonisme,nihilisme,nominalisme,objectivisme,panthéisme,phénoménologie,physicalisme,platonisme,positivisme,positivisme logique,pragmatisme,rationalisme,réductionnisme,relativisme,scepticisme,scolastique,solipsisme,stoïcisme,subjectivisme,thomisme,utilitarisme,vitalisme',
   theory:
     "béhaviorisme,catastrophisme,cognitivisme,constructivisme,créationnisme,darwinisme,fixisme,fonctionnalisme,génération spontanée,géocentrisme,héliocentrisme,holisme,individualisme méthodologique,interactionnisme,keynésianisme,lamarckisme,monétarisme,psychanalyse,relativité,relativité générale,relativité restreinte,structuralisme,tectonique des plaques,théorie cellulaire,théorie de l'évolution,théorie des jeux",
   governmentForm:
-    'absolutisme,anarchie,aristocratie,autocratie,autoritarisme,confédération,démocratie,démocratie directe,démocratie représentative,despotisme,dictature,fédération,monarchie,monarchie absolue,monarchie constitutionnelle,monarchie parlementaire,oligarchie,régime parlementaire,régime présidentiel,république,théocratie,totalitarisme,tyrannie',
+    'absolutisme,anarchie,aristocratie,autocratie,autoritarisme,confédération,démocratie,démocratie délibérative,démocratie directe,démocratie libérale,démocratie parlementaire,démocratie participative,démocratie représentative,despotisme,despotisme éclairé,dictature,dictature militaire,état fédéral,fédération,monarchie,monarchie absolue,monarchie constitutionnelle,monarchie parlementaire,oligarchie,ploutocratie,régime parlementaire,régime présidentiel,régime semi-présidentiel,république,technocratie,théocratie,totalitarisme,tyrannie',
   economicSystem:
     'capitalisme,économie de marché,économie mixte,économie planifiée,féodalité,fordisme,mercantilisme,physiocratie,socialisme,taylorisme,toyotisme,troc',
   artMovement:
     'art gothique,art nouveau,art roman,baroque,classicisme,cubisme,dadaïsme,expressionnisme,fauvisme,futurisme,gothique,impressionnisme,maniérisme,minimalisme,modernisme,naturalisme,néoclassicisme,nouveau roman,pointillisme,préciosité,réalisme,rococo,romantisme,surréalisme,symbolisme',
   discipline:
-    'algèbre,anatomie,anthropologie,archéologie,architecture,arithmétique,astronomie,astrophysique,biochimie,bioéthique,biologie,biophysique,biotechnologie,botanique,cardiologie,cartographie,chimie,chimie organique,cinématique,cinétique,climatologie,cosmologie,criminologie,cryptographie,cybernétique,cytologie,démographie,écologie,économétrie,économie,électrochimie,embryologie,épidémiologie,épistémologie,esthétique,éthique,ethnologie,éthologie,génétique,géodésie,géographie,géologie,géométrie,géomorphologie,géophysique,géopolitique,grammaire,histoire,histologie,hydrologie,immunologie,informatique,ingénierie,intelligence artificielle,linguistique,littérature,logique,macroéconomie,mathématiques,mécanique,mécanique quantique,médecine,méta-éthique,métaphysique,météorologie,microbiologie,microéconomie,minéralogie,morphologie,musique,neurologie,neurosciences,océanographie,ontologie,optique,paléontologie,pathologie,pédagogie,pétrologie,pharmacologie,philologie,philosophie,phonétique,physiologie,physique,psychiatrie,psychologie,rhétorique,robotique,science politique,sémantique,sémiotique,sismologie,sociologie,statistique,stœchiométrie,stratigraphie,syntaxe,taxonomie,théologie,thermodynamique,topographie,trigonométrie,virologie,zoologie',
+    'anthropologie,archéologie,architecture,astronomie,biologie,chimie,criminologie,cryptographie,cybernétique,démographie,économétrie,économie,ethnologie,géographie,géologie,géopolitique,histoire,informatique,ingénierie,intelligence artificielle,linguistique,littérature,macroéconomie,mathématiques,médecine,microéconomie,musique,paléontologie,pédagogie,philologie,philosophie,physique,psychologie,rhétorique,robotique,science politique,sociologie,statistique,théologie',
   legalField:
-    'droit administratif,droit canon,droit civil,droit commercial,droit constitutionnel,droit du travail,droit international,droit naturel,droit pénal,droit positif,droit privé,droit public,droit romain',
+    "droit administratif,droit canon,droit civil,droit commercial,droit constitutionnel,droit coutumier,droit de l'environnement,droit de la concurrence,droit de la famille,droit des affaires,droit des obligations,droit du travail,droit fiscal,droit international,droit maritime,droit naturel,droit pénal,droit positif,droit privé,droit public,droit romain",
   economicSector:
     'aéronautique,agriculture,agroalimentaire,artisanat,commerce,éducation,élevage,finance,industrie,métallurgie,pêche,secteur primaire,secteur privé,secteur public,secteur secondaire,secteur tertiaire,sidérurgie,sylviculture,tourisme,transport',
   right:
-    "asile,citoyenneté,droit de grève,droit de propriété,droit de vote,habeas corpus,liberté d'association,liberté d'expression,liberté de conscience,liberté de culte,liberté de la presse,liberté de réunion,nationalité,suffrage,suffrage censitaire,suffrage universel,sûreté,vie privée",
+    "asile,citoyenneté,droit à l'éducation,droit à la vie,droit d'asile,droit de grève,droit de pétition,droit de propriété,droit de vote,habeas corpus,liberté d'association,liberté d'expression,liberté de circulation,liberté de conscience,liberté de culte,liberté de la presse,liberté de réunion,liberté syndicale,nationalité,suffrage,suffrage censitaire,suffrage universel,sûreté,vie privée",
   crime:
     "abus de confiance,assassinat,calomnie,contrebande,contrefaçon,crime contre l'humanité,diffamation,enlèvement,escroquerie,extorsion,fraude,génocide,harcèlement,hérésie,homicide,injure,meurtre,piraterie,recel,trahison,viol,vol",
   punishment:
@@ -132,9 +131,9 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   legalConcept:
     "autorité parentale,bonne foi,capacité juridique,chose jugée,complicité,consentement,contrainte,dol,dommage,dommages-intérêts,faute,force majeure,immunité,juridiction,jurisprudence,légitime défense,mise en demeure,nationalité,négligence,nue-propriété,nullité,personne morale,personne physique,possession,précédent judiciaire,préjudice,prescription,présomption d'innocence,procès équitable,proportionnalité,résiliation,responsabilité civile,responsabilité pénale,rétroactivité,sécurité juridique,servitude,tutelle,usufruit",
   politicalPrinciple:
-    'autodétermination,autonomie,autorité,contrat social,égalité,état de droit,fédéralisme,fraternité,hégémonie,justice,laïcité,légalité,légitimité,liberté,neutralité,pluralisme,séparation des pouvoirs,solidarité,souveraineté,souveraineté nationale,souveraineté populaire,subsidiarité,volonté générale',
+    'autodétermination,autonomie,autorité,bicamérisme,constitutionnalisme,contrat social,égalité,état de droit,état-providence,fédéralisme,fraternité,hégémonie,indépendance de la justice,indivisibilité,justice,laïcité,légalité,légitimité,liberté,neutralité,pluralisme,principe de légalité,séparation des pouvoirs,solidarité,souveraineté,souveraineté nationale,souveraineté populaire,subsidiarité,volonté générale',
   socialConcept:
-    'aliénation,anomie,bureaucratie,capital culturel,capital économique,capital social,cohésion sociale,contre-culture,contrôle social,coutume,culture,déviance,ethnocentrisme,exogamie,fait social,habitus,hiérarchie,homogamie,identité,lien social,mariage,méritocratie,monogamie,norme,opinion publique,parenté,patriarcat,polygamie,prestige,race,relativisme culturel,rôle social,sanction,société civile,solidarité mécanique,solidarité organique,statut,stéréotype,stigmatisation,stratification sociale,structure sociale,tabou,tradition',
+    'aliénation,anomie,bureaucratie,capital culturel,capital économique,capital social,cohésion sociale,contre-culture,contrôle social,coutume,culture,déviance,ethnocentrisme,exogamie,fait social,habitus,hiérarchie,homogamie,identité,lien social,mariage,méritocratie,monogamie,norme,opinion publique,parenté,patriarcat,polygamie,prestige,race,relativisme culturel,rôle social,sanction,société civile,solidarité mécanique,solidarité organique,statut,stéréotype,stigmatisation,stratification sociale,structure sociale,tabou',
   religiousConcept:
     'âme,dharma,enfer,foi,grâce,indulgence,karma,nirvana,paradis,péché,prédestination,purgatoire,rédemption,réincarnation,résurrection,révélation,salut',
   financialInstrument:
@@ -142,20 +141,20 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   marketForm:
     'cartel,concurrence imparfaite,concurrence monopolistique,concurrence parfaite,concurrence pure et parfaite,duopole,monopole,monopole naturel,monopsone,oligopole',
   economicConcept:
-    "aléa moral,antisélection,arbitrage financier,asymétrie d'information,avantage absolu,avantage comparatif,avantage concurrentiel,barrière à l'entrée,bien collectif,bien commun,bien public,capital,capital humain,collusion,concurrence,coût de transaction,coût irrécupérable,destruction créatrice,discrimination par les prix,diversification,division du travail,dumping,économie d'échelle,effet de levier,élasticité,équilibre,externalité,fusion-acquisition,incitation,innovation,intermédiation,main-d'œuvre,passager clandestin,plus-value,préférence temporelle,progrès technique,rendements décroissants,sélection adverse,spéculation,surplus du consommateur,surplus du producteur,titrisation,travail,utilité,utilité marginale",
+    "aléa moral,antisélection,arbitrage financier,asymétrie d'information,avantage absolu,avantage comparatif,avantage concurrentiel,barrière à l'entrée,bien commun,capital,capital humain,concurrence,coût de transaction,coût irrécupérable,destruction créatrice,diversification,division du travail,économie d'échelle,effet de levier,élasticité,équilibre,externalité,incitation,innovation,intermédiation,main-d'œuvre,passager clandestin,plus-value,préférence temporelle,progrès technique,rendements décroissants,sélection adverse,spéculation,surplus du consommateur,surplus du producteur,titrisation,travail,utilité,utilité marginale",
   emotion:
     'amour,angoisse,anxiété,bonheur,colère,culpabilité,dégoût,désespoir,désir,envie,espoir,fierté,frustration,haine,honte,jalousie,joie,mélancolie,peur,stress,surprise,tristesse',
   trait:
     'altruisme,compassion,courage,créativité,empathie,extraversion,générosité,honnêteté,humilité,intelligence,introversion,loyauté,névrosisme,prudence,résilience,sagesse,tempérance,tolérance',
   sense: 'audition,goût,odorat,ouïe,proprioception,toucher,vision,vue',
   psychologicalConcept:
-    "agressivité,archétype,attachement,attitude,attribution,autodétermination,autorégulation,biais cognitif,biais de confirmation,complexe d'infériorité,conformisme,conscience,coping,déni,dissonance cognitive,effet de halo,égocentrisme,estime de soi,heuristique,impuissance apprise,inconscient,instinct,libido,mécanisme de défense,métacognition,motivation,motivation extrinsèque,motivation intrinsèque,narcissisme,obéissance,pensée de groupe,permanence de l'objet,personnalité,projection,pulsion,réflexe,refoulement,rythme circadien,stimulus,stimulus conditionnel,surmoi,tempérament",
+    "agressivité,archétype,attachement,attitude,attribution,autodétermination,autorégulation,biais cognitif,complexe d'infériorité,conformisme,conscience,coping,déni,dissonance cognitive,égocentrisme,estime de soi,heuristique,impuissance apprise,inconscient,instinct,libido,mécanisme de défense,métacognition,motivation,motivation extrinsèque,motivation intrinsèque,narcissisme,obéissance,permanence de l'objet,personnalité,projection,pulsion,réflexe,refoulement,rythme circadien,stimulus,stimulus conditionnel,surmoi,tempérament",
   language:
     'allemand,anglais,arabe,basque,breton,catalan,chinois,créole,espagnol,français,grec,hébreu,hindi,italien,japonais,latin,mandarin,néerlandais,occitan,portugais,russe,sanskrit',
   literaryGenre:
     'apologue,autobiographie,ballade,biographie,chanson de geste,chronique,comédie,conte,drame,élégie,épître,épopée,essai,fable,fabliau,farce,lai,légende,maxime,mémoires,mythe,nouvelle,ode,parodie,poème,poésie,prose,roman,roman épistolaire,rondeau,satire,science-fiction,sonnet,théâtre,tragédie,tragi-comédie,vaudeville',
   rhetoricalDevice:
-    'allégorie,allitération,anaphore,antiphrase,antithèse,assonance,chiasme,ellipse,euphémisme,gradation,hyperbole,ironie,litote,métaphore,métonymie,onomatopée,oxymore,parallélisme,périphrase,personnification,pléonasme,synecdoque',
+    'allégorie,allitération,anadiplose,anaphore,antiphrase,antithèse,assonance,asyndète,chiasme,ellipse,enjambement,épiphore,euphémisme,gradation,hypallage,hyperbole,ironie,litote,métaphore,métonymie,onomatopée,oxymore,parallélisme,paronomase,périphrase,personnification,pléonasme,prétérition,prosopopée,question rhétorique,synecdoque,zeugma',
   narrativeElement:
     'alexandrin,aparté,dénouement,dialogue,didascalie,héros,incipit,intrigue,monologue,narrateur,péripétie,personnage,protagoniste,quatrain,rime,strophe,tercet,tirade',
   partOfSpeech:
@@ -178,4 +177,48 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
     "domaine public,droit d'auteur,droit moral,marque déposée,propriété intellectuelle,secret des affaires",
   votingSystem:
     'consensus,majorité absolue,majorité qualifiée,majorité simple,plébiscite,scrutin majoritaire,scrutin proportionnel,suffrage censitaire,suffrage universel,unanimité',
+  philosophyBranch:
+    "axiologie,bioéthique,épistémologie,esthétique,éthique,éthique appliquée,éthique normative,logique,méta-éthique,métaphysique,ontologie,philosophie de l'esprit,philosophie des sciences,philosophie du langage,philosophie morale,philosophie politique,rhétorique,théologie,théorie de la connaissance",
+  lifeScience:
+    'anatomie,anatomie comparée,bactériologie,biochimie,biogéographie,biologie,biologie cellulaire,biologie moléculaire,biophysique,biotechnologie,botanique,cardiologie,cytologie,dermatologie,écologie,embryologie,endocrinologie,entomologie,épidémiologie,éthologie,génétique,génomique,hématologie,histologie,immunologie,médecine,microbiologie,mycologie,neurologie,neurosciences,oncologie,ornithologie,paléontologie,pathologie,pédiatrie,pharmacologie,physiologie,psychiatrie,radiologie,taxonomie,toxicologie,virologie,zoologie',
+  physicalScience:
+    'acoustique,astronomie,astrophysique,chimie,chimie analytique,chimie minérale,chimie organique,chimie physique,cinématique,cinétique,cosmologie,électrochimie,électrodynamique,électrostatique,mécanique,mécanique classique,mécanique des fluides,mécanique quantique,optique,physique,physique des particules,physique nucléaire,physique statistique,stœchiométrie,thermochimie,thermodynamique',
+  earthScience:
+    'cartographie,climatologie,géochimie,géodésie,géographie,géologie,géomorphologie,géophysique,glaciologie,hydrologie,météorologie,minéralogie,océanographie,pédologie,pétrologie,sédimentologie,sismologie,stratigraphie,topographie,volcanologie',
+  mathematicsBranch:
+    'algèbre,algèbre linéaire,arithmétique,calcul différentiel,calcul intégral,combinatoire,géométrie,géométrie analytique,mathématiques,statistique,théorie des ensembles,théorie des graphes,théorie des nombres,topologie,trigonométrie',
+  linguisticsBranch:
+    'dialectologie,étymologie,grammaire,lexicologie,linguistique,morphologie,orthographe,phonétique,phonologie,prosodie,psycholinguistique,sémantique,sémiotique,sociolinguistique,stylistique,syntaxe',
+  memoryType:
+    'mémoire à court terme,mémoire à long terme,mémoire autobiographique,mémoire de travail,mémoire déclarative,mémoire épisodique,mémoire explicite,mémoire iconique,mémoire implicite,mémoire procédurale,mémoire sémantique,mémoire sensorielle',
+  learningProcess:
+    'apprentissage associatif,apprentissage latent,apprentissage par observation,apprentissage vicariant,conditionnement,conditionnement classique,conditionnement opérant,extinction,généralisation,habituation,imitation,punition négative,punition positive,récupération spontanée,renforcement,renforcement négatif,renforcement positif,sensibilisation',
+  cognitiveBias:
+    "aversion à la perte,biais d'ancrage,biais de confirmation,biais rétrospectif,dissonance cognitive,effet de cadrage,effet de halo,effet de primauté,effet de récence,effet du témoin,effet placebo,erreur fondamentale d'attribution,heuristique de disponibilité,paresse sociale,pensée de groupe,prophétie autoréalisatrice",
+  court:
+    "conseil constitutionnel,conseil d'état,conseil de prud'hommes,cour constitutionnelle,cour d'appel,cour d'assises,cour de cassation,cour des comptes,cour suprême,tribunal,tribunal administratif,tribunal correctionnel,tribunal de commerce,tribunal judiciaire",
+  productionCost:
+    "coût d'opportunité,coût de revient,coût fixe,coût irrécupérable,coût marginal,coût moyen,coût total,coût variable,productivité marginale,recette marginale,recette moyenne,recette totale,seuil de rentabilité",
+  unemploymentType:
+    'chômage conjoncturel,chômage de longue durée,chômage frictionnel,chômage saisonnier,chômage structurel,chômage technique,plein emploi,sous-emploi',
+  goodType:
+    "bien collectif,bien complémentaire,bien d'équipement,bien de club,bien de consommation,bien de giffen,bien de luxe,bien durable,bien inférieur,bien intermédiaire,bien normal,bien privé,bien public,bien substituable",
+  knowledgeType:
+    'connaissance déclarative,connaissance empirique,connaissance procédurale,connaissance propositionnelle,connaissance sensible,connaissance tacite',
+  philosophicalConcept:
+    "ataraxie,chose en soi,cogito,conatus,contingence,doute méthodique,état de nature,éternel retour,idée innée,immanence,impératif catégorique,impératif hypothétique,intentionnalité,libre arbitre,maïeutique,monade,noumène,surhomme,téléologie,transcendance,voile d'ignorance,volonté de puissance,volonté générale",
+  humanNeed:
+    "besoin d'accomplissement,besoin d'affiliation,besoin d'appartenance,besoin d'estime,besoin de pouvoir,besoin de sécurité,besoin physiologique",
+  developmentStage:
+    'période de latence,stade anal,stade des opérations concrètes,stade des opérations formelles,stade génital,stade oral,stade phallique,stade préopératoire,stade sensori-moteur',
+  businessCombination:
+    "concentration horizontale,concentration verticale,fusion-acquisition,intégration horizontale,intégration verticale,offre publique d'achat",
+  marketPractice:
+    "abus de position dominante,arbitrage,collusion,concurrence déloyale,délit d'initié,différenciation des produits,discrimination par les prix,dumping,spéculation,vente à découvert,vente liée",
+  marketType:
+    'marché boursier,marché des capitaux,marché des changes,marché du travail,marché financier,marché immobilier,marché monétaire,marché noir,marché obligataire,marché primaire,marché secondaire',
+  legalCapacity:
+    "autorité parentale,capacité d'exercice,capacité de jouissance,capacité juridique,curatelle,personnalité juridique,tutelle",
+  meterOrRhyme:
+    'alexandrin,césure,décasyllabe,distique,hémistiche,octosyllabe,quatrain,rime croisée,rime embrassée,rime plate,tercet,vers libre',
 };

@@ -56,24 +56,26 @@ export const NAMES: TermListsByCategory = {
   stateOrgan:
     "Assemblée générale,Assemblée nationale,Chambre des députés,Comité de salut public,Commission européenne,Congrès,Conseil constitutionnel,Conseil d'État,Conseil de sécurité,Conseil européen,Convention,Cour de cassation,Cour des comptes,Cour suprême,États généraux,Parlement,Parlement européen,Sénat",
   internationalOrganisation:
-    'Banque mondiale,CECA,CEE,Croix-Rouge,FAO,FMI,Fonds monétaire international,Mercosur,Nations unies,OCDE,OIT,OMC,OMS,ONU,OPEP,OTAN,SDN,Société des Nations,UE,Unesco,UNESCO,UNICEF,Union européenne',
+    'Banque mondiale,CECA,CEE,Croix-Rouge,FAO,FMI,Fonds monétaire international,Mercosur,Nations unies,OCDE,OIT,OMC,OMS,ONU,OPEP,OTAN,SDN,Société des Nations,UE,UNESCO,Unesco,UNICEF,Union européenne',
   politicalParty: 'FLN,Front populaire,NSDAP,PCF,RPR,SFIO',
   company:
     'Airbus,Apple,Boeing,Coca-Cola,Facebook,General Motors,Google,IBM,Intel,Microsoft,Nestlé,Netflix,Nike,Renault,Samsung,Siemens,Sony,Toyota,Volkswagen,Walmart',
   institution:
-    'Académie française,Banque de France,BCE,CIA,CNRS,Inquisition,Insee,INSEE,NASA,Sécurité sociale,Sorbonne',
+    'Académie française,Banque de France,BCE,CIA,CNRS,Inquisition,INSEE,Insee,NASA,Sécurité sociale,Sorbonne',
   law: 'Code civil,Code du travail,Code noir,Code pénal,Constitution,Grande Charte',
   treaty:
     "Accords d'Évian,Accords de Munich,Pacte germano-soviétique,Protocole de Kyoto,Traité de Maastricht,Traité de Rome,Traité de Verdun,Traité de Versailles",
   religiousText:
     'Ancien Testament,Bible,Coran,Genèse,Nouveau Testament,Talmud,Torah',
-  software:
-    'Android,Excel,Firefox,iOS,Linux,macOS,MySQL,PowerPoint,Unix,Windows',
+  software: 'Excel,Firefox,MySQL,PowerPoint',
   programmingLanguage:
     'C#,C++,COBOL,CSS,Fortran,Haskell,HTML,Java,JavaScript,JSON,Kotlin,Lisp,Perl,PHP,Python,Ruby,Rust,SQL,Swift,TypeScript,XML',
   networkConcept: 'LAN,URL,VPN,WAN,WLAN',
   protocol:
-    'ARP,Bluetooth,DHCP,DNS,Ethernet,FTP,HTTP,HTTPS,ICMP,IMAP,IP,IPv4,IPv6,POP3,SMTP,SSH,SSL,TCP,TCP/IP,TLS,UDP,Wi-Fi',
+    'ARP,BGP,Bluetooth,DHCP,DNS,Ethernet,FTP,HTTP,HTTPS,ICMP,IMAP,IP,IPsec,IPv4,IPv6,LDAP,NAT,NTP,OSPF,POP3,PPP,QUIC,SFTP,SMTP,SNMP,SSH,SSL,TCP,TCP/IP,Telnet,TLS,UDP,Wi-Fi',
+  operatingSystem:
+    'Android,CP/M,Debian,FreeBSD,iOS,Linux,macOS,Minix,MS-DOS,Multics,OS/2,Solaris,Ubuntu,Unix,Windows',
+  strait: 'Bosphore,Dardanelles',
 };
 
 export const NAME_HEADS: TermListsByCategory = {
@@ -84,7 +86,7 @@ export const NAME_HEADS: TermListsByCategory = {
   city: 'ville',
   region: 'bassin,comté,péninsule,plaine,plateau,province,vallée',
   river: 'fleuve,rivière',
-  sea: 'baie,détroit,golfe,mer,océan',
+  sea: 'baie,golfe,mer,océan',
   lake: 'lac',
   mountain: 'cordillère,massif,mont,montagne,montagnes,monts,pic,puy',
   island: 'archipel,île,îles',
@@ -108,6 +110,7 @@ export const NAME_HEADS: TermListsByCategory = {
   treaty: 'accord,accords,concordat,pacte,paix,protocole,traité',
   publication: 'gazette,journal,revue',
   theory: 'doctrine,hypothèse,principe,théorème,théorie',
+  strait: 'détroit',
 };
 
 export const PERSON_TITLES: TermList =

@@ -8,7 +8,7 @@ export const PHYSICAL_SCIENCE_NOUNS: TermListsByCategory = {
   compound:
     "acétone,acétylène,acide acétique,acide chlorhydrique,acide citrique,acide éthanoïque,acide nitrique,acide phosphorique,acide sulfurique,ammoniac,ammonium,benzène,bicarbonate,butane,carbonate,carbonate de calcium,chaux,chlorure,chlorure de sodium,diazote,dichlore,dihydrogène,dioxyde d'azote,dioxyde de carbone,dioxyde de soufre,dioxygène,eau,éthane,éthanol,éthylène,gaz carbonique,hydroxyde de sodium,méthane,méthanol,monoxyde de carbone,nitrate,oxygène,ozone,peroxyde d'hydrogène,phénol,phosphate,propane,protoxyde d'azote,silice,soude,sulfate,sulfate de cuivre,sulfure d'hydrogène,toluène,urée,vapeur d'eau",
   compoundClass:
-    'acide,acide carboxylique,acide faible,acide fort,actinide,alcane,alcène,alcool,alcyne,aldéhyde,amide,amine,ampholyte,anhydride,base faible,base forte,cétone,chalcogène,composé covalent,composé ionique,composé organique,élastomère,ester,éther,gaz noble,halogène,hydrate,hydrocarbure,hydroxyde,hydrure,lanthanide,métal,métal alcalin,métal de transition,métalloïde,monomère,nitrile,non-métal,oxoacide,oxyde,phénol,polymère,sel,silicate,tensioactif,terre rare,thermodurcissable,thermoplastique',
+    'acide,acide faible,acide fort,ampholyte,anhydride,base faible,base forte,composé covalent,composé ionique,composé organique,élastomère,hydrate,hydrocarbure,hydroxyde,hydrure,monomère,oxoacide,oxyde,polymère,sel,silicate,tensioactif,thermodurcissable,thermoplastique',
   mixture:
     'aérosol,alliage,colloïde,corps pur,émulsion,gel,mélange hétérogène,mélange homogène,précipité,soluté,solution aqueuse,suspension',
   chemicalAgent:
@@ -31,7 +31,7 @@ export const PHYSICAL_SCIENCE_NOUNS: TermListsByCategory = {
   phaseChange:
     'condensation,congélation,cristallisation,ébullition,évaporation,évapotranspiration,fusion,infiltration,liquéfaction,précipitation,ruissellement,solidification,sublimation,vaporisation',
   physicalProcess:
-    'absorption,adsorption,advection,aimantation,annihilation,atténuation,capture électronique,chute libre,collision,compression,conduction,convection,désintégration,désintégration alpha,désintégration bêta,diffraction,dilatation,dilatation thermique,dispersion,dopage,effet doppler,effet photoélectrique,émission,excitation,fission,fission nucléaire,fluorescence,fusion nucléaire,induction,interférence,oscillation,phosphorescence,polarisation,radioactivité,rayonnement,réflexion,réfraction,relaxation,résonance,rotation,superposition,translation,transmutation,turbulence,vibration',
+    'absorption,adsorption,advection,aimantation,chute libre,collision,compression,conduction,convection,désintégration,dilatation,dilatation thermique,dopage,émission,excitation,induction,oscillation,rayonnement,relaxation,résonance,rotation,translation,turbulence,vibration',
   geologicalProcess:
     'abrasion,accrétion,altération,cimentation,compaction,dénudation,dérive des continents,diagenèse,érosion,expansion océanique,fossilisation,glaciation,intrusion,isostasie,lessivage,magmatisme,métamorphisme,orogenèse,plissement,sédimentation,subduction,subsidence,transgression marine,volcanisme',
   labTechnique:
@@ -48,18 +48,18 @@ export const PHYSICAL_SCIENCE_NOUNS: TermListsByCategory = {
   weatherPhenomenon:
     "alizé,anticyclone,brise,brouillard,bruine,brume,cirrus,cumulonimbus,cumulus,foudre,front chaud,front froid,givre,grêle,masse d'air,mistral,mousson,neige,nuage,orage,pluie,rosée,stratus,tempête,vent,verglas",
   naturalHazard:
-    'avalanche,canicule,crue,cyclone,épidémie,éruption,éruption volcanique,glissement de terrain,incendie,inondation,ouragan,pandémie,raz-de-marée,sécheresse,séisme,tornade,tremblement de terre,tsunami,typhon',
+    'avalanche,canicule,crue,cyclone,épidémie,incendie,inondation,ouragan,pandémie,raz-de-marée,sécheresse,tornade,tsunami,typhon',
   climate:
     'climat aride,climat continental,climat désertique,climat équatorial,climat méditerranéen,climat montagnard,climat océanique,climat polaire,climat tempéré,climat tropical',
   physicalQuantity:
-    "absorbance,accélération,albédo,altitude,amplitude,amplitude thermique,capacité thermique,capacité vitale,célérité,chaleur latente,chaleur massique,champ électrique,champ magnétique,charge,charge électrique,concentration,constante d'équilibre,courant,courant électrique,débit,débit cardiaque,demi-vie,densité,distance,distance focale,énergie,énergie de liaison,enthalpie,entropie,flux magnétique,force,fréquence,fréquence cardiaque,glycémie,hématocrite,humidité,impédance,indice de réfraction,inductance,inertie,intensité,longueur d'onde,luminosité,magnitude,masse,masse atomique,masse molaire,masse volumique,molalité,molarité,moment cinétique,moment dipolaire,nombre d'oxydation,nombre de masse,nombre quantique,numéro atomique,osmolarité,ph,poids,potentiel d'action,potentiel de repos,potentiel électrique,pression,pression artérielle,pression atmosphérique,pression de vapeur,pression osmotique,pression partielle,produit de solubilité,puissance,quantité de matière,quantité de mouvement,rayon atomique,rendement,résistance,résistivité,salinité,spin,température,tension,tonicité,travail,vitesse,vitesse angulaire,vitesse de réaction,volume,volume courant,volume d'éjection,volume molaire",
+    "absorbance,albédo,altitude,amplitude thermique,concentration,constante d'équilibre,débit,densité,énergie,force,humidité,intensité,luminosité,magnitude,masse,masse molaire,masse volumique,molalité,molarité,osmolarité,ph,pression,pression atmosphérique,pression de vapeur,pression osmotique,pression partielle,produit de solubilité,puissance,quantité de matière,rendement,salinité,température,tonicité,vitesse de réaction,volume,volume molaire",
   materialProperty:
-    "acidité,adhérence,affinité électronique,allotropie,anisotropie,basicité,capillarité,chiralité,cohésion,compressibilité,conductivité,diamagnétisme,ductilité,dureté,élasticité,électronégativité,ferromagnétisme,fragilité,isomérie,malléabilité,miscibilité,opacité,paramagnétisme,perméabilité,point d'ébullition,point de fusion,polarisabilité,polarité,porosité,réactivité,rigidité,solubilité,supraconductivité,tension superficielle,toxicité,viscosité,volatilité",
-  unit: 'ampère,année-lumière,becquerel,bit,calorie,centimètre,coulomb,décibel,gigaoctet,gramme,hectare,hertz,joule,kelvin,kilogramme,kilomètre,kilowatt,litre,mégaoctet,mètre,micromètre,milligramme,millilitre,millimètre,mole,nanomètre,newton,octet,ohm,pascal,tonne,volt,watt',
+    "acidité,adhérence,allotropie,anisotropie,basicité,capillarité,chiralité,cohésion,compressibilité,conductivité,diamagnétisme,ductilité,dureté,élasticité,ferromagnétisme,fragilité,isomérie,malléabilité,miscibilité,opacité,paramagnétisme,perméabilité,point d'ébullition,point de fusion,polarisabilité,polarité,porosité,réactivité,rigidité,solubilité,supraconductivité,tension superficielle,toxicité,viscosité,volatilité",
+  unit: 'ampère,becquerel,calorie,coulomb,décibel,gramme,hectare,hertz,joule,kelvin,kilogramme,kilowatt,litre,milligramme,millilitre,mole,newton,ohm,pascal,tonne,volt,watt',
   timeUnit:
     'an,année,décennie,heure,jour,millénaire,minute,mois,seconde,semaine,siècle,trimestre',
   instrument:
-    'accélérateur de particules,ampèremètre,anémomètre,astrolabe,balance,baromètre,bécher,boussole,burette,calorimètre,cyclotron,dynamomètre,éprouvette,fiole,hygromètre,interféromètre,manomètre,microscope,microscope électronique,microscope optique,oscilloscope,pipette,pluviomètre,radar,sextant,sismographe,sonar,sonde spatiale,spectromètre,stéthoscope,télescope,théodolite,thermomètre,tube à essai,voltmètre',
+    'ampèremètre,anémomètre,astrolabe,balance,baromètre,boussole,calorimètre,dynamomètre,hygromètre,interféromètre,manomètre,microscope,microscope électronique,microscope optique,oscilloscope,pluviomètre,radar,sextant,sismographe,sonar,sonde spatiale,spectromètre,stéthoscope,télescope,théodolite,thermomètre,voltmètre',
   machine:
     'alternateur,chaudière,compresseur,dynamo,engrenage,éolienne,générateur,haut fourneau,imprimerie,levier,machine à vapeur,métier à tisser,moteur,moteur à explosion,moteur électrique,moulin,panneau solaire,piston,plan incliné,pompe,pompe à chaleur,poulie,réacteur,robot,télégraphe,téléphone,turbine',
   electricalComponent:
@@ -68,9 +68,9 @@ export const PHYSICAL_SCIENCE_NOUNS: TermListsByCategory = {
     'fibre optique,laser,lentille,lentille convergente,lentille divergente,loupe,miroir,oculaire,polariseur,prisme,réflecteur,réseau de diffraction',
   tool: 'aiguille,araire,biface,burin,charrue,couteau,faucille,hache,houe,marteau,pelle',
   vehicle:
-    'autobus,automobile,avion,bateau,camion,caravelle,char,charrette,fusée,hélicoptère,locomotive,navire,pirogue,porte-conteneurs,sous-marin,train,tramway,vélo,voiture',
+    'autobus,automobile,avion,bateau,camion,caravelle,char,charrette,fusée,hélicoptère,locomotive,navire,pirogue,porte-conteneurs,sous-marin,train,tramway,vélo',
   landform:
-    "anticlinal,archipel,atoll,bassin,bassin sédimentaire,bassin versant,butte,caldeira,canyon,cap,chaîne de montagnes,col,colline,cône de déjection,côte,cratère,crête,delta,doline,dorsale,drumlin,dune,escarpement,faille,falaise,fosse,fumerolle,geyser,glacier,grotte,île,isthme,littoral,massif,méandre,mont sous-marin,montagne,moraine,oasis,péninsule,plage,plaine,plaine abyssale,plaine alluviale,plateau,plateau continental,pli,presqu'île,ravin,rift,stalactite,stalagmite,synclinal,talus,vallée,versant,volcan",
+    "anticlinal,archipel,atoll,bassin,bassin sédimentaire,bassin versant,butte,canyon,cap,chaîne de montagnes,col,colline,cône de déjection,côte,crête,delta,doline,dorsale,dune,escarpement,faille,falaise,fosse,glacier,grotte,île,isthme,littoral,massif,méandre,mont sous-marin,montagne,oasis,péninsule,plage,plaine,plaine abyssale,plaine alluviale,plateau,plateau continental,pli,presqu'île,ravin,rift,stalactite,stalagmite,synclinal,talus,vallée,versant,volcan",
   bodyOfWater:
     'affluent,aquifère,baie,cascade,courant marin,détroit,estuaire,étang,fjord,fleuve,golfe,lac,lagune,mer,nappe phréatique,océan,rivière,ruisseau,source chaude,torrent',
   biome:
@@ -88,7 +88,7 @@ export const PHYSICAL_SCIENCE_NOUNS: TermListsByCategory = {
   chemicalNotation:
     'équation chimique,formule brute,formule développée,formule empirique,schéma de lewis,symbole chimique,tableau périodique',
   faultFeature:
-    'anticlinal,batholite,chambre magmatique,chevauchement,craton,dorsale,épicentre,faille normale,faille transformante,frontière de plaques,horst,hypocentre,plaque tectonique,point chaud,rift,synclinal,zone de subduction',
+    'batholite,chambre magmatique,craton,dorsale,épicentre,frontière de plaques,hypocentre,plaque tectonique,point chaud,rift,zone de subduction',
   astronomicalEvent:
     'accrétion,aphélie,aurore boréale,décalage vers le rouge,éclipse,équinoxe,marée,parallaxe,périhélie,précession,solstice,tache solaire,vent solaire',
   spectrum:
@@ -97,4 +97,51 @@ export const PHYSICAL_SCIENCE_NOUNS: TermListsByCategory = {
     "point critique,point d'ébullition,point d'équivalence,point de congélation,point de fusion,point de rosée,point isoélectrique,point triple,zéro absolu",
   mapProperty:
     'altitude,azimut,déclinaison,échelle cartographique,latitude,longitude',
+  lengthUnit:
+    'ångström,année-lumière,centimètre,décimètre,kilomètre,mètre,micromètre,mille marin,millimètre,nanomètre,parsec,picomètre,unité astronomique',
+  dataUnit: 'bit,gigaoctet,kilooctet,mégabit,mégaoctet,octet,téraoctet',
+  mechanicalQuantity:
+    "accélération,accélération angulaire,coefficient de frottement,constante de raideur,déplacement,énergie,force,impulsion,inertie,masse,moment cinétique,moment d'inertie,poids,puissance,quantité de mouvement,travail,vitesse,vitesse angulaire,vitesse de libération,vitesse instantanée,vitesse moyenne",
+  electricalQuantity:
+    'capacité électrique,champ électrique,champ magnétique,charge,charge électrique,conductance,courant,courant électrique,densité de courant,différence de potentiel,flux magnétique,force électromotrice,impédance,inductance,intensité du courant,permittivité,potentiel électrique,puissance électrique,réactance,résistance,résistivité,tension,tension électrique',
+  waveQuantity:
+    "amplitude,célérité,déphasage,distance focale,fréquence,fréquence de résonance,grossissement,indice de réfraction,intensité,longueur d'onde,nombre d'onde,pulsation,vergence,vitesse de la lumière,vitesse du son",
+  atomicQuantity:
+    "affinité électronique,charge formelle,défaut de masse,degré d'oxydation,demi-vie,électronégativité,énergie d'ionisation,énergie de liaison,longueur de liaison,masse atomique,masse molaire,masse moléculaire,moment dipolaire,nombre d'oxydation,nombre de masse,nombre quantique,nombre quantique magnétique,nombre quantique principal,numéro atomique,rayon atomique,rayon ionique,spin",
+  physiologicalQuantity:
+    "capacité vitale,contractilité,débit cardiaque,débit de filtration glomérulaire,fraction d'éjection,fréquence cardiaque,fréquence respiratoire,glycémie,hématocrite,indice de masse corporelle,métabolisme de base,postcharge,potentiel d'action,potentiel de membrane,potentiel de repos,pouls,précharge,pression artérielle,pression diastolique,pression systolique,saturation en oxygène,température corporelle,tension artérielle,volémie,volume courant,volume d'éjection,volume résiduel",
+  opticalPhenomenon:
+    'aberration chromatique,atténuation,biréfringence,diffraction,dispersion,effet compton,effet doppler,effet photoélectrique,émission,fluorescence,interférence,interférence constructive,interférence destructive,luminescence,phosphorescence,polarisation,réflexion,réflexion totale,réfraction,résonance,superposition',
+  nuclearProcess:
+    'annihilation,capture électronique,capture neutronique,désintégration alpha,désintégration bêta,désintégration radioactive,émission gamma,fission,fission nucléaire,fusion nucléaire,nucléosynthèse,radioactivité,radioactivité alpha,radioactivité bêta,réaction en chaîne,transmutation',
+  deformation:
+    'allongement,cisaillement,compression,déformation élastique,déformation plastique,flambage,fluage,torsion,traction',
+  organicClass:
+    'acide carboxylique,alcane,alcène,alcool,alcyne,aldéhyde,amide,amine,cétone,composé aromatique,cycloalcane,ester,éther,halogénoalcane,hydrocarbure,nitrile,phénol,thiol',
+  elementGroup:
+    'actinide,chalcogène,gaz noble,gaz rare,halogène,lanthanide,métal,métal alcalin,métal alcalino-terreux,métal de transition,métalloïde,non-métal,terre rare',
+  volcanicLandform:
+    'caldeira,cône volcanique,coulée de lave,cratère,dôme de lave,fumerolle,geyser,maar,solfatare,source chaude,stratovolcan,volcan,volcan bouclier',
+  glacialLandform:
+    'banquise,calotte glaciaire,cirque glaciaire,crevasse,drumlin,esker,fjord,glacier,iceberg,inlandsis,moraine,moraine frontale,moraine latérale,sérac,vallée glaciaire,vallée suspendue',
+  faultType:
+    'anticlinal,chevauchement,décrochement,faille inverse,faille normale,faille transformante,graben,horst,nappe de charriage,synclinal,zone de subduction',
+  geologicalHazard:
+    'avalanche,coulée de boue,éboulement,éruption,éruption volcanique,glissement de terrain,lahar,nuée ardente,séisme,tremblement de terre,tsunami',
+  acceleratorOrDetector:
+    'accélérateur de particules,accélérateur linéaire,bêtatron,chambre à brouillard,chambre à bulles,collisionneur,compteur geiger,cyclotron,synchrotron',
+  labware:
+    'ampoule à décanter,bec bunsen,bécher,boîte de petri,burette,creuset,entonnoir,éprouvette,erlenmeyer,fiole,fiole jaugée,pipette,tube à essai',
+  thermalQuantity:
+    "capacité thermique,chaleur latente,chaleur massique,conductivité thermique,énergie d'activation,énergie interne,énergie réticulaire,enthalpie,enthalpie de formation,enthalpie de fusion,enthalpie de vaporisation,enthalpie libre,entropie,température",
+  mechanicalStress:
+    "contrainte de cisaillement,contrainte de compression,contrainte de traction,limite d'élasticité,module d'élasticité,module de cisaillement,module de compressibilité,module de young,résistance à la traction",
+  thermodynamicProcess:
+    'cycle de carnot,transformation adiabatique,transformation irréversible,transformation isobare,transformation isochore,transformation isotherme,transformation réversible',
+  solidType:
+    'cristal covalent,cristal ionique,cristal métallique,cristal moléculaire,solide amorphe,solide cristallin',
+  naturalCycle:
+    "cycle de l'azote,cycle de l'eau,cycle de l'oxygène,cycle des roches,cycle du carbone,cycle du phosphore,cycle du soufre",
+  mapProjection:
+    'projection azimutale,projection conforme,projection conique,projection cylindrique,projection équidistante,projection équivalente',
 };

@@ -10,9 +10,8 @@ export const SUFFIXES: TermListsByCategory = {
   mentalDisorder: 'omanie,phobie',
   enzyme: 'atase,érase,étase,génase,idase,inase,olase,ylase',
   protein: 'globine,globuline,protéine',
-  biomolecule: 'lipide,saccharide',
+  biomolecule: 'lipide',
   drug: 'azépam,cilline,mycine,olol',
-  cellularProcess: 'cytose',
   medicalProcedure: 'ectomie,ostomie,otomie,plastie,thérapie',
   labTechnique: 'métrie,scopie',
   instrument: 'imètre,omètre,scope',
@@ -21,4 +20,6 @@ export const SUFFIXES: TermListsByCategory = {
   governmentForm: 'archie,cratie',
   discipline: 'ologie,onomie',
   geometricShape: 'aèdre,agone',
+  carbohydrate: 'saccharide',
+  membraneTransport: 'cytose',
 };
