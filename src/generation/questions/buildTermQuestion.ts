@@ -1,14 +1,13 @@
 import { MAX_CHOICE_LENGTH } from '../../domain/limits';
 import { sortByScore, sumFeatures } from '../collections';
 import type { LanguageContext } from '../languageContext';
-import { getTokenEnd } from '../text/tokens';
 import type { Candidate, Mention, Term } from '../types';
 import { areOverlapping, toComparable } from './conflicts';
 import { createSlots, type Slot } from './createSlots';
-import { listEchoes } from './echoes';
 import { hasStemLength } from './questionLimits';
 import { selectDistractors, type Sibling } from './selectDistractors';
 import { canBeSimilar, scoreSimilarity } from './similarity';
+import { splitStem } from './splitStem';
 
 const WEIGHTS = {
   termImportance: 0.65,
@@ -19,8 +18,6 @@ const MIN_SIMILARITY = 0;
 const MAX_SIBLING_COUNT = 18;
 /** The term alone is the better answer, also on a flashcard. */
 const MIN_ARTICLED_ADVANTAGE = 0.45;
-/** An acronym or a gloss after the blank would give the answer away. */
-const GLOSS = /^ \((?!\d)[^()]*\)/;
 
 /** The terms of the same sort as `answer` that cannot stand for it. */
 export function findSiblings(
@@ -50,10 +47,7 @@ function fillSlot(
 ): Candidate | null {
   const { mention, answer } = slot;
   const { sentence, term } = mention;
-  const before = sentence.text.slice(0, sentence.tokens[slot.first].start);
-  const after = sentence.text
-    .slice(getTokenEnd(sentence.tokens[mention.last]))
-    .replace(GLOSS, '');
+  const { before, after, echoes } = splitStem(slot, context);
   const comparableStem = toComparable(`${before} 0 ${after}`);
   const isAnswerVisible = comparableStem.includes(toComparable(mention.text));
   if (
@@ -63,9 +57,6 @@ function fillSlot(
   ) {
     return null;
   }
-  const echoes = listEchoes(mention, context).filter(
-    ({ text }) => before.includes(text) || after.includes(text),
-  );
   const distractors = selectDistractors(
     slot,
     siblings,

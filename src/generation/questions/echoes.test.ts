@@ -72,6 +72,22 @@ describe('listEchoes', () => {
     ).toEqual(['renal']);
   });
 
+  it('finds the element that a formula starts with', async () => {
+    expect(
+      await listEchoTexts('Burning carbon gives off CO2.', 'carbon'),
+    ).toEqual(['CO2']);
+  });
+
+  it('finds an inflected nationality', async () => {
+    expect(
+      await listEchoTexts(
+        'Das Wort steht beim griechischen Historiker Herodot.',
+        'Herodot',
+        'de',
+      ),
+    ).toEqual(['griechischen']);
+  });
+
   it('ignores a prefix that unrelated words share', async () => {
     expect(
       await listEchoTexts(

@@ -1,7 +1,7 @@
-import { appendToList } from '../collections';
 import type { LanguageContext } from '../languageContext';
 import { getToken, isContentToken } from '../text/tokens';
 import type { Mention, Term, Word } from '../types';
+import { getRelatedStems } from './relatedStems';
 
 const MIN_WORD_LENGTH = 3;
 const MIN_SHORT_ROOT_LENGTH = 4;
@@ -12,6 +12,8 @@ const NATIONALITY_DISTANCE = 4;
 /** Begin many unrelated words, so the root is what follows them. */
 const PREFIX =
   /^(inter|intra|trans|contr[ae]|super|supra|unter|uber|con|com|pro|pre|des|dis|ver)(?=.{4})/;
+/** The first element of a formula: "CO2", "Ca²⁺". */
+const CHEMICAL_SYMBOL = /^([A-Z][a-z]?)([A-Z][a-z]?)*[\d²³₂₃₄⁺⁻]/;
 const LATIN_BY_GREEK_LETTER: Record<string, string> = {
   α: 'a',
   β: 'b',
@@ -25,9 +27,7 @@ interface Spelling {
   root: string;
 }
 
-type StemsByKey = Map<string, string[]>;
-
-const relatedStemsCache = new WeakMap<LanguageContext, StemsByKey>();
+const nationalityCache = new WeakMap<Word, boolean>();
 const wordCache = new WeakMap<Word, Spelling>();
 const termCache = new WeakMap<Term, Spelling[]>();
 
@@ -47,7 +47,7 @@ function getSpelling(word: Word): Spelling {
 /** "Herzkammer" gives itself, "herz" and "kammer". */
 function splitCompound(
   word: string,
-  { vocabulary, words }: LanguageContext,
+  { categories, vocabulary, words }: LanguageContext,
 ): string[] {
   const lastStart = word.length - MIN_SHORT_ROOT_LENGTH;
   for (let start = MIN_WORD_LENGTH; start <= lastStart; start += 1) {
@@ -55,7 +55,10 @@ function splitCompound(
     if (words.derivationalSuffixes.has(head)) {
       break;
     }
-    if (vocabulary.lookUpEntry(head)?.classes.includes('n')) {
+    if (
+      categories.nouns.has(head) ||
+      vocabulary.lookUpEntry(head)?.classes.includes('n')
+    ) {
       return [word, word.slice(0, start), head];
     }
   }
@@ -106,6 +109,10 @@ function sharesRoot(word: Word, term: Term, context: LanguageContext): boolean {
     const letter = LATIN_BY_GREEK_LETTER[word.lower] ?? word.lower;
     return parts.some(({ text }) => text[0] === letter);
   }
+  const symbol = CHEMICAL_SYMBOL.exec(word.text)?.[1].toLowerCase();
+  if (symbol) {
+    return parts.some(({ text }) => text.startsWith(symbol));
+  }
   const spelling = getSpelling(word);
   const hasCompounds = context.grammar.capitalizesNouns;
   return parts.some(
@@ -115,13 +122,13 @@ function sharesRoot(word: Word, term: Term, context: LanguageContext): boolean {
   );
 }
 
-function isNationality(
-  { lemma }: Word,
-  { categories, grammar }: LanguageContext,
-): boolean {
-  return (categories.nouns.get(grammar.normalizeKey(lemma)) ?? []).some(
-    category => category === 'language' || category === 'people',
-  );
+/** "German", "griechischen": an adjective that the tables relate to a name. */
+function isNationality(word: Word, context: LanguageContext): boolean {
+  const result =
+    nationalityCache.get(word) ??
+    getRelatedStems(context).ofNames.some(stem => word.lower.startsWith(stem));
+  nationalityCache.set(word, result);
+  return result;
 }
 
 /** "the German philosopher Kant" */
@@ -145,29 +152,6 @@ function isNationalityOf(
   );
 }
 
-function indexRelatedStems({
-  grammar,
-  relatedWords,
-}: LanguageContext): StemsByKey {
-  const stemsByKey: StemsByKey = new Map();
-  for (const [keys, stems] of relatedWords) {
-    for (const key of grammar.normalizeKey(keys).split(',')) {
-      stems.split(',').forEach(stem => appendToList(stemsByKey, key, stem));
-    }
-  }
-  return stemsByKey;
-}
-
-/** The starts of the adjectives that the tables relate to a term: "renal". */
-function listRelatedStems({ key }: Term, context: LanguageContext): string[] {
-  let stemsByKey = relatedStemsCache.get(context);
-  if (!stemsByKey) {
-    stemsByKey = indexRelatedStems(context);
-    relatedStemsCache.set(context, stemsByKey);
-  }
-  return stemsByKey.get(key) ?? [];
-}
-
 /** Whether `word` points to `term` for someone who has not read the text. */
 export function isEcho(
   word: Word,
@@ -176,7 +160,9 @@ export function isEcho(
 ): boolean {
   return (
     sharesRoot(word, term, context) ||
-    listRelatedStems(term, context).some(stem => word.lower.startsWith(stem)) ||
+    (getRelatedStems(context).byKey.get(term.key) ?? []).some(stem =>
+      word.lower.startsWith(stem),
+    ) ||
     isNationalityOf(word, term, context)
   );
 }

@@ -81,6 +81,20 @@ describe('selectDistractors', () => {
     expect(cued?.score).toBeLessThan(plain!.score / 2);
   });
 
+  it('avoids three siblings with a head noun that the answer lacks', async () => {
+    const set = await select('Cells use sodium chloride.', 'sodium chloride', {
+      'nitric acid': 1.3,
+      'sulfuric acid': 1.2,
+      'acetic acid': 1.1,
+      'carbon dioxide': 1,
+    });
+    expect(set?.texts).toEqual([
+      'carbon dioxide',
+      'nitric acid',
+      'sulfuric acid',
+    ]);
+  });
+
   it('returns null for fewer than three siblings', async () => {
     expect(
       await select('Plants store starch.', 'starch', {

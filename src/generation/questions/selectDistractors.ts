@@ -43,6 +43,8 @@ const CUE_LOSSES = {
   muchLongerAnswer: 0.2,
   /** Only the answer has several words, or only the answer is an acronym. */
   uniqueShape: 0.18,
+  /** A strait among three seas. */
+  uniqueHead: 0.25,
 };
 
 const CLOSE_SIBLING_SCORE = 0.85;
@@ -171,13 +173,25 @@ function scoreSet(distractors: Distractor[], answer: string): number {
   });
 }
 
-function measureCueLoss(distractors: Distractor[]): number {
+/** The head noun that all `distractors` have and `answer` lacks, if any. */
+function findForeignHead(
+  distractors: Distractor[],
+  answer: Term,
+): string | null {
+  const heads = new Set(distractors.map(({ term }) => term.headLemma));
+  return heads.size === 1 && !heads.has(answer.headLemma)
+    ? distractors[0].term.headLemma
+    : null;
+}
+
+function measureCueLoss(distractors: Distractor[], answer: Term): number {
   const ruledOutCount = distractors.filter(item => !item.sharesEchoes).length;
   return sumFeatures(CUE_LOSSES, {
     echo: ruledOutCount > 1,
     partialEcho: ruledOutCount === 1,
     muchLongerAnswer: distractors.every(item => item.isMuchShorter),
     uniqueShape: distractors.every(item => item.hasOtherShape),
+    uniqueHead: findForeignHead(distractors, answer) !== null,
   });
 }
 
@@ -188,7 +202,9 @@ function measureCueLoss(distractors: Distractor[]): number {
 function listRepairOrders(
   selected: Distractor[],
   fitting: Distractor[],
+  answer: Term,
 ): Distractor[][] {
+  const foreignHead = findForeignHead(selected, answer);
   const isSimilarInForm = (item: Distractor): boolean =>
     !item.isMuchShorter && !item.hasOtherShape;
   const preferredLists = [
@@ -198,6 +214,11 @@ function listRepairOrders(
     selected.some(isSimilarInForm)
       ? []
       : fitting.filter(isSimilarInForm).slice(0, 1),
+    foreignHead === null
+      ? []
+      : fitting
+          .filter(({ term }) => term.headLemma !== foreignHead)
+          .slice(0, 1),
   ];
   return preferredLists
     .filter(preferred => preferred.length > 0)
@@ -211,10 +232,10 @@ export function selectDistractors(
   stem: Stem,
   context: LanguageContext,
 ): DistractorSet | null {
-  const { answer } = slot;
+  const { answer, mention } = slot;
   const fitting = listFitting(slot, siblings, stem, context);
   const closest = takeDistinct(fitting, answer, stem, context);
-  const repaired = listRepairOrders(closest, fitting).map(order =>
+  const repaired = listRepairOrders(closest, fitting, mention.term).map(order =>
     takeDistinct(order, answer, stem, context),
   );
   const sets = [closest, ...repaired]
@@ -223,7 +244,7 @@ export function selectDistractors(
       texts: distractors.map(({ text }) => text),
       score:
         (stem.score + scoreSet(distractors, answer)) *
-        (1 - measureCueLoss(distractors)),
+        (1 - measureCueLoss(distractors, mention.term)),
     }));
   return findBest(sets, set => set.score) ?? null;
 }
