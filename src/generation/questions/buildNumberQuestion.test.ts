@@ -34,6 +34,16 @@ describe('buildNumberQuestion', () => {
       'Forests covered 30% of the land in 1990.',
     ],
     [
+      'a plain fact to a cited one',
+      'The volcano last erupted in 1707.',
+      'According to some, the volcano last erupted in 1707.',
+    ],
+    [
+      'a small count to one in millions',
+      'The genome has 46 chromosomes.',
+      'The genome has 46 million chromosomes.',
+    ],
+    [
       'distant years to adjacent ones as distractors',
       'The mine opened in 1850. It grew in 1860, in 1870 and in 1880.',
       'The mine opened in 1850. It grew in 1849, in 1851 and in 1852.',

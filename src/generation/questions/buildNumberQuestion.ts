@@ -1,6 +1,6 @@
 import { sumFeatures } from '../collections';
 import type { LanguageContext } from '../languageContext';
-import { getTokenEnd } from '../text/tokens';
+import { getToken, getTokenEnd } from '../text/tokens';
 import type { Candidate, Mention } from '../types';
 import { toComparable } from './conflicts';
 import {
@@ -8,6 +8,7 @@ import {
   hasLandmark,
   hasObscurePerson,
   hasYear,
+  isCitation,
   isInIntroduction,
   isStatistic,
 } from './factEvidence';
@@ -40,8 +41,11 @@ const WEIGHTS = {
   undatedState: -0.45,
   /** The year of a statistic, or a figure that held in one year. */
   datedStatistic: -0.7,
-  /** The year of a cited work, or of a minor figure's deed. */
+  /** The date of a minor figure's work or deed. */
   obscurePerson: -0.3,
+  citation: -0.4,
+  /** A figure in millions or billions is seldom learnt by heart. */
+  scaleWord: -0.4,
   overlyPrecise: -0.5,
   decade: -0.7,
   paired: -0.6,
@@ -126,6 +130,8 @@ export function buildNumberQuestion(
       datedStatistic: isYear
         ? isStatistic(sentence, context)
         : hasYear(sentence),
+      citation: isCitation(sentence, context),
+      scaleWord: !isYear && getToken(tokens, index + 1).word.role === 'numeral',
       obscurePerson: hasObscurePerson(mentions),
       variations: measureShare(
         choice => !sameUnit.some(other => other.text === choice),

@@ -13,6 +13,7 @@ const LANDMARK_CATEGORIES: Category[] = [
 ];
 const INTRODUCTION_SENTENCE_COUNT = 8;
 const MAX_OBSCURE_MENTION_COUNT = 2;
+const CITED_YEAR = /\((19|20)\d\d[),]/;
 const YEAR = /^(1\d|20)\d\d$/;
 
 export function isInIntroduction({ index }: Sentence): boolean {
@@ -65,4 +66,12 @@ export function hasObscurePerson(mentions: Mention[]): boolean {
       !term.isWellKnown &&
       term.mentions.length <= MAX_OBSCURE_MENTION_COUNT,
   );
+}
+
+/** Whether the sentence cites a source: "according to", "Smith (1996)". */
+export function isCitation(
+  { text, tokens }: Sentence,
+  { phrases }: LanguageContext,
+): boolean {
+  return phrases.attributions.countIn(tokens) > 0 || CITED_YEAR.test(text);
 }

@@ -5,9 +5,7 @@ const PENALTIES = {
   /** In a text that introduces many concepts, names and figures are examples. */
   notDefined: -1.05,
   /** An author who prints key terms in bold has said what to learn. */
-  notEmphasized: -0.6,
-  /** In such a text, the sentence that introduces a term is its best stem. */
-  notIntroduction: -0.3,
+  notEmphasized: -0.9,
 };
 
 /** The number of defined or emphasised terms at which a penalty is in full. */
@@ -36,7 +34,7 @@ export function favourKeyTerms(
     terms.filter(term => !term.isName && term.definitionStrength === 1),
   );
   return candidates.map(candidate => {
-    const { term, sentence } = candidate;
+    const { term } = candidate;
     const isBold =
       term !== null && term.person === null && emphasized.has(term);
     const isDefined =
@@ -44,8 +42,6 @@ export function favourKeyTerms(
     const penalty = sumFeatures(PENALTIES, {
       notDefined: isBold || isDefined ? 0 : definitionLevel,
       notEmphasized: isBold ? 0 : emphasisLevel,
-      notIntroduction:
-        term?.introductionIndex === sentence.index ? 0 : definitionLevel,
     });
     return { ...candidate, rankPenalty: penalty };
   });

@@ -117,4 +117,13 @@ describe('scoreBlank', () => {
       await score(`${fact} France, Italy and Greece.`, 'Spain'),
     ).toBeLessThan(await score(`${fact} France and its ports.`, 'Spain'));
   });
+
+  it('marks down the author of a cited work', async () => {
+    const claim = 'proposes two views of ethics.';
+    expect(
+      await score(`Marie Dulac (1996) ${claim}`, 'Marie Dulac'),
+    ).toBeLessThan(
+      await score(`Marie Dulac, in 1996, ${claim}`, 'Marie Dulac'),
+    );
+  });
 });

@@ -32,7 +32,7 @@ const CONTENT_WEIGHTS = {
   definitionPattern: 1,
   undefinedConcept: -0.3,
   /** The sentence teaches another term, which the stem would show. */
-  partOfOtherDefinition: -0.12,
+  partOfOtherDefinition: -0.45,
   emphasis: 0.35,
   firstMention: 0.1,
   earlyInDocument: 0.15,

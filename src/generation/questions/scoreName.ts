@@ -3,7 +3,12 @@ import type { LanguageContext } from '../languageContext';
 import { findRoleBefore } from '../terms/persons';
 import { getToken } from '../text/tokens';
 import type { Mention } from '../types';
-import { hasDistinction, hasLandmark, isStatistic } from './factEvidence';
+import {
+  hasDistinction,
+  hasLandmark,
+  isCitation,
+  isStatistic,
+} from './factEvidence';
 import { reportsEvent } from './sentenceEvidence';
 
 const WEIGHTS = {
@@ -13,7 +18,7 @@ const WEIGHTS = {
   /** "the first", "the largest" */
   distinction: 0.15,
   statistic: -0.7,
-  /** The sentence reports what the person says or thinks. */
+  /** The sentence cites the person's work or opinion. */
   citedAuthor: -0.4,
   famousPerson: 0.25,
   /** The document returns to the person. */
@@ -61,10 +66,7 @@ export function scoreName(
     landmark: isLandmark,
     distinction: isDistinction,
     statistic: isStatistic(sentence, context),
-    citedAuthor:
-      isPerson &&
-      !term.isWellKnown &&
-      context.phrases.attributions.countIn(sentence.tokens) > 0,
+    citedAuthor: isPerson && !term.isWellKnown && isCitation(sentence, context),
     famousPerson: isPerson && term.isWellKnown,
     recurringPerson: isPerson && term.mentions.length >= MIN_RECURRING_COUNT,
     incidentalPlace: isPlace && isIncidental,
