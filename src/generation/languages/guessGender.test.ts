@@ -7,6 +7,8 @@ describe('guessGender', () => {
     ['laboratoire', 'm'],
     ['chaleur', 'f'],
     ['moteur', 'm'],
+    ['vendeur', 'm'],
+    ['poisson', 'm'],
     ['royaume', 'm'],
     ['cellule', 'f'],
   ])('gives the French noun "%s" the gender %s', (lemma, gender) => {

@@ -26,23 +26,22 @@ function showsSex(mention: Mention, context: LanguageContext): boolean {
   );
 }
 
-/** "Werner ____" shows a part of the answer. */
+/** "Werner ____" and "____ de Janeiro" show a part of the answer. */
 function splitsName(
-  { sentence, first, term }: Mention,
-  { categories }: LanguageContext,
+  { sentence: { tokens }, first, last, term }: Mention,
+  { categories, words }: LanguageContext,
 ): boolean {
-  const { isCapitalized, lower, fixedTag } = getToken(
-    sentence.tokens,
-    first - 1,
-  ).word;
-  return (
-    term.isName &&
+  const { isCapitalized, lower, fixedTag } = getToken(tokens, first - 1).word;
+  const followsGivenName =
     isCapitalized &&
     fixedTag === null &&
     !categories.personTitles.has(lower) &&
     (categories.isGivenName(lower) ||
-      categories.getGivenNameGender(lower) !== null)
-  );
+      categories.getGivenNameGender(lower) !== null);
+  const precedesNamePart =
+    words.nameParticles.has(getToken(tokens, last + 1).word.lower) &&
+    getToken(tokens, last + 2).tag === 'name';
+  return term.isName && (followsGivenName || precedesNamePart);
 }
 
 function needsGender(mention: Mention, context: LanguageContext): boolean {

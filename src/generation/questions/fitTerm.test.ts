@@ -153,6 +153,17 @@ describe('fitting a distractor to a blank', () => {
     ).toEqual([null]);
   });
 
+  it('has no slot for the first part of a name with a particle', async () => {
+    expect(
+      await fit(
+        'La cour part à Rio de Janeiro. Elle revient à Lisbonne.',
+        'Rio',
+        'Lisbonne',
+        'fr',
+      ),
+    ).toEqual([]);
+  });
+
   it('respects French elision', async () => {
     expect(
       await fit(

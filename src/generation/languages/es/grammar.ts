@@ -42,11 +42,11 @@ const PLURAL_RULES: SuffixRule[] = [
 
 const GENDER_RULES: SuffixRule[] = [
   [
-    /^(red|pared|salud|nube|noche|sangre|torre|gente|mente|fuente|parte|muerte|corriente|nieve|sal|señal|piel|imagen|razón|mano|mujer|flor|labor|ley|paz|luz|raíz|voz|lista|conquista|revista|yema|paloma)$/,
+    /^(red|pared|salud|nube|noche|sangre|torre|gente|mente|fuente|parte|muerte|corriente|nieve|sal|señal|piel|imagen|razón|mano|mujer|flor|labor|ley|paz|luz|raíz|voz|lista|conquista|revista|yema|crema|goma|toma|paloma)$/,
     'f',
   ],
   [
-    /(ema|oma|sma|gma|grama|ista|crata|nauta)$|^(día|mapa|clima|planeta|cometa|poeta|profeta|análisis|énfasis|pie|pez)$/,
+    /(ema|oma|sma|gma|[dgo]rama|ista|crata|nauta)$|^(día|mapa|clima|planeta|cometa|poeta|profeta|análisis|énfasis|pie|pez)$/,
     'm',
   ],
   [/(a|[csxgnt]ión|[dt]ad|tud|umbre|sis|itis|ie|ez|triz|ase)$/, 'f'],

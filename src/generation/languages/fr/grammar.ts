@@ -39,12 +39,15 @@ const GENDER_RULES: SuffixRule[] = [
     'f',
   ],
   [
-    /^(page|plage|date|liste|loi|foi|main|fin|mer|nuit|part|mort|voix|dent|forêt|peau|cour|vertu|tribu)$/,
+    /^(page|plage|date|liste|loi|foi|main|fin|mer|nuit|part|mort|voix|dent|forêt|peau|cour|vertu|tribu|chambre|ombre|façon|leçon|chanson|boisson)$/,
     'f',
   ],
-  [/(mémoire|ctoire|[eçh]oire|[lp]eur|[dg]eur|sson|çon|nion|nson)$/, 'f'],
   [
-    /(graphe|logue|sophe|oïde|type|pole|nyme|aume|lume|[gr]ime|ôle|ône|ple|[aeiî][ns]?tre|[acis]tère|fice|vice|[hpt]ane|bone|phore|verbe|[eo]xe)$/,
+    /(mémoire|ctoire|[eçh]oire|nion|(cha|va|dou|cou|f)leur|(va|^)peur|(gran|profon)deur|(larg|longu|haut|épaiss|pesant)eur)$/,
+    'f',
+  ],
+  [
+    /(graphe|logue|sophe|oïde|type|nyme|aume|lume|régime|crime|ôle|ône|ple|[aeiî][ns]?tre|[acis]tère|fice|vice|[hpt]ane|bone|phore|verbe|[eo]xe)$/,
     'm',
   ],
   [
