@@ -1,8 +1,9 @@
 import type { LanguageContext } from '../languageContext';
 import { LOWERCASE, UPPERCASE } from '../text/splitWords';
 import { getToken, hasTag, isFiniteVerb } from '../text/tokens';
-import type { Sentence, Token } from '../types';
+import type { Mention, Sentence, Token } from '../types';
 import { hasStemLength } from './questionLimits';
+import { hasExplicitDefinition } from './sentenceEvidence';
 
 const NOISE = new RegExp(
   [
@@ -14,10 +15,13 @@ const NOISE = new RegExp(
     `[${LOWERCASE}]- (?!(und|oder|and|or|bzw)\\b)`,
     // Two words run together, or a footnote number
     `[${LOWERCASE}]{3}([${LOWERCASE}][${UPPERCASE}][${LOWERCASE}]|\\.?\\d+[ .,])`,
+    // Two sentences without a space between them
+    `[${LOWERCASE}]{3}\\.[${LOWERCASE}${UPPERCASE}]{2}`,
     'et al\\.',
   ].join('|'),
 );
 const SENTENCE_START = new RegExp(`^[${UPPERCASE}\\d]`);
+export const FULL_STOP = /\.["”»“]?$/;
 
 export function countMatches(text: string, pattern: RegExp): number {
   return text.match(pattern)?.length ?? 0;
@@ -25,7 +29,7 @@ export function countMatches(text: string, pattern: RegExp): number {
 
 function isWellFormed({ text, kind }: Sentence, hasLabel: boolean): boolean {
   const isClosed =
-    /\.["”»“]?$/.test(text) || (kind === 'note' && !/[:;,?!-]$/.test(text));
+    FULL_STOP.test(text) || (kind === 'note' && !/[:;,?!-]$/.test(text));
   return (
     isClosed &&
     (hasLabel || SENTENCE_START.test(text)) &&
@@ -50,16 +54,55 @@ function refersToDocument(
   );
 }
 
+/** "Llamamos vapor a…", "Ist die Angst unbegründet, spricht man von…" */
+function canOpenWithVerb(
+  tokens: Token[],
+  mentions: Mention[],
+  { grammar, phrases }: LanguageContext,
+): boolean {
+  return (
+    mentions.some(({ definition }) => definition === 'naming') &&
+    (grammar.capitalizesNouns ||
+      phrases.namingBefore.measureFrom(tokens, 0) > 0)
+  );
+}
+
+/** "The idea that… is called…" and "The term X refers to…" continue nothing. */
+function continuesEarlierSentence(
+  tokens: Token[],
+  mentions: Mention[],
+  { phrases, words }: LanguageContext,
+): boolean {
+  const length = phrases.dependentOpeners.measureFrom(tokens, 0);
+  if (length === 0) {
+    return false;
+  }
+  const next = getToken(tokens, length).word;
+  const isSpecified =
+    next.role === 'relative' ||
+    words.complementLeads.has(next.lower) ||
+    phrases.conceptLeads.measureFrom(tokens, 0) > 0;
+  return !(
+    tokens[length - 1].tag === 'noun' &&
+    isSpecified &&
+    hasExplicitDefinition(mentions)
+  );
+}
+
 function isStatement(
   tokens: Token[],
-  { phrases, words, grammar }: LanguageContext,
+  mentions: Mention[],
+  context: LanguageContext,
 ): boolean {
   const [first] = tokens;
+  const hasVerb =
+    tokens.some(token => isFiniteVerb(token, context.grammar)) ||
+    mentions.some(({ definition }) => definition === 'subject');
   return (
-    first.tag !== 'verb' &&
-    !words.instructionVerbs.has(first.word.lower) &&
-    phrases.dependentOpeners.measureFrom(tokens, 0) === 0 &&
-    tokens.some(token => isFiniteVerb(token, grammar)) &&
+    (first.tag !== 'verb' || canOpenWithVerb(tokens, mentions, context)) &&
+    !context.words.instructionVerbs.has(first.word.lower) &&
+    !continuesEarlierSentence(tokens, mentions, context) &&
+    hasVerb &&
     !hasTag(
       tokens[tokens.length - 1],
       'determiner',
@@ -72,14 +115,15 @@ function isStatement(
 /** The conditions that no merit of a question makes up for. */
 export function canBeStem(
   sentence: Sentence,
-  hasLabel: boolean,
+  mentions: Mention[],
   context: LanguageContext,
 ): boolean {
   const { kind, tokens } = sentence;
+  const hasLabel = mentions[0]?.definition === 'label';
   return (
     (kind === 'prose' || kind === 'note') &&
     tokens.length > 0 &&
-    (hasLabel || isStatement(tokens, context)) &&
+    (hasLabel || isStatement(tokens, mentions, context)) &&
     !refersToDocument(tokens, context) &&
     isWellFormed(sentence, hasLabel)
   );

@@ -5,14 +5,10 @@ import {
   isFiniteVerb,
   isNominal,
 } from '../text/tokens';
-import type {
-  FunctionRole,
-  Mention,
-  Sentence,
-  Token,
-  TokenRange,
-} from '../types';
+import type { FunctionRole, Mention, Sentence, Token } from '../types';
+import { countBackReferences, countWeakBackReferences } from './backReferences';
 import { hasImpliedSubject } from './impliedSubjects';
+import { hasExplicitDefinition } from './sentenceEvidence';
 import { hasContextNoun, isVagueNoun } from './vagueNouns';
 
 /** In a verb-second language, the subject can stand this far after the verb. */
@@ -24,6 +20,8 @@ const OBJECT_LENGTH = 4;
 export interface References {
   backReference: number;
   weakBackReference: number;
+  /** Inside the description that a definition gives, it seldom points out. */
+  weakReferenceInDescription: boolean;
   earlyDemonstrative: number;
   lateDemonstrative: number;
   /** A pronoun before any noun that it could stand for. */
@@ -44,15 +42,22 @@ export interface References {
   impliedSubject: boolean;
 }
 
-/** "such as", "those who" and "When…, this is called" point to nothing earlier. */
+/**
+ * "such as", "those who", "When…, this is called" and "cells… these cells"
+ * point to no earlier sentence.
+ */
 function isSelfContained(tokens: Token[], index: number): boolean {
   const next = getToken(tokens, index + 1);
   const sumsUpCondition =
     tokens[0].word.role === 'subordinator' &&
     getToken(tokens, index - 1).word.text === ',' &&
     next.word.role === 'copula';
+  const repeatsNoun =
+    next.tag === 'noun' &&
+    tokens.slice(0, index).some(({ word }) => word.lemma === next.word.lemma);
   return (
     sumsUpCondition ||
+    repeatsNoun ||
     (tokens[index].word.role === 'demonstrative' &&
       (next.tag === 'preposition' ||
         next.word.role === 'relative' ||
@@ -72,52 +77,6 @@ function listRoleIndexes(tokens: Token[], role: FunctionRole): number[] {
 
 function countBefore(indexes: number[], limit: number): number {
   return indexes.filter(index => index < limit).length;
-}
-
-/** "the study of cells", "the process by which", "years after the war" */
-function hasComplement(
-  tokens: Token[],
-  { first, last }: TokenRange,
-  { words }: LanguageContext,
-): boolean {
-  const next = getToken(tokens, last + 1);
-  const isRestricted =
-    getToken(tokens, first - 1).word.role === 'copula' ||
-    next.word.role === 'relative' ||
-    getToken(tokens, last + 2).word.role === 'relative';
-  return (
-    (first < last && words.complementLeads.has(next.word.lower)) ||
-    (tokens[last].tag === 'noun' && isRestricted)
-  );
-}
-
-function countBackReferences(
-  tokens: Token[],
-  context: LanguageContext,
-): number {
-  return tokens.filter((_, first) => {
-    const length = context.phrases.backReferences.measureFrom(tokens, first);
-    const last = first + length - 1;
-    return length > 0 && !hasComplement(tokens, { first, last }, context);
-  }).length;
-}
-
-/** The "also" of "also called" and "auch als" is no reference. */
-function countWeakBackReferences(
-  tokens: Token[],
-  mentions: Mention[],
-  { phrases, words }: LanguageContext,
-): number {
-  const givesName =
-    mentions.some(
-      ({ definition, term }) =>
-        definition === 'naming' ||
-        (definition !== null && term.synonyms.size > 0),
-    ) && tokens.some(({ word }) => words.namingAdverbs.has(word.lower));
-  return Math.max(
-    0,
-    phrases.weakBackReferences.countIn(tokens) - Number(givesName),
-  );
 }
 
 /** The position from which a pronoun can stand for a noun of its sentence. */
@@ -212,11 +171,20 @@ export function findReferences(
     demonstratives,
     Math.max(verbIndex + OBJECT_LENGTH, tokens.length / 2),
   );
+  const weakCount = countWeakBackReferences(tokens, mentions, context);
+  const openingWeakCount = hasExplicitDefinition(mentions)
+    ? countWeakBackReferences(
+        tokens.slice(0, verbIndex + OBJECT_LENGTH),
+        mentions,
+        context,
+      )
+    : weakCount;
   const pronouns = listRoleIndexes(tokens, 'anaphor');
   const pronounLimit = findPronounLimit(tokens, verbIndex, context);
   return {
     backReference: countBackReferences(tokens, context),
-    weakBackReference: countWeakBackReferences(tokens, mentions, context),
+    weakBackReference: openingWeakCount,
+    weakReferenceInDescription: weakCount > openingWeakCount,
     earlyDemonstrative,
     lateDemonstrative: demonstratives.length - earlyDemonstrative,
     unresolvedPronoun: countBefore(

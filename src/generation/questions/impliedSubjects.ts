@@ -48,6 +48,7 @@ export function hasImpliedSubject(
   const { verbsBeforeSubject } = context.grammar;
   if (
     !verbsBeforeSubject ||
+    context.phrases.namingBefore.measureFrom(tokens, verbIndex) > 0 ||
     verbsBeforeSubject.test(getToken(tokens, verbIndex).word.lower)
   ) {
     return false;

@@ -26,6 +26,10 @@ describe('scoreSentence', () => {
       'has a broken word',
       'Plants make sugar by photo- synthesis in their green leaves.',
     ],
+    [
+      'runs into the next one',
+      'Plants make sugar in green leaves.Roots take up the water.',
+    ],
     ['has no verb', 'A green leaf of a tall plant in the bright sun.'],
     [
       'has an unclosed bracket',
@@ -158,5 +162,54 @@ describe('scoreSentence', () => {
     expect(await score('Botany is the study of green plants and algae.')).toBe(
       await score('Botany is the science of green plants and algae.'),
     );
+  });
+
+  it.each([
+    [
+      'opens with "The idea that"',
+      'en',
+      'The idea that species change over time is called evolution.',
+    ],
+    [
+      'opens with its naming verb',
+      'es',
+      'Llamamos vapor a la fase gaseosa de una sustancia líquida.',
+    ],
+    [
+      'opens with a condition',
+      'de',
+      'Ist eine Angst stark übertrieben, spricht man von einer Angststörung.',
+    ],
+  ] as const)('accepts a definition that %s', async (_, language, text) => {
+    expect(await score(text, language)).not.toBeNull();
+  });
+
+  it('takes "below" before a noun for no back reference', async () => {
+    expect(
+      await score('The hypodermis is a fatty layer below the dermis.'),
+    ).toBe(await score('The hypodermis is a fatty layer under the dermis.'));
+  });
+
+  it('resolves a demonstrative that repeats a noun of the sentence', async () => {
+    expect(
+      await score(
+        'Ecologists count animals and map the homes of these animals.',
+      ),
+    ).toBe(
+      await score(
+        'Ecologists count animals and map the homes of wild animals.',
+      ),
+    );
+  });
+
+  it('marks a definition down less for a late "another" than a plain sentence', async () => {
+    const plainScore = await score(
+      'Hot metal quickly passes its heat from one atom to another.',
+    );
+    expect(
+      await score(
+        'Conduction is the transfer of heat from one atom to another.',
+      ),
+    ).toBeGreaterThan(plainScore!);
   });
 });

@@ -3,14 +3,16 @@ import type { LanguageContext } from '../languageContext';
 import { UPPERCASE_START } from '../text/splitWords';
 import { getToken, isFiniteVerb, isQuote } from '../text/tokens';
 import type { Mention, Sentence, Token } from '../types';
-import { canBeStem, countMatches } from './canBeStem';
+import { canBeStem, countMatches, FULL_STOP } from './canBeStem';
 import { findReferences } from './findReferences';
 import { countWords } from './questionLimits';
+import { hasExplicitDefinition } from './sentenceEvidence';
 
 const WEIGHTS = {
   // Does it need the text before it? `References` describes these.
   backReference: -1.1,
   weakBackReference: -0.6,
+  weakReferenceInDescription: -0.2,
   earlyDemonstrative: -1,
   lateDemonstrative: -0.7,
   unresolvedPronoun: -1.2,
@@ -23,6 +25,8 @@ const WEIGHTS = {
   objectPronoun: -1.5,
   impliedSubject: -1.3,
   lostLink: -0.45,
+  /** A definition holds whatever came before it. */
+  lostLinkInDefinition: 0.15,
   dateWithoutYear: -0.25,
   documentPart: -0.5,
   paragraphStart: 0.15,
@@ -118,7 +122,7 @@ export function scoreSentence(
   const { tokens, text } = sentence;
   const { phrases, words } = context;
   const hasLabel = mentions[0]?.definition === 'label';
-  if (!canBeStem(sentence, hasLabel, context)) {
+  if (!canBeStem(sentence, mentions, context)) {
     return null;
   }
   const hasDefinition = mentions.some(({ definition }) => definition);
@@ -133,6 +137,8 @@ export function scoreSentence(
   return sumFeatures(WEIGHTS, {
     ...findReferences(sentence, mentions, context),
     lostLink: sentence.hasLostLink,
+    lostLinkInDefinition:
+      sentence.hasLostLink && hasExplicitDefinition(mentions),
     dateWithoutYear: hasMonth && !/\d{3}/.test(text),
     documentPart: tokens.some(({ word }) =>
       words.documentParts.has(word.lower),
@@ -160,6 +166,6 @@ export function scoreSentence(
     missingMainVerb: !hasDefinition && lacksMainVerb(tokens, context),
     missingArticle: !hasLabel && opensWithBareNoun(tokens, context),
     variable: !hasDefinition && hasVariable(tokens),
-    unpunctuated: !hasLabel && !text.endsWith('.'),
+    unpunctuated: !hasLabel && !FULL_STOP.test(text),
   });
 }

@@ -1,6 +1,6 @@
 import type { LanguageContext } from '../languageContext';
 import { hasTag, isContentToken, isNominal } from '../text/tokens';
-import type { Sentence, Token, TokenRange } from '../types';
+import type { Mention, Sentence, Token, TokenRange } from '../types';
 
 /** The number of telling words at which a sentence has all the clues it needs. */
 const SATURATION_CLUE_COUNT = 6;
@@ -16,6 +16,13 @@ export function isInBrackets(
 ): boolean {
   const marks = tokens.slice(0, first).map(({ word }) => word.text);
   return marks.lastIndexOf('(') > marks.lastIndexOf(')');
+}
+
+/** "Osmosis is…" or "…is called osmosis." */
+export function hasExplicitDefinition(mentions: Mention[]): boolean {
+  return mentions.some(
+    ({ definition }) => definition === 'subject' || definition === 'naming',
+  );
 }
 
 function weighClue(token: Token, { categories }: LanguageContext): number {

@@ -1,4 +1,5 @@
 import type { LanguageContext } from '../languageContext';
+import type { Vocabulary } from '../lexicon/Vocabulary';
 import { capitalize, splitWords, toLower, UPPERCASE } from './splitWords';
 
 const BRACKETED_TEXT = / ?\(([^()]*)\)| ?\[([^[\]]*)\]/g;
@@ -12,7 +13,21 @@ const LEADING_NUMBER = new RegExp(
   `^(?:D[eé]finition|Definición|Satz) \\d+(?:\\.\\d+)*:? (?=[${UPPERCASE}])`,
 );
 const LEAD_TOKEN_COUNT = 4;
+const MAX_GLOSS_TOKEN_COUNT = 9;
 const MAX_OPENER_LENGTH = 28;
+
+/** Long text in brackets, unless it gives a year or a condition of the fact. */
+function isDigression(
+  content: string,
+  tokens: string[],
+  vocabulary: Vocabulary,
+): boolean {
+  return (
+    tokens.length > MAX_GLOSS_TOKEN_COUNT &&
+    vocabulary.getWord(tokens[0]).role !== 'subordinator' &&
+    !/\d{4}/.test(content)
+  );
+}
 
 function isReference(
   content: string,
@@ -22,6 +37,7 @@ function isReference(
   return (
     tokens.every(word => vocabulary.getWord(word).role !== null) ||
     (CITATION.test(content) && !tokens.some(word => words.months.has(word))) ||
+    isDigression(content, tokens, vocabulary) ||
     /[=<>]|https?:|www\./.test(content) ||
     tokens
       .slice(0, LEAD_TOKEN_COUNT)
@@ -65,7 +81,8 @@ function removeOpener(text: string, context: LanguageContext): string {
 
 /**
  * Removes what ties a sentence to its page without being part of its fact:
- * citations, figure references, etymologies and an opener such as "However,".
+ * citations, figure references, etymologies, digressions in brackets and an
+ * opener such as "However,".
  */
 export function cleanSentence(
   text: string,

@@ -76,4 +76,17 @@ describe('reading blocks', () => {
     );
     expect(mentionTexts).toEqual([]);
   });
+
+  it('removes a long digression in brackets', async () => {
+    const { texts } = await analyzeText(
+      'Ice floats (as anyone who has put a cube in a glass knows) on water.',
+    );
+    expect(texts).toEqual(['Ice floats on water.']);
+  });
+
+  it('keeps a long condition in brackets', async () => {
+    const text =
+      'The law bans mergers (where the result would be far less competition in a market).';
+    expect((await analyzeText(text)).texts).toEqual([text]);
+  });
 });

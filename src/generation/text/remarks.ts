@@ -1,10 +1,12 @@
 import type { LanguageContext } from '../languageContext';
 import type { Token } from '../types';
 import { isCompleteClause } from './clauses';
-import { hasTag } from './tokens';
+import { getToken, hasTag } from './tokens';
 
 /** A second comma this close to the first closes an insertion. */
 const MAX_INSERTION_TOKEN_COUNT = 5;
+/** A longer sentence is hard to read, or exceeds the word limit of a stem. */
+const MAX_UNCUT_TOKEN_COUNT = 40;
 
 /** Whether `tokens` give a term its name: "…, so it is called a base." */
 function givesName(
@@ -20,17 +22,30 @@ function givesName(
   );
 }
 
+/** In a long sentence, a non-restrictive relative clause is a remark too. */
+function opensRemark(
+  tokens: Token[],
+  index: number,
+  { grammar, phrases }: LanguageContext,
+): boolean {
+  // German puts a comma before a restrictive clause as well.
+  const canCutRelative =
+    tokens.length > MAX_UNCUT_TOKEN_COUNT && !grammar.capitalizesNouns;
+  return (
+    tokens[index].word.text === ',' &&
+    (phrases.remarkLinks.measureFrom(tokens, index + 1) > 0 ||
+      (canCutRelative && getToken(tokens, index + 1).word.role === 'relative'))
+  );
+}
+
 /** Whether the comma at `index` ends the fact: "…, although…", "…, ce qui…". */
 export function isBeforeRemark(
   tokens: Token[],
   index: number,
   context: LanguageContext,
 ): boolean {
-  const { phrases, words } = context;
-  if (
-    tokens[index].word.text !== ',' ||
-    phrases.remarkLinks.measureFrom(tokens, index + 1) === 0
-  ) {
+  const { words } = context;
+  if (!opensRemark(tokens, index, context)) {
     return false;
   }
   const fact = tokens.slice(0, index);

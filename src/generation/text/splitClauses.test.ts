@@ -93,4 +93,15 @@ describe('splitting clauses', () => {
     );
     expect(texts).toHaveLength(1);
   });
+
+  it('cuts the closing relative clause of a long sentence', async () => {
+    const { texts } = await analyzeText(
+      `The liver makes a green fluid from old blood cells, which is stored in a ${'very '.repeat(
+        25,
+      )}small sac.`,
+    );
+    expect(texts[0]).toBe(
+      'The liver makes a green fluid from old blood cells.',
+    );
+  });
 });
