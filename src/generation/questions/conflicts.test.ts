@@ -90,6 +90,16 @@ describe('areOverlapping', () => {
     expect(await overlap(text, left, right)).toBe(true);
   });
 
+  it('is false for terms that differ in a final numeral', async () => {
+    expect(
+      await overlap(
+        'They served Henry VII well. They served Henry VIII well.',
+        'Henry VII',
+        'Henry VIII',
+      ),
+    ).toBe(false);
+  });
+
   it('is false for siblings', async () => {
     expect(
       await overlap(

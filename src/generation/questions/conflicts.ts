@@ -43,6 +43,14 @@ function hasSameStem(left: string, right: string): boolean {
   );
 }
 
+/** The keys differ only in the ending of the last word; "type A" is not "type B". */
+function areInflections(left: Term, right: Term): boolean {
+  return (
+    hasSameStem(left.key, right.key) &&
+    hasSameStem(getLastWord(left), getLastWord(right))
+  );
+}
+
 /** "G. Colletis" and "Gabriel Colettis" may be one person. */
 function arePersonVariants(left: Term, right: Term): boolean {
   const getSurnameStart = (term: Term): string =>
@@ -167,7 +175,7 @@ export function areSynonyms(
       rightSets.includes(index),
     ) ||
     [...left.synonyms].some(synonym => right.synonyms.has(synonym)) ||
-    hasSameStem(left.key, right.key) ||
+    areInflections(left, right) ||
     arePersonVariants(left, right) ||
     haveNestedModifiers(left, right) ||
     haveEquivalentModifiers(left, right, context) ||

@@ -2,6 +2,7 @@ import { sumFeatures } from '../collections';
 import type { Person, Term } from '../types';
 import {
   areCoordinated,
+  areInterchangeable,
   hasOverlap,
   haveSameAdjacentWord,
   haveSameGenus,
@@ -14,6 +15,7 @@ const NAME_WEIGHTS = {
   sameGroup: 0.05,
   differentGroup: -0.45,
   coordinated: 0.25,
+  interchangeable: -0.35,
   /** An untyped name has only its list to show its sort. */
   untypedCoordinated: 0.35,
   sameGenus: 0.15,
@@ -32,6 +34,7 @@ const NAME_WEIGHTS = {
 const PERSON_WEIGHTS = {
   base: 0.8,
   coordinated: 0.2,
+  interchangeable: -0.2,
   sameRole: 0.15,
   differentRole: -0.55,
   /** Only one of the two is known as a ruler or an artist. */
@@ -99,6 +102,7 @@ function scorePersonSimilarity(
   return sumFeatures(PERSON_WEIGHTS, {
     base: true,
     coordinated: isCoordinated,
+    interchangeable: areInterchangeable(answer, other),
     sameRole: hasBothRoles && left.role === right.role,
     differentRole:
       hasBothRoles && left.role !== right.role ? roleConfidence : 0,
@@ -149,6 +153,7 @@ export function scoreNameSimilarity(answer: Term, other: Term): number {
     sameGroup: isSameGroup,
     differentGroup: areTyped && !isSameGroup,
     coordinated: isCoordinated,
+    interchangeable: areInterchangeable(answer, other),
     untypedCoordinated: isCoordinated && !areTyped,
     sameGenus: haveSameGenus(answer, other),
     sameHead: isSameHead,

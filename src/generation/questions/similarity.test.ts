@@ -88,6 +88,13 @@ describe('scoreSimilarity', () => {
       'Brazilian zorb',
     ],
     [
+      'no list in common with an undefined name',
+      'They visit Spain and Italy. They visit Japan.',
+      'Spain',
+      'Japan',
+      'Italy',
+    ],
+    [
       'the same title',
       'They met President Zorbel. They met General Flurn. They met President Glimmel.',
       'Zorbel',

@@ -7,6 +7,7 @@ import { getModifiers } from './modifiers';
 import { scoreNameSimilarity } from './nameSimilarity';
 import {
   areCoordinated,
+  areInterchangeable,
   getProfile,
   hasOverlap,
   haveSameAdjacentWord,
@@ -21,6 +22,7 @@ const WEIGHTS = {
   sameGroup: 0.12,
   differentGroup: -0.45,
   coordinated: 0.4,
+  interchangeable: -0.3,
   sameHead: 0.6,
   sameGenus: 0.22,
   sameEnding: 0.28,
@@ -183,6 +185,7 @@ function scoreConceptSimilarity(
     sameGroup: isSameGroup ? confidence : 0,
     differentGroup: isSameGroup ? 0 : confidence,
     coordinated: areCoordinated(answer, other),
+    interchangeable: areInterchangeable(answer, other),
     // An undefined term with the same head is often a kind of the answer.
     sameHead: isSameHead ? (2 + other.definitionStrength) / 3 : 0,
     sameGenus: haveSameGenus(answer, other),

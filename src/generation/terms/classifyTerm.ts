@@ -26,6 +26,11 @@ interface Classification {
 
 const UNCLASSIFIED: Classification = { categories: [], confidence: 0 };
 
+/** "Vinton G. Cerf" */
+function hasMiddleInitial({ mentions }: Term): boolean {
+  return /^[^ .]+ [A-Z]\. [^ .]+$/.test(mentions[0].text);
+}
+
 function classifyName(
   term: Term,
   context: LanguageContext,
@@ -38,6 +43,7 @@ function classifyName(
   const hasGivenName =
     categories.isGivenName(firstWord.lower) ||
     (/^[A-Z]$/.test(firstWord.text) && lastWord.text.length > 1) ||
+    hasMiddleInitial(term) ||
     (!firstWord.isInDictionary &&
       categories.getGivenNameGender(firstWord.lower) !== null);
   const byHead =

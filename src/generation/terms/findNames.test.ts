@@ -13,6 +13,7 @@ describe('finding names', () => {
       'bataille de Saratoga',
       'battle',
     ],
+    ['de', 'Dort forschte Zorbon G. Glimmel.', 'Zorbon G. Glimmel', 'person'],
     ['de', 'Dort forschte der Physiker Max Planck.', 'Max Planck', 'person'],
   ] as const)(
     'in %s, finds in "%s" the name "%s" of a %s',
@@ -53,6 +54,13 @@ describe('finding names', () => {
       'They visit Spain, Zorbia and Italy.',
     );
     expect(getTerm('Zorbia').categories).toEqual(['country']);
+  });
+
+  it('gives an unknown name the category of its genus', async () => {
+    const { getTerm } = await analyzeText(
+      'They cross rivers such as the Zorb.',
+    );
+    expect(getTerm('Zorb').categories).toEqual(['river']);
   });
 
   it('ends a German name at its regnal number', async () => {

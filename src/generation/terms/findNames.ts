@@ -41,7 +41,9 @@ export function markNamesAmongNouns(
     const startsFullName =
       (next.tag === 'noun' || isInitial(tokens, index + 1)) &&
       (categories.isGivenName(lower) ||
-        (!isInDictionary && categories.getGivenNameGender(lower) !== null));
+        (!isInDictionary &&
+          (categories.getGivenNameGender(lower) !== null ||
+            (isBare && isInitial(tokens, index + 1)))));
     const isListedName =
       categories.names.has(lower) ||
       categories.names.has(lower.replace(/s$/, '')) ||

@@ -3,6 +3,18 @@ import { analyzeText } from '../../../test/support/analyzeText';
 describe('isMalformedTerm', () => {
   it.each([
     ['an adjective', 'en', 'They study justice in particular.', 'particular'],
+    [
+      'a clause',
+      'en',
+      'The hair rises as the dead skin on the surface sheds, the basal cells divide.',
+      'surface sheds',
+    ],
+    [
+      'an etymology',
+      'fr',
+      "Le nom dérive de l'islandais gjósa, qui signifie jaillir.",
+      'islandais gjósa',
+    ],
     ['a symbol', 'es', 'Se mide el θc del rayo.', 'θc'],
     [
       'half of a compound',

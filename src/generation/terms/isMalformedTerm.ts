@@ -4,6 +4,8 @@ import type { Mention, Term } from '../types';
 
 /** A variable of a formula: "θc". */
 const SYMBOL = /^[α-ω].?$/;
+/** Likelier an adjective or an adverb, or never a noun. */
+const NON_NOUN_CLASSES = /^([ar]|[^n]+$)/;
 
 /** The first half of "Sammel- und Einzelurkunden". */
 function endsInHyphen({ sentence, last }: Mention): boolean {
@@ -13,19 +15,21 @@ function endsInHyphen({ sentence, last }: Mention): boolean {
 /** "in particular", "are called extrinsic" */
 function isAdjectiveUse({ head, determiner, definition }: Mention): boolean {
   return (
-    /^[ar]/.test(head.classes) &&
+    NON_NOUN_CLASSES.test(head.classes) &&
     determiner === 'none' &&
     definition !== 'label'
   );
 }
 
 /** A subject and its verb, read as one noun phrase: "the surface sheds". */
-function isClause({ words, mentions }: Term): boolean {
+function isClause({ mentions }: Term): boolean {
+  const [{ sentence, first, last, head, isEmphasized }] = mentions;
   return (
-    words.length > 1 &&
     mentions.length === 1 &&
-    mentions[0].head.classes[0] === 'v' &&
-    !mentions[0].isEmphasized
+    first < last &&
+    sentence.tokens[last - 1].tag === 'noun' &&
+    head.classes[0] === 'v' &&
+    !isEmphasized
   );
 }
 
