@@ -55,7 +55,9 @@ const WORDNET_CLOSENESS = {
 const LATER_SENSE_FACTOR = 0.85;
 const MAX_USEFUL_IMPORTANCE = 0.9;
 /** In sentences; further apart, two terms need a category or a head in common. */
-const MAX_UNRELATED_DISTANCE = 150;
+const MAX_WEAKLY_RELATED_DISTANCE = 150;
+/** The same, for terms that are not both defined and share no ending. */
+const MAX_UNRELATED_DISTANCE = 40;
 const ENDING_LENGTH = 4;
 const MIN_COMPOUND_HEAD_LENGTH = 5;
 /** Terms this many sentences apart count as half as near. */
@@ -148,9 +150,12 @@ export function canBeSimilar(answer: Term, other: Term): boolean {
   ) {
     return true;
   }
+  const hasWeakEvidence =
+    (answer.definitionStrength > 0 && other.definitionStrength > 0) ||
+    measureSharedEnding(answer.headLemma, other.headLemma) >= ENDING_LENGTH;
   if (
     Math.abs(answer.introductionIndex - other.introductionIndex) >
-    MAX_UNRELATED_DISTANCE
+    (hasWeakEvidence ? MAX_WEAKLY_RELATED_DISTANCE : MAX_UNRELATED_DISTANCE)
   ) {
     return false;
   }

@@ -6,13 +6,13 @@ describe('isMalformedTerm', () => {
     [
       'a clause',
       'en',
-      'The hair rises as the dead skin on the surface sheds, the basal cells divide.',
+      'The dead skin is called the surface sheds.',
       'surface sheds',
     ],
     [
       'an etymology',
       'fr',
-      "Le nom dérive de l'islandais gjósa, qui signifie jaillir.",
+      "Il vient de l'islandais gjósa. On cite l'islandais gjósa.",
       'islandais gjósa',
     ],
     ['a symbol', 'es', 'Se mide el θc del rayo.', 'θc'],
