@@ -33,15 +33,23 @@ function isClause({ mentions }: Term): boolean {
   );
 }
 
-/** "du latin ethicus" */
+/** A language and a foreign word: "du latin ethicus". */
 function isEtymology(
-  { words, headLemma }: Term,
+  { mentions: [{ sentence, first, last, head }] }: Term,
   { categories }: LanguageContext,
 ): boolean {
+  if (
+    first === last ||
+    sentence.tokens[first].word !== head ||
+    sentence.tokens[last].word.isInDictionary
+  ) {
+    return false;
+  }
   return (
-    words.length > 1 &&
-    words[0] === headLemma &&
-    (categories.nouns.get(headLemma) ?? []).includes('language')
+    (categories.nouns.get(head.lemma) ?? []).includes('language') ||
+    categories
+      .listReferents(head.lemma)
+      .some(referent => categories.names.has(referent))
   );
 }
 
