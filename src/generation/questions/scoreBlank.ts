@@ -32,7 +32,7 @@ const CONTENT_WEIGHTS = {
   definitionPattern: 1,
   undefinedConcept: -0.3,
   /** The sentence teaches another term, which the stem would show. */
-  partOfOtherDefinition: -0.45,
+  partOfOtherDefinition: -0.6,
   emphasis: 0.35,
   firstMention: 0.1,
   earlyInDocument: 0.15,
@@ -86,7 +86,7 @@ function scoreContent(
     definitionPattern: definition ? DEFINITION_WEIGHTS[definition] : 0,
     undefinedConcept: !term.isName && !definition,
     partOfOtherDefinition:
-      !definition &&
+      (!definition || definition === 'topic') &&
       sentenceMentions.some(other => other.definition === 'naming'),
     emphasis: isEmphasized,
     firstMention:

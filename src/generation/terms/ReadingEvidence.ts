@@ -32,9 +32,11 @@ function hasVagueLink(
 ): boolean {
   const { tokens } = phrase.sentence;
   const { lemma } = tokens[reading.headIndex].word;
+  // "escala Celsius", "modelo de Bohr"
+  const isEponym = tokens[reading.last].tag === 'name';
   return (
     reading.last > phrase.last &&
-    (categories.genericNouns.has(lemma) ||
+    ((categories.genericNouns.has(lemma) && !isEponym) ||
       words.kindNouns.has(lemma) ||
       tokens
         .slice(reading.first, reading.last)

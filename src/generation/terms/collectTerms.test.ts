@@ -54,4 +54,12 @@ describe('finding whole terms', () => {
     );
     expect(getTerm('direkten Demokratie')).toBe(getTerm('direkte Demokratie'));
   });
+
+  it('keeps a name with the generic noun that it often follows', async () => {
+    const { mentionTexts } = await analyzeText(
+      Array(3).fill('El agua hierve a cien grados en la escala Réaumur.'),
+      'es',
+    );
+    expect(mentionTexts).toContain('escala Réaumur');
+  });
 });

@@ -96,4 +96,27 @@ describe('recognising definitions', () => {
     );
     expect(getMention('potassium').definition).toBeNull();
   });
+
+  it('does not take a main clause for an apposition', async () => {
+    const { getMention } = await analyzeText(
+      'When the cell loses glucose, the wall of the vacuole is slack.',
+    );
+    expect(getMention('glucose').definition).toBeNull();
+  });
+
+  it('finds a German subject that follows its verb', async () => {
+    const { getMention } = await analyzeText(
+      'In der Physik ist die Dichte ein Maß für die Masse je Volumen.',
+      'de',
+    );
+    expect(getMention('Dichte').definition).toBe('subject');
+  });
+
+  it('finds a definition whose genus is a pronoun', async () => {
+    const { getMention } = await analyzeText(
+      'Un ácido es aquel que cede protones en el agua.',
+      'es',
+    );
+    expect(getMention('ácido').definition).toBe('subject');
+  });
 });

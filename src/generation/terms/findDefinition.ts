@@ -4,32 +4,22 @@ import {
   findLeadIndex,
   findNextIndex,
   getToken,
-  getTokenEnd,
   hasTag,
   isQuote,
 } from '../text/tokens';
 import type { DefinitionPattern, Sentence, Token, TokenRange } from '../types';
-import { endsClause, isNamed, isPassingName } from './namingPatterns';
-
-const LABEL_SEPARATORS = [':', '–', '—', '-', '='];
-/** The shortest description that can single out one term. */
-const MIN_DESCRIPTION_TOKEN_COUNT = 5;
-
-function isArticle({ word }: Token): boolean {
-  return word.role === 'definiteArticle' || word.role === 'indefiniteArticle';
-}
-
-/** A hyphen needs a space before it, and a colon one after it. */
-function isLabelSeparator(tokens: Token[], index: number): boolean {
-  const { word, start } = getToken(tokens, index);
-  return (
-    LABEL_SEPARATORS.includes(word.text) &&
-    (word.text === '-'
-      ? getTokenEnd(tokens[index - 1]) < start
-      : getTokenEnd(tokens[index]) < getToken(tokens, index + 1).start ||
-        word.text !== ':')
-  );
-}
+import {
+  endsClause,
+  isLabelSeparator,
+  isNamed,
+  isPassingName,
+} from './namingPatterns';
+import {
+  findPredicateIndex,
+  isArticle,
+  MIN_DESCRIPTION_TOKEN_COUNT,
+  startsDefinition,
+} from './predicatePatterns';
 
 /** The subject opens the sentence, or follows a short opening phrase. */
 export function isSubjectPosition(tokens: Token[], leadIndex: number): boolean {
@@ -40,93 +30,6 @@ export function isSubjectPosition(tokens: Token[], leadIndex: number): boolean {
       tokens
         .slice(0, leadIndex)
         .every(({ tag, word }) => tag !== 'verb' && word.text !== ','))
-  );
-}
-
-/** Skips "or Y" in "X, or Y, is…" and "of a gas" in "The X of a gas is…". */
-function findPredicateIndex(
-  tokens: Token[],
-  nextIndex: number,
-  { phrases, words, grammar }: LanguageContext,
-): number {
-  const next = getToken(tokens, nextIndex).word;
-  if (
-    next.text === ',' &&
-    phrases.synonymLinks.measureFrom(tokens, nextIndex + 1) > 0
-  ) {
-    return (
-      tokens.findIndex(
-        ({ word }, index) => index > nextIndex && word.text === ',',
-      ) + 1
-    );
-  }
-  const articleIndex = nextIndex + Number(words.termLinks.has(next.lower));
-  const hasOwner =
-    (articleIndex > nextIndex || grammar.capitalizesNouns) &&
-    getToken(tokens, articleIndex).word.role === 'indefiniteArticle';
-  if (hasOwner) {
-    return tokens.findIndex(
-      ({ tag }, index) =>
-        index > articleIndex && tag !== 'noun' && tag !== 'adjective',
-    );
-  }
-  // "Die Entropie S ist…"
-  return /^[A-Za-zΑ-ω]$/.test(next.text) && next.role === null
-    ? nextIndex + 1
-    : nextIndex;
-}
-
-/** "X is a metal, and…" names a class without describing the term. */
-function isBareClassification(
-  tokens: Token[],
-  copulaIndex: number,
-  { grammar }: LanguageContext,
-): boolean {
-  return tokens
-    .slice(copulaIndex, copulaIndex + MIN_DESCRIPTION_TOKEN_COUNT)
-    .some(({ word }, offset) => {
-      const { role } = getToken(tokens, copulaIndex + offset + 1).word;
-      // A German article after a comma usually opens a relative clause.
-      return (
-        word.text === ',' &&
-        (role === 'coordinator' ||
-          (role === 'definiteArticle' && !grammar.capitalizesNouns))
-      );
-    });
-}
-
-function startsDefinition(
-  tokens: Token[],
-  index: number,
-  context: LanguageContext,
-): boolean {
-  const { phrases, grammar, words } = context;
-  const verbLength = phrases.definingVerbs.measureFrom(tokens, index);
-  if (verbLength > 0) {
-    return !words.agentLeads.has(
-      getToken(tokens, index + verbLength).word.lower,
-    );
-  }
-  const complement = getToken(tokens, index + 1);
-  const second = getToken(tokens, index + 2);
-  // Not an adjective that the tagger took for a noun: "es responsable de".
-  const { classes, inflection } = complement.word;
-  const isClearNoun =
-    inflection === 'plural' ||
-    (classes[0] !== 'a' &&
-      !classes.includes('p') &&
-      (second.tag !== 'preposition' || !grammar.capitalizesNouns));
-  const isBareNoun = complement.tag === 'noun' && isClearNoun;
-  const hasNounComplement =
-    (isArticle(complement) &&
-      !words.contractedArticles.has(complement.word.lower)) ||
-    complement.word.role === 'quantifier' ||
-    isBareNoun ||
-    (complement.tag === 'adjective' && second.tag === 'noun');
-  return (
-    getToken(tokens, index).word.role === 'copula' &&
-    hasNounComplement &&
-    !isBareClassification(tokens, index, context)
   );
 }
 
@@ -143,6 +46,22 @@ function isComplement(
     tokens[0].word.role === 'definiteArticle' &&
     endsClause(getToken(tokens, nextIndex)) &&
     tokens[range.first - 1].word.role !== 'indefiniteArticle'
+  );
+}
+
+/** "In der Physik ist die Dichte ein Maß für…" */
+function isInvertedSubject(
+  tokens: Token[],
+  leadIndex: number,
+  nextIndex: number,
+  { grammar, words }: LanguageContext,
+): boolean {
+  return (
+    grammar.capitalizesNouns &&
+    tokens[0].tag === 'preposition' &&
+    getToken(tokens, leadIndex).word.role === 'copula' &&
+    getToken(tokens, nextIndex).word.role === 'indefiniteArticle' &&
+    !words.complementLeads.has(getToken(tokens, nextIndex).word.lower)
   );
 }
 
@@ -207,8 +126,22 @@ function isApposition(
     (role === 'definiteArticle' &&
       isDescribed &&
       tokens[nextIndex - 1].tag !== 'name' &&
-      !hasListAfter(tokens, articleIndex))
+      !hasListAfter(tokens, articleIndex) &&
+      !(followsVerb && startsMainClause(tokens, articleIndex)))
   );
+}
+
+/** Whether a verb comes before any comma or relative pronoun from `start` on. */
+function startsMainClause(tokens: Token[], start: number): boolean {
+  const boundary = tokens
+    .slice(start)
+    .find(
+      token =>
+        hasTag(token, 'verb', 'punctuation') ||
+        token.word.role === 'relative' ||
+        token.word.role === 'subordinator',
+    );
+  return boundary?.tag === 'verb';
 }
 
 function hasListAfter(tokens: Token[], start: number): boolean {
@@ -271,6 +204,12 @@ export function findDefinition(
       findPredicateIndex(tokens, nextIndex, context),
       context,
     )
+  ) {
+    return 'subject';
+  }
+  if (
+    hasDescriptionAfter &&
+    isInvertedSubject(tokens, leadIndex, nextIndex, context)
   ) {
     return 'subject';
   }

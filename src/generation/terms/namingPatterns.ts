@@ -4,9 +4,24 @@ import {
   findDeterminerIndex,
   findLeadIndex,
   getToken,
+  getTokenEnd,
   hasTag,
 } from '../text/tokens';
 import type { Token } from '../types';
+
+const LABEL_SEPARATORS = [':', '–', '—', '-', '='];
+
+/** A hyphen needs a space before it, and a colon one after it. */
+export function isLabelSeparator(tokens: Token[], index: number): boolean {
+  const { word, start } = getToken(tokens, index);
+  return (
+    LABEL_SEPARATORS.includes(word.text) &&
+    (word.text === '-'
+      ? getTokenEnd(tokens[index - 1]) < start
+      : getTokenEnd(tokens[index]) < getToken(tokens, index + 1).start ||
+        word.text !== ':')
+  );
+}
 
 export function endsClause(token: Token): boolean {
   return token.tag === 'punctuation';

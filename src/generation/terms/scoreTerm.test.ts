@@ -23,4 +23,14 @@ describe('the importance of a term', () => {
     const { getTerm } = await analyzeText('La lluvia llega en abril.', 'es');
     expect(getTerm('abril').importance).toBeLessThan(0);
   });
+
+  it('ranks a generic noun higher where the text introduces it by name', async () => {
+    const named = await analyzeText('A pure substance is called an element.');
+    const plain = await analyzeText(
+      'An element is a pure substance of one kind.',
+    );
+    expect(named.getTerm('element').importance).toBeGreaterThan(
+      plain.getTerm('element').importance,
+    );
+  });
 });

@@ -56,7 +56,6 @@ export function measureCategoryShares(terms: Term[]): Map<Category, number> {
   return shares;
 }
 
-/** Estimates how likely a teacher of this document is to test the term. */
 function getStrength({ definition, isEmphasized }: Mention): number {
   return definition
     ? DEFINITION_STRENGTH[definition]
@@ -130,7 +129,8 @@ export function scoreTerm(
     ),
     typedName: isName && isTyped,
     untypedName: isName && !isTyped,
-    genericNoun: categories.genericNouns.has(key),
+    genericNoun:
+      categories.genericNouns.has(key) && introduction.definition !== 'naming',
     everydayThing:
       !isName && term.groups.some(group => EVERYDAY_GROUPS.includes(group)),
     calendarWord: term.categories.some(
