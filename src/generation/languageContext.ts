@@ -57,6 +57,7 @@ const WORD_LISTS = [
   'strongYearLeads',
   'decadeLeads',
   'limitLeads',
+  'correlatives',
   'absoluteVerbs',
   'pluralReferences',
   'singularReferences',

@@ -83,6 +83,8 @@ export interface Cues {
   remarkLinks: PhraseList;
   /** Auxiliaries that make no main clause: "the price being high". */
   absoluteVerbs: WordList;
+  /** Announce a second half, which a cut would lose: "both". */
+  correlatives: WordList;
   /** Open a note on the origin or the grammar of a word. */
   etymologyLeads: WordList;
   /** Join two names for one thing: "also called". */

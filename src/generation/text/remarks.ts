@@ -51,12 +51,15 @@ export function isBeforeRemark(
   const fact = tokens.slice(0, index);
   const remark = tokens.slice(index + 1);
   // "not A, but B" and "a small, but heavy, core" are no remarks.
-  const isContrast = fact.some(({ word }) => words.negations.has(word.lower));
+  const needsSecondHalf = fact.some(
+    ({ word }) =>
+      words.negations.has(word.lower) || words.correlatives.has(word.lower),
+  );
   const isInserted = remark
     .slice(0, MAX_INSERTION_TOKEN_COUNT)
     .some(({ word }) => word.text === ',');
   return (
-    !isContrast &&
+    !needsSecondHalf &&
     !isInserted &&
     tokens[index - 1].tag !== 'adverb' &&
     remark.some(token =>

@@ -40,4 +40,9 @@ describe('removing connectives', () => {
     const text = 'Plants need minerals, for example, iron.';
     expect((await analyzeText(text)).texts).toEqual([text]);
   });
+
+  it('keeps a phrase that links two clauses', async () => {
+    const text = 'El oro es un metal, es decir, conduce el calor.';
+    expect((await analyzeText(text, 'es')).texts).toEqual([text]);
+  });
 });

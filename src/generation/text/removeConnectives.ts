@@ -34,7 +34,10 @@ function isRemovable(
   );
 }
 
-/** The token count of ", sin embargo," beside a verb, from its first comma; else 0. */
+/**
+ * The token count, with both commas, of ", sin embargo," at `index`. It is 0
+ * unless the phrase stands beside the first verb, where it links no clauses.
+ */
 function measureInsertion(
   tokens: Token[],
   index: number,
@@ -45,18 +48,17 @@ function measureInsertion(
       ? phrases.removableOpeners.measureFrom(tokens, index + 1)
       : 0;
   const closingIndex = index + length + 1;
+  if (length === 0 || getToken(tokens, closingIndex).word.text !== ',') {
+    return 0;
+  }
+  const verbIndex = tokens.findIndex(({ tag }) => tag === 'verb');
   const isBesideVerb =
-    tokens[index - 1].tag === 'verb' ||
-    getToken(tokens, closingIndex + 1).tag === 'verb';
-  const isOnlyInsertion = tokens
-    .slice(0, index)
-    .every(({ word }) => word.text !== ',');
-  return length > 0 &&
-    getToken(tokens, closingIndex).word.text === ',' &&
-    isBesideVerb &&
-    isOnlyInsertion
-    ? length + 2
-    : 0;
+    verbIndex === index - 1 || verbIndex === closingIndex + 1;
+  const isFirstComma =
+    tokens.findIndex(({ word }) => word.text === ',') === index;
+  const isParaphrase =
+    phrases.paraphraseLinks.measureFrom(tokens, index + 1) > 0;
+  return isBesideVerb && isFirstComma && !isParaphrase ? length + 2 : 0;
 }
 
 /**

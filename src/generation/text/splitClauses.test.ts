@@ -104,4 +104,12 @@ describe('splitting clauses', () => {
       'The liver makes a green fluid from old blood cells.',
     );
   });
+
+  it('keeps the second half that "zwar" announces', async () => {
+    const { texts } = await analyzeText(
+      'Gold ist zwar ein sehr seltenes und teures Metall, jedoch wird es oft verwendet.',
+      'de',
+    );
+    expect(texts).toHaveLength(1);
+  });
 });

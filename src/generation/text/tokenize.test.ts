@@ -42,4 +42,9 @@ describe('tagging', () => {
     );
     expect(mentionTexts).toContain('Roma');
   });
+
+  it('takes no term from the letters of a formula', async () => {
+    const { mentionTexts } = await analyzeText('Los iones Ca²⁺ brillan.', 'es');
+    expect(mentionTexts).toEqual(['iones']);
+  });
 });

@@ -1,7 +1,7 @@
 import type { LanguageContext } from '../languageContext';
 import type { Token, Word } from '../types';
 import { splitWords } from './splitWords';
-import { getToken, isQuote } from './tokens';
+import { getToken, getTokenEnd, isQuote } from './tokens';
 
 /** Whether a capital at the start of a sentence belongs to the word itself. */
 function isInitialName(
@@ -74,6 +74,14 @@ function endsAbbreviation(tokens: Token[], index: number): boolean {
   );
 }
 
+/** The "Ca" of "Ca²⁺" is part of a formula, and no name. */
+function opensFormula(text: string, token: Token): boolean {
+  return (
+    token.word.isCapitalized &&
+    /[₀-₉²³⁺⁻]/.test(text.charAt(getTokenEnd(token)))
+  );
+}
+
 function isCapitalizedName(
   tokens: Token[],
   index: number,
@@ -108,7 +116,7 @@ export function tokenize(
   });
   for (let index = 0; index < tokens.length; index += 1) {
     const token = tokens[index];
-    if (endsAbbreviation(tokens, index)) {
+    if (endsAbbreviation(tokens, index) || opensFormula(text, token)) {
       token.tag = 'adverb';
     } else if (isMiddleInitial(tokens, index)) {
       token.tag = 'name';

@@ -31,6 +31,7 @@ export const CUES: Cues = {
     weswegen, sodass, so dass, jedoch, allerdings, daher, deshalb, hierzu, dazu,
     dabei`,
   absoluteVerbs: '',
+  correlatives: 'sowohl zwar entweder',
   etymologyLeads: `lateinisch lat griechisch griech altgriechisch englisch engl
     französisch plural singular`,
   synonymLinks: 'oder, auch, bzw., oder auch, kurz',
@@ -69,7 +70,8 @@ export const CUES: Cues = {
     die ergebnisse, dabei, daraufhin, demnach, dort, danach, zuvor, deswegen,
     der vorgang, das wort, der begriff wurde, darin, unabhängig davon, hiervon,
     hieraus, hierdurch, hiermit, hierin, jahr darauf, jahre zuvor, kurz darauf,
-    wenig später, obige, obigen, besagte, besagten, unserem beispiel`,
+    wenig später, obige, obigen, besagte, besagten, unserem beispiel,
+    wir gesehen, wir bereits, kennengelernt`,
   weakBackReferences: `auch, ebenfalls, dann, daher, deshalb, dadurch, damit,
     dazu, dafür, davon, daraus, darauf, darin, jedoch, aber, also, somit, zudem,
     außerdem, allerdings, dagegen, hingegen, andere, anderen, weitere, weiteren,

@@ -25,6 +25,7 @@ export const CUES: Cues = {
   remarkLinks: `bien que, bien qu', même si, même s', mais, ce qui, si bien que,
     de sorte que, c'est pourquoi, d'où, et donc, comme le montre, comme nous`,
   absoluteVerbs: 'étant ayant',
+  correlatives: 'tant tantôt',
   etymologyLeads: `latin grec anglais allemand prononcer prononcé
     littéralement`,
   synonymLinks: `ou, aussi appelé, aussi appelée, aussi appelés, aussi appelées,
@@ -67,7 +68,8 @@ export const CUES: Cues = {
     l'étude, l'expérience, l'auteur, les auteurs, les résultats, l'exemple,
     ce dernier, cette dernière, ces derniers, d'entre eux, d'entre elles,
     elle aussi, lui aussi, eux aussi, elles aussi, ans après, ans plus tôt,
-    ans auparavant, en question, l'un et l'autre, notre exemple`,
+    ans auparavant, en question, l'un et l'autre, notre exemple, avons vu,
+    verrons, avons parlé`,
   weakBackReferences: `aussi, également, alors, ensuite, donc, cependant,
     toutefois, pourtant, ainsi, autres, le même, la même, similaire, précédent,
     précédente, maintenant, désormais, là, les deux, les trois, à nouveau,
