@@ -27,6 +27,8 @@ export const SCIENCE_CATEGORIES = {
   embryonicStructure: 'bodyPart',
   airway: 'bodyPart',
   immuneCell: 'bodyPart',
+  flowerPart: 'bodyPart',
+  plantTissue: 'bodyPart',
 
   microorganism: 'organism',
   mammal: 'organism',
@@ -39,6 +41,7 @@ export const SCIENCE_CATEGORIES = {
   crop: 'organism',
   ecologicalRole: 'organism',
   hominin: 'organism',
+  bacterialForm: 'organism',
 
   disease: 'condition',
   symptom: 'condition',
@@ -47,6 +50,7 @@ export const SCIENCE_CATEGORIES = {
   environmentalProblem: 'condition',
   economicCondition: 'condition',
   unemploymentType: 'condition',
+  businessCyclePhase: 'condition',
 
   hormone: 'substance',
   enzyme: 'substance',
@@ -75,10 +79,15 @@ export const SCIENCE_CATEGORIES = {
   organicClass: 'substance',
   elementGroup: 'substance',
   solidType: 'substance',
+  neurotransmitter: 'substance',
+  carbonAllotrope: 'substance',
+  plastic: 'substance',
+  soilType: 'substance',
 
   subatomicParticle: 'particle',
   chemicalSpecies: 'particle',
   atomicStructure: 'particle',
+  functionalGroup: 'particle',
 
   cellularProcess: 'process',
   cellCyclePhase: 'process',
@@ -134,6 +143,10 @@ export const SCIENCE_CATEGORIES = {
   astronomicalEvent: 'phenomenon',
   spectrum: 'phenomenon',
   geologicalHazard: 'phenomenon',
+  cloudType: 'phenomenon',
+  windType: 'phenomenon',
+  airMassFeature: 'phenomenon',
+  seismicWave: 'phenomenon',
 
   physicalQuantity: 'quantity',
   materialProperty: 'quantity',
@@ -175,6 +188,7 @@ export const SCIENCE_CATEGORIES = {
   peripheral: 'device',
   acceleratorOrDetector: 'device',
   labware: 'device',
+  spaceMission: 'device',
 
   clothing: 'object',
   householdItem: 'object',
@@ -195,4 +209,8 @@ export const SCIENCE_CATEGORIES = {
   volcanicLandform: 'naturalFeature',
   glacialLandform: 'naturalFeature',
   faultType: 'naturalFeature',
+  coastalLandform: 'naturalFeature',
+  seafloorFeature: 'naturalFeature',
+  riverFeature: 'naturalFeature',
+  starType: 'naturalFeature',
 } as const;

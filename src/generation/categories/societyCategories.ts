@@ -56,6 +56,7 @@ export const SOCIETY_CATEGORIES = {
   institution: 'organisation',
   businessForm: 'organisation',
   court: 'organisation',
+  corporateBody: 'organisation',
 
   legalInstrument: 'document',
   law: 'document',
@@ -99,6 +100,7 @@ export const SOCIETY_CATEGORIES = {
   probabilityDistribution: 'formalConcept',
   functionType: 'formalConcept',
   mapProjection: 'formalConcept',
+  proteinStructure: 'formalConcept',
 
   right: 'socialConcept',
   crime: 'socialConcept',
@@ -114,6 +116,8 @@ export const SOCIETY_CATEGORIES = {
   goodType: 'socialConcept',
   marketType: 'socialConcept',
   legalCapacity: 'socialConcept',
+  socialInsurance: 'socialConcept',
+  moneyFunction: 'socialConcept',
 
   emotion: 'mentalConcept',
   trait: 'mentalConcept',
@@ -137,6 +141,7 @@ export const SOCIETY_CATEGORIES = {
   colour: 'expression',
   massMedium: 'expression',
   meterOrRhyme: 'expression',
+  sentenceElement: 'expression',
 
   software: 'computingConcept',
   programmingLanguage: 'computingConcept',

@@ -20,7 +20,7 @@ export const FORMAL_SCIENCE_NOUNS: TermListsByCategory = {
   geometricElement:
     'achse,asymptote,diagonale,ecke,gerade,hochpunkt,hypotenuse,kante,kathete,mittelpunkt,mittelsenkrechte,nullstelle,scheitelpunkt,schnittpunkt,sehne,sekante,strecke,tangente,tiefpunkt,wendepunkt,winkelhalbierende',
   mathematicalObject:
-    'ableitung,definitionsmenge,determinante,differenz,eigenwert,exponent,gleichung,grenzwert,integral,koeffizient,konstante,kosinus,logarithmus,matrix,nenner,polynom,potenz,quadratwurzel,quotient,sinus,skalar,skalarprodukt,summe,tangens,teiler,teilmenge,term,ungleichung,variable,vektor,wertemenge,zähler,zufallsvariable',
+    'ableitung,definitionsmenge,determinante,differenz,differenzenquotient,eigenvektor,eigenwert,exponent,extrempunkt,gleichung,grenzwert,integral,koeffizient,konstante,kosinus,kreuzprodukt,logarithmus,lösungsmenge,matrix,nenner,partielle ableitung,polynom,potenz,quadratwurzel,quotient,sattelpunkt,sinus,skalar,skalarprodukt,summe,tangens,teiler,teilmenge,term,ungleichung,variable,vektor,vektorraum,wertemenge,zähler,zufallsvariable',
   numberType:
     'bruch,dezimalzahl,ganze zahl,irrationale zahl,komplexe zahl,natürliche zahl,primzahl,rationale zahl,reelle zahl',
   logicalConcept:
@@ -36,7 +36,7 @@ export const FORMAL_SCIENCE_NOUNS: TermListsByCategory = {
   programmingConcept:
     'abstraktion,algorithmus,deadlock,iteration,kapselung,konstruktor,maschinencode,parameter,polymorphie,quellcode,rekursion,schleife,schnittstelle,semaphor,thread,variable,vererbung,verzweigung',
   databaseConcept:
-    'abfrage,attribut,datensatz,entität,fremdschlüssel,index,kardinalität,normalform,primärschlüssel,relation,spalte,transaktion,zeile',
+    'abfrage,attribut,datensatz,entität,entitätstyp,fremdschlüssel,funktionale abhängigkeit,index,kardinalität,normalform,primärschlüssel,referentielle integrität,relation,schlüsselkandidat,spalte,transaktion,zeile',
   networkConcept:
     'bandbreite,datenpaket,domain,gateway,ip-adresse,knoten,latenz,mac-adresse,paket,protokoll,subnetz,topologie',
   securityConcept:

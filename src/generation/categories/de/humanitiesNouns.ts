@@ -4,13 +4,13 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   socialProblem:
     'analphabetismus,antisemitismus,apartheid,armut,ausbeutung,ausgrenzung,diskriminierung,fremdenfeindlichkeit,gewalt,hunger,hungersnot,kinderarbeit,korruption,kriminalität,leibeigenschaft,obdachlosigkeit,pauperismus,rassentrennung,rassismus,sexismus,sklaverei,terrorismus,ungleichheit,unterdrückung,unterernährung,verfolgung,vertreibung,vorurteil,wohnungsnot,zwangsarbeit',
   economicCondition:
-    'abschwung,arbeitslosigkeit,aufschwung,bankrott,boom,defizit,deflation,depression,hochkonjunktur,hyperinflation,inflation,insolvenz,knappheit,marktversagen,rezession,stagflation,stagnation,überschuss,vollbeschäftigung,wirtschaftskrise,wirtschaftswachstum',
+    'arbeitslosigkeit,bankrott,boom,defizit,deflation,depression,hyperinflation,inflation,insolvenz,knappheit,marktversagen,rezession,stagflation,stagnation,überschuss,vollbeschäftigung,wirtschaftskrise,wirtschaftswachstum',
   commodity:
     'baumwolle,eisenerz,erz,getreide,gewürz,opium,pelz,seide,textilien,vieh,zucker',
   socialProcess:
-    'abwanderung,akkulturation,assimilation,auswanderung,automatisierung,christianisierung,demografischer wandel,digitalisierung,einwanderung,gentrifizierung,globalisierung,individualisierung,industrialisierung,integration,landflucht,mechanisierung,migration,modernisierung,rationalisierung,romanisierung,säkularisierung,sesshaftwerdung,soziale mobilität,sozialisation,spezialisierung,strukturwandel,suburbanisierung,urbanisierung,verstädterung,zuwanderung',
+    'abwanderung,akkulturation,assimilation,auswanderung,automatisierung,christianisierung,demografischer wandel,digitalisierung,einwanderung,gentrifizierung,globalisierung,hellenisierung,individualisierung,industrialisierung,integration,landflucht,mechanisierung,metropolisierung,migration,missionierung,modernisierung,pluralisierung,proletarisierung,rationalisierung,reurbanisierung,romanisierung,säkularisierung,sesshaftwerdung,soziale mobilität,sozialisation,spezialisierung,stadtflucht,strukturwandel,suburbanisierung,tertiärisierung,urbanisierung,verstädterung,zersiedelung,zuwanderung',
   politicalProcess:
-    'abdankung,abrüstung,abschreckung,amtsenthebung,annexion,appeasement,aufrüstung,außenpolitik,beitritt,bündnispolitik,dekolonisation,demokratisierung,dezentralisierung,diplomatie,einbürgerung,eindämmung,einigung,emanzipation,entnazifizierung,entspannung,entspannungspolitik,gesetzgebung,gleichschaltung,innenpolitik,kapitulation,kolonisierung,lobbyismus,machtergreifung,misstrauensvotum,mobilmachung,osterweiterung,ostpolitik,propaganda,ratifizierung,referendum,sezession,unabhängigkeit,verkündung,vertrauensfrage,veto,volksabstimmung,volksbegehren,volksentscheid,wahl,wehrpflicht,wettrüsten,wiedervereinigung,zensur,zentralisierung',
+    'abdankung,abrüstung,abschreckung,amtsenthebung,annexion,appeasement,aufrüstung,außenpolitik,beitritt,bündnispolitik,dekolonisation,demokratisierung,dezentralisierung,diplomatie,einbürgerung,eindämmung,einigung,emanzipation,entmilitarisierung,entnazifizierung,entspannung,entspannungspolitik,entstalinisierung,friedliche koexistenz,gesetzgebung,glasnost,gleichschaltung,innenpolitik,kapitulation,kolonisierung,lobbyismus,machtergreifung,mediatisierung,misstrauensvotum,mobilmachung,osterweiterung,ostpolitik,perestroika,propaganda,ratifizierung,referendum,säkularisation,sezession,unabhängigkeit,verkündung,vertrauensfrage,veto,volksabstimmung,volksbegehren,volksentscheid,wahl,wehrpflicht,westintegration,wettrüsten,wiederbewaffnung,wiedervereinigung,zensur,zentralisierung',
   cognitiveProcess:
     'abruf,aufmerksamkeit,chunking,denken,empfindung,enkodierung,fantasie,gedächtnis,introspektion,intuition,kategorisierung,konsolidierung,lernen,problemlösen,vergessen,wahrnehmung',
   legalProcedure:
@@ -28,8 +28,8 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   demographicIndicator:
     'bevölkerungsdichte,bevölkerungswachstum,fertilität,geburtenrate,inzidenz,kindersterblichkeit,lebenserwartung,morbidität,mortalität,prävalenz,säuglingssterblichkeit,sterberate,sterblichkeit,wanderungssaldo',
   accountingItem:
-    'abschreibung,aktiva,anlagevermögen,aufwand,cashflow,eigenkapital,einkommen,einnahme,erlös,ertrag,forderung,fremdkapital,gewinn,kosten,liquidität,passiva,rentabilität,rücklage,rückstellung,schulden,umlaufvermögen,umsatz,verbindlichkeit,verlust,vermögen',
-  tax: 'einkommensteuer,erbschaftsteuer,frondienst,gewerbesteuer,grundsteuer,körperschaftsteuer,lohnsteuer,maut,mehrwertsteuer,sozialabgabe,tribut,umsatzsteuer,zehnt,zoll',
+    'abschreibung,aktiva,anlagevermögen,aufwand,cashflow,eigenkapital,einkommen,einnahme,erlös,ertrag,forderung,fremdkapital,gewinn,grundkapital,jahresüberschuss,kosten,liquidität,passiva,rentabilität,rücklage,rückstellung,schulden,stammkapital,umlaufvermögen,umsatz,verbindlichkeit,verlust,vermögen',
+  tax: 'direkte steuer,einkommensteuer,erbschaftsteuer,frondienst,gewerbesteuer,grundsteuer,indirekte steuer,körperschaftsteuer,lohnsteuer,maut,mehrwertsteuer,solidaritätszuschlag,sozialabgabe,tribut,umsatzsteuer,vermögensteuer,zehnt,zoll',
   payment:
     'arbeitslosengeld,dividende,entschädigung,gebühr,gehalt,honorar,kindergeld,lohn,miete,mindestlohn,pacht,prämie,provision,rente,reparation,sozialhilfe,zins',
   currency:
@@ -62,7 +62,7 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   ceremony:
     'abendmahl,beerdigung,beichte,fasten,gebet,gottesdienst,hochzeit,kommunion,konfirmation,krönung,pilgerfahrt,taufe,wallfahrt',
   officeOrTitle:
-    'abgeordnete,abgeordneter,außenminister,botschafter,bundeskanzler,bundespräsident,bürgermeister,diktator,fürst,gouverneur,graf,herzog,kaiser,kaiserin,kalif,kanzler,könig,königin,konsul,kurfürst,minister,ministerpräsident,monarch,pharao,präsident,premierminister,regent,reichskanzler,reichspräsident,senator,statthalter,sultan,volkstribun,zar',
+    'abgeordnete,abgeordneter,ädil,archon,außenminister,botschafter,bundeskanzler,bundespräsident,bürgermeister,diktator,doge,fürst,gouverneur,graf,hausmeier,herzog,kaiser,kaiserin,kalif,kanzler,könig,königin,konsul,kurfürst,landgraf,markgraf,minister,ministerpräsident,monarch,pfalzgraf,pharao,präsident,prätor,premierminister,prokonsul,quästor,regent,reichskanzler,reichspräsident,satrap,senator,statthalter,sultan,vogt,volkstribun,wesir,zar',
   occupation:
     'apotheker,arzt,ärztin,bäcker,bankier,beamte,beamter,bergmann,buchhalter,chirurg,entdecker,fischer,geselle,händler,handwerker,hebamme,hirte,ingenieur,journalist,kaufleute,kaufmann,krankenschwester,landwirt,lehrer,lehrkraft,lehrling,maurer,pflegekraft,pfleger,programmierer,psychiater,schmied,schneider,schreiber,seefahrer,techniker,therapeut,tischler,weber',
   scholar:
@@ -82,7 +82,7 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   people:
     'afrikaner,ägypter,alemanne,amerikaner,angelsachse,araber,assyrer,athener,azteke,babylonier,brite,engländer,etrusker,europäer,franke,franzose,gallier,germane,gote,grieche,hunne,inka,inuit,italiener,karthager,kelte,langobarde,maya,mongole,normanne,osmane,ostgote,perser,phönizier,römer,russe,slawe,spanier,spartaner,sumerer,türke,vandale,westgote,wikinger',
   socialClass:
-    'adel,adlige,arbeiter,arbeiterklasse,arbeiterschaft,aristokratie,bauer,bourgeoisie,bürger,bürgertum,dritter stand,elite,grundherr,junker,klerus,lehnsherr,leibeigene,mittelschicht,oberschicht,patrizier,plebejer,proletariat,sklave,tagelöhner,unterschicht,vasall',
+    'adel,adlige,arbeiter,arbeiterklasse,arbeiterschaft,aristokratie,bauer,bildungsbürgertum,bourgeoisie,bürger,bürgertum,dritter stand,elite,großbürgertum,grundherr,helot,hochadel,höriger,junker,kleinbürgertum,klerus,kulak,lehnsherr,leibeigene,metöke,ministeriale,mittelschicht,niederer adel,oberschicht,patriziat,patrizier,plebejer,proletariat,sklave,tagelöhner,unterschicht,vasall',
   socialGroup:
     'bezugsgruppe,clan,einwanderer,ethnie,familie,flüchtling,gastarbeiter,großfamilie,haushalt,kaste,kernfamilie,migrant,milieu,minderheit,nomade,peergroup,primärgruppe,sekundärgruppe,siedler,sippe,stamm,subkultur,ureinwohner',
   politicalGroup:
@@ -114,9 +114,9 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   governmentForm:
     'absolute monarchie,absolutismus,anarchie,aristokratie,aufgeklärter absolutismus,autokratie,bundesstaat,deliberative demokratie,demokratie,despotie,diktatur,direkte demokratie,einparteienstaat,konstitutionelle monarchie,liberale demokratie,militärdiktatur,monarchie,oligarchie,parlamentarische demokratie,parlamentarische monarchie,parlamentarismus,plutokratie,präsidialsystem,räterepublik,repräsentative demokratie,republik,staatenbund,ständestaat,technokratie,theokratie,totalitarismus,tyrannis,zentralstaat',
   economicSystem:
-    'feudalismus,freie marktwirtschaft,grundherrschaft,kapitalismus,lehnswesen,marktwirtschaft,merkantilismus,planwirtschaft,soziale marktwirtschaft,sozialismus,subsistenzwirtschaft,tauschhandel,volkswirtschaft,zentralverwaltungswirtschaft',
+    'feudalismus,freie marktwirtschaft,grundherrschaft,kameralismus,kapitalismus,lehnswesen,marktwirtschaft,merkantilismus,physiokratie,planwirtschaft,soziale marktwirtschaft,sozialismus,staatskapitalismus,subsistenzwirtschaft,tauschhandel,volkswirtschaft,zentralverwaltungswirtschaft',
   artMovement:
-    'barock,biedermeier,dadaismus,empfindsamkeit,expressionismus,futurismus,gotik,historismus,impressionismus,jugendstil,klassik,klassizismus,kubismus,manierismus,naturalismus,neue sachlichkeit,postmoderne,realismus,rokoko,romanik,romantik,sturm und drang,surrealismus,symbolismus,weimarer klassik',
+    'barock,biedermeier,dadaismus,empfindsamkeit,exilliteratur,expressionismus,fauvismus,futurismus,gotik,historismus,impressionismus,jugendstil,klassik,klassizismus,kubismus,manierismus,naturalismus,neue sachlichkeit,pointillismus,postmoderne,realismus,rokoko,romanik,romantik,sturm und drang,surrealismus,symbolismus,trümmerliteratur,weimarer klassik',
   discipline:
     'anthropologie,archäologie,architektur,astronomie,betriebswirtschaftslehre,biologie,chemie,demografie,geografie,geographie,geologie,germanistik,geschichte,informatik,kryptografie,künstliche intelligenz,kybernetik,linguistik,literatur,makroökonomie,mathematik,medizin,mikroökonomie,musik,ökonometrie,ökonomie,pädagogik,paläontologie,philologie,philosophie,physik,politikwissenschaft,psychologie,rechtswissenschaft,rhetorik,robotik,soziologie,statistik,theologie,volkswirtschaftslehre',
   legalField:
@@ -130,7 +130,7 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   punishment:
     'bewährung,bußgeld,deportation,exil,exkommunikation,folter,freiheitsstrafe,geldstrafe,haft,hinrichtung,kirchenbann,reichsacht,todesstrafe,verbannung',
   legalConcept:
-    'arglistige täuschung,beihilfe,besitz,beweislast,eigentum,einwilligung,fahrlässigkeit,geschäftsfähigkeit,gewährleistung,haftung,höhere gewalt,immunität,juristische person,natürliche person,nichtigkeit,notwehr,präzedenzfall,rechtliches gehör,rechtsfähigkeit,rechtskraft,rechtsprechung,rechtssicherheit,rechtswidrigkeit,rücktritt,rückwirkung,schadensersatz,sorgerecht,staatsangehörigkeit,tatbestand,treu und glauben,unschuldsvermutung,verhältnismäßigkeit,verjährung,verzug,vormundschaft,vorsatz,willenserklärung,zwang',
+    'arglistige täuschung,beihilfe,besitz,beweislast,eigentum,einwilligung,fahrlässigkeit,geschäftsfähigkeit,gewährleistung,haftung,höhere gewalt,immunität,juristische person,natürliche person,nichtigkeit,notwehr,präzedenzfall,rechtliches gehör,rechtsfähigkeit,rechtskraft,rechtsprechung,rechtssicherheit,rechtswidrigkeit,rücktritt,rückwirkung,sachmangel,schadensersatz,sittenwidrigkeit,sorgerecht,staatsangehörigkeit,stellvertretung,tatbestand,treu und glauben,ungerechtfertigte bereicherung,unschuldsvermutung,verhältnismäßigkeit,verjährung,verzug,vormundschaft,vorsatz,willenserklärung,zwang',
   politicalPrinciple:
     'autonomie,autorität,brüderlichkeit,bundesstaatsprinzip,demokratieprinzip,föderalismus,freiheit,gerechtigkeit,gesellschaftsvertrag,gewaltenteilung,gewaltmonopol,gleichheit,gottesgnadentum,hegemonie,kollegialprinzip,legalität,legitimität,mehrheitsprinzip,minderheitenschutz,neutralität,pluralismus,rechtsstaat,rechtsstaatlichkeit,rechtsstaatsprinzip,ressortprinzip,richterliche unabhängigkeit,richtlinienkompetenz,selbstbestimmung,solidarität,souveränität,sozialstaat,sozialstaatsprinzip,subsidiarität,volkssouveränität',
   socialConcept:
@@ -138,7 +138,7 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   religiousConcept:
     'ablass,auferstehung,buße,dharma,erlösung,fegefeuer,glaube,gnade,hölle,karma,nirwana,offenbarung,paradies,prädestination,seele,sünde,wiedergeburt',
   financialInstrument:
-    'aktie,anleihe,banknote,bargeld,buchgeld,darlehen,debitkarte,derivat,devisen,dispositionskredit,hypothek,investmentfonds,kredit,kreditkarte,kryptowährung,leasing,münze,papiergeld,risikokapital,scheck,schuldschein,spareinlage,staatsanleihe,termingeschäft,überweisung,versicherung',
+    'aktie,anleihe,banknote,bargeld,buchgeld,darlehen,debitkarte,derivat,devisen,dispositionskredit,factoring,festgeld,hypothek,inhaberaktie,investmentfonds,kredit,kreditkarte,kryptowährung,leasing,münze,namensaktie,optionsschein,papiergeld,pfandbrief,risikokapital,scheck,schuldschein,schuldverschreibung,spareinlage,staatsanleihe,stammaktie,swap,tagesgeld,termingeschäft,überweisung,versicherung,vorzugsaktie,wandelanleihe',
   marketForm:
     'duopol,kartell,monopol,monopson,oligopol,polypol,vollkommene konkurrenz',
   economicConcept:
@@ -162,7 +162,7 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   partOfSpeech:
     'adjektiv,adverb,infinitiv,interjektion,konjunktion,nomen,numerale,partizip,präposition,pronomen,substantiv,verb',
   linguisticUnit:
-    'akkusativobjekt,attribut,dativobjekt,hauptsatz,konsonant,morphem,nebensatz,phonem,prädikat,präfix,silbe,subjekt,suffix,umlaut,vokal,wortstamm',
+    'attribut,konsonant,morphem,phonem,präfix,silbe,subjekt,suffix,umlaut,vokal,wortstamm',
   grammaticalCategory:
     'akkusativ,dativ,futur,genitiv,imperativ,indikativ,konjunktiv,nominativ,perfekt,plural,plusquamperfekt,präsens,präteritum,singular',
   musicalForm:
@@ -175,7 +175,7 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   defenceMechanism:
     'projektion,rationalisierung,reaktionsbildung,regression,sublimierung,verdrängung,verleugnung,verschiebung',
   contract:
-    'bürgschaft,dienstbarkeit,dienstvertrag,nießbrauch,pachtvertrag,pfandrecht,schenkung,werkvertrag',
+    'ausbildungsvertrag,bürgschaft,darlehensvertrag,dienstbarkeit,dienstvertrag,leasingvertrag,leihvertrag,nießbrauch,pachtvertrag,pfandrecht,schenkung,werkvertrag',
   intellectualProperty:
     'geistiges eigentum,gemeinfreiheit,geschäftsgeheimnis,markenrecht,nutzungsrecht,urheberrecht',
   votingSystem:
@@ -224,4 +224,14 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
     'deliktsfähigkeit,geschäftsfähigkeit,prozessfähigkeit,rechtsfähigkeit,schuldfähigkeit,strafmündigkeit,testierfähigkeit,volljährigkeit',
   meterOrRhyme:
     'alexandriner,anapäst,blankvers,daktylus,hexameter,jambus,knittelvers,kreuzreim,paarreim,pentameter,schweifreim,terzett,trochäus,umarmender reim',
+  businessCyclePhase:
+    'abschwung,aufschwung,boom,hochkonjunktur,rezession,tiefphase',
+  socialInsurance:
+    'arbeitslosenversicherung,haftpflichtversicherung,krankenversicherung,lebensversicherung,pflegeversicherung,rentenversicherung,unfallversicherung',
+  moneyFunction:
+    'recheneinheit,tauschmittel,wertaufbewahrungsmittel,wertmaßstab,zahlungsmittel',
+  corporateBody:
+    'aufsichtsrat,betriebsrat,geschäftsführung,gesellschafterversammlung,hauptversammlung,vorstand',
+  sentenceElement:
+    'adverbiale bestimmung,akkusativobjekt,apposition,dativobjekt,genitivobjekt,hauptsatz,kausalsatz,konditionalsatz,nebensatz,nominalphrase,prädikat,präpositionalobjekt,relativsatz,verbalphrase',
 };

@@ -13,7 +13,7 @@ export const LIFE_SCIENCE_NOUNS: TermListsByCategory = {
   muscle:
     'beuger,bizeps,deltamuskel,quadrizeps,schließmuskel,strecker,trizeps,zwerchfell',
   tissue:
-    'bindegewebe,endothel,epithel,fettgewebe,herzmuskel,kambium,knochenmark,knorpel,meristem,muskelgewebe,nervengewebe,palisadengewebe,parenchym,phloem,schwammgewebe,sehne,skelettmuskulatur,xylem',
+    'bindegewebe,endothel,epithel,fettgewebe,herzmuskel,knochenmark,knorpel,muskelgewebe,nervengewebe,sehne,skelettmuskulatur',
   brainRegion:
     'amygdala,basalganglien,frontallappen,großhirn,großhirnrinde,hippocampus,hirnstamm,hypothalamus,kleinhirn,kortex,limbisches system,mittelhirn,okzipitallappen,parietallappen,stammhirn,temporallappen,thalamus,zwischenhirn',
   externalBodyPart:
@@ -23,9 +23,9 @@ export const LIFE_SCIENCE_NOUNS: TermListsByCategory = {
   organSystem:
     'atmungssystem,bewegungsapparat,blutkreislauf,herz-kreislauf-system,hormonsystem,immunsystem,körperkreislauf,lungenkreislauf,lymphsystem,nervensystem,parasympathikus,skelett,sympathikus,vegetatives nervensystem,verdauungssystem,verdauungstrakt,zentralnervensystem',
   plantPart:
-    'blatt,blätter,blüte,frucht,fruchtblatt,fruchtknoten,keimblatt,kelchblatt,knolle,knospe,kronblatt,kutikula,leitbündel,narbe,pollen,rhizom,rinde,samen,spaltöffnung,spross,sprossachse,stängel,staubblatt,stempel,wurzel,wurzelhaar',
+    'blatt,blätter,blüte,frucht,keimblatt,knolle,knospe,kutikula,leitbündel,narbe,pollen,rhizom,rinde,samen,spaltöffnung,spross,sprossachse,stängel,wurzel,wurzelhaar',
   geneticElement:
-    'allel,anticodon,autosom,basentriplett,chromatid,chromatin,chromosom,codon,exon,gen,genom,gonosom,intron,nukleosom,operon,plasmid,promotor,telomer,zentromer',
+    'allel,anticodon,autosom,basentriplett,chromatid,chromatin,chromosom,codon,exon,folgestrang,gen,genom,gonosom,homologes chromosom,intron,kinetochor,leitstrang,nukleosom,okazaki-fragment,onkogen,operon,plasmid,promotor,replikationsgabel,schwesterchromatide,startcodon,stoppcodon,telomer,transposon,zentromer',
   microorganism:
     'alge,amöbe,archaee,bakterie,bakteriophage,bakterium,cyanobakterium,einzeller,eukaryot,hefe,pantoffeltierchen,phytoplankton,pilz,plankton,prion,prokaryot,protist,retrovirus,schimmelpilz,viren,virus,zooplankton',
   mammal:
@@ -52,7 +52,7 @@ export const LIFE_SCIENCE_NOUNS: TermListsByCategory = {
   mentalDisorder:
     'amnesie,angststörung,anorexie,aphasie,autismus,bipolare störung,bulimie,demenz,depression,halluzination,hysterie,legasthenie,magersucht,manie,neurose,paranoia,phobie,psychose,schizophrenie,schlafstörung,sucht,wahn,zwangsstörung',
   hormone:
-    'abscisinsäure,acetylcholin,adrenalin,aldosteron,auxin,calcitonin,calcitriol,cholecystokinin,cortisol,cytokinin,dopamin,endorphin,follikelstimulierendes hormon,ghrelin,glucagon,glukagon,glutamat,histamin,insulin,leptin,luteinisierendes hormon,melatonin,noradrenalin,östradiol,östrogen,oxytocin,progesteron,prolaktin,renin,sekretin,serotonin,somatostatin,testosteron,thyreotropin,thyroxin,trijodthyronin,vasopressin,wachstumshormon',
+    'abscisinsäure,adrenalin,aldosteron,auxin,calcitonin,calcitriol,cholecystokinin,cortisol,cytokinin,follikelstimulierendes hormon,ghrelin,glucagon,glukagon,histamin,insulin,leptin,luteinisierendes hormon,melatonin,noradrenalin,östradiol,östrogen,oxytocin,progesteron,prolaktin,renin,sekretin,somatostatin,testosteron,thyreotropin,thyroxin,trijodthyronin,vasopressin,wachstumshormon',
   enzyme:
     'acetylcholinesterase,amylase,atp-synthase,carboanhydrase,chymotrypsin,dna-polymerase,helikase,katalase,kinase,laktase,ligase,lipase,lysozym,maltase,nuklease,pepsin,polymerase,primase,protease,restriktionsenzym,reverse transkriptase,rna-polymerase,rubisco,saccharase,telomerase,thrombin,topoisomerase,trypsin',
   protein:
@@ -83,7 +83,7 @@ export const LIFE_SCIENCE_NOUNS: TermListsByCategory = {
   ecologicalLevel:
     'biom,biosphäre,biotop,biozönose,habitat,lebensgemeinschaft,lebensraum,nahrungskette,nahrungsnetz,ökologische nische,ökosystem,organismus,population,trophieebene',
   geneticConcept:
-    'allelfrequenz,dominanz,epistase,erbgang,erbgut,genkopplung,genotyp,genpool,heritabilität,heterozygotie,homozygotie,karyogramm,karyotyp,kodominanz,penetranz,phänotyp,pleiotropie,polyploidie,vererbung',
+    'allelfrequenz,diploidie,dominantes allel,dominanz,epistase,erbgang,erbgut,genetische variabilität,genetische vielfalt,genkopplung,genotyp,genpool,haploidie,heritabilität,heterozygotie,homozygotie,intermediärer erbgang,karyogramm,karyotyp,kodominanz,penetranz,phänotyp,pleiotropie,polygenie,polyploidie,rezessives allel,rezessivität,vererbung',
   immuneDefence:
     'adaptive immunabwehr,agglutination,angeborene immunabwehr,autoimmunität,herdenimmunität,humorale immunantwort,immundefekt,immunsuppression,opsonierung,zelluläre immunantwort',
   bodyMovement:
@@ -133,4 +133,14 @@ export const LIFE_SCIENCE_NOUNS: TermListsByCategory = {
     'familientherapie,gesprächstherapie,gestalttherapie,gruppentherapie,hypnose,hypnotherapie,kognitive therapie,kognitive verhaltenstherapie,konfrontationstherapie,psychoanalyse,psychotherapie,systematische desensibilisierung,verhaltenstherapie',
   diagnosticTest:
     'amniozentese,anamnese,angiografie,auskultation,autopsie,biopsie,blutbild,bronchoskopie,computertomografie,computertomographie,echokardiografie,elektroenzephalogramm,elektrokardiogramm,endoskopie,koloskopie,lumbalpunktion,magnetresonanztomografie,magnetresonanztomographie,mammografie,palpation,röntgenuntersuchung,sonografie,sonographie,spirometrie,szintigrafie',
+  neurotransmitter:
+    'acetylcholin,adrenalin,dopamin,endorphin,glutamat,histamin,noradrenalin,serotonin',
+  flowerPart:
+    'blütenblatt,embryosack,fruchtblatt,fruchtknoten,griffel,kelchblatt,kronblatt,pollen,pollenschlauch,samenanlage,staubbeutel,staubblatt,stempel',
+  plantTissue:
+    'endodermis,endosperm,kambium,kollenchym,leitbündel,meristem,mesophyll,palisadengewebe,parenchym,phloem,rhizodermis,schwammgewebe,sklerenchym,xylem',
+  bacterialForm:
+    'bazillus,kokke,kokken,spirille,spirochäte,stäbchenbakterium,vibrio',
+  proteinStructure:
+    'alpha-helix,faltblatt,primärstruktur,quartärstruktur,sekundärstruktur,tertiärstruktur',
 };

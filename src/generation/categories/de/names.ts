@@ -12,7 +12,7 @@ export const NAMES: TermListsByCategory = {
   hardware: 'CPU,GPU,RAM,ROM,SSD,USB',
   celestialBody: 'Andromeda,Ganymed,Milchstraße,Sirius',
   country:
-    'Afghanistan,Ägypten,Albanien,Algerien,Angola,Argentinien,Armenien,Äthiopien,Australien,Bangladesh,Belarus,Belgien,Bolivien,Bosnien,Brasilien,Bulgarien,Bundesrepublik,Chile,China,Costa Rica,Dänemark,Deutschland,Ecuador,England,Estland,Finnland,Frankreich,Ghana,Griechenland,Großbritannien,Guatemala,Haiti,Holland,Honduras,Indien,Indonesien,Irak,Iran,Irland,Island,Israel,Italien,Japan,Jemen,Jordanien,Kambodscha,Kamerun,Kanada,Kasachstan,Kenia,Kolumbien,Korea,Kosovo,Kroatien,Kuba,Kuwait,Laos,Lettland,Libanon,Libyen,Liechtenstein,Litauen,Luxemburg,Madagascar,Malaysia,Mali,Marokko,Mexiko,Mongolei,Namibia,Nepal,Neuseeland,Nicaragua,Niederlande,Nigeria,Nordkorea,Norwegen,Österreich,Pakistan,Palästina,Panama,Paraguay,Peru,Philippinen,Polen,Portugal,Ruanda,Rumänien,Russland,Saudi-Arabien,Schottland,Schweden,Schweiz,Senegal,Serbien,Singapur,Slowakei,Slowenien,Somalia,Spanien,Sri Lanka,Südafrika,Sudan,Südkorea,Syrien,Taiwan,Tansania,Thailand,Togo,Tschechien,Tunesien,Türkei,Uganda,Ukraine,Ungarn,Uruguay,USA,Venezuela,Vereinigte Staaten,Vereinigtes Königreich,Vietnam,Wales',
+    'Afghanistan,Ägypten,Albanien,Algerien,Andorra,Angola,Argentinien,Armenien,Aserbaidschan,Äthiopien,Australien,Bahrain,Bangladesh,Belarus,Belgien,Benin,Bhutan,Bolivien,Bosnien,Botswana,Brasilien,Bulgarien,Bundesrepublik,Burkina Faso,Burundi,Chile,China,Costa Rica,Dänemark,Deutschland,Dominikanische Republik,Ecuador,El Salvador,England,Eritrea,Estland,Finnland,Frankreich,Gabun,Ghana,Griechenland,Großbritannien,Guatemala,Guyana,Haiti,Holland,Honduras,Indien,Indonesien,Irak,Iran,Irland,Island,Israel,Italien,Japan,Jemen,Jordanien,Kambodscha,Kamerun,Kanada,Kasachstan,Katar,Kenia,Kirgisistan,Kolumbien,Korea,Kosovo,Kroatien,Kuba,Kuwait,Laos,Lettland,Libanon,Liberia,Libyen,Liechtenstein,Litauen,Luxemburg,Madagascar,Malawi,Malaysia,Mali,Marokko,Mauretanien,Mexiko,Moldawien,Monaco,Mongolei,Montenegro,Namibia,Nepal,Neuseeland,Nicaragua,Niederlande,Nigeria,Nordkorea,Norwegen,Oman,Österreich,Pakistan,Palästina,Panama,Paraguay,Peru,Philippinen,Polen,Portugal,Ruanda,Rumänien,Russland,Sambia,Saudi-Arabien,Schottland,Schweden,Schweiz,Senegal,Serbien,Sierra Leone,Singapur,Slowakei,Slowenien,Somalia,Spanien,Sri Lanka,Südafrika,Sudan,Südkorea,Suriname,Syrien,Tadschikistan,Taiwan,Tansania,Thailand,Togo,Tschad,Tschechien,Tunesien,Türkei,Turkmenistan,Uganda,Ukraine,Ungarn,Uruguay,USA,Usbekistan,Venezuela,Vereinigte Arabische Emirate,Vereinigte Staaten,Vereinigtes Königreich,Vietnam,Wales',
   continent:
     'Afrika,Amerika,Antarktis,Asien,Eurasien,Europa,Gondwana,Lateinamerika,Mittelamerika,Mitteleuropa,Naher Osten,Nordafrika,Nordamerika,Nordeuropa,Ostasien,Osteuropa,Ozeanien,Pangäa,Südamerika,Südeuropa,Südostasien,Westeuropa,Zentralasien',
   city: 'Aachen,Alexandria,Amsterdam,Antwerpen,Athen,Augsburg,Auschwitz,Babylon,Bagdad,Bamberg,Barcelona,Basel,Belgrad,Berlin,Bern,Bilbao,Bochum,Bonn,Boston,Braunschweig,Bremen,Breslau,Brüssel,Buchenwald,Budapest,Buenos Aires,Cambridge,Canossa,Caracas,Chemnitz,Chicago,Dachau,Dakar,Damaskus,Danzig,Delhi,Delphi,Dessau,Dortmund,Dresden,Dublin,Duisburg,Düsseldorf,Eisenach,Erfurt,Florenz,Frankfurt,Freiburg,Genf,Genua,Göttingen,Graz,Hamburg,Hannover,Heidelberg,Helsinki,Hiroshima,Hongkong,Innsbruck,Istanbul,Jalta,Jena,Jerusalem,Kairo,Kapstadt,Karlsruhe,Karthago,Kassel,Kiel,Kiew,Koblenz,Köln,Königsberg,Konstantinopel,Konstanz,Kopenhagen,Korinth,Krakau,Kyoto,La Paz,Leipzig,Lima,Linz,Lissabon,Liverpool,London,Los Angeles,Lübeck,Luzern,Lyon,Madrid,Magdeburg,Mailand,Mainz,Manchester,Mannheim,Marseille,Medina,Mekka,Montevideo,Moskau,München,Münster,Nagasaki,Nairobi,Nantes,Neapel,New York,Nürnberg,Oslo,Osnabrück,Oxford,Paris,Passau,Peking,Philadelphia,Pompeji,Potsdam,Prag,Quito,Regensburg,Rio de Janeiro,Rom,Rostock,Saarbrücken,Salzburg,San Francisco,Sankt Petersburg,Santiago,São Paulo,Sarajevo,Schwerin,Shanghai,Sparta,Speyer,Stockholm,Straßburg,Stuttgart,Sydney,Theben,Tokio,Toledo,Toronto,Toulouse,Trier,Troja,Tübingen,Turin,Ulm,Venedig,Versailles,Warschau,Washington,Weimar,Wien,Wiesbaden,Wittenberg,Worms,Würzburg,Zürich',
@@ -33,7 +33,7 @@ export const NAMES: TermListsByCategory = {
   conflict:
     'Bauernkrieg,Befreiungskriege,Deutsch-Französischer Krieg,Dreißigjähriger Krieg,Erster Weltkrieg,Hundertjähriger Krieg,Kalter Krieg,Koreakrieg,Siebenjähriger Krieg,Vietnamkrieg,Zweiter Weltkrieg',
   battle:
-    'Austerlitz,Gettysburg,Königgrätz,Pearl Harbor,Sedan,Stalingrad,Tannenberg,Trafalgar,Varusschlacht,Verdun,Völkerschlacht,Waterloo',
+    'Actium,Austerlitz,Cannae,El Alamein,Gettysburg,Königgrätz,Kursk,Lechfeld,Lepanto,Pearl Harbor,Salamis,Sedan,Stalingrad,Tannenberg,Trafalgar,Valmy,Varusschlacht,Verdun,Völkerschlacht,Waterloo',
   revolution:
     'Februarrevolution,Französische Revolution,Hitlerputsch,Industrielle Revolution,Julirevolution,Kapp-Putsch,Märzrevolution,Novemberrevolution,Oktoberrevolution,Spartakusaufstand',
   historicalEvent:
@@ -44,7 +44,7 @@ export const NAMES: TermListsByCategory = {
   deity:
     'Allah,Anubis,Aphrodite,Apollon,Ares,Artemis,Athene,Brahma,Dionysos,Hades,Hera,Hermes,Horus,Isis,Jahwe,Krishna,Odin,Osiris,Poseidon,Quetzalcóatl,Shiva,Thor,Vishnu,Wotan,Zeus',
   dynasty:
-    'Abbasiden,Bourbonen,Habsburger,Hohenzollern,Karolinger,Medici,Merowinger,Ming,Ottonen,Qing,Romanow,Salier,Staufer,Stuart,Tudor,Umayyaden,Welfen,Wittelsbacher',
+    'Abbasiden,Achämeniden,Bourbonen,Fatimiden,Habsburger,Hohenzollern,Kapetinger,Karolinger,Medici,Merowinger,Ming,Ottonen,Ptolemäer,Qing,Romanow,Salier,Sassaniden,Seleukiden,Staufer,Stuart,Tokugawa,Tudor,Umayyaden,Valois,Welfen,Wettiner,Wittelsbacher',
   stateOrgan:
     'Europäische Kommission,Europäischer Gerichtshof,Europäischer Rat,Europäisches Parlament,Generalversammlung,Parlamentarischer Rat,Sicherheitsrat',
   internationalOrganisation:
@@ -70,6 +70,11 @@ export const NAMES: TermListsByCategory = {
   operatingSystem:
     'Android,CP/M,Debian,FreeBSD,iOS,Linux,macOS,Minix,MS-DOS,Multics,OS/2,Solaris,Ubuntu,Unix,Windows',
   strait: 'Beringstraße,Bosporus,Dardanellen,Öresund',
+  neurotransmitter: 'GABA',
+  spaceMission:
+    'Apollo 11,New Horizons,Rosetta,Skylab,Sojus,Sputnik,Voyager,Wostok',
+  people:
+    'Akkader,Alanen,Alemannen,Awaren,Burgunder,Byzantiner,Cherusker,Iberer,Kurden,Langobarden,Magyaren,Mauren,Mykener,Ostgoten,Parther,Seldschuken,Skythen,Sueben,Tolteken,Tuareg',
 };
 
 export const NAME_HEADS: TermListsByCategory = {

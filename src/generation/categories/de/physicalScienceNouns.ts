@@ -15,11 +15,11 @@ export const PHYSICAL_SCIENCE_NOUNS: TermListsByCategory = {
     'coenzym,cofaktor,dünger,edukt,elektrolyt,farbstoff,gift,hemmstoff,herbizid,indikator,inhibitor,katalysator,lösungsmittel,oxidationsmittel,pestizid,pigment,puffer,reagenz,reduktionsmittel,schadstoff,substrat,toxin',
   stateOfMatter: 'dampf,festkörper,feststoff,flüssigkeit,gas,kristall,plasma',
   material:
-    'beton,bronze,elfenbein,glas,gummi,holz,kautschuk,keramik,kunststoff,leder,leinen,messing,nylon,papier,papyrus,pergament,plastik,porzellan,seide,stahl,stein,wachs,wolle,zement,ziegel',
+    'beton,bronze,elfenbein,glas,gummi,holz,kautschuk,keramik,kunststoff,leder,leinen,messing,papier,papyrus,pergament,plastik,porzellan,seide,stahl,stein,wachs,wolle,zement,ziegel',
   fuel: 'benzin,biogas,biomasse,braunkohle,diesel,erdgas,erdöl,heizöl,holzkohle,kerosin,kohle,koks,öl,steinkohle,torf',
   rock: 'andesit,basalt,bimsstein,dolomit,feuerstein,gabbro,gneis,granit,kalkstein,lava,magma,magmatit,marmor,metamorphit,obsidian,quarzit,rhyolith,sandstein,schiefer,sedimentgestein,tuff',
   mineral:
-    'amphibol,apatit,bauxit,calcit,diamant,feldspat,fluorit,fulleren,gips,glimmer,granat,graphen,graphit,hämatit,korund,magnetit,olivin,pyrit,pyroxen,quarz,steinsalz,talk,zirkon',
+    'amphibol,apatit,bauxit,calcit,diamant,feldspat,fluorit,gips,glimmer,granat,graphit,hämatit,korund,magnetit,olivin,pyrit,pyroxen,quarz,steinsalz,talk,zirkon',
   sediment:
     'asche,boden,geröll,humus,kies,lehm,löss,permafrost,sand,schlamm,schluff,schotter,staub,ton',
   subatomicParticle:
@@ -27,17 +27,17 @@ export const PHYSICAL_SCIENCE_NOUNS: TermListsByCategory = {
   chemicalSpecies:
     'allotrop,anion,atom,atomkern,carbokation,diastereomer,dipol,elektrophil,enantiomer,ion,isomer,isotop,kation,ligand,molekül,nukleophil,nuklid,racemat,radikal,radionuklid,zwitterion',
   reactionType:
-    'denaturierung,dissoziation,elektrolyse,eliminierung,hydrierung,hydrolyse,ionisation,katalyse,korrosion,neutralisation,oxidation,phosphorylierung,polykondensation,polymerisation,protolyse,redoxreaktion,reduktion,substitution,synthese,verbrennung,veresterung,verseifung,zersetzung',
+    'autoprotolyse,cracken,decarboxylierung,denaturierung,desaminierung,disproportionierung,dissoziation,elektrolyse,eliminierung,fällung,fotolyse,halogenierung,hydrierung,hydrolyse,ionisation,isomerisierung,katalyse,korrosion,neutralisation,nitrierung,oxidation,phosphorylierung,photolyse,polyaddition,polykondensation,polymerisation,protolyse,pyrolyse,redoxreaktion,reduktion,substitution,synthese,verbrennung,veresterung,verseifung,zersetzung',
   phaseChange:
     'abfluss,erstarren,gefrieren,kondensation,kristallisation,niederschlag,resublimation,schmelzen,sieden,sublimation,verdampfung,verdunstung,verflüssigung,versickerung',
   physicalProcess:
     'absorption,adsorption,advektion,anregung,dotierung,emission,freier fall,induktion,influenz,kompression,konvektion,magnetisierung,relaxation,resonanz,rotation,schwingung,turbulenz,wärmeausdehnung,wärmeleitung,wärmestrahlung,zerfall',
   geologicalProcess:
-    'ablagerung,abrasion,absenkung,abtragung,auswaschung,denudation,diagenese,erosion,faltung,fossilisation,gebirgsbildung,hebung,intrusion,isostasie,kompaktion,kontinentaldrift,metamorphose,orogenese,ozeanbodenspreizung,sedimentation,subduktion,transgression,vergletscherung,verkarstung,verwitterung,vulkanismus,zementation',
+    'ablagerung,abrasion,absenkung,abtragung,akkumulation,auswaschung,denudation,diagenese,erosion,faltung,fossilisation,frostsprengung,gebirgsbildung,hebung,intrusion,isostasie,kompaktion,kontinentaldrift,magmatismus,metamorphose,orogenese,ozeanbodenspreizung,plutonismus,sedimentation,solifluktion,subduktion,transgression,vergletscherung,verkarstung,verwitterung,vulkanismus,zementation',
   labTechnique:
     'chromatografie,chromatographie,dekantieren,destillation,elektrophorese,extraktion,färbung,filtration,kalorimetrie,klonierung,massenspektrometrie,mikroskopie,polymerase-kettenreaktion,radiokarbonmethode,sequenzierung,spektroskopie,titration,verdünnung,zentrifugation',
   industrialProcess:
-    'bewässerung,dreifelderwirtschaft,düngung,entsalzung,fließbandarbeit,fruchtfolge,gießen,kompostierung,massenproduktion,pasteurisierung,raffination,recycling,rodung,schmieden,schweißen,verhüttung',
+    'bewässerung,brandrodung,dreifelderwirtschaft,düngung,entsalzung,extrusion,fließbandarbeit,fordismus,fruchtfolge,galvanisierung,gießen,haber-bosch-verfahren,kompostierung,massenproduktion,mischkultur,monokultur,pasteurisierung,raffination,recycling,rodung,schmieden,schweißen,spritzguss,taylorismus,terrassenfeldbau,verhüttung',
   force:
     'anziehungskraft,auftrieb,corioliskraft,elektromagnetismus,federkraft,fliehkraft,gewichtskraft,gleitreibung,gravitation,haftreibung,kernkraft,lorentzkraft,luftwiderstand,magnetismus,normalkraft,reibung,reibungskraft,schwerkraft,zentrifugalkraft,zentripetalkraft',
   energyForm:
@@ -46,7 +46,7 @@ export const PHYSICAL_SCIENCE_NOUNS: TermListsByCategory = {
     'alphastrahlung,betastrahlung,gammastrahlung,infrarotstrahlung,longitudinalwelle,mikrowelle,radiowelle,röntgenstrahlung,schallwelle,sichtbares licht,transversalwelle,ultraschall,uv-strahlung',
   bond: 'atombindung,disulfidbrücke,doppelbindung,dreifachbindung,einfachbindung,elektronenpaarbindung,ionenbindung,kovalente bindung,metallbindung,peptidbindung,van-der-waals-kraft,wasserstoffbrücke,wasserstoffbrückenbindung',
   weatherPhenomenon:
-    'blitz,föhn,frost,gewitter,hagel,hochdruckgebiet,jetstream,kaltfront,monsun,nebel,passat,regen,schnee,sturm,tau,tiefdruckgebiet,warmfront,wind,wolke',
+    'blitz,frost,gewitter,hagel,monsun,nebel,regen,schnee,sturm,tau,wind,wolke',
   naturalHazard:
     'dürre,epidemie,hitzewelle,hochwasser,hurrikan,lawine,orkan,pandemie,seuche,sturmflut,taifun,tornado,tsunami,überschwemmung,waldbrand,wirbelsturm',
   climate:
@@ -70,7 +70,7 @@ export const PHYSICAL_SCIENCE_NOUNS: TermListsByCategory = {
   vehicle:
     'automobil,boot,bus,dampfschiff,fahrrad,flugzeug,hubschrauber,karavelle,kogge,kutsche,lastwagen,lokomotive,panzer,rakete,raumschiff,schiff,straßenbahn,u-boot,zeppelin',
   landform:
-    'archipel,atoll,becken,berg,delta,doline,düne,flussaue,gebirge,gletscher,grabenbruch,halbinsel,hochebene,hochgebirge,höhle,hügel,insel,kap,klippe,küste,landenge,mäander,massiv,mittelgebirge,oase,schelf,schichtstufe,schlucht,schwemmfächer,stalagmit,stalaktit,strand,tal,tiefebene,tiefland,tiefseeberg,tiefseeebene,tiefseegraben,verwerfung,vulkan,wasserscheide',
+    'archipel,becken,berg,delta,doline,düne,flussaue,gebirge,gletscher,grabenbruch,halbinsel,hochebene,hochgebirge,höhle,hügel,insel,kap,klippe,küste,landenge,mäander,massiv,mittelgebirge,oase,schelf,schichtstufe,schlucht,stalagmit,stalaktit,tal,tiefebene,tiefland,tiefseegraben,verwerfung,vulkan',
   bodyOfWater:
     'ästuar,bach,bucht,fjord,fluss,golf,grundwasser,grundwasserleiter,lagune,meer,meerenge,meeresströmung,nebenfluss,ozean,see,stausee,teich,thermalquelle,wasserfall',
   biome:
@@ -82,7 +82,7 @@ export const PHYSICAL_SCIENCE_NOUNS: TermListsByCategory = {
   geographicLine:
     'äquator,breitengrad,höhenlinie,längengrad,meridian,nordhalbkugel,nordpol,nullmeridian,polarkreis,südhalbkugel,südpol,wendekreis,zeitzone',
   celestialBody:
-    'asteroid,exoplanet,galaxie,komet,meteorit,mond,neutronenstern,planet,pulsar,quasar,roter riese,satellit,schwarzes loch,sonne,stern,sternbild,supernova,weißer zwerg,zwergplanet',
+    'asteroid,exoplanet,galaxie,komet,meteorit,mond,planet,quasar,satellit,schwarzes loch,sonne,stern,sternbild,supernova,zwergplanet',
   geologicalPeriod:
     'archaikum,devon,eozän,holozän,jura,kambrium,känozoikum,karbon,kreide,mesozoikum,miozän,ordovizium,paläozoikum,perm,pleistozän,präkambrium,proterozoikum,quartär,silur,tertiär,trias',
   atomicStructure:
@@ -146,4 +146,28 @@ export const PHYSICAL_SCIENCE_NOUNS: TermListsByCategory = {
     'gesteinskreislauf,kohlenstoffkreislauf,phosphorkreislauf,sauerstoffkreislauf,schwefelkreislauf,stickstoffkreislauf,wasserkreislauf',
   mapProjection:
     'azimutalprojektion,kegelprojektion,mercator-projektion,zylinderprojektion',
+  carbonAllotrope:
+    'aktivkohle,amorpher kohlenstoff,diamant,fulleren,graphen,graphit,nanoröhre,ruß',
+  plastic:
+    'bakelit,nylon,polyamid,polycarbonat,polyester,polyethylen,polypropylen,polystyrol,polyurethan,polyvinylchlorid,silikon',
+  functionalGroup:
+    'aldehydgruppe,alkylgruppe,aminogruppe,carbonylgruppe,carboxygruppe,carboxylgruppe,estergruppe,hydroxygruppe,hydroxylgruppe,ketogruppe,methylgruppe,phosphatgruppe',
+  cloudType:
+    'altocumulus,altostratus,cirrostratus,cirrus,cumulonimbus,cumulus,kumulus,nimbostratus,stratocumulus,stratus,zirrus',
+  windType:
+    'bora,fallwind,föhn,jetstream,landwind,mistral,monsun,passat,passatwind,schirokko,seewind,westwind',
+  airMassFeature:
+    'antizyklone,hadley-zelle,hochdruckgebiet,innertropische konvergenzzone,kaltfront,luftmasse,okklusion,polarfront,polarwirbel,tiefdruckgebiet,warmfront,zyklone',
+  coastalLandform:
+    'archipel,atoll,bodden,bucht,delta,düne,flachküste,förde,haff,halbinsel,kap,kliff,lagune,landenge,nehrung,sandbank,schäre,steilküste,strand,wattenmeer',
+  seafloorFeature:
+    'inselbogen,kontinentalhang,kontinentalschelf,mittelozeanischer rücken,schelf,schwarzer raucher,tiefseeberg,tiefseeebene,tiefseegraben,tiefseerinne',
+  riverFeature:
+    'altarm,aue,einzugsgebiet,flussbett,gleithang,kerbtal,mäander,mittellauf,mündung,nebenfluss,oberlauf,prallhang,schwemmfächer,unterlauf,wasserfall,wasserscheide',
+  soilType:
+    'braunerde,gley,humus,laterit,löss,parabraunerde,permafrost,podsol,rendzina,schwarzerde',
+  starType:
+    'brauner zwerg,cepheide,doppelstern,hauptreihenstern,neutronenstern,protostern,pulsar,quasar,roter riese,roter zwerg,schwarzes loch,supernova,überriese,weißer zwerg',
+  seismicWave:
+    'longitudinalwelle,love-welle,oberflächenwelle,p-welle,primärwelle,raumwelle,rayleigh-welle,s-welle,sekundärwelle,transversalwelle',
 };

@@ -20,7 +20,7 @@ export const FORMAL_SCIENCE_NOUNS: TermListsByCategory = {
   geometricElement:
     'arc,asymptote,axis,bisector,chord,diagonal,edge,hypotenuse,intercept,plane,secant,segment,tangent,vertex',
   mathematicalObject:
-    'antiderivative,binomial,coefficient,constant,cosine,denominator,derivative,determinant,differential equation,discriminant,divisor,eigenvalue,equation,exponent,factorial,integral,linear equation,logarithm,matrix,monomial,numerator,polynomial,quadratic equation,quotient,random variable,ratio,scalar,sine,square root,subset,sum,variable,vector',
+    'antiderivative,arithmetic sequence,binomial,coefficient,constant,cosine,cross product,definite integral,denominator,derivative,determinant,differential equation,discriminant,divisor,dot product,eigenvalue,eigenvector,equation,exponent,factorial,geometric sequence,greatest common divisor,indefinite integral,inflection point,integral,least common multiple,linear equation,local maximum,local minimum,logarithm,matrix,monomial,numerator,partial derivative,polynomial,quadratic equation,quotient,random variable,ratio,scalar,sine,square root,subset,sum,variable,vector,vector space',
   numberType:
     'complex number,decimal,fraction,integer,irrational number,natural number,prime number,rational number,real number,whole number',
   logicalConcept:
@@ -36,7 +36,7 @@ export const FORMAL_SCIENCE_NOUNS: TermListsByCategory = {
   programmingConcept:
     'abstraction,algorithm,bytecode,callback,closure,concurrency,conditional,constructor,deadlock,encapsulation,exception,inheritance,interface,iteration,library,loop,machine code,module,namespace,operand,operator,parameter,polymorphism,recursion,semaphore,source code,subroutine,syntax,thread,variable',
   databaseConcept:
-    'attribute,column,entity,foreign key,index,primary key,query,row,schema,transaction',
+    'attribute,candidate key,cardinality,column,composite key,entity,foreign key,functional dependency,index,normal form,primary key,query,referential integrity,row,schema,stored procedure,transaction',
   networkConcept:
     'bandwidth,domain name,gateway,ip address,latency,local area network,mac address,node,packet,protocol,socket,subnet,topology,wide area network',
   securityConcept:

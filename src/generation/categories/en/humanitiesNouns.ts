@@ -8,9 +8,9 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   commodity:
     'cotton,fur,grain,livestock,opium,ore,silk,spice,sugar,tea,textile,timber',
   socialProcess:
-    'acculturation,assimilation,automation,commercialization,deindustrialization,demographic transition,emigration,gentrification,globalisation,globalization,immigration,industrialisation,industrialization,integration,mechanization,migration,modernisation,modernization,resocialization,secularization,social mobility,socialisation,socialization,specialization,stratification,suburbanization,urbanisation,urbanization,westernization',
+    'acculturation,assimilation,automation,brain drain,christianization,commercialization,counterurbanization,deindustrialization,demographic transition,digitalization,emigration,gentrification,globalisation,globalization,hellenization,immigration,individualization,industrialisation,industrialization,integration,mechanization,migration,modernisation,modernization,offshoring,proletarianization,resocialization,romanization,rural exodus,secularization,social mobility,socialisation,socialization,specialization,stratification,suburbanization,urbanisation,urbanization,westernization',
   politicalProcess:
-    'abdication,abolition,accession,annexation,appeasement,apportionment,arms race,censorship,centralization,colonisation,colonization,conscription,containment,decentralization,decolonisation,decolonization,democratization,détente,deterrence,devolution,diplomacy,disarmament,election,emancipation,enfranchisement,enlargement,filibuster,gerrymandering,impeachment,independence,lobbying,mobilization,naturalization,nullification,partition,plebiscite,promulgation,propaganda,ratification,redistricting,referendum,reunification,secession,surrender,unification,veto',
+    'abdication,abolition,accession,annexation,appeasement,apportionment,arms race,censorship,centralization,colonisation,colonization,conscription,containment,decentralization,decolonisation,decolonization,demilitarization,democratization,denazification,destalinization,détente,deterrence,devolution,diplomacy,disarmament,election,emancipation,enfranchisement,enlargement,filibuster,gerrymandering,glasnost,impeachment,independence,lobbying,mobilization,naturalization,non-alignment,nullification,partition,peaceful coexistence,perestroika,plebiscite,promulgation,propaganda,ratification,rearmament,redistricting,referendum,reunification,secession,surrender,unification,veto',
   cognitiveProcess:
     'accommodation,attention,chunking,consolidation,decision-making,encoding,forgetting,imagination,introspection,intuition,learning,memory,metacognition,perception,priming,problem solving,reasoning,recall,recognition,recollection,rehearsal,relearning,retrieval,sensation',
   legalProcedure:
@@ -28,8 +28,8 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   demographicIndicator:
     'birth rate,carrying capacity,death rate,fertility,fertility rate,incidence,infant mortality,life expectancy,literacy rate,morbidity,mortality,population density,population growth,prevalence',
   accountingItem:
-    'accounts payable,accounts receivable,amortization,asset,cash flow,cost,debt,depreciation,equity,expense,goodwill,gross profit,income,inventory,liability,liquidity,loss,net income,net profit,operating income,profit,retained earnings,revenue,turnover,working capital',
-  tax: 'corporation tax,customs duty,excise tax,income tax,inheritance tax,poll tax,progressive tax,property tax,regressive tax,sales tax,tariff,tithe,tribute,value-added tax',
+    'accounts payable,accounts receivable,accrual,amortization,asset,cash flow,cost,cost of goods sold,current asset,current liability,debt,depreciation,equity,expense,fixed asset,goodwill,gross margin,gross profit,income,intangible asset,inventory,liability,liquidity,long-term debt,loss,net income,net profit,operating income,profit,retained earnings,revenue,share capital,turnover,working capital',
+  tax: 'capital gains tax,carbon tax,corporation tax,customs duty,direct tax,estate tax,excise tax,income tax,indirect tax,inheritance tax,payroll tax,poll tax,progressive tax,property tax,regressive tax,sales tax,stamp duty,tariff,tithe,tribute,value-added tax,wealth tax',
   payment:
     'allowance,bonus,dividend,fee,interest,minimum wage,pension,premium,remittance,rent,reparation,royalty,salary,wage',
   currency: 'dollar,euro,franc,peso,pound,ruble,rupee,shilling,yen,yuan',
@@ -60,7 +60,7 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   ceremony:
     'baptism,burial,communion,coronation,fasting,funeral,pilgrimage,prayer,sacrifice,wedding',
   officeOrTitle:
-    'ambassador,attorney general,baron,caliph,chancellor,chief justice,chieftain,congressman,consul,dictator,diplomat,duke,earl,emir,emperor,empress,governor,kaiser,khan,king,legislator,magistrate,mayor,minister,monarch,pharaoh,pontiff,prefect,president,prime minister,prince,queen,regent,secretary of state,senator,sheriff,shogun,sultan,tribune,tsar,vice president,viceroy',
+    'aedile,ambassador,archon,attorney general,baron,caliph,chancellor,chief justice,chieftain,congressman,consul,dictator,diplomat,doge,duke,earl,elector,emir,emperor,empress,governor,intendant,kaiser,khan,king,legislator,magistrate,margrave,mayor,minister,monarch,pharaoh,pontiff,praetor,prefect,president,prime minister,prince,proconsul,quaestor,queen,regent,satrap,secretary of state,senator,sheriff,shogun,stadtholder,sultan,tribune,tsar,vice president,viceroy,vizier',
   occupation:
     'accountant,apprentice,artisan,baker,banker,blacksmith,carpenter,civil servant,clerk,craftsman,dentist,doctor,engineer,explorer,farmer,fisherman,journalist,mason,merchant,midwife,miner,nurse,pharmacist,physician,pilot,planter,potter,programmer,psychiatrist,rancher,sailor,scribe,shepherd,shopkeeper,social worker,surgeon,tailor,teacher,technician,therapist,trader,veterinarian,weaver',
   scholar:
@@ -77,7 +77,7 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
     'bondholder,borrower,broker,buyer,competitor,consumer,creditor,debtor,depositor,employee,employer,entrepreneur,exporter,franchisee,franchisor,guarantor,importer,insurer,investor,issuer,landlord,lender,lessee,lessor,manager,policyholder,producer,retailer,saver,seller,shareholder,stakeholder,supplier,taxpayer,tenant,underwriter,wholesaler',
   relative: 'aunt,cousin,grandfather,grandmother,nephew,sibling,spouse,uncle',
   socialClass:
-    'aristocracy,bourgeoisie,clergy,commoner,elite,freedman,gentry,indentured servant,landowner,lord,lower class,middle class,nobility,noble,patrician,peasant,peasantry,plebeian,proletariat,serf,sharecropper,slave,third estate,underclass,upper class,vassal,working class,yeoman',
+    'aristocracy,bourgeoisie,burgher,clergy,commoner,elite,equestrian order,freedman,gentry,helot,indentured servant,intelligentsia,kulak,landowner,lord,lower class,metic,middle class,nobility,noble,patrician,peasant,peasantry,petite bourgeoisie,plebeian,proletariat,sans-culottes,serf,sharecropper,slave,third estate,underclass,upper class,vassal,villein,working class,yeoman',
   socialGroup:
     'caste,clan,colonist,counterculture,ethnic group,extended family,family,household,hunter-gatherer,immigrant,in-group,minority,nomad,nuclear family,out-group,peer group,primary group,reference group,refugee,secondary group,settler,subculture,tribe',
   politicalGroup:
@@ -108,9 +108,9 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   governmentForm:
     'absolute monarchy,absolutism,anarchy,aristocracy,authoritarianism,autocracy,confederation,constitutional monarchy,deliberative democracy,democracy,despotism,dictatorship,direct democracy,federation,liberal democracy,military dictatorship,monarchy,oligarchy,one-party state,parliamentary democracy,parliamentary monarchy,parliamentary system,participatory democracy,plutocracy,presidential system,representative democracy,republic,technocracy,theocracy,totalitarianism,tyranny,unitary state',
   economicSystem:
-    'barter,capitalism,command economy,feudalism,laissez-faire,market economy,mercantilism,mixed economy,planned economy,socialism,traditional economy',
+    'autarky,barter,capitalism,command economy,corporatism,feudalism,laissez-faire,manorialism,market economy,mercantilism,mixed economy,physiocracy,planned economy,social market economy,socialism,state capitalism,subsistence economy,traditional economy',
   artMovement:
-    'art nouveau,baroque,classicism,cubism,dadaism,expressionism,futurism,gothic,impressionism,mannerism,minimalism,modernism,naturalism,neoclassicism,pop art,postmodernism,realism,rococo,romanesque,romanticism,surrealism,symbolism',
+    'abstract expressionism,art deco,art nouveau,baroque,classicism,conceptual art,cubism,dadaism,expressionism,fauvism,futurism,gothic,impressionism,mannerism,minimalism,modernism,naturalism,neoclassicism,pointillism,pop art,post-impressionism,postmodernism,realism,rococo,romanesque,romanticism,surrealism,symbolism',
   discipline:
     'anthropology,archaeology,architecture,artificial intelligence,astronomy,biology,chemistry,computer science,criminology,cryptography,cybernetics,demography,econometrics,economics,engineering,geography,geology,history,linguistics,literature,machine learning,macroeconomics,mathematics,medicine,microeconomics,music,paleontology,pedagogy,philology,philosophy,physics,political science,psychology,rhetoric,robotics,sociology,statistics,theology',
   legalField:
@@ -124,7 +124,7 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   punishment:
     'capital punishment,community service,death penalty,deportation,excommunication,exile,imprisonment,parole,probation,torture',
   legalConcept:
-    'actus reus,breach,burden of proof,complicity,consent,damages,double jeopardy,due process,duress,duty of care,easement,estoppel,force majeure,fraudulent misrepresentation,good faith,guardianship,immunity,intent,jurisdiction,legal certainty,liability,mens rea,misrepresentation,nationality,negligence,ownership,possession,precedent,probable cause,proportionality,res judicata,rescission,retroactivity,self-defense,stare decisis,strict liability,tort',
+    'actus reus,breach,burden of proof,complicity,consent,damages,double jeopardy,due process,duress,duty of care,easement,estoppel,force majeure,fraudulent misrepresentation,good faith,guardianship,immunity,intent,jurisdiction,legal certainty,liability,mens rea,misrepresentation,nationality,negligence,ownership,possession,precedent,probable cause,proportionality,res judicata,rescission,retroactivity,self-defense,specific performance,stare decisis,statute of limitations,strict liability,tort,undue influence,unjust enrichment,vicarious liability',
   politicalPrinciple:
     'accountability,authority,autonomy,bicameralism,checks and balances,constitutionalism,equality,federalism,freedom,hegemony,judicial independence,justice,legitimacy,liberty,limited government,majority rule,neutrality,pluralism,popular sovereignty,rule of law,secularism,self-determination,separation of powers,social contract,solidarity,sovereignty,subsidiarity',
   socialConcept:
@@ -132,7 +132,7 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   religiousConcept:
     'covenant,dharma,faith,grace,heaven,hell,indulgence,karma,nirvana,predestination,purgatory,redemption,reincarnation,resurrection,revelation,salvation,sin,soul',
   financialInstrument:
-    'annuity,banknote,bill of exchange,bond,cash,cheque,coin,credit,credit card,cryptocurrency,debit card,deposit,derivative,futures contract,insurance,loan,mortgage,mutual fund,overdraft,paper money,promissory note,share,stock,treasury bill,venture capital',
+    'annuity,banknote,bill of exchange,bond,cash,certificate of deposit,cheque,coin,commercial paper,common stock,convertible bond,corporate bond,credit,credit card,cryptocurrency,debit card,deposit,derivative,exchange-traded fund,futures contract,government bond,hedge fund,insurance,loan,mortgage,mutual fund,overdraft,paper money,preferred stock,promissory note,share,stock,swap,treasury bill,venture capital',
   marketForm:
     'cartel,duopoly,monopolistic competition,monopoly,monopsony,natural monopoly,oligopoly,perfect competition',
   economicConcept:
@@ -155,7 +155,7 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   partOfSpeech:
     'adjective,adverb,conjunction,determiner,gerund,infinitive,interjection,noun,participle,preposition,pronoun,verb',
   linguisticUnit:
-    'clause,consonant,direct object,indirect object,morpheme,phoneme,phrase,predicate,prefix,sentence,suffix,syllable,vowel',
+    'clause,consonant,morpheme,phoneme,phrase,prefix,sentence,suffix,syllable,vowel',
   grammaticalCategory:
     'accusative,active voice,dative,future tense,genitive,imperative,indicative,nominative,passive voice,past tense,plural,present tense,singular,subjunctive,tense',
   musicalForm:
@@ -168,7 +168,7 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   defenceMechanism:
     'denial,projection,rationalization,reaction formation,regression,repression,sublimation',
   contract:
-    'donation,easement,employment contract,lease,pledge,sales contract,surety,usufruct',
+    'bailment,donation,easement,employment contract,insurance contract,lease,loan agreement,mortgage deed,pledge,sales contract,service contract,surety,usufruct',
   intellectualProperty:
     'copyright,intellectual property,moral right,public domain,trade secret,trademark',
   votingSystem:
@@ -217,4 +217,14 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
     'age of majority,criminal responsibility,legal capacity,legal personality,legal standing',
   meterOrRhyme:
     'alexandrine,anapest,blank verse,couplet,dactyl,free verse,hexameter,iamb,pentameter,quatrain,spondee,tercet,tetrameter,trochee',
+  businessCyclePhase:
+    'boom,downturn,economic recovery,recession,trough,upswing',
+  socialInsurance:
+    'disability insurance,health insurance,liability insurance,life insurance,pension insurance,unemployment insurance',
+  moneyFunction:
+    'means of payment,medium of exchange,store of value,unit of account',
+  corporateBody:
+    'audit committee,board of directors,executive board,supervisory board,works council',
+  sentenceElement:
+    'adverbial,appositive,direct object,indirect object,main clause,noun phrase,predicate,prepositional phrase,relative clause,subject complement,subordinate clause,verb phrase',
 };

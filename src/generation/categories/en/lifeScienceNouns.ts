@@ -13,7 +13,7 @@ export const LIFE_SCIENCE_NOUNS: TermListsByCategory = {
   muscle:
     'biceps,deltoid,diaphragm,extensor,flexor,hamstring,quadriceps,sphincter,trapezius,triceps',
   tissue:
-    'adipose tissue,bone marrow,cambium,cardiac muscle,cartilage,connective tissue,endothelium,epithelial tissue,epithelium,ligament,meristem,mesophyll,nervous tissue,parenchyma,periosteum,phloem,skeletal muscle,smooth muscle,tendon,xylem',
+    'adipose tissue,bone marrow,cardiac muscle,cartilage,connective tissue,endothelium,epithelial tissue,epithelium,ligament,nervous tissue,periosteum,skeletal muscle,smooth muscle,tendon',
   brainRegion:
     'amygdala,basal ganglia,brainstem,cerebellum,cerebral cortex,cerebrum,corpus callosum,cortex,forebrain,frontal lobe,hindbrain,hippocampus,hypothalamus,limbic system,medulla,medulla oblongata,midbrain,occipital lobe,parietal lobe,pons,prefrontal cortex,temporal lobe,thalamus',
   externalBodyPart:
@@ -23,9 +23,9 @@ export const LIFE_SCIENCE_NOUNS: TermListsByCategory = {
   organSystem:
     'autonomic nervous system,cardiovascular system,central nervous system,circulatory system,digestive system,endocrine system,immune system,lymphatic system,muscular system,nervous system,parasympathetic nervous system,peripheral nervous system,reproductive system,respiratory system,skeletal system,sympathetic nervous system,urinary system',
   plantPart:
-    'anther,bark,bud,carpel,cotyledon,cuticle,flower,fruit,leaf,ovule,petal,pistil,pollen,rhizome,root,root hair,seed,sepal,stamen,stem,stoma,tuber',
+    'bark,bud,cotyledon,cuticle,flower,fruit,leaf,pollen,rhizome,root,root hair,seed,stem,stoma,tuber',
   geneticElement:
-    'allele,anticodon,autosome,centromere,chromatid,chromatin,chromosome,codon,enhancer,exon,gene,genome,intron,locus,nucleosome,operon,plasmid,promoter,telomere',
+    'allele,anticodon,autosome,centromere,chromatid,chromatin,chromosome,codon,enhancer,exon,gene,genome,homologous chromosome,intron,kinetochore,lagging strand,leading strand,locus,nucleosome,okazaki fragment,oncogene,operon,origin of replication,plasmid,promoter,replication fork,sex chromosome,sister chromatid,start codon,stop codon,telomere,transposon',
   microorganism:
     'alga,amoeba,archaea,bacteria,bacteriophage,bacterium,coronavirus,cyanobacterium,diatom,dinoflagellate,eukaryote,fungus,mold,mould,paramecium,phytoplankton,plankton,prion,prokaryote,protist,protozoan,retrovirus,virus,yeast,zooplankton',
   mammal:
@@ -52,7 +52,7 @@ export const LIFE_SCIENCE_NOUNS: TermListsByCategory = {
   mentalDisorder:
     'addiction,amnesia,anorexia,anxiety disorder,aphasia,autism,bipolar disorder,bulimia,delusion,dementia,depression,dyslexia,hallucination,insomnia,mania,narcolepsy,neurosis,panic disorder,paranoia,phobia,psychosis,schizophrenia',
   hormone:
-    'abscisic acid,acetylcholine,adrenaline,aldosterone,androgen,angiotensin,antidiuretic hormone,auxin,calcitonin,calcitriol,cholecystokinin,cortisol,cytokinin,dopamine,endorphin,epinephrine,erythropoietin,estradiol,estrogen,follicle-stimulating hormone,gastrin,ghrelin,gibberellin,glucagon,glutamate,growth hormone,histamine,insulin,leptin,luteinizing hormone,melatonin,noradrenaline,norepinephrine,oestrogen,oxytocin,parathyroid hormone,progesterone,prolactin,secretin,serotonin,somatostatin,testosterone,thyroid hormone,thyroid-stimulating hormone,thyroxine,triiodothyronine,vasopressin',
+    'abscisic acid,adrenaline,aldosterone,androgen,angiotensin,antidiuretic hormone,auxin,calcitonin,calcitriol,cholecystokinin,cortisol,cytokinin,epinephrine,erythropoietin,estradiol,estrogen,follicle-stimulating hormone,gastrin,ghrelin,gibberellin,glucagon,growth hormone,histamine,insulin,leptin,luteinizing hormone,melatonin,noradrenaline,norepinephrine,oestrogen,oxytocin,parathyroid hormone,progesterone,prolactin,secretin,somatostatin,testosterone,thyroid hormone,thyroid-stimulating hormone,thyroxine,triiodothyronine,vasopressin',
   enzyme:
     'acetylcholinesterase,amylase,atp synthase,carbonic anhydrase,catalase,chymotrypsin,dna polymerase,helicase,kinase,lactase,ligase,lipase,lysozyme,maltase,nuclease,pepsin,polymerase,primase,protease,renin,restriction enzyme,reverse transcriptase,rna polymerase,rubisco,sucrase,telomerase,thrombin,topoisomerase,trypsin',
   protein:
@@ -84,7 +84,7 @@ export const LIFE_SCIENCE_NOUNS: TermListsByCategory = {
   ecologicalLevel:
     'biome,biosphere,community,ecosystem,food chain,food web,habitat,niche,organism,population,trophic level',
   geneticConcept:
-    'allele frequency,codominance,dominance,epistasis,gene pool,genotype,heredity,heritability,heterozygote,homozygote,incomplete dominance,karyotype,linkage,penetrance,phenotype,pleiotropy,polyploidy',
+    'allele frequency,codominance,diploidy,dominance,dominant allele,epistasis,gene pool,genetic diversity,genetic variation,genomic imprinting,genotype,genotype frequency,haploidy,heredity,heritability,heterozygote,homozygote,incomplete dominance,karyotype,linkage,penetrance,phenotype,pleiotropy,polygenic inheritance,polyploidy,recessive allele,sex linkage',
   immuneDefence:
     'adaptive immunity,agglutination,autoimmunity,cellular immunity,herd immunity,humoral immunity,immunodeficiency,immunosuppression,innate immunity,opsonization',
   bodyMovement:
@@ -134,4 +134,13 @@ export const LIFE_SCIENCE_NOUNS: TermListsByCategory = {
     'behavior therapy,client-centered therapy,cognitive therapy,cognitive-behavioral therapy,exposure therapy,family therapy,free association,group therapy,hypnosis,hypnotherapy,play therapy,psychoanalysis,psychotherapy,systematic desensitization',
   diagnosticTest:
     'amniocentesis,angiography,auscultation,autopsy,biopsy,blood test,bronchoscopy,colonoscopy,computed tomography,echocardiography,electrocardiogram,electroencephalogram,endoscopy,lumbar puncture,magnetic resonance imaging,mammography,palpation,positron emission tomography,radiography,scintigraphy,screening,spirometry,ultrasound,urinalysis',
+  neurotransmitter:
+    'acetylcholine,adrenaline,dopamine,endorphin,epinephrine,glutamate,histamine,noradrenaline,norepinephrine,serotonin',
+  flowerPart:
+    'anther,calyx,carpel,corolla,embryo sac,nectary,ovule,petal,pistil,pollen,pollen tube,sepal,stamen',
+  plantTissue:
+    'apical meristem,cambium,collenchyma,endodermis,endosperm,meristem,mesophyll,palisade mesophyll,parenchyma,pericycle,phloem,pith,sclerenchyma,spongy mesophyll,vascular bundle,xylem',
+  bacterialForm: 'bacillus,coccus,spirillum,spirochete,vibrio',
+  proteinStructure:
+    'alpha helix,beta sheet,primary structure,quaternary structure,secondary structure,tertiary structure',
 };

@@ -12,7 +12,7 @@ export const NAMES: TermListsByCategory = {
   hardware: 'CPU,GPU,RAM,ROM,SSD,USB',
   celestialBody: 'Andromeda,Ganymede,Milky Way,Moon,Sirius,Sun,Titan',
   country:
-    'Afghanistan,Albania,Algeria,Angola,Argentina,Armenia,Australia,Austria,Bangladesh,Belarus,Belgium,Bolivia,Bosnia,Brazil,Britain,Bulgaria,Cambodia,Cameroon,Canada,Chile,China,Colombia,Costa Rica,Croatia,Cuba,Czech Republic,Denmark,Ecuador,Egypt,England,Estonia,Ethiopia,Finland,France,Germany,Ghana,Great Britain,Greece,Guatemala,Haiti,Honduras,Hungary,Iceland,India,Indonesia,Iran,Iraq,Ireland,Israel,Italy,Japan,Jordan,Kazakhstan,Kenya,Korea,Kosovo,Kuwait,Laos,Latvia,Lebanon,Libya,Lithuania,Luxembourg,Madagascar,Malaysia,Mali,Mexico,Mongolia,Morocco,Mozambique,Myanmar,Namibia,Nepal,Netherlands,New Zealand,Nicaragua,Nigeria,North Korea,Norway,Pakistan,Palestine,Panama,Paraguay,Peru,Philippines,Poland,Portugal,Romania,Russia,Rwanda,Saudi Arabia,Scotland,Senegal,Serbia,Singapore,Slovakia,Somalia,South Africa,South Korea,Spain,Sri Lanka,Sudan,Sweden,Switzerland,Syria,Taiwan,Tanzania,Thailand,Tunisia,Turkey,Uganda,UK,Ukraine,United Kingdom,United States,Uruguay,USA,Venezuela,Vietnam,Wales,Yemen,Zimbabwe',
+    'Afghanistan,Albania,Algeria,Andorra,Angola,Argentina,Armenia,Australia,Austria,Azerbaijan,Bahrain,Bangladesh,Belarus,Belgium,Benin,Bhutan,Bolivia,Bosnia,Botswana,Brazil,Britain,Bulgaria,Burkina Faso,Burundi,Cambodia,Cameroon,Canada,Chad,Chile,China,Colombia,Costa Rica,Croatia,Cuba,Czech Republic,Denmark,Dominican Republic,Ecuador,Egypt,El Salvador,England,Eritrea,Estonia,Ethiopia,Finland,France,Gabon,Germany,Ghana,Great Britain,Greece,Guatemala,Guyana,Haiti,Honduras,Hungary,Iceland,India,Indonesia,Iran,Iraq,Ireland,Israel,Italy,Japan,Jordan,Kazakhstan,Kenya,Korea,Kosovo,Kuwait,Kyrgyzstan,Laos,Latvia,Lebanon,Liberia,Libya,Liechtenstein,Lithuania,Luxembourg,Madagascar,Malawi,Malaysia,Mali,Mauritania,Mexico,Moldova,Monaco,Mongolia,Montenegro,Morocco,Mozambique,Myanmar,Namibia,Nepal,Netherlands,New Zealand,Nicaragua,Nigeria,North Korea,Norway,Oman,Pakistan,Palestine,Panama,Paraguay,Peru,Philippines,Poland,Portugal,Qatar,Romania,Russia,Rwanda,Saudi Arabia,Scotland,Senegal,Serbia,Sierra Leone,Singapore,Slovakia,Slovenia,Somalia,South Africa,South Korea,Spain,Sri Lanka,Sudan,Suriname,Sweden,Switzerland,Syria,Taiwan,Tajikistan,Tanzania,Thailand,Togo,Tunisia,Turkey,Turkmenistan,Uganda,UK,Ukraine,United Arab Emirates,United Kingdom,United States,Uruguay,USA,Uzbekistan,Venezuela,Vietnam,Wales,Yemen,Zambia,Zimbabwe',
   continent:
     'Africa,America,Antarctica,Asia,Central America,Central Asia,East Asia,Eastern Europe,Eurasia,Europe,Gondwana,Latin America,Middle East,North Africa,North America,Oceania,Pangaea,South America,Southeast Asia,West Africa,Western Europe',
   city: 'Alexandria,Amsterdam,Antioch,Antwerp,Athens,Atlanta,Auschwitz,Babylon,Baghdad,Baltimore,Bangkok,Barcelona,Beijing,Belfast,Belgrade,Berlin,Bilbao,Birmingham,Bonn,Boston,Bristol,Brussels,Budapest,Buenos Aires,Cairo,Calcutta,Cambridge,Cape Town,Caracas,Carthage,Charleston,Chicago,Cologne,Constantinople,Copenhagen,Corinth,Dakar,Damascus,Delhi,Detroit,Dresden,Dublin,Edinburgh,Florence,Frankfurt,Geneva,Genoa,Glasgow,Hamburg,Hanoi,Havana,Helsinki,Hiroshima,Hong Kong,Houston,Istanbul,Jakarta,Jamestown,Jerusalem,Johannesburg,Karachi,Kyiv,Kyoto,La Paz,Lagos,Leipzig,Lima,Lisbon,Liverpool,London,Los Angeles,Lyon,Madrid,Manchester,Manila,Mecca,Medina,Melbourne,Mexico City,Milan,Montevideo,Montreal,Moscow,Mumbai,Munich,Nagasaki,Nairobi,Nantes,Naples,New Orleans,New York,Nuremberg,Oslo,Ottawa,Oxford,Paris,Philadelphia,Pittsburgh,Plymouth,Pompeii,Potsdam,Prague,Quito,Richmond,Rio de Janeiro,Rome,Saint Petersburg,San Francisco,Santiago,São Paulo,Sarajevo,Seattle,Seoul,Seville,Shanghai,Sparta,Stockholm,Stuttgart,Sydney,Tehran,Tenochtitlan,Thebes,Timbuktu,Tokyo,Toledo,Toronto,Toulouse,Troy,Ur,Vancouver,Venice,Versailles,Vienna,Warsaw,Washington,Weimar,Yalta',
@@ -38,7 +38,7 @@ export const NAMES: TermListsByCategory = {
   conflict:
     "Civil War,Cold War,Crusades,First World War,Hundred Years' War,Korean War,Napoleonic Wars,Second World War,Seven Years' War,Thirty Years' War,Vietnam War,World War I,World War II",
   battle:
-    'Agincourt,Antietam,Austerlitz,Bunker Hill,Gettysburg,Hastings,Midway,Pearl Harbor,Saratoga,Somme,Stalingrad,Thermopylae,Trafalgar,Verdun,Waterloo,Yorktown',
+    'Actium,Agincourt,Antietam,Austerlitz,Borodino,Bull Run,Bunker Hill,Cannae,Chancellorsville,Crécy,Dien Bien Phu,El Alamein,Gallipoli,Gettysburg,Hastings,Iwo Jima,Jena,Kursk,Lepanto,Midway,Passchendaele,Pearl Harbor,Salamis,Saratoga,Shiloh,Somme,Stalingrad,Thermopylae,Trafalgar,Verdun,Vicksburg,Waterloo,Yorktown',
   revolution:
     'American Revolution,French Revolution,Glorious Revolution,Industrial Revolution,Russian Revolution',
   historicalEvent:
@@ -49,13 +49,13 @@ export const NAMES: TermListsByCategory = {
   deity:
     'Allah,Anubis,Aphrodite,Apollo,Ares,Artemis,Athena,Brahma,Dionysus,Hades,Hera,Hermes,Horus,Isis,Krishna,Odin,Osiris,Poseidon,Quetzalcóatl,Ra,Shiva,Thor,Vishnu,Yahweh,Zeus',
   people:
-    'African Americans,Africans,Americans,Anglo-Saxons,Apache,Arabs,Assyrians,Athenians,Aztecs,Babylonians,Berbers,British,Carthaginians,Celts,Cherokee,Egyptians,Etruscans,Europeans,Franks,Gauls,Germans,Goths,Greeks,Hebrews,Hittites,Huns,Incas,Inuit,Iroquois,Israelites,Maori,Maya,Minoans,Mongols,Native Americans,Navajo,Normans,Olmecs,Ottomans,Persians,Phoenicians,Romans,Russians,Saxons,Sioux,Slavs,Spaniards,Spartans,Sumerians,Turks,Vandals,Vikings,Visigoths,Zulu',
+    'African Americans,Africans,Akkadians,Alans,Americans,Anglo-Saxons,Apache,Arabs,Assyrians,Athenians,Aztecs,Babylonians,Berbers,British,Burgundians,Byzantines,Carthaginians,Celts,Cherokee,Egyptians,Etruscans,Europeans,Franks,Gauls,Germans,Goths,Greeks,Hebrews,Hittites,Huns,Iberians,Incas,Inuit,Iroquois,Israelites,Kurds,Lombards,Maasai,Magyars,Maori,Mapuche,Maya,Minoans,Mongols,Mycenaeans,Native Americans,Navajo,Normans,Olmecs,Ostrogoths,Ottomans,Parthians,Persians,Phoenicians,Romans,Russians,Saxons,Scythians,Seljuks,Sioux,Slavs,Spaniards,Spartans,Sumerians,Toltecs,Tuareg,Turks,Vandals,Vikings,Visigoths,Zapotecs,Zulu',
   politicalGroup:
     'Allies,Anti-Federalists,Axis,Bolsheviks,Central Powers,Democrats,Federalists,Girondins,Jacobins,Loyalists,Mensheviks,Nazis,Patriots,Republicans,Tories,Triple Alliance,Triple Entente,Whigs',
   religiousGroup:
     'Buddhists,Calvinists,Catholics,Christians,Hindus,Huguenots,Jesuits,Jews,Lutherans,Muslims,Protestants,Puritans,Quakers,Shiites,Sikhs,Sunnis',
   dynasty:
-    'Abbasids,Bourbon,Bourbons,Carolingians,Habsburg,Habsburgs,Han,Medici,Merovingians,Ming,Plantagenet,Qin,Qing,Romanov,Stuarts,Tang,Tudor,Tudors,Umayyads,Zhou',
+    'Abbasids,Achaemenids,Bourbon,Bourbons,Capetians,Carolingians,Fatimids,Gupta,Habsburg,Habsburgs,Han,Hohenstaufen,Hohenzollern,Maurya,Medici,Merovingians,Ming,Mughals,Ottonians,Plantagenet,Ptolemies,Qin,Qing,Romanov,Safavids,Sassanids,Seleucids,Stuarts,Tang,Tokugawa,Tudor,Tudors,Umayyads,Valois,Zhou',
   stateOrgan:
     'Bundestag,Congress,Duma,Estates-General,European Commission,European Parliament,General Assembly,House of Commons,House of Lords,House of Representatives,National Assembly,Parliament,Reichstag,Security Council,Senate,Supreme Court',
   internationalOrganisation:
@@ -80,6 +80,9 @@ export const NAMES: TermListsByCategory = {
   operatingSystem:
     'Android,CP/M,Debian,FreeBSD,iOS,Linux,macOS,Minix,MS-DOS,Multics,OS/2,Solaris,Ubuntu,Unix,Windows',
   strait: 'Bosporus,Dardanelles',
+  neurotransmitter: 'GABA',
+  spaceMission:
+    'Apollo 11,New Horizons,Rosetta,Skylab,Soyuz,Sputnik,Viking 1,Vostok,Voyager',
 };
 
 export const NAME_HEADS: TermListsByCategory = {

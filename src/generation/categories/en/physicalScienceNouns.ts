@@ -15,11 +15,11 @@ export const PHYSICAL_SCIENCE_NOUNS: TermListsByCategory = {
     'buffer,catalyst,coenzyme,cofactor,electrolyte,electrophile,fertilizer,herbicide,inhibitor,limiting reactant,nucleophile,oxidizing agent,pesticide,pigment,pollutant,precipitate,reactant,reagent,reducing agent,solute,solvent,substrate,toxin',
   stateOfMatter: 'crystal,fluid,gas,liquid,plasma,solid,vapor',
   material:
-    'brass,brick,bronze,cement,ceramic,concrete,glass,ivory,leather,linen,nylon,paper,papyrus,parchment,plastic,porcelain,rubber,silk,steel,stone,wax,wood,wool',
+    'brass,brick,bronze,cement,ceramic,concrete,glass,ivory,leather,linen,paper,papyrus,parchment,plastic,porcelain,rubber,silk,steel,stone,wax,wood,wool',
   fuel: 'biofuel,biomass,charcoal,coal,crude oil,diesel,gasoline,kerosene,lignite,natural gas,oil,peat,petrol,petroleum',
   rock: 'andesite,basalt,chalk,gabbro,gneiss,granite,igneous rock,lava,limestone,magma,marble,metamorphic rock,obsidian,pumice,quartzite,rhyolite,sandstone,schist,sedimentary rock,shale,slate',
   mineral:
-    'amphibole,apatite,bauxite,calcite,corundum,diamond,feldspar,fluorite,fullerene,garnet,graphene,graphite,gypsum,halite,hematite,magnetite,mica,olivine,pyrite,pyroxene,quartz,talc,zircon',
+    'amphibole,apatite,bauxite,calcite,corundum,diamond,feldspar,fluorite,garnet,graphite,gypsum,halite,hematite,magnetite,mica,olivine,pyrite,pyroxene,quartz,talc,zircon',
   sediment:
     'ash,clay,dust,gravel,humus,loam,loess,mud,permafrost,sand,silt,soil,topsoil',
   subatomicParticle:
@@ -27,17 +27,17 @@ export const PHYSICAL_SCIENCE_NOUNS: TermListsByCategory = {
   chemicalSpecies:
     'allotrope,anion,atom,carbocation,cation,diastereomer,dipole,electrophile,enantiomer,free radical,ion,isomer,isotope,ligand,molecule,nucleophile,nuclide,racemate,radioisotope,zwitterion',
   reactionType:
-    'catalysis,combustion,corrosion,decomposition,dehydration synthesis,denaturation,denitrification,dissociation,dissolution,electrolysis,endothermic reaction,esterification,exothermic reaction,hydrogenation,hydrolysis,ionization,methylation,neutralisation,neutralization,nitrification,oxidation,phosphorylation,polymerization,redox reaction,reduction,saponification,substitution,synthesis',
+    'acid-base reaction,addition reaction,catalysis,combustion,condensation reaction,corrosion,deamination,decarboxylation,decomposition,dehydration synthesis,denaturation,denitrification,disproportionation,dissociation,dissolution,double replacement,electrolysis,elimination reaction,endothermic reaction,esterification,exothermic reaction,halogenation,hydrogenation,hydrolysis,ionization,isomerization,methylation,neutralisation,neutralization,nitration,nitrification,oxidation,phosphorylation,photolysis,polymerization,precipitation reaction,pyrolysis,redox reaction,reduction,saponification,single replacement,substitution,synthesis',
   phaseChange:
     'boiling,condensation,crystallization,deposition,evaporation,freezing,infiltration,liquefaction,melting,precipitation,runoff,solidification,sublimation,transpiration,vaporization',
   physicalProcess:
     'absorption,adsorption,advection,collision,compression,conduction,convection,doping,emission,excitation,free fall,induction,magnetization,oscillation,radiation,relaxation,resonance,rotation,thermal expansion,turbulence,vibration',
   geologicalProcess:
-    'abrasion,cementation,compaction,continental drift,denudation,deposition,erosion,faulting,folding,fossilization,glaciation,intrusion,isostasy,leaching,metamorphism,orogeny,seafloor spreading,sedimentation,subduction,subsidence,transgression,uplift,volcanism,weathering',
+    'abrasion,cementation,chemical weathering,compaction,continental drift,denudation,deposition,diagenesis,erosion,faulting,folding,fossilization,frost wedging,glaciation,intrusion,isostasy,karstification,leaching,lithification,mass wasting,metamorphism,orogeny,physical weathering,ridge push,rifting,seafloor spreading,sedimentation,slab pull,solifluction,subduction,subsidence,transgression,uplift,volcanism,weathering',
   labTechnique:
     'calorimetry,centrifugation,chromatography,cloning,decantation,dilution,distillation,electrophoresis,filtration,mass spectrometry,microscopy,polymerase chain reaction,radiocarbon dating,sequencing,spectroscopy,staining,titration',
   industrialProcess:
-    'casting,composting,crop rotation,desalination,drilling,forging,irrigation,mass production,pasteurization,printing,recycling,refining,smelting,spinning,weaving,welding',
+    'annealing,assembly line,casting,composting,crop rotation,desalination,drilling,electroplating,extrusion,forging,fracking,haber process,injection molding,irrigation,mass production,monoculture,pasteurization,printing,recycling,refining,slash-and-burn,smelting,spinning,terracing,three-field system,weaving,welding',
   force:
     'air resistance,buoyancy,centripetal force,drag,electromagnetism,electrostatic force,friction,gravitation,gravity,kinetic friction,magnetic force,magnetism,net force,normal force,static friction,strong force,tension,thrust,weak force',
   energyForm:
@@ -46,7 +46,7 @@ export const PHYSICAL_SCIENCE_NOUNS: TermListsByCategory = {
     'cosmic ray,gamma ray,infrared,longitudinal wave,microwave,radio wave,seismic wave,sound wave,transverse wave,ultraviolet,visible light,x-ray',
   bond: 'covalent bond,dispersion force,double bond,glycosidic bond,hydrogen bond,ionic bond,metallic bond,peptide bond,single bond,triple bond,van der waals force',
   weatherPhenomenon:
-    'air mass,anticyclone,breeze,cirrus,cloud,cold front,cumulonimbus,cumulus,dew,drizzle,fog,frost,hail,jet stream,lightning,mist,monsoon,occluded front,rain,rainfall,sleet,snow,storm,stratus,thunderstorm,trade wind,warm front,wind',
+    'breeze,cloud,dew,drizzle,fog,frost,hail,lightning,mist,monsoon,rain,rainfall,sleet,snow,storm,thunderstorm,wind',
   naturalHazard:
     'avalanche,blizzard,cyclone,drought,epidemic,flood,heat wave,hurricane,pandemic,tornado,tsunami,typhoon,wildfire',
   climate:
@@ -70,7 +70,7 @@ export const PHYSICAL_SCIENCE_NOUNS: TermListsByCategory = {
   vehicle:
     'aircraft,airplane,automobile,bicycle,boat,bus,canoe,caravel,chariot,helicopter,locomotive,rocket,ship,spacecraft,steamboat,submarine,tank,train,truck,wagon',
   landform:
-    'abyssal plain,alluvial fan,anticline,archipelago,atoll,basin,beach,butte,canyon,cape,cave,cliff,coast,continental shelf,delta,dune,escarpment,fault,floodplain,foothill,glacier,gorge,highland,hill,island,isthmus,lowland,massif,meander,mesa,mid-ocean ridge,mountain,mountain range,oasis,peninsula,plain,plateau,ridge,rift valley,seamount,sinkhole,spit,stalactite,stalagmite,syncline,trench,valley,volcano,watershed',
+    'abyssal plain,anticline,archipelago,basin,butte,canyon,cape,cave,cliff,coast,continental shelf,delta,dune,escarpment,fault,floodplain,foothill,glacier,gorge,highland,hill,island,isthmus,lowland,massif,meander,mesa,mountain,mountain range,oasis,peninsula,plain,plateau,ridge,rift valley,sinkhole,stalactite,stalagmite,syncline,trench,valley,volcano',
   bodyOfWater:
     'aquifer,bay,estuary,fjord,groundwater,gulf,hot spring,lagoon,lake,ocean,ocean current,pond,reservoir,river,sea,strait,stream,tributary,waterfall',
   biome:
@@ -82,7 +82,7 @@ export const PHYSICAL_SCIENCE_NOUNS: TermListsByCategory = {
   geographicLine:
     'contour line,equator,hemisphere,latitude,longitude,meridian,pole,prime meridian,tropic',
   celestialBody:
-    'asteroid,black hole,comet,constellation,dwarf planet,exoplanet,galaxy,meteor,meteorite,moon,nebula,neutron star,planet,pulsar,quasar,red giant,satellite,star,sun,supernova,white dwarf',
+    'asteroid,black hole,comet,constellation,dwarf planet,exoplanet,galaxy,meteor,meteorite,moon,nebula,planet,quasar,satellite,star,sun,supernova',
   atomicStructure:
     'band gap,conduction band,crystal lattice,electron cloud,electron configuration,electron shell,energy level,excited state,ground state,lone pair,orbital,subshell,unit cell,valence band,valence shell',
   chemicalNotation:
@@ -144,4 +144,27 @@ export const PHYSICAL_SCIENCE_NOUNS: TermListsByCategory = {
     'carbon cycle,hydrologic cycle,nitrogen cycle,oxygen cycle,phosphorus cycle,rock cycle,sulfur cycle,water cycle',
   mapProjection:
     'azimuthal projection,conformal projection,conic projection,cylindrical projection,equal-area projection,equidistant projection',
+  carbonAllotrope:
+    'activated carbon,amorphous carbon,buckminsterfullerene,carbon nanotube,diamond,fullerene,graphene,graphite,soot',
+  plastic:
+    'bakelite,nylon,polyamide,polycarbonate,polyester,polyethylene,polypropylene,polystyrene,polyurethane,polyvinyl chloride,silicone',
+  functionalGroup:
+    'acetyl group,alkyl group,amino group,carbonyl group,carboxyl group,hydroxyl group,methyl group,phosphate group,sulfhydryl group',
+  cloudType:
+    'altocumulus,altostratus,cirrocumulus,cirrostratus,cirrus,cumulonimbus,cumulus,nimbostratus,stratocumulus,stratus',
+  windType:
+    'chinook,foehn,jet stream,land breeze,mistral,monsoon,polar easterlies,sea breeze,sirocco,trade wind,westerlies',
+  airMassFeature:
+    'air mass,anticyclone,cold front,hadley cell,intertropical convergence zone,occluded front,polar front,polar vortex,stationary front,warm front',
+  coastalLandform:
+    'archipelago,atoll,barrier island,bay,beach,cape,cliff,delta,dune,estuary,headland,isthmus,lagoon,peninsula,sandbar,spit,tidal flat,tombolo',
+  seafloorFeature:
+    'abyssal plain,continental rise,continental shelf,continental slope,guyot,hydrothermal vent,island arc,mid-ocean ridge,ocean trench,seamount,submarine canyon,trench',
+  riverFeature:
+    'alluvial fan,confluence,drainage basin,floodplain,gorge,headwater,levee,meander,oxbow lake,riverbed,tributary,waterfall,watershed',
+  soilType: 'chernozem,humus,laterite,loam,loess,permafrost,podzol',
+  starType:
+    'binary star,black hole,brown dwarf,cepheid,main-sequence star,neutron star,protostar,pulsar,quasar,red dwarf,red giant,red supergiant,supergiant,supernova,white dwarf',
+  seismicWave:
+    'body wave,longitudinal wave,love wave,p wave,p-wave,rayleigh wave,s wave,s-wave,surface wave,transverse wave',
 };

@@ -20,7 +20,7 @@ export const FORMAL_SCIENCE_NOUNS: TermListsByCategory = {
   geometricElement:
     'abscisa,arista,asíntota,bisectriz,cateto,cuerda,diagonal,eje,hipotenusa,mediatriz,ordenada,plano,recta,secante,segmento,tangente,vértice',
   mathematicalObject:
-    'binomio,cociente,coeficiente,constante,coseno,denominador,derivada,determinante,discriminante,divisor,ecuación,ecuación diferencial,ecuación lineal,escalar,exponente,factorial,incógnita,inecuación,integral,logaritmo,matriz,monomio,múltiplo,numerador,polinomio,primitiva,raíz cuadrada,seno,subconjunto,variable,variable aleatoria,vector',
+    'binomio,cociente,coeficiente,constante,coseno,denominador,derivada,derivada parcial,determinante,discriminante,divisor,ecuación,ecuación diferencial,ecuación lineal,escalar,espacio vectorial,exponente,factorial,incógnita,inecuación,integral,integral definida,integral indefinida,logaritmo,matriz,máximo común divisor,máximo relativo,mínimo común múltiplo,mínimo relativo,monomio,múltiplo,numerador,polinomio,primitiva,producto escalar,producto vectorial,progresión aritmética,progresión geométrica,punto de inflexión,raíz cuadrada,seno,subconjunto,variable,variable aleatoria,vector',
   numberType:
     'decimal,fracción,número complejo,número entero,número irracional,número natural,número primo,número racional,número real',
   logicalConcept:
@@ -36,7 +36,7 @@ export const FORMAL_SCIENCE_NOUNS: TermListsByCategory = {
   programmingConcept:
     'abstracción,algoritmo,bucle,código fuente,código máquina,concurrencia,constructor,encapsulamiento,herencia,hilo,interbloqueo,interfaz,iteración,módulo,operador,operando,parámetro,polimorfismo,recursividad,semáforo,subrutina,variable',
   databaseConcept:
-    'atributo,clave foránea,clave primaria,consulta,entidad,fila,registro,transacción',
+    'atributo,cardinalidad,clave candidata,clave compuesta,clave foránea,clave primaria,consulta,dependencia funcional,entidad,fila,forma normal,integridad referencial,procedimiento almacenado,registro,transacción',
   networkConcept:
     'ancho de banda,dirección ip,dirección mac,latencia,nodo,paquete,protocolo,puerta de enlace,red de área local,subred,topología',
   securityConcept:

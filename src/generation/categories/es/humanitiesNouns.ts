@@ -8,9 +8,9 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   commodity:
     'algodón,azúcar,especia,ganado,grano,guano,opio,salitre,seda,textil',
   socialProcess:
-    'aculturación,alfabetización,asimilación,automatización,desindustrialización,deslocalización,despoblación,digitalización,emigración,envejecimiento,especialización,estratificación,evangelización,éxodo rural,gentrificación,globalización,industrialización,inmigración,integración,mecanización,mestizaje,migración,modernización,movilidad social,repoblación,romanización,secularización,sedentarización,socialización,terciarización,transición demográfica,urbanización',
+    'aculturación,alfabetización,asimilación,automatización,cristianización,desindustrialización,deslocalización,despoblación,digitalización,emigración,envejecimiento,envejecimiento demográfico,especialización,estratificación,evangelización,éxodo rural,fuga de cerebros,gentrificación,globalización,helenización,industrialización,inmigración,integración,mecanización,mestizaje,migración,modernización,movilidad social,repoblación,romanización,secularización,sedentarización,socialización,terciarización,transición demográfica,urbanización',
   politicalProcess:
-    'abdicación,abolición,adhesión,ampliación,anexión,apaciguamiento,cabildeo,carrera armamentística,censura,centralización,colonización,contención,democratización,desamortización,desarme,descentralización,descolonización,diplomacia,distensión,disuasión,elecciones,emancipación,independencia,investidura,juicio político,moción de censura,movilización,naturalización,obstruccionismo,plebiscito,promulgación,propaganda,ratificación,referéndum,reforma agraria,rendición,reunificación,secesión,turnismo,unificación,veto',
+    'abdicación,abolición,adhesión,ampliación,anexión,apaciguamiento,cabildeo,carrera armamentística,censura,centralización,coexistencia pacífica,colonización,contención,cuestión de confianza,democratización,desamortización,desarme,descentralización,descolonización,desestalinización,desmilitarización,desnazificación,diplomacia,distensión,disuasión,elecciones,emancipación,glásnost,independencia,investidura,juicio político,moción de censura,movilización,naturalización,obstruccionismo,perestroika,plebiscito,promulgación,propaganda,ratificación,rearme,referéndum,reforma agraria,rendición,reunificación,secesión,turnismo,unificación,veto',
   cognitiveProcess:
     'agrupamiento,almacenamiento,aprendizaje,atención,categorización,codificación,consolidación,imaginación,introspección,intuición,memoria,olvido,pensamiento,percepción,razonamiento,reaprendizaje,sensación',
   legalProcedure:
@@ -28,8 +28,8 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   demographicIndicator:
     'crecimiento natural,crecimiento vegetativo,densidad de población,esperanza de vida,fecundidad,incidencia,morbilidad,mortalidad,mortalidad infantil,natalidad,prevalencia,saldo migratorio,tasa de mortalidad,tasa de natalidad',
   accountingItem:
-    'activo,amortización,beneficio,capital social,coste,costo,depreciación,deuda,flujo de caja,fondo de maniobra,ganancia,gasto,ingreso,inventario,liquidez,pasivo,patrimonio,patrimonio neto,pérdida,rentabilidad,solvencia',
-  tax: 'alcabala,arancel,diezmo,impuesto de sociedades,impuesto directo,impuesto indirecto,impuesto sobre la renta,peaje,tributo',
+    'activo,activo corriente,activo fijo,amortización,beneficio,capital social,coste,costo,depreciación,deuda,existencias,flujo de caja,fondo de maniobra,fondos propios,ganancia,gasto,ingreso,inmovilizado,inventario,liquidez,margen bruto,pasivo,pasivo corriente,patrimonio,patrimonio neto,pérdida,rentabilidad,solvencia',
+  tax: 'alcabala,arancel,cotización social,diezmo,impuesto de sociedades,impuesto de sucesiones,impuesto directo,impuesto indirecto,impuesto sobre el patrimonio,impuesto sobre la renta,peaje,quinto real,tributo',
   payment:
     'alquiler,dividendo,honorario,indemnización,interés,jornal,pensión,prima,regalía,remesa,renta,salario,salario mínimo,sueldo',
   currency: 'dólar,euro,libra,maravedí,peseta,rublo,rupia,yen,yuan',
@@ -61,7 +61,7 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   ceremony:
     'ayuno,bautismo,boda,comunión,coronación,entierro,eucaristía,funeral,misa,peregrinación,sacrificio',
   officeOrTitle:
-    'adelantado,alcalde,cacique,califa,canciller,caudillo,concejal,conde,cónsul,corregidor,cuestor,dictador,diplomático,diputado,duque,edil,embajador,emir,emperador,emperatriz,faraón,gobernador,intendente,legislador,marqués,ministro,monarca,oidor,prefecto,presidente,pretor,primer ministro,príncipe,regente,reina,rey,senador,sultán,tribuno,valido,vicepresidente,virrey,zar',
+    'adelantado,alcalde,arconte,cacique,califa,canciller,caudillo,concejal,conde,cónsul,corregidor,cuestor,dictador,diplomático,diputado,duque,dux,edil,embajador,emir,emperador,emperatriz,faraón,gobernador,intendente,legislador,marqués,ministro,monarca,oidor,prefecto,presidente,pretor,primer ministro,príncipe,procónsul,regente,reina,rey,sátrapa,senador,sultán,tribuno,valido,vicepresidente,virrey,visir,zar',
   occupation:
     'agricultor,albañil,alfarero,aprendiz,artesano,banquero,carpintero,cirujano,comerciante,contable,dentista,enfermera,enfermero,escriba,explorador,farmacéutico,funcionario,ganadero,herrero,ingeniero,maestro,marinero,médico,mercader,minero,navegante,panadero,pastor,periodista,pescador,piloto,profesor,programador,psiquiatra,sastre,tendero,terapeuta,veterinario',
   scholar:
@@ -78,9 +78,9 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
     'accionista,acreedor,ahorrador,arrendador,arrendatario,asegurador,avalista,competidor,comprador,consumidor,contribuyente,deudor,empleado,empleador,emprendedor,empresario,exportador,fiador,franquiciado,gerente,importador,inversor,mayorista,minorista,obligacionista,prestamista,prestatario,productor,proveedor,socio,trabajador,vendedor',
   relative: 'abuela,abuelo,cónyuge,esposo,nieto,primo,sobrino,tía,tío',
   people:
-    'africano,árabe,asirio,ateniense,azteca,babilonio,bereber,bizantino,británico,cartaginés,celta,egipcio,eslavo,espartano,estadounidense,etrusco,europeo,fenicio,franco,galo,germano,godo,griego,guaraní,huno,ibero,íbero,inca,mapuche,maya,mexica,mongol,normando,olmeca,ostrogodo,otomano,persa,romano,sajón,suevo,sumerio,tolteca,turco,vándalo,vikingo,visigodo',
+    'acadios,africano,alanos,almohades,almorávides,árabe,asirio,ateniense,azteca,babilonio,bereber,bizantino,británico,burgundios,cartaginés,celta,celtíberos,egipcio,escitas,eslavo,espartano,estadounidense,etrusco,europeo,fenicio,franco,galo,germano,godo,griego,guaraní,guaraníes,huno,ibero,íbero,íberos,inca,kurdos,lombardos,magiares,mapuche,mapuches,maya,mexica,micénicos,mongol,normando,olmeca,ostrogodo,ostrogodos,otomano,persa,romano,sajón,selyúcidas,suevo,suevos,sumerio,taínos,tolteca,toltecas,tuaregs,turco,vándalo,vikingo,visigodo,zapotecas',
   socialClass:
-    'aristocracia,burguesía,campesinado,campesino,clase alta,clase baja,clase media,clase obrera,clero,criollo,élite,encomendero,esclavo,hacendado,hidalgo,jornalero,latifundista,liberto,mestizo,mulato,noble,nobleza,obrero,patricio,peninsular,plebeyo,proletariado,pueblo llano,señor feudal,siervo,tercer estado,terrateniente,vasallo',
+    'alta nobleza,alto clero,aristocracia,bajo clero,burguesía,campesinado,campesino,clase alta,clase baja,clase media,clase obrera,clero,criollo,élite,encomendero,esclavo,hacendado,hidalgo,ilota,jornalero,latifundista,liberto,mestizo,meteco,mulato,noble,nobleza,obrero,patricio,peninsular,pequeña burguesía,plebeyo,proletariado,pueblo llano,señor feudal,siervo,tercer estado,terrateniente,vasallo',
   socialGroup:
     'casta,clan,colono,contracultura,etnia,familia,familia extensa,familia nuclear,grupo primario,grupo secundario,hogar,indígena,inmigrante,minoría,nómada,refugiado,subcultura,tribu',
   politicalGroup:
@@ -112,9 +112,9 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   governmentForm:
     'absolutismo,anarquía,aristocracia,autocracia,autoritarismo,confederación,democracia,democracia deliberativa,democracia directa,democracia liberal,democracia parlamentaria,democracia participativa,democracia representativa,despotismo,despotismo ilustrado,dictadura,dictadura militar,estado federal,federación,monarquía,monarquía absoluta,monarquía constitucional,monarquía parlamentaria,oligarquía,parlamentarismo,plutocracia,presidencialismo,república,tecnocracia,teocracia,tiranía,totalitarismo',
   economicSystem:
-    'capitalismo,economía de mercado,economía mixta,economía planificada,encomienda,feudalismo,fisiocracia,latifundio,mercantilismo,minifundio,mita,socialismo,trueque',
+    'capitalismo,capitalismo de estado,corporativismo,economía de mercado,economía de subsistencia,economía mixta,economía planificada,economía social de mercado,encomienda,esclavismo,feudalismo,fisiocracia,latifundio,mercantilismo,minifundio,mita,socialismo,trueque',
   artMovement:
-    'barroco,clasicismo,conceptismo,costumbrismo,cubismo,culteranismo,dadaísmo,expresionismo,fauvismo,futurismo,gótico,impresionismo,manierismo,minimalismo,modernismo,naturalismo,neoclasicismo,posmodernismo,realismo,realismo mágico,rococó,románico,romanticismo,simbolismo,surrealismo,ultraísmo',
+    'barroco,clasicismo,conceptismo,costumbrismo,cubismo,culteranismo,dadaísmo,expresionismo,expresionismo abstracto,fauvismo,futurismo,gótico,impresionismo,manierismo,minimalismo,modernismo,naturalismo,neoclasicismo,plateresco,posmodernismo,postimpresionismo,puntillismo,realismo,realismo mágico,rococó,románico,romanticismo,simbolismo,surrealismo,ultraísmo',
   discipline:
     'antropología,arqueología,arquitectura,astronomía,biología,cibernética,ciencia política,criminología,criptografía,demografía,dinámica,econometría,economía,estadística,filología,filosofía,física,geografía,geología,historia,informática,ingeniería,inteligencia artificial,lingüística,literatura,macroeconomía,matemática,matemáticas,medicina,microeconomía,música,paleontología,pedagogía,psicología,química,retórica,robótica,sociología,teología',
   legalField:
@@ -128,7 +128,7 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   punishment:
     'cadena perpetua,deportación,destierro,encarcelamiento,excomunión,exilio,inhabilitación,multa,pena de muerte,tortura',
   legalConcept:
-    'buena fe,caducidad,capacidad jurídica,coacción,complicidad,consentimiento,cosa juzgada,custodia,debido proceso,dolo,fuerza mayor,incumplimiento,inmunidad,jurisdicción,jurisprudencia,legítima defensa,nacionalidad,negligencia,nuda propiedad,nulidad,patria potestad,persona física,persona jurídica,posesión,precedente,prescripción,presunción de inocencia,proporcionalidad,rescisión,responsabilidad civil,retroactividad,seguridad jurídica,tutela,usufructo',
+    'anulabilidad,buena fe,caducidad,capacidad jurídica,coacción,complicidad,consentimiento,cosa juzgada,custodia,debido proceso,dolo,enriquecimiento injusto,fuerza mayor,incumplimiento,inmunidad,jurisdicción,jurisprudencia,legítima defensa,mora,nacionalidad,negligencia,nuda propiedad,nulidad,patria potestad,persona física,persona jurídica,posesión,precedente,prescripción,presunción de inocencia,proporcionalidad,rescisión,responsabilidad civil,retroactividad,saneamiento,seguridad jurídica,tutela,usucapión,usufructo',
   politicalPrinciple:
     'autodeterminación,autonomía,autoridad,bicameralismo,constitucionalismo,contrato social,división de poderes,estado de derecho,estado social,federalismo,fraternidad,hegemonía,igualdad,independencia judicial,justicia,laicidad,legalidad,legitimidad,libertad,neutralidad,pluralismo,principio de legalidad,separación de poderes,soberanía,soberanía nacional,soberanía popular,solidaridad,subsidiariedad',
   socialConcept:
@@ -136,7 +136,7 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   religiousConcept:
     'alma,dharma,fe,gracia,indulgencia,infierno,karma,nirvana,paraíso,pecado,predestinación,purgatorio,redención,reencarnación,resurrección,revelación,salvación',
   financialInstrument:
-    'acciones,billete,bono,capital riesgo,cheque,contrato de futuros,crédito,criptomoneda,depósito,derivado financiero,descubierto bancario,divisa,fondo de inversión,hipoteca,letra de cambio,moneda,pagaré,papel moneda,préstamo,tarjeta de crédito,tarjeta de débito',
+    'acción ordinaria,acción preferente,acciones,billete,bono,bono del estado,capital riesgo,cheque,contrato de futuros,crédito,criptomoneda,depósito,derivado financiero,descubierto bancario,divisa,factoring,fondo de inversión,hipoteca,leasing,letra de cambio,letra del tesoro,moneda,pagaré,papel moneda,plan de pensiones,préstamo,swap,tarjeta de crédito,tarjeta de débito',
   marketForm:
     'cártel,competencia imperfecta,competencia monopolística,competencia perfecta,duopolio,monopolio,monopolio natural,monopsonio,oligopolio',
   economicConcept:
@@ -159,7 +159,7 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   partOfSpeech:
     'adjetivo,adverbio,conjunción,determinante,gerundio,infinitivo,interjección,participio,preposición,pronombre,sustantivo,verbo',
   linguisticUnit:
-    'complemento circunstancial,complemento directo,complemento indirecto,consonante,diptongo,fonema,hiato,lexema,morfema,oración,predicado,prefijo,significante,sílaba,sintagma,sufijo,sujeto,vocal',
+    'consonante,diptongo,fonema,hiato,lexema,morfema,oración,prefijo,significante,sílaba,sintagma,sufijo,sujeto,vocal',
   grammaticalCategory:
     'acusativo,condicional,dativo,genitivo,imperativo,indicativo,nominativo,plural,pretérito,singular,subjuntivo,voz activa,voz pasiva',
   musicalForm:
@@ -173,7 +173,7 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   defenceMechanism:
     'desplazamiento,formación reactiva,negación,proyección,racionalización,regresión,sublimación',
   contract:
-    'arrendamiento,compraventa,contrato de trabajo,donación,fianza,prenda,servidumbre,usufructo',
+    'arrendamiento,comodato,compraventa,contrato de obra,contrato de préstamo,contrato de seguro,contrato de servicios,contrato de trabajo,donación,fianza,permuta,prenda,servidumbre,usufructo',
   intellectualProperty:
     'derecho de autor,derecho moral,dominio público,marca registrada,propiedad intelectual,secreto comercial',
   votingSystem:
@@ -222,4 +222,13 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
     'capacidad de obrar,capacidad jurídica,imputabilidad,mayoría de edad,patria potestad,personalidad jurídica',
   meterOrRhyme:
     'alejandrino,cuarteto,endecasílabo,heptasílabo,octosílabo,pareado,redondilla,rima asonante,rima consonante,serventesio,terceto,verso libre',
+  businessCyclePhase: 'auge,desaceleración,recesión,recuperación económica',
+  socialInsurance:
+    'seguro de desempleo,seguro de responsabilidad civil,seguro de salud,seguro de vida',
+  moneyFunction:
+    'depósito de valor,medio de cambio,medio de pago,reserva de valor,unidad de cuenta',
+  corporateBody:
+    'comité de empresa,consejo de administración,consejo de vigilancia,junta de accionistas,junta general',
+  sentenceElement:
+    'aposición,complemento agente,complemento circunstancial,complemento directo,complemento indirecto,oración principal,oración subordinada,predicado,sintagma nominal,sintagma preposicional,sintagma verbal',
 };

@@ -13,7 +13,7 @@ export const LIFE_SCIENCE_NOUNS: TermListsByCategory = {
   muscle:
     'bíceps,cuádriceps,deltoides,diafragma,esfínter,glúteo,masetero,pectoral,tríceps',
   tissue:
-    'cartílago,colénquima,endotelio,epitelio,esclerénquima,floema,ligamento,médula ósea,meristemo,músculo cardíaco,músculo esquelético,músculo liso,parénquima,periostio,tejido adiposo,tejido conectivo,tejido conjuntivo,tejido epitelial,tejido muscular,tejido nervioso,tejido óseo,tendón,xilema',
+    'cartílago,endotelio,epitelio,ligamento,médula ósea,músculo cardíaco,músculo esquelético,músculo liso,periostio,tejido adiposo,tejido conectivo,tejido conjuntivo,tejido epitelial,tejido muscular,tejido nervioso,tejido óseo,tendón',
   brainRegion:
     'amígdala,bulbo raquídeo,cerebelo,corteza cerebral,corteza prefrontal,cuerpo calloso,diencéfalo,hipocampo,hipotálamo,lóbulo frontal,lóbulo occipital,lóbulo parietal,lóbulo temporal,mesencéfalo,sistema límbico,tálamo,tronco encefálico',
   externalBodyPart:
@@ -23,11 +23,11 @@ export const LIFE_SCIENCE_NOUNS: TermListsByCategory = {
   organSystem:
     'aparato circulatorio,aparato digestivo,aparato excretor,aparato locomotor,aparato reproductor,aparato respiratorio,aparato urinario,sistema cardiovascular,sistema circulatorio,sistema digestivo,sistema endocrino,sistema inmune,sistema inmunitario,sistema linfático,sistema nervioso,sistema nervioso autónomo,sistema nervioso central,sistema nervioso periférico,sistema respiratorio',
   plantPart:
-    'antera,cáliz,carpelo,corola,cotiledón,cutícula,estambre,estoma,flor,fruto,hoja,pétalo,pistilo,polen,raíz,rizoma,semilla,sépalo,tallo,tronco,tubérculo,yema',
+    'cotiledón,cutícula,estoma,flor,fruto,hoja,polen,raíz,rizoma,semilla,tallo,tronco,tubérculo,yema',
   geneticElement:
-    'alelo,anticodón,autosoma,centrómero,codón,cromátida,cromatina,cromosoma,exón,gen,genoma,intrón,locus,nucleosoma,operón,plásmido,promotor,telómero',
+    'alelo,anticodón,autosoma,centrómero,cinetocoro,codón,codón de inicio,codón de terminación,cromátida,cromátida hermana,cromatina,cromosoma,cromosoma homólogo,cromosoma sexual,exón,fragmento de okazaki,gen,genoma,horquilla de replicación,intrón,locus,nucleosoma,oncogén,operón,plásmido,promotor,telómero,transposón',
   microorganism:
-    'alga,ameba,arquea,bacilo,bacteria,bacteriófago,cianobacteria,eucariota,fitoplancton,hongo,levadura,moho,paramecio,plancton,prion,procariota,protista,protozoo,retrovirus,virus,zooplancton',
+    'alga,ameba,arquea,bacteria,bacteriófago,cianobacteria,eucariota,fitoplancton,hongo,levadura,moho,paramecio,plancton,prion,procariota,protista,protozoo,retrovirus,virus,zooplancton',
   mammal:
     'alpaca,ardilla,bisonte,buey,caballo,cabra,camello,canguro,cerdo,chimpancé,ciervo,conejo,elefante,gato,gorila,jabalí,jaguar,jirafa,león,lince,lobo,mono,murciélago,oso,oveja,perro,puma,rata,ratón,simio,tigre,toro,vaca,zorro',
   bird: 'águila,avestruz,búho,buitre,cigüeña,cóndor,cuervo,gallina,ganso,gorrión,halcón,loro,paloma,pato,pingüino,pinzón',
@@ -52,7 +52,7 @@ export const LIFE_SCIENCE_NOUNS: TermListsByCategory = {
   mentalDisorder:
     'adicción,afasia,alucinación,amnesia,anorexia,autismo,bulimia,delirio,demencia,depresión,dislexia,esquizofrenia,fobia,insomnio,manía,narcolepsia,neurosis,paranoia,psicosis,trastorno bipolar',
   hormone:
-    'acetilcolina,ácido abscísico,adrenalina,aldosterona,andrógeno,angiotensina,auxina,calcitonina,calcitriol,citoquinina,colecistoquinina,cortisol,dopamina,endorfina,eritropoyetina,estradiol,estrógeno,gastrina,giberelina,glucagón,glutamato,grelina,histamina,hormona antidiurética,hormona del crecimiento,hormona foliculoestimulante,hormona luteinizante,insulina,leptina,melatonina,noradrenalina,oxitocina,parathormona,progesterona,prolactina,secretina,serotonina,somatostatina,testosterona,tirotropina,tiroxina,triyodotironina,vasopresina',
+    'ácido abscísico,adrenalina,aldosterona,andrógeno,angiotensina,auxina,calcitonina,calcitriol,citoquinina,colecistoquinina,cortisol,eritropoyetina,estradiol,estrógeno,gastrina,giberelina,glucagón,grelina,histamina,hormona antidiurética,hormona del crecimiento,hormona foliculoestimulante,hormona luteinizante,insulina,leptina,melatonina,noradrenalina,oxitocina,parathormona,progesterona,prolactina,secretina,somatostatina,testosterona,tirotropina,tiroxina,triyodotironina,vasopresina',
   enzyme:
     'acetilcolinesterasa,adn polimerasa,amilasa,anhidrasa carbónica,arn polimerasa,atp sintasa,catalasa,enzima de restricción,helicasa,lactasa,ligasa,lipasa,lisozima,maltasa,nucleasa,pepsina,polimerasa,primasa,proteasa,quimotripsina,quinasa,renina,rubisco,sacarasa,telomerasa,topoisomerasa,transcriptasa inversa,tripsina,trombina',
   protein:
@@ -83,7 +83,7 @@ export const LIFE_SCIENCE_NOUNS: TermListsByCategory = {
   ecologicalLevel:
     'biocenosis,bioma,biosfera,biotopo,cadena trófica,comunidad,ecosistema,hábitat,nicho,nivel trófico,organismo,población,red trófica',
   geneticConcept:
-    'cariotipo,codominancia,dominancia,epistasis,fenotipo,frecuencia alélica,genotipo,heredabilidad,herencia,heterocigoto,homocigoto,ligamiento,penetrancia,pleiotropía,poliploidía',
+    'alelo dominante,alelo recesivo,cariotipo,codominancia,diploidía,diversidad genética,dominancia,dominancia incompleta,epistasis,fenotipo,frecuencia alélica,frecuencia genotípica,genotipo,haploidía,heredabilidad,herencia,herencia poligénica,heterocigoto,homocigoto,ligamiento,penetrancia,pleiotropía,poliploidía,variabilidad genética',
   immuneDefence:
     'aglutinación,autoinmunidad,inmunidad adaptativa,inmunidad celular,inmunidad de grupo,inmunidad humoral,inmunidad innata,inmunodeficiencia,inmunosupresión,opsonización',
   bodyMovement: 'abducción,aducción,circunducción,flexión,pronación,supinación',
@@ -132,4 +132,13 @@ export const LIFE_SCIENCE_NOUNS: TermListsByCategory = {
     'asociación libre,desensibilización sistemática,hipnosis,hipnoterapia,psicoanálisis,psicoterapia,terapia cognitiva,terapia cognitivo-conductual,terapia conductual,terapia de exposición,terapia de grupo,terapia familiar',
   diagnosticTest:
     'amniocentesis,análisis de sangre,angiografía,auscultación,autopsia,biopsia,broncoscopia,colonoscopia,ecocardiografía,ecografía,electrocardiograma,electroencefalograma,endoscopia,espirometría,gammagrafía,mamografía,palpación,punción lumbar,radiografía,resonancia magnética,tomografía,tomografía computarizada',
+  neurotransmitter:
+    'acetilcolina,adrenalina,dopamina,endorfina,glutamato,histamina,noradrenalina,serotonina',
+  flowerPart:
+    'androceo,antera,cáliz,carpelo,corola,estambre,gineceo,pétalo,pistilo,polen,saco embrionario,sépalo,tubo polínico',
+  plantTissue:
+    'cámbium,colénquima,endodermis,endospermo,esclerénquima,floema,haz vascular,meristemo,mesófilo,parénquima,periciclo,xilema',
+  bacterialForm: 'bacilo,coco,espirilo,espiroqueta,vibrión',
+  proteinStructure:
+    'estructura cuaternaria,estructura primaria,estructura secundaria,estructura terciaria,hélice alfa,lámina beta',
 };

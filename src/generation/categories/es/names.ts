@@ -13,7 +13,7 @@ export const NAMES: TermListsByCategory = {
   hardware: 'CPU,GPU,RAM,ROM,SSD,USB',
   celestialBody: 'Andrómeda,Ganímedes,Luna,Sirio,Sol,Titán,Vía Láctea',
   country:
-    'Afganistán,Albania,Alemania,Andorra,Angola,Arabia Saudí,Argelia,Argentina,Armenia,Australia,Austria,Bangladesh,Bélgica,Bielorrusia,Bolivia,Bosnia,Brasil,Bulgaria,Camboya,Camerún,Canadá,Chile,China,Colombia,Corea,Corea del Norte,Corea del Sur,Costa Rica,Croacia,Cuba,Dinamarca,Ecuador,Egipto,El Salvador,Escocia,Eslovaquia,España,Estados Unidos,Estonia,Etiopía,Filipinas,Finlandia,Francia,Gales,Ghana,Gran Bretaña,Grecia,Guatemala,Guinea Ecuatorial,Haití,Holanda,Honduras,Hungría,India,Indonesia,Inglaterra,Irak,Irán,Irlanda,Islandia,Israel,Italia,Japón,Jordania,Kenia,Kosovo,Kuwait,Laos,Letonia,Líbano,Libia,Lituania,Luxemburgo,Madagascar,Malasia,Malí,Marruecos,México,Mongolia,Mozambique,Namibia,Nepal,Nicaragua,Nigeria,Noruega,Nueva Zelanda,Países Bajos,Pakistán,Palestina,Panamá,Paraguay,Perú,Polonia,Portugal,Reino Unido,República Checa,República Dominicana,Ruanda,Rumanía,Rusia,Senegal,Serbia,Singapur,Siria,Somalia,Sri Lanka,Sudáfrica,Sudán,Suecia,Suiza,Tailandia,Taiwán,Tanzania,Túnez,Turquía,Ucrania,Uganda,Uruguay,Venezuela,Vietnam,Yemen',
+    'Afganistán,Albania,Alemania,Andorra,Angola,Arabia Saudí,Argelia,Argentina,Armenia,Australia,Austria,Azerbaiyán,Bangladesh,Baréin,Bélgica,Benín,Bielorrusia,Bolivia,Bosnia,Botsuana,Brasil,Bulgaria,Burkina Faso,Burundi,Bután,Camboya,Camerún,Canadá,Catar,Chad,Chile,China,Colombia,Corea,Corea del Norte,Corea del Sur,Costa Rica,Croacia,Cuba,Dinamarca,Ecuador,Egipto,El Salvador,Emiratos Árabes Unidos,Eritrea,Escocia,Eslovaquia,Eslovenia,España,Estados Unidos,Estonia,Etiopía,Filipinas,Finlandia,Francia,Gabón,Gales,Ghana,Gran Bretaña,Grecia,Guatemala,Guinea Ecuatorial,Guyana,Haití,Holanda,Honduras,Hungría,India,Indonesia,Inglaterra,Irak,Irán,Irlanda,Islandia,Israel,Italia,Japón,Jordania,Kenia,Kirguistán,Kosovo,Kuwait,Laos,Letonia,Líbano,Liberia,Libia,Liechtenstein,Lituania,Luxemburgo,Madagascar,Malasia,Malaui,Malí,Marruecos,Mauritania,México,Moldavia,Mónaco,Mongolia,Montenegro,Mozambique,Namibia,Nepal,Nicaragua,Nigeria,Noruega,Nueva Zelanda,Omán,Países Bajos,Pakistán,Palestina,Panamá,Paraguay,Perú,Polonia,Portugal,Reino Unido,República Checa,República Dominicana,Ruanda,Rumanía,Rusia,Senegal,Serbia,Sierra Leona,Singapur,Siria,Somalia,Sri Lanka,Sudáfrica,Sudán,Suecia,Suiza,Surinam,Tailandia,Taiwán,Tanzania,Tayikistán,Togo,Túnez,Turkmenistán,Turquía,Ucrania,Uganda,Uruguay,Uzbekistán,Venezuela,Vietnam,Yemen,Zambia',
   continent:
     'África,América,América Central,América del Norte,América del Sur,América Latina,Antártida,Asia,Centroamérica,Eurasia,Europa,Europa Occidental,Europa Oriental,Gondwana,Hispanoamérica,Latinoamérica,Norteamérica,Oceanía,Oriente Medio,Oriente Próximo,Pangea,Sudamérica',
   city: 'Acapulco,Alejandría,Alicante,Almería,Amberes,Ámsterdam,Arequipa,Asunción,Atenas,Auschwitz,Ávila,Babilonia,Badajoz,Bagdad,Barcelona,Barranquilla,Berlín,Bilbao,Bogotá,Bonn,Boston,Brasilia,Bruselas,Budapest,Buenos Aires,Burdeos,Burgos,Cáceres,Cádiz,Cairo,Cali,Cambridge,Caracas,Cartagena,Cartago,Ceuta,Chicago,Ciudad de México,Constantinopla,Córdoba,Corinto,Cusco,Cuzco,Dakar,Damasco,Delhi,Dublín,Esparta,Estambul,Estocolmo,Filadelfia,Florencia,Génova,Gerona,Ginebra,Granada,Guadalajara,Guanajuato,Guayaquil,Guernica,Habana,Hamburgo,Helsinki,Hiroshima,Hong Kong,Huelva,Jerusalén,Kioto,La Paz,Leipzig,León,Lima,Lisboa,Liverpool,Londres,Los Ángeles,Lyon,Madrid,Málaga,Managua,Manchester,Marsella,Meca,Medellín,Medina,Melilla,Mendoza,Mérida,Milán,Monterrey,Montevideo,Moscú,Múnich,Murcia,Nagasaki,Nairobi,Nantes,Nápoles,Nueva York,Numancia,Núremberg,Oporto,Oslo,Oviedo,Oxford,Pamplona,París,Pekín,Pompeya,Potosí,Potsdam,Praga,Puebla,Querétaro,Quito,Río de Janeiro,Roma,Rosario,Sagunto,Salamanca,San Francisco,San Petersburgo,Santander,Santiago,Santiago de Compostela,Santo Domingo,São Paulo,Sarajevo,Segovia,Sevilla,Shanghái,Stuttgart,Sucre,Sydney,Tarragona,Tebas,Tegucigalpa,Tenochtitlan,Teotihuacán,Tokio,Toledo,Toronto,Toulouse,Troya,Tucumán,Valencia,Valladolid,Valparaíso,Varsovia,Venecia,Veracruz,Versalles,Viena,Washington,Weimar,Yalta,Zaragoza',
@@ -37,7 +37,7 @@ export const NAMES: TermListsByCategory = {
   conflict:
     'Cruzadas,Guerra Civil,Guerra de la Independencia,Guerra de los Cien Años,Guerra de los Treinta Años,Guerra de Sucesión,Guerra Fría,Primera Guerra Mundial,Reconquista,Segunda Guerra Mundial',
   battle:
-    'Almansa,Austerlitz,Ayacucho,Bailén,Boyacá,Carabobo,Chacabuco,Covadonga,Gettysburg,Guadalete,Junín,Lepanto,Maipú,Navas de Tolosa,Pavía,Pearl Harbor,Somme,Stalingrado,Termópilas,Trafalgar,Verdun,Waterloo',
+    'Accio,Almansa,Austerlitz,Ayacucho,Bailén,Boyacá,Cannas,Carabobo,Chacabuco,Covadonga,El Alamein,Galípoli,Gettysburg,Guadalete,Junín,Kursk,Lepanto,Maipú,Navas de Tolosa,Pavía,Pearl Harbor,Salamina,Somme,Stalingrado,Termópilas,Trafalgar,Verdun,Waterloo',
   revolution:
     'Revolución Cubana,Revolución Francesa,Revolución Industrial,Revolución Mexicana,Revolución Rusa',
   historicalEvent:
@@ -49,7 +49,7 @@ export const NAMES: TermListsByCategory = {
     'Afrodita,Alá,Anubis,Apolo,Ares,Artemisa,Atenea,Brahma,Dioniso,Hades,Hera,Hermes,Horus,Inti,Isis,Krishna,Odin,Osiris,Poseidon,Poseidón,Quetzalcóatl,Ra,Shiva,Thor,Vishnu,Yahvé,Zeus',
   politicalGroup: 'Aliados,Eje,Triple Alianza,Triple Entente',
   dynasty:
-    'Abasíes,Austrias,Borbón,Borbones,Estuardo,Habsburgo,Médici,Ming,Omeyas,Qing,Romanov,Trastámara,Tudor',
+    'Abasíes,Aqueménidas,Austrias,Borbón,Borbones,Capetos,Estuardo,Fatimíes,Habsburgo,Hohenzollern,Médici,Ming,Nazaríes,Omeyas,Ptolomeos,Qing,Romanov,Sasánidas,Seléucidas,Tokugawa,Trastámara,Tudor,Valois',
   stateOrgan:
     'Asamblea General,Asamblea Nacional,Cámara de Diputados,Comisión Europea,Congreso,Congreso de los Diputados,Consejo de Indias,Consejo de Seguridad,Corte Suprema,Cortes,Cortes Generales,Defensor del Pueblo,Estados Generales,Parlamento,Parlamento Europeo,Senado,Tribunal Constitucional,Tribunal Supremo',
   internationalOrganisation:
@@ -73,6 +73,9 @@ export const NAMES: TermListsByCategory = {
   operatingSystem:
     'Android,CP/M,Debian,FreeBSD,iOS,Linux,macOS,Minix,MS-DOS,Multics,OS/2,Solaris,Ubuntu,Unix,Windows',
   strait: 'Bósforo,Dardanelos',
+  neurotransmitter: 'GABA',
+  spaceMission:
+    'Apolo 11,New Horizons,Rosetta,Skylab,Soyuz,Sputnik,Vostok,Voyager',
 };
 
 export const NAME_HEADS: TermListsByCategory = {

@@ -15,11 +15,11 @@ export const PHYSICAL_SCIENCE_NOUNS: TermListsByCategory = {
     'abono,catalizador,coenzima,cofactor,contaminante,disolvente,electrolito,fertilizante,herbicida,inhibidor,oxidante,pesticida,pigmento,plaguicida,precipitado,reactivo,reactivo limitante,reductor,soluto,solvente,sustrato,tampón,toxina',
   stateOfMatter: 'cristal,fluido,gas,líquido,plasma,sólido,vapor',
   material:
-    'acero,adobe,bronce,cartón,caucho,cemento,cera,cerámica,cuero,hormigón,ladrillo,lana,latón,madera,marfil,nailon,papiro,pergamino,piedra,plástico,porcelana,seda,vidrio',
+    'acero,adobe,bronce,cartón,caucho,cemento,cera,cerámica,cuero,hormigón,ladrillo,lana,latón,madera,marfil,papiro,pergamino,piedra,plástico,porcelana,seda,vidrio',
   fuel: 'biocombustible,biomasa,carbón,diésel,gas natural,gasóleo,gasolina,hulla,leña,lignito,petróleo,queroseno,turba',
   rock: 'andesita,arenisca,basalto,caliza,conglomerado,cuarcita,esquisto,gabro,gneis,granito,lava,magma,mármol,obsidiana,piedra pómez,pizarra,riolita,roca ígnea,roca magmática,roca metamórfica,roca sedimentaria',
   mineral:
-    'anfíbol,apatito,bauxita,calcita,circón,corindón,cuarzo,diamante,feldespato,fluorita,fullereno,galena,grafeno,grafito,granate,halita,hematita,magnetita,mica,olivino,pirita,piroxeno,talco,yeso',
+    'anfíbol,apatito,bauxita,calcita,circón,corindón,cuarzo,diamante,feldespato,fluorita,galena,grafito,granate,halita,hematita,magnetita,mica,olivino,pirita,piroxeno,talco,yeso',
   sediment:
     'arcilla,arena,barro,ceniza,grava,humus,limo,lodo,loess,permafrost,polvo,suelo',
   subatomicParticle:
@@ -27,17 +27,17 @@ export const PHYSICAL_SCIENCE_NOUNS: TermListsByCategory = {
   chemicalSpecies:
     'alótropo,anión,átomo,carbocatión,catión,diastereoisómero,dipolo,electrófilo,enantiómero,ion,isómero,isótopo,ligando,molécula,nucleófilo,racemato,radical libre,radioisótopo,zwitterión',
   reactionType:
-    'catálisis,combustión,corrosión,descomposición,desnaturalización,desnitrificación,disociación,electrólisis,esterificación,fosforilación,hidrogenación,hidrólisis,ionización,metilación,neutralización,nitrificación,oxidación,polimerización,reacción endotérmica,reacción exotérmica,reacción redox,reducción,saponificación,síntesis,sustitución',
+    'catálisis,combustión,corrosión,craqueo,desaminación,descarboxilación,descomposición,desnaturalización,desnitrificación,dismutación,disociación,electrólisis,esterificación,fosforilación,fotólisis,halogenación,hidrogenación,hidrólisis,ionización,isomerización,metilación,neutralización,nitración,nitrificación,oxidación,pirólisis,policondensación,polimerización,reacción ácido-base,reacción de adición,reacción de eliminación,reacción endotérmica,reacción exotérmica,reacción redox,reducción,saponificación,síntesis,sustitución',
   phaseChange:
     'condensación,congelación,cristalización,deposición,ebullición,escorrentía,evaporación,evapotranspiración,fusión,infiltración,licuefacción,precipitación,solidificación,sublimación,vaporización',
   physicalProcess:
     'absorción,adsorción,advección,caída libre,colisión,compresión,conducción,convección,desintegración,dilatación,dilatación térmica,dopaje,emisión,excitación,inducción,magnetización,oscilación,radiación,relajación,resonancia,rotación,traslación,turbulencia,vibración',
   geologicalProcess:
-    'abrasión,cementación,compactación,denudación,deriva continental,diagénesis,erosión,expansión oceánica,fosilización,glaciación,intrusión,isostasia,lixiviación,magmatismo,metamorfismo,meteorización,orogénesis,plegamiento,sedimentación,subducción,subsidencia,transgresión marina,vulcanismo',
+    'abrasión,cementación,compactación,denudación,deriva continental,diagénesis,erosión,expansión oceánica,fosilización,gelifracción,glaciación,intrusión,isostasia,karstificación,litificación,lixiviación,magmatismo,metamorfismo,meteorización,meteorización física,meteorización química,obducción,orogénesis,plegamiento,sedimentación,solifluxión,subducción,subsidencia,transgresión marina,vulcanismo',
   labTechnique:
     'calorimetría,centrifugación,clonación,cromatografía,datación,decantación,destilación,dilución,electroforesis,espectrometría,espectroscopia,filtración,microscopía,secuenciación,tamizado,tinción,titulación',
   industrialProcess:
-    'barbecho,compostaje,desalinización,forja,fundición,hilado,pasteurización,perforación,producción en serie,reciclaje,refinado,regadío,riego,rotación de cultivos,soldadura',
+    'barbecho,cadena de montaje,compostaje,desalinización,extrusión,fordismo,forja,fundición,galvanización,hilado,monocultivo,pasteurización,perforación,policultivo,producción en serie,reciclaje,refinado,regadío,riego,rotación de cultivos,rotación trienal,secano,soldadura,taylorismo,trashumancia',
   force:
     'electromagnetismo,empuje,fricción,fuerza centrípeta,fuerza elástica,fuerza eléctrica,fuerza gravitatoria,fuerza magnética,fuerza neta,fuerza normal,fuerza resultante,gravedad,gravitación,magnetismo,rozamiento,tensión',
   energyForm:
@@ -46,7 +46,7 @@ export const PHYSICAL_SCIENCE_NOUNS: TermListsByCategory = {
     'infrarrojo,luz visible,microondas,onda de radio,onda longitudinal,onda sísmica,onda sonora,onda transversal,radiación infrarroja,radiación ultravioleta,rayos gamma,rayos x,ultravioleta',
   bond: 'enlace covalente,enlace de hidrógeno,enlace doble,enlace glucosídico,enlace iónico,enlace metálico,enlace peptídico,enlace simple,enlace triple,puente de hidrógeno',
   weatherPhenomenon:
-    'alisio,anticiclón,borrasca,brisa,cirro,cúmulo,escarcha,frente cálido,frente frío,granizo,helada,llovizna,lluvia,masa de aire,monzón,nevada,niebla,nieve,nube,rayo,rocío,tormenta,viento',
+    'brisa,escarcha,granizo,helada,llovizna,lluvia,monzón,nevada,niebla,nieve,nube,rayo,rocío,tormenta,viento',
   naturalHazard:
     'alud,avalancha,ciclón,epidemia,huracán,incendio,inundación,ola de calor,pandemia,sequía,tifón,tornado,tsunami',
   climate:
@@ -70,7 +70,7 @@ export const PHYSICAL_SCIENCE_NOUNS: TermListsByCategory = {
   vehicle:
     'autobús,automóvil,avión,barco,bicicleta,buque,camión,canoa,carabela,carro,cohete,galeón,helicóptero,locomotora,nave espacial,submarino,tanque,tranvía,tren',
   landform:
-    'abanico aluvial,acantilado,albufera,altiplanicie,altiplano,anticlinal,archipiélago,atolón,barranco,cabo,cerro,colina,cordillera,costa,cuenca,cuenca hidrográfica,cueva,delta,desfiladero,dolina,dorsal,duna,escarpe,estalactita,estalagmita,falla,fosa,glaciar,isla,istmo,llanura,llanura abisal,llanura aluvial,macizo,meandro,meseta,montaña,monte submarino,oasis,penillanura,península,plataforma continental,playa,pliegue,sierra,sinclinal,talud,tómbolo,valle,vertiente,volcán',
+    'acantilado,altiplanicie,altiplano,anticlinal,archipiélago,barranco,cabo,cerro,colina,cordillera,costa,cuenca,cueva,delta,desfiladero,dolina,dorsal,duna,escarpe,estalactita,estalagmita,falla,fosa,glaciar,isla,istmo,llanura,llanura abisal,macizo,meandro,meseta,montaña,oasis,penillanura,península,plataforma continental,pliegue,sierra,sinclinal,talud,valle,vertiente,volcán',
   bodyOfWater:
     'acuífero,afluente,agua subterránea,arroyo,bahía,cascada,corriente marina,embalse,estanque,estrecho,estuario,fiordo,fuente termal,golfo,lago,laguna,manantial,mar,océano,ría,río',
   biome:
@@ -82,7 +82,7 @@ export const PHYSICAL_SCIENCE_NOUNS: TermListsByCategory = {
   geographicLine:
     'curva de nivel,ecuador,hemisferio,huso horario,latitud,longitud,meridiano,paralelo,polo,trópico',
   celestialBody:
-    'agujero negro,asteroide,cometa,constelación,cuásar,enana blanca,estrella,estrella de neutrones,exoplaneta,galaxia,gigante roja,luna,meteorito,nebulosa,planeta,planeta enano,púlsar,satélite,sol,supernova',
+    'agujero negro,asteroide,cometa,constelación,cuásar,estrella,exoplaneta,galaxia,luna,meteorito,nebulosa,planeta,planeta enano,satélite,sol,supernova',
   atomicStructure:
     'banda de conducción,banda de valencia,banda prohibida,capa de valencia,capa electrónica,celda unitaria,configuración electrónica,estado excitado,estado fundamental,nivel de energía,nube electrónica,orbital,par solitario,red cristalina,subcapa',
   chemicalNotation:
@@ -145,4 +145,27 @@ export const PHYSICAL_SCIENCE_NOUNS: TermListsByCategory = {
     'ciclo de las rocas,ciclo del agua,ciclo del azufre,ciclo del carbono,ciclo del fósforo,ciclo del nitrógeno,ciclo del oxígeno,ciclo hidrológico',
   mapProjection:
     'proyección acimutal,proyección cilíndrica,proyección conforme,proyección cónica,proyección equidistante,proyección equivalente',
+  carbonAllotrope:
+    'carbón activado,carbono amorfo,diamante,fullereno,grafeno,grafito,hollín,nanotubo',
+  plastic:
+    'baquelita,nailon,poliamida,policarbonato,policloruro de vinilo,poliéster,poliestireno,polietileno,polipropileno,poliuretano,silicona',
+  functionalGroup:
+    'grupo acetilo,grupo alquilo,grupo amino,grupo carbonilo,grupo carboxilo,grupo fosfato,grupo hidroxilo,grupo metilo',
+  cloudType:
+    'altocúmulo,altoestrato,cirro,cirrocúmulo,cirroestrato,cúmulo,cumulonimbo,estratocúmulo,nimboestrato',
+  windType:
+    'alisio,brisa marina,cierzo,corriente en chorro,mistral,monzón,siroco,tramontana,viento alisio',
+  airMassFeature:
+    'anticiclón,borrasca,célula de hadley,frente cálido,frente frío,frente ocluido,frente polar,gota fría,masa de aire,zona de convergencia intertropical',
+  coastalLandform:
+    'acantilado,albufera,archipiélago,atolón,bahía,cabo,delta,duna,estuario,istmo,marisma,península,playa,ría,tómbolo',
+  seafloorFeature:
+    'arco insular,cañón submarino,dorsal oceánica,fosa oceánica,fuente hidrotermal,llanura abisal,monte submarino,plataforma continental,talud continental',
+  riverFeature:
+    'abanico aluvial,afluente,cascada,cauce,confluencia,cuenca hidrográfica,curso alto,curso bajo,curso medio,desembocadura,llanura aluvial,meandro,terraza fluvial',
+  soilType: 'chernozem,humus,laterita,loess,permafrost,podsol',
+  starType:
+    'agujero negro,cefeida,cuásar,enana blanca,enana marrón,enana roja,estrella binaria,estrella de neutrones,gigante roja,protoestrella,púlsar,supergigante,supernova',
+  seismicWave:
+    'onda de love,onda de rayleigh,onda longitudinal,onda p,onda s,onda superficial,onda transversal',
 };

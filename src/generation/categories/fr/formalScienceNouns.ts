@@ -20,7 +20,7 @@ export const FORMAL_SCIENCE_NOUNS: TermListsByCategory = {
   geometricElement:
     'abscisse,arc,arête,asymptote,axe,bissectrice,corde,diagonale,droite,hypoténuse,médiatrice,ordonnée,sécante,segment,sommet,tangente',
   mathematicalObject:
-    'antécédent,coefficient,constante,cosinus,dénominateur,dérivée,déterminant,discriminant,diviseur,équation,équation différentielle,exponentielle,exposant,factorielle,inconnue,inéquation,intégrale,intervalle,logarithme,matrice,numérateur,polynôme,primitive,produit scalaire,quotient,racine carrée,scalaire,sinus,somme,sous-ensemble,suite arithmétique,suite géométrique,variable,variable aléatoire,vecteur',
+    "antécédent,coefficient,coefficient directeur,constante,cosinus,dénominateur,dérivée,dérivée partielle,déterminant,discriminant,diviseur,ensemble de définition,équation,équation différentielle,espace vectoriel,exponentielle,exposant,extremum,factorielle,inconnue,inéquation,intégrale,intervalle,logarithme,matrice,nombre dérivé,numérateur,ordonnée à l'origine,point d'inflexion,polynôme,primitive,produit scalaire,produit vectoriel,quotient,racine carrée,scalaire,sinus,somme,sous-ensemble,suite arithmétique,suite géométrique,variable,variable aléatoire,vecteur,vecteur propre",
   numberType:
     'entier naturel,entier relatif,fraction,nombre complexe,nombre décimal,nombre entier,nombre irrationnel,nombre premier,nombre rationnel,nombre réel',
   logicalConcept:
@@ -36,7 +36,7 @@ export const FORMAL_SCIENCE_NOUNS: TermListsByCategory = {
   programmingConcept:
     'abstraction,affectation,algorithme,boucle,code source,constructeur,encapsulation,héritage,interblocage,interface,itération,langage machine,module,opérande,opérateur,paramètre,polymorphisme,récursivité,sémaphore,sous-programme,variable',
   databaseConcept:
-    'attribut,clé étrangère,clé primaire,enregistrement,entité,index,jointure,requête,transaction',
+    'attribut,cardinalité,clé candidate,clé composée,clé étrangère,clé primaire,dépendance fonctionnelle,enregistrement,entité,forme normale,index,intégrité référentielle,jointure,procédure stockée,requête,transaction',
   networkConcept:
     'adresse ip,adresse mac,bande passante,latence,nœud,nom de domaine,paquet,passerelle,protocole,réseau local,sous-réseau,topologie,trame',
   securityConcept:

@@ -8,9 +8,9 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   commodity:
     'bétail,coton,épice,fourrure,grain,minerai,opium,soie,sucre,textile',
   socialProcess:
-    'acculturation,alphabétisation,assimilation,automatisation,christianisation,déclassement,dépeuplement,désindustrialisation,émigration,étalement urbain,exode rural,gentrification,immigration,individualisation,industrialisation,intégration,littoralisation,massification,mécanisation,métissage,métropolisation,migration,mobilité sociale,modernisation,mondialisation,moyennisation,numérisation,périurbanisation,reproduction sociale,romanisation,sécularisation,sédentarisation,socialisation,socialisation primaire,socialisation secondaire,spécialisation,stratification,tertiarisation,transition démographique,urbanisation,vieillissement',
+    'acculturation,alphabétisation,assimilation,automatisation,christianisation,déclassement,dépeuplement,désindustrialisation,émigration,étalement urbain,évangélisation,exode rural,fuite des cerveaux,gentrification,hellénisation,immigration,individualisation,industrialisation,intégration,littoralisation,massification,mécanisation,métissage,métropolisation,migration,mobilité sociale,modernisation,mondialisation,moyennisation,numérisation,périurbanisation,précarisation,reproduction sociale,romanisation,sécularisation,sédentarisation,socialisation,socialisation primaire,socialisation secondaire,spécialisation,stratification,tertiarisation,transition démographique,urbanisation,vieillissement',
   politicalProcess:
-    'abdication,abolition,abstention,adhésion,alternance,annexion,apaisement,capitulation,censure,centralisation,coexistence pacifique,cohabitation,collaboration,colonisation,conscription,course aux armements,décentralisation,décolonisation,déconcentration,démocratisation,désarmement,destitution,détente,diplomatie,dissuasion,élargissement,élection,émancipation,endiguement,épuration,indépendance,lobbying,mobilisation,motion de censure,naturalisation,obstruction parlementaire,plébiscite,promulgation,propagande,ratification,réarmement,référendum,réunification,sécession,unification,veto',
+    'abdication,abolition,abstention,adhésion,alternance,annexion,apaisement,capitulation,censure,centralisation,coexistence pacifique,cohabitation,collaboration,colonisation,conscription,course aux armements,décentralisation,décolonisation,déconcentration,démilitarisation,démocratisation,dénazification,désarmement,déstalinisation,destitution,détente,diplomatie,dissuasion,élargissement,élection,émancipation,endiguement,épuration,glasnost,indépendance,lobbying,mobilisation,motion de censure,naturalisation,obstruction parlementaire,perestroïka,plébiscite,promulgation,propagande,question de confiance,ratification,réarmement,référendum,réunification,sécession,unification,veto',
   cognitiveProcess:
     'apprentissage,attention,catégorisation,consolidation,encodage,imagination,introspection,intuition,mémoire,oubli,pensée,perception,raisonnement,réapprentissage,sensation',
   legalProcedure:
@@ -28,8 +28,8 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   demographicIndicator:
     'accroissement naturel,densité de population,espérance de vie,fécondité,incidence,morbidité,mortalité,mortalité infantile,natalité,prévalence,solde migratoire,solde naturel,taux de mortalité,taux de natalité',
   accountingItem:
-    "actif,amortissement,bénéfice,capitaux propres,chiffre d'affaires,consommation intermédiaire,coût,créance,dépense,dette,excédent brut d'exploitation,fonds de roulement,immobilisation,liquidité,passif,patrimoine,perte,profit,recette,rentabilité,résultat net,revenu,solvabilité,stock,trésorerie,valeur ajoutée",
-  tax: 'cens,corvée,cotisation sociale,dîme,droit de douane,gabelle,impôt direct,impôt indirect,impôt sur le revenu,impôt sur les sociétés,péage,taxe foncière,tribut',
+    "actif,actif circulant,actif immobilisé,amortissement,autofinancement,bénéfice,capitaux propres,chiffre d'affaires,consommation intermédiaire,coût,créance,dépense,dette,excédent brut d'exploitation,fonds de roulement,immobilisation,liquidité,marge brute,passif,patrimoine,perte,profit,recette,rentabilité,résultat net,revenu,solvabilité,stock,trésorerie,valeur ajoutée",
+  tax: "capitation,cens,champart,corvée,cotisation sociale,dîme,droit de douane,droit de succession,gabelle,impôt direct,impôt indirect,impôt sur le revenu,impôt sur les sociétés,péage,taxe d'habitation,taxe foncière,tribut,vingtième",
   payment:
     'allocation,dividende,honoraires,indemnité,intérêt,loyer,pension,prime,redevance,rente,salaire,salaire minimum',
   currency: 'assignat,dollar,écu,euro,livre sterling,rouble,roupie,yen,yuan',
@@ -61,7 +61,7 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   ceremony:
     'adoubement,baptême,communion,couronnement,eucharistie,funérailles,jeûne,messe,pèlerinage,prière,sacre,sacrifice',
   officeOrTitle:
-    'ambassadeur,archonte,bailli,calife,chancelier,comte,connétable,consul,député,dictateur,diplomate,doge,duc,édile,émir,empereur,garde des sceaux,gouverneur,impératrice,intendant,législateur,maire,marquis,ministre,monarque,pharaon,préfet,premier ministre,président,président de la république,préteur,prince,questeur,régent,reine,roi,sénateur,sénéchal,stratège,sultan,tribun,tsar,vice-roi,vizir',
+    'ambassadeur,archonte,bailli,calife,chancelier,comte,connétable,consul,député,dictateur,diplomate,doge,duc,édile,émir,empereur,garde des sceaux,gouverneur,impératrice,intendant,législateur,maire,maire du palais,marquis,ministre,monarque,pharaon,préfet,premier ministre,président,président de la république,préteur,prince,proconsul,questeur,régent,reine,roi,satrape,sénateur,sénéchal,stratège,sultan,tribun,tsar,vice-roi,vizir',
   occupation:
     'agriculteur,apprenti,artisan,banquier,berger,boulanger,charpentier,chirurgien,commerçant,comptable,dentiste,éleveur,enseignant,explorateur,fonctionnaire,forgeron,infirmier,infirmière,ingénieur,instituteur,journaliste,laboureur,maçon,marchand,marin,médecin,mineur,négociant,pêcheur,pharmacien,potier,professeur,programmeur,psychiatre,sage-femme,scribe,tailleur,technicien,thérapeute,tisserand,vétérinaire,vigneron',
   scholar:
@@ -81,7 +81,7 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   people:
     'amérindien,athénien,aztèque,celte,gaulois,germain,inca,maya,romain,spartiate,viking',
   socialClass:
-    'affranchi,aristocrate,aristocratie,bourgeois,bourgeoisie,classe moyenne,classe ouvrière,classe populaire,clergé,élite,esclave,métayer,métèque,noble,noblesse,notable,ouvrier,patricien,paysan,paysannerie,plébéien,prolétaire,prolétariat,roturier,seigneur,serf,suzerain,tiers état,tiers-état,vassal,vilain',
+    "affranchi,aristocrate,aristocratie,bas clergé,bourgeois,bourgeoisie,classe moyenne,classe ouvrière,classe populaire,clergé,élite,esclave,haut clergé,haute bourgeoisie,hilote,koulak,métayer,métèque,noble,noblesse,noblesse d'épée,noblesse de robe,notable,ouvrier,patricien,paysan,paysannerie,petite bourgeoisie,plébéien,prolétaire,prolétariat,roturier,seigneur,serf,suzerain,tiers état,tiers-état,vassal,vilain",
   socialGroup:
     'caste,clan,colon,contre-culture,diaspora,ethnie,famille,famille élargie,famille nucléaire,groupe de pairs,groupe de référence,groupe primaire,immigré,indigène,migrant,minorité,nomade,réfugié,sous-culture,tribu',
   politicalGroup:
@@ -113,9 +113,9 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   governmentForm:
     'absolutisme,anarchie,aristocratie,autocratie,autoritarisme,confédération,démocratie,démocratie délibérative,démocratie directe,démocratie libérale,démocratie parlementaire,démocratie participative,démocratie représentative,despotisme,despotisme éclairé,dictature,dictature militaire,état fédéral,fédération,monarchie,monarchie absolue,monarchie constitutionnelle,monarchie parlementaire,oligarchie,ploutocratie,régime parlementaire,régime présidentiel,régime semi-présidentiel,république,technocratie,théocratie,totalitarisme,tyrannie',
   economicSystem:
-    'capitalisme,économie de marché,économie mixte,économie planifiée,féodalité,fordisme,mercantilisme,physiocratie,socialisme,taylorisme,toyotisme,troc',
+    "capitalisme,capitalisme d'état,colbertisme,corporatisme,dirigisme,économie de marché,économie de subsistance,économie mixte,économie planifiée,économie sociale de marché,féodalité,fordisme,mercantilisme,physiocratie,socialisme,taylorisme,toyotisme,troc",
   artMovement:
-    'art gothique,art nouveau,art roman,baroque,classicisme,cubisme,dadaïsme,expressionnisme,fauvisme,futurisme,gothique,impressionnisme,maniérisme,minimalisme,modernisme,naturalisme,néoclassicisme,nouveau roman,pointillisme,préciosité,réalisme,rococo,romantisme,surréalisme,symbolisme',
+    "art déco,art gothique,art nouveau,art roman,baroque,classicisme,cubisme,dadaïsme,expressionnisme,expressionnisme abstrait,fauvisme,futurisme,gothique,impressionnisme,maniérisme,minimalisme,modernisme,naturalisme,négritude,néoclassicisme,nouveau roman,pointillisme,postimpressionnisme,préciosité,réalisme,rococo,romantisme,surréalisme,symbolisme,théâtre de l'absurde",
   discipline:
     'anthropologie,archéologie,architecture,astronomie,biologie,chimie,criminologie,cryptographie,cybernétique,démographie,économétrie,économie,ethnologie,géographie,géologie,géopolitique,histoire,informatique,ingénierie,intelligence artificielle,linguistique,littérature,macroéconomie,mathématiques,médecine,microéconomie,musique,paléontologie,pédagogie,philologie,philosophie,physique,psychologie,rhétorique,robotique,science politique,sociologie,statistique,théologie',
   legalField:
@@ -129,7 +129,7 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   punishment:
     'amende,bagne,bannissement,déportation,emprisonnement,excommunication,exil,ostracisme,peine de mort,réclusion,sursis,torture',
   legalConcept:
-    "autorité parentale,bonne foi,capacité juridique,chose jugée,complicité,consentement,contrainte,dol,dommage,dommages-intérêts,faute,force majeure,immunité,juridiction,jurisprudence,légitime défense,mise en demeure,nationalité,négligence,nue-propriété,nullité,personne morale,personne physique,possession,précédent judiciaire,préjudice,prescription,présomption d'innocence,procès équitable,proportionnalité,résiliation,responsabilité civile,responsabilité pénale,rétroactivité,sécurité juridique,servitude,tutelle,usufruit",
+    "autorité parentale,bonne foi,caducité,capacité juridique,chose jugée,complicité,consentement,contrainte,dol,dommage,dommages-intérêts,enrichissement sans cause,faute,force majeure,immunité,inexécution,juridiction,jurisprudence,légitime défense,mise en demeure,nationalité,négligence,nue-propriété,nullité,personne morale,personne physique,possession,précédent judiciaire,préjudice,prescription,présomption d'innocence,procès équitable,proportionnalité,résiliation,responsabilité civile,responsabilité contractuelle,responsabilité délictuelle,responsabilité pénale,rétroactivité,sécurité juridique,servitude,tutelle,usufruit,vice caché,vice du consentement",
   politicalPrinciple:
     'autodétermination,autonomie,autorité,bicamérisme,constitutionnalisme,contrat social,égalité,état de droit,état-providence,fédéralisme,fraternité,hégémonie,indépendance de la justice,indivisibilité,justice,laïcité,légalité,légitimité,liberté,neutralité,pluralisme,principe de légalité,séparation des pouvoirs,solidarité,souveraineté,souveraineté nationale,souveraineté populaire,subsidiarité,volonté générale',
   socialConcept:
@@ -137,7 +137,7 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   religiousConcept:
     'âme,dharma,enfer,foi,grâce,indulgence,karma,nirvana,paradis,péché,prédestination,purgatoire,rédemption,réincarnation,résurrection,révélation,salut',
   financialInstrument:
-    'assurance,billet,billet à ordre,bon du trésor,capital-risque,carte bancaire,carte de débit,chèque,contrat à terme,crédit,cryptomonnaie,découvert bancaire,dépôt,devise,emprunt,hypothèque,lettre de change,monnaie,obligation,papier-monnaie,prêt,produit dérivé,virement',
+    "action ordinaire,affacturage,assurance,billet,billet à ordre,billet de trésorerie,bon du trésor,capital-risque,carte bancaire,carte de débit,chèque,contrat à terme,crédit,crédit-bail,cryptomonnaie,découvert bancaire,dépôt,devise,emprunt,fonds de placement,hypothèque,lettre de change,livret d'épargne,monnaie,obligation,obligation convertible,papier-monnaie,prêt,produit dérivé,swap,virement",
   marketForm:
     'cartel,concurrence imparfaite,concurrence monopolistique,concurrence parfaite,concurrence pure et parfaite,duopole,monopole,monopole naturel,monopsone,oligopole',
   economicConcept:
@@ -160,7 +160,7 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   partOfSpeech:
     'adjectif,adverbe,conjonction,déterminant,gérondif,infinitif,interjection,participe,préposition,pronom,substantif,verbe',
   linguisticUnit:
-    "complément circonstanciel,complément d'objet direct,consonne,épithète,groupe nominal,morphème,phonème,phrase,prédicat,préfixe,radical,signifiant,signifié,suffixe,syllabe,syntagme,voyelle",
+    'consonne,morphème,phonème,phrase,préfixe,radical,signifiant,signifié,suffixe,syllabe,syntagme,voyelle',
   grammaticalCategory:
     'accusatif,conditionnel,datif,génitif,imparfait,impératif,indicatif,nominatif,passé composé,passé simple,pluriel,plus-que-parfait,singulier,subjonctif,voix active,voix passive',
   musicalForm:
@@ -172,7 +172,7 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
   defenceMechanism:
     'déni,déplacement,formation réactionnelle,projection,rationalisation,refoulement,régression,sublimation',
   contract:
-    'bail,cautionnement,contrat de travail,contrat de vente,donation,gage,servitude,usufruit',
+    "bail,cautionnement,contrat d'adhésion,contrat d'assurance,contrat d'entreprise,contrat de bail,contrat de gré à gré,contrat de prêt,contrat de travail,contrat de vente,contrat synallagmatique,contrat unilatéral,donation,gage,nantissement,servitude,usufruit",
   intellectualProperty:
     "domaine public,droit d'auteur,droit moral,marque déposée,propriété intellectuelle,secret des affaires",
   votingSystem:
@@ -221,4 +221,14 @@ export const HUMANITIES_NOUNS: TermListsByCategory = {
     "autorité parentale,capacité d'exercice,capacité de jouissance,capacité juridique,curatelle,personnalité juridique,tutelle",
   meterOrRhyme:
     'alexandrin,césure,décasyllabe,distique,hémistiche,octosyllabe,quatrain,rime croisée,rime embrassée,rime plate,tercet,vers libre',
+  businessCyclePhase:
+    'ralentissement économique,récession,reprise économique,surchauffe',
+  socialInsurance:
+    'allocations familiales,assurance chômage,assurance maladie,assurance vie,assurance vieillesse',
+  moneyFunction:
+    'intermédiaire des échanges,moyen de paiement,réserve de valeur,unité de compte',
+  corporateBody:
+    "assemblée des actionnaires,comité d'entreprise,conseil d'administration,conseil de surveillance,directoire",
+  sentenceElement:
+    "apposition,attribut du sujet,complément circonstanciel,complément d'agent,complément d'objet direct,complément d'objet indirect,complément du nom,épithète,groupe nominal,groupe verbal,prédicat,proposition principale,proposition relative,proposition subordonnée",
 };

@@ -12,7 +12,7 @@ export const LIFE_SCIENCE_NOUNS: TermListsByCategory = {
   bone: 'clavicule,coccyx,colonne vertébrale,crâne,cubitus,fémur,humérus,mandibule,maxillaire,omoplate,péroné,phalange,radius,rotule,sacrum,sternum,tibia,vertèbre',
   muscle: 'biceps,deltoïde,diaphragme,masséter,quadriceps,sphincter,triceps',
   tissue:
-    'cartilage,endothélium,épithélium,ligament,méristème,moelle osseuse,muscle cardiaque,muscle lisse,muscle squelettique,parenchyme,périoste,phloème,tendon,tissu adipeux,tissu conjonctif,tissu musculaire,tissu nerveux,tissu osseux,xylème',
+    'cartilage,endothélium,épithélium,ligament,moelle osseuse,muscle cardiaque,muscle lisse,muscle squelettique,périoste,tendon,tissu adipeux,tissu conjonctif,tissu musculaire,tissu nerveux,tissu osseux',
   brainRegion:
     'amygdale,bulbe rachidien,cervelet,corps calleux,cortex,cortex cérébral,cortex préfrontal,hippocampe,hypothalamus,lobe frontal,lobe occipital,lobe pariétal,lobe temporal,mésencéphale,système limbique,thalamus,tronc cérébral',
   externalBodyPart:
@@ -22,11 +22,11 @@ export const LIFE_SCIENCE_NOUNS: TermListsByCategory = {
   organSystem:
     'appareil circulatoire,appareil digestif,appareil locomoteur,appareil reproducteur,appareil respiratoire,appareil urinaire,système cardiovasculaire,système circulatoire,système digestif,système endocrinien,système immunitaire,système lymphatique,système nerveux,système nerveux central,système nerveux périphérique,système respiratoire',
   plantPart:
-    'anthère,bourgeon,carpelle,corolle,cotylédon,cuticule,écorce,étamine,feuille,fleur,fruit,graine,pétale,pistil,pollen,racine,rhizome,sépale,stomate,tige,tronc,tubercule',
+    'bourgeon,cotylédon,cuticule,écorce,feuille,fleur,fruit,graine,pollen,racine,rhizome,stomate,tige,tronc,tubercule',
   geneticElement:
-    'allèle,anticodon,autosome,centromère,chromatide,chromatine,chromosome,codon,exon,gène,génome,intron,locus,nucléosome,opéron,plasmide,promoteur,télomère',
+    "allèle,anticodon,autosome,centromère,chromatide,chromatide sœur,chromatine,chromosome,chromosome homologue,chromosome sexuel,codon,codon d'initiation,codon stop,exon,fourche de réplication,fragment d'okazaki,gène,génome,gonosome,intron,kinétochore,locus,nucléosome,oncogène,opéron,plasmide,promoteur,télomère,transposon",
   microorganism:
-    'algue,amibe,archée,bacille,bactérie,bactériophage,champignon,cyanobactérie,eucaryote,levure,moisissure,paramécie,phytoplancton,plancton,prion,procaryote,protiste,protozoaire,rétrovirus,virus,zooplancton',
+    'algue,amibe,archée,bactérie,bactériophage,champignon,cyanobactérie,eucaryote,levure,moisissure,paramécie,phytoplancton,plancton,prion,procaryote,protiste,protozoaire,rétrovirus,virus,zooplancton',
   mammal:
     'bison,bœuf,cerf,chameau,chat,chauve-souris,cheval,chèvre,chien,chimpanzé,écureuil,éléphant,girafe,gorille,kangourou,lapin,lion,loup,lynx,mammouth,mouton,ours,porc,rat,renard,sanglier,singe,souris,taureau,tigre,vache',
   bird: 'aigle,autruche,canard,cigogne,corbeau,faucon,hibou,manchot,moineau,oie,perroquet,pigeon,pinson,poule,vautour',
@@ -51,7 +51,7 @@ export const LIFE_SCIENCE_NOUNS: TermListsByCategory = {
   mentalDisorder:
     'addiction,amnésie,anorexie,aphasie,autisme,boulimie,délire,démence,dépression,dyslexie,hallucination,hystérie,insomnie,manie,névrose,paranoïa,phobie,psychose,schizophrénie,trouble bipolaire',
   hormone:
-    'acétylcholine,acide abscissique,adrénaline,aldostérone,androgène,angiotensine,auxine,calcitonine,calcitriol,cholécystokinine,cortisol,cytokinine,dopamine,endorphine,érythropoïétine,gastrine,ghréline,gibbérelline,glucagon,glutamate,histamine,hormone antidiurétique,hormone de croissance,hormone folliculo-stimulante,hormone lutéinisante,insuline,leptine,mélatonine,noradrénaline,ocytocine,œstradiol,œstrogène,parathormone,progestérone,prolactine,sécrétine,sérotonine,somatostatine,testostérone,thyréostimuline,thyroxine,triiodothyronine,vasopressine',
+    'acide abscissique,adrénaline,aldostérone,androgène,angiotensine,auxine,calcitonine,calcitriol,cholécystokinine,cortisol,cytokinine,érythropoïétine,gastrine,ghréline,gibbérelline,glucagon,histamine,hormone antidiurétique,hormone de croissance,hormone folliculo-stimulante,hormone lutéinisante,insuline,leptine,mélatonine,noradrénaline,ocytocine,œstradiol,œstrogène,parathormone,progestérone,prolactine,sécrétine,somatostatine,testostérone,thyréostimuline,thyroxine,triiodothyronine,vasopressine',
   enzyme:
     'acétylcholinestérase,adn polymérase,amylase,anhydrase carbonique,arn polymérase,atp synthase,catalase,chymotrypsine,enzyme de restriction,hélicase,kinase,lactase,ligase,lipase,lysozyme,maltase,nucléase,pepsine,polymérase,primase,protéase,rénine,rubisco,saccharase,télomérase,thrombine,topoisomérase,transcriptase inverse,trypsine',
   protein:
@@ -82,7 +82,7 @@ export const LIFE_SCIENCE_NOUNS: TermListsByCategory = {
   ecologicalLevel:
     'biocénose,biome,biosphère,biotope,chaîne alimentaire,communauté,écosystème,habitat,niche écologique,niveau trophique,organisme,population,réseau trophique',
   geneticConcept:
-    'caryotype,codominance,dominance,épistasie,fréquence allélique,génotype,hérédité,héritabilité,hétérozygote,homozygote,pénétrance,phénotype,pléiotropie,polyploïdie,récessivité',
+    'allèle dominant,allèle récessif,caryotype,codominance,diploïdie,diversité génétique,dominance,dominance incomplète,épistasie,fréquence allélique,fréquence génotypique,génotype,haploïdie,hérédité,hérédité polygénique,héritabilité,hétérozygote,homozygote,pénétrance,phénotype,pléiotropie,polyploïdie,récessivité,variabilité génétique',
   immuneDefence:
     'agglutination,auto-immunité,immunité adaptative,immunité cellulaire,immunité collective,immunité humorale,immunité innée,immunodéficience,immunosuppression,opsonisation',
   bodyMovement:
@@ -132,4 +132,13 @@ export const LIFE_SCIENCE_NOUNS: TermListsByCategory = {
     'association libre,désensibilisation systématique,hypnose,hypnothérapie,psychanalyse,psychothérapie,thérapie cognitive,thérapie cognitivo-comportementale,thérapie comportementale,thérapie de groupe,thérapie familiale',
   diagnosticTest:
     'amniocentèse,angiographie,auscultation,autopsie,biopsie,bronchoscopie,coloscopie,dépistage,échocardiographie,échographie,électrocardiogramme,électroencéphalogramme,endoscopie,imagerie par résonance magnétique,mammographie,palpation,ponction lombaire,prise de sang,radiographie,scintigraphie,spirométrie,tomodensitométrie',
+  neurotransmitter:
+    'acétylcholine,adrénaline,dopamine,endorphine,glutamate,histamine,noradrénaline,sérotonine',
+  flowerPart:
+    'androcée,anthère,calice,carpelle,corolle,étamine,gynécée,pétale,pistil,pollen,sac embryonnaire,sépale,stigmate,tube pollinique',
+  plantTissue:
+    'albumen,cambium,collenchyme,faisceau conducteur,méristème,mésophylle,parenchyme,parenchyme lacuneux,parenchyme palissadique,péricycle,phloème,sclérenchyme,xylème',
+  bacterialForm: 'bacille,spirille,spirochète,vibrion',
+  proteinStructure:
+    'feuillet bêta,hélice alpha,structure primaire,structure quaternaire,structure secondaire,structure tertiaire',
 };

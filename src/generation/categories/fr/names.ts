@@ -13,7 +13,7 @@ export const NAMES: TermListsByCategory = {
   hardware: 'CPU,GPU,RAM,ROM,SSD,USB',
   celestialBody: 'Andromède,Ganymède,Lune,Sirius,Soleil,Titan,Voie lactée',
   country:
-    "Afghanistan,Afrique du Sud,Albanie,Algérie,Allemagne,Angleterre,Angola,Arabie saoudite,Argentine,Arménie,Australie,Autriche,Bangladesh,Belgique,Bénin,Biélorussie,Bolivie,Bosnie,Brésil,Bulgarie,Burkina Faso,Cambodge,Cameroun,Canada,Chili,Chine,Colombie,Corée,Corée du Nord,Corée du Sud,Costa Rica,Côte d'Ivoire,Croatie,Cuba,Danemark,Écosse,Égypte,Équateur,Espagne,Estonie,États-Unis,Éthiopie,Finlande,France,Gabon,Ghana,Grande-Bretagne,Grèce,Guatemala,Guinée,Haïti,Hollande,Honduras,Hongrie,Inde,Indonésie,Irak,Iran,Irlande,Islande,Israël,Italie,Japon,Jordanie,Kenya,Kosovo,Koweït,Laos,Lettonie,Liban,Libye,Lituanie,Luxembourg,Madagascar,Malaisie,Mali,Maroc,Mauritanie,Mexique,Mongolie,Népal,Nicaragua,Nigeria,Norvège,Nouvelle-Zélande,Pakistan,Palestine,Panama,Paraguay,Pays-Bas,Pérou,Philippines,Pologne,Portugal,République tchèque,Roumanie,Royaume-Uni,Russie,Rwanda,Sénégal,Serbie,Singapour,Slovaquie,Somalie,Soudan,Sri Lanka,Suède,Suisse,Syrie,Taïwan,Tanzanie,Tchad,Thaïlande,Togo,Tunisie,Turquie,Ukraine,Uruguay,Venezuela,Vietnam,Yémen",
+    "Afghanistan,Afrique du Sud,Albanie,Algérie,Allemagne,Andorre,Angleterre,Angola,Arabie saoudite,Argentine,Arménie,Australie,Autriche,Azerbaïdjan,Bahreïn,Bangladesh,Belgique,Bénin,Bhoutan,Biélorussie,Bolivie,Bosnie,Botswana,Brésil,Bulgarie,Burkina Faso,Burundi,Cambodge,Cameroun,Canada,Chili,Chine,Colombie,Corée,Corée du Nord,Corée du Sud,Costa Rica,Côte d'Ivoire,Croatie,Cuba,Danemark,Écosse,Égypte,Émirats arabes unis,Équateur,Érythrée,Espagne,Estonie,États-Unis,Éthiopie,Finlande,France,Gabon,Ghana,Grande-Bretagne,Grèce,Guatemala,Guinée,Guyana,Haïti,Hollande,Honduras,Hongrie,Inde,Indonésie,Irak,Iran,Irlande,Islande,Israël,Italie,Japon,Jordanie,Kenya,Kirghizistan,Kosovo,Koweït,Laos,Lettonie,Liban,Liberia,Libye,Liechtenstein,Lituanie,Luxembourg,Madagascar,Malaisie,Malawi,Mali,Maroc,Mauritanie,Mexique,Moldavie,Monaco,Mongolie,Monténégro,Népal,Nicaragua,Nigeria,Norvège,Nouvelle-Zélande,Oman,Ouzbékistan,Pakistan,Palestine,Panama,Paraguay,Pays-Bas,Pérou,Philippines,Pologne,Portugal,Qatar,République dominicaine,République tchèque,Roumanie,Royaume-Uni,Russie,Rwanda,Sénégal,Serbie,Sierra Leone,Singapour,Slovaquie,Slovénie,Somalie,Soudan,Sri Lanka,Suède,Suisse,Suriname,Syrie,Tadjikistan,Taïwan,Tanzanie,Tchad,Thaïlande,Togo,Tunisie,Turkménistan,Turquie,Ukraine,Uruguay,Venezuela,Vietnam,Yémen,Zambie",
   continent:
     "Afrique,Afrique du Nord,Amérique,Amérique centrale,Amérique du Nord,Amérique du Sud,Amérique latine,Antarctique,Asie,Asie du Sud-Est,Eurasie,Europe,Europe de l'Est,Europe de l'Ouest,Gondwana,Moyen-Orient,Océanie,Pangée,Proche-Orient",
   city: 'Abidjan,Aix-la-Chapelle,Alexandrie,Alger,Amiens,Amsterdam,Antioche,Anvers,Arles,Athènes,Auschwitz,Avignon,Babylone,Bagdad,Barcelone,Berlin,Beyrouth,Bilbao,Bombay,Bonn,Bordeaux,Boston,Brest,Bruges,Bruxelles,Budapest,Buenos Aires,Caen,Caire,Calais,Cambridge,Caracas,Carthage,Casablanca,Chartres,Cherbourg,Chicago,Clermont-Ferrand,Cluny,Cologne,Constantinople,Cordoue,Corinthe,Dakar,Damas,Delhi,Delphes,Dijon,Dublin,Dunkerque,Florence,Francfort,Gand,Gênes,Genève,Grenoble,Hambourg,Hanoï,Havre,Helsinki,Hiroshima,Hong Kong,Istanbul,Jérusalem,Kinshasa,Kyoto,La Paz,Lausanne,Leipzig,Liège,Lille,Lima,Limoges,Lisbonne,Liverpool,Londres,Los Angeles,Lutèce,Lyon,Madrid,Manchester,Marseille,Mecque,Médine,Metz,Mexico,Milan,Montevideo,Montpellier,Montréal,Moscou,Munich,Nagasaki,Nairobi,Nancy,Nantes,Naples,New York,Nîmes,Nuremberg,Orléans,Oslo,Ottawa,Oxford,Paris,Pékin,Philadelphie,Poitiers,Pompéi,Potsdam,Prague,Quito,Rabat,Reims,Rennes,Rio de Janeiro,Rochelle,Rome,Rouen,Saïgon,Saint-Étienne,Saint-Pétersbourg,San Francisco,Santiago,São Paulo,Sarajevo,Sedan,Séville,Shanghai,Sparte,Stockholm,Strasbourg,Stuttgart,Sydney,Thèbes,Tokyo,Toledo,Tombouctou,Toronto,Toulon,Toulouse,Troie,Tunis,Turin,Varennes,Varsovie,Venise,Versailles,Vichy,Vienne,Washington,Weimar,Yalta,Zurich',
@@ -37,7 +37,7 @@ export const NAMES: TermListsByCategory = {
   conflict:
     'Deuxième Guerre mondiale,Grande Guerre,Guerre froide,Première Guerre mondiale,Reconquista,Seconde Guerre mondiale',
   battle:
-    'Alésia,Austerlitz,Azincourt,Bouvines,Crécy,Diên Biên Phu,Gettysburg,Hastings,Iéna,Marathon,Marignan,Pearl Harbor,Salamine,Somme,Stalingrad,Trafalgar,Valmy,Verdun,Wagram,Waterloo',
+    'Actium,Alésia,Austerlitz,Azincourt,Bouvines,Chemin des Dames,Crécy,Diên Biên Phu,El-Alamein,Gergovie,Gettysburg,Hastings,Iéna,Koursk,Lépante,Marathon,Marignan,Pearl Harbor,Salamine,Somme,Stalingrad,Trafalgar,Valmy,Verdun,Wagram,Waterloo',
   revolution:
     'Commune,Fronde,Révolution française,Révolution industrielle,Révolution russe',
   historicalEvent:
@@ -48,11 +48,11 @@ export const NAMES: TermListsByCategory = {
   deity:
     'Allah,Anubis,Aphrodite,Apollon,Arès,Artémis,Athéna,Brahma,Dionysos,Hades,Hadès,Hera,Héra,Hermès,Horus,Isis,Krishna,Odin,Osiris,Poseidon,Poséidon,Quetzalcóatl,Rê,Shiva,Thor,Vishnu,Yahvé,Zeus',
   people:
-    'Africains,Allemands,Américains,Amérindiens,Anglais,Arabes,Assyriens,Athéniens,Autrichiens,Aztèques,Babyloniens,Berbères,Britanniques,Burgondes,Byzantins,Carthaginois,Celtes,Égyptiens,Espagnols,Étrusques,Européens,Français,Francs,Gaulois,Germains,Goths,Grecs,Hébreux,Huns,Incas,Inuits,Iroquois,Italiens,Mayas,Mongols,Normands,Ostrogoths,Ottomans,Perses,Phéniciens,Prussiens,Romains,Russes,Saxons,Slaves,Soviétiques,Spartiates,Sumériens,Turcs,Vandales,Vikings,Wisigoths',
+    'Africains,Akkadiens,Alains,Alamans,Algonquins,Allemands,Américains,Amérindiens,Anglais,Arabes,Assyriens,Athéniens,Autrichiens,Aztèques,Babyloniens,Berbères,Britanniques,Burgondes,Byzantins,Carthaginois,Celtes,Égyptiens,Espagnols,Étrusques,Européens,Français,Francs,Gaulois,Germains,Goths,Grecs,Hébreux,Huns,Hurons,Ibères,Incas,Inuits,Iroquois,Italiens,Kurdes,Lombards,Magyars,Maures,Mayas,Mongols,Mycéniens,Normands,Ostrogoths,Ottomans,Parthes,Perses,Phéniciens,Prussiens,Romains,Russes,Sarrasins,Saxons,Scythes,Seldjoukides,Slaves,Soviétiques,Spartiates,Suèves,Sumériens,Toltèques,Touaregs,Turcs,Vandales,Vikings,Wisigoths',
   politicalGroup:
     'Alliés,Axe,Feuillants,Girondins,Jacobins,Montagnards,Triple-Alliance,Triple-Entente',
   dynasty:
-    'Abbassides,Bourbon,Bourbons,Capétiens,Carolingiens,Habsbourg,Médicis,Mérovingiens,Ming,Omeyyades,Plantagenêt,Qing,Romanov,Stuart,Tudor,Valois',
+    'Abbassides,Achéménides,Almohades,Almoravides,Bourbon,Bourbons,Capétiens,Carolingiens,Fatimides,Habsbourg,Hohenstaufen,Hohenzollern,Lagides,Médicis,Mérovingiens,Ming,Moghols,Omeyyades,Ottoniens,Plantagenêt,Qing,Romanov,Sassanides,Séleucides,Stuart,Tokugawa,Tudor,Valois',
   stateOrgan:
     "Assemblée générale,Assemblée nationale,Chambre des députés,Comité de salut public,Commission européenne,Congrès,Conseil constitutionnel,Conseil d'État,Conseil de sécurité,Conseil européen,Convention,Cour de cassation,Cour des comptes,Cour suprême,États généraux,Parlement,Parlement européen,Sénat",
   internationalOrganisation:
@@ -76,6 +76,9 @@ export const NAMES: TermListsByCategory = {
   operatingSystem:
     'Android,CP/M,Debian,FreeBSD,iOS,Linux,macOS,Minix,MS-DOS,Multics,OS/2,Solaris,Ubuntu,Unix,Windows',
   strait: 'Bosphore,Dardanelles',
+  neurotransmitter: 'GABA',
+  spaceMission:
+    'Apollo 11,New Horizons,Rosetta,Skylab,Soyouz,Spoutnik,Vostok,Voyager',
 };
 
 export const NAME_HEADS: TermListsByCategory = {

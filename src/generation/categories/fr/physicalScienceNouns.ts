@@ -15,11 +15,11 @@ export const PHYSICAL_SCIENCE_NOUNS: TermListsByCategory = {
     'catalyseur,coenzyme,cofacteur,comburant,électrolyte,engrais,herbicide,inhibiteur,oxydant,pesticide,pigment,polluant,précipité,réactif,réactif limitant,réducteur,soluté,solvant,substrat,tampon,toxine',
   stateOfMatter: 'cristal,fluide,gaz,liquide,plasma,solide,vapeur',
   material:
-    'acier,béton,bois,brique,bronze,caoutchouc,carton,céramique,ciment,cire,cuir,ivoire,laine,laiton,nylon,papier,papyrus,parchemin,pierre,plastique,porcelaine,soie,verre',
+    'acier,béton,bois,brique,bronze,caoutchouc,carton,céramique,ciment,cire,cuir,ivoire,laine,laiton,papier,papyrus,parchemin,pierre,plastique,porcelaine,soie,verre',
   fuel: 'biocarburant,biomasse,charbon,essence,fioul,gaz naturel,gazole,houille,kérosène,lignite,pétrole,tourbe',
   rock: 'andésite,ardoise,basalte,calcaire,craie,gabbro,gneiss,granit,granite,grès,lave,magma,marbre,obsidienne,péridotite,quartzite,rhyolite,roche magmatique,roche métamorphique,roche sédimentaire,roche volcanique,schiste,silex',
   mineral:
-    'amphibole,apatite,bauxite,calcite,corindon,diamant,feldspath,fluorine,fullerène,graphène,graphite,grenat,gypse,halite,hématite,magnétite,mica,olivine,pyrite,pyroxène,quartz,talc,zircon',
+    'amphibole,apatite,bauxite,calcite,corindon,diamant,feldspath,fluorine,graphite,grenat,gypse,halite,hématite,magnétite,mica,olivine,pyrite,pyroxène,quartz,talc,zircon',
   sediment:
     'alluvion,argile,boue,cendre,gravier,humus,limon,lœss,pergélisol,poussière,sable,sol',
   subatomicParticle:
@@ -27,17 +27,17 @@ export const PHYSICAL_SCIENCE_NOUNS: TermListsByCategory = {
   chemicalSpecies:
     'allotrope,anion,atome,carbocation,cation,diastéréoisomère,dipôle,électrophile,énantiomère,ion,isomère,isotope,ligand,molécule,nucléophile,racémique,radical libre,radio-isotope,zwitterion',
   reactionType:
-    'catalyse,combustion,corrosion,décomposition,dénaturation,dénitrification,dissociation,dissolution,électrolyse,estérification,hydrogénation,hydrolyse,ionisation,méthylation,minéralisation,neutralisation,nitrification,oxydation,oxydoréduction,phosphorylation,polymérisation,réaction acido-basique,réaction endothermique,réaction exothermique,réduction,saponification,substitution,synthèse',
+    "catalyse,combustion,corrosion,craquage,décarboxylation,décomposition,dénaturation,dénitrification,désamination,dismutation,dissociation,dissolution,électrolyse,estérification,halogénation,hydrogénation,hydrolyse,ionisation,isomérisation,méthylation,minéralisation,neutralisation,nitration,nitrification,oxydation,oxydoréduction,phosphorylation,photolyse,polyaddition,polycondensation,polymérisation,pyrolyse,réaction acido-basique,réaction d'addition,réaction d'élimination,réaction endothermique,réaction exothermique,réduction,saponification,substitution,synthèse",
   phaseChange:
     'condensation,congélation,cristallisation,ébullition,évaporation,évapotranspiration,fusion,infiltration,liquéfaction,précipitation,ruissellement,solidification,sublimation,vaporisation',
   physicalProcess:
     'absorption,adsorption,advection,aimantation,chute libre,collision,compression,conduction,convection,désintégration,dilatation,dilatation thermique,dopage,émission,excitation,induction,oscillation,rayonnement,relaxation,résonance,rotation,translation,turbulence,vibration',
   geologicalProcess:
-    'abrasion,accrétion,altération,cimentation,compaction,dénudation,dérive des continents,diagenèse,érosion,expansion océanique,fossilisation,glaciation,intrusion,isostasie,lessivage,magmatisme,métamorphisme,orogenèse,plissement,sédimentation,subduction,subsidence,transgression marine,volcanisme',
+    'abrasion,accrétion,accrétion océanique,altération,cimentation,compaction,dénudation,dérive des continents,diagenèse,érosion,expansion océanique,fossilisation,fusion partielle,gélifraction,glaciation,intrusion,isostasie,karstification,lessivage,magmatisme,métamorphisme,obduction,orogenèse,plissement,sédimentation,solifluxion,subduction,subsidence,transgression marine,volcanisme',
   labTechnique:
     'calorimétrie,centrifugation,chromatographie,clonage,coloration,datation,décantation,dilution,distillation,dosage,électrophorèse,filtration,microscopie,séquençage,spectrométrie,spectroscopie,tamisage,titrage',
   industrialProcess:
-    'assolement,compostage,défrichement,dessalement,filage,forage,forgeage,irrigation,jachère,moulage,pasteurisation,raffinage,recyclage,soudage,tissage,travail à la chaîne',
+    'assolement,compostage,culture sur brûlis,défrichement,dessalement,extrusion,filage,forage,forgeage,galvanisation,irrigation,jachère,monoculture,moulage,pasteurisation,polyculture,raffinage,recyclage,soudage,tissage,transhumance,travail à la chaîne',
   force:
     "électromagnétisme,force centrifuge,force centripète,force électrique,force magnétique,frottement,gravitation,gravité,interaction faible,interaction forte,magnétisme,pesanteur,portance,poussée,poussée d'archimède,traînée",
   energyForm:
@@ -46,7 +46,7 @@ export const PHYSICAL_SCIENCE_NOUNS: TermListsByCategory = {
     'infrarouge,lumière visible,micro-onde,onde longitudinale,onde radio,onde sismique,onde sonore,onde transversale,rayon gamma,rayon x,ultrason,ultraviolet',
   bond: 'double liaison,liaison covalente,liaison hydrogène,liaison ionique,liaison métallique,liaison peptidique,liaison simple,pont disulfure,triple liaison',
   weatherPhenomenon:
-    "alizé,anticyclone,brise,brouillard,bruine,brume,cirrus,cumulonimbus,cumulus,foudre,front chaud,front froid,givre,grêle,masse d'air,mistral,mousson,neige,nuage,orage,pluie,rosée,stratus,tempête,vent,verglas",
+    'brise,brouillard,bruine,brume,foudre,givre,grêle,mousson,neige,nuage,orage,pluie,rosée,tempête,vent,verglas',
   naturalHazard:
     'avalanche,canicule,crue,cyclone,épidémie,incendie,inondation,ouragan,pandémie,raz-de-marée,sécheresse,tornade,tsunami,typhon',
   climate:
@@ -70,7 +70,7 @@ export const PHYSICAL_SCIENCE_NOUNS: TermListsByCategory = {
   vehicle:
     'autobus,automobile,avion,bateau,camion,caravelle,char,charrette,fusée,hélicoptère,locomotive,navire,pirogue,porte-conteneurs,sous-marin,train,tramway,vélo',
   landform:
-    "anticlinal,archipel,atoll,bassin,bassin sédimentaire,bassin versant,butte,canyon,cap,chaîne de montagnes,col,colline,cône de déjection,côte,crête,delta,doline,dorsale,dune,escarpement,faille,falaise,fosse,glacier,grotte,île,isthme,littoral,massif,méandre,mont sous-marin,montagne,oasis,péninsule,plage,plaine,plaine abyssale,plaine alluviale,plateau,plateau continental,pli,presqu'île,ravin,rift,stalactite,stalagmite,synclinal,talus,vallée,versant,volcan",
+    'anticlinal,archipel,bassin,bassin sédimentaire,butte,canyon,cap,chaîne de montagnes,col,colline,côte,crête,delta,doline,dorsale,dune,escarpement,faille,falaise,fosse,glacier,grotte,île,isthme,littoral,massif,méandre,montagne,oasis,péninsule,plaine,plaine abyssale,plateau,plateau continental,pli,ravin,rift,stalactite,stalagmite,synclinal,talus,vallée,versant,volcan',
   bodyOfWater:
     'affluent,aquifère,baie,cascade,courant marin,détroit,estuaire,étang,fjord,fleuve,golfe,lac,lagune,mer,nappe phréatique,océan,rivière,ruisseau,source chaude,torrent',
   biome:
@@ -82,7 +82,7 @@ export const PHYSICAL_SCIENCE_NOUNS: TermListsByCategory = {
   geographicLine:
     'cercle polaire,courbe de niveau,équateur,fuseau horaire,hémisphère,latitude,longitude,méridien,parallèle,pôle,tropique',
   celestialBody:
-    'astéroïde,comète,constellation,étoile,étoile à neutrons,exoplanète,galaxie,géante rouge,lune,météorite,naine blanche,nébuleuse,planète,planète naine,pulsar,quasar,satellite,soleil,supernova,trou noir',
+    'astéroïde,comète,constellation,étoile,exoplanète,galaxie,lune,météorite,nébuleuse,planète,planète naine,quasar,satellite,soleil,supernova,trou noir',
   atomicStructure:
     "bande de conduction,bande de valence,bande interdite,configuration électronique,couche de valence,couche électronique,doublet non liant,état excité,état fondamental,maille,niveau d'énergie,nuage électronique,orbitale,réseau cristallin,sous-couche",
   chemicalNotation:
@@ -144,4 +144,28 @@ export const PHYSICAL_SCIENCE_NOUNS: TermListsByCategory = {
     "cycle de l'azote,cycle de l'eau,cycle de l'oxygène,cycle des roches,cycle du carbone,cycle du phosphore,cycle du soufre",
   mapProjection:
     'projection azimutale,projection conforme,projection conique,projection cylindrique,projection équidistante,projection équivalente',
+  carbonAllotrope:
+    'carbone amorphe,charbon actif,diamant,fullerène,graphène,graphite,nanotube,suie',
+  plastic:
+    'bakélite,nylon,polyamide,polycarbonate,polychlorure de vinyle,polyester,polyéthylène,polypropylène,polystyrène,polyuréthane,silicone',
+  functionalGroup:
+    'groupe acétyle,groupe alkyle,groupe amine,groupe carbonyle,groupe carboxyle,groupe hydroxyle,groupe méthyle,groupe phosphate',
+  cloudType:
+    'altocumulus,altostratus,cirrocumulus,cirrostratus,cirrus,cumulonimbus,cumulus,nimbostratus,stratocumulus,stratus',
+  windType:
+    'alizé,brise de mer,brise de terre,courant-jet,foehn,harmattan,jet-stream,mistral,mousson,sirocco,tramontane',
+  airMassFeature:
+    "anticyclone,cellule de hadley,front chaud,front froid,front occlus,front polaire,masse d'air,vortex polaire,zone de convergence intertropicale",
+  coastalLandform:
+    "archipel,atoll,baie,calanque,cap,cordon littoral,delta,dune,estran,estuaire,falaise,flèche littorale,isthme,lagune,péninsule,plage,presqu'île,ria,tombolo",
+  seafloorFeature:
+    'arc insulaire,canyon sous-marin,dorsale océanique,fosse océanique,mont sous-marin,plaine abyssale,plateau continental,source hydrothermale,talus continental',
+  riverFeature:
+    'affluent,bassin versant,bras mort,cascade,cône de déjection,confluent,embouchure,lit majeur,lit mineur,méandre,plaine alluviale,terrasse alluviale',
+  soilType:
+    'humus,latérite,lœss,pergélisol,podzol,rendzine,sol brun,tchernoziom',
+  starType:
+    'céphéide,étoile à neutrons,étoile binaire,géante rouge,naine blanche,naine brune,naine rouge,protoétoile,pulsar,quasar,supergéante,supernova,trou noir',
+  seismicWave:
+    'onde de love,onde de rayleigh,onde de surface,onde de volume,onde longitudinale,onde p,onde s,onde transversale',
 };
