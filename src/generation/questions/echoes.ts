@@ -5,7 +5,8 @@ import { getRelatedStems } from './relatedStems';
 
 const MIN_WORD_LENGTH = 3;
 const MIN_SHORT_ROOT_LENGTH = 4;
-const ROOT_LENGTH = 5;
+/** The length of `Word.root`. */
+export const ROOT_LENGTH = 5;
 const MAX_ENDING_LENGTH = 3;
 /** In tokens, between a person and the word for their nationality. */
 const NATIONALITY_DISTANCE = 4;

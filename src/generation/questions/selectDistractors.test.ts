@@ -95,6 +95,16 @@ describe('selectDistractors', () => {
     ]);
   });
 
+  it('avoids a sibling that is built on a word of the stem', async () => {
+    const set = await select('Sugary roots store starch.', 'starch', {
+      'cane sugar': 1.15,
+      glucose: 1.1,
+      sucrose: 1.05,
+      lactose: 1,
+    });
+    expect(set?.texts).toEqual(['glucose', 'sucrose', 'lactose']);
+  });
+
   it('returns null for fewer than three siblings', async () => {
     expect(
       await select('Plants store starch.', 'starch', {

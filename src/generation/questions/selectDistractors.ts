@@ -10,7 +10,7 @@ import {
   toComparable,
 } from './conflicts';
 import type { Slot } from './createSlots';
-import { isEcho } from './echoes';
+import { isEcho, ROOT_LENGTH } from './echoes';
 import { fitTerm } from './fitTerm';
 import { DISTRACTOR_COUNT } from './questionLimits';
 
@@ -18,6 +18,8 @@ const DISTRACTOR_WEIGHTS = {
   similarity: 1,
   /** Risks of being true as well; a definition rules out its siblings. */
   sharedContext: -0.6,
+  /** A term built on a word of the stem is often true, or of another sort. */
+  ownStemWord: -0.22,
   lengthDifference: -0.08,
   /** A surname among full names. */
   nameShape: -0.25,
@@ -120,6 +122,11 @@ function listFitting(
         sharedContext:
           measureSharedContext(stemRoots, term) *
           (mention.definition ? 0.4 : 1),
+        ownStemWord: term.words.some(
+          word =>
+            stemRoots.has(word.slice(0, ROOT_LENGTH)) &&
+            !mention.term.words.includes(word),
+        ),
         lengthDifference: Math.abs(Math.log(text.length / answer.length)),
         nameShape: term.person !== null && isMultiword !== isAnswerMultiword,
         acronymShape,
