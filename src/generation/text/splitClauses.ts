@@ -9,6 +9,7 @@ import { getToken, isNominal } from './tokens';
 const MIN_CLAUSE_TOKEN_COUNT = 8;
 /** A comma this close before "and" belongs to a list. */
 const LIST_ITEM_TOKEN_COUNT = 5;
+const CLAUSE_MARKS = new Set([',', ';', ':']);
 
 function opensNounPhrase(token: Token): boolean {
   const { role } = token.word;
@@ -116,7 +117,7 @@ export function splitClauses(
   context: LanguageContext,
 ): Clauses | null {
   for (let index = MIN_CLAUSE_TOKEN_COUNT; index < tokens.length; index += 1) {
-    if (tokens[index].tag === 'punctuation') {
+    if (CLAUSE_MARKS.has(tokens[index].word.text)) {
       const clauseStart = findNextClause(tokens, index, context);
       const isSecondDependent = clauseStart < 0;
       if (!isSecondDependent || isBeforeRemark(tokens, index, context)) {

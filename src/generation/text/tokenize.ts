@@ -3,6 +3,8 @@ import type { Token, Word } from '../types';
 import { splitWords } from './splitWords';
 import { getToken, getTokenEnd, isQuote } from './tokens';
 
+const SUB_OR_SUPERSCRIPT = /[₀-₉²³⁺⁻]/;
+
 /** Whether a capital at the start of a sentence belongs to the word itself. */
 function isInitialName(
   tokens: Token[],
@@ -76,10 +78,7 @@ function endsAbbreviation(tokens: Token[], index: number): boolean {
 
 /** The "Ca" of "Ca²⁺" is part of a formula, and no name. */
 function opensFormula(text: string, token: Token): boolean {
-  return (
-    token.word.isCapitalized &&
-    /[₀-₉²³⁺⁻]/.test(text.charAt(getTokenEnd(token)))
-  );
+  return SUB_OR_SUPERSCRIPT.test(text.charAt(getTokenEnd(token)));
 }
 
 function isCapitalizedName(
@@ -116,7 +115,10 @@ export function tokenize(
   });
   for (let index = 0; index < tokens.length; index += 1) {
     const token = tokens[index];
-    if (endsAbbreviation(tokens, index) || opensFormula(text, token)) {
+    if (
+      token.word.isCapitalized &&
+      (endsAbbreviation(tokens, index) || opensFormula(text, token))
+    ) {
       token.tag = 'adverb';
     } else if (isMiddleInitial(tokens, index)) {
       token.tag = 'name';
