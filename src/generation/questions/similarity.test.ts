@@ -95,6 +95,20 @@ describe('scoreSimilarity', () => {
       'Italy',
     ],
     [
+      'a name of about the same length',
+      'One is called latent zorb. They read Flurn Glim Blick Zorb. They read Glim Zorb.',
+      'latent zorb',
+      'Glim Zorb',
+      'Flurn Glim Blick Zorb',
+    ],
+    [
+      'no participle in a repeated phrase',
+      'One is called latent heat. They store the lost heat. They feel the lost heat. They store the zorbic heat. They feel the zorbic heat.',
+      'latent heat',
+      'zorbic heat',
+      'lost heat',
+    ],
+    [
       'the same title',
       'They met President Zorbel. They met General Flurn. They met President Glimmel.',
       'Zorbel',

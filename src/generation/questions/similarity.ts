@@ -40,6 +40,8 @@ const WEIGHTS = {
   /** An everyday word beside a technical term. */
   commonnessDifference: -0.25,
   differentShape: -0.22,
+  /** A long name beside a concept is often a title or two glued phrases. */
+  longName: -0.4,
   name: -0.15,
 };
 
@@ -222,6 +224,7 @@ function scoreConceptSimilarity(
     ),
     differentShape: answer.words.length > 1 !== other.words.length > 1,
     name: other.isName,
+    longName: other.isName && other.words.length > answer.words.length + 1,
   });
 }
 
