@@ -44,6 +44,11 @@ describe('buildNumberQuestion', () => {
       'The genome has 46 million chromosomes.',
     ],
     [
+      'a length to a share from a survey',
+      'The road covers 40 km of the coast.',
+      'The road covers 40% of the coast.',
+    ],
+    [
       'distant years to adjacent ones as distractors',
       'The mine opened in 1850. It grew in 1860, in 1870 and in 1880.',
       'The mine opened in 1850. It grew in 1849, in 1851 and in 1852.',

@@ -44,6 +44,8 @@ const WEIGHTS = {
   /** The date of a minor figure's work or deed. */
   obscurePerson: -0.3,
   citation: -0.4,
+  /** A percentage outside a definition usually comes from a survey. */
+  surveyShare: -0.35,
   /** A figure in millions or billions is seldom learnt by heart. */
   scaleWord: -0.4,
   overlyPrecise: -0.5,
@@ -89,6 +91,7 @@ export function buildNumberQuestion(
     .slice(Math.max(0, index - 2), index)
     .map(({ word }) => word.lower);
   const isYear = kind === 'year';
+  const hasDefinition = mentions.some(({ definition }) => definition);
   const measureShare = (isMatch: (choice: string) => boolean): number =>
     distractors.filter(isMatch).length / distractors.length;
   const blank = { first: index, last: index };
@@ -125,7 +128,8 @@ export function buildNumberQuestion(
       famousName: mentions.some(({ term }) => term.isName && term.isWellKnown),
       landmark: isYear && hasLandmark(mentions),
       distinction: hasDistinction(sentence, context),
-      definingFigure: !isYear && mentions.some(({ definition }) => definition),
+      definingFigure: !isYear && hasDefinition,
+      surveyShare: number.unit === PERCENT && !hasDefinition,
       earlyInDocument: isInIntroduction(sentence),
       datedStatistic: isYear
         ? isStatistic(sentence, context)

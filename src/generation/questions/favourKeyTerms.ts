@@ -5,7 +5,7 @@ const PENALTIES = {
   /** In a text that introduces many concepts, names and figures are examples. */
   notDefined: -1.05,
   /** An author who prints key terms in bold has said what to learn. */
-  notEmphasized: -0.9,
+  notEmphasized: -1.3,
 };
 
 /** The number of defined or emphasised terms at which a penalty is in full. */
