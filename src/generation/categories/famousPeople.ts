@@ -242,7 +242,7 @@ export const FAMOUS_PEOPLE: readonly Contemporaries[] = [
     field: 'literature',
     year: 1940,
     surnames:
-      'Apollinaire,Beckett,Böll,Borges,Brecht,Camus,Cortázar,Dürrenmatt,Faulkner,Hemingway,Ionesco,Kafka,Lorca,Machado,Malraux,Neruda,Orwell,Proust,Rilke,Steinbeck,Woolf',
+      'Apollinaire,Beckett,Böll,Borges,Brecht,Camus,Cortázar,Dürrenmatt,Faulkner,Hemingway,Ionesco,Kafka,Lorca,Machado,Malraux,Neruda,Orwell,Rilke,Steinbeck,Woolf',
   },
   {
     field: 'visualArt',
