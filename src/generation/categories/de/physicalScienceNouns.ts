@@ -52,7 +52,7 @@ export const PHYSICAL_SCIENCE_NOUNS: TermListsByCategory = {
   climate:
     'gemäßigte zone,kontinentalklima,mittelmeerklima,polarzone,seeklima,subtropen,tropen,wüstenklima',
   physicalQuantity:
-    'albedo,dampfdruck,dichte,druck,durchfluss,energie,gleichgewichtskonstante,helligkeit,intensität,konzentration,kraft,leistung,leuchtkraft,löslichkeitsprodukt,luftdruck,luftfeuchtigkeit,magnitude,masse,molalität,molare masse,molarität,osmolarität,osmotischer druck,partialdruck,ph-wert,reaktionsgeschwindigkeit,salzgehalt,stoffmenge,temperatur,tonizität,volumen,wirkungsgrad',
+    'albedo,dampfdruck,dichte,druck,durchfluss,energie,gewicht,gleichgewichtskonstante,helligkeit,intensität,konzentration,kraft,leistung,leuchtkraft,löslichkeitsprodukt,luftdruck,luftfeuchtigkeit,magnitude,masse,molalität,molare masse,molarität,osmolarität,osmotischer druck,partialdruck,ph-wert,reaktionsgeschwindigkeit,salzgehalt,stoffmenge,temperatur,tonizität,volumen,wirkungsgrad',
   materialProperty:
     'acidität,adhäsion,allotropie,anisotropie,basizität,brennbarkeit,chiralität,diamagnetismus,duktilität,durchlässigkeit,elastizität,ferromagnetismus,festigkeit,flüchtigkeit,giftigkeit,glanz,härte,isomerie,kapillarität,kohäsion,kompressibilität,leitfähigkeit,löslichkeit,oberflächenspannung,paramagnetismus,permeabilität,polarisierbarkeit,polarität,porosität,reaktivität,schmelzpunkt,schmelztemperatur,siedepunkt,siedetemperatur,sprödigkeit,supraleitung,verformbarkeit,viskosität,wärmeleitfähigkeit',
   unit: 'ampere,becquerel,coulomb,dezibel,gramm,hektar,hertz,joule,kalorie,kelvin,kilogramm,kilowatt,kilowattstunde,kubikmeter,liter,milligramm,milliliter,mol,newton,ohm,pascal,quadratkilometer,quadratmeter,tonne,volt,watt',

@@ -52,7 +52,7 @@ export const PHYSICAL_SCIENCE_NOUNS: TermListsByCategory = {
   climate:
     'arid climate,continental climate,mediterranean climate,oceanic climate,polar climate,temperate climate,tropical climate',
   physicalQuantity:
-    'albedo,altitude,atmospheric pressure,concentration,density,efficiency,energy,equilibrium constant,flow rate,force,humidity,intensity,luminosity,magnitude,mass,molality,molar mass,molarity,osmolarity,osmotic pressure,partial pressure,ph,power,pressure,reaction rate,salinity,solubility product,temperature,tonicity,vapor pressure,volume',
+    'albedo,altitude,atmospheric pressure,concentration,density,efficiency,energy,equilibrium constant,flow rate,force,humidity,intensity,luminosity,magnitude,mass,molality,molar mass,molarity,osmolarity,osmotic pressure,partial pressure,ph,power,pressure,reaction rate,salinity,solubility product,temperature,tonicity,vapor pressure,volume,weight',
   materialProperty:
     'acidity,adhesion,allotropy,anisotropy,basicity,boiling point,brittleness,capillarity,capillary action,chirality,cohesion,compressibility,conductivity,diamagnetism,ductility,elasticity,ferromagnetism,freezing point,hardness,isomerism,luster,malleability,melting point,paramagnetism,permeability,polarity,polarizability,porosity,reactivity,solubility,superconductivity,surface tension,toxicity,transparency,viscosity,volatility',
   unit: 'acre,ampere,becquerel,calorie,coulomb,decibel,electronvolt,farad,gallon,gram,hectare,hertz,joule,kelvin,kilogram,kilojoule,kilowatt,liter,litre,milligram,milliliter,mole,newton,ohm,ounce,pascal,ton,tonne,volt,watt',

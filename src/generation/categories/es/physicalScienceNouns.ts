@@ -52,7 +52,7 @@ export const PHYSICAL_SCIENCE_NOUNS: TermListsByCategory = {
   climate:
     'clima árido,clima continental,clima de montaña,clima desértico,clima ecuatorial,clima mediterráneo,clima oceánico,clima polar,clima templado,clima tropical',
   physicalQuantity:
-    'albedo,altitud,amplitud térmica,caudal,concentración,constante de equilibrio,densidad,energía,fuerza,humedad,intensidad,luminosidad,magnitud sísmica,masa,masa molar,molalidad,molaridad,osmolaridad,ph,potencia,presión,presión atmosférica,presión de vapor,presión osmótica,presión parcial,producto de solubilidad,salinidad,temperatura,tonicidad,valencia,velocidad de reacción,volumen',
+    'albedo,altitud,amplitud térmica,caudal,concentración,constante de equilibrio,densidad,energía,fuerza,humedad,intensidad,luminosidad,magnitud sísmica,masa,masa molar,molalidad,molaridad,osmolaridad,peso,ph,potencia,presión,presión atmosférica,presión de vapor,presión osmótica,presión parcial,producto de solubilidad,salinidad,temperatura,tonicidad,valencia,velocidad de reacción,volumen',
   materialProperty:
     'acción capilar,acidez,adhesión,alotropía,anisotropía,basicidad,brillo,capilaridad,cohesión,compresibilidad,conductividad,diamagnetismo,ductilidad,dureza,elasticidad,ferromagnetismo,fragilidad,isomería,maleabilidad,opacidad,paramagnetismo,permeabilidad,polaridad,polarizabilidad,porosidad,punto de ebullición,punto de fusión,quiralidad,reactividad,solubilidad,superconductividad,tenacidad,tensión superficial,toxicidad,viscosidad,volatilidad',
   unit: 'amperio,caloría,culombio,decibelio,galón,gramo,hectárea,hercio,julio,kelvin,kilogramo,kilovatio,litro,miligramo,mililitro,mol,newton,ohmio,onza,pascal,tonelada,vatio,voltio',
