@@ -1,4 +1,4 @@
-import type { BroadGroup, Category } from './categories/types';
+import type { BroadGroup, Category, PersonField } from './categories/types';
 import type { Concept } from './lexicon/concept';
 import type { Gender, WordEntry } from './lexicon/wordEntry';
 
@@ -132,6 +132,8 @@ export interface Person {
   role: PersonRole | null;
   /** True when `role` is that of the best-known bearer of the surname. */
   isRoleGuessed: boolean;
+  /** Known only for a famous person. */
+  field: PersonField | null;
   /** The place that an adjective beside the name refers to. */
   origin: string | null;
   /** A year in which the person was active; negative before the common era. */

@@ -5,6 +5,7 @@ import type { LanguageModule } from '../languages/types';
 import type { PersonRole } from '../types';
 import { lookUpValue } from './bucketTable';
 import names from './data/names.json';
+import { findFamousPerson } from './findFamousPerson';
 import type { Gender } from './wordEntry';
 
 const MIN_SUFFIX_STEM_LENGTH = 2;
@@ -103,9 +104,10 @@ export class CategoryIndex {
     return count;
   }
 
-  /** The category of a one-word name that WordNet lists. */
+  /** The category of a one-word name that WordNet or FAMOUS_PEOPLE lists. */
   findWellKnownName(lower: string): Category | null {
-    return lookUpValue(names.categories, lower) as Category | null;
+    const category = lookUpValue(names.categories, lower) as Category | null;
+    return category ?? (findFamousPerson(lower) ? 'person' : null);
   }
 
   findPersonRole(surname: string): PersonRole | null {

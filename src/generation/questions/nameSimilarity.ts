@@ -42,6 +42,8 @@ const PERSON_WEIGHTS = {
   /** Both are called "president", or both "general". */
   sameTitle: 0.15,
   differentTitle: -0.1,
+  /** Plato and Darwin are both scholars, but no alternatives. */
+  differentField: -0.25,
   sameOrigin: 0.15,
   samePeriod: 0.12,
   differentPeriod: -0.45,
@@ -113,6 +115,8 @@ function scorePersonSimilarity(
     sameTitle: isSameTitle,
     differentTitle:
       !isSameTitle && answer.genera.size > 0 && other.genera.size > 0,
+    differentField:
+      left.field !== null && right.field !== null && left.field !== right.field,
     sameOrigin: left.origin !== null && left.origin === right.origin,
     samePeriod: yearDifference <= MAX_CONTEMPORARY_YEAR_COUNT,
     differentPeriod:

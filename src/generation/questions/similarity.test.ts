@@ -74,6 +74,20 @@ describe('scoreSimilarity', () => {
       'John Flurn',
     ],
     [
+      'the same field, among famous people',
+      'They met Albert Bandura. They met John Keynes. They met Abraham Maslow.',
+      'Albert Bandura',
+      'Abraham Maslow',
+      'John Keynes',
+    ],
+    [
+      'the same period, among famous people',
+      'They met Immanuel Kant. They met Karl Popper. They met David Hume.',
+      'Immanuel Kant',
+      'David Hume',
+      'Karl Popper',
+    ],
+    [
       'the same origin',
       'They read the Danish poet Zorbel. They read the Polish poet Flurn. They read the Danish poet Glimmel.',
       'Zorbel',

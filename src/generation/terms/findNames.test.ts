@@ -97,6 +97,7 @@ describe('finding names', () => {
     expect(getTerm('Anna Zorbel').person).toEqual({
       role: 'scholar',
       isRoleGuessed: false,
+      field: null,
       origin: null,
       year: 1911,
     });

@@ -1,10 +1,23 @@
-import { BROAD_GROUP_BY_CATEGORY, type Category } from '../categories/types';
+import {
+  BROAD_GROUP_BY_CATEGORY,
+  type Category,
+  type PersonField,
+} from '../categories/types';
 import { findBest } from '../collections';
 import type { LanguageContext } from '../languageContext';
+import { findFamousPerson } from '../lexicon/findFamousPerson';
 import { getToken, hasTag, isPossessiveMark } from '../text/tokens';
 import type { Mention, PersonRole, Term } from '../types';
 import { ROMAN_NUMERAL } from './findNames';
 
+/** People of any other field are scholars. */
+const ROLE_BY_FIELD: Partial<Record<PersonField, PersonRole>> = {
+  politics: 'leader',
+  exploration: 'leader',
+  literature: 'artist',
+  visualArt: 'artist',
+  music: 'artist',
+};
 const ROLE_BY_CATEGORY: Partial<Record<Category, PersonRole>> = {
   scholar: 'scholar',
   officeOrTitle: 'leader',
@@ -160,16 +173,19 @@ export function describePerson(term: Term, context: LanguageContext): void {
         .flatMap(noun => categories.nouns.get(noun) ?? [])
         .map(category => ROLE_BY_CATEGORY[category])
         .find(role => role !== undefined);
-  const guessedRole = statedRole
-    ? null
+  const famous = findFamousPerson(getLastWord(term));
+  const surnameRole = famous
+    ? ROLE_BY_FIELD[famous.field] ?? 'scholar'
     : categories.findPersonRole(getLastWord(term));
+  const guessedRole = statedRole ? null : surnameRole;
   term.genera = new Set(roleNouns);
   term.gender = categories.getGivenNameGender(term.words[0]);
   term.person = {
     role: statedRole ?? guessedRole,
     isRoleGuessed: guessedRole !== null,
     origin: findOrigin(mentions, context),
-    year: findYear(mentions, context),
+    field: famous?.field ?? null,
+    year: famous?.year ?? findYear(mentions, context),
   };
 }
 
