@@ -1,5 +1,5 @@
 import { analyzeText } from '../../../test/support/analyzeText';
-import { areOverlapping, listEchoedWords } from './conflicts';
+import { areOverlapping } from './conflicts';
 
 async function overlap(text: string, left: string, right: string) {
   const { getTerm, context } = await analyzeText(text);
@@ -108,17 +108,5 @@ describe('areOverlapping', () => {
         'ribosome',
       ),
     ).toBe(false);
-  });
-});
-
-describe('listEchoedWords', () => {
-  it('finds a word of the answer that the stem repeats in another form', async () => {
-    const { getMention, context } = await analyzeText(
-      'Water that condenses on glass shows condensation.',
-    );
-    const mention = getMention('condensation');
-    expect(listEchoedWords(mention.term, mention, context)).toEqual([
-      'condensation',
-    ]);
   });
 });

@@ -2,7 +2,7 @@ import type { LanguageContext } from '../languageContext';
 import type { Concept } from '../lexicon/concept';
 import { getLastWord } from '../terms/persons';
 import { getToken, isContentToken } from '../text/tokens';
-import type { Mention, Sentence, Term, Word } from '../types';
+import type { Mention, Sentence, Term } from '../types';
 import { haveEquivalentModifiers } from './modifiers';
 
 /** Two words that share this much of the shorter one are forms of one word. */
@@ -247,43 +247,4 @@ export function measureSharedContext(
     .slice(0, MAX_COMPARED_MENTION_COUNT)
     .map(countSharedRoots);
   return Math.max(...counts) / Math.max(stemRoots.size, MIN_STEM_LENGTH);
-}
-
-function isEcho(
-  part: string,
-  { lemma, root }: Word,
-  hasCompounds: boolean,
-): boolean {
-  if (part.length < MIN_STEM_LENGTH || lemma.length < MIN_STEM_LENGTH) {
-    // "T-Zellen" and "T-Lymphozyten"
-    return lemma.startsWith(`${part}-`);
-  }
-  const isDerivative =
-    part.startsWith(root) &&
-    (root.length > MIN_STEM_LENGTH ||
-      part.length <= root.length + MAX_ENDING_LENGTH);
-  return (
-    isDerivative ||
-    lemma.startsWith(part) ||
-    (hasCompounds && (part.includes(lemma) || lemma.includes(part)))
-  );
-}
-
-/** The words of a term that the stem repeats, in any form. */
-export function listEchoedWords(
-  term: Term,
-  blank: Mention,
-  { grammar }: LanguageContext,
-): string[] {
-  const stemWords = blank.sentence.tokens
-    .filter(
-      (token, index) =>
-        isContentToken(token) && (index < blank.first || index > blank.last),
-    )
-    .map(({ word }) => word);
-  return term.key
-    .split(/[ '-]/)
-    .filter(part =>
-      stemWords.some(word => isEcho(part, word, grammar.capitalizesNouns)),
-    );
 }
