@@ -8,7 +8,6 @@ import { haveEquivalentModifiers } from './modifiers';
 /** Two words that share this much of the shorter one are forms of one word. */
 const SAME_STEM_SHARE = 0.8;
 const MIN_STEM_LENGTH = 4;
-const MAX_ENDING_LENGTH = 3;
 const SURNAME_START_LENGTH = 3;
 /** Bounds the work for a very frequent term. */
 const MAX_COMPARED_MENTION_COUNT = 8;
