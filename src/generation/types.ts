@@ -190,7 +190,7 @@ export interface Candidate {
   /** Null unless the answer is a concept or a name. */
   term: Term | null;
   distractors: string[];
-  /** How likely a teacher is to keep it: about 50% at 2, and 80% at 3. */
+  /** Rises with the chance that a teacher keeps it; a good one scores 3 or more. */
   score: number;
   /** Negative; puts it behind other questions without dropping it. */
   rankPenalty?: number;
