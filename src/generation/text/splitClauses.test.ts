@@ -37,12 +37,12 @@ describe('splitting clauses', () => {
 
   it('splits two main clauses that only a comma joins', async () => {
     const { texts } = await analyzeText(
-      "L'estuaire du Tage est nommé la mer de Paille, elle est située à Lisbonne.",
+      'Le sommet du massif est nommé le pic du Midi, il est situé en Bigorre.',
       'fr',
     );
     expect(texts).toEqual([
-      "L'estuaire du Tage est nommé la mer de Paille.",
-      'Elle est située à Lisbonne.',
+      'Le sommet du massif est nommé le pic du Midi.',
+      'Il est situé en Bigorre.',
     ]);
   });
 
