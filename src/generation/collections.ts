@@ -1,5 +1,3 @@
-import type { TimeSlicer } from '../tasks/TimeSlicer';
-
 export function appendToList<Key, Item>(
   lists: Map<Key, Item[]>,
   key: Key,
@@ -53,20 +51,4 @@ export function sumFeatures<Weights extends Record<string, number>>(
     sum += weights[name] * Number(features[name]);
   }
   return sum;
-}
-
-/** Visits each item, and reports progress and yields between time slices. */
-export async function forEachSliced<Item>(
-  items: readonly Item[],
-  slicer: TimeSlicer,
-  visit: (item: Item, index: number) => void,
-  onProgress?: (fraction: number) => void,
-): Promise<void> {
-  for (let index = 0; index < items.length; index += 1) {
-    visit(items[index], index);
-    if (slicer.isSliceExpired()) {
-      onProgress?.((index + 1) / items.length);
-      await slicer.yieldToEventLoop();
-    }
-  }
 }

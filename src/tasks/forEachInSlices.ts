@@ -15,14 +15,21 @@ function visitSlice<Item>(
   return index;
 }
 
-/** Calls `visitItem` for each item in order, yielding when a slice expires. */
+/**
+ * Calls `visitItem` for each item in order. When a slice expires, it passes the
+ * visited share of `items` to `onProgress` and yields.
+ */
 export async function forEachInSlices<Item>(
   items: readonly Item[],
   slicer: TimeSlicer,
   visitItem: (item: Item, index: number) => void,
+  onProgress?: (fraction: number) => void,
 ): Promise<void> {
   for (let index = 0; index < items.length; ) {
     await slicer.yieldIfExpired();
     index = visitSlice(items, index, slicer, visitItem);
+    if (slicer.isSliceExpired()) {
+      onProgress?.(index / items.length);
+    }
   }
 }

@@ -1,6 +1,7 @@
+import { forEachInSlices } from '../../tasks/forEachInSlices';
 import type { TimeSlicer } from '../../tasks/TimeSlicer';
 import type { Category, TermListsByCategory } from '../categories/types';
-import { appendToList, forEachSliced } from '../collections';
+import { appendToList } from '../collections';
 import type { LanguageModule } from '../languages/types';
 import type { PersonRole } from '../types';
 import { lookUpValue } from './bucketTable';
@@ -49,12 +50,12 @@ export class CategoryIndex {
     await index.addLists(index.nameHeads, table.nameHeads, slicer);
     await index.addLists(index.parents, table.parentTerms, slicer);
     await index.addLists(index.suffixes, table.suffixes, slicer);
-    await forEachSliced(table.synonymSets, slicer, (list, setIndex) =>
+    await forEachInSlices(table.synonymSets, slicer, (list, setIndex) =>
       index
         .splitKeys(list)
         .forEach(key => appendToList(index.synonymSets, key, setIndex)),
     );
-    await forEachSliced(table.relatedWords, slicer, ([terms, prefixes]) =>
+    await forEachInSlices(table.relatedWords, slicer, ([terms, prefixes]) =>
       prefixes
         .split(',')
         .forEach(prefix =>
@@ -131,7 +132,7 @@ export class CategoryIndex {
     lists: TermListsByCategory,
     slicer: TimeSlicer,
   ): Promise<void> {
-    return forEachSliced(Object.entries(lists), slicer, ([category, list]) =>
+    return forEachInSlices(Object.entries(lists), slicer, ([category, list]) =>
       this.splitKeys(list).forEach(key =>
         appendToList(target, key, category as Category),
       ),

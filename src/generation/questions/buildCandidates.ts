@@ -1,5 +1,6 @@
+import { forEachInSlices } from '../../tasks/forEachInSlices';
 import type { TimeSlicer } from '../../tasks/TimeSlicer';
-import { appendToList, forEachSliced, sortByScore } from '../collections';
+import { appendToList, sortByScore } from '../collections';
 import type { LanguageContext } from '../languageContext';
 import type { TermIndex } from '../terms/collectTerms';
 import type { Candidate, Mention, Sentence, Term } from '../types';
@@ -82,7 +83,7 @@ async function buildNumberQuestions(
 ): Promise<Candidate[]> {
   const { sentences, mentionsBySentence, context, getSentenceScore } = source;
   const allNumbers: NumberMention[] = [];
-  await forEachSliced(sentences, slicer, sentence => {
+  await forEachInSlices(sentences, slicer, sentence => {
     allNumbers.push(...findNumbers(sentence, context));
   });
   const stride = Math.ceil(allNumbers.length / MAX_NUMBER_COUNT);
@@ -93,7 +94,7 @@ async function buildNumberQuestions(
   );
 
   const candidates: Candidate[] = [];
-  await forEachSliced(numbers, slicer, number => {
+  await forEachInSlices(numbers, slicer, number => {
     const score = getSentenceScore(number.sentence);
     const sameUnit = numbersByUnit.get(number.kind + number.unit) ?? [];
     const candidate =
@@ -139,7 +140,7 @@ export async function buildCandidates(
     .filter(term => term.importance >= MIN_ANSWER_IMPORTANCE);
 
   const termQuestions: Candidate[] = [];
-  await forEachSliced(
+  await forEachInSlices(
     answerTerms,
     slicer,
     term => termQuestions.push(...buildTermQuestions(term, source)),

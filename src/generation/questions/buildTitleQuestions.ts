@@ -1,5 +1,6 @@
+import { forEachInSlices } from '../../tasks/forEachInSlices';
 import type { TimeSlicer } from '../../tasks/TimeSlicer';
-import { forEachSliced, sortByScore, sumFeatures } from '../collections';
+import { sortByScore, sumFeatures } from '../collections';
 import { isLabel, joinLabel, SECTION_NUMBER } from '../text/collectPassages';
 import { UPPERCASE_START } from '../text/splitWords';
 import type { Candidate, Sentence } from '../types';
@@ -134,7 +135,7 @@ export async function buildTitleQuestions(
       ? listTitles(sentences)
       : [];
   const candidates: Candidate[] = [];
-  await forEachSliced(titles, slicer, ({ heading }, index) => {
+  await forEachInSlices(titles, slicer, ({ heading }, index) => {
     for (const sentence of sentences.slice(
       heading.index + 1,
       heading.index + 1 + MAX_SENTENCES_PER_TITLE,

@@ -1,5 +1,6 @@
+import { forEachInSlices } from '../../tasks/forEachInSlices';
 import type { TimeSlicer } from '../../tasks/TimeSlicer';
-import { findBest, forEachSliced, sumFeatures } from '../collections';
+import { findBest, sumFeatures } from '../collections';
 import type { Candidate } from '../types';
 import { collectRoots, toComparable } from './conflicts';
 
@@ -90,7 +91,7 @@ export async function selectQuiz(
   slicer: TimeSlicer,
 ): Promise<Candidate[]> {
   let entries: Entry[] = [];
-  await forEachSliced(candidates, slicer, candidate => {
+  await forEachInSlices(candidates, slicer, candidate => {
     if (candidate.score >= getMinScore(0, sentenceCount)) {
       entries.push(createEntry(candidate));
     }
@@ -110,7 +111,7 @@ export async function selectQuiz(
     entries = entries.filter(
       entry => entry.candidate.score >= minScore && !isDuplicate(entry, chosen),
     );
-    await forEachSliced(entries, slicer, entry => {
+    await forEachInSlices(entries, slicer, entry => {
       const other = entry.candidate;
       const distance = Math.abs(other.sentence.index - sentence.index);
       entry.score += sumFeatures(PENALTIES, {

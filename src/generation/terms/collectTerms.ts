@@ -1,5 +1,5 @@
+import { forEachInSlices } from '../../tasks/forEachInSlices';
 import type { TimeSlicer } from '../../tasks/TimeSlicer';
-import { forEachSliced } from '../collections';
 import type { LanguageContext } from '../languageContext';
 import { isSentenceStart } from '../text/tokenize';
 import type { Mention, Sentence, Term } from '../types';
@@ -73,7 +73,7 @@ export async function collectTerms(
       phrases.push(phrase);
       evidence.addPhrase(phrase);
     });
-  await forEachSliced(sentences, slicer, addSentence, fraction =>
+  await forEachInSlices(sentences, slicer, addSentence, fraction =>
     onProgress(fraction / 2),
   );
 
@@ -102,7 +102,7 @@ export async function collectTerms(
     mentions.push(mention);
     termsByKey.set(term.key, term);
   };
-  await forEachSliced(phrases, slicer, addMention, fraction =>
+  await forEachInSlices(phrases, slicer, addMention, fraction =>
     onProgress((1 + fraction) / 2),
   );
   return { terms: [...termsByKey.values()], mentionsBySentence };

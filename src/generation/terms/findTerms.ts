@@ -1,5 +1,6 @@
+import { forEachInSlices } from '../../tasks/forEachInSlices';
 import type { TimeSlicer } from '../../tasks/TimeSlicer';
-import { forEachSliced, sortByScore } from '../collections';
+import { sortByScore } from '../collections';
 import type { LanguageContext } from '../languageContext';
 import type { Mention, Sentence, Term } from '../types';
 import { classifyTerm } from './classifyTerm';
@@ -29,14 +30,14 @@ export async function findTerms(
     onProgress,
   );
   let headingMentions: Mention[] = [];
-  await forEachSliced(mentionsBySentence, slicer, (mentions, index) => {
+  await forEachInSlices(mentionsBySentence, slicer, (mentions, index) => {
     if (sentences[index].kind === 'heading') {
       headingMentions = index === 0 ? [] : mentions;
     }
     linkTerms(mentions, context);
     linkSectionTopic(mentions, headingMentions);
   });
-  await forEachSliced(terms, slicer, term => classifyTerm(term, context));
+  await forEachInSlices(terms, slicer, term => classifyTerm(term, context));
   await slicer.yieldToEventLoop();
   const mergedTerms = mergeSurnames(
     context.grammar.capitalizesNouns
@@ -45,7 +46,7 @@ export async function findTerms(
   );
   const categoryShares = measureCategoryShares(mergedTerms);
   let bestTerms: Term[] = [];
-  await forEachSliced(mergedTerms, slicer, term => {
+  await forEachInSlices(mergedTerms, slicer, term => {
     if (term.categories[0] === 'person') {
       describePerson(term, context);
     }
