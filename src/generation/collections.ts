@@ -38,17 +38,3 @@ export function findBest<Item>(
   }
   return best;
 }
-
-export type Features<Weights> = Record<keyof Weights, number | boolean>;
-
-/** The weighted sum of named features; true counts as 1. */
-export function sumFeatures<Weights extends Record<string, number>>(
-  weights: Weights,
-  features: Features<Weights>,
-): number {
-  let sum = 0;
-  for (const name in weights) {
-    sum += weights[name] * Number(features[name]);
-  }
-  return sum;
-}

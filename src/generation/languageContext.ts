@@ -6,6 +6,7 @@ import type { Agreement, Cues, Grammar } from './languages/types';
 import { CategoryIndex } from './lexicon/CategoryIndex';
 import { Vocabulary } from './lexicon/Vocabulary';
 import type { Gender } from './lexicon/wordEntry';
+import { Taxonomy } from './taxonomy/Taxonomy';
 import { PhraseSet, toWordSet } from './text/wordLists';
 
 const PHRASE_LISTS = [
@@ -74,6 +75,7 @@ export interface LanguageContext {
   cues: Cues;
   vocabulary: Vocabulary;
   categories: CategoryIndex;
+  taxonomy: Taxonomy;
   relatedWords: CategoryTable['relatedWords'];
   phrases: Record<(typeof PHRASE_LISTS)[number], PhraseSet>;
   words: Record<(typeof WORD_LISTS)[number], Set<string>>;
@@ -98,13 +100,15 @@ export async function createLanguageContext(
   const { grammar, agreement, cues } = module;
   const lists = { ...grammar, ...cues };
   const categories = await CategoryIndex.create(module, slicer);
+  const taxonomy = await Taxonomy.create(module, slicer);
   return {
     grammar,
     agreement,
     cues,
     categories,
+    taxonomy,
     relatedWords: module.categories.relatedWords,
-    vocabulary: new Vocabulary(module, categories),
+    vocabulary: new Vocabulary(module, categories, taxonomy),
     phrases: createRecord(PHRASE_LISTS, name => new PhraseSet(lists[name])),
     words: createRecord(WORD_LISTS, name => toWordSet(lists[name])),
     genderByDeterminer: new Map(

@@ -1,6 +1,7 @@
 import type { BroadGroup, Category, PersonField } from './categories/types';
 import type { Concept } from './lexicon/concept';
 import type { Gender, WordEntry } from './lexicon/wordEntry';
+import type { Taxon } from './taxonomy/Taxonomy';
 
 /** The closed word classes, which each language lists in full. */
 export type FunctionRole =
@@ -157,6 +158,10 @@ export interface Term {
   categoryConfidence: number;
   groups: BroadGroup[];
   concept: Concept | null;
+  /** Null unless the taxonomy lists the whole term. */
+  taxon: Taxon | null;
+  /** That of its head noun or, in a compound, of its last part. */
+  headTaxon: Taxon | null;
   /** Null unless the term is a person. */
   person: Person | null;
   /** A name that the bundled tables know. */
@@ -190,7 +195,7 @@ export interface Candidate {
   /** Null unless the answer is a concept or a name. */
   term: Term | null;
   distractors: string[];
-  /** Rises with the chance that a teacher keeps it; a good one scores 3 or more. */
+  /** The estimated log-odds that a teacher keeps it. */
   score: number;
   /** Negative; puts it behind other questions without dropping it. */
   rankPenalty?: number;

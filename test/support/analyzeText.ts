@@ -1,10 +1,9 @@
 // Runs the generator's steps on a short text, for the tests of single rules.
 import type { Language } from '../../src/domain/entities';
 import type { TextBlock } from '../../src/domain/textBlock';
+import { analyzeDocument } from '../../src/generation/analyzeDocument';
 import { generateQuestions } from '../../src/generation/generateQuestions';
 import { createLanguageContext } from '../../src/generation/languageContext';
-import { findTerms } from '../../src/generation/terms/findTerms';
-import { readSentences } from '../../src/generation/text/readSentences';
 import { TimeSlicer } from '../../src/tasks/TimeSlicer';
 
 type Input = string | (string | (Partial<TextBlock> & { text: string }))[];
@@ -25,14 +24,13 @@ export function toBlocks(input: Input): TextBlock[] {
 export async function analyzeText(input: Input, language: Language = 'en') {
   const slicer = new TimeSlicer();
   const context = await createLanguageContext(language, slicer);
-  const sentences = await readSentences(
+  const document = await analyzeDocument(
     toBlocks(input),
     context,
     slicer,
     ignoreProgress,
   );
-  const termIndex = await findTerms(sentences, context, slicer, ignoreProgress);
-  const mentions = termIndex.mentionsBySentence.flat();
+  const mentions = document.mentionsBySentence.flat();
 
   /** The first mention that is spelled `text`. */
   function getMention(text: string) {
@@ -48,10 +46,9 @@ export async function analyzeText(input: Input, language: Language = 'en') {
   }
 
   return {
-    ...termIndex,
-    context,
-    sentences,
-    texts: sentences.map(sentence => sentence.text),
+    ...document,
+    document,
+    texts: document.sentences.map(sentence => sentence.text),
     mentionTexts: mentions.map(mention => mention.text),
     getMention,
     getTerm: (text: string) => getMention(text).term,

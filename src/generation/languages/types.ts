@@ -2,6 +2,7 @@ import type { CategoryTable } from '../categories/types';
 import type { LanguageContext } from '../languageContext';
 import type { BucketTable } from '../lexicon/bucketTable';
 import type { Gender, WordEntry } from '../lexicon/wordEntry';
+import type { SubjectTaxonomy } from '../taxonomy/Taxonomy';
 import type { FunctionRole, Mention, NounUsage, Tag, Token } from '../types';
 
 /** Lowercase words, separated by whitespace. */
@@ -178,5 +179,6 @@ export interface LanguageModule {
   agreement: Agreement;
   cues: Cues;
   categories: CategoryTable;
+  taxonomy: readonly SubjectTaxonomy[];
   dictionary: { words: BucketTable; concepts: BucketTable };
 }

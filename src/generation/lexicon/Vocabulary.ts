@@ -1,4 +1,5 @@
 import type { LanguageModule } from '../languages/types';
+import type { Taxonomy } from '../taxonomy/Taxonomy';
 import { toLower, UPPERCASE_START, WORD_START } from '../text/splitWords';
 import { toWordSet } from '../text/wordLists';
 import type { FunctionRole, Tag, Word } from '../types';
@@ -46,6 +47,7 @@ export class Vocabulary {
   constructor(
     private readonly language: LanguageModule,
     private readonly categories: CategoryIndex,
+    private readonly taxonomy: Taxonomy,
   ) {
     for (const [role, list] of Object.entries(language.grammar.functionWords)) {
       toWordSet(list).forEach(word =>
@@ -87,13 +89,12 @@ export class Vocabulary {
    * "unterschalen" only as a verb or lacks the plural "Makrophagen".
    */
   private reanalyzeAsNoun(lower: string, entry: WordEntry): WordEntry {
-    const { nouns } = this.categories;
+    const isListed = (form: string): boolean =>
+      this.categories.nouns.has(form) || this.taxonomy.has(form);
     const singular =
       entry.lemma === lower &&
-      !nouns.has(lower) &&
-      [lower.replace(/[en]$/, ''), lower.replace(/en$/, '')].find(form =>
-        nouns.has(form),
-      );
+      !isListed(lower) &&
+      [lower.replace(/[en]$/, ''), lower.replace(/en$/, '')].find(isListed);
     if (singular) {
       return { ...entry, classes: 'n', lemma: singular, inflection: 'plural' };
     }

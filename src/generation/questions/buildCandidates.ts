@@ -1,17 +1,17 @@
 import { forEachInSlices } from '../../tasks/forEachInSlices';
 import type { TimeSlicer } from '../../tasks/TimeSlicer';
+import type { AnalyzedDocument } from '../analyzeDocument';
 import { appendToList, sortByScore } from '../collections';
-import type { LanguageContext } from '../languageContext';
-import type { TermIndex } from '../terms/collectTerms';
+import { toLogProbability } from '../scoring';
 import type { Candidate, Mention, Sentence, Term } from '../types';
 import { buildNumberQuestion } from './buildNumberQuestion';
 import { buildTermQuestion, findSiblings } from './buildTermQuestion';
 import { buildTitleQuestions } from './buildTitleQuestions';
 import { favourKeyTerms } from './favourKeyTerms';
 import { findNumbers, type NumberMention } from './findNumbers';
-import { markDownTopic } from './markDownTopic';
 import { scoreBlank } from './scoreBlank';
 import { scoreSentence } from './scoreSentence';
+import type { StemScores } from './scoreTermQuestion';
 
 // These bound the work on a long book.
 const MAX_ANSWER_TERM_COUNT = 220;
@@ -21,22 +21,23 @@ const MAX_STEMS_PER_TERM = 3;
 const MAX_NUMBER_COUNT = 200;
 
 const MIN_ANSWER_IMPORTANCE = 0.1;
-const MIN_STEM_SCORE = -1.1;
+/** The log-probability that a stem stands alone and is worth asking. */
+const MIN_STEM_LOG_PROBABILITY = -3;
 
-/** The analysed document. */
-interface Source extends TermIndex {
-  sentences: Sentence[];
-  context: LanguageContext;
-  /** Minus infinity for a sentence that cannot be a stem. */
-  getSentenceScore(sentence: Sentence): number;
+/** A cached `scoreSentence`; minus infinity for a sentence that is no stem. */
+type SentenceScorer = (sentence: Sentence) => number;
+
+interface ScoredMention extends StemScores {
+  mention: Mention;
+  logProbability: number;
 }
 
-/** The mentions of a term that make the best stems, with their scores. */
+/** The mentions of a term that make the best stems. */
 function selectStems(
   term: Term,
-  source: Source,
-): { mention: Mention; score: number }[] {
-  const { mentionsBySentence, context, getSentenceScore } = source;
+  document: AnalyzedDocument,
+  getSentenceScore: SentenceScorer,
+): ScoredMention[] {
   const mentions = [
     ...term.mentions
       .filter(mention => mention.definition)
@@ -46,42 +47,52 @@ function selectStems(
       .slice(0, MAX_PLAIN_MENTION_COUNT),
   ];
   const stems = mentions.flatMap(mention => {
-    const neighbours = mentionsBySentence[mention.sentence.index];
-    const isRepeated = neighbours.some(
+    const isRepeated = document.mentionsBySentence[mention.sentence.index].some(
       other => other !== mention && other.term === term,
     );
-    const sentenceScore = isRepeated
+    const sentence = isRepeated
       ? -Infinity
       : getSentenceScore(mention.sentence);
-    const score =
-      sentenceScore === -Infinity
-        ? sentenceScore
-        : sentenceScore + scoreBlank(mention, neighbours, context);
-    return score >= MIN_STEM_SCORE ? [{ mention, score }] : [];
+    if (sentence === -Infinity) {
+      return [];
+    }
+    const blank = scoreBlank(mention, document);
+    const logProbability = toLogProbability(sentence) + toLogProbability(blank);
+    return logProbability >= MIN_STEM_LOG_PROBABILITY
+      ? [{ mention, sentence, blank, logProbability }]
+      : [];
   });
-  return sortByScore(stems, stem => stem.score).slice(0, MAX_STEMS_PER_TERM);
+  return sortByScore(stems, stem => stem.logProbability).slice(
+    0,
+    MAX_STEMS_PER_TERM,
+  );
 }
 
-function buildTermQuestions(term: Term, source: Source): Candidate[] {
-  const { terms, mentionsBySentence, context } = source;
-  const stems = selectStems(term, source);
-  const siblings = stems.length > 0 ? findSiblings(term, terms, context) : [];
-  return stems.flatMap(({ mention, score }) => {
-    const shownTerms = mentionsBySentence[mention.sentence.index].map(
+function buildTermQuestions(
+  term: Term,
+  document: AnalyzedDocument,
+  getSentenceScore: SentenceScorer,
+): Candidate[] {
+  const stems = selectStems(term, document, getSentenceScore);
+  const siblings = stems.length > 0 ? findSiblings(term, document) : [];
+  return stems.flatMap(stem => {
+    const { mention } = stem;
+    const shownTerms = document.mentionsBySentence[mention.sentence.index].map(
       other => other.term,
     );
     const hiddenSiblings = siblings.filter(
       sibling => !shownTerms.includes(sibling.term),
     );
-    return buildTermQuestion(mention, score, hiddenSiblings, context) ?? [];
+    return buildTermQuestion(mention, stem, hiddenSiblings, document) ?? [];
   });
 }
 
 async function buildNumberQuestions(
-  source: Source,
+  document: AnalyzedDocument,
+  getSentenceScore: SentenceScorer,
   slicer: TimeSlicer,
 ): Promise<Candidate[]> {
-  const { sentences, mentionsBySentence, context, getSentenceScore } = source;
+  const { sentences, context } = document;
   const allNumbers: NumberMention[] = [];
   await forEachInSlices(sentences, slicer, sentence => {
     allNumbers.push(...findNumbers(sentence, context));
@@ -98,14 +109,8 @@ async function buildNumberQuestions(
     const score = getSentenceScore(number.sentence);
     const sameUnit = numbersByUnit.get(number.kind + number.unit) ?? [];
     const candidate =
-      score >= MIN_STEM_SCORE &&
-      buildNumberQuestion(
-        number,
-        score,
-        mentionsBySentence[number.sentence.index],
-        sameUnit,
-        context,
-      );
+      score > -Infinity &&
+      buildNumberQuestion(number, score, sameUnit, document);
     if (candidate) {
       candidates.push(candidate);
     }
@@ -115,27 +120,21 @@ async function buildNumberQuestions(
 
 /** Builds the possible questions, often several for one term or sentence. */
 export async function buildCandidates(
-  sentences: Sentence[],
-  termIndex: TermIndex,
-  context: LanguageContext,
+  document: AnalyzedDocument,
   slicer: TimeSlicer,
   onProgress: (fraction: number) => void,
 ): Promise<Candidate[]> {
+  const { sentences, terms } = document;
   const sentenceScores = new Map<Sentence, number>();
-  const getSentenceScore = (sentence: Sentence): number => {
+  const getSentenceScore: SentenceScorer = sentence => {
     const score =
       sentenceScores.get(sentence) ??
-      scoreSentence(
-        sentence,
-        termIndex.mentionsBySentence[sentence.index],
-        context,
-      ) ??
+      scoreSentence(sentence, document) ??
       -Infinity;
     sentenceScores.set(sentence, score);
     return score;
   };
-  const source = { ...termIndex, sentences, context, getSentenceScore };
-  const answerTerms = termIndex.terms
+  const answerTerms = terms
     .slice(0, MAX_ANSWER_TERM_COUNT)
     .filter(term => term.importance >= MIN_ANSWER_IMPORTANCE);
 
@@ -143,16 +142,16 @@ export async function buildCandidates(
   await forEachInSlices(
     answerTerms,
     slicer,
-    term => termQuestions.push(...buildTermQuestions(term, source)),
+    term =>
+      termQuestions.push(
+        ...buildTermQuestions(term, document, getSentenceScore),
+      ),
     onProgress,
   );
   const candidates = [
     ...termQuestions,
-    ...(await buildNumberQuestions(source, slicer)),
+    ...(await buildNumberQuestions(document, getSentenceScore, slicer)),
     ...(await buildTitleQuestions(sentences, getSentenceScore, slicer)),
   ];
-  return favourKeyTerms(
-    markDownTopic(candidates, sentences, termIndex, context),
-    termIndex.terms,
-  );
+  return favourKeyTerms(candidates, terms);
 }

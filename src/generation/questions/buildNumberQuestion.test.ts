@@ -4,11 +4,10 @@ import { findNumbers } from './findNumbers';
 
 /** The score of the question that blanks the first number of `text`. */
 async function scoreNumber(text: string) {
-  const { sentences, mentionsBySentence, context } = await analyzeText(text);
+  const { sentences, context, document } = await analyzeText(text);
   const numbers = sentences.flatMap(sentence => findNumbers(sentence, context));
   const sameUnit = numbers.filter(({ unit }) => unit === numbers[0].unit);
-  const [mentions] = mentionsBySentence;
-  return buildNumberQuestion(numbers[0], 0, mentions, sameUnit, context)!.score;
+  return buildNumberQuestion(numbers[0], 0, sameUnit, document)!.score;
 }
 
 describe('buildNumberQuestion', () => {

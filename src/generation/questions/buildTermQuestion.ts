@@ -1,30 +1,25 @@
-import { MAX_CHOICE_LENGTH } from '../../domain/limits';
-import { sortByScore, sumFeatures } from '../collections';
-import type { LanguageContext } from '../languageContext';
+import type { AnalyzedDocument } from '../analyzeDocument';
+import { sortByScore } from '../collections';
 import type { Candidate, Mention, Term } from '../types';
-import { areOverlapping, toComparable } from './conflicts';
+import { areOverlapping } from './conflicts';
+import type { Sibling } from './createDistractor';
 import { createSlots, type Slot } from './createSlots';
-import { hasStemLength } from './questionLimits';
-import { selectDistractors, type Sibling } from './selectDistractors';
+import { createStem } from './createStem';
+import type { StemScores } from './scoreTermQuestion';
+import { selectDistractors } from './selectDistractors';
 import { canBeSimilar, scoreSimilarity } from './similarity';
-import { splitStem } from './splitStem';
 
-const WEIGHTS = {
-  termImportance: 0.65,
-  stem: 1,
-};
-
-const MIN_SIMILARITY = 0;
+const MIN_SIMILARITY = -2.5;
 const MAX_SIBLING_COUNT = 18;
 /** The term alone is the better answer, also on a flashcard. */
-const MIN_ARTICLED_ADVANTAGE = 0.45;
+const MIN_ARTICLED_ADVANTAGE = 0.3;
 
 /** The terms of the same sort as `answer` that cannot stand for it. */
 export function findSiblings(
   answer: Term,
-  terms: Term[],
-  context: LanguageContext,
+  document: AnalyzedDocument,
 ): Sibling[] {
+  const { terms, context } = document;
   const similar = terms
     .filter(
       term =>
@@ -32,7 +27,10 @@ export function findSiblings(
         canBeSimilar(answer, term) &&
         !context.categories.genericNouns.has(term.key),
     )
-    .map(term => ({ term, similarity: scoreSimilarity(answer, term, context) }))
+    .map(term => ({
+      term,
+      similarity: scoreSimilarity(answer, term, document),
+    }))
     .filter(({ similarity }) => similarity >= MIN_SIMILARITY);
   return sortByScore(similar, sibling => sibling.similarity)
     .slice(0, MAX_SIBLING_COUNT)
@@ -41,47 +39,25 @@ export function findSiblings(
 
 function fillSlot(
   slot: Slot,
-  stemScore: number,
+  stemScores: StemScores,
   siblings: Sibling[],
-  context: LanguageContext,
+  document: AnalyzedDocument,
 ): Candidate | null {
-  const { mention, answer } = slot;
-  const { sentence, term } = mention;
-  const { before, after, echoes } = splitStem(slot, context);
-  const comparableStem = toComparable(`${before} 0 ${after}`);
-  const isAnswerVisible = comparableStem.includes(toComparable(mention.text));
-  if (
-    isAnswerVisible ||
-    answer.length > MAX_CHOICE_LENGTH ||
-    !hasStemLength(before + answer + after)
-  ) {
-    return null;
-  }
-  const distractors = selectDistractors(
-    slot,
-    siblings,
-    {
-      comparable: comparableStem,
-      echoes,
-      score: sumFeatures(WEIGHTS, {
-        termImportance: term.importance,
-        stem: stemScore,
-      }),
-    },
-    context,
-  );
-  if (distractors === null) {
+  const { sentence, term } = slot.mention;
+  const stem = createStem(slot, document.context);
+  const set = stem && selectDistractors(stem, stemScores, siblings, document);
+  if (!stem || !set) {
     return null;
   }
   return {
     kind: term.isName ? 'name' : 'concept',
     sentence,
-    before,
-    after,
-    answer,
+    before: stem.before,
+    after: stem.after,
+    answer: slot.answer,
     term,
-    distractors: distractors.texts,
-    score: distractors.score,
+    distractors: set.distractors.map(({ text }) => text),
+    score: set.score,
   };
 }
 
@@ -103,12 +79,12 @@ function moveSharedArticle(candidate: Candidate): Candidate {
 /** The best question that blanks `mention`, if it has three distractors. */
 export function buildTermQuestion(
   mention: Mention,
-  stemScore: number,
+  stemScores: StemScores,
   siblings: Sibling[],
-  context: LanguageContext,
+  document: AnalyzedDocument,
 ): Candidate | null {
-  const [plain = null, articled] = createSlots(mention, context).map(slot =>
-    fillSlot(slot, stemScore, siblings, context),
+  const [plain = null, articled] = createSlots(mention, document.context).map(
+    slot => fillSlot(slot, stemScores, siblings, document),
   );
   const isArticledBetter =
     articled &&

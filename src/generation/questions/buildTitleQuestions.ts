@@ -1,6 +1,7 @@
 import { forEachInSlices } from '../../tasks/forEachInSlices';
 import type { TimeSlicer } from '../../tasks/TimeSlicer';
-import { sortByScore, sumFeatures } from '../collections';
+import { sortByScore } from '../collections';
+import { sumFeatures, toLogProbability } from '../scoring';
 import { isLabel, joinLabel, SECTION_NUMBER } from '../text/collectPassages';
 import { UPPERCASE_START } from '../text/splitWords';
 import type { Candidate, Sentence } from '../types';
@@ -8,7 +9,7 @@ import { areNested, collectRoots, toComparable } from './conflicts';
 import { DISTRACTOR_COUNT, hasStemLength } from './questionLimits';
 
 const WEIGHTS = {
-  base: 1.1,
+  base: -0.6,
   sentence: 1,
   /** The sentence repeats a word of its title. */
   echo: -0.7,
@@ -93,6 +94,7 @@ function buildTitleQuestion(
   const comparableStem = toComparable(sentence.text);
   const distractors = selectOtherTitles(titles, index, comparableStem);
   if (
+    sentenceScore === -Infinity ||
     distractors.length < DISTRACTOR_COUNT ||
     !hasStemLength(sourceSentence) ||
     sentence.text.includes(':') ||
@@ -111,7 +113,7 @@ function buildTitleQuestion(
     distractors,
     score: sumFeatures(WEIGHTS, {
       base: true,
-      sentence: sentenceScore,
+      sentence: toLogProbability(sentenceScore),
       echo: [...collectRoots(heading)].some(root => roots.has(root)),
       laterSentence: sentence.index > heading.index + 1,
     }),

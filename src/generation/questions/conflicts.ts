@@ -4,6 +4,11 @@ import { getLastWord } from '../terms/persons';
 import { getToken, isContentToken } from '../text/tokens';
 import type { Mention, Sentence, Term } from '../types';
 import { haveEquivalentModifiers } from './modifiers';
+import {
+  areTaxonomySynonyms,
+  findSharedSet,
+  isTaxonomyAncestor,
+} from './taxonomyRelations';
 
 /** Two words that share this much of the shorter one are forms of one word. */
 const SAME_STEM_SHARE = 0.8;
@@ -139,6 +144,9 @@ function isParentOf(
   child: Term,
   { categories }: LanguageContext,
 ): boolean {
+  if (findSharedSet(parent.taxon, child.taxon)) {
+    return isTaxonomyAncestor(parent, child);
+  }
   const isCompoundHead =
     child.key.endsWith(parent.key) ||
     child.key.replace('ó', 'o').endsWith(parent.key);
@@ -146,6 +154,7 @@ function isParentOf(
     parent.key === parent.headLemma || parent.headLemma !== child.headLemma;
   return (
     isCompoundHead ||
+    isTaxonomyAncestor(parent, child) ||
     child.genera.has(parent.key) ||
     (child.sectionTopics.has(parent) && !child.coordinatedTerms.has(parent)) ||
     ` ${child.key} `.includes(` ${parent.key} `) ||
@@ -170,6 +179,7 @@ export function areSynonyms(
   const rightSets = categories.synonymSets.get(right.key) ?? [];
   return (
     left.synonyms.has(right) ||
+    areTaxonomySynonyms(left, right) ||
     (categories.synonymSets.get(left.key) ?? []).some(index =>
       rightSets.includes(index),
     ) ||

@@ -1,4 +1,4 @@
-import { sumFeatures } from '../collections';
+import { sumFeatures } from '../scoring';
 import type { Candidate, Term } from '../types';
 
 const PENALTIES = {

@@ -1,4 +1,4 @@
-import { sumFeatures } from '../collections';
+import { sumFeatures } from '../scoring';
 import type { Person, Term } from '../types';
 import {
   areCoordinated,
@@ -10,6 +10,7 @@ import {
 } from './termProfile';
 
 const NAME_WEIGHTS = {
+  base: -1,
   sameCategory: 0.78,
   /** A city and a country are both places, but no alternatives. */
   sameGroup: 0.05,
@@ -151,6 +152,7 @@ export function scoreNameSimilarity(answer: Term, other: Term): number {
   const isCoordinated = areCoordinated(answer, other);
   const isSameHead = answer.headLemma === other.headLemma;
   return sumFeatures(NAME_WEIGHTS, {
+    base: true,
     sameCategory: hasOverlap(answer.categories, other.categories)
       ? answer.categoryConfidence * other.categoryConfidence
       : 0,

@@ -2,8 +2,8 @@ import { analyzeText } from '../../../test/support/analyzeText';
 import { scoreBlank } from './scoreBlank';
 
 async function score(text: string, answer: string) {
-  const { getMention, mentionsBySentence, context } = await analyzeText(text);
-  return scoreBlank(getMention(answer), mentionsBySentence[0], context);
+  const { getMention, document } = await analyzeText(text);
+  return scoreBlank(getMention(answer), document);
 }
 
 describe('scoreBlank', () => {

@@ -1,4 +1,5 @@
-import { sumFeatures } from '../collections';
+import type { AnalyzedDocument } from '../analyzeDocument';
+import { sumFeatures } from '../scoring';
 import type { LanguageContext } from '../languageContext';
 import { MAX_COMMONNESS } from '../lexicon/wordEntry';
 import { isSubjectPosition } from '../terms/findDefinition';
@@ -12,64 +13,63 @@ import {
   isNominal,
   isPossessiveMark,
 } from '../text/tokens';
-import type { DefinitionPattern, Mention } from '../types';
+import type { Mention } from '../types';
 import { hasYear, isInIntroduction } from './factEvidence';
 import { scoreName } from './scoreName';
 import { isInBrackets, measureClues } from './sentenceEvidence';
 
-const DEFINITION_WEIGHTS: Record<DefinitionPattern, number> = {
-  subject: 0.65,
-  naming: 0.6,
-  label: 0.15,
-  complement: 0.36,
-  apposition: 0.4,
-  topic: 0.33,
-  concept: 0.25,
-};
-
 /** Does the sentence teach this term? */
 const CONTENT_WEIGHTS = {
-  definitionPattern: 1,
-  undefinedConcept: -0.3,
+  base: -1.84,
+  importance: 2.04,
+  inTaxonomy: 0.01,
+  subjectPattern: 0.46,
+  namingPattern: 1.1,
+  labelPattern: 0.7,
+  complementPattern: 0.67,
+  appositionPattern: 0.04,
+  topicPattern: 0.01,
+  conceptPattern: 0.17,
+  undefinedConcept: -0.42,
   /** The sentence teaches another term, which the stem would show. */
-  partOfOtherDefinition: -0.6,
-  emphasis: 0.35,
-  firstMention: 0.1,
-  earlyInDocument: 0.15,
-  clues: 0.35,
-  fewClues: -0.15,
-  genericAnswer: -0.5,
+  partOfOtherDefinition: -0.01,
+  emphasis: 0.84,
+  firstMention: 0.35,
+  earlyInDocument: 0.01,
+  clues: 0.01,
+  fewClues: -0.01,
+  genericAnswer: -0.14,
   /** "The philosopher replied…" refers to a person; it teaches no term. */
-  undefinedRole: -0.8,
+  undefinedRole: -1.32,
   /** "In astronomy, …" sets the scene; it defines nothing. */
-  fieldAsContext: -1,
+  fieldAsContext: -0.71,
   /** A word of ordinary language that the sentence only uses: "distance". */
-  everydayWord: -0.7,
+  everydayWord: -2.07,
   /** A section of the document is about the term. */
-  headingTerm: 0.2,
+  headingTerm: 0.01,
   /** Its siblings are a guess, so the distractors are often of another sort. */
-  inferredCategory: -0.2,
+  inferredCategory: -0.07,
   /** The stem dates the fact, which singles out the answer. */
-  datedConcept: 0.25,
+  datedConcept: 0.01,
 };
 
 /** Does its position leave one right answer and a whole term? */
 const POSITION_WEIGHTS = {
-  subject: 0.25,
-  listed: -0.7,
-  longList: -1,
-  example: -0.35,
-  inBrackets: -0.8,
-  openingAdjunct: -0.35,
-  partialPhrase: -0.45,
+  subject: 0.41,
+  listed: -0.32,
+  longList: -0.39,
+  example: -0.01,
+  inBrackets: -0.01,
+  openingAdjunct: -0.26,
+  partialPhrase: -0.87,
   /** "the ____ of water" */
-  openComplement: -0.55,
+  openComplement: -0.84,
   /** "the flow of ____" */
-  nounComplement: -0.22,
-  possessor: -0.3,
-  otherDeterminer: -0.42,
+  nounComplement: -0.04,
+  possessor: -0.32,
+  otherDeterminer: -0.76,
   /** "Lampen- oder…", "vitamin D" */
-  fragmentOfTerm: -2,
+  fragmentOfTerm: -0.01,
 };
 
 const FEW_CLUES = 0.4;
@@ -83,7 +83,16 @@ function scoreContent(
   const { sentence, term, definition, isEmphasized } = mention;
   const clues = measureClues(sentence, mention, context);
   return sumFeatures(CONTENT_WEIGHTS, {
-    definitionPattern: definition ? DEFINITION_WEIGHTS[definition] : 0,
+    base: true,
+    importance: term.importance,
+    inTaxonomy: term.taxon !== null,
+    subjectPattern: definition === 'subject',
+    namingPattern: definition === 'naming',
+    labelPattern: definition === 'label',
+    complementPattern: definition === 'complement',
+    appositionPattern: definition === 'apposition',
+    topicPattern: definition === 'topic',
+    conceptPattern: definition === 'concept',
     undefinedConcept: !term.isName && !definition,
     partOfOtherDefinition:
       (!definition || definition === 'topic') &&
@@ -179,12 +188,13 @@ function scorePosition(mention: Mention, context: LanguageContext): number {
   });
 }
 
-/** Scores a mention as the blank of its sentence. */
+/** The log-odds that a teacher would ask for `mention` in its sentence. */
 export function scoreBlank(
   mention: Mention,
-  sentenceMentions: Mention[],
-  context: LanguageContext,
+  document: AnalyzedDocument,
 ): number {
+  const { context } = document;
+  const sentenceMentions = document.mentionsBySentence[mention.sentence.index];
   return (
     scoreContent(mention, sentenceMentions, context) +
     scorePosition(mention, context) +

@@ -1,4 +1,4 @@
-import { sumFeatures } from '../collections';
+import { sumFeatures } from '../scoring';
 import type { LanguageContext } from '../languageContext';
 import { findRoleBefore } from '../terms/persons';
 import { getToken } from '../text/tokens';
@@ -12,32 +12,33 @@ import {
 import { reportsEvent } from './sentenceEvidence';
 
 const WEIGHTS = {
-  event: 0.35,
+  base: -0.6,
+  event: 0.09,
   /** The sentence names a war, a treaty or a law. */
-  landmark: 0.3,
+  landmark: 0.12,
   /** "the first", "the largest" */
-  distinction: 0.15,
-  statistic: -0.7,
+  distinction: 0.08,
+  statistic: -0.47,
   /** The sentence cites the person's work or opinion. */
-  citedAuthor: -0.4,
-  famousPerson: 0.25,
+  citedAuthor: -0.37,
+  famousPerson: 0.46,
   /** The document returns to the person. */
-  recurringPerson: 0.15,
+  recurringPerson: 0.16,
   /** Nothing in the sentence ties its fact to this place and no other. */
-  incidentalPlace: -0.45,
+  incidentalPlace: -0.73,
   /** The same, for a person who is not famous. */
-  incidentalPerson: -0.35,
+  incidentalPerson: -0.36,
   /** The sentence has many names of its sort, so one more would fit too. */
-  enumerated: -0.7,
-  defined: -0.15,
-  person: -0.25,
-  personWithRole: 0.25,
+  enumerated: -0.57,
+  defined: -0.4,
+  person: -0.14,
+  personWithRole: 0.29,
   /** Mentioned once, and unknown to the bundled tables. */
-  obscure: -0.45,
+  obscure: -0.28,
   /** "Montgomery, Alabama", "Erasmus of Rotterdam" */
-  partOfAddress: -0.6,
+  partOfAddress: -0.75,
   /** "la placa India" */
-  placeAsModifier: -0.4,
+  placeAsModifier: -0.52,
 };
 
 const MIN_RECURRING_COUNT = 3;
@@ -62,6 +63,7 @@ export function scoreName(
     other => other.term.isName && other.term.groups[0] === term.groups[0],
   ).length;
   return sumFeatures(WEIGHTS, {
+    base: true,
     event: isEvent,
     landmark: isLandmark,
     distinction: isDistinction,

@@ -3,11 +3,8 @@ import type { Language } from '../../domain/entities';
 import { scoreSentence } from './scoreSentence';
 
 async function score(text: string, language?: Language) {
-  const { sentences, mentionsBySentence, context } = await analyzeText(
-    text,
-    language,
-  );
-  return scoreSentence(sentences[0], mentionsBySentence[0], context);
+  const { sentences, document } = await analyzeText(text, language);
+  return scoreSentence(sentences[0], document);
 }
 
 describe('scoreSentence', () => {

@@ -1,59 +1,62 @@
-import { sumFeatures } from '../collections';
+import type { AnalyzedDocument } from '../analyzeDocument';
+import { sumFeatures } from '../scoring';
 import type { LanguageContext } from '../languageContext';
 import { UPPERCASE_START } from '../text/splitWords';
 import { getToken, isFiniteVerb, isQuote } from '../text/tokens';
-import type { Mention, Sentence, Token } from '../types';
+import type { Sentence, Token } from '../types';
 import { canBeStem, countMatches, FULL_STOP } from './canBeStem';
 import { findReferences } from './findReferences';
 import { countWords } from './questionLimits';
 import { hasExplicitDefinition } from './sentenceEvidence';
 
 const WEIGHTS = {
+  base: 1.15,
+
   // Does it need the text before it? `References` describes these.
-  backReference: -1.1,
-  weakBackReference: -0.6,
-  weakReferenceInDescription: -0.2,
-  earlyDemonstrative: -1,
-  lateDemonstrative: -0.7,
-  unresolvedPronoun: -1.2,
-  laterPronoun: -0.15,
-  disagreeingPronoun: -0.6,
-  vagueSubject: -0.55,
-  genericSubject: -0.35,
-  contextNoun: -0.75,
-  openComparison: -1.5,
-  objectPronoun: -1.5,
-  impliedSubject: -1.3,
-  lostLink: -0.45,
+  backReference: -1.24,
+  weakBackReference: -0.68,
+  weakReferenceInDescription: -0.01,
+  earlyDemonstrative: -3.1,
+  lateDemonstrative: -1.21,
+  unresolvedPronoun: -0.76,
+  laterPronoun: -0.27,
+  disagreeingPronoun: -0.28,
+  vagueSubject: -0.74,
+  genericSubject: -0.01,
+  contextNoun: -0.67,
+  openComparison: -0.01,
+  objectPronoun: -0.6,
+  impliedSubject: -0.23,
+  lostLink: -0.28,
   /** A definition holds whatever came before it. */
-  lostLinkInDefinition: 0.15,
-  dateWithoutYear: -0.25,
-  documentPart: -0.5,
-  paragraphStart: 0.15,
+  lostLinkInDefinition: 0.33,
+  dateWithoutYear: -1.11,
+  documentPart: -0.94,
+  paragraphStart: 1.07,
 
   // Is it a plain fact?
-  speaker: -0.5,
+  speaker: -0.23,
   /** "We call…" and "when you…" are usual in a textbook's definitions. */
-  speakerInDefinition: 0.25,
-  hedge: -0.15,
-  attribution: -0.1,
-  negation: -0.15,
-  quotation: -0.35,
+  speakerInDefinition: 0.03,
+  hedge: -0.07,
+  attribution: -0.01,
+  negation: -0.01,
+  quotation: -0.01,
 
   // Is it easy to read?
-  excessWords: -0.025,
-  excessCommas: -0.06,
-  excessNumbers: -0.12,
-  symbols: -0.12,
-  secondClause: -0.18,
+  excessWords: -0.01,
+  excessCommas: -0.01,
+  excessNumbers: -0.01,
+  symbols: -0.01,
+  secondClause: -0.03,
   /** "Osmosis: the movement of…" is an entry of a list, not a sentence. */
-  label: -0.45,
+  label: -0.73,
   /** A glossary names the terms that its author wants learned. */
-  glossaryLabel: 0.35,
-  missingMainVerb: -0.7,
-  variable: -0.4,
-  missingArticle: -0.6,
-  unpunctuated: -0.15,
+  glossaryLabel: 1.2,
+  missingMainVerb: -1.18,
+  variable: -0.15,
+  missingArticle: -0.58,
+  unpunctuated: -1.52,
 };
 
 const COMFORTABLE_WORD_COUNT = 28;
@@ -111,14 +114,15 @@ function hasVariable(tokens: Token[]): boolean {
 }
 
 /**
- * Scores how well a sentence stands alone, from about 0 for a clean one
- * downwards. Returns null for a sentence that cannot be a stem.
+ * The log-odds that a sentence is clean and stands alone; null when it cannot
+ * be a stem.
  */
 export function scoreSentence(
   sentence: Sentence,
-  mentions: Mention[],
-  context: LanguageContext,
+  document: AnalyzedDocument,
 ): number | null {
+  const { context } = document;
+  const mentions = document.mentionsBySentence[sentence.index];
   const { tokens, text } = sentence;
   const { phrases, words } = context;
   const hasLabel = mentions[0]?.definition === 'label';
@@ -135,6 +139,7 @@ export function scoreSentence(
   const quotedLength =
     tokens.map(isQuote).lastIndexOf(true) - tokens.findIndex(isQuote);
   return sumFeatures(WEIGHTS, {
+    base: true,
     ...findReferences(sentence, mentions, context),
     lostLink: sentence.hasLostLink,
     lostLinkInDefinition:

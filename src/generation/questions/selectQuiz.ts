@@ -1,15 +1,16 @@
 import { forEachInSlices } from '../../tasks/forEachInSlices';
 import type { TimeSlicer } from '../../tasks/TimeSlicer';
-import { findBest, sumFeatures } from '../collections';
+import { findBest } from '../collections';
+import { sumFeatures } from '../scoring';
 import type { Candidate } from '../types';
 import { collectRoots, toComparable } from './conflicts';
 
 // A weaker question is dropped, even if the quiz then falls short. The limit is
 // lower until the quiz is as long as the text should allow, and lower still
 // while it is so short that the import would hardly be of use.
-const MIN_SCORE = 0.5;
-const MIN_SCORE_BELOW_EXPECTED_COUNT = -0.3;
-const MIN_SCORE_BELOW_USEFUL_COUNT = -1;
+const MIN_SCORE = -1.5;
+const MIN_SCORE_BELOW_EXPECTED_COUNT = -2.5;
+const MIN_SCORE_BELOW_USEFUL_COUNT = -4;
 const SENTENCES_PER_EXPECTED_QUESTION = 7;
 const USEFUL_QUESTION_COUNT = 6;
 

@@ -139,9 +139,9 @@ describe('scoreSimilarity', () => {
   ])(
     'ranks first the term with %s',
     async (_, text, answer, sibling, stranger) => {
-      const { getTerm, context } = await analyzeText(text);
+      const { getTerm, document } = await analyzeText(text);
       const scoreAgainst = (other: string) =>
-        scoreSimilarity(getTerm(answer), getTerm(other), context);
+        scoreSimilarity(getTerm(answer), getTerm(other), document);
       expect(scoreAgainst(sibling)).toBeGreaterThan(scoreAgainst(stranger));
     },
   );

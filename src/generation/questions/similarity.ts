@@ -1,10 +1,12 @@
-import { sumFeatures } from '../collections';
+import type { AnalyzedDocument } from '../analyzeDocument';
+import { sumFeatures } from '../scoring';
 import type { LanguageContext } from '../languageContext';
 import type { Concept } from '../lexicon/concept';
 import { MAX_COMMONNESS } from '../lexicon/wordEntry';
 import type { Term } from '../types';
 import { getModifiers } from './modifiers';
 import { scoreNameSimilarity } from './nameSimilarity';
+import { findSharedSet, scoreTaxonomyCloseness } from './taxonomyRelations';
 import {
   areCoordinated,
   areInterchangeable,
@@ -16,6 +18,7 @@ import {
 } from './termProfile';
 
 const WEIGHTS = {
+  base: -1,
   sameCategory: 0.68,
   /** Two of a hundred diseases have less in common than two of five forces. */
   broadCategory: -0.15,
@@ -148,6 +151,7 @@ export function canBeSimilar(answer: Term, other: Term): boolean {
   if (
     answer.headLemma === other.headLemma ||
     answer.coordinatedTerms.has(other) ||
+    findSharedSet(answer.taxon, other.taxon) ||
     hasOverlap(answer.categories, other.categories)
   ) {
     return true;
@@ -184,6 +188,7 @@ function scoreConceptSimilarity(
     answer.introductionIndex - other.introductionIndex,
   );
   return sumFeatures(WEIGHTS, {
+    base: true,
     sameCategory: category ? confidence : 0,
     broadCategory: category
       ? confidence *
@@ -228,13 +233,16 @@ function scoreConceptSimilarity(
   });
 }
 
-/** Scores `other` as the same sort of thing as `answer`; 1 is a true sibling. */
+/** The log-odds that `other` is the same sort of thing as `answer`. */
 export function scoreSimilarity(
   answer: Term,
   other: Term,
-  context: LanguageContext,
+  { context }: AnalyzedDocument,
 ): number {
-  return answer.isName
-    ? scoreNameSimilarity(answer, other)
-    : scoreConceptSimilarity(answer, other, context);
+  return (
+    scoreTaxonomyCloseness(answer, other) +
+    (answer.isName
+      ? scoreNameSimilarity(answer, other)
+      : scoreConceptSimilarity(answer, other, context))
+  );
 }

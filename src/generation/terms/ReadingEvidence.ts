@@ -128,6 +128,7 @@ export class ReadingEvidence {
       this.markedKeys.has(key) ||
       context.categories.nouns.has(key) ||
       context.categories.names.has(key) ||
+      context.taxonomy.has(key) ||
       context.vocabulary.hasConcept(key)
     );
   }

@@ -2,6 +2,7 @@ import { BROAD_GROUP_BY_CATEGORY, type Category } from '../categories/types';
 import { findBest } from '../collections';
 import type { LanguageContext } from '../languageContext';
 import type { Gender } from '../lexicon/wordEntry';
+import type { Taxon } from '../taxonomy/Taxonomy';
 import { getToken } from '../text/tokens';
 import type { Term } from '../types';
 import { isMalformedTerm } from './isMalformedTerm';
@@ -15,9 +16,13 @@ const CONFIDENCE = {
   suffix: 0.85,
   head: 0.76,
   list: 0.8,
+  taxonomy: 0.9,
   wordNet: 0.6,
   genus: 0.45,
 };
+
+const MIN_SIBLING_VOTE_SHARE = 0.25;
+const MIN_COMPOUND_PART_LENGTH = 4;
 
 interface Classification {
   categories: Category[];
@@ -76,6 +81,14 @@ function classifyName(
   return wellKnown && first === last ? [wellKnown] : undefined;
 }
 
+/** The commonest of `votes`, if it occurs more than `minCount` times. */
+function findMajority(votes: Category[], minCount: number): Category | null {
+  const countVotes = (category: Category): number =>
+    votes.filter(vote => vote === category).length;
+  const majority = findBest([...new Set(votes)], countVotes);
+  return majority && countVotes(majority) > minCount ? majority : null;
+}
+
 /** The listed category of most of the names that a term is coordinated with. */
 function classifyByList(
   { coordinatedTerms }: Term,
@@ -84,11 +97,23 @@ function classifyByList(
   const votes = [...coordinatedTerms].flatMap(
     ({ key }) => categories.names.get(key) ?? [],
   );
-  const countVotes = (category: Category): number =>
-    votes.filter(vote => vote === category).length;
-  const majority = findBest(votes, countVotes);
-  return majority && 2 * countVotes(majority) > coordinatedTerms.size
+  const majority = findMajority(votes, coordinatedTerms.size / 2);
+  return majority
     ? { categories: [majority], confidence: CONFIDENCE.list }
+    : null;
+}
+
+/** The listed category of most of a term's siblings in the taxonomy. */
+function classifyBySiblings(
+  { taxon, isName }: Term,
+  { categories }: LanguageContext,
+): Classification | null {
+  const table = isName ? categories.names : categories.nouns;
+  const members = (taxon?.sets ?? []).flatMap(set => set.members);
+  const votes = members.flatMap(([key]) => table.get(key) ?? []);
+  const majority = findMajority(votes, members.length * MIN_SIBLING_VOTE_SHARE);
+  return majority
+    ? { categories: [majority], confidence: CONFIDENCE.taxonomy }
     : null;
 }
 
@@ -167,12 +192,32 @@ function findGender(
     : term.mentions[0].head.gender ?? grammar.guessGender(term.headLemma);
 }
 
+function findHeadTaxon(
+  { headLemma, isName }: Term,
+  { grammar, taxonomy, words }: LanguageContext,
+): Taxon | null {
+  const taxon = taxonomy.findTaxon(headLemma);
+  if (taxon || isName || !grammar.capitalizesNouns) {
+    return taxon;
+  }
+  const lastStart = headLemma.length - MIN_COMPOUND_PART_LENGTH;
+  for (let start = MIN_COMPOUND_PART_LENGTH; start <= lastStart; start += 1) {
+    const ending = headLemma.slice(start);
+    if (taxonomy.has(ending) && !words.derivationalSuffixes.has(ending)) {
+      return taxonomy.findTaxon(ending);
+    }
+  }
+  return null;
+}
+
 /** Sets the categories, the concept and the gender of a term. */
 export function classifyTerm(term: Term, context: LanguageContext): void {
-  const { categories, vocabulary } = context;
+  const { categories, taxonomy, vocabulary } = context;
   const spelling = context.grammar.normalizeKey(
     term.mentions[0].text.toLowerCase().replace(/’/g, "'"),
   );
+  term.taxon = taxonomy.findTaxon(term.key) ?? taxonomy.findTaxon(spelling);
+  term.headTaxon = findHeadTaxon(term, context);
   const listedName =
     categories.names.get(term.key) ?? categories.names.get(spelling);
   const listedNoun =
@@ -188,11 +233,14 @@ export function classifyTerm(term: Term, context: LanguageContext): void {
   const inferClassification = term.isName
     ? inferNameCategories
     : inferCategories;
-  const unlisted = listed ? UNCLASSIFIED : inferClassification(term, context);
+  const unlisted = listed
+    ? UNCLASSIFIED
+    : classifyBySiblings(term, context) ?? inferClassification(term, context);
   term.categories = listed ?? unlisted.categories;
   term.categoryConfidence = listed ? CONFIDENCE.table : unlisted.confidence;
   term.isCategoryInferred = !listed;
-  term.isMalformed = !listed && !term.isName && isMalformedTerm(term, context);
+  term.isMalformed =
+    !listed && !term.taxon && !term.isName && isMalformedTerm(term, context);
   term.groups = term.categories.map(
     category => BROAD_GROUP_BY_CATEGORY[category],
   );
@@ -200,6 +248,7 @@ export function classifyTerm(term: Term, context: LanguageContext): void {
   term.isWellKnown =
     term.isName &&
     (listedName !== undefined ||
+      term.taxon !== null ||
       categories.names.has(getLastWord(term)) ||
       categories.findWellKnownName(getLastWord(term)) !== null);
 }

@@ -28,6 +28,8 @@ function createTerm(key: string, headLemma: string, isName: boolean): Term {
     categoryConfidence: 0,
     groups: [],
     concept: null,
+    taxon: null,
+    headTaxon: null,
     person: null,
     isWellKnown: false,
     genera: new Set(),

@@ -1,4 +1,5 @@
-import { findBest, sumFeatures } from '../collections';
+import { findBest } from '../collections';
+import { sumFeatures } from '../scoring';
 import type { LanguageContext } from '../languageContext';
 import { MAX_COMMONNESS } from '../lexicon/wordEntry';
 import type { BroadGroup, Category } from '../categories/types';
@@ -84,7 +85,7 @@ export function scoreTerm(
   const { mentions, isName, key } = term;
   const isMultiword = key.includes(' ');
   const isTyped = term.categories.length > 0;
-  const isListed = isTyped && !term.isCategoryInferred;
+  const isListed = term.taxon !== null || (isTyped && !term.isCategoryInferred);
   const introduction = findBest(mentions, getStrength) ?? mentions[0];
   const isInHeading = mentions.some(
     ({ sentence }) => sentence.kind === 'heading',

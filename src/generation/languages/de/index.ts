@@ -1,5 +1,6 @@
 import { CATEGORY_TABLE } from '../../categories/de';
 import dictionary from '../../lexicon/data/de.json';
+import { TAXONOMY } from '../../taxonomy/de';
 import type { LanguageModule } from '../types';
 import { AGREEMENT } from './agreement';
 import { CUES } from './cues';
@@ -10,5 +11,6 @@ export const LANGUAGE_MODULE: LanguageModule = {
   agreement: AGREEMENT,
   cues: CUES,
   categories: CATEGORY_TABLE,
+  taxonomy: TAXONOMY,
   dictionary,
 };

@@ -1,5 +1,6 @@
 import { CATEGORY_TABLE } from '../../categories/es';
 import dictionary from '../../lexicon/data/es.json';
+import { TAXONOMY } from '../../taxonomy/es';
 import { createRomanceAgreement } from '../createRomanceAgreement';
 import type { LanguageModule } from '../types';
 import { CUES } from './cues';
@@ -17,5 +18,6 @@ export const LANGUAGE_MODULE: LanguageModule = {
   }),
   cues: CUES,
   categories: CATEGORY_TABLE,
+  taxonomy: TAXONOMY,
   dictionary,
 };

@@ -1,5 +1,6 @@
 import { CATEGORY_TABLE } from '../../categories/fr';
 import dictionary from '../../lexicon/data/fr.json';
+import { TAXONOMY } from '../../taxonomy/fr';
 import { createRomanceAgreement } from '../createRomanceAgreement';
 import type { LanguageModule } from '../types';
 import { CUES } from './cues';
@@ -16,5 +17,6 @@ export const LANGUAGE_MODULE: LanguageModule = {
   }),
   cues: CUES,
   categories: CATEGORY_TABLE,
+  taxonomy: TAXONOMY,
   dictionary,
 };

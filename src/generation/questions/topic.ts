@@ -1,18 +1,8 @@
-import { sumFeatures } from '../collections';
 import type { LanguageContext } from '../languageContext';
 import type { TermIndex } from '../terms/collectTerms';
 import { isContentToken } from '../text/tokens';
-import type { Candidate, Sentence, Term } from '../types';
+import type { Sentence, Term } from '../types';
 import { toComparable } from './conflicts';
-
-const PENALTIES = {
-  /** The answer is what the whole document is about. */
-  topic: -3,
-  /** The title names a distractor too: "Temperature and Heat". */
-  oneOfSeveralTopics: 2.4,
-  /** The share of the title's words that only the answer repeats. */
-  titleEcho: -0.9,
-};
 
 /** A term in more than this share of the sentences is the document's topic. */
 const TOPIC_SENTENCE_SHARE = 0.25;
@@ -25,10 +15,20 @@ const MIN_COMPOUND_PART_LENGTH = 4;
 const MIN_STEM_LENGTH = 7;
 const ENDING_LENGTH = 2;
 
-interface Topic {
+export interface Topic {
   terms: Set<Term>;
   /** A result of `toSearchText` for each content word of the title. */
   titleWords: string[];
+}
+
+/** The ways in which the quiz title points to an answer. */
+export interface TopicCues {
+  /** The answer is what the whole document is about. */
+  topicAnswer: boolean;
+  /** The title names a distractor too: "Temperature and Heat". */
+  oneOfSeveralTopics: boolean;
+  /** The share of the title's words that only the answer repeats. */
+  titleEcho: number;
 }
 
 /** What to search for in a result of `toComparable` to find `lemma`. */
@@ -40,7 +40,7 @@ function toSearchText(lemma: string): string {
     : word.slice(0, Math.max(MIN_STEM_LENGTH, word.length - ENDING_LENGTH));
 }
 
-function findTopic(
+export function findTopic(
   sentences: Sentence[],
   { terms, mentionsBySentence }: TermIndex,
   { words }: LanguageContext,
@@ -74,40 +74,25 @@ function measureTitleShare(choice: string, titleWords: string[]): number {
   return repeatedWords.length / Math.max(1, titleWords.length);
 }
 
-function scoreTopic(
-  { term, answer, distractors }: Candidate,
+export function describeTopicCues(
+  term: Term,
+  answer: string,
+  distractors: string[],
   { terms, titleWords }: Topic,
-): number {
-  if (term === null) {
-    return 0;
-  }
+): TopicCues {
   const answerShare = measureTitleShare(answer, titleWords);
   const isTopic =
     terms.has(term) ||
     term.words.every(word => titleWords.includes(toSearchText(word)));
-  if (answerShare === 0 && !isTopic) {
-    return 0;
-  }
-  const distractorShare = Math.max(
-    ...distractors.map(text => measureTitleShare(text, titleWords)),
-  );
-  return sumFeatures(PENALTIES, {
-    topic: isTopic,
+  const distractorShare =
+    isTopic || answerShare > 0
+      ? Math.max(
+          ...distractors.map(text => measureTitleShare(text, titleWords)),
+        )
+      : 0;
+  return {
+    topicAnswer: isTopic,
     oneOfSeveralTopics: isTopic && distractorShare > 0 && answerShare < 1,
     titleEcho: isTopic ? 0 : Math.max(0, answerShare - distractorShare),
-  });
-}
-
-/** Lowers the score of each question that the quiz title would answer. */
-export function markDownTopic(
-  candidates: Candidate[],
-  sentences: Sentence[],
-  termIndex: TermIndex,
-  context: LanguageContext,
-): Candidate[] {
-  const topic = findTopic(sentences, termIndex, context);
-  return candidates.map(candidate => ({
-    ...candidate,
-    score: candidate.score + scoreTopic(candidate, topic),
-  }));
+  };
 }

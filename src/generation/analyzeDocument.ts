@@ -1,0 +1,35 @@
+import type { TextBlock } from '../domain/textBlock';
+import type { TimeSlicer } from '../tasks/TimeSlicer';
+import type { LanguageContext } from './languageContext';
+import { findTopic, type Topic } from './questions/topic';
+import type { TermIndex } from './terms/collectTerms';
+import { findTerms } from './terms/findTerms';
+import { readSentences } from './text/readSentences';
+import type { Sentence } from './types';
+
+export interface AnalyzedDocument extends TermIndex {
+  context: LanguageContext;
+  sentences: Sentence[];
+  topic: Topic;
+}
+
+/** Finds the sentences, the terms and the topic of a text. */
+export async function analyzeDocument(
+  blocks: TextBlock[],
+  context: LanguageContext,
+  slicer: TimeSlicer,
+  onProgress: (fraction: number) => void,
+): Promise<AnalyzedDocument> {
+  const sentences = await readSentences(blocks, context, slicer, fraction =>
+    onProgress(fraction / 2),
+  );
+  const termIndex = await findTerms(sentences, context, slicer, fraction =>
+    onProgress((1 + fraction) / 2),
+  );
+  return {
+    ...termIndex,
+    context,
+    sentences,
+    topic: findTopic(sentences, termIndex, context),
+  };
+}

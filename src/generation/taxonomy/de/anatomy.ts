@@ -1,0 +1,60 @@
+import type { SubjectTaxonomy } from '../Taxonomy';
+
+export const ANATOMY: SubjectTaxonomy = `
+Gewebe: Epithelgewebe=Epithel, Bindegewebe, Muskelgewebe, Nervengewebe
+Bindegewebe: Knorpel=Knorpelgewebe, Knochen=Knochengewebe, Fettgewebe, Sehne, Faszie, Band=Ligament
+Knorpel: hyaliner Knorpel, elastischer Knorpel, Faserknorpel
+Muskelgewebe: Skelettmuskulatur=Skelettmuskel, glatte Muskulatur, Herzmuskulatur=Herzmuskel=Myokard
+Organsystem: Nervensystem, Herz-Kreislauf-System=Kreislaufsystem, Verdauungssystem, Atmungssystem, Immunsystem, Hormonsystem=endokrines System, Bewegungsapparat, Harnsystem
+Organ: Herz, Lunge, Leber, Niere, Magen, Darm, Milz, Gehirn=Hirn, Haut, Bauchspeicheldrüse=Pankreas, Gallenblase, Harnblase
+(Abschnitt des Verdauungstrakts): Mundhöhle, Speiseröhre=Ösophagus, Magen, Dünndarm, Dickdarm, After=Anus
+(Darmabschnitt): Zwölffingerdarm=Duodenum, Leerdarm=Jejunum, Krummdarm=Ileum, Blinddarm=Caecum, Grimmdarm=Colon=Kolon, Mastdarm=Rektum
+(Teil der Atemwege): Nasenhöhle, Rachen=Pharynx, Kehlkopf=Larynx, Luftröhre=Trachea, Bronchie=Bronchus, Bronchiole, Lungenbläschen=Alveole
+(Teil der Harnwege): Nierenbecken, Harnleiter=Ureter, Harnblase, Harnröhre=Urethra
+(Teil des Nephrons): Glomerulus, Bowman-Kapsel, Henle-Schleife, Sammelrohr, proximaler Tubulus, distaler Tubulus
+Geschlechtsorgan: Eierstock=Ovar, Eileiter, Gebärmutter=Uterus, Scheide=Vagina, Hoden, Nebenhoden, Prostata=Vorsteherdrüse, Samenleiter, Penis
+Blutgefäß: Arterie=Schlagader, Vene, Kapillare=Haargefäß, Arteriole, Venole
+(großes Blutgefäß): Aorta=Hauptschlagader, Hohlvene=Vena cava, Lungenarterie, Lungenvene, Pfortader, Halsschlagader=Karotis, Koronararterie=Herzkranzarterie
+(Teil des Herzens): Vorhof=Atrium, Herzkammer=Ventrikel, Herzklappe, Herzscheidewand=Septum, Herzbeutel=Perikard, Endokard, Myokard, Epikard
+Herzklappe: Mitralklappe, Trikuspidalklappe, Aortenklappe, Pulmonalklappe
+(Erregungsleitung des Herzens): Sinusknoten, AV-Knoten=Atrioventrikularknoten, His-Bündel, Purkinje-Faser, Tawara-Schenkel
+(Phase der Herzaktion): Systole, Diastole
+Blutkreislauf: Lungenkreislauf=kleiner Kreislauf, Körperkreislauf=großer Kreislauf
+(Blutbestandteil): rotes Blutkörperchen=Erythrozyt, weißes Blutkörperchen=Leukozyt, Blutplättchen=Thrombozyt, Blutplasma
+Leukozyt: Granulozyt, Lymphozyt, Monozyt, Makrophage, Mastzelle, dendritische Zelle
+Lymphozyt: B-Zelle=B-Lymphozyt, T-Zelle=T-Lymphozyt, natürliche Killerzelle=NK-Zelle
+(Zelle der Immunantwort): T-Helferzelle, T-Killerzelle=zytotoxische T-Zelle, Plasmazelle, Gedächtniszelle, Makrophage
+(Molekül der Immunantwort): Antikörper=Immunglobulin, Antigen, Zytokin, Histamin, Komplementfaktor
+lymphatisches Organ: Milz, Thymus, Lymphknoten, Knochenmark, Tonsille=Mandel
+Körperflüssigkeit: Blut, Lymphe, Urin=Harn, Speichel, Schweiß, Galle, Magensaft, Liquor
+Hormondrüse=endokrine Drüse: Hypophyse=Hirnanhangsdrüse=Hirnanhangdrüse, Schilddrüse, Nebenschilddrüse, Nebenniere, Zirbeldrüse, Bauchspeicheldrüse, Keimdrüse=Gonade
+Hormon: Insulin, Glucagon=Glukagon, Adrenalin=Epinephrin, Cortisol=Kortisol, Thyroxin, Testosteron, Östrogen=Estrogen, Progesteron, Oxytocin, Melatonin, Aldosteron, Prolaktin, Somatotropin=Wachstumshormon, ADH=Vasopressin, Parathormon, Calcitonin, FSH, LH, ACTH, TSH
+Neurotransmitter=Transmitter: Acetylcholin, Dopamin, Serotonin, Noradrenalin, GABA, Glutamat, Endorphin
+(Teil der Nervenzelle): Axon=Neurit, Dendrit, Soma=Zellkörper=Perikaryon, Synapse, Myelinscheide=Markscheide, Axonhügel, Schnürring
+Gliazelle: Astrozyt, Oligodendrozyt, Schwann-Zelle, Mikroglia
+Körperzelle: Nervenzelle=Neuron, Muskelzelle=Muskelfaser, Gliazelle, Epithelzelle, Fettzelle=Adipozyt, Blutzelle, Knochenzelle, Stammzelle
+Knochenzelle: Osteoblast, Osteoklast, Osteozyt
+(Phase des Aktionspotentials): Depolarisation, Repolarisation, Hyperpolarisation, Refraktärzeit
+Membranpotential=Membranpotenzial: Ruhepotential=Ruhepotenzial, Aktionspotential=Aktionspotenzial, Rezeptorpotential, Schwellenpotential
+(Teil des Nervensystems): Sympathikus, Parasympathikus, Zentralnervensystem=ZNS=zentrales Nervensystem, somatisches Nervensystem, enterisches Nervensystem
+(Abschnitt des Zentralnervensystems): Großhirn=Telencephalon=Endhirn, Kleinhirn=Cerebellum, Zwischenhirn=Diencephalon, Mittelhirn=Mesencephalon, Medulla oblongata=verlängertes Mark, Pons, Rückenmark
+Hirnregion: Thalamus, Hypothalamus, Hippocampus, Amygdala=Mandelkern, Basalganglien, Großhirnrinde=Kortex=Cortex, Hirnstamm
+Hirnlappen: Frontallappen=Stirnlappen, Parietallappen=Scheitellappen, Temporallappen=Schläfenlappen, Okzipitallappen=Hinterhauptslappen
+Sinnesorgan: Auge, Ohr, Nase, Zunge, Haut
+(Teil des Auges): Hornhaut=Cornea, Linse, Iris=Regenbogenhaut, Netzhaut=Retina, Glaskörper, Aderhaut, Pupille, Sehnerv, Ziliarmuskel
+Sinneszelle: Stäbchen, Zapfen, Haarzelle, Riechzelle
+(Teil des Ohrs): Ohrmuschel, Gehörgang, Trommelfell, Gehörknöchelchen, Hörschnecke=Cochlea, Bogengang, Ohrtrompete=Eustachi-Röhre
+Gehörknöchelchen: Hammer, Amboss, Steigbügel
+Hautschicht: Oberhaut=Epidermis, Lederhaut=Dermis, Unterhaut=Subkutis
+Knochen: Oberschenkelknochen=Femur, Schienbein=Tibia, Wadenbein=Fibula, Oberarmknochen=Humerus, Elle=Ulna, Speiche, Schlüsselbein=Clavicula, Schulterblatt=Scapula, Brustbein=Sternum, Rippe, Wirbel, Kniescheibe=Patella, Unterkiefer
+(Teil des Knochens): Diaphyse, Epiphyse, Knochenhaut=Periost, Spongiosa, Kompakta, Markhöhle
+(Abschnitt der Wirbelsäule): Halswirbelsäule, Brustwirbelsäule, Lendenwirbelsäule, Kreuzbein, Steißbein
+Gelenk: Kugelgelenk, Scharniergelenk, Sattelgelenk, Drehgelenk, Eigelenk
+Gelenk: Kniegelenk, Hüftgelenk, Schultergelenk, Ellenbogengelenk, Handgelenk, Sprunggelenk
+Muskel: Bizeps, Trizeps, Quadrizeps, Deltamuskel, Zwerchfell=Diaphragma, Wadenmuskel
+(Gelenkbewegung): Beugung=Flexion, Streckung=Extension, Abduktion, Adduktion, Pronation, Supination
+(Entwicklungsstadium): Zygote, Morula, Blastozyste, Embryo, Fötus=Fetus
+Keimblatt: Ektoderm, Mesoderm, Entoderm=Endoderm
+(Vorgang der Fortpflanzung): Eisprung=Ovulation, Befruchtung, Einnistung=Nidation, Menstruation=Regelblutung, Geburt
+Körperfunktion: Atmung, Verdauung, Ausscheidung=Exkretion, Blutgerinnung, Thermoregulation, Fortpflanzung
+`;

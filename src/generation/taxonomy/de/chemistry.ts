@@ -1,0 +1,93 @@
+import type { SubjectTaxonomy } from '../Taxonomy';
+
+export const CHEMISTRY: SubjectTaxonomy = `
+chemisches Element=Element: Metall, Halbmetall, Nichtmetall
+Metall: Eisen, Kupfer, Zink, Zinn, Blei, Aluminium, Gold, Silber, Platin, Quecksilber, Nickel, Chrom, Mangan, Cobalt=Kobalt, Titan, Wolfram, Magnesium, Natrium, Kalium, Calcium=Kalzium, Lithium, Uran, Cadmium
+Nichtmetall: Wasserstoff, Sauerstoff, Stickstoff, Kohlenstoff, Schwefel, Phosphor, Chlor, Fluor, Brom, Iod=Jod, Selen, Helium
+Halbmetall: Bor, Silicium=Silizium, Germanium, Arsen, Antimon, Tellur
+Alkalimetall: Lithium, Natrium, Kalium, Rubidium, Caesium=Cäsium, Francium
+Erdalkalimetall: Beryllium, Magnesium, Calcium, Strontium, Barium, Radium
+Halogen: Fluor, Chlor, Brom, Iod, Astat
+Edelgas: Helium, Neon, Argon, Krypton, Xenon, Radon
+Edelmetall: Gold, Silber, Platin, Palladium, Iridium, Rhodium
+Actinoid: Uran, Plutonium, Thorium, Americium, Neptunium
+(Elementgruppe): Alkalimetall, Erdalkalimetall, Halogen, Edelgas, Chalkogen, Übergangsmetall, Lanthanoid, Actinoid
+Metall: Leichtmetall, Schwermetall
+(Gliederung des Periodensystems): Hauptgruppe, Nebengruppe, Periode
+Legierung: Stahl, Bronze, Messing, Amalgam, Gusseisen, Lötzinn, Neusilber
+(Modifikation des Kohlenstoffs): Diamant, Graphit=Grafit, Fulleren, Graphen
+(Baustein des Atoms): Proton, Neutron, Elektron
+(Bereich des Atoms): Atomkern, Atomhülle=Elektronenhülle
+Teilchen: Atom, Molekül, Ion, Elektron, Radikal
+Ion: Kation, Anion, Zwitterion
+Anion: Chlorid=Chlorid-Ion, Sulfat=Sulfat-Ion, Nitrat=Nitrat-Ion, Carbonat=Karbonat, Phosphat, Hydroxid=Hydroxid-Ion=Hydroxidion, Sulfid, Nitrit, Fluorid, Bromid, Iodid, Acetat, Hydrogencarbonat, Cyanid
+Kation: Oxonium-Ion=Oxoniumion=Hydronium-Ion, Ammonium=Ammonium-Ion, Natrium-Ion=Natriumion, Kalium-Ion=Kaliumion, Calcium-Ion=Calciumion, Magnesium-Ion=Magnesiumion
+(Isotop des Wasserstoffs): Protium, Deuterium, Tritium
+Atommodell: Kugelmodell, Rosinenkuchenmodell, Kern-Hülle-Modell, Schalenmodell, Orbitalmodell
+Orbital: s-Orbital, p-Orbital, d-Orbital, f-Orbital
+Schale=Elektronenschale: K-Schale, L-Schale, M-Schale, N-Schale
+Quantenzahl: Hauptquantenzahl, Nebenquantenzahl, Magnetquantenzahl, Spinquantenzahl
+(Kenngröße eines Atoms): Ordnungszahl=Kernladungszahl=Protonenzahl, Massenzahl=Nukleonenzahl, Elektronegativität, Ionisierungsenergie, Atomradius, Elektronenaffinität, Oxidationszahl=Oxidationsstufe
+chemische Bindung: Ionenbindung=ionische Bindung, Atombindung=kovalente Bindung=Elektronenpaarbindung, Metallbindung=metallische Bindung, Wasserstoffbrücke=Wasserstoffbrückenbindung, Van-der-Waals-Kraft=Van-der-Waals-Wechselwirkung, Dipol-Dipol-Wechselwirkung
+Atombindung: Einfachbindung, Doppelbindung, Dreifachbindung
+Atombindung: Peptidbindung, Esterbindung, glykosidische Bindung=glycosidische Bindung, Disulfidbrücke
+Gitter=Kristallgitter: Ionengitter, Metallgitter, Molekülgitter, Atomgitter
+chemische Formel: Summenformel, Strukturformel, Verhältnisformel, Skelettformel
+Aggregatzustand: Feststoff=Festkörper, Flüssigkeit, Gas, Plasma
+Phasenübergang: Schmelzen, Erstarren=Gefrieren, Verdampfen=Verdampfung, Kondensation=Kondensieren, Sublimation=Sublimieren, Resublimation
+Stoff: Element, chemische Verbindung=Verbindung, Gemisch=Stoffgemisch
+Gemisch: Lösung, Suspension, Emulsion, Aerosol, Schaum, Legierung, Gemenge, Gel
+Trennverfahren: Destillation, Filtration=Filtrieren, Extraktion, Chromatographie=Chromatografie, Sedimentation, Zentrifugation=Zentrifugieren, Dekantieren, Eindampfen, Kristallisation, Adsorption, Sieben
+Chromatographie: Papierchromatographie, Dünnschichtchromatographie, Gaschromatographie, Säulenchromatographie, HPLC
+Analyseverfahren: Titration=Maßanalyse, Gravimetrie, Photometrie=Fotometrie, Massenspektrometrie, NMR-Spektroskopie, IR-Spektroskopie=Infrarotspektroskopie, Röntgenstrukturanalyse, Elementaranalyse
+Nachweisreaktion: Knallgasprobe, Glimmspanprobe, Kalkwasserprobe, Fehling-Probe, Tollens-Probe=Silberspiegelprobe, Biuret-Reaktion, Flammenfärbung, Iod-Stärke-Reaktion
+Stoffeigenschaft: Dichte, Schmelzpunkt=Schmelztemperatur, Siedepunkt=Siedetemperatur, Löslichkeit, Leitfähigkeit, Härte, Viskosität=Zähigkeit, Brennbarkeit, Farbe, Geruch, Verformbarkeit, Oberflächenspannung
+(stöchiometrische Größe): Stoffmenge, molare Masse=Molmasse, molares Volumen=Molvolumen, Konzentration, Teilchenzahl, Massenanteil, Ausbeute
+chemische Reaktion=Reaktion: Redoxreaktion, Säure-Base-Reaktion=Protolyse, Fällungsreaktion=Fällung, Komplexbildung, Polymerisation, Hydrolyse
+(Teilreaktion): Oxidation, Reduktion
+(Reaktion nach Energieumsatz): exotherme Reaktion, endotherme Reaktion
+(Richtung der Reaktion): Hinreaktion, Rückreaktion
+(organischer Reaktionstyp): Addition, Substitution, Eliminierung, Umlagerung, Kondensation
+(organische Reaktion): Veresterung, Verseifung, Hydrierung, Dehydrierung, Halogenierung, Nitrierung, Sulfonierung, Alkylierung, Hydratisierung, Decarboxylierung
+Substitution: nukleophile Substitution=nucleophile Substitution, elektrophile Substitution, radikalische Substitution
+Polyreaktion: Kettenpolymerisation, Polykondensation, Polyaddition
+(Schritt einer Kettenreaktion): Kettenstart=Startreaktion, Kettenwachstum=Kettenfortpflanzung, Kettenabbruch=Abbruchreaktion
+(Teilnehmer einer Reaktion): Edukt=Ausgangsstoff=Reaktant, Reaktionsprodukt=Produkt, Katalysator, Zwischenprodukt, Lösungsmittel=Lösemittel, Inhibitor
+(Rolle in einer Reaktion): Oxidationsmittel=Elektronenakzeptor, Reduktionsmittel=Elektronendonator, Protonendonator, Protonenakzeptor
+(reaktives Teilchen): Nukleophil=Nucleophil, Elektrophil, Radikal
+Stoffklasse: Säure, Base, Salz, Oxid, Metall
+Säure: Salzsäure=Chlorwasserstoffsäure, Schwefelsäure, Salpetersäure, Phosphorsäure, Kohlensäure, Essigsäure, Flusssäure, schweflige Säure, Blausäure, Zitronensäure
+Carbonsäure: Ameisensäure=Methansäure, Essigsäure=Ethansäure, Propionsäure=Propansäure, Buttersäure=Butansäure, Milchsäure, Zitronensäure=Citronensäure, Oxalsäure, Benzoesäure, Weinsäure, Salicylsäure
+Base: Natronlauge=Natriumhydroxid=Ätznatron, Kalilauge=Kaliumhydroxid, Ammoniak, Calciumhydroxid=Löschkalk, Bariumhydroxid, Magnesiumhydroxid
+Salz: Natriumchlorid=Kochsalz, Calciumcarbonat=Kalziumkarbonat=Kalk, Calciumsulfat=Gips, Natriumcarbonat=Soda, Natriumhydrogencarbonat=Natron, Kaliumnitrat, Kupfersulfat, Silbernitrat, Silberchlorid, Kaliumpermanganat, Ammoniumchlorid, Bariumsulfat, Kaliumchlorid, Ammoniumnitrat
+Oxid: Eisenoxid, Aluminiumoxid, Kupferoxid, Magnesiumoxid, Calciumoxid=Branntkalk, Siliciumdioxid=Siliziumdioxid, Titandioxid, Zinkoxid
+Gas: Sauerstoff, Stickstoff, Wasserstoff, Kohlenstoffdioxid=Kohlendioxid=CO2, Kohlenstoffmonoxid=Kohlenmonoxid=Kohlenstoffmonooxid, Methan, Ammoniak, Chlor, Schwefeldioxid, Schwefelwasserstoff, Ozon, Stickstoffdioxid, Chlorwasserstoff, Argon, Wasserdampf, Helium
+Indikator: Lackmus, Phenolphthalein, Bromthymolblau, Methylorange, Universalindikator, Rotkohlsaft
+organische Verbindung: Kohlenwasserstoff, Alkohol, Aldehyd=Alkanal, Keton=Alkanon, Carbonsäure, Ester, Ether, Amin, Amid, Halogenalkan, Thiol
+Kohlenwasserstoff: Alkan, Alken=Olefin, Alkin, Aromat, Cycloalkan
+Alkan: Methan, Ethan, Propan, Butan, Pentan, Hexan, Heptan, Octan=Oktan, Nonan, Decan
+(ungesättigter Kohlenwasserstoff): Ethen=Ethylen, Propen=Propylen, Buten, Butadien, Ethin=Acetylen, Isopren
+Aromat: Benzol=Benzen, Toluol, Phenol, Anilin, Naphthalin, Styrol, Xylol, Pyridin
+Alkohol: Methanol, Ethanol=Ethylalkohol, Propanol, Butanol, Glycerin=Glyzerin=Glycerol, Glykol=Ethylenglycol, Sorbit
+Carbonylverbindung: Formaldehyd=Methanal, Acetaldehyd=Ethanal, Aceton=Propanon, Benzaldehyd, Butanon
+Lösungsmittel: Wasser, Ethanol, Aceton, Diethylether, Chloroform=Trichlormethan, Hexan, Toluol
+funktionelle Gruppe: Hydroxygruppe=Hydroxylgruppe=OH-Gruppe, Carboxygruppe=Carboxylgruppe, Carbonylgruppe, Aminogruppe, Estergruppe, Nitrogruppe, Phosphatgruppe, Methylgruppe
+Isomerie: Konstitutionsisomerie=Strukturisomerie, Stereoisomerie
+Isomer: Enantiomer, Diastereomer, Konstitutionsisomer, Tautomer, Konformer
+(Molekül nach Kettenlänge): Monomer, Dimer, Oligomer, Polymer
+Kunststoff=Plastik: Thermoplast, Duroplast=Duromer, Elastomer
+Kunststoff: Polyethylen=PE, Polypropylen=PP, Polyvinylchlorid=PVC, Polystyrol, Polyethylenterephthalat=PET, Polyamid=Nylon, Polyurethan, Polytetrafluorethylen=PTFE=Teflon, Polycarbonat, Silikon
+(Erdölfraktion): Benzin, Kerosin, Diesel, Heizöl, Schweröl, Bitumen, Schmieröl, Flüssiggas
+(technisches Verfahren): Haber-Bosch-Verfahren, Ostwald-Verfahren, Kontaktverfahren, Solvay-Verfahren, Hochofenprozess, Chloralkali-Elektrolyse, Schmelzflusselektrolyse, Cracken, Fischer-Tropsch-Synthese, Dampfreformierung
+(Teil einer elektrochemischen Zelle): Anode, Kathode=Katode, Elektrolyt, Salzbrücke, Diaphragma, Separator
+galvanische Zelle=galvanisches Element: Daniell-Element, Bleiakkumulator=Bleiakku, Lithium-Ionen-Akku=Lithium-Ionen-Akkumulator, Brennstoffzelle, Alkali-Mangan-Batterie, Zink-Kohle-Batterie
+(elektrochemischer Vorgang): Elektrolyse, Korrosion, Passivierung, Dissoziation, Hydratation
+(energetische Größe): Enthalpie, Entropie, Gibbs-Energie=freie Enthalpie, innere Energie, Aktivierungsenergie, Gitterenergie, Bindungsenergie
+(Kenngröße des Gleichgewichts): pH-Wert, pKs-Wert, pOH-Wert, Löslichkeitsprodukt, Ionenprodukt, Gleichgewichtskonstante, Redoxpotential=Redoxpotenzial
+(Einflussgröße einer Reaktion): Temperatur, Druck, Konzentration, Zerteilungsgrad, Katalysator
+(Gesetz der Chemie): Massenwirkungsgesetz, Prinzip von Le Chatelier=Prinzip vom kleinsten Zwang, Satz von Hess, Oktettregel=Edelgasregel, Pauli-Prinzip, Hundsche Regel, RGT-Regel, Nernst-Gleichung, Arrhenius-Gleichung, Massenerhaltungssatz
+Katalyse: homogene Katalyse, heterogene Katalyse, Biokatalyse, Autokatalyse
+Laborgerät: Reagenzglas, Becherglas, Erlenmeyerkolben, Rundkolben, Messzylinder, Pipette, Bürette, Trichter, Bunsenbrenner=Gasbrenner, Mörser, Tiegel, Petrischale, Spatel, Stativ
+Zusatzstoff: Emulgator, Konservierungsstoff=Konservierungsmittel, Farbstoff, Weichmacher, Antioxidans, Stabilisator, Aromastoff, Süßstoff
+Chemie: anorganische Chemie, organische Chemie, physikalische Chemie, analytische Chemie, Biochemie, technische Chemie, theoretische Chemie
+`;

@@ -1,0 +1,92 @@
+import type { SubjectTaxonomy } from '../Taxonomy';
+
+export const COMPUTING: SubjectTaxonomy = `
+Informatik: theoretische Informatik, praktische Informatik, technische Informatik, angewandte Informatik
+(Teil eines Computersystems): Hardware, Software
+Computer=Rechner: Personal Computer=PC, Laptop=Notebook, Tablet, Smartphone, Server, Großrechner=Mainframe, Supercomputer, Mikrocontroller
+(früher Computer): Z3, ENIAC, Colossus, Analytical Engine, UNIVAC
+Hardware: Prozessor=CPU=Hauptprozessor, Arbeitsspeicher=RAM=Hauptspeicher, Festplatte=HDD, Grafikkarte, Hauptplatine=Mainboard, Netzteil, Netzwerkkarte, Soundkarte
+(Teil der Von-Neumann-Architektur): Rechenwerk=ALU, Steuerwerk=Leitwerk, Speicherwerk, Eingabewerk, Ausgabewerk, Bus=Bussystem
+Bus: Datenbus, Adressbus, Steuerbus
+Speicher: Register, Cache, Arbeitsspeicher, Festwertspeicher=ROM, Massenspeicher
+Massenspeicher=Datenträger: Festplatte, SSD, USB-Stick, DVD, CD, Diskette, Magnetband, Speicherkarte
+Peripheriegerät: Eingabegerät, Ausgabegerät
+Eingabegerät: Tastatur, Maus, Scanner, Mikrofon, Touchscreen, Webcam
+Ausgabegerät: Bildschirm=Monitor, Drucker, Lautsprecher, Beamer, Plotter
+(Schritt des EVA-Prinzips): Eingabe, Verarbeitung, Ausgabe
+Schnittstelle: USB, HDMI, Bluetooth, SATA, PCI Express
+Speichereinheit: Bit, Byte, Kilobyte, Megabyte, Gigabyte, Terabyte
+Zahlensystem: Binärsystem=Dualsystem=Zweiersystem, Dezimalsystem=Zehnersystem, Hexadezimalsystem, Oktalsystem
+Code: ASCII, Unicode, Morsecode, Huffman-Code, Gray-Code, QR-Code
+Logikgatter=Gatter: UND-Gatter=AND-Gatter, ODER-Gatter=OR-Gatter, NICHT-Gatter=Inverter, NAND-Gatter, NOR-Gatter, XOR-Gatter
+(digitale Schaltung): Flipflop, Halbaddierer, Volladdierer, Multiplexer, Decoder, Schieberegister
+Software: Betriebssystem, Anwendungsprogramm=Anwendungssoftware=App, Treiber=Gerätetreiber, Firmware, Middleware
+Betriebssystem: Windows, Linux, macOS, Unix, Android, iOS, MS-DOS
+(Teil eines Betriebssystems): Kernel=Betriebssystemkern, Dateisystem, Shell, Scheduler, Speicherverwaltung
+Anwendungsprogramm: Textverarbeitung, Tabellenkalkulation, Browser=Webbrowser, Bildbearbeitung, Präsentationsprogramm, E-Mail-Programm
+Browser: Firefox, Chrome, Safari, Edge, Internet Explorer
+(Lizenzmodell): Open Source=freie Software, proprietäre Software, Freeware, Shareware
+(Einheit der Ausführung): Prozess, Thread, Interrupt
+(Synchronisationsmittel): Semaphor, Mutex, Spinlock, Barriere
+Programmiersprache: Java, Python, C, C++, C#, JavaScript, PHP, Ruby, Haskell, Prolog, Lisp, Fortran, COBOL, BASIC, Rust, Scratch
+Programmiersprache: Maschinensprache=Maschinencode, Assemblersprache, Hochsprache=höhere Programmiersprache
+(Beschreibungssprache): HTML, XML, CSS, JSON, LaTeX, Markdown, SQL
+Programmierparadigma: objektorientierte Programmierung=OOP, funktionale Programmierung, prozedurale Programmierung, logische Programmierung
+Programmierwerkzeug: Compiler, Interpreter, Assembler, Linker, Debugger, Editor
+(Phase der Übersetzung): lexikalische Analyse, Syntaxanalyse, semantische Analyse, Codeerzeugung, Optimierung
+Datentyp: Integer=Ganzzahl, Gleitkommazahl=Fließkommazahl=Float, Boolean=Wahrheitswert, Zeichenkette=String, Zeichen=Char, Zeiger=Pointer
+Datenstruktur: Array, Liste, Stapel=Stack=Kellerspeicher, Warteschlange=Queue, Baum, Graph, Hashtabelle, Heap
+Baum: AVL-Baum, B-Baum, Rot-Schwarz-Baum, Trie
+(Teil eines Baumes): Wurzel, Blatt, innerer Knoten, Kante
+Traversierung: Preorder, Inorder, Postorder, Levelorder
+Kontrollstruktur: Sequenz, Verzweigung=bedingte Anweisung, Schleife, Sprung
+Schleife: For-Schleife=Zählschleife, While-Schleife, Do-While-Schleife
+(Art der Wiederholung): Rekursion, Iteration
+(Element eines Programms): Variable, Konstante, Funktion, Parameter, Operator, Anweisung, Kommentar, Rückgabewert
+(Begriff der Objektorientierung): Klasse, Objekt=Instanz, Attribut, Methode, Konstruktor, Interface
+(Prinzip der Objektorientierung): Vererbung, Kapselung=Datenkapselung, Polymorphie=Polymorphismus, Abstraktion
+(Beziehung zwischen Klassen): Assoziation, Aggregation, Komposition, Generalisierung
+Entwurfsmuster: Singleton, Beobachter=Observer, Fabrikmethode, Adapter, Dekorierer, Kompositum
+Diagramm: Klassendiagramm, Sequenzdiagramm, Zustandsdiagramm, Anwendungsfalldiagramm, Struktogramm=Nassi-Shneiderman-Diagramm, Programmablaufplan=Flussdiagramm, ER-Diagramm
+Sortierverfahren=Sortieralgorithmus: Bubblesort, Quicksort, Mergesort, Insertionsort, Selectionsort, Heapsort, Radixsort
+Suchverfahren: lineare Suche=sequentielle Suche, binäre Suche, Breitensuche, Tiefensuche
+Algorithmus: Dijkstra-Algorithmus, Kruskal-Algorithmus, Prim-Algorithmus, euklidischer Algorithmus, Sieb des Eratosthenes
+(Entwurfsprinzip für Algorithmen): Teile und herrsche=Divide and Conquer, dynamische Programmierung, Greedy-Algorithmus, Backtracking, Brute Force
+(Eigenschaft eines Algorithmus): Terminierung, Determiniertheit, Korrektheit, Effizienz, Finitheit, Ausführbarkeit
+(Laufzeitfall): Best Case, Worst Case, Average Case
+(Problem der Informatik): Halteproblem, Problem des Handlungsreisenden, Rucksackproblem, Erfüllbarkeitsproblem
+Automat: endlicher Automat, Kellerautomat, Turingmaschine, Registermaschine
+formale Sprache: reguläre Sprache, kontextfreie Sprache, kontextsensitive Sprache, rekursiv aufzählbare Sprache
+(Ebene einer Sprache): Syntax, Semantik, Pragmatik
+Programmfehler=Bug: Syntaxfehler, Laufzeitfehler, Logikfehler
+(Phase der Softwareentwicklung): Anforderungsanalyse, Entwurf, Implementierung, Test, Wartung
+Vorgehensmodell: Wasserfallmodell, V-Modell, Spiralmodell, Scrum, Kanban, Extreme Programming
+Softwaretest: Modultest=Unit-Test, Integrationstest, Systemtest, Abnahmetest
+(Element einer Datenbank): Tabelle=Relation, Datensatz=Tupel, Attribut=Spalte, Primärschlüssel, Fremdschlüssel, Index, Abfrage
+Datenbank: relationale Datenbank, hierarchische Datenbank, objektorientierte Datenbank, Graphdatenbank
+(Datenbankoperation): Selektion, Projektion, Join=Verbund, Vereinigung
+Normalform: erste Normalform, zweite Normalform, dritte Normalform, Boyce-Codd-Normalform
+(Eigenschaft einer Transaktion): Atomarität, Konsistenz, Isolation, Dauerhaftigkeit
+Rechnernetz=Netzwerk: LAN=lokales Netz, WAN=Weitverkehrsnetz, MAN, VPN
+Topologie: Sterntopologie, Ringtopologie, Bustopologie, Baumtopologie, vermaschtes Netz
+Netzwerkgerät: Router, Switch, Hub, Modem, Repeater, Gateway, Access Point
+(Rolle im Netzwerk): Client, Server, Proxy
+Protokoll=Netzwerkprotokoll: TCP, UDP, IP=Internet Protocol, HTTP, FTP, SMTP, IMAP, POP3, DNS, DHCP, SSH, TLS
+(Schicht des OSI-Modells): Bitübertragungsschicht, Sicherungsschicht, Vermittlungsschicht=Netzwerkschicht, Transportschicht, Sitzungsschicht, Darstellungsschicht, Anwendungsschicht
+Adresse: IP-Adresse, MAC-Adresse, URL, E-Mail-Adresse, Portnummer
+Internetdienst: World Wide Web=WWW=Web, E-Mail, Chat, Usenet, Internettelefonie=VoIP, Streaming
+Übertragungsmedium: Glasfaser=Lichtwellenleiter, Kupferkabel, Funk
+(Größe einer Verbindung): Bandbreite, Latenz, Paketverlust, Reichweite
+Schadsoftware=Malware=Schadprogramm: Computervirus=Virus, Wurm=Computerwurm, Trojaner=trojanisches Pferd, Ransomware, Spyware, Rootkit
+(Schutzziel): Vertraulichkeit, Integrität, Verfügbarkeit, Authentizität, Verbindlichkeit
+(Schutzmaßnahme): Firewall, Virenscanner=Antivirenprogramm, Verschlüsselung, Datensicherung=Backup, Passwort, digitale Signatur
+Verschlüsselung: symmetrische Verschlüsselung, asymmetrische Verschlüsselung=Public-Key-Verfahren, hybride Verschlüsselung
+Verschlüsselungsverfahren: Caesar-Verschlüsselung=Cäsar-Chiffre, Vigenère-Chiffre, One-Time-Pad, AES, DES, RSA
+Schlüssel: öffentlicher Schlüssel, privater Schlüssel
+(Text der Kryptografie): Klartext, Geheimtext=Chiffretext
+Dateiformat: JPEG=JPG, PNG, GIF, SVG, PDF, MP3, ZIP, CSV
+Computergrafik: Rastergrafik=Pixelgrafik, Vektorgrafik
+maschinelles Lernen=Machine Learning: überwachtes Lernen, unüberwachtes Lernen, bestärkendes Lernen=Reinforcement Learning
+(Modell des maschinellen Lernens): neuronales Netz, Entscheidungsbaum, Support Vector Machine, lineare Regression, k-Means
+(Unternehmen der Informationstechnik): Microsoft, Apple, Google, IBM, Intel, Amazon, SAP, Oracle
+`;

@@ -1,0 +1,108 @@
+import type { SubjectTaxonomy } from '../Taxonomy';
+
+export const ECONOMICS: SubjectTaxonomy = `
+Wirtschaftswissenschaft: Volkswirtschaftslehre=VWL=Nationalökonomie, Betriebswirtschaftslehre=BWL
+Volkswirtschaftslehre: Mikroökonomie=Mikroökonomik, Makroökonomie=Makroökonomik, Finanzwissenschaft, Ökonometrie
+Produktionsfaktor: Arbeit, Boden, Kapital, Wissen
+(betrieblicher Produktionsfaktor): Betriebsmittel, Werkstoff, ausführende Arbeit, dispositiver Faktor
+Werkstoff: Rohstoff, Hilfsstoff, Betriebsstoff
+Wirtschaftssubjekt: Haushalt=privater Haushalt, Unternehmen=Unternehmung=Firma, Staat, Ausland, Bank=Kreditinstitut
+Marktteilnehmer: Anbieter, Nachfrager
+(Glied der Handelskette): Hersteller=Produzent, Großhändler, Einzelhändler, Verbraucher=Konsument, Zulieferer
+Stakeholder=Anspruchsgruppe: Kunde, Lieferant, Mitarbeiter, Eigentümer=Anteilseigner, Gläubiger, Konkurrent=Wettbewerber
+(Partei am Arbeitsmarkt): Arbeitgeber, Arbeitnehmer, Gewerkschaft, Betriebsrat, Arbeitgeberverband
+Wirtschaftssektor: Primärsektor=primärer Sektor, Sekundärsektor=sekundärer Sektor=Industriesektor, Tertiärsektor=tertiärer Sektor=Dienstleistungssektor, Quartärsektor
+Wirtschaftszweig=Branche: Landwirtschaft, Bergbau, Industrie, Handwerk, Handel, Baugewerbe, Tourismus, Verkehr, Finanzwirtschaft
+Bedürfnis: Existenzbedürfnis=Grundbedürfnis, Kulturbedürfnis, Luxusbedürfnis
+Gut: Konsumgut, Investitionsgut=Produktionsgut
+Gut: Gebrauchsgut, Verbrauchsgut
+Gut: öffentliches Gut, privates Gut, Allmendegut, Klubgut=Clubgut
+Gut: Substitutionsgut, Komplementärgut, inferiores Gut, Luxusgut
+ökonomisches Prinzip: Minimalprinzip, Maximalprinzip
+Wirtschaftsordnung=Wirtschaftssystem: Marktwirtschaft, Planwirtschaft=Zentralverwaltungswirtschaft, Subsistenzwirtschaft
+Marktwirtschaft: freie Marktwirtschaft, soziale Marktwirtschaft, sozialistische Marktwirtschaft
+Wirtschaftstheorie: Merkantilismus, Physiokratie, klassische Nationalökonomie, Marxismus, Neoklassik, Keynesianismus, Monetarismus, Ordoliberalismus, Österreichische Schule
+Marktform: Monopol, Oligopol, Polypol, Monopson=Nachfragemonopol
+Markt: Gütermarkt, Arbeitsmarkt, Kapitalmarkt, Geldmarkt, Devisenmarkt, Immobilienmarkt
+(Marktgröße): Angebot, Nachfrage, Preis, Menge
+Preis: Gleichgewichtspreis, Höchstpreis, Mindestpreis, Prohibitivpreis
+(Marktlage): Angebotsüberhang=Angebotsüberschuss, Nachfrageüberhang=Nachfrageüberschuss, Marktgleichgewicht
+(Wohlfahrtsmaß): Konsumentenrente, Produzentenrente, Wohlfahrtsverlust
+Elastizität: Preiselastizität, Einkommenselastizität, Kreuzpreiselastizität
+Kurve: Angebotskurve, Nachfragekurve, Indifferenzkurve, Budgetgerade, Phillips-Kurve=Phillipskurve, Lorenz-Kurve=Lorenzkurve, Laffer-Kurve, Transformationskurve
+(Ursache von Marktversagen): externer Effekt=Externalität, Informationsasymmetrie=asymmetrische Information, Marktmacht, öffentliches Gut
+Unternehmenszusammenschluss: Kartell, Konzern, Fusion, Joint Venture=Gemeinschaftsunternehmen, Konsortium
+(gesamtwirtschaftliche Kennzahl): Bruttoinlandsprodukt=BIP, Bruttonationaleinkommen=Bruttosozialprodukt=BNE, Volkseinkommen, Inflationsrate=Teuerungsrate, Arbeitslosenquote, Staatsquote, Sparquote, Lohnquote, Schuldenquote
+(Verwendung des Inlandsprodukts): Konsum, Investition, Staatsausgaben, Export=Ausfuhr, Import=Einfuhr, Ersparnis
+(Berechnung des Inlandsprodukts): Entstehungsrechnung, Verwendungsrechnung, Verteilungsrechnung
+Index: Human Development Index=HDI, Gini-Koeffizient=Gini-Index, Verbraucherpreisindex, Geschäftsklimaindex
+Konjunkturphase: Aufschwung=Expansion, Hochkonjunktur=Boom, Abschwung=Rezession, Depression=Tiefphase
+(wirtschaftspolitisches Ziel): Preisniveaustabilität=Preisstabilität, Vollbeschäftigung=hoher Beschäftigungsstand, Wirtschaftswachstum, außenwirtschaftliches Gleichgewicht, Verteilungsgerechtigkeit, Umweltschutz
+(Preisentwicklung): Inflation=Geldentwertung, Deflation, Stagflation, Disinflation
+(wirtschaftliches Problem): Inflation, Arbeitslosigkeit=Erwerbslosigkeit, Staatsverschuldung, Rezession, Armut, Fachkräftemangel
+Arbeitslosigkeit: friktionelle Arbeitslosigkeit=Sucharbeitslosigkeit, saisonale Arbeitslosigkeit, konjunkturelle Arbeitslosigkeit, strukturelle Arbeitslosigkeit
+Wirtschaftspolitik: Geldpolitik, Fiskalpolitik, Wettbewerbspolitik, Handelspolitik, Strukturpolitik, Arbeitsmarktpolitik, Lohnpolitik
+Wirtschaftspolitik: Angebotspolitik=angebotsorientierte Wirtschaftspolitik, Nachfragepolitik=nachfrageorientierte Wirtschaftspolitik
+(Eingriff in die Wirtschaftsordnung): Privatisierung, Verstaatlichung, Deregulierung, Regulierung, Subventionierung
+(Instrument der Geldpolitik): Leitzins, Mindestreserve, Offenmarktgeschäft=Offenmarktpolitik, ständige Fazilität, Devisenmarktintervention
+Zentralbank=Notenbank: Europäische Zentralbank=EZB, Deutsche Bundesbank=Bundesbank, Federal Reserve=Fed, Bank of England, Schweizerische Nationalbank=SNB, Oesterreichische Nationalbank, Reichsbank
+Bank: Zentralbank, Sparkasse, Genossenschaftsbank, Investmentbank, Bausparkasse, Privatbank
+Geldfunktion: Tauschmittel=Zahlungsmittel, Recheneinheit=Wertmaßstab, Wertaufbewahrungsmittel
+Geld: Bargeld, Buchgeld=Giralgeld, Warengeld, Kryptowährung
+Bargeld: Münze, Banknote=Geldschein
+Währung: Euro, US-Dollar=Dollar, Schweizer Franken, Pfund Sterling, Yen, Renminbi=Yuan, Rubel, Deutsche Mark=D-Mark, Schilling, Reichsmark, Rentenmark
+(Zahlungsart): Barzahlung, Überweisung, Lastschrift, Scheck, Kreditkarte, Debitkarte
+(Änderung des Wechselkurses): Aufwertung, Abwertung
+Wechselkurs: fester Wechselkurs, flexibler Wechselkurs
+(Teil der Zahlungsbilanz): Handelsbilanz, Dienstleistungsbilanz, Kapitalbilanz, Devisenbilanz, Übertragungsbilanz
+Handelspolitik: Freihandel, Protektionismus, Autarkie
+Handelshemmnis: Zoll, Importquote=Einfuhrkontingent, Embargo, Exportsubvention
+Kostenvorteil: absoluter Kostenvorteil, komparativer Kostenvorteil
+Abgabe: Steuer, Gebühr, Beitrag
+Steuer: Einkommensteuer, Umsatzsteuer=Mehrwertsteuer, Körperschaftsteuer, Gewerbesteuer, Grundsteuer, Erbschaftsteuer=Erbschaftssteuer, Vermögensteuer=Vermögenssteuer, Energiesteuer, Tabaksteuer, Kirchensteuer
+Steuer: direkte Steuer, indirekte Steuer
+Sozialversicherung: Krankenversicherung, Rentenversicherung=Pensionsversicherung, Arbeitslosenversicherung, Pflegeversicherung, Unfallversicherung
+Sozialleistung: Arbeitslosengeld, Sozialhilfe, Bürgergeld, Kindergeld, Elterngeld, Wohngeld, BAföG, Krankengeld
+(Finanzierung der Rente): Umlageverfahren, Kapitaldeckungsverfahren
+(Prinzip der sozialen Sicherung): Versicherungsprinzip, Fürsorgeprinzip, Versorgungsprinzip, Solidarprinzip, Äquivalenzprinzip
+Einkommen: Lohn=Arbeitsentgelt, Zins, Miete, Pacht, Dividende, Rente
+Lohn: Zeitlohn, Akkordlohn, Prämienlohn
+Lohn: Bruttolohn, Nettolohn
+Lohn: Nominallohn, Reallohn
+Arbeitskampf: Streik, Aussperrung
+Beschäftigungsform: Vollzeit, Teilzeit, Minijob, Leiharbeit=Zeitarbeit, Selbstständigkeit, Kurzarbeit
+Geldanlage: Aktie, Anleihe=Obligation=Schuldverschreibung, Investmentfonds=Fonds, Immobilie, Sparbuch, Festgeld, Derivat, Gold
+Derivat: Option, Future, Swap, Forward
+Aktie: Stammaktie, Vorzugsaktie
+Aktienindex: DAX, Dow Jones, Nikkei, ATX, SMI, Euro Stoxx 50
+(Ziel der Geldanlage): Rendite=Rentabilität, Sicherheit, Liquidität
+Kredit=Darlehen: Ratenkredit, Dispositionskredit=Kontokorrentkredit, Hypothekendarlehen, Lieferantenkredit
+Finanzierung: Eigenfinanzierung, Fremdfinanzierung
+Finanzierung: Innenfinanzierung, Außenfinanzierung
+Wirtschaftskrise: Weltwirtschaftskrise=Große Depression, Finanzkrise=Weltfinanzkrise, Eurokrise, Ölkrise, Asienkrise, Dotcom-Blase, Gründerkrach
+Rechtsform: Einzelunternehmen, Personengesellschaft, Kapitalgesellschaft, Genossenschaft
+Rechtsform: Aktiengesellschaft=AG, Gesellschaft mit beschränkter Haftung=GmbH, offene Handelsgesellschaft=OHG, Kommanditgesellschaft=KG, Gesellschaft bürgerlichen Rechts=GbR, Genossenschaft, Einzelunternehmen
+Personengesellschaft: OHG, KG, GbR
+Kapitalgesellschaft: AG, GmbH, KGaA
+(Organ einer Gesellschaft): Vorstand, Aufsichtsrat, Hauptversammlung, Geschäftsführer, Gesellschafterversammlung
+Gesellschafter: Komplementär, Kommanditist, Aktionär, stiller Gesellschafter
+(betriebliche Funktion): Beschaffung=Einkauf, Produktion=Fertigung, Absatz=Vertrieb, Finanzierung, Personalwesen, Rechnungswesen, Logistik, Forschung und Entwicklung
+(Aufgabe des Managements): Planung, Organisation, Führung, Kontrolle
+Aufbauorganisation: Einliniensystem, Mehrliniensystem, Stabliniensystem, Matrixorganisation, Spartenorganisation
+Fertigungsart: Einzelfertigung, Serienfertigung, Sortenfertigung, Massenfertigung
+(Instrument des Marketings): Produktpolitik, Preispolitik, Distributionspolitik, Kommunikationspolitik
+Kommunikationspolitik: Werbung, Öffentlichkeitsarbeit=Public Relations, Verkaufsförderung, Sponsoring
+(Phase des Produktlebenszyklus): Einführungsphase, Wachstumsphase, Reifephase, Sättigungsphase, Degenerationsphase
+Preisnachlass: Rabatt, Skonto, Bonus
+Kosten: Fixkosten=fixe Kosten, variable Kosten, Grenzkosten, Durchschnittskosten=Stückkosten, Opportunitätskosten, Transaktionskosten
+Kosten: Einzelkosten, Gemeinkosten
+Kostenrechnung: Kostenartenrechnung, Kostenstellenrechnung, Kostenträgerrechnung
+(Erfolgsgröße): Umsatz=Erlös, Gewinn=Profit, Verlust, Kosten, Deckungsbeitrag, Cashflow
+(Stromgröße des Rechnungswesens): Einzahlung, Auszahlung, Einnahme, Ausgabe, Ertrag, Aufwand
+(betriebliche Kennzahl): Produktivität, Wirtschaftlichkeit, Rentabilität, Liquidität, Eigenkapitalquote, Marktanteil
+(Teil des Jahresabschlusses): Bilanz, Gewinn- und Verlustrechnung=GuV, Anhang, Kapitalflussrechnung
+(Bilanzposten): Anlagevermögen, Umlaufvermögen, Eigenkapital, Fremdkapital, Rechnungsabgrenzungsposten
+(Einzelposten der Bilanz): Forderung, Verbindlichkeit, Rückstellung, Rücklage, Vorrat, Sachanlage
+(Seite der Bilanz): Aktiva=Aktivseite, Passiva=Passivseite
+Abschreibung: lineare Abschreibung, degressive Abschreibung, Leistungsabschreibung
+`;

@@ -1,0 +1,105 @@
+import type { SubjectTaxonomy } from '../Taxonomy';
+
+export const HISTORY: SubjectTaxonomy = `
+Epoche=Zeitalter: Urgeschichte=Vorgeschichte, Antike=Altertum, Mittelalter, Neuzeit
+(Abschnitt der Urgeschichte): Steinzeit, Kupferzeit=Kupfersteinzeit, Bronzezeit, Eisenzeit
+Steinzeit: Altsteinzeit=Paläolithikum, Mittelsteinzeit=Mesolithikum, Jungsteinzeit=Neolithikum
+Mittelalter: Frühmittelalter, Hochmittelalter, Spätmittelalter
+(historischer Zeitabschnitt): Spätantike, Frühmittelalter, Hochmittelalter, Spätmittelalter, Frühe Neuzeit, Vormärz, Gründerzeit, Zwischenkriegszeit, Nachkriegszeit
+(Abschnitt der griechischen Geschichte): Archaik, Klassik, Hellenismus, dunkle Jahrhunderte
+(Abschnitt der römischen Geschichte): Königszeit, Römische Republik, Kaiserzeit, Spätantike
+(Abschnitt der ägyptischen Geschichte): Altes Reich, Mittleres Reich, Neues Reich, Spätzeit
+archäologische Kultur: Bandkeramik, Schnurkeramik, Glockenbecherkultur, Urnenfelderkultur, Hallstattkultur, La-Tène-Kultur, Trichterbecherkultur
+(Volk des Altertums): Ägypter, Sumerer, Babylonier, Assyrer, Hethiter, Phönizier, Perser, Griechen=Hellenen, Römer, Etrusker, Kelten, Germanen, Karthager=Punier, Skythen, Makedonen
+Germanen: Franken, Alemannen=Alamannen, Goten, Vandalen=Wandalen, Langobarden, Burgunder=Burgunden, Angelsachsen, Friesen, Cherusker, Markomannen, Kimbern, Teutonen
+Goten: Ostgoten, Westgoten
+(Volk des Mittelalters): Wikinger=Normannen, Hunnen, Awaren, Slawen, Magyaren, Mongolen, Araber, Osmanen, Seldschuken, Franken, Byzantiner
+(Volk Altamerikas): Azteken, Maya, Inka, Olmeken, Tolteken
+Polis=Stadtstaat: Athen, Sparta, Korinth, Theben, Milet, Syrakus, Argos
+(antike Stadt): Rom, Karthago, Alexandria, Babylon, Troja, Pompeji, Jerusalem, Konstantinopel=Byzanz, Ephesos, Antiochia, Uruk, Memphis
+römische Provinz: Gallien, Britannien, Hispanien, Raetien=Rätien, Noricum, Pannonien, Dakien, Judäa
+Großreich=Imperium: Römisches Reich=Imperium Romanum, Perserreich=Achämenidenreich, Alexanderreich, Byzantinisches Reich=Oströmisches Reich=Ostrom, Frankenreich=Fränkisches Reich, Heiliges Römisches Reich, Osmanisches Reich, Mongolenreich, Britisches Empire=Britisches Weltreich, Zarenreich=Russisches Kaiserreich, Habsburgermonarchie, Mogulreich
+(deutscher Staat der Geschichte): Heiliges Römisches Reich, Rheinbund, Deutscher Bund, Norddeutscher Bund, Deutsches Kaiserreich=Kaiserreich, Weimarer Republik, Drittes Reich=NS-Staat, DDR=Deutsche Demokratische Republik, Bundesrepublik Deutschland=BRD=Bundesrepublik
+(österreichischer Staat der Geschichte): Kaisertum Österreich, Österreich-Ungarn=Doppelmonarchie, Erste Republik, Ständestaat, Zweite Republik
+(Abschnitt der Schweizer Geschichte): Alte Eidgenossenschaft, Helvetik=Helvetische Republik, Mediation, Restauration, Regeneration
+(historisches Territorium): Preußen, Bayern, Sachsen, Württemberg, Baden, Hannover, Böhmen, Schlesien, Pommern, Kurpfalz, Burgund, Elsass-Lothringen, Mähren, Galizien
+(Großmacht): Großbritannien, Frankreich, Russland, Preußen, Österreich-Ungarn, USA=Vereinigte Staaten, Sowjetunion=UdSSR, Japan, Osmanisches Reich
+(ehemaliger Staat): Sowjetunion, Jugoslawien, Tschechoslowakei, DDR, Österreich-Ungarn, Kirchenstaat
+Dynastie=Herrscherhaus: Merowinger, Karolinger, Ottonen=Liudolfinger, Salier, Staufer=Hohenstaufen, Welfen, Habsburger, Hohenzollern, Wittelsbacher, Wettiner, Luxemburger, Babenberger, Zähringer
+Dynastie: Bourbonen, Kapetinger, Valois, Tudor, Stuart, Plantagenet, Romanow, Medici, Jagiellonen
+Dynastie: Umayyaden=Omaijaden, Abbasiden, Fatimiden, Sassaniden, Ptolemäer, Seleukiden, Achämeniden
+Dynastie: Han-Dynastie, Tang-Dynastie, Song-Dynastie, Yuan-Dynastie, Ming-Dynastie, Qing-Dynastie, Qin-Dynastie
+Herrscher: Kaiser, König, Pharao, Zar, Sultan, Kalif, Schah, Khan, Doge
+Adelstitel: Herzog, Kurfürst, Graf, Markgraf, Freiherr=Baron, Erzherzog, Landgraf
+(Stand der Ständegesellschaft): Klerus=Geistlichkeit, Adel, Bürgertum, Bauernstand
+(Person der mittelalterlichen Gesellschaft): Ritter, Bauer, Mönch, Handwerker, Kaufmann, Tagelöhner, Bettler
+(Rolle in der Feudalordnung): Lehnsherr=Lehensherr, Vasall=Lehnsmann, Grundherr, Leibeigener, Ministeriale, Vogt
+(Einrichtung des Mittelalters): Lehnswesen=Lehenswesen, Grundherrschaft, Zunft, Leibeigenschaft, Dreifelderwirtschaft, Stadtrecht, Fehde
+(Leistung der Untertanen): Zehnt, Frondienst=Fron, Tribut, Zoll, Pacht, Kriegsdienst
+(Herrschaftsgebiet): Königreich, Herzogtum, Grafschaft, Kurfürstentum, Reichsstadt, Bistum, Kalifat
+(Gruppe der römischen Gesellschaft): Patrizier, Plebejer, Sklave, Freigelassener, Klient
+(Gruppe der griechischen Gesellschaft): Vollbürger, Metöke, Helot, Periöke
+(römisches Amt): Konsul, Prätor, Ädil, Quästor, Zensor, Volkstribun, Diktator, Statthalter
+(politische Einrichtung der Antike): Volksversammlung=Ekklesia, Rat der 500=Bule, Areopag, Volksgericht, Scherbengericht=Ostrakismos, Senat
+(römisches Bauwerk): Aquädukt, Amphitheater, Therme, Forum, Limes, Kastell, Triumphbogen
+(Teil einer Burg): Bergfried, Palas, Zugbrücke, Ringmauer, Burggraben, Zwinger, Kemenate
+Orden=Ordensgemeinschaft: Benediktiner, Zisterzienser, Franziskaner, Dominikaner, Jesuiten, Augustiner, Templer=Templerorden, Johanniter, Deutscher Orden
+Krieg: Perserkriege, Peloponnesischer Krieg, Punische Kriege, Gallischer Krieg, Trojanischer Krieg, Alexanderzug
+Krieg: Hundertjähriger Krieg, Rosenkriege, Hussitenkriege, Bauernkrieg=Deutscher Bauernkrieg, Schmalkaldischer Krieg, Dreißigjähriger Krieg, Spanischer Erbfolgekrieg, Großer Nordischer Krieg, Österreichischer Erbfolgekrieg, Siebenjähriger Krieg, Türkenkriege
+Krieg: Amerikanischer Unabhängigkeitskrieg, Koalitionskriege, Befreiungskriege, Krimkrieg, Sezessionskrieg=Amerikanischer Bürgerkrieg, Deutsch-Dänischer Krieg, Deutscher Krieg, Deutsch-Französischer Krieg, Sonderbundskrieg, Opiumkrieg, Burenkrieg
+Krieg: Erster Weltkrieg, Zweiter Weltkrieg, Balkankriege, Spanischer Bürgerkrieg, Russischer Bürgerkrieg, Koreakrieg, Vietnamkrieg, Algerienkrieg, Sechstagekrieg, Jom-Kippur-Krieg, Golfkrieg, Kosovokrieg, Afghanistankrieg
+Krieg: Stellungskrieg, Bewegungskrieg, Guerillakrieg, Luftkrieg, Seekrieg, Bürgerkrieg, Stellvertreterkrieg
+Schlacht: Schlacht bei Marathon, Schlacht von Salamis, Schlacht bei Issos, Schlacht von Cannae, Schlacht bei Actium, Varusschlacht=Schlacht im Teutoburger Wald, Schlacht auf dem Lechfeld, Schlacht bei Hastings
+Schlacht: Schlacht am Morgarten, Schlacht bei Sempach, Schlacht bei Marignano, Schlacht am Weißen Berg, Schlacht bei Lützen, Schlacht bei Austerlitz, Völkerschlacht bei Leipzig=Völkerschlacht, Schlacht bei Waterloo, Schlacht bei Königgrätz, Schlacht von Sedan
+Schlacht: Schlacht um Verdun, Schlacht an der Somme, Marneschlacht=Schlacht an der Marne, Schlacht bei Tannenberg, Schlacht von Stalingrad, Luftschlacht um England, Schlacht um Midway, Ardennenoffensive
+(Ort einer Schlacht): Verdun, Stalingrad, Waterloo, Austerlitz, Königgrätz, Sedan, Tannenberg, Ypern, Kursk, El Alamein, Pearl Harbor, Trafalgar, Dünkirchen
+Feldzug: Polenfeldzug=Überfall auf Polen, Westfeldzug, Russlandfeldzug=Unternehmen Barbarossa, Afrikafeldzug, Balkanfeldzug
+Front: Westfront, Ostfront, Heimatfront, Alpenfront
+Friedensvertrag=Friedensschluss: Westfälischer Friede=Westfälischer Frieden, Augsburger Religionsfrieden=Augsburger Religionsfriede, Friede von Utrecht, Friede von Tilsit, Versailler Vertrag=Vertrag von Versailles=Friedensvertrag von Versailles, Vertrag von Saint-Germain, Vertrag von Trianon, Frieden von Brest-Litowsk
+Abkommen: Vertrag von Rapallo, Verträge von Locarno, Dawes-Plan, Young-Plan, Münchner Abkommen, Hitler-Stalin-Pakt=deutsch-sowjetischer Nichtangriffspakt, Potsdamer Abkommen, Briand-Kellogg-Pakt, Reichskonkordat
+Abkommen: Moskauer Vertrag, Warschauer Vertrag, Grundlagenvertrag, Viermächteabkommen, Zwei-plus-Vier-Vertrag, Einigungsvertrag, Élysée-Vertrag, Pariser Verträge, Schlussakte von Helsinki=KSZE-Schlussakte
+Konferenz: Wiener Kongress, Berliner Kongress, Kongokonferenz, Pariser Friedenskonferenz, Konferenz von Teheran, Konferenz von Jalta, Potsdamer Konferenz, Wannseekonferenz=Wannsee-Konferenz
+(historisches Rechtsdokument): Magna Carta=Magna Charta, Goldene Bulle, Wormser Konkordat, Bill of Rights, Edikt von Nantes, Wormser Edikt, Pragmatische Sanktion, Bundesbrief, Unabhängigkeitserklärung, Code civil=Code Napoléon, Sachsenspiegel
+(deutsches Gesetz der Geschichte): Karlsbader Beschlüsse, Sozialistengesetz, Ermächtigungsgesetz, Reichstagsbrandverordnung, Nürnberger Gesetze, Notstandsgesetze, Reichsdeputationshauptschluss, Oktoberedikt
+Verfassung: Paulskirchenverfassung, Bismarcksche Reichsverfassung, Weimarer Verfassung=Weimarer Reichsverfassung, Grundgesetz=GG
+Bündnis=Allianz: Triple Entente=Entente, Mittelmächte, Dreibund, Heilige Allianz, Achsenmächte, Anti-Hitler-Koalition, NATO, Warschauer Pakt
+Bündnis: Hanse, Attischer Seebund, Peloponnesischer Bund, Schmalkaldischer Bund, Protestantische Union, Katholische Liga, Schwäbischer Bund
+Revolution: Französische Revolution, Amerikanische Revolution, Glorious Revolution=Glorreiche Revolution, Julirevolution, Märzrevolution=Revolution von 1848, Februarrevolution, Oktoberrevolution, Novemberrevolution, Kulturrevolution, friedliche Revolution
+Aufstand: Spartakusaufstand=Januaraufstand, Matrosenaufstand=Kieler Matrosenaufstand, Weberaufstand, Boxeraufstand, Warschauer Aufstand, Ungarischer Volksaufstand=Ungarnaufstand, Aufstand des 17. Juni
+(Ereignis der Weimarer Republik): Kapp-Putsch, Hitlerputsch=Hitler-Putsch, Ruhrbesetzung, Hyperinflation, Weltwirtschaftskrise, Preußenschlag, Spartakusaufstand
+(Ereignis der NS-Zeit): Machtergreifung=Machtübernahme, Reichstagsbrand, Bücherverbrennung, Röhm-Putsch, Novemberpogrome=Reichspogromnacht=Reichskristallnacht, Anschluss Österreichs, Gleichschaltung
+(Ereignis des Kalten Krieges): Berlin-Blockade=Berliner Blockade, Mauerbau, Kubakrise=Kuba-Krise, Prager Frühling, Suezkrise, Sputnikschock, NATO-Doppelbeschluss, Mauerfall
+(Ereignis des 19. Jahrhunderts): Wartburgfest, Hambacher Fest, Reichsgründung, Kulturkampf, Gründerkrach, Wiener Kongress
+Krise: Julikrise, Marokkokrise, Sudetenkrise, Kubakrise, Berlin-Krise, Ölkrise, Suezkrise
+(Ereignis des Mittelalters): Völkerwanderung, Investiturstreit, Kreuzzug, Reconquista, Ostsiedlung, Interregnum, Schisma, Schwarzer Tod
+(Ereignis der Französischen Revolution): Ballhausschwur, Sturm auf die Bastille, Terrorherrschaft=Schreckensherrschaft, Tuileriensturm, Septembermassaker
+(Gruppe der Französischen Revolution): Jakobiner, Girondisten, Sansculotten, Royalisten
+(Organ der Französischen Revolution): Generalstände, Nationalversammlung, Nationalkonvent, Wohlfahrtsausschuss, Direktorium, Konsulat
+(Partei der Russischen Revolution): Bolschewiki=Bolschewiken, Menschewiki, Sozialrevolutionäre, Kadetten
+Partei: SPD, USPD, KPD, Zentrumspartei, DDP, DVP, DNVP, NSDAP, BVP, SED
+(NS-Organisation): SA=Sturmabteilung, SS=Schutzstaffel, Gestapo=Geheime Staatspolizei, Hitlerjugend=HJ, Deutsche Arbeitsfront=DAF, Reichsarbeitsdienst
+Widerstandsgruppe: Weiße Rose, Kreisauer Kreis, Rote Kapelle, Edelweißpiraten, Bekennende Kirche, Résistance
+Konzentrationslager=KZ: Auschwitz, Dachau, Buchenwald, Bergen-Belsen, Mauthausen, Sachsenhausen, Ravensbrück, Majdanek
+(Organisation der DDR): SED=Sozialistische Einheitspartei Deutschlands, FDJ=Freie Deutsche Jugend, Stasi=Staatssicherheit=MfS, FDGB, Volkskammer, Nationale Volksarmee=NVA, Staatsrat, Volkspolizei
+Armee=Streitkräfte: Reichswehr, Wehrmacht, Bundeswehr, Nationale Volksarmee, Rote Armee, Bundesheer, Grande Armée
+(Teilstreitkraft): Heer, Marine, Luftwaffe
+Truppengattung: Infanterie=Fußvolk, Kavallerie=Reiterei, Artillerie, Panzertruppe
+(militärischer Verband): Legion, Kohorte, Kompanie, Bataillon, Regiment, Brigade, Division, Korps
+Waffe: Schwert, Lanze, Speer, Armbrust, Muskete, Kanone, Maschinengewehr, Panzer, Giftgas, Atombombe, Rakete
+(politisches Programm): Marshallplan=Marshall-Plan, Truman-Doktrin, Monroe-Doktrin, Hallstein-Doktrin, Breschnew-Doktrin, New Deal, Morgenthau-Plan, Schuman-Plan, Schlieffen-Plan
+(außenpolitischer Kurs): Appeasement=Beschwichtigungspolitik, Containment=Eindämmungspolitik, Entspannungspolitik, Isolationismus, Westintegration=Westbindung, Neutralität
+(sowjetische Politik): Glasnost, Perestroika, Kollektivierung, Entstalinisierung, Kriegskommunismus, Neue Ökonomische Politik=NEP
+(Ziel der Alliierten): Entnazifizierung=Denazifizierung, Entmilitarisierung=Demilitarisierung, Demokratisierung, Dezentralisierung, Demontage
+(historischer Prozess): Industrialisierung=industrielle Revolution, Kolonialisierung=Kolonisierung, Dekolonisation=Entkolonialisierung, Christianisierung, Romanisierung, Säkularisation, Bauernbefreiung, Urbanisierung
+(geistige Bewegung): Humanismus, Reformation, Gegenreformation, Aufklärung, Pietismus, Scholastik, Romantik
+(Gewaltverbrechen der Geschichte): Völkermord=Genozid, Vertreibung, Deportation, Zwangsarbeit, Pogrom, Sklaverei, Hexenverfolgung
+(Ausgang eines Konflikts): Waffenstillstand, Kapitulation, Friedensvertrag, Annexion, Besetzung=Okkupation, Teilung
+(Machtwechsel): Krönung, Abdankung, Putsch=Staatsstreich, Revolution, Absetzung, Thronfolge
+Kolonie: Deutsch-Südwestafrika, Deutsch-Ostafrika, Kamerun, Togo, Kiautschou, Britisch-Indien, Indochina, Belgisch-Kongo
+Handelsweg: Seidenstraße, Bernsteinstraße, Weihrauchstraße, Salzstraße
+Handelsware: Salz, Gewürz, Seide, Gold, Elfenbein, Pelz, Tuch, Bernstein, Porzellan, Zucker, Tabak
+Schrift: Keilschrift, Hieroglyphe, Rune, Linear B, karolingische Minuskel
+Beschreibstoff: Papyrus, Pergament, Papier, Tontafel, Wachstafel
+Geschichtsquelle: Urkunde, Chronik, Inschrift, Münze, Tagebuch, Brief, Flugblatt, Akte
+Erfindung: Buchdruck, Kompass, Schießpulver=Schwarzpulver, Dampfmaschine, Spinnmaschine, Webstuhl, Eisenbahn, Telegraf=Telegraph, Glühlampe=Glühbirne, Telefon
+`;

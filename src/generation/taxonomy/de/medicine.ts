@@ -1,0 +1,76 @@
+import type { SubjectTaxonomy } from '../Taxonomy';
+
+export const MEDICINE: SubjectTaxonomy = `
+Krankheit=Erkrankung: Infektionskrankheit, Krebs=Krebserkrankung, Herz-Kreislauf-Erkrankung, Stoffwechselkrankheit=Stoffwechselerkrankung, Autoimmunerkrankung=Autoimmunkrankheit, Erbkrankheit, psychische Störung, Allergie
+Infektionskrankheit: Grippe=Influenza, Masern, Mumps, Röteln, Windpocken=Varizellen, Pocken, Kinderlähmung=Poliomyelitis=Polio, Aids, COVID-19, Tollwut, Gelbfieber, Ebola, Denguefieber, Hepatitis, FSME
+Infektionskrankheit: Tuberkulose=Schwindsucht, Pest, Cholera, Typhus, Diphtherie, Tetanus=Wundstarrkrampf, Keuchhusten=Pertussis, Scharlach, Syphilis, Gonorrhö=Tripper, Borreliose, Lepra, Malaria, Toxoplasmose, Grippe, Masern, Pocken, Aids
+Krankheitserreger=Erreger=Pathogen: Bakterium=Bakterie, Virus, Pilz, Parasit, Prion
+(Übertragungsweg): Tröpfcheninfektion, Schmierinfektion=Kontaktinfektion, Lebensmittelinfektion, Wundinfektion
+(Ausbreitung einer Krankheit): Epidemie, Pandemie, Endemie
+(epidemiologische Kennzahl): Inzidenz, Prävalenz, Mortalität=Sterblichkeit, Letalität, Morbidität, Reproduktionszahl
+(Gütemaß eines Tests): Sensitivität, Spezifität, Vorhersagewert
+Herz-Kreislauf-Erkrankung: Herzinfarkt=Myokardinfarkt, Schlaganfall=Apoplex, Bluthochdruck=Hypertonie, Herzinsuffizienz=Herzschwäche, Arteriosklerose=Atherosklerose, Herzrhythmusstörung=Arrhythmie, Thrombose, Embolie, Aneurysma, Angina pectoris
+Herzrhythmusstörung: Tachykardie, Bradykardie, Vorhofflimmern, Kammerflimmern, Extrasystole
+Atemwegserkrankung: Asthma=Asthma bronchiale, COPD, Lungenentzündung=Pneumonie, Erkältung=grippaler Infekt, Lungenfibrose, Lungenödem
+Stoffwechselkrankheit: Diabetes mellitus=Diabetes=Zuckerkrankheit, Gicht, Adipositas=Fettleibigkeit, Hypercholesterinämie, Phenylketonurie
+Diabetes mellitus: Typ-1-Diabetes, Typ-2-Diabetes, Schwangerschaftsdiabetes=Gestationsdiabetes
+(Hormonstörung): Hyperthyreose=Schilddrüsenüberfunktion, Hypothyreose=Schilddrüsenunterfunktion, Cushing-Syndrom, Morbus Addison, Akromegalie
+(Entgleisung eines Blutwerts): Hypoglykämie=Unterzuckerung, Hyperglykämie=Überzuckerung, Azidose, Alkalose, Hypoxie, Hyperkaliämie
+(Erkrankung des Nervensystems): Alzheimer-Krankheit=Alzheimer=Morbus Alzheimer, Parkinson-Krankheit=Parkinson=Morbus Parkinson, Multiple Sklerose, Epilepsie, Migräne, Chorea Huntington, Polyneuropathie
+(Erkrankung der Verdauungsorgane): Magengeschwür, Gastritis, Morbus Crohn, Colitis ulcerosa, Zöliakie, Leberzirrhose, Gallenstein, Reizdarmsyndrom
+(Erkrankung des Bewegungsapparats): Arthrose, rheumatoide Arthritis, Osteoporose, Bandscheibenvorfall, Skoliose, Gicht
+Entzündung: Hirnhautentzündung=Meningitis, Enzephalitis=Gehirnentzündung, Blinddarmentzündung=Appendizitis, Bronchitis, Hepatitis=Leberentzündung, Pankreatitis, Myokarditis=Herzmuskelentzündung, Mittelohrentzündung, Blasenentzündung=Zystitis
+Hautkrankheit: Neurodermitis, Schuppenflechte=Psoriasis, Akne, Nesselsucht=Urtikaria
+(Störung des Sehens): Kurzsichtigkeit=Myopie, Weitsichtigkeit=Hyperopie, Astigmatismus, Grauer Star=Katarakt, Grüner Star=Glaukom, Makuladegeneration
+(genetisch bedingte Erkrankung): Down-Syndrom=Trisomie 21, Mukoviszidose=zystische Fibrose, Hämophilie=Bluterkrankheit, Sichelzellanämie=Sichelzellenanämie, Turner-Syndrom, Klinefelter-Syndrom, Phenylketonurie, Albinismus, Rot-Grün-Sehschwäche, Chorea Huntington
+Krebs: Brustkrebs=Mammakarzinom, Lungenkrebs=Bronchialkarzinom, Darmkrebs, Prostatakrebs=Prostatakarzinom, Hautkrebs, Leukämie=Blutkrebs, Magenkrebs, Gebärmutterhalskrebs=Zervixkarzinom, Leberkrebs
+Tumor=Geschwulst: Karzinom, Sarkom, Lymphom, Melanom, Adenom, Myom
+Mangelkrankheit: Skorbut, Rachitis, Beriberi, Pellagra, Eisenmangelanämie
+(Volkskrankheit): Diabetes, Bluthochdruck, Krebs, Demenz, Depression, Asthma, Osteoporose, Karies, Adipositas
+Symptom: Fieber, Husten, Schnupfen, Kopfschmerz=Kopfschmerzen, Übelkeit, Erbrechen, Durchfall=Diarrhö, Verstopfung=Obstipation, Schwindel, Müdigkeit, Atemnot=Dyspnoe, Hautausschlag=Exanthem, Juckreiz, Krampf, Lähmung, Gelbsucht=Ikterus, Ödem, Gewichtsverlust
+(Zeichen einer Entzündung): Rötung, Schwellung, Schmerz, Überwärmung, Funktionseinschränkung
+Verletzung: Knochenbruch=Fraktur, Prellung, Verstauchung=Distorsion, Verrenkung=Luxation, Zerrung, Verbrennung, Schnittwunde, Gehirnerschütterung, Bänderriss
+Notfall: Schock, Herzstillstand=Kreislaufstillstand, Atemstillstand, Vergiftung=Intoxikation, Sepsis=Blutvergiftung, Bewusstlosigkeit, Unterkühlung=Hypothermie, Hitzschlag
+(Veränderung des Gewebes): Atrophie, Hypertrophie, Hyperplasie, Metaplasie, Dysplasie, Nekrose, Fibrose, Ischämie
+(Aspekt einer Krankheit): Ätiologie, Pathogenese, Symptomatik, Diagnose, Therapie=Behandlung, Prognose, Prävention=Vorbeugung=Prophylaxe
+(Krankheitsverlauf): Inkubationszeit, Remission, Rezidiv=Rückfall, Rekonvaleszenz=Genesung, Chronifizierung
+Prävention: Primärprävention, Sekundärprävention, Tertiärprävention
+Risikofaktor: Rauchen=Tabakkonsum, Übergewicht, Bewegungsmangel, Alkoholkonsum, Stress, Fehlernährung
+(körperliche Untersuchung): Inspektion, Palpation=Abtasten, Perkussion=Abklopfen, Auskultation=Abhören
+Diagnoseverfahren: Röntgen=Röntgenuntersuchung, Computertomographie=Computertomografie=CT, Magnetresonanztomographie=Magnetresonanztomografie=MRT=Kernspintomographie, Sonographie=Sonografie=Ultraschalluntersuchung, Szintigraphie=Szintigrafie, Positronen-Emissions-Tomographie, Endoskopie, Biopsie, EKG=Elektrokardiogramm, EEG=Elektroenzephalografie, Blutuntersuchung, Anamnese
+Pränataldiagnostik: Amniozentese=Fruchtwasseruntersuchung, Chorionzottenbiopsie, Nackentransparenzmessung
+Vitalparameter=Vitalzeichen: Puls=Herzfrequenz, Blutdruck, Körpertemperatur, Atemfrequenz, Sauerstoffsättigung
+Laborwert: Blutzucker=Blutzuckerspiegel, Hämatokrit, Cholesterinspiegel, Kreatinin, Bilirubin, HbA1c, CRP
+Therapie: Operation=chirurgischer Eingriff, Chemotherapie, Strahlentherapie=Bestrahlung, Immuntherapie, Hormontherapie, Physiotherapie=Krankengymnastik, Ergotherapie, Psychotherapie, Dialyse, Gentherapie
+(medizinischer Eingriff): Transplantation, Amputation, Transfusion=Bluttransfusion, Kaiserschnitt, Bypass, Punktion, Intubation
+Alternativmedizin: Homöopathie, Akupunktur, Osteopathie, Ayurveda
+Immunisierung: aktive Immunisierung, passive Immunisierung
+Impfstoff=Vakzin: Lebendimpfstoff, Totimpfstoff, mRNA-Impfstoff, Vektorimpfstoff
+Arzneimittel=Medikament=Arzneistoff: Antibiotikum, Schmerzmittel=Analgetikum, Virostatikum, Antimykotikum, Zytostatikum, Antihistaminikum, Diuretikum, Betablocker, ACE-Hemmer, Statin, Gerinnungshemmer=Antikoagulans, Immunsuppressivum, Psychopharmakon, Narkosemittel=Anästhetikum
+Psychopharmakon: Antidepressivum, Neuroleptikum=Antipsychotikum, Beruhigungsmittel=Sedativum, Stimulans, Stimmungsstabilisierer
+Schmerzmittel: Acetylsalicylsäure=Aspirin=ASS, Ibuprofen, Paracetamol, Diclofenac, Morphin=Morphium, Fentanyl, Metamizol
+Antibiotikum: Penicillin=Penizillin, Cephalosporin, Tetracyclin, Makrolid, Streptomycin, Sulfonamid, Vancomycin
+Droge=Rauschmittel=Suchtmittel: Alkohol, Nikotin, Cannabis=Marihuana, Kokain, Heroin, Amphetamin, Ecstasy=MDMA, LSD, Koffein=Coffein
+Darreichungsform=Arzneiform: Tablette, Kapsel, Salbe, Zäpfchen, Tropfen, Spray, Pflaster
+(Verabreichung): Injektion, Infusion, Inhalation, orale Einnahme
+(Phase der Pharmakokinetik): Freisetzung=Liberation, Resorption, Verteilung=Distribution, Metabolisierung=Biotransformation, Ausscheidung
+(Angabe zu einem Arzneimittel): Indikation, Kontraindikation=Gegenanzeige, Nebenwirkung, Wechselwirkung, Dosierung
+(Wirkstoff am Rezeptor): Agonist, Antagonist
+Verhütungsmittel: Kondom=Präservativ, Antibabypille=Pille, Spirale, Diaphragma, Vaginalring
+Nährstoff: Kohlenhydrat, Fett, Eiweiß=Protein, Vitamin, Mineralstoff, Ballaststoff
+Vitamin: Vitamin A=Retinol, Vitamin B1=Thiamin, Vitamin B2=Riboflavin, Vitamin B6, Vitamin B12=Cobalamin, Vitamin C=Ascorbinsäure, Vitamin D, Vitamin E=Tocopherol, Vitamin K, Folsäure, Niacin, Biotin
+Mineralstoff: Calcium=Kalzium, Magnesium, Kalium, Natrium, Eisen, Iod=Jod, Zink, Selen, Fluorid
+Lipoprotein: LDL, HDL, VLDL, Chylomikron
+Lebensmittel=Nahrungsmittel: Obst, Gemüse, Getreide, Fleisch, Fisch, Milch, Käse, Ei, Brot, Nuss, Zucker, Butter
+Ernährungsform: Vegetarismus, Veganismus, Mischkost, Rohkost, Vollwerternährung
+Energieumsatz: Grundumsatz, Leistungsumsatz
+(Konservierung): Pasteurisieren=Pasteurisierung, Trocknen, Räuchern, Pökeln, Tiefkühlen, Einkochen
+(Hygienemaßnahme): Desinfektion, Sterilisation, Quarantäne, Händewaschen, Impfung=Schutzimpfung
+(Pflegeproblem): Dekubitus=Druckgeschwür, Kontraktur, Sturz, Inkontinenz, Mangelernährung, Dehydratation=Exsikkose
+(Erste-Hilfe-Maßnahme): Herzdruckmassage, Beatmung, stabile Seitenlage, Druckverband, Defibrillation, Notruf
+(medizinisches Hilfsmittel): Prothese, Herzschrittmacher, Stent, Katheter, Hörgerät, Rollstuhl, Stethoskop, Spritze, Skalpell
+Medizin: Chirurgie, Kardiologie, Neurologie, Psychiatrie, Pädiatrie=Kinderheilkunde, Gynäkologie=Frauenheilkunde, Dermatologie, Orthopädie, Onkologie, Radiologie, Urologie, Anästhesiologie, Geriatrie, Pathologie
+Gesundheitsberuf: Arzt, Pflegekraft=Pflegefachkraft, Apotheker, Hebamme, Physiotherapeut, Rettungssanitäter, Psychotherapeut
+(Einrichtung des Gesundheitswesens): Krankenhaus=Klinik=Spital, Arztpraxis, Apotheke, Pflegeheim, Hospiz, Krankenkasse, Gesundheitsamt
+(motorische Fähigkeit): Ausdauer, Kraft, Schnelligkeit, Beweglichkeit, Koordination
+`;

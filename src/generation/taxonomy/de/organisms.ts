@@ -1,0 +1,113 @@
+import type { SubjectTaxonomy } from '../Taxonomy';
+
+export const ORGANISMS: SubjectTaxonomy = `
+Lebewesen=Organismus: Tier, Pflanze, Pilz, Bakterium=Bakterie, Archaee, Protist
+(Lebewesen nach Zellzahl): Einzeller, Vielzeller=Mehrzeller
+(taxonomische Rangstufe): Art=Spezies, Gattung, Familie, Ordnung, Klasse, Stamm, Reich, Domäne
+Tier: Wirbeltier=Vertebrat, Wirbelloser=wirbelloses Tier=Invertebrat
+Wirbeltier: Fisch, Amphibie=Lurch, Reptil=Kriechtier, Vogel, Säugetier=Säuger
+wirbelloses Tier: Gliederfüßer=Arthropode, Weichtier=Molluske, Ringelwurm=Annelide, Plattwurm, Fadenwurm=Nematode, Nesseltier, Schwamm, Stachelhäuter
+Gliederfüßer: Insekt, Spinnentier, Krebstier, Tausendfüßer
+Insekt: Käfer, Schmetterling=Falter, Biene, Ameise, Wespe, Fliege, Mücke, Libelle, Heuschrecke, Termite, Wanze, Blattlaus, Floh, Hummel
+Spinnentier: Spinne, Skorpion, Milbe, Weberknecht
+Weichtier: Schnecke, Muschel, Kopffüßer=Tintenfisch
+Nesseltier: Qualle, Koralle, Seeanemone, Süßwasserpolyp
+Stachelhäuter: Seestern, Seeigel, Seegurke
+Fisch: Knochenfisch, Knorpelfisch
+Fisch: Karpfen, Forelle, Lachs, Hecht, Aal, Hering, Kabeljau=Dorsch, Thunfisch, Hai, Rochen, Barsch, Stichling, Quastenflosser
+Amphibie: Frosch, Kröte, Molch, Salamander, Unke
+Reptil: Schlange, Eidechse, Schildkröte, Krokodil, Chamäleon, Dinosaurier
+Vogel: Amsel, Meise, Fink, Sperling=Spatz, Specht, Taube, Schwalbe, Storch, Adler, Bussard, Falke, Eule, Ente, Gans, Huhn, Pinguin, Kuckuck, Möwe, Krähe, Papagei
+(Vogel nach Zugverhalten): Zugvogel, Standvogel, Strichvogel
+Säugetier: Kloakentier, Beuteltier, Plazentatier=höheres Säugetier
+Säugetier: Primat, Raubtier, Nagetier, Paarhufer, Unpaarhufer, Wal, Fledermaus, Rüsseltier, Beuteltier
+Raubtier: Wolf, Fuchs, Bär, Luchs, Löwe, Tiger, Leopard, Gepard, Marder, Dachs, Robbe, Hyäne
+Nagetier: Maus, Ratte, Eichhörnchen, Biber, Hamster, Murmeltier, Meerschweinchen
+Säugetier: Reh, Rothirsch, Wildschwein, Hase, Igel, Maulwurf, Fuchs, Wolf, Elefant, Giraffe, Zebra, Nashorn, Kamel, Känguru, Delfin=Delphin
+(domestiziertes Tier): Hund, Katze, Pferd, Rind, Schwein, Schaf, Ziege, Huhn, Esel, Kaninchen
+Primat: Mensch, Schimpanse, Bonobo, Gorilla, Orang-Utan, Gibbon, Pavian, Makak, Lemur
+(Vor- und Frühmensch): Australopithecus, Homo habilis, Homo erectus, Homo heidelbergensis, Neandertaler=Homo neanderthalensis, Homo sapiens, Denisova-Mensch, Ardipithecus
+(ausgestorbenes Tier): Mammut, Archaeopteryx=Urvogel, Trilobit, Ammonit, Tyrannosaurus, Ichthyosaurier, Flugsaurier, Säbelzahnkatze
+(Tier nach Ernährung): Pflanzenfresser=Herbivore, Fleischfresser=Karnivore=Carnivore, Allesfresser=Omnivore, Aasfresser, Filtrierer
+(Jungtier nach Entwicklung): Nesthocker, Nestflüchter, Tragling
+(Stadium der Metamorphose): Ei, Larve, Puppe, Imago
+Larve: Raupe, Made, Kaulquappe, Engerling
+(Kaste im Bienenstaat): Königin, Arbeiterin, Drohn=Drohne
+(Körperabschnitt der Insekten): Kopf, Thorax=Brust, Abdomen=Hinterleib
+Atmungsorgan: Lunge, Kieme, Trachee
+Körperbedeckung: Fell, Gefieder=Federkleid, Schuppe, Panzer
+(Körperanhang): Flosse, Flügel, Fühler=Antenne, Tentakel, Schwanz, Rüssel, Schnabel, Kralle, Huf
+Skelett: Außenskelett=Exoskelett, Innenskelett=Endoskelett, Hydroskelett
+(Magen der Wiederkäuer): Pansen, Netzmagen, Blättermagen, Labmagen
+(Überwinterung): Winterschlaf, Winterruhe, Winterstarre=Kältestarre, Vogelzug
+Verhalten: Balz, Brutpflege, Revierverhalten=Territorialverhalten, Nahrungssuche, Fluchtverhalten, Imponierverhalten
+(Tiergemeinschaft): Herde, Rudel, Schwarm, Kolonie, Insektenstaat
+(Schutzanpassung): Mimikry, Mimese, Warnfärbung=Warntracht, Tarnfärbung
+Pflanze: Moos, Farn=Farnpflanze, Samenpflanze, Grünalge
+Samenpflanze: Nacktsamer=Gymnosperme, Bedecktsamer=Angiosperme
+Bedecktsamer: Einkeimblättrige=Monokotyle, Zweikeimblättrige=Dikotyle
+Pflanzenfamilie: Korbblütler, Kreuzblütler, Lippenblütler, Schmetterlingsblütler, Rosengewächs, Süßgras, Doldenblütler, Nachtschattengewächs, Orchidee
+(Wuchsform): Baum, Strauch, Kraut, Gras, Liane, Epiphyt
+Baum: Laubbaum, Nadelbaum=Konifere
+Laubbaum: Buche=Rotbuche, Eiche, Birke, Ahorn, Linde, Esche, Erle, Pappel, Ulme, Kastanie, Hainbuche
+Nadelbaum: Fichte, Tanne, Kiefer=Föhre, Lärche, Eibe, Douglasie, Zirbe=Arve
+Blume: Tulpe, Rose, Sonnenblume, Löwenzahn, Gänseblümchen, Schneeglöckchen, Buschwindröschen, Krokus, Mohn
+Alge: Grünalge, Braunalge, Rotalge, Kieselalge=Diatomee
+Einzeller: Amöbe, Pantoffeltierchen=Paramecium, Euglena=Augentierchen, Plasmodium, Chlamydomonas
+Pilz: Ständerpilz, Schlauchpilz, Jochpilz
+Pilz: Champignon, Steinpilz, Fliegenpilz, Knollenblätterpilz, Pfifferling, Trüffel
+(Teil eines Pilzes): Myzel=Mycel, Fruchtkörper, Spore, Lamelle
+Pflanzenorgan: Wurzel, Sprossachse=Stängel, Blatt=Laubblatt, Blüte, Frucht, Samen
+(Teil der Blüte): Kelchblatt, Kronblatt, Staubblatt, Fruchtblatt, Blütenboden
+(Teil des Stempels): Narbe, Griffel, Fruchtknoten
+(Teil des Blattes): Epidermis, Kutikula=Cuticula, Palisadengewebe, Schwammgewebe, Spaltöffnung=Stoma, Leitbündel
+Pflanzengewebe: Xylem, Phloem, Kambium, Parenchym, Kollenchym, Sklerenchym, Epidermis, Endodermis
+(Teil des Baumstamms): Borke, Bast, Kambium, Splintholz, Kernholz, Mark
+(Teil des Samens): Samenschale, Keimblatt, Keimwurzel, Endosperm=Nährgewebe
+Speicherorgan: Knolle, Zwiebel, Rhizom=Wurzelstock, Rübe
+Frucht: Beere, Steinfrucht, Nuss, Hülse, Schote, Kapsel, Sammelfrucht
+Bestäubung: Windbestäubung, Insektenbestäubung, Selbstbestäubung
+(Vorgang im Pflanzenleben): Keimung, Bestäubung, Befruchtung, Samenverbreitung, Transpiration, Photosynthese=Fotosynthese, Laubfall
+Pflanzenhormon=Phytohormon: Auxin, Gibberellin, Cytokinin, Abscisinsäure, Ethylen
+(Reizbewegung): Tropismus, Nastie, Taxis
+Tropismus: Phototropismus=Fototropismus, Gravitropismus=Geotropismus, Chemotropismus, Thigmotropismus
+(Pflanze nach Wasserbedarf): Xerophyt=Trockenpflanze, Hygrophyt=Feuchtpflanze, Hydrophyt=Wasserpflanze, Mesophyt
+(Pflanze nach Photosynthesetyp): C3-Pflanze, C4-Pflanze, CAM-Pflanze
+(Generation der Pflanzen): Sporophyt, Gametophyt
+Fortpflanzung=Reproduktion: geschlechtliche Fortpflanzung=sexuelle Fortpflanzung, ungeschlechtliche Fortpflanzung=asexuelle Fortpflanzung
+ungeschlechtliche Fortpflanzung: Knospung, Zweiteilung, Sporenbildung, Fragmentierung
+(Kennzeichen des Lebens): Stoffwechsel, Wachstum, Fortpflanzung, Reizbarkeit, Bewegung
+Evolutionsfaktor: Mutation, Rekombination, Selektion=Auslese, Gendrift=genetische Drift, Genfluss, Isolation
+Selektion: natürliche Selektion=natürliche Auslese, künstliche Selektion=Zuchtwahl
+Selektion: stabilisierende Selektion, gerichtete Selektion=transformierende Selektion, disruptive Selektion=aufspaltende Selektion
+Gendrift: Flaschenhalseffekt, Gründereffekt
+Artbildung=Speziation: allopatrische Artbildung, sympatrische Artbildung, parapatrische Artbildung
+Isolation: geografische Isolation=geographische Isolation, ökologische Isolation, zeitliche Isolation, ethologische Isolation, mechanische Isolation
+(Muster der Evolution): Konvergenz, Divergenz, Koevolution=Coevolution, adaptive Radiation, Massenaussterben
+(Beleg der Evolution): Homologie, Analogie, Rudiment, Atavismus, Fossil, Brückentier
+Evolutionstheorie: Darwinismus, Lamarckismus, synthetische Evolutionstheorie
+(Entwicklung): Ontogenese=Individualentwicklung, Phylogenese=Stammesgeschichte
+(ökologische Ebene): Individuum, Population, Biozönose=Lebensgemeinschaft, Ökosystem, Biom, Biosphäre
+(Teil des Ökosystems): Biotop=Lebensraum, Biozönose
+Ökosystem: Wald, Wiese, See, Moor, Fließgewässer, Korallenriff, Wattenmeer, Wüste, Hecke
+Wald: Laubwald, Nadelwald, Mischwald, Regenwald, Mangrovenwald
+(Schicht des Waldes): Baumschicht, Strauchschicht, Krautschicht, Moosschicht, Wurzelschicht
+(Schicht des Sees): Epilimnion, Metalimnion=Sprungschicht, Hypolimnion
+(Zone eines Gewässers): Litoral=Uferzone, Pelagial=Freiwasserzone, Profundal
+(Lebensgemeinschaft im Wasser): Phytoplankton, Zooplankton, Nekton, Benthos
+(Rolle im Ökosystem): Produzent=Erzeuger, Konsument, Destruent=Zersetzer=Reduzent
+Konsument: Primärkonsument, Sekundärkonsument, Tertiärkonsument
+(Beziehung zwischen Arten): Symbiose=Mutualismus, Parasitismus, Konkurrenz, Prädation=Räuber-Beute-Beziehung, Kommensalismus
+(Rolle in einer Artbeziehung): Räuber=Prädator=Fressfeind, Beute=Beutetier, Wirt, Parasit=Schmarotzer, Symbiont, Konkurrent
+Parasit: Bandwurm, Zecke, Laus, Floh, Spulwurm, Leberegel, Mistel
+Umweltfaktor: abiotischer Faktor, biotischer Faktor
+abiotischer Faktor: Temperatur, Licht, Feuchtigkeit, Salzgehalt, pH-Wert, Wind
+(Bereich der Toleranzkurve): Optimum, Minimum, Maximum, Pessimum
+(ökologische Regel): Bergmannsche Regel, Allensche Regel, Lotka-Volterra-Regel, Konkurrenzausschlussprinzip, Minimumgesetz
+(Fortpflanzungsstrategie): r-Strategie, K-Strategie
+(Art nach ökologischer Rolle): Pionierart, Schlüsselart, Zeigerart=Bioindikator, Neobiont, Endemit, Kulturfolger
+Stoffkreislauf: Kohlenstoffkreislauf, Stickstoffkreislauf, Phosphorkreislauf, Wasserkreislauf, Schwefelkreislauf
+(Schritt des Stickstoffkreislaufs): Stickstofffixierung, Nitrifikation, Denitrifikation, Ammonifikation
+Biodiversität=biologische Vielfalt: Artenvielfalt, genetische Vielfalt, Ökosystemvielfalt
+Biologie: Botanik, Zoologie, Ökologie, Genetik, Mikrobiologie, Physiologie, Zellbiologie=Zytologie, Evolutionsbiologie, Verhaltensbiologie=Ethologie, Taxonomie
+`;

@@ -1,0 +1,66 @@
+import type { SubjectTaxonomy } from '../Taxonomy';
+
+export const SOCIOLOGY: SubjectTaxonomy = `
+Wissenschaft: Naturwissenschaft, Geisteswissenschaft, Sozialwissenschaft, Ingenieurwissenschaft, Formalwissenschaft
+(wissenschaftliches Fach): Soziologie, Psychologie, Politikwissenschaft=Politologie, Wirtschaftswissenschaft, Ethnologie=Völkerkunde, Pädagogik=Erziehungswissenschaft, Geschichtswissenschaft, Philosophie, Theologie, Rechtswissenschaft, Archäologie, Medizin, Mathematik, Biologie
+(soziologische Theorie): Strukturfunktionalismus, Systemtheorie, symbolischer Interaktionismus, Kritische Theorie=Frankfurter Schule, Konflikttheorie, Rational-Choice-Theorie, Ethnomethodologie, Strukturalismus
+(Ebene der Analyse): Mikroebene, Mesoebene, Makroebene
+Gesellschaft: Jäger-und-Sammler-Gesellschaft, Agrargesellschaft, Industriegesellschaft, Dienstleistungsgesellschaft, Informationsgesellschaft=Wissensgesellschaft
+(Gesellschaftsdiagnose): Risikogesellschaft, Erlebnisgesellschaft, Konsumgesellschaft, Leistungsgesellschaft, nivellierte Mittelstandsgesellschaft
+Gesellschaftsformation: Urgesellschaft, Sklavenhaltergesellschaft, Feudalismus, Kapitalismus, Sozialismus
+(Einheit der Sozialstruktur): Stand, Kaste, Klasse, Schicht, Milieu
+Schicht: Oberschicht, Mittelschicht, Unterschicht
+Klasse: Bourgeoisie=Kapitalistenklasse, Proletariat=Arbeiterklasse=Arbeiterschaft, Kleinbürgertum, Adel=Aristokratie, Bauernschaft
+(Stellung im Beruf): Arbeiter, Angestellter, Beamter, Selbstständiger, Auszubildender=Lehrling
+Kaste: Brahmane, Kshatriya, Vaishya, Shudra
+(Kapital nach Bourdieu): ökonomisches Kapital, kulturelles Kapital, soziales Kapital=Sozialkapital, symbolisches Kapital
+(Dimension sozialer Ungleichheit): Einkommen, Vermögen, Bildung, Macht, Prestige=Ansehen, Beruf
+(soziales Merkmal): Geschlecht, Alter, Herkunft, Religion, Hautfarbe, Behinderung, sexuelle Orientierung, Staatsangehörigkeit
+Armut: absolute Armut, relative Armut
+soziale Mobilität: vertikale Mobilität, horizontale Mobilität
+vertikale Mobilität: sozialer Aufstieg, sozialer Abstieg
+Status: zugeschriebener Status, erworbener Status
+(Grundbegriff der Soziologie): Norm, Wert, Rolle, Status, Sanktion, Institution, Habitus
+Norm: Gesetz, Sitte, Brauch, Tabu, Konvention
+Rollenkonflikt: Intrarollenkonflikt, Interrollenkonflikt
+soziales Handeln: zweckrationales Handeln, wertrationales Handeln, affektuelles Handeln, traditionales Handeln
+Solidarität: mechanische Solidarität, organische Solidarität
+(soziales Gebilde): Gruppe, Organisation, Netzwerk, Masse, Gemeinschaft
+Gruppe: Primärgruppe, Sekundärgruppe
+Gruppe: Eigengruppe=Ingroup, Fremdgruppe=Outgroup
+Gruppe: formelle Gruppe, informelle Gruppe
+Sozialisation: primäre Sozialisation, sekundäre Sozialisation, tertiäre Sozialisation
+Sozialisationsinstanz: Familie, Schule, Peergroup=Gleichaltrigengruppe, Massenmedien, Arbeitsplatz, Kirche, Verein
+(gesellschaftliches Teilsystem): Wirtschaft, Politik, Recht, Wissenschaft, Religion, Kunst, Erziehung
+Familie: Kernfamilie=Kleinfamilie, Großfamilie, Patchworkfamilie=Stieffamilie, Einelternfamilie, Regenbogenfamilie, Pflegefamilie
+Eheform: Monogamie=Einehe, Polygynie, Polyandrie, Gruppenehe
+Heiratsregel: Endogamie, Exogamie
+(Abstammungsregel): Patrilinearität, Matrilinearität
+(Geschlechterordnung): Patriarchat, Matriarchat
+sexuelle Orientierung: Heterosexualität, Homosexualität, Bisexualität, Asexualität
+sozialer Wandel: Modernisierung, Individualisierung, Globalisierung, Säkularisierung, Urbanisierung=Verstädterung, Industrialisierung, Digitalisierung, Rationalisierung, Bürokratisierung, Wertewandel, demografischer Wandel=demographischer Wandel, Bildungsexpansion
+(Umgang mit Minderheiten): Integration, Assimilation, Segregation, Marginalisierung, Inklusion, Exklusion
+(Menschenfeindlichkeit): Rassismus, Antisemitismus=Judenfeindlichkeit, Sexismus, Homophobie, Antiziganismus, Islamfeindlichkeit
+(Abwertung einer Gruppe): Vorurteil, Stereotyp=Klischee, Diskriminierung, Stigmatisierung
+(Sicht auf Kulturen): Ethnozentrismus, Kulturrelativismus, Universalismus, Multikulturalismus
+Kultur: Hochkultur, Popkultur=Populärkultur, Subkultur, Volkskultur
+(Element der Kultur): Sprache, Symbol, Ritual=Ritus, Mythos, Wert, Norm
+(Theorie abweichenden Verhaltens): Anomietheorie, Etikettierungsansatz=Labeling Approach, Subkulturtheorie, Kontrolltheorie
+Gewalt: physische Gewalt=körperliche Gewalt, psychische Gewalt, strukturelle Gewalt, symbolische Gewalt
+(soziales Problem): Armut, Arbeitslosigkeit, Kriminalität, Obdachlosigkeit, Sucht, Diskriminierung, Analphabetismus
+(Lebensweise): Jäger und Sammler=Wildbeuter, Hirtennomade, Ackerbauer
+(indigenes Volk): Inuit, Aborigines, Maori, Samen, Massai, Tuareg, San, Yanomami, Sioux, Navajo, Cherokee, Irokesen
+(nationale Minderheit): Sorben, Friesen, Dänen, Sinti und Roma, Kärntner Slowenen, Burgenlandkroaten
+Generation: Babyboomer, Generation X, Generation Y=Millennials, Generation Z
+Massenmedium: Zeitung, Zeitschrift, Hörfunk=Radio, Fernsehen, Internet, Buch, Film
+(soziales Medium): Facebook, Instagram, Twitter, YouTube, TikTok, WhatsApp
+Rundfunk: öffentlich-rechtlicher Rundfunk, privater Rundfunk=Privatrundfunk
+Sender: ARD, ZDF, ORF, SRF, RTL, BBC, CNN
+(Funktion der Medien): Information, Meinungsbildung, Kontrolle, Unterhaltung, Bildung
+(Theorie der Medienwirkung): Agenda-Setting, Framing, Schweigespirale, Wissenskluft, Nutzenansatz, Kultivierungshypothese
+(journalistische Textsorte): Nachricht=Meldung, Bericht, Reportage, Kommentar, Glosse, Interview, Rezension, Leserbrief
+(Element der Kommunikation): Sender, Empfänger, Botschaft, Kanal, Code, Rückmeldung=Feedback
+Kommunikation: verbale Kommunikation, nonverbale Kommunikation, paraverbale Kommunikation
+Interview: narratives Interview, Leitfadeninterview, standardisiertes Interview
+Stichprobe: Zufallsstichprobe, Quotenstichprobe, Gelegenheitsstichprobe
+`;
