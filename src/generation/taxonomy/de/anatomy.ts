@@ -57,4 +57,73 @@ Muskel: Bizeps, Trizeps, Quadrizeps, Deltamuskel, Zwerchfell=Diaphragma, Wadenmu
 Keimblatt: Ektoderm, Mesoderm, Entoderm=Endoderm
 (Vorgang der Fortpflanzung): Eisprung=Ovulation, Befruchtung, Einnistung=Nidation, Menstruation=Regelblutung, Geburt
 Körperfunktion: Atmung, Verdauung, Ausscheidung=Exkretion, Blutgerinnung, Thermoregulation, Fortpflanzung
+Körperteil: Kopf, Hals, Rumpf, Arm, Bein, Hand, Fuß, Schulter, Rücken, Bauch, Knie
+Körperhöhle: Brusthöhle, Bauchhöhle, Beckenhöhle, Schädelhöhle
+Körperebene: Sagittalebene, Frontalebene, Transversalebene
+Epithel: Plattenepithel, Zylinderepithel, Flimmerepithel, Übergangsepithel=Urothel, Drüsenepithel
+Drüse: exokrine Drüse, endokrine Drüse
+exokrine Drüse: Speicheldrüse, Schweißdrüse, Talgdrüse, Tränendrüse, Milchdrüse=Brustdrüse
+(Hautanhangsgebilde): Haar, Nagel, Schweißdrüse, Talgdrüse
+(Hautzelle): Keratinozyt, Melanozyt, Langerhans-Zelle, Merkel-Zelle, Fibroblast
+(seröse Haut): Brustfell=Pleura, Bauchfell=Peritoneum, Herzbeutel
+(Teil des Skeletts): Schädel, Wirbelsäule, Brustkorb=Thorax, Schultergürtel, Becken=Beckengürtel, Gliedmaßen=Extremitäten
+Schädelknochen: Stirnbein, Scheitelbein, Schläfenbein, Hinterhauptbein, Keilbein, Siebbein, Jochbein, Oberkiefer, Unterkiefer
+(Teil des Hüftbeins): Darmbein, Sitzbein, Schambein
+(Teil eines Gelenks): Gelenkkopf, Gelenkpfanne, Gelenkkapsel, Gelenkknorpel, Gelenkspalt, Gelenkflüssigkeit=Synovia=Gelenkschmiere, Meniskus, Schleimbeutel
+(Bauebene des Muskels): Muskelfaserbündel, Muskelfaser, Myofibrille, Sarkomer, Myofilament
+Muskelprotein: Aktin, Myosin, Troponin, Tropomyosin, Titin
+(Rolle eines Muskels): Agonist, Antagonist=Gegenspieler, Synergist
+(Muskel nach Bewegung): Beuger=Flexor, Strecker=Extensor, Schließmuskel=Sphinkter, Adduktor, Abduktor
+Zahn: Schneidezahn, Eckzahn, Prämolar=Vorbackenzahn, Molar=Mahlzahn
+(Substanz des Zahns): Zahnschmelz, Dentin=Zahnbein, Zahnzement, Pulpa=Zahnmark
+(Abschnitt des Magens): Kardia=Mageneingang, Fundus, Korpus, Antrum, Pylorus=Pförtner
+(Zelle des Verdauungstrakts): Belegzelle, Hauptzelle, Nebenzelle, Becherzelle, Enterozyt, Hepatozyt=Leberzelle
+(Schicht der Darmwand): Mukosa=Schleimhaut, Submukosa, Muskularis, Serosa
+Verdauungssaft: Speichel, Magensaft, Galle=Gallenflüssigkeit, Bauchspeichel=Pankreassaft, Darmsaft
+Hormon: Gastrin, Sekretin, Cholecystokinin, Leptin, Ghrelin, Somatostatin, Erythropoetin=EPO, Angiotensin
+Hormon: Steroidhormon, Peptidhormon, Aminhormon
+(Zone der Nebenniere und Hypophyse): Nebennierenrinde, Nebennierenmark, Adenohypophyse=Hypophysenvorderlappen, Neurohypophyse=Hypophysenhinterlappen
+Rückkopplung: negative Rückkopplung, positive Rückkopplung
+(Schritt der Harnbildung): Filtration, Rückresorption=Reabsorption, Sekretion
+Harn: Primärharn, Endharn=Sekundärharn
+(harnpflichtiger Stoff): Harnstoff, Harnsäure, Kreatinin, Ammoniak
+(Zone der Niere): Nierenrinde, Nierenmark, Nierenbecken, Nierenkapsel
+(Atemphase): Einatmung=Inspiration, Ausatmung=Exspiration
+Atmung: Brustatmung, Bauchatmung=Zwerchfellatmung
+Lungenvolumen: Atemzugvolumen, Residualvolumen, Vitalkapazität, Reservevolumen, Totalkapazität
+(Herzhöhle): rechter Vorhof, linker Vorhof, rechte Herzkammer=rechte Kammer, linke Herzkammer=linke Kammer
+(Kreislaufgröße): Herzfrequenz, Schlagvolumen, Herzzeitvolumen=Herzminutenvolumen, Blutdruck, Gefäßwiderstand
+(Schicht der Gefäßwand): Intima, Media, Adventitia
+(Reaktion der Gefäße): Vasokonstriktion=Gefäßverengung, Vasodilatation=Gefäßerweiterung
+Gerinnungsfaktor: Fibrinogen, Fibrin, Prothrombin, Thrombin
+Blutgruppe: Blutgruppe A, Blutgruppe B, Blutgruppe AB, Blutgruppe 0
+Granulozyt: neutrophiler Granulozyt, eosinophiler Granulozyt, basophiler Granulozyt
+Antikörper: IgG, IgM, IgA, IgE, IgD
+Immunabwehr: angeborene Immunabwehr=unspezifische Abwehr, erworbene Immunabwehr=spezifische Abwehr=adaptive Immunabwehr
+Immunantwort: humorale Immunantwort, zelluläre Immunantwort
+Nervensystem: Zentralnervensystem, peripheres Nervensystem=PNS
+Nervenzelle: sensorisches Neuron, Motoneuron=motorisches Neuron, Interneuron
+(Teil der Synapse): präsynaptische Membran, postsynaptische Membran, synaptischer Spalt, synaptisches Vesikel
+Erregungsleitung: saltatorische Erregungsleitung, kontinuierliche Erregungsleitung
+(Substanz des Gehirns): graue Substanz, weiße Substanz
+Hirnhaut: Dura mater=harte Hirnhaut, Arachnoidea=Spinnwebenhaut, Pia mater
+Nerv: Sehnerv=Nervus opticus, Riechnerv, Hörnerv, Vagusnerv=Nervus vagus, Trigeminus, Ischiasnerv, Gesichtsnerv=Nervus facialis
+Rindenfeld: Broca-Areal=Broca-Zentrum, Wernicke-Areal=Wernicke-Zentrum, motorischer Kortex, Sehrinde=visueller Kortex, Hörrinde, präfrontaler Kortex
+Reflex: Kniesehnenreflex=Patellarsehnenreflex, Lidschlussreflex, Pupillenreflex, Hustenreflex, Saugreflex, Greifreflex
+Rezeptor: Mechanorezeptor, Chemorezeptor, Thermorezeptor, Photorezeptor=Fotorezeptor, Nozizeptor=Schmerzrezeptor
+(Anpassung des Auges): Akkommodation, Adaptation
+(Abschnitt des Ohrs): Außenohr, Mittelohr, Innenohr
+(Phase des Menstruationszyklus): Follikelphase, Ovulation, Lutealphase=Gelbkörperphase, Menstruation
+(Struktur der Schwangerschaft): Plazenta=Mutterkuchen, Nabelschnur, Fruchtblase, Fruchtwasser, Dottersack
+Muskel: Trapezmuskel=Musculus trapezius, großer Brustmuskel=Musculus pectoralis major, breiter Rückenmuskel=Musculus latissimus dorsi, großer Gesäßmuskel=Musculus gluteus maximus, gerader Bauchmuskel=Musculus rectus abdominis, Kaumuskel=Musculus masseter, Schneidermuskel=Musculus sartorius
+(Knochen von Hand und Fuß): Handwurzelknochen, Mittelhandknochen, Fingerknochen, Fersenbein=Calcaneus, Sprungbein=Talus, Mittelfußknochen, Zehenknochen
+Wirbel: Halswirbel, Brustwirbel, Lendenwirbel
+(Teil eines Wirbels): Wirbelkörper, Wirbelbogen, Dornfortsatz, Querfortsatz, Wirbelloch
+Speicheldrüse: Ohrspeicheldrüse=Parotis, Unterkieferspeicheldrüse, Unterzungenspeicheldrüse
+(Teil des Kehlkopfs): Schildknorpel, Ringknorpel, Stellknorpel, Kehldeckel=Epiglottis, Stimmband=Stimmlippe
+Nasennebenhöhle: Kieferhöhle, Stirnhöhle, Keilbeinhöhle, Siebbeinzelle
+(Teil des Mundes): Lippe, Zunge, Gaumen, Zahn, Zahnfleisch, Zäpfchen
+(Teil des Rückenmarks): Vorderhorn, Hinterhorn, Seitenhorn, Zentralkanal
+(Kerngebiet des Gehirns): Striatum, Pallidum, Substantia nigra, Nucleus subthalamicus, Formatio reticularis, Locus coeruleus
+(Stelle der Netzhaut): gelber Fleck=Makula, blinder Fleck=Papille
 `;

@@ -100,4 +100,33 @@ Gebäude: Kirche, Kloster, Burg, Schloss, Rathaus, Tempel, Theater, Museum, Bibl
 Bauwerk: Parthenon, Kolosseum, Pantheon, Hagia Sophia, Petersdom, Kölner Dom, Stephansdom, Notre-Dame, Schloss Versailles, Eiffelturm, Brandenburger Tor, Cheops-Pyramide
 (Einstellungsgröße im Film): Totale, Halbtotale, Nahaufnahme, Großaufnahme, Detailaufnahme
 (Beruf der Kunst): Maler, Bildhauer, Architekt, Komponist, Schriftsteller, Regisseur, Schauspieler, Dirigent
+(mittelalterliche Dichtung): Minnesang, Heldenepos, höfischer Roman, Spruchdichtung, Meistersang
+(Motiv des Barock): Vanitas, Memento mori, Carpe diem
+(Einheit im Drama): Einheit des Ortes, Einheit der Zeit, Einheit der Handlung
+Kadenz: männliche Kadenz, weibliche Kadenz
+(Zeit der Erzählung): Erzählzeit, erzählte Zeit
+(Form des Komischen): Satire, Parodie, Travestie, Groteske, Karikatur
+(Seite des Zeichens): Signifikant=Bezeichnendes, Signifikat=Bezeichnetes, Referent
+Zeichen: Ikon, Index, Symbol
+(Teil der Bedeutung): Denotation, Konnotation
+(Teil eines Sprechakts): Lokution, Illokution, Perlokution, Proposition
+(Funktion im Organon-Modell): Darstellung, Ausdruck, Appell
+Bedeutungswandel: Bedeutungserweiterung, Bedeutungsverengung, Bedeutungsverschiebung, Bedeutungsverbesserung, Bedeutungsverschlechterung
+Objekt: Akkusativobjekt, Dativobjekt, Genitivobjekt, Präpositionalobjekt
+Verb: starkes Verb, schwaches Verb
+(infinite Verbform): Infinitiv, Partizip, Gerundium
+Schriftsystem: Alphabetschrift=Buchstabenschrift, Silbenschrift, Wortschrift=Logografie
+Sprachfamilie: indogermanische Sprachen=indoeuropäische Sprachen, uralische Sprachen, afroasiatische Sprachen, sinotibetische Sprachen, austronesische Sprachen
+Notenwert: ganze Note, halbe Note, Viertelnote, Achtelnote, Sechzehntelnote
+Notenschlüssel: Violinschlüssel, Bassschlüssel, Altschlüssel, Tenorschlüssel
+(Satzweise): Homophonie, Polyphonie, Monodie
+(Kompositionsweise der Moderne): Zwölftonmusik=Dodekaphonie, serielle Musik, Aleatorik, Minimal Music, elektronische Musik
+Ensemble: Orchester, Chor, Quartett, Trio, Big Band
+(Gestaltungsmittel eines Bildes): Farbe, Form, Linie, Licht, Raum, Komposition
+(Material der Bildhauerei): Marmor, Bronze, Holz, Ton, Gips, Elfenbein
+Gotik: Frühgotik, Hochgotik, Spätgotik
+Renaissance: Frührenaissance, Hochrenaissance, Spätrenaissance
+(Bautyp einer Kirche): Basilika, Hallenkirche, Saalkirche, Zentralbau
+Museum: Louvre, Prado, Uffizien, Eremitage, British Museum, Pergamonmuseum, Albertina, Alte Pinakothek
+Filmgenre: Western, Komödie, Thriller, Horrorfilm, Science-Fiction-Film, Melodram, Dokumentarfilm
 `;

@@ -56,4 +56,71 @@ Labormethode: Polymerase-Kettenreaktion=PCR, Gelelektrophorese, Sequenzierung, K
 (Gentransfer bei Bakterien): Transformation, Transduktion, Konjugation
 Bakterium: Escherichia coli=E. coli, Salmonelle, Staphylokokke, Streptokokke, Cyanobakterium=Blaualge, Clostridium, Mykobakterium
 Virus: HIV=HI-Virus, Influenzavirus=Grippevirus, Coronavirus, Herpesvirus, Bakteriophage=Phage, Masernvirus, Adenovirus
+(Organisationsebene des Lebens): Molekül, Organell, Zelle, Gewebe, Organ, Organsystem, Organismus
+(Teil des Mitochondriums): Außenmembran, Innenmembran, Matrix, Intermembranraum, Cristae
+(Teil des Chloroplasten): Thylakoid, Stroma, Granum, Hüllmembran, Stärkekorn
+endoplasmatisches Retikulum: raues ER=raues endoplasmatisches Retikulum, glattes ER=glattes endoplasmatisches Retikulum
+(Baustein der Biomembran): Phospholipid, Cholesterin, Membranprotein, Glykolipid
+Membranprotein: Kanalprotein, Carrier=Carrierprotein, Ionenpumpe, Rezeptorprotein
+Ionenkanal: Natriumkanal, Kaliumkanal, Calciumkanal=Kalziumkanal, Chloridkanal
+(Transportweise eines Carriers): Uniport, Symport, Antiport
+Stofftransport: aktiver Transport, passiver Transport
+(Lösung nach osmotischem Wert): hypertonische Lösung, hypotonische Lösung, isotonische Lösung
+(osmotische Erscheinung): Plasmolyse, Deplasmolyse, Turgor=Turgordruck, Hämolyse
+Vesikel: Lysosom, Endosom, Phagosom, Exosom
+(Teil der Pflanzenzelle): Zellwand, Vakuole, Chloroplast, Tonoplast, Mittellamelle, Tüpfel
+(Baustoff der Zellwand): Cellulose, Lignin, Pektin, Hemicellulose, Chitin, Murein=Peptidoglykan
+(Teil der Bakterienzelle): Kapsel, Zellwand, Plasmid, Nukleoid=Kernäquivalent, Geißel, Pilus, Ribosom
+Motorprotein: Myosin, Kinesin, Dynein
+(Teilreaktion der Photosynthese): Lichtreaktion=lichtabhängige Reaktion, Calvin-Zyklus=Dunkelreaktion=lichtunabhängige Reaktion
+(Glied der Elektronentransportkette): Photosystem I=Fotosystem I, Photosystem II=Fotosystem II, Plastochinon, Plastocyanin, Ferredoxin, Ubichinon, Cytochrom c
+(Stoff des Energiestoffwechsels): Glucose, Sauerstoff, Kohlenstoffdioxid=Kohlendioxid, Wasser, ATP, Pyruvat, Ethanol, Milchsäure
+(Ernährungsweise): Autotrophie, Heterotrophie, Mixotrophie
+(Richtung des Stoffwechsels): Assimilation, Dissimilation
+Enzymhemmung: kompetitive Hemmung, nichtkompetitive Hemmung, unkompetitive Hemmung, irreversible Hemmung
+(Eigenschaft eines Enzyms): Substratspezifität, Wirkungsspezifität, Temperaturoptimum, pH-Optimum, Wechselzahl
+(Bindungsstelle eines Enzyms): aktives Zentrum, allosterisches Zentrum
+Enzym: Kinase, Phosphatase, Protease=Peptidase, Nuklease, Dehydrogenase, Oxidase, Decarboxylase
+Sekundärstruktur: Alpha-Helix=α-Helix, Beta-Faltblatt=β-Faltblatt, Random Coil
+Peptid: Dipeptid, Tripeptid, Polypeptid
+(Baustein von Makromolekülen): Aminosäure, Nukleotid=Nucleotid, Monosaccharid, Fettsäure, Glycerin
+(Teil eines Nukleotids): Nukleinbase, Pentose, Phosphatgruppe=Phosphatrest
+Nukleinbase: Purin=Purinbase, Pyrimidin=Pyrimidinbase
+Stärke: Amylose, Amylopektin
+Fettsäure: gesättigte Fettsäure, ungesättigte Fettsäure
+(Veränderung eines Proteins): Phosphorylierung, Glykosylierung, Acetylierung, Methylierung, Ubiquitinierung, Denaturierung, Faltung
+(Element der Signalübertragung): Ligand, Rezeptor, G-Protein, Second Messenger=sekundärer Botenstoff, Proteinkinase
+(Einheit der Erbinformation): Gen, Chromosom, Genom, Codon=Triplett=Basentriplett, Nukleotid, Operon
+(Teil eines Chromosoms): Chromatid=Chromatide, Zentromer, Telomer, Kinetochor, Nukleosom
+Chromatin: Euchromatin, Heterochromatin
+(Strang bei der Replikation): Leitstrang, Folgestrang, Primer, Okazaki-Fragment
+Replikation: semikonservative Replikation, konservative Replikation, dispersive Replikation
+Codon: Startcodon, Stoppcodon=Stopcodon
+(Schritt der RNA-Prozessierung): Capping, Polyadenylierung, Spleißen, RNA-Editing
+(Teilnehmer der Genregulation): Repressor, Aktivator, Induktor, Corepressor, RNA-Polymerase
+Gen: Strukturgen, Regulatorgen, Onkogen, Tumorsuppressorgen, Pseudogen, Hox-Gen
+(Gesamtheit einer Zelle): Genom, Transkriptom, Proteom, Metabolom, Epigenom
+Genmutation: stumme Mutation, Missense-Mutation, Nonsense-Mutation, Rastermutation=Leserastermutation
+Genommutation: Trisomie, Monosomie, Polyploidie
+Mutagen: UV-Strahlung, Röntgenstrahlung, Benzpyren, Nitrosamin, Basenanalogon
+Erbgang: dominant-rezessiver Erbgang, intermediärer Erbgang, kodominanter Erbgang
+Erbgang: autosomal-dominanter Erbgang, autosomal-rezessiver Erbgang, X-chromosomaler Erbgang
+(Generation einer Kreuzung): Parentalgeneration=Elterngeneration=P-Generation, F1-Generation, F2-Generation
+(Zustand eines Genorts): Homozygotie=Reinerbigkeit, Heterozygotie=Mischerbigkeit, Hemizygotie
+(Zusammenwirken von Genen): Dominanz, Kodominanz, Epistase, Polygenie, Pleiotropie=Polyphänie, Genkopplung
+(Teilung der Meiose): Reduktionsteilung=Meiose I=erste Reifeteilung, Äquationsteilung=Meiose II=zweite Reifeteilung
+Keimzellbildung=Gametogenese: Spermatogenese, Oogenese
+Stammzelle: embryonale Stammzelle, adulte Stammzelle, induzierte pluripotente Stammzelle=iPS-Zelle
+(Entwicklungspotenzial): Totipotenz, Pluripotenz, Multipotenz, Unipotenz
+(Schritt der PCR): Denaturierung, Primerhybridisierung=Annealing, Elongation
+(Werkzeug der Gentechnik): Restriktionsenzym, Ligase, Vektor, CRISPR/Cas=Genschere, Gensonde, Markergen
+Gentechnik: grüne Gentechnik, rote Gentechnik, weiße Gentechnik
+Modellorganismus: Drosophila=Taufliege=Fruchtfliege, Escherichia coli, Bäckerhefe, Ackerschmalwand=Arabidopsis, Zebrafisch, Maus, Caenorhabditis elegans
+Mikroskop: Lichtmikroskop, Elektronenmikroskop, Rasterkraftmikroskop
+(Teil eines Mikroskops): Okular, Objektiv, Tubus, Objekttisch, Kondensor, Blende, Feintrieb
+(Bakterienform): Kokke, Stäbchen=Bazille, Spirille, Vibrio, Spirochäte
+(Phase des Bakterienwachstums): Anlaufphase=lag-Phase, exponentielle Phase=log-Phase, stationäre Phase, Absterbephase
+(Teil eines Virus): Kapsid=Capsid, Virushülle, Spike-Protein, Virusgenom
+(Vermehrung von Phagen): lytischer Zyklus, lysogener Zyklus
+(Schritt der Virusvermehrung): Adsorption, Penetration, Uncoating, Replikation, Zusammenbau, Freisetzung
 `;

@@ -90,4 +90,40 @@ Katalyse: homogene Katalyse, heterogene Katalyse, Biokatalyse, Autokatalyse
 Laborgerät: Reagenzglas, Becherglas, Erlenmeyerkolben, Rundkolben, Messzylinder, Pipette, Bürette, Trichter, Bunsenbrenner=Gasbrenner, Mörser, Tiegel, Petrischale, Spatel, Stativ
 Zusatzstoff: Emulgator, Konservierungsstoff=Konservierungsmittel, Farbstoff, Weichmacher, Antioxidans, Stabilisator, Aromastoff, Süßstoff
 Chemie: anorganische Chemie, organische Chemie, physikalische Chemie, analytische Chemie, Biochemie, technische Chemie, theoretische Chemie
+Übergangsmetall: Scandium, Titan, Vanadium, Chrom, Mangan, Eisen, Cobalt, Nickel, Kupfer, Molybdän, Zirconium=Zirkonium, Niob, Tantal, Ruthenium, Osmium
+Lanthanoid: Lanthan, Cer, Neodym, Samarium, Europium, Gadolinium, Dysprosium, Ytterbium
+Chalkogen: Sauerstoff, Schwefel, Selen, Tellur, Polonium
+Radionuklid: Uran-235, Uran-238, Plutonium-239, Caesium-137=Cäsium-137, Iod-131, Strontium-90, Kohlenstoff-14=C-14, Kalium-40, Cobalt-60
+Halogenwasserstoff: Fluorwasserstoff, Chlorwasserstoff, Bromwasserstoff, Iodwasserstoff
+Stickoxid=Stickstoffoxid: Stickstoffmonoxid, Stickstoffdioxid, Distickstoffmonoxid=Lachgas, Distickstofftetroxid
+Oxidationsmittel: Sauerstoff, Wasserstoffperoxid, Kaliumpermanganat, Kaliumdichromat, Ozon, Chlor, Kaliumchlorat
+Erz: Hämatit, Magnetit, Bauxit, Bleiglanz=Galenit, Zinkblende=Sphalerit, Kupferkies=Chalkopyrit, Zinnober, Pechblende
+(Struktur eines Feststoffs): Einkristall, Polykristall, amorpher Feststoff, Flüssigkristall
+Lösung: gesättigte Lösung, ungesättigte Lösung, übersättigte Lösung
+Lösung: saure Lösung, neutrale Lösung, alkalische Lösung=basische Lösung=Lauge
+Gemisch: homogenes Gemisch, heterogenes Gemisch
+(Säure-Base-Typ): starke Säure, schwache Säure, starke Base, schwache Base, Ampholyt
+(Lösung bei der Titration): Maßlösung, Probelösung, Pufferlösung=Puffer
+(Punkt der Titrationskurve): Äquivalenzpunkt, Halbäquivalenzpunkt, Neutralpunkt, Umschlagpunkt
+(Phase der Chromatographie): stationäre Phase, mobile Phase
+(Ergebnis einer Trennung): Filtrat, Destillat, Rückstand, Extrakt, Niederschlag
+Elektronenpaar: bindendes Elektronenpaar, freies Elektronenpaar=nichtbindendes Elektronenpaar
+Atombindung: Sigma-Bindung=σ-Bindung, Pi-Bindung=π-Bindung
+Hybridisierung: sp-Hybridisierung, sp2-Hybridisierung, sp3-Hybridisierung
+(Substituenteneffekt): induktiver Effekt=I-Effekt, mesomerer Effekt=M-Effekt, sterische Hinderung, Hyperkonjugation
+(reaktive Zwischenstufe): Carbokation, Carbanion, Radikal, Carben
+Alkohol: primärer Alkohol, sekundärer Alkohol, tertiärer Alkohol
+Alkylgruppe: Methylgruppe, Ethylgruppe, Propylgruppe, Butylgruppe
+(Teil eines Komplexes): Zentralatom=Zentralion, Ligand, Gegenion
+Enthalpie: Bildungsenthalpie, Verbrennungsenthalpie, Lösungsenthalpie, Schmelzenthalpie=Schmelzwärme, Verdampfungsenthalpie=Verdampfungswärme, Hydratationsenthalpie
+(Reaktion nach Ordnung): Reaktion nullter Ordnung, Reaktion erster Ordnung, Reaktion zweiter Ordnung
+(Sonderfall der Redoxreaktion): Disproportionierung, Komproportionierung=Synproportionierung
+Korrosionsschutz: Verzinken, Lackieren, Eloxieren, Opferanode, Verchromen
+Tensid: anionisches Tensid, kationisches Tensid, nichtionisches Tensid, amphoteres Tensid
+(Bestandteil von Waschmitteln): Tensid, Enthärter, Bleichmittel, Enzym, Duftstoff, optischer Aufheller
+Farbstoff: Indigo, Azofarbstoff, Alizarin, Purpur, Triphenylmethanfarbstoff
+Alkaloid: Koffein=Coffein, Nikotin, Morphin, Chinin, Atropin, Kokain, Strychnin
+Sprengstoff: Dynamit, TNT=Trinitrotoluol, Schwarzpulver, Hexogen
+(Voraussetzung der Verbrennung): Brennstoff, Sauerstoff, Zündtemperatur=Entzündungstemperatur
+Löschmittel: Wasser, Löschschaum, Löschpulver, Kohlenstoffdioxid, Sand
 `;

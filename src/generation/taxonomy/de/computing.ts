@@ -89,4 +89,42 @@ Computergrafik: Rastergrafik=Pixelgrafik, Vektorgrafik
 maschinelles Lernen=Machine Learning: überwachtes Lernen, unüberwachtes Lernen, bestärkendes Lernen=Reinforcement Learning
 (Modell des maschinellen Lernens): neuronales Netz, Entscheidungsbaum, Support Vector Machine, lineare Regression, k-Means
 (Unternehmen der Informationstechnik): Microsoft, Apple, Google, IBM, Intel, Amazon, SAP, Oracle
+(Phase des Befehlszyklus): Fetch, Decode, Execute, Write-back
+Register: Befehlszähler=Programmzähler, Befehlsregister, Akkumulator, Statusregister, Stapelzeiger
+Prozessorarchitektur: RISC, CISC, VLIW
+Rechnerarchitektur: Von-Neumann-Architektur, Harvard-Architektur
+(Schalttechnik früher Rechner): Relais, Elektronenröhre, Transistor, integrierter Schaltkreis
+(Teil einer Gleitkommazahl): Vorzeichen, Mantisse, Exponent
+(Darstellung negativer Zahlen): Einerkomplement, Zweierkomplement, Exzesscode
+(Schritt der Digitalisierung): Abtastung, Quantisierung, Codierung=Kodierung
+Datenkompression: verlustfreie Kompression, verlustbehaftete Kompression
+Farbmodell: RGB, CMYK, HSV
+Dateisystem: FAT, NTFS, ext4, APFS, ZFS
+Schedulingverfahren: Round Robin, First Come First Served=FCFS, Shortest Job First, Prioritätsscheduling
+(Problem der Nebenläufigkeit): Deadlock=Verklemmung, Race Condition, Verhungern=Starvation, Livelock
+Benutzerschnittstelle: grafische Benutzeroberfläche=GUI, Kommandozeile, Sprachsteuerung
+Variable: lokale Variable, globale Variable
+Parameterübergabe: Call by Value=Wertübergabe, Call by Reference=Referenzübergabe
+Typisierung: statische Typisierung, dynamische Typisierung
+(Klasse in der Vererbung): Oberklasse=Basisklasse=Superklasse, Unterklasse=Subklasse=abgeleitete Klasse
+(Zugriffsprinzip): FIFO, LIFO
+Graph: gerichteter Graph, ungerichteter Graph
+(Darstellung eines Graphen): Adjazenzmatrix, Adjazenzliste, Inzidenzmatrix
+(Teil einer Grammatik): Terminalsymbol, Nichtterminalsymbol, Startsymbol, Produktionsregel
+(Qualitätsmerkmal von Software): Zuverlässigkeit, Benutzbarkeit=Usability, Wartbarkeit, Effizienz, Portabilität, Skalierbarkeit
+(Rolle in Scrum): Product Owner, Scrum Master, Entwicklungsteam
+(Anforderungsdokument): Lastenheft, Pflichtenheft
+Datenbankmanagementsystem=DBMS: MySQL, PostgreSQL, SQLite, MongoDB, Microsoft Access
+(Element des ER-Modells): Entität, Beziehung, Attribut, Kardinalität
+Anomalie: Einfügeanomalie, Änderungsanomalie, Löschanomalie
+Netzwerkarchitektur: Client-Server-Modell, Peer-to-Peer
+Vermittlung: Paketvermittlung, Leitungsvermittlung
+(Adressierungsart): Unicast, Multicast, Broadcast, Anycast
+(Version des Internetprotokolls): IPv4, IPv6
+(Dienstmodell der Cloud): Infrastructure as a Service=IaaS, Platform as a Service=PaaS, Software as a Service=SaaS
+Cyberangriff: Phishing, Denial of Service=DoS, Man-in-the-Middle-Angriff, SQL-Injection, Brute-Force-Angriff
+(Schritt der Zugangskontrolle): Identifizierung, Authentifizierung, Autorisierung
+(Schicht eines neuronalen Netzes): Eingabeschicht, verdeckte Schicht, Ausgabeschicht
+(Daten im maschinellen Lernen): Trainingsdaten, Validierungsdaten, Testdaten
+(Lernaufgabe): Klassifikation, Regression, Clustering
 `;

@@ -90,4 +90,40 @@ Umweltschutz: Klimaschutz, Artenschutz, Gewässerschutz, Bodenschutz, Lärmschut
 Abfallentsorgung=Entsorgung: Recycling=Wiederverwertung, Müllverbrennung, Deponierung, Kompostierung
 (Dimension der Nachhaltigkeit): Ökologie, Ökonomie, Soziales
 Geowissenschaft: Geologie, Meteorologie, Ozeanographie=Ozeanografie, Hydrologie, Mineralogie, Paläontologie, Geophysik, Klimatologie, Bodenkunde, Glaziologie
+Diskontinuität: Mohorovičić-Diskontinuität=Moho, Wiechert-Gutenberg-Diskontinuität=Kern-Mantel-Grenze, Conrad-Diskontinuität
+Verwerfung: Abschiebung, Aufschiebung, Blattverschiebung
+(Teil einer Falte): Sattel=Antiklinale, Mulde=Synklinale
+Erdbeben: tektonisches Beben, vulkanisches Beben, Einsturzbeben
+(Beben einer Serie): Vorbeben, Hauptbeben, Nachbeben
+Vulkanismus: effusiver Vulkanismus, explosiver Vulkanismus
+(Gesteinsschmelze): Magma, Lava
+Metamorphose: Kontaktmetamorphose, Regionalmetamorphose, Impaktmetamorphose
+physikalische Verwitterung: Frostsprengung=Frostverwitterung, Temperaturverwitterung=Insolationsverwitterung, Salzsprengung
+chemische Verwitterung: Lösungsverwitterung, Kohlensäureverwitterung, Oxidationsverwitterung, Hydrolyse
+(formende Kraft): Wasser, Wind, Eis, Schwerkraft, Brandung
+(Kraft der Reliefbildung): endogene Kraft, exogene Kraft
+(Eigenschaft eines Minerals): Härte, Spaltbarkeit, Strichfarbe, Glanz, Dichte, Kristallform
+(Gliederung der Trias): Buntsandstein, Muschelkalk, Keuper
+(Gliederung des Jura): Lias=Schwarzer Jura, Dogger=Brauner Jura, Malm=Weißer Jura
+(Einheit der Erdgeschichte): Äon, Ära, Periode, Epoche
+Fossil: Körperfossil, Spurenfossil, Steinkern, Abdruck, Inkluse
+Bodenart: Sandboden, Lehmboden, Tonboden, Schluffboden
+(Vorgang der Bodenbildung): Humifizierung, Mineralisierung, Verbraunung, Podsolierung, Tonverlagerung=Lessivierung, Vergleyung
+Moor: Hochmoor, Niedermoor=Flachmoor, Übergangsmoor
+Düne: Sicheldüne=Barchan, Längsdüne, Sterndüne, Parabeldüne
+Oase: Flussoase, Grundwasseroase, Quelloase
+Klimafaktor: geografische Breite, Höhenlage, Meeresströmung, Relief, Vegetation, Kontinentalität
+Klima: arides Klima, semiarides Klima, humides Klima, nivales Klima
+Klima: Tageszeitenklima, Jahreszeitenklima
+Klima: Mikroklima, Mesoklima, Makroklima
+(Größe des Strahlungshaushalts): Einstrahlung, Ausstrahlung, Gegenstrahlung, Albedo, Absorption
+Luftmasse: Polarluft, Tropikluft, Arktikluft
+Monsun: Sommermonsun, Wintermonsun
+Passat: Nordostpassat, Südostpassat
+(Wettererscheinung): Gewitter, Nebel, Regenbogen, Frost, Glatteis, Sturm
+(Klimaabschnitt): Kleine Eiszeit, mittelalterliche Warmzeit, Jüngere Dryas, Atlantikum
+Kohlenstoffspeicher: Ozean, Wald, Moor, Boden, Permafrost, Atmosphäre
+(Strategie der Nachhaltigkeit): Effizienz, Suffizienz, Konsistenz
+Küstenschutz: Deich, Buhne, Sperrwerk, Sandvorspülung, Lahnung
+Abfall=Müll: Hausmüll, Sondermüll, Elektroschrott, Bauschutt, Atommüll=radioaktiver Abfall
 `;

@@ -105,4 +105,44 @@ Kostenrechnung: Kostenartenrechnung, Kostenstellenrechnung, Kostenträgerrechnun
 (Einzelposten der Bilanz): Forderung, Verbindlichkeit, Rückstellung, Rücklage, Vorrat, Sachanlage
 (Seite der Bilanz): Aktiva=Aktivseite, Passiva=Passivseite
 Abschreibung: lineare Abschreibung, degressive Abschreibung, Leistungsabschreibung
+Standortfaktor: harter Standortfaktor, weicher Standortfaktor
+Standortfaktor: Verkehrsanbindung, Lohnniveau, Steuerbelastung, Rohstoffvorkommen, Absatzmarkt, Lebensqualität
+Kapital: Sachkapital=Realkapital, Geldkapital, Humankapital
+Investition: Ersatzinvestition, Erweiterungsinvestition, Rationalisierungsinvestition
+Investitionsrechnung: Kostenvergleichsrechnung, Gewinnvergleichsrechnung, Amortisationsrechnung, Kapitalwertmethode, Annuitätenmethode
+(Grenzgröße): Grenznutzen, Grenzkosten, Grenzerlös, Grenzertrag=Grenzprodukt
+(Wirkung einer Preisänderung): Einkommenseffekt, Substitutionseffekt
+(Funktion des Preises): Signalfunktion, Lenkungsfunktion=Allokationsfunktion, Ausgleichsfunktion, Auslesefunktion
+(Aufgabe der Finanzpolitik): Allokation, Distribution=Umverteilung, Stabilisierung
+Konjunkturindikator: Frühindikator, Präsenzindikator, Spätindikator
+Geldpolitik: expansive Geldpolitik, restriktive Geldpolitik=kontraktive Geldpolitik
+Zins: Nominalzins, Realzins, Effektivzins
+Währungssystem: Goldstandard, Bretton-Woods-System, Europäisches Währungssystem=EWS
+(Instrument der Umweltpolitik): Ökosteuer, Emissionshandel=Zertifikatehandel, Auflage, Subvention
+Versicherung: Haftpflichtversicherung, Lebensversicherung, Hausratversicherung, Berufsunfähigkeitsversicherung, Rechtsschutzversicherung
+(Säule der Altersvorsorge): gesetzliche Rente, betriebliche Altersvorsorge, private Altersvorsorge
+Wettbewerbsstrategie: Kostenführerschaft, Differenzierung, Nischenstrategie
+Wachstumsstrategie: Marktdurchdringung, Marktentwicklung, Produktentwicklung, Diversifikation
+(Feld der Portfolioanalyse): Star, Cash Cow, Question Mark, Poor Dog
+(Marktkennzahl): Marktpotenzial, Marktvolumen, Marktanteil, Absatzvolumen
+(Buch der Buchführung): Grundbuch=Journal, Hauptbuch, Nebenbuch, Inventar
+(Seite eines Kontos): Soll, Haben
+Konto: Bestandskonto, Erfolgskonto, Privatkonto
+(Bewertungsgrundsatz): Vorsichtsprinzip, Realisationsprinzip, Imparitätsprinzip, Niederstwertprinzip
+(Beleg im Geschäftsverkehr): Anfrage, Angebot, Bestellung, Lieferschein, Rechnung, Mahnung
+Unternehmen: Volkswagen=VW, Daimler, BMW, Siemens, Bosch, BASF, Bayer, SAP, Deutsche Bank, Deutsche Telekom, Nestlé, Novartis, Roche, UBS, OMV, Voestalpine, Toyota, Ford
+Unternehmen: Kleinunternehmen, mittleres Unternehmen, Großunternehmen
+Handel: Einzelhandel, Großhandel
+Handel: Binnenhandel, Außenhandel
+(Betriebsform des Einzelhandels): Supermarkt, Discounter, Fachgeschäft, Warenhaus=Kaufhaus, Versandhandel
+(Absatzhelfer): Handelsvertreter, Kommissionär, Makler, Spediteur, Frachtführer
+Freihandelsabkommen: GATT, NAFTA, CETA, TTIP, RCEP
+Ratingagentur: Moody's, Standard & Poor's, Fitch
+Risiko: Kreditrisiko=Ausfallrisiko, Zinsrisiko, Währungsrisiko=Wechselkursrisiko, Liquiditätsrisiko, operationelles Risiko
+(Lage an der Börse): Hausse=Bullenmarkt, Baisse=Bärenmarkt
+(Aufgabe des Personalwesens): Personalplanung, Personalbeschaffung, Personalauswahl, Personalentwicklung, Personalfreisetzung
+Kosten: Materialkosten, Personalkosten, Raumkosten, Transportkosten, Lagerkosten, Energiekosten
+(Lagerbestand): Mindestbestand=Sicherheitsbestand, Meldebestand, Höchstbestand
+Fertigungsorganisation: Werkstattfertigung, Fließfertigung, Gruppenfertigung, Baustellenfertigung
+(Analyseinstrument): SWOT-Analyse, ABC-Analyse, Nutzwertanalyse, Break-even-Analyse, Portfolioanalyse, Benchmarking
 `;

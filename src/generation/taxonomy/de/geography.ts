@@ -93,4 +93,40 @@ Schutzgebiet: Nationalpark, Naturpark, Biosphärenreservat, Naturschutzgebiet, L
 Tourismus=Fremdenverkehr: Massentourismus, sanfter Tourismus, Städtetourismus, Wintertourismus, Badetourismus
 (Geofaktor): Klima, Relief, Boden, Vegetation, Gestein, Wasserhaushalt
 Geografie=Geographie=Erdkunde: Geomorphologie, Klimageographie, Hydrogeographie, Wirtschaftsgeographie, Stadtgeographie, Bevölkerungsgeographie, Kartografie=Kartographie
+Stadt: Bochum, Wuppertal, Bielefeld, Gelsenkirchen, Braunschweig, Chemnitz, Halle, Krefeld, Oberhausen, Saarbrücken, Ludwigshafen, Oldenburg, Leverkusen, Darmstadt, Paderborn, Ingolstadt, Wolfsburg, Heilbronn, Koblenz, Bremerhaven, Erlangen, Hildesheim, Cottbus, Schwerin, Kaiserslautern, Zwickau, Flensburg, Passau, Bayreuth, Fulda, Eisenach, Dessau, Greifswald, Goslar
+Stadt: Wels, Dornbirn, Wiener Neustadt, Steyr, Feldkirch, Leoben, Krems, Kufstein, Lienz, Bad Ischl
+Stadt: Biel, Thun, Schaffhausen, Neuenburg, Sitten=Sion, Aarau, Solothurn, Bellinzona, Locarno, Davos, Olten
+Stadt: Warschau, Krakau, Danzig, Breslau, Posen, Stettin, Königsberg=Kaliningrad, Lemberg=Lwiw, Brünn, Bratislava=Pressburg, Riga, Tallinn, Vilnius, Minsk, Odessa
+Stadt: Belgrad, Sarajevo, Zagreb, Ljubljana=Laibach, Sofia, Bukarest, Skopje, Tirana, Thessaloniki, Triest
+Stadt: Madrid, Barcelona, Sevilla, Valencia, Granada, Córdoba, Toledo, Bilbao, Lissabon, Porto
+Stadt: Amsterdam, Rotterdam, Den Haag, Utrecht, Maastricht, Antwerpen, Brüssel, Brügge, Gent, Lüttich
+Stadt: Moskau, Sankt Petersburg, Wolgograd=Stalingrad, Nowosibirsk, Wladiwostok, Jekaterinburg, Murmansk, Kasan
+Stadt: Kolkata=Kalkutta, Chennai=Madras, Bangalore, Karatschi, Dhaka, Manila, Hanoi, Ho-Chi-Minh-Stadt=Saigon, Kuala Lumpur, Osaka, Kyoto, Nanjing=Nanking, Shenzhen, Guangzhou, Wuhan
+Stadt: Algier, Tunis, Tripolis, Casablanca, Dakar, Accra, Kinshasa, Addis Abeba, Khartum, Daressalam, Timbuktu, Pretoria, Windhoek
+Stadt: Bogotá, Caracas, Quito, Santiago de Chile, La Paz, Brasília, Manaus, Havanna, Montevideo, Cusco
+Stadt: Houston, Dallas, Miami, Atlanta, Seattle, New Orleans, Las Vegas, Denver, Pittsburgh, Montreal, Vancouver, Ottawa
+Stadt: Sydney, Melbourne, Canberra, Perth, Brisbane, Auckland, Wellington
+Staat: Niger, Burkina Faso, Mauretanien, Guinea, Sierra Leone, Liberia, Elfenbeinküste, Togo, Benin, Gabun, Sambia, Malawi, Botswana, Burundi, Eritrea, Südsudan, Lesotho
+Staat: Honduras, El Salvador, Belize, Jamaika, Dominikanische Republik, Bahamas, Guyana, Suriname
+Staat: Kirgisistan, Tadschikistan, Turkmenistan, Kasachstan, Usbekistan, Laos, Bhutan, Oman, Bahrain
+Staat: Monaco, Andorra, San Marino, Vatikanstadt, Liechtenstein, Malta
+Staat: Papua-Neuguinea, Fidschi, Samoa, Tonga, Tuvalu, Kiribati, Vanuatu, Neuseeland
+Fluss: Lahn, Lippe, Nahe, Saar, Werra, Fulda, Leine, Aller, Unstrut, Mulde, Neiße, Iller, Altmühl, Naab, Eider, Trave
+Fluss: Limmat, Thur, Saane, Ticino, Traun, March, Leitha, Etsch, Save, Theiß, Moldau, Warthe, Memel, Garonne, Arno
+Fluss: Missouri, Ohio, Sankt-Lorenz-Strom, Rio Grande, Yukon, Mackenzie, Paraná, Rio Negro, Amur, Brahmaputra, Amudarja, Syrdarja, Murray
+See: Neuenburgersee, Bielersee, Thunersee, Brienzersee, Zugersee, Walensee, Attersee, Traunsee, Wolfgangsee, Ammersee, Tegernsee, Königssee, Comer See
+See: Oberer See, Michigansee, Huronsee, Eriesee, Ontariosee, Großer Salzsee
+(Gebirgsgruppe der Alpen): Hohe Tauern, Niedere Tauern, Dolomiten, Karwendel, Ötztaler Alpen, Zillertaler Alpen, Berner Alpen, Walliser Alpen, Wettersteingebirge, Karawanken
+(Teil der Alpen): Westalpen, Ostalpen
+Gletscher: Aletschgletscher, Pasterze, Rhonegletscher, Gornergletscher, Vatnajökull
+Insel: Rhodos, Lesbos, Korfu, Elba, Teneriffa, Gran Canaria, Madeira, Gotland, Bornholm, Seeland, Spitzbergen
+Insel: Honshu, Hokkaido, Kyushu, Shikoku, Okinawa, Bali, Sulawesi, Luzon, Sachalin
+(österreichische Region): Waldviertel, Weinviertel, Mühlviertel, Innviertel, Mostviertel, Salzkammergut, Wachau, Pinzgau
+(Schweizer Region): Deutschschweiz, Romandie=Westschweiz, italienische Schweiz
+(Grasland): Prärie, Pampa, Puszta, Llanos, Veld
+Hochland: Hochland von Tibet, Altiplano, Dekkan, Hochland von Äthiopien, Meseta, Colorado-Plateau
+(Teil Ozeaniens): Melanesien, Mikronesien, Polynesien
+(Höhenstufe der Anden): Tierra caliente, Tierra templada, Tierra fría, Tierra helada
+(Daseinsgrundfunktion): Wohnen, Arbeiten, Versorgung, Bildung, Erholung, Verkehr
+Kartenprojektion: Zylinderprojektion, Kegelprojektion, Azimutalprojektion
 `;

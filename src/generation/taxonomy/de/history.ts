@@ -102,4 +102,62 @@ Schrift: Keilschrift, Hieroglyphe, Rune, Linear B, karolingische Minuskel
 Beschreibstoff: Papyrus, Pergament, Papier, Tontafel, Wachstafel
 Geschichtsquelle: Urkunde, Chronik, Inschrift, Münze, Tagebuch, Brief, Flugblatt, Akte
 Erfindung: Buchdruck, Kompass, Schießpulver=Schwarzpulver, Dampfmaschine, Spinnmaschine, Webstuhl, Eisenbahn, Telegraf=Telegraph, Glühlampe=Glühbirne, Telefon
+Hochkultur: Altes Ägypten, Sumer, Indus-Kultur, minoische Kultur, mykenische Kultur, Assyrien, Babylonien
+(Gruppe im Alten Ägypten): Pharao, Wesir, Schreiber, Priester, Handwerker, Bauer
+(Werkzeug der Steinzeit): Faustkeil, Speerschleuder, Harpune, Schaber, Steinbeil, Sichel
+(Reichsinsigne): Krone=Reichskrone, Zepter, Reichsapfel, Reichsschwert, Heilige Lanze
+(Stammesherzogtum): Sachsen, Bayern, Schwaben, Franken, Lothringen
+Kreuzzug: Erster Kreuzzug, Zweiter Kreuzzug, Dritter Kreuzzug, Vierter Kreuzzug, Kinderkreuzzug
+(Rang im Handwerk): Lehrling, Geselle, Meister
+(Ausbildungsstufe des Ritters): Page, Knappe, Ritter
+(Teil eines Klosters): Kreuzgang, Refektorium, Dormitorium, Skriptorium, Kapitelsaal
+Hansestadt: Lübeck, Hamburg, Bremen, Danzig, Rostock, Stralsund, Wismar, Riga, Visby
+(Kirchenstrafe): Exkommunikation=Kirchenbann, Interdikt, Suspension
+(Stütze des Absolutismus): stehendes Heer, Beamtentum, Merkantilismus, Staatskirche, Hofkultur
+Kolonialmacht: Spanien, Portugal, Großbritannien, Frankreich, Niederlande, Belgien, Deutsches Reich
+(abhängiges Gebiet): Kolonie, Protektorat, Mandatsgebiet, Dominion, Satellitenstaat
+(preußische Reform): Bauernbefreiung, Städteordnung, Heeresreform, Bildungsreform, Gewerbefreiheit, Judenemanzipation
+(Grundsatz des Wiener Kongresses): Restauration, Legitimität, Solidarität, Gleichgewicht der Mächte
+(Lösung der deutschen Frage): kleindeutsche Lösung, großdeutsche Lösung
+(Bündnis der Bismarckzeit): Dreikaiserabkommen, Zweibund, Dreibund, Rückversicherungsvertrag, Mittelmeerabkommen
+(Bestimmung eines Friedensvertrags): Reparationen, Gebietsabtretung, Entmilitarisierung, Kriegsschuldartikel, Anschlussverbot
+Wehrverband: Freikorps, Stahlhelm, Reichsbanner, Roter Frontkämpferbund, SA, Heimwehr, Republikanischer Schutzbund
+(Element der NS-Ideologie): Antisemitismus, Rassenlehre, Führerprinzip, Volksgemeinschaft, Lebensraum, Sozialdarwinismus
+(verfolgte Gruppe im Nationalsozialismus): Juden, Sinti und Roma, Homosexuelle, Zeugen Jehovas, Kommunisten, Sozialdemokraten
+Besatzungszone: amerikanische Besatzungszone, britische Besatzungszone, französische Besatzungszone, sowjetische Besatzungszone=SBZ
+(Lager im Kalten Krieg): Ostblock, Westmächte, blockfreie Staaten
+(Ereignis der deutschen Nachkriegszeit): Währungsreform, Luftbrücke, Wirtschaftswunder, Wiederbewaffnung, Mauerbau, Spiegel-Affäre, Deutscher Herbst, Wiedervereinigung=deutsche Einheit
+(Partei des Sezessionskriegs): Nordstaaten, Südstaaten=Konföderierte
+Münze: Taler, Gulden, Dukat, Denar, Sesterz, Drachme, Groschen, Kreuzer
+(antike Landschaft): Attika, Lakonien, Böotien, Thessalien, Makedonien, Thrakien, Ionien, Latium, Etrurien, Kampanien
+(antikes Heiligtum): Delphi, Olympia, Delos, Eleusis, Epidauros, Karnak
+(Weltwunder der Antike): Pyramiden von Gizeh, Hängende Gärten der Semiramis, Koloss von Rhodos, Leuchtturm von Alexandria, Mausoleum von Halikarnassos, Tempel der Artemis, Zeusstatue
+(Teil der Polis): Akropolis, Agora, Gymnasion, Theater, Tempel
+(politische Gruppe in Rom): Optimaten, Popularen
+(römische Herrschaftsform): Prinzipat, Dominat, Tetrarchie, Triumvirat
+Dynastie: julisch-claudische Dynastie, Flavier, Severer, konstantinische Dynastie
+Germanen: Sachsen, Bajuwaren, Thüringer, Sueben, Chatten, Gepiden, Jüten
+Kelten: Gallier, Helvetier, Boier, Treverer, Noriker, Galater
+(Teilreich der Franken): Westfrankenreich, Ostfrankenreich, Lotharingien=Mittelreich
+Reichsteilung: Vertrag von Verdun, Vertrag von Meerssen, Vertrag von Ribemont
+(Hofamt): Truchsess, Mundschenk, Marschall, Kämmerer, Hausmeier, Kanzler
+(Organ des Alten Reiches): Reichstag, Reichskammergericht, Reichshofrat, Kurfürstenkolleg, Reichskreis
+(religiöse Bewegung des Mittelalters): Katharer=Albigenser, Waldenser, Hussiten, Beginen, Lollarden
+Kreuzfahrerstaat: Königreich Jerusalem, Fürstentum Antiochia, Grafschaft Edessa, Grafschaft Tripolis
+(Abschnitt des Dreißigjährigen Krieges): Böhmisch-Pfälzischer Krieg, Dänisch-Niedersächsischer Krieg, Schwedischer Krieg, Schwedisch-Französischer Krieg
+(Unternehmerfamilie): Fugger, Welser, Medici, Rothschild, Krupp, Thyssen
+(Versammlung der deutschen Geschichte): Frankfurter Nationalversammlung=Paulskirchenparlament, Vorparlament, Weimarer Nationalversammlung, Parlamentarischer Rat, Reichsrätekongress
+(Partei des Kaiserreichs): Nationalliberale, Deutschkonservative, Freikonservative, Fortschrittspartei, Zentrum, Sozialdemokraten
+(Organisation der Arbeiterbewegung): Allgemeiner Deutscher Arbeiterverein=ADAV, Sozialdemokratische Arbeiterpartei=SDAP, Bund der Kommunisten, Spartakusbund, Komintern
+(Volk der Habsburgermonarchie): Deutsche, Ungarn, Tschechen, Polen, Slowaken, Kroaten, Serben, Slowenen, Rumänen, Ruthenen, Italiener
+(europäisches Volk): Deutsche, Franzosen, Engländer, Spanier, Portugiesen, Niederländer, Italiener, Russen, Dänen, Iren
+(Volk Vorderasiens): Araber, Türken, Kurden, Perser, Armenier, Palästinenser, Israelis
+(Schritt zum Zweiten Weltkrieg): Wiedereinführung der Wehrpflicht, Rheinlandbesetzung, Anschluss Österreichs, Münchner Abkommen, Hitler-Stalin-Pakt, Überfall auf Polen
+Vernichtungslager: Auschwitz-Birkenau, Treblinka, Sobibor, Belzec, Kulmhof=Chełmno
+(militärischer Rang): General, Oberst, Major, Hauptmann, Leutnant, Feldwebel, Gefreiter, Admiral
+(Kampagne in China): Langer Marsch, Großer Sprung nach vorn, Kulturrevolution, Hundert-Blumen-Bewegung
+Abrüstungsvertrag: SALT, START, INF-Vertrag, ABM-Vertrag, KSE-Vertrag
+(Betriebsform der DDR): Volkseigener Betrieb=VEB, Landwirtschaftliche Produktionsgenossenschaft=LPG, Produktionsgenossenschaft des Handwerks=PGH
+(historische Hilfswissenschaft): Numismatik, Heraldik, Genealogie, Paläografie=Paläographie, Diplomatik, Epigraphik, Chronologie
+Kalender: julianischer Kalender, gregorianischer Kalender, islamischer Kalender, jüdischer Kalender, Revolutionskalender
 `;

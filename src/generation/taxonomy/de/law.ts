@@ -88,4 +88,41 @@ Kündigung: ordentliche Kündigung, außerordentliche Kündigung=fristlose Künd
 (Handlungsform der Verwaltung): Verwaltungsakt, Realakt, öffentlich-rechtlicher Vertrag, Verwaltungsvorschrift, Rechtsverordnung
 Streitbeilegung: Mediation, Schlichtung, Schiedsverfahren, Gerichtsverfahren
 (Erwerb der Staatsangehörigkeit): Abstammungsprinzip=ius sanguinis, Geburtsortsprinzip=ius soli, Einbürgerung
+Tatbestand: objektiver Tatbestand, subjektiver Tatbestand
+Delikt: Erfolgsdelikt, Tätigkeitsdelikt
+Delikt: Begehungsdelikt, Unterlassungsdelikt
+Delikt: Offizialdelikt, Antragsdelikt
+Delikt: Tötungsdelikt, Vermögensdelikt, Sexualdelikt, Verkehrsdelikt, Amtsdelikt
+Mordmerkmal: Mordlust, Habgier, Heimtücke, Grausamkeit, Verdeckungsabsicht
+(Konkurrenz von Straftaten): Tateinheit=Idealkonkurrenz, Tatmehrheit=Realkonkurrenz, Gesetzeskonkurrenz
+Fahrlässigkeit: leichte Fahrlässigkeit=einfache Fahrlässigkeit, grobe Fahrlässigkeit
+(Folge einer Jugendstraftat): Erziehungsmaßregel, Zuchtmittel, Jugendstrafe
+(Altersgruppe im Recht): Kind, Jugendlicher, Heranwachsender, Erwachsener
+(Stufe der Geschäftsfähigkeit): Geschäftsunfähigkeit, beschränkte Geschäftsfähigkeit, volle Geschäftsfähigkeit
+Anfechtungsgrund: Irrtum, arglistige Täuschung, Drohung
+Nichtigkeitsgrund: Sittenwidrigkeit, Formmangel, Scheingeschäft, Geschäftsunfähigkeit, Gesetzesverstoß
+Rechtsgeschäft: einseitiges Rechtsgeschäft, mehrseitiges Rechtsgeschäft
+(Hilfsperson): Stellvertreter, Bote, Erfüllungsgehilfe, Verrichtungsgehilfe
+Schuldverhältnis: Vertrag, unerlaubte Handlung, ungerechtfertigte Bereicherung, Geschäftsführung ohne Auftrag
+Schuld: Holschuld, Bringschuld, Schickschuld
+Schuld: Stückschuld, Gattungsschuld
+Nacherfüllung: Nachbesserung, Ersatzlieferung=Nachlieferung
+(Einstehen für ein Produkt): Gewährleistung, Garantie, Produkthaftung, Kulanz
+Schaden: Personenschaden, Sachschaden, Vermögensschaden
+Sache: bewegliche Sache=Mobilie, unbewegliche Sache=Immobilie
+Besitz: unmittelbarer Besitz, mittelbarer Besitz
+Anspruch: Herausgabeanspruch, Unterlassungsanspruch, Schadensersatzanspruch, Erfüllungsanspruch, Beseitigungsanspruch
+(Person im Erbrecht): Erblasser, Erbe, Vermächtnisnehmer, Pflichtteilsberechtigter, Testamentsvollstrecker
+Kündigung: personenbedingte Kündigung, verhaltensbedingte Kündigung, betriebsbedingte Kündigung
+(Pflicht im Arbeitsverhältnis): Arbeitspflicht, Treuepflicht, Fürsorgepflicht, Vergütungspflicht, Verschwiegenheitspflicht
+(Recht des Betriebsrats): Mitbestimmungsrecht, Informationsrecht, Anhörungsrecht, Beratungsrecht
+Kaufmann: Istkaufmann, Kannkaufmann, Formkaufmann, Scheinkaufmann
+Nebenbestimmung: Auflage, Bedingung, Befristung, Widerrufsvorbehalt
+(Aufhebung eines Verwaltungsakts): Rücknahme, Widerruf
+Zwangsmittel: Ersatzvornahme, Zwangsgeld, unmittelbarer Zwang
+Zuständigkeit: örtliche Zuständigkeit, sachliche Zuständigkeit, funktionelle Zuständigkeit
+(Prüfung einer Klage): Zulässigkeit, Begründetheit
+(Schritt eines Staatsvertrags): Verhandlung, Paraphierung, Unterzeichnung, Ratifikation=Ratifizierung, Inkrafttreten
+(Pflicht des Bürgers): Schulpflicht, Wehrpflicht, Steuerpflicht, Meldepflicht
+(Grundsatz des Datenschutzes): Zweckbindung, Datenminimierung=Datensparsamkeit, Transparenz, Speicherbegrenzung
 `;

@@ -91,4 +91,45 @@ Hypothese: Nullhypothese, Alternativhypothese=Gegenhypothese
 (Begriff des Hypothesentests): Signifikanzniveau, p-Wert, Teststatistik=Prüfgröße, Ablehnungsbereich, Konfidenzintervall, Teststärke
 (statistisches Verfahren): t-Test, Chi-Quadrat-Test, Varianzanalyse=ANOVA, Regressionsanalyse, Faktorenanalyse, Clusteranalyse
 Diagramm: Säulendiagramm, Balkendiagramm, Kreisdiagramm=Tortendiagramm, Liniendiagramm, Histogramm, Streudiagramm, Boxplot, Baumdiagramm
+(Stellenwert): Einer, Zehner, Hunderter, Tausender, Zehntel, Hundertstel
+Bruch: echter Bruch, unechter Bruch
+Zuordnung: proportionale Zuordnung=direkte Proportionalität, antiproportionale Zuordnung=indirekte Proportionalität
+Intervall: offenes Intervall, abgeschlossenes Intervall, halboffenes Intervall
+(Form einer quadratischen Funktion): Normalform, Scheitelpunktform=Scheitelform, faktorisierte Form=Nullstellenform
+Logarithmus: natürlicher Logarithmus, dekadischer Logarithmus=Zehnerlogarithmus, binärer Logarithmus
+(Quotient der Analysis): Differenzenquotient=mittlere Änderungsrate, Differentialquotient=Differenzialquotient=momentane Änderungsrate
+(Gerade an einem Graphen): Tangente, Sekante, Normale, Asymptote
+(Näherung des Integrals): Obersumme, Untersumme, Trapezsumme
+Konvergenzkriterium: Quotientenkriterium, Wurzelkriterium, Majorantenkriterium, Leibniz-Kriterium, Cauchy-Kriterium
+Differentialgleichung: gewöhnliche Differentialgleichung, partielle Differentialgleichung
+Differentialoperator: Gradient, Divergenz, Rotation, Laplace-Operator
+Winkelmaß: Gradmaß, Bogenmaß
+Winkel: Innenwinkel, Außenwinkel
+(Teil der Kreisfläche): Kreissektor=Kreisausschnitt, Kreissegment=Kreisabschnitt, Kreisring
+(Punkt im Dreieck): Schwerpunkt, Umkreismittelpunkt, Inkreismittelpunkt, Höhenschnittpunkt
+(Darstellung eines Körpers): Grundriss, Aufriss, Seitenriss, Schrägbild, Netz
+Geometrie: euklidische Geometrie, hyperbolische Geometrie, sphärische Geometrie, projektive Geometrie
+Raum: Vektorraum, metrischer Raum, topologischer Raum, Wahrscheinlichkeitsraum
+Mittelwert: arithmetisches Mittel, geometrisches Mittel, harmonisches Mittel, quadratisches Mittel
+(Art einer Kenngröße): Lagemaß, Streuungsmaß, Zusammenhangsmaß
+Zufallsvariable: diskrete Zufallsvariable, stetige Zufallsvariable
+(Funktion einer Verteilung): Dichtefunktion=Wahrscheinlichkeitsdichte, Verteilungsfunktion, Wahrscheinlichkeitsfunktion
+(Fehler beim Testen): Fehler erster Art=Alpha-Fehler, Fehler zweiter Art=Beta-Fehler
+Zufallsgerät: Würfel, Münze, Urne, Glücksrad
+Vermutung: riemannsche Vermutung, goldbachsche Vermutung, Poincaré-Vermutung, Collatz-Vermutung
+komplexe Zahl: reelle Zahl, imaginäre Zahl
+reelle Zahl: rationale Zahl, irrationale Zahl
+rationale Zahl: ganze Zahl, echter Bruch
+ganze Zahl: natürliche Zahl, negative ganze Zahl
+Trapez: Parallelogramm, gleichschenkliges Trapez
+Parallelogramm: Rechteck, Raute
+Rechteck: Quadrat, goldenes Rechteck
+Prisma: Quader, Dreiecksprisma
+(Eigenschaft eines Raums): Vollständigkeit, Kompaktheit, Zusammenhang, Separabilität
+Morphismus: Isomorphismus, Endomorphismus, Homöomorphismus
+Kurve: Spirale, Zykloide, Kettenlinie, Lemniskate, Klothoide
+Fraktal: Mandelbrot-Menge, Koch-Kurve, Sierpinski-Dreieck, Cantor-Menge, Julia-Menge
+(numerisches Verfahren): Bisektion=Intervallhalbierung, Newton-Verfahren, Regula falsi, Euler-Verfahren, Runge-Kutta-Verfahren, Simpson-Regel, Monte-Carlo-Simulation
+(Schätzung von Werten): Interpolation, Extrapolation, Regression
+Kongruenzsatz: SSS, SWS, WSW, SsW
 `;

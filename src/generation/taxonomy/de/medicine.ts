@@ -73,4 +73,46 @@ Medizin: Chirurgie, Kardiologie, Neurologie, Psychiatrie, Pädiatrie=Kinderheilk
 Gesundheitsberuf: Arzt, Pflegekraft=Pflegefachkraft, Apotheker, Hebamme, Physiotherapeut, Rettungssanitäter, Psychotherapeut
 (Einrichtung des Gesundheitswesens): Krankenhaus=Klinik=Spital, Arztpraxis, Apotheke, Pflegeheim, Hospiz, Krankenkasse, Gesundheitsamt
 (motorische Fähigkeit): Ausdauer, Kraft, Schnelligkeit, Beweglichkeit, Koordination
+(Erkrankung der Harnorgane): Niereninsuffizienz=Nierenversagen, Nierenstein, Harnwegsinfekt, Glomerulonephritis, Prostatahyperplasie
+(Störung des Blutes): Anämie=Blutarmut, Leukämie, Thrombozytopenie, Leukopenie, Hämophilie
+Autoimmunerkrankung: Typ-1-Diabetes, Multiple Sklerose, rheumatoide Arthritis, Lupus erythematodes, Hashimoto-Thyreoiditis, Morbus Basedow
+Demenz: Alzheimer-Demenz, vaskuläre Demenz, Lewy-Körper-Demenz, frontotemporale Demenz
+Schlaganfall: Hirninfarkt=ischämischer Schlaganfall, Hirnblutung
+Hepatitis: Hepatitis A, Hepatitis B, Hepatitis C, Hepatitis E
+Schock: Volumenmangelschock=hypovolämischer Schock, kardiogener Schock, septischer Schock, anaphylaktischer Schock, neurogener Schock
+Tumor: gutartiger Tumor=benigner Tumor, bösartiger Tumor=maligner Tumor
+(Herd einer Krebserkrankung): Primärtumor, Metastase=Tochtergeschwulst
+Schmerz: Kopfschmerz, Bauchschmerz, Rückenschmerz, Brustschmerz, Gelenkschmerz, Muskelschmerz
+Schmerz: akuter Schmerz, chronischer Schmerz
+(Blutdruckstörung): Hypertonie, Hypotonie=niedriger Blutdruck
+(Gewichtsklasse): Untergewicht, Normalgewicht, Übergewicht
+(Veränderung eines Hohlorgans): Stenose=Verengung, Verschluss, Perforation, Ruptur, Dilatation
+(krankhafter Befund): Abszess, Zyste, Geschwür=Ulkus, Hämatom=Bluterguss, Narbe, Polyp, Fistel
+(Phase der Wundheilung): Exsudationsphase, Granulationsphase=Proliferationsphase, Epithelisierungsphase
+Allergen: Pollen, Hausstaubmilbe, Tierhaar, Insektengift, Nickel, Erdnuss
+Unverträglichkeit: Laktoseintoleranz, Fruktoseintoleranz, Zöliakie, Histaminintoleranz
+Krankheitsüberträger: Stechmücke, Zecke, Floh, Laus, Tsetsefliege, Ratte
+Zahnerkrankung: Karies, Parodontitis, Gingivitis=Zahnfleischentzündung, Zahnstein
+Endoskopie: Magenspiegelung=Gastroskopie, Darmspiegelung=Koloskopie, Bronchoskopie, Arthroskopie, Bauchspiegelung=Laparoskopie
+Anästhesie: Vollnarkose=Allgemeinanästhesie, Lokalanästhesie=örtliche Betäubung, Spinalanästhesie, Periduralanästhesie
+Injektion: intravenöse Injektion, intramuskuläre Injektion, subkutane Injektion, intrakutane Injektion
+Therapie: kausale Therapie, symptomatische Therapie, palliative Therapie
+Studie: Kohortenstudie, Fall-Kontroll-Studie, randomisierte kontrollierte Studie, Querschnittstudie, Metaanalyse
+(Mittel einer Studie): Placebo, Verum
+(Schritt des Pflegeprozesses): Informationssammlung, Pflegediagnose, Pflegeplanung, Durchführung, Evaluation
+Pflege: ambulante Pflege, stationäre Pflege
+(Sicht auf Gesundheit): Salutogenese, Pathogenese
+(Komponente des Kohärenzgefühls): Verstehbarkeit, Handhabbarkeit, Sinnhaftigkeit=Bedeutsamkeit
+(Körpersaft der Viersäftelehre): Blut, Schleim, gelbe Galle, schwarze Galle
+(Merkmal einer Sucht): Toleranzentwicklung, Entzugserscheinung, Kontrollverlust, Craving=Suchtdruck
+Milchprodukt: Käse, Joghurt, Quark=Topfen, Butter, Sahne=Rahm, Kefir
+Getränk: Wasser, Milch, Saft, Tee, Kaffee, Bier, Wein, Limonade
+Mineralstoff: Mengenelement, Spurenelement
+Training: Ausdauertraining, Krafttraining, Schnelligkeitstraining, Koordinationstraining
+Krankheitserreger: Staphylococcus aureus, Streptococcus pneumoniae=Pneumokokken, Mycobacterium tuberculosis, Helicobacter pylori, Yersinia pestis, Vibrio cholerae, Clostridium botulinum, Pseudomonas aeruginosa, Borrelia burgdorferi, Candida albicans, Plasmodium falciparum
+Virus: Rhinovirus, Norovirus, Rotavirus, Poliovirus, Papillomvirus=HPV, Epstein-Barr-Virus, Ebolavirus, Tollwutvirus, Hepatitis-B-Virus
+Arzneistoff: Metformin, Insulin, Heparin, Cortison=Kortison, Furosemid, Digitoxin, Omeprazol, Salbutamol, Levodopa=L-Dopa, Diazepam, Haloperidol, Methylphenidat, Methotrexat, Aciclovir, Lidocain
+Arzneimittel: Protonenpumpenhemmer, Calciumantagonist=Kalziumantagonist, Glucocorticoid=Glukokortikoid, Antidiabetikum, Antiepileptikum, Abführmittel=Laxans, Antiemetikum, Muskelrelaxans, Bronchodilatator
+Symptom: Schüttelfrost, Appetitlosigkeit, Nachtschweiß, Herzrasen, Zittern=Tremor, Blässe, Zyanose, Verwirrtheit, Sehstörung, Taubheitsgefühl, Sodbrennen, Auswurf, Durst
+(Störung des Bewusstseins): Benommenheit, Somnolenz, Sopor, Koma
 `;

@@ -110,4 +110,46 @@ Stoffkreislauf: Kohlenstoffkreislauf, Stickstoffkreislauf, Phosphorkreislauf, Wa
 (Schritt des Stickstoffkreislaufs): Stickstofffixierung, Nitrifikation, Denitrifikation, Ammonifikation
 Biodiversität=biologische Vielfalt: Artenvielfalt, genetische Vielfalt, Ökosystemvielfalt
 Biologie: Botanik, Zoologie, Ökologie, Genetik, Mikrobiologie, Physiologie, Zellbiologie=Zytologie, Evolutionsbiologie, Verhaltensbiologie=Ethologie, Taxonomie
+Symbiose: Mykorrhiza, Flechte, Putzsymbiose, Endosymbiose
+Parasit: Ektoparasit=Außenparasit, Endoparasit=Innenparasit
+Wirt: Endwirt, Zwischenwirt, Fehlwirt
+Konkurrenz: innerartliche Konkurrenz=intraspezifische Konkurrenz, zwischenartliche Konkurrenz=interspezifische Konkurrenz
+(Art nach Nischenbreite): Generalist, Spezialist
+(Tier nach Körpertemperatur): gleichwarmes Tier=Warmblüter, wechselwarmes Tier=Kaltblüter
+(Größe einer Population): Geburtenrate, Sterberate, Populationsdichte, Wachstumsrate, Umweltkapazität
+(Stadium der Sukzession): Pionierstadium, Folgestadium, Klimaxstadium
+Artkonzept=Artbegriff: biologischer Artbegriff, morphologischer Artbegriff, phylogenetischer Artbegriff
+(Gruppe im Stammbaum): Monophylum, Paraphylum, Polyphylum
+Metamorphose: vollständige Verwandlung=Holometabolie, unvollständige Verwandlung=Hemimetabolie
+Befruchtung: innere Befruchtung, äußere Befruchtung
+(Teil des Vogeleis): Dotter=Eigelb, Eiklar, Kalkschale, Hagelschnur, Keimscheibe, Luftkammer
+Flosse: Rückenflosse, Schwanzflosse, Brustflosse, Bauchflosse, Afterflosse
+Feder: Daune, Deckfeder, Schwungfeder, Steuerfeder
+(Tier nach Gangart): Sohlengänger, Zehengänger, Zehenspitzengänger
+Gebiss: Raubtiergebiss, Nagetiergebiss, Pflanzenfressergebiss, Allesfressergebiss, Insektenfressergebiss
+Auge: Linsenauge, Facettenauge=Komplexauge, Grubenauge, Lochkameraauge, Punktauge
+Wal: Blauwal, Buckelwal, Pottwal, Schwertwal=Orca, Schweinswal
+Wurzel: Hauptwurzel, Seitenwurzel, Luftwurzel, Atemwurzel
+(Baum nach Wurzelsystem): Flachwurzler, Tiefwurzler, Herzwurzler
+Blütenstand: Ähre, Traube, Rispe, Dolde, Kolben, Körbchen
+Insekt: Hautflügler, Zweiflügler, Käfer, Schmetterling, Schnabelkerfe, Libelle, Eintagsfliege, Schabe
+Käfer: Marienkäfer, Maikäfer, Borkenkäfer, Kartoffelkäfer, Hirschkäfer, Laufkäfer
+Schmetterling: Birkenspanner, Kohlweißling, Tagpfauenauge, Zitronenfalter, Schwalbenschwanz, Seidenspinner
+Krebstier: Flusskrebs, Hummer, Garnele, Krabbe, Wasserfloh, Assel, Krill
+(Bodentier): Regenwurm, Assel, Springschwanz, Milbe, Tausendfüßer, Fadenwurm
+Vogel: Singvogel, Greifvogel, Eule, Hühnervogel, Laufvogel, Entenvogel
+Singvogel: Amsel, Meise, Fink, Sperling, Schwalbe, Krähe, Rotkehlchen, Nachtigall, Lerche, Zaunkönig, Elster
+Greifvogel: Adler, Bussard, Habicht, Sperber, Milan, Geier
+Paarhufer: Rind, Schaf, Ziege, Schwein, Hirsch, Giraffe, Kamel, Flusspferd, Gämse, Steinbock, Antilope, Lama
+Unpaarhufer: Pferd, Esel, Zebra, Nashorn, Tapir
+Bär: Braunbär, Eisbär, Schwarzbär, Großer Panda
+Beuteltier: Känguru, Koala, Wombat, Opossum, Beutelwolf
+Schlange: Ringelnatter, Kreuzotter, Kobra, Python, Klapperschlange, Boa
+Dinosaurier: Tyrannosaurus, Triceratops, Brachiosaurus, Stegosaurus, Velociraptor, Iguanodon, Plateosaurus
+Strauch: Hasel, Holunder, Schlehe, Weißdorn, Brombeere, Heidelbeere, Wacholder
+Wasserpflanze: Seerose, Schilf, Rohrkolben, Wasserpest, Wasserlinse, Seegras
+(Sporenpflanze): Moos, Farn, Schachtelhalm, Bärlapp
+Heilpflanze: Kamille, Pfefferminze, Salbei, Baldrian, Johanniskraut, Arnika, Fingerhut
+Gewürz: Pfeffer, Zimt, Muskat, Nelke, Safran, Vanille, Ingwer
+Bestäuber: Biene, Hummel, Schmetterling, Schwebfliege, Kolibri, Fledermaus
 `;

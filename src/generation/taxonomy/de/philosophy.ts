@@ -45,7 +45,7 @@ Gedankenexperiment: Trolley-Problem, Schleier des Nichtwissens, Gehirn im Tank, 
 Gottesbeweis: ontologischer Gottesbeweis, kosmologischer Gottesbeweis, teleologischer Gottesbeweis, moralischer Gottesbeweis
 (Haltung zur Gottesfrage): Monotheismus, Polytheismus, Pantheismus, Deismus, Atheismus, Agnostizismus, Animismus
 Religion: Christentum, Islam, Judentum, Hinduismus, Buddhismus, Sikhismus, Daoismus=Taoismus, Konfuzianismus, Shintō=Shintoismus, Jainismus, Zoroastrismus
-Gläubiger: Christ, Muslim=Moslem, Jude, Hindu, Buddhist, Sikh
+(Anhänger einer Religion): Christ, Muslim=Moslem, Jude, Hindu, Buddhist, Sikh
 Christentum: Katholizismus, Protestantismus, Orthodoxie, Anglikanismus
 Kirche: katholische Kirche=römisch-katholische Kirche, evangelische Kirche, orthodoxe Kirche, anglikanische Kirche, koptische Kirche
 Christ: Katholik, Protestant, Orthodoxer, Anglikaner
@@ -72,4 +72,26 @@ Konzil: Konzil von Nicäa, Konzil von Chalcedon, Konzil von Konstanz, Konzil von
 (ägyptische Gottheit): Osiris, Isis, Horus, Amun, Anubis, Seth, Aton
 (hinduistische Gottheit): Brahma, Vishnu, Shiva, Ganesha, Lakshmi, Kali
 (germanische Gottheit): Odin=Wotan, Thor=Donar, Freya, Loki
+(Epoche der Philosophie): Vorsokratik, Patristik, Scholastik, Renaissance-Humanismus, Aufklärung, Deutscher Idealismus, Postmoderne
+(Denkweise der Antike): Mythos, Logos
+(Seelenteil bei Platon): Vernunft, Mut, Begierde
+(Anschauungsform): Raum, Zeit
+(Gegenstand bei Kant): Ding an sich=Noumenon, Erscheinung=Phaenomenon
+(Substanz bei Descartes): res cogitans, res extensa
+(Pol der Erkenntnis): Subjekt, Objekt
+(Begriff bei Nietzsche): Übermensch, Wille zur Macht, ewige Wiederkunft=ewige Wiederkehr, Sklavenmoral, Herrenmoral
+(Lebensideal der Antike): Eudaimonie=Glückseligkeit, Ataraxie=Seelenruhe, Apatheia, Autarkie, Lust
+(logischer Grundsatz): Satz der Identität, Satz vom Widerspruch, Satz vom ausgeschlossenen Dritten, Satz vom zureichenden Grund
+Logik: Aussagenlogik, Prädikatenlogik, Modallogik, Syllogistik
+Bedingung: notwendige Bedingung, hinreichende Bedingung
+(philosophische Methode): Dialektik, Mäeutik=Hebammenkunst, methodischer Zweifel, Begriffsanalyse, Gedankenexperiment
+(Entwurf einer Gesellschaft): Utopie, Dystopie
+(ethische Streitfrage): Sterbehilfe, Schwangerschaftsabbruch=Abtreibung, Todesstrafe, Tierversuch, Organspende, Klonen
+(Prinzip der Medizinethik): Autonomie, Nichtschaden, Fürsorge, Gerechtigkeit
+(Grundsatz der Reformation): sola scriptura, sola fide, sola gratia, solus Christus
+(Gestalt des Glaubens): Prophet, Apostel, Messias, Engel, Märtyrer, Heiliger
+(Abweichung vom Glauben): Häresie=Ketzerei, Schisma=Kirchenspaltung, Apostasie, Blasphemie=Gotteslästerung
+(Rechtsquelle des Islam): Koran, Sunna, Idschma, Qiyas
+Wallfahrtsort=Pilgerort: Jerusalem, Mekka, Rom, Santiago de Compostela, Lourdes, Varanasi, Mariazell
+(römische Gottheit): Jupiter, Juno, Minerva, Mars, Venus, Neptun, Merkur, Diana
 `;

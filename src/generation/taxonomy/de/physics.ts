@@ -95,4 +95,54 @@ Finsternis: Sonnenfinsternis, Mondfinsternis
 Weltbild: geozentrisches Weltbild=ptolemäisches Weltbild, heliozentrisches Weltbild=kopernikanisches Weltbild
 Raumfahrzeug: Satellit, Raumsonde, Raumstation, Raumfähre=Space Shuttle, Trägerrakete, Rover
 (Raumfahrtmission): Apollo, Sputnik, Voyager, Cassini, Rosetta, Pioneer, Viking
+(Art einer Größe): Skalar, Vektor, Tensor
+Längeneinheit: Nanometer, Mikrometer, Millimeter, Zentimeter, Meter, Kilometer
+Masseneinheit: Milligramm, Gramm, Kilogramm, Tonne
+Zeiteinheit: Sekunde, Minute, Stunde, Tag, Woche, Monat, Jahr
+Druckeinheit: Pascal, Bar, Torr, Hektopascal
+Leistungseinheit: Watt, Kilowatt, Megawatt, Gigawatt, Pferdestärke=PS
+Messfehler=Messabweichung: systematischer Fehler, zufälliger Fehler
+(Grundform der Bewegung): Translation, Rotation, Schwingung
+(Größe der Bewegung): Weg, Zeit, Geschwindigkeit, Beschleunigung
+(Größe der Drehbewegung): Winkelgeschwindigkeit, Winkelbeschleunigung, Drehmoment, Drehimpuls, Trägheitsmoment, Umlaufzeit=Umlaufdauer
+Bezugssystem: Inertialsystem, beschleunigtes Bezugssystem
+Transformation: Galilei-Transformation, Lorentz-Transformation
+Masse: träge Masse, schwere Masse
+Gleichgewicht: stabiles Gleichgewicht, labiles Gleichgewicht, indifferentes Gleichgewicht
+Verformung: elastische Verformung, plastische Verformung
+(Arm des Hebels): Kraftarm, Lastarm
+Druck: Luftdruck, Schweredruck=hydrostatischer Druck, Staudruck=dynamischer Druck, Dampfdruck, Partialdruck
+Strömung: laminare Strömung, turbulente Strömung
+(Erscheinung an Flüssigkeiten): Kohäsion, Adhäsion, Kapillarität, Oberflächenspannung, Viskosität
+(Modellkörper): Massenpunkt=Punktmasse, starrer Körper, ideales Gas, schwarzer Körper=schwarzer Strahler, harmonischer Oszillator, Punktladung
+Schwingung: gedämpfte Schwingung, ungedämpfte Schwingung, erzwungene Schwingung
+(Stelle einer Welle): Wellenberg, Wellental, Schwingungsknoten, Schwingungsbauch, Wellenfront
+Interferenz: konstruktive Interferenz, destruktive Interferenz
+(Größe des Hörens): Lautstärke, Tonhöhe, Klangfarbe, Nachhall
+Bild: reelles Bild, virtuelles Bild
+Lichtstrahl: Parallelstrahl, Mittelpunktstrahl, Brennpunktstrahl
+Farbmischung: additive Farbmischung, subtraktive Farbmischung
+Abbildungsfehler: sphärische Aberration, chromatische Aberration, Astigmatismus, Verzeichnung
+Lichtquelle: Sonne, Glühlampe, Laser, Leuchtdiode, Kerze, Gasentladungslampe
+Lumineszenz: Fluoreszenz, Phosphoreszenz, Chemilumineszenz, Elektrolumineszenz
+(Wechselwirkung von Licht und Atom): Absorption, spontane Emission, stimulierte Emission=induzierte Emission, Ionisation
+(Zustand eines Atoms): Grundzustand, angeregter Zustand
+Spektralserie: Lyman-Serie, Balmer-Serie, Paschen-Serie, Brackett-Serie
+(Spektralverschiebung): Rotverschiebung, Blauverschiebung
+Strahlungsgesetz: Stefan-Boltzmann-Gesetz, wiensches Verschiebungsgesetz, plancksches Strahlungsgesetz, Rayleigh-Jeans-Gesetz
+Gasgesetz: Gesetz von Boyle-Mariotte, Gesetz von Gay-Lussac, Gesetz von Amontons, Gesetz von Avogadro
+Kreisprozess: Carnot-Prozess, Stirling-Prozess, Otto-Prozess, Diesel-Prozess, Clausius-Rankine-Prozess
+kirchhoffsche Regel: Knotenregel, Maschenregel
+(Energieband): Valenzband, Leitungsband, Bandlücke
+Ladungsträger: Elektron, Ion, Defektelektron=Loch
+(Eigenschaft eines Teilchens): Masse, Ladung, Spin, Lebensdauer, Farbladung, Parität
+Quark: Up-Quark, Down-Quark, Strange-Quark, Charm-Quark, Bottom-Quark, Top-Quark
+Eichboson: Photon, Gluon, W-Boson, Z-Boson
+Detektor: Nebelkammer, Blasenkammer, Geigerzähler, Szintillationszähler, Halbleiterdetektor
+Teleskop: Linsenteleskop=Refraktor, Spiegelteleskop=Reflektor, Radioteleskop
+(Kenngröße eines Sterns): Leuchtkraft, Spektralklasse, Masse, Radius, Oberflächentemperatur, scheinbare Helligkeit
+(Bahnelement): große Halbachse, Exzentrizität, Bahnneigung=Inklination, Umlaufzeit
+(Element der Himmelskugel): Zenit, Nadir, Horizont, Ekliptik, Himmelsäquator, Himmelspol
+(Zeitpunkt im Sonnenjahr): Sommersonnenwende, Wintersonnenwende, Tagundnachtgleiche=Äquinoktium
+Raumfahrtbehörde: NASA, ESA, Roskosmos, JAXA, DLR
 `;

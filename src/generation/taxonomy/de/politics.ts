@@ -75,4 +75,23 @@ Nichtregierungsorganisation: Amnesty International, Greenpeace, WWF, Ärzte ohne
 Sicherheitsbehörde: Polizei, Verfassungsschutz, Bundesnachrichtendienst=BND, Bundeskriminalamt=BKA, Zoll
 Geheimdienst=Nachrichtendienst: CIA, KGB, NSA, BND, Mossad, MI6
 (Status von Zugewanderten): Asylbewerber=Asylsuchender, Spätaussiedler, Gastarbeiter, anerkannter Flüchtling, Staatenloser
+(Wahlgrundsatz): allgemeine Wahl, unmittelbare Wahl, freie Wahl, gleiche Wahl, geheime Wahl
+Wahlrecht: Zensuswahlrecht, Dreiklassenwahlrecht, allgemeines Wahlrecht
+(Prinzip der Regierungsarbeit): Kanzlerprinzip=Richtlinienkompetenz, Ressortprinzip, Kollegialprinzip=Kabinettsprinzip
+(Funktion des Parlaments): Gesetzgebungsfunktion, Kontrollfunktion, Wahlfunktion, Artikulationsfunktion
+Parlament: Arbeitsparlament, Redeparlament
+Gesetzgebung: ausschließliche Gesetzgebung, konkurrierende Gesetzgebung, Rahmengesetzgebung
+Gewaltenteilung: horizontale Gewaltenteilung, vertikale Gewaltenteilung
+Partei: Volkspartei, Honoratiorenpartei, Kaderpartei, Protestpartei, Klientelpartei
+Wähler: Stammwähler, Wechselwähler, Protestwähler, Erstwähler
+(Organ der Gemeinde): Gemeinderat=Stadtrat, Bürgermeister, Gemeindeverwaltung, Gemeindeversammlung
+(Phase des Politikzyklus): Problemdefinition, Agenda-Setting, Politikformulierung, Implementation, Evaluation
+(nichtdemokratisches System): Autoritarismus, Totalitarismus, Absolutismus
+Demokratietheorie: Identitätstheorie, Konkurrenztheorie, Pluralismustheorie, Elitentheorie, deliberative Demokratietheorie
+(Staatsverständnis): Rechtsstaat, Sozialstaat=Wohlfahrtsstaat, Polizeistaat, Nachtwächterstaat, Obrigkeitsstaat
+(Art der Zusammenarbeit): Supranationalität, Intergouvernementalismus
+(Richtung der europäischen Integration): Erweiterung, Vertiefung
+Konflikt: Nahostkonflikt, Ost-West-Konflikt=Kalter Krieg, Nord-Süd-Konflikt, Nordirlandkonflikt, Kaschmirkonflikt, Zypernkonflikt
+Massenvernichtungswaffe: Kernwaffe=Atomwaffe=Nuklearwaffe, Chemiewaffe=chemische Waffe, Biowaffe=biologische Waffe
+(globale Herausforderung): Klimawandel, Terrorismus, Armut, Migration, Pandemie, Ressourcenknappheit
 `;

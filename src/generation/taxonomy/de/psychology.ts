@@ -69,4 +69,25 @@ Reformpädagogik: Montessoripädagogik=Montessori-Pädagogik, Waldorfpädagogik,
 (Sozialform des Unterrichts): Frontalunterricht, Gruppenarbeit, Partnerarbeit, Einzelarbeit
 Kompetenz: Fachkompetenz, Methodenkompetenz, Sozialkompetenz, Selbstkompetenz
 Erziehungsmittel: Lob, Belohnung, Tadel, Strafe, Ermahnung
+Aufmerksamkeit: selektive Aufmerksamkeit, geteilte Aufmerksamkeit, Daueraufmerksamkeit=Vigilanz
+(Richtung der Verarbeitung): Bottom-up-Verarbeitung, Top-down-Verarbeitung
+Wahrnehmungsschwelle: absolute Schwelle, Unterschiedsschwelle
+Wahrnehmungskonstanz: Größenkonstanz, Formkonstanz, Farbkonstanz, Helligkeitskonstanz
+Interferenz: proaktive Interferenz, retroaktive Interferenz
+Lernstrategie: Wiederholung, Elaboration, Chunking, Loci-Methode, Mindmap
+Heuristik: Verfügbarkeitsheuristik, Repräsentativitätsheuristik, Ankerheuristik, Rekognitionsheuristik
+Denken: konvergentes Denken, divergentes Denken
+Attribution: internale Attribution, externale Attribution
+(Komponente einer Einstellung): kognitive Komponente, affektive Komponente, Verhaltenskomponente
+Emotionstheorie: James-Lange-Theorie, Cannon-Bard-Theorie, Zwei-Faktoren-Theorie, Bewertungstheorie
+(sozialpsychologische Theorie): Dissonanztheorie, Attributionstheorie, Theorie der sozialen Identität, Reaktanztheorie, Frustrations-Aggressions-Hypothese
+(psychosoziale Stärke nach Erikson): Urvertrauen, Autonomie, Initiative, Werksinn, Identität, Intimität, Generativität, Integrität
+Entwicklung: motorische Entwicklung, kognitive Entwicklung, Sprachentwicklung, emotionale Entwicklung, soziale Entwicklung, moralische Entwicklung
+(System nach Bronfenbrenner): Mikrosystem, Mesosystem, Exosystem, Makrosystem, Chronosystem
+Spiel: Funktionsspiel, Konstruktionsspiel, Rollenspiel, Regelspiel
+Test: Intelligenztest, Persönlichkeitstest, Konzentrationstest, projektiver Test
+Persönlichkeitsstörung: Borderline-Persönlichkeitsstörung=Borderline, narzisstische Persönlichkeitsstörung, dissoziale Persönlichkeitsstörung, paranoide Persönlichkeitsstörung, schizoide Persönlichkeitsstörung
+(neuropsychologische Störung): Aphasie, Agnosie, Apraxie, Amnesie, Neglect, Legasthenie, Dyskalkulie
+(Faktor der psychischen Gesundheit): Resilienz, Vulnerabilität, Stressor, soziale Unterstützung, Coping=Bewältigung
+Bezugsnorm: soziale Bezugsnorm, individuelle Bezugsnorm, sachliche Bezugsnorm
 `;

@@ -63,4 +63,32 @@ Sender: ARD, ZDF, ORF, SRF, RTL, BBC, CNN
 Kommunikation: verbale Kommunikation, nonverbale Kommunikation, paraverbale Kommunikation
 Interview: narratives Interview, Leitfadeninterview, standardisiertes Interview
 Stichprobe: Zufallsstichprobe, Quotenstichprobe, Gelegenheitsstichprobe
+Soziologie: Familiensoziologie, Bildungssoziologie, Religionssoziologie, Arbeitssoziologie, Stadtsoziologie, Organisationssoziologie, Kultursoziologie
+(Sozialform nach Tönnies): Gemeinschaft, Gesellschaft
+(Funktion im AGIL-Schema): Anpassung, Zielerreichung, Integration, Strukturerhaltung
+(Anpassungstyp nach Merton): Konformität, Innovation, Ritualismus, Rückzug, Rebellion
+(Rollenerwartung): Muss-Erwartung, Soll-Erwartung, Kann-Erwartung
+(Fähigkeit des Rollenhandelns): Rollendistanz, Empathie, Ambiguitätstoleranz, Identitätsdarstellung
+Sanktion: positive Sanktion, negative Sanktion
+(Begriff bei Marx): Produktivkraft, Produktionsverhältnis, Mehrwert, Entfremdung, Klassenkampf, Überbau
+Wert: Gebrauchswert, Tauschwert
+(Einfluss auf andere): Macht, Herrschaft, Autorität, Zwang, Überzeugung
+(Merkmal der Bürokratie): Hierarchie, Arbeitsteilung, Aktenmäßigkeit, Regelgebundenheit, Unpersönlichkeit
+Differenzierung: segmentäre Differenzierung, stratifikatorische Differenzierung, funktionale Differenzierung
+(Wertorientierung): Individualismus, Kollektivismus, Materialismus, Postmaterialismus, Hedonismus, Traditionalismus
+Lebensform: Ehe, nichteheliche Lebensgemeinschaft, Wohngemeinschaft, Einpersonenhaushalt=Singlehaushalt
+Verwandter: Mutter, Vater, Sohn, Tochter, Bruder, Schwester, Onkel, Tante, Großvater, Großmutter, Neffe, Enkel
+(Verwandtschaftsverband): Familie, Sippe, Clan=Klan, Stamm
+Arbeit: Erwerbsarbeit, Hausarbeit, Ehrenamt, Sorgearbeit=Care-Arbeit
+Elite: Machtelite, Wirtschaftselite, Bildungselite
+Wohlfahrtsstaat: liberaler Wohlfahrtsstaat, konservativer Wohlfahrtsstaat, sozialdemokratischer Wohlfahrtsstaat
+(demografischer Vorgang): Fertilität, Mortalität, Migration, Alterung
+(Fluchtursache): Krieg, Verfolgung, Armut, Hunger, Naturkatastrophe
+(kulturelles Lernen): Enkulturation, Akkulturation, Sozialisation, Personalisation
+(Phase der Gruppenbildung): Forming, Storming, Norming, Performing
+Zeitung: Frankfurter Allgemeine Zeitung=FAZ, Süddeutsche Zeitung, Neue Zürcher Zeitung=NZZ, Kronen Zeitung, Bild-Zeitung, taz
+(Eingriff in die Meinungsbildung): Zensur, Propaganda, Desinformation=Fake News, Werbung, Lobbyismus
+Frage: offene Frage, geschlossene Frage, Filterfrage, Suggestivfrage
+(Schritt der Forschung): Hypothesenbildung, Operationalisierung, Datenerhebung, Auswertung, Interpretation
+Sportart: Fußball, Handball, Tennis, Schwimmen, Leichtathletik, Turnen, Skifahren, Eishockey, Basketball
 `;

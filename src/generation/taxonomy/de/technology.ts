@@ -77,4 +77,27 @@ Dünger=Düngemittel: Mineraldünger=Kunstdünger, Gülle, Mist, Kompost, Guano
 Pflanzenschutzmittel=Pestizid: Herbizid, Insektizid, Fungizid
 Landmaschine: Traktor, Pflug, Egge, Mähdrescher, Sämaschine
 (Stufe der Kläranlage): Rechen, Sandfang, Vorklärbecken, Belebungsbecken, Nachklärbecken, Faulturm
+Getriebe: Zahnradgetriebe, Riemengetriebe=Riementrieb, Kettengetriebe, Reibradgetriebe
+Lager: Gleitlager, Wälzlager, Magnetlager
+Bremse: Scheibenbremse, Trommelbremse, Wirbelstrombremse
+(Antriebstechnik): Hydraulik, Pneumatik, Elektroantrieb
+Heizung: Ölheizung, Gasheizung, Wärmepumpe, Fernwärme, Pelletheizung
+(Teil einer Wärmepumpe): Verdampfer, Verdichter, Verflüssiger, Expansionsventil
+(Teil eines Gebäudes): Fundament, Keller, Wand, Decke, Dach, Fassade, Treppe, Fenster
+Dach: Satteldach, Flachdach, Walmdach, Pultdach
+Bindemittel: Zement, Kalk, Gips, Bitumen
+Dämmstoff: Mineralwolle, Polystyrol=Styropor, Holzfaser, Kork
+(Leiter im Stromnetz): Außenleiter, Neutralleiter, Schutzleiter
+(elektrische Leistung): Wirkleistung, Blindleistung, Scheinleistung
+(Anschluss eines Transistors): Basis, Emitter, Kollektor
+Dotierung: n-Dotierung, p-Dotierung
+(Spule des Transformators): Primärspule=Primärwicklung, Sekundärspule=Sekundärwicklung
+(Ortungstechnik): Radar, Sonar=Echolot, Lidar, GPS
+Werkzeugmaschine: Drehmaschine, Fräsmaschine, Bohrmaschine, Schleifmaschine, Presse
+Prüfmittel: Messschieber, Bügelmessschraube, Messuhr, Lehre
+Werkstoffprüfung: Zugversuch, Härteprüfung, Kerbschlagbiegeversuch, Ultraschallprüfung
+(Stufe der Technisierung): Mechanisierung, Elektrifizierung, Automatisierung, Digitalisierung
+Wertstoff: Altpapier, Altglas, Schrott=Altmetall, Biomüll=Bioabfall, Kunststoffabfall
+Tierhaltung: Käfighaltung, Bodenhaltung, Freilandhaltung, Weidehaltung
+Bewässerung: Tröpfchenbewässerung, Beregnung, Furchenbewässerung
 `;
