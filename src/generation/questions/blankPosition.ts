@@ -1,0 +1,59 @@
+import type { LanguageContext } from '../languageContext';
+import { isSubjectPosition } from '../terms/findDefinition';
+import {
+  findLeadIndex,
+  findNextIndex,
+  getToken,
+  hasTag,
+  isPossessiveMark,
+} from '../text/tokens';
+import type { Mention } from '../types';
+
+/** The grammatical role of a blank. */
+export interface BlankPosition {
+  subject: boolean;
+  listed: boolean;
+  /** In a prepositional phrase before the verb. */
+  openingAdjunct: boolean;
+  /** "the ____ of water" */
+  openComplement: boolean;
+  possessor: boolean;
+}
+
+export function isFirstMention(mention: Mention): boolean {
+  return (
+    mention.term.mentions.find(item => item.sentence.kind !== 'heading') ===
+    mention
+  );
+}
+
+export function describePosition(
+  mention: Mention,
+  { words }: LanguageContext,
+): BlankPosition {
+  const { sentence, phrase, first, last, isListed } = mention;
+  const { tokens } = sentence;
+  const isUndefined = mention.definition === null;
+  const leadIndex = findLeadIndex(tokens, phrase.first);
+  const lead = getToken(tokens, leadIndex);
+  const next = getToken(tokens, last + 1);
+  const predicate = getToken(tokens, findNextIndex(tokens, last));
+  const isBeforeVerb = !tokens
+    .slice(0, first)
+    .some(token => hasTag(token, 'verb', 'participle'));
+  const isBesideCoordinator =
+    (next.word.role === 'coordinator' && isUndefined) ||
+    (lead.word.role === 'coordinator' && predicate.tag !== 'verb');
+  return {
+    subject:
+      isUndefined &&
+      isSubjectPosition(tokens, leadIndex) &&
+      hasTag(predicate, 'verb', 'participle', 'adverb'),
+    listed: isListed || isBesideCoordinator,
+    openingAdjunct: isUndefined && isBeforeVerb && lead.tag === 'preposition',
+    openComplement:
+      isUndefined &&
+      (words.complementLeads.has(next.word.lower) || next.tag === 'name'),
+    possessor: isPossessiveMark(next) || mention.head.inflection === 'genitive',
+  };
+}
