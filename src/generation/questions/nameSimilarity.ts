@@ -10,56 +10,56 @@ import {
 } from './termProfile';
 
 const NAME_WEIGHTS = {
-  base: -1,
-  sameCategory: 0.78,
+  base: -1.13,
+  sameCategory: 2.42,
   /** A city and a country are both places, but no alternatives. */
-  sameGroup: 0.05,
-  differentGroup: -0.45,
-  coordinated: 0.25,
-  interchangeable: -0.35,
+  sameGroup: 0.01,
+  differentGroup: -0.01,
+  coordinated: 0.35,
+  interchangeable: -0.01,
   /** An untyped name has only its list to show its sort. */
-  untypedCoordinated: 0.35,
-  sameGenus: 0.15,
-  sameHead: 0.25,
+  untypedCoordinated: 1.02,
+  sameGenus: 0.16,
+  sameHead: 1.1,
   /** The only "Strait of…" among three "Sea of…" stands out. */
-  differentHead: -0.35,
+  differentHead: -0.55,
   /** "Missouri" and "Bull Run Creek" */
-  differentShape: -0.12,
-  sameAdjacentWord: 0.1,
-  nearby: 0.25,
-  differentFame: -0.15,
-  importance: 0.2,
-  commonNoun: -0.25,
+  differentShape: -0.26,
+  sameAdjacentWord: 0.49,
+  nearby: 0.85,
+  differentFame: -0.49,
+  importance: 0.87,
+  commonNoun: -1.16,
 };
 
 const PERSON_WEIGHTS = {
-  base: 0.8,
-  coordinated: 0.2,
-  interchangeable: -0.2,
-  sameRole: 0.15,
-  differentRole: -0.55,
+  base: 0.71,
+  coordinated: 0.58,
+  interchangeable: -0.01,
+  sameRole: 1.87,
+  differentRole: -0.01,
   /** Only one of the two is known as a ruler or an artist. */
-  unmatchedRole: -0.25,
+  unmatchedRole: -0.37,
   /** Both are called "president", or both "general". */
-  sameTitle: 0.15,
-  differentTitle: -0.1,
+  sameTitle: 0.11,
+  differentTitle: -0.88,
   /** Plato and Darwin are both scholars, but no alternatives. */
-  differentField: -0.25,
-  sameOrigin: 0.15,
-  samePeriod: 0.12,
-  differentPeriod: -0.45,
+  differentField: -0.01,
+  sameOrigin: 0.49,
+  samePeriod: 0.22,
+  differentPeriod: -0.08,
   /** "Plato" and "Bertrand Russell": the ancients have a single name. */
-  differentShape: -0.2,
+  differentShape: -1.29,
   /** The stem often shows the sex of the person. */
-  differentSex: -0.25,
-  differentFame: -0.18,
+  differentSex: -0.01,
+  differentFame: -0.14,
   /** A person who only appears in a list about something else. */
-  passingName: -0.1,
+  passingName: -0.01,
   /** One word, used once, with nothing to show that it names a person. */
-  doubtfulPerson: -0.25,
-  sameAdjacentWord: 0.08,
-  nearby: 0.15,
-  importance: 0.2,
+  doubtfulPerson: -0.22,
+  sameAdjacentWord: 0.53,
+  nearby: 0.6,
+  importance: 1.18,
 };
 
 const GUESSED_ROLE_CONFIDENCE = 0.55;

@@ -9,34 +9,34 @@ import { areCoordinated } from './termProfile';
 
 /** Is it wrong, and can only someone who has read the text tell? */
 const WEIGHTS = {
-  base: 1,
+  base: 1.49,
 
   // Could it be true as well?
   /** The document uses it among the words of the stem. */
-  sharedContext: -1,
+  sharedContext: -0.01,
   /** A definition rules out the siblings of its term. */
-  definingStem: 0.5,
+  definingStem: 0.01,
   /** The document defines the distractor as something else. */
-  definedDistractor: 0.2,
-  clues: 0.5,
-  coordinated: -0.1,
-  sameHead: -0.1,
-  siblingSet: 0.3,
-  listedAnswer: -0.3,
-  personAnswer: 0.5,
-  placeAnswer: 0.1,
-  otherNameAnswer: 0.1,
+  definedDistractor: 0.19,
+  clues: 0.01,
+  coordinated: -0.15,
+  sameHead: -0.44,
+  siblingSet: 0.4,
+  listedAnswer: -0.01,
+  personAnswer: 0.45,
+  placeAnswer: -0.02,
+  otherNameAnswer: 0.03,
 
   // Does the stem or its form rule it out?
   /** A word of the stem points to the answer and not to the distractor. */
-  missesEcho: -1.5,
+  missesEcho: -1.62,
   /** A term built on a word of the stem is often true, or of another sort. */
-  ownStemWord: -0.3,
-  lengthDifference: -0.1,
+  ownStemWord: -0.43,
+  lengthDifference: -0.22,
   /** A surname among full names. */
-  nameShape: -0.3,
+  nameShape: -0.46,
   /** "NADH" beside "chlorophyll". */
-  acronymShape: -0.3,
+  acronymShape: -0.75,
 };
 
 const ACRONYM = /(^|[ '’])[A-Z][A-Z\d]+s?$/;

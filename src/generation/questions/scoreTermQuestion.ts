@@ -11,11 +11,11 @@ const WEIGHTS = {
   otherName: 0.1,
 
   // The log-probabilities that its parts pass
-  sentence: 1,
-  blank: 1,
+  sentence: 1.2,
+  blank: 1.1,
   /** The sum over the three distractors. */
   distractors: 0.7,
-  weakestDistractor: 0.3,
+  weakestDistractor: 1,
 
   // What singles out the answer among the four choices?
   /** The stem points to the answer, and to one distractor at most. */
@@ -28,8 +28,8 @@ const WEIGHTS = {
   uniqueHead: -0.4,
 
   // Does the quiz title give it away? `TopicCues` describes these.
-  topicAnswer: -2,
-  oneOfSeveralTopics: 1.5,
+  topicAnswer: -1.2,
+  oneOfSeveralTopics: 0.3,
   titleEcho: -0.9,
 };
 

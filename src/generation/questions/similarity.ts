@@ -18,34 +18,34 @@ import {
 } from './termProfile';
 
 const WEIGHTS = {
-  base: -1,
-  sameCategory: 0.68,
+  base: -2.33,
+  sameCategory: 1.64,
   /** Two of a hundred diseases have less in common than two of five forces. */
-  broadCategory: -0.15,
-  sameGroup: 0.12,
-  differentGroup: -0.45,
-  coordinated: 0.4,
-  interchangeable: -0.3,
-  sameHead: 0.6,
-  sameGenus: 0.22,
-  sameEnding: 0.28,
+  broadCategory: -0.47,
+  sameGroup: 1.09,
+  differentGroup: -0.01,
+  coordinated: 1.77,
+  interchangeable: -1.01,
+  sameHead: 3.54,
+  sameGenus: 0.74,
+  sameEnding: 1.04,
   /** "English law" and "labour law" divide their head in different ways. */
-  differentModifierKind: -0.6,
-  wordNet: 0.33,
-  definedTogether: 0.35,
-  bothInHeadings: 0.22,
-  sameAdjacentWord: 0.16,
-  nearby: 0.2,
-  importance: 0.2,
-  loosePhrase: -0.15,
-  description: -0.25,
-  parentTerm: -0.25,
+  differentModifierKind: -0.01,
+  wordNet: 1.17,
+  definedTogether: 1.16,
+  bothInHeadings: 0.53,
+  sameAdjacentWord: 0.52,
+  nearby: 0.68,
+  importance: 1.13,
+  loosePhrase: -0.01,
+  description: -0.08,
+  parentTerm: -0.11,
   /** An everyday word beside a technical term. */
-  commonnessDifference: -0.25,
-  differentShape: -0.22,
+  commonnessDifference: -0.53,
+  differentShape: -0.21,
   /** A long name beside a concept is often a title or two glued phrases. */
-  longName: -0.4,
-  name: -0.15,
+  longName: -0.35,
+  name: -0.08,
 };
 
 /** The number of listed terms at which `broadCategory` reaches 1. */

@@ -4,15 +4,15 @@ import type { Term } from '../types';
 import { hasOverlap } from './termProfile';
 
 const WEIGHTS = {
-  siblingSet: 1.5,
+  siblingSet: 2.86,
   /** The members of a long list have less in common. */
-  largeSet: -0.1,
-  sameParent: 0.5,
-  sameAncestor: 0.3,
+  largeSet: -0.19,
+  sameParent: 0.32,
+  sameAncestor: 0.99,
   /** An unlisted term counts as its head: "cane sugar" beside "starch". */
-  siblingHeads: 0.5,
+  siblingHeads: 0.85,
   /** The taxonomy lists both, far apart. */
-  unrelated: -0.3,
+  unrelated: -0.06,
 };
 
 /** The smallest sibling set that has both terms, if any. */
