@@ -1,6 +1,7 @@
 import type { TextBlock } from '../domain/textBlock';
 import type { TimeSlicer } from '../tasks/TimeSlicer';
 import type { LanguageContext } from './languageContext';
+import { indexNumbers, type NumberIndex } from './questions/indexNumbers';
 import { findTopic, type Topic } from './questions/topic';
 import type { TermIndex } from './terms/collectTerms';
 import { findTerms } from './terms/findTerms';
@@ -10,10 +11,11 @@ import type { Sentence } from './types';
 export interface AnalyzedDocument extends TermIndex {
   context: LanguageContext;
   sentences: Sentence[];
+  numbers: NumberIndex;
   topic: Topic;
 }
 
-/** Finds the sentences, the terms and the topic of a text. */
+/** Finds the sentences, the terms, the numbers and the topic of a text. */
 export async function analyzeDocument(
   blocks: TextBlock[],
   context: LanguageContext,
@@ -30,6 +32,7 @@ export async function analyzeDocument(
     ...termIndex,
     context,
     sentences,
+    numbers: await indexNumbers(sentences, context, slicer),
     topic: findTopic(sentences, termIndex, context),
   };
 }

@@ -186,7 +186,14 @@ export interface Term {
 
 /** A complete question, before the quiz is chosen. */
 export interface Candidate {
-  kind: 'concept' | 'name' | 'year' | 'quantity' | 'title';
+  kind:
+    | 'concept'
+    | 'name'
+    | 'year'
+    | 'century'
+    | 'quantity'
+    | 'count'
+    | 'title';
   sentence: Sentence;
   /** The text on each side of the blank. */
   before: string;

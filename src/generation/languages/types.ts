@@ -4,6 +4,7 @@ import type { BucketTable } from '../lexicon/bucketTable';
 import type { Gender, WordEntry } from '../lexicon/wordEntry';
 import type { SubjectTaxonomy } from '../taxonomy/Taxonomy';
 import type { FunctionRole, Mention, NounUsage, Tag, Token } from '../types';
+import type { NumberCues } from './numberCues';
 
 /** Lowercase words, separated by whitespace. */
 export type WordList = string;
@@ -135,6 +136,7 @@ export interface Cues {
   skippedHeadings: RegExp;
   /** First words of a task or a learning objective. */
   instructionVerbs: WordList;
+  numbers: NumberCues;
   /** Words that can directly precede a year. */
   yearLeads: WordList;
   /** The leads that are enough to mark a three-digit number as a year. */

@@ -3,7 +3,8 @@ import { sumFeatures, toLogProbability } from '../scoring';
 import { getTokenEnd } from '../text/tokens';
 import type { Candidate } from '../types';
 import { toComparable } from './conflicts';
-import { parseNumber, type NumberMention } from './findNumbers';
+import { isDateMention, parseNumber, type NumberMention } from './findNumbers';
+import { selectNotationDistractors } from './notationDistractors';
 import { isAdjacentYear, selectNumberDistractors } from './numberDistractors';
 import { scoreNumber } from './scoreNumber';
 
@@ -32,43 +33,45 @@ export function scoreNumberQuestion(
   sameUnit: NumberMention[],
   document: AnalyzedDocument,
 ): number {
-  const { sentence, index, kind } = number;
-  const isYear = kind === 'year';
+  const { sentence, index } = number;
+  const isDate = isDateMention(number);
   const leads = sentence.tokens.slice(
-    Math.max(0, index - (isYear ? 1 : 2)),
+    Math.max(0, index - (isDate ? 1 : 2)),
     index,
   );
   const measureShare = (isMatch: (choice: string) => boolean): number =>
     distractors.filter(isMatch).length / distractors.length;
   return sumFeatures(WEIGHTS, {
-    year: isYear,
-    quantity: !isYear,
+    year: isDate,
+    quantity: !isDate,
     sentence: toLogProbability(sentenceScore),
     number: toLogProbability(scoreNumber(number, document)),
     limit: leads.some(({ word }) =>
       document.context.words.limitLeads.has(word.lower),
     ),
-    variations: measureShare(
-      choice => !sameUnit.some(other => other.text === choice),
-    ),
+    variations:
+      !number.notation &&
+      measureShare(choice => !sameUnit.some(other => other.text === choice)),
     adjacentYears: measureShare(choice =>
       isAdjacentYear(number, parseNumber(choice)),
     ),
   });
 }
 
-/** A question that blanks a year or a figure, if it has three distractors. */
+/** A question that blanks a date or a figure, if it has three distractors. */
 export function buildNumberQuestion(
   number: NumberMention,
   sentenceScore: number,
   sameUnit: NumberMention[],
   document: AnalyzedDocument,
 ): Candidate | null {
-  const { sentence, index, kind, text } = number;
+  const { sentence, index, kind, text, notation } = number;
   const { tokens } = sentence;
   const before = sentence.text.slice(0, tokens[index].start);
   const after = sentence.text.slice(getTokenEnd(tokens[index]));
-  const distractors = selectNumberDistractors(number, sameUnit);
+  const distractors = notation
+    ? selectNotationDistractors(number, notation, document.context)
+    : selectNumberDistractors(number, sameUnit);
   if (
     !distractors ||
     toComparable(`${before} ${after}`).includes(toComparable(text))

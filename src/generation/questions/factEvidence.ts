@@ -20,6 +20,10 @@ export function isInIntroduction({ index }: Sentence): boolean {
   return index < INTRODUCTION_SENTENCE_COUNT;
 }
 
+export function hasWord({ tokens }: Sentence, pattern: RegExp): boolean {
+  return tokens.some(({ word }) => pattern.test(word.lower));
+}
+
 export function hasYear({ tokens }: Sentence): boolean {
   return tokens.some(
     ({ tag, word }) => tag === 'number' && YEAR.test(word.text),

@@ -12,19 +12,29 @@ const PLAIN_NUMBER = /^(0[.,]|[1-9])[\d.,\s]{0,14}$/;
 const APPROXIMATION_OFFSETS = [-3, -2, -1, 2];
 const RANGE_MARKS = ['-', '–', '—', '/'];
 
-/** A year, or a number with a unit. */
-export interface NumberMention {
-  kind: 'year' | 'quantity';
+interface NumberReading {
+  /** A quantity is written in digits, a count as a word. */
+  kind: 'year' | 'century' | 'quantity' | 'count';
+  value: number;
+  /** For a year or a century, the era that follows it, if any. */
+  unit: string;
+  /** For a century or a count, the spellings of the values from 1 on. */
+  notation?: string[];
+}
+
+/** A date, or a number with a unit. */
+export interface NumberMention extends NumberReading {
   sentence: Sentence;
   index: number;
   text: string;
-  value: number;
-  /** For a year, the era that follows it, if any. */
-  unit: string;
   /** An end of a range or an item of a list. */
   isPaired: boolean;
   /** A word such as "about" marks it as approximate. */
   isEstimate: boolean;
+}
+
+export function isDateMention({ kind }: NumberMention): boolean {
+  return kind === 'year' || kind === 'century';
 }
 
 /** Reads "12 000", "12,000" and "12.000" alike, and "3,5" like "3.5". */
@@ -129,30 +139,84 @@ function classifyNumber(
   return isCount ? { kind: 'quantity', unit: next.word.lemma } : null;
 }
 
+function readDigits(
+  tokens: Token[],
+  index: number,
+  context: LanguageContext,
+): NumberReading | null {
+  const { text } = tokens[index].word;
+  const value = PLAIN_NUMBER.test(text) ? parseNumber(text) : NaN;
+  const type = value > 0 ? classifyNumber(tokens, index, value, context) : null;
+  return type && { ...type, value };
+}
+
+/** Reads the "19th" of "19th century" and the "XIX" of "siglo XIX". */
+function readCentury(
+  tokens: Token[],
+  index: number,
+  { cues, phrases }: LanguageContext,
+): NumberReading | null {
+  const { centuryNotations, centuryNounOffset } = cues.numbers;
+  const { text } = getToken(tokens, index).word;
+  const notation = centuryNotations.find(row => row.includes(text));
+  const eraIndex = index + Math.max(0, centuryNounOffset) + 1;
+  const hasEraMark = phrases.eraMarks.measureFrom(tokens, eraIndex) > 0;
+  return notation
+    ? {
+        kind: 'century',
+        unit: hasEraMark ? BEFORE_COMMON_ERA : '',
+        value: notation.indexOf(text) + 1,
+        notation,
+      }
+    : null;
+}
+
+/** Reads the "four" of "has four chambers", but not that of "the four". */
+function readCount(
+  tokens: Token[],
+  index: number,
+  { cues }: LanguageContext,
+): NumberReading | null {
+  const notation = cues.numbers.countWords;
+  const value = notation.indexOf(tokens[index].word.text) + 1;
+  const hasModifier = getToken(tokens, index + 1).tag === 'adjective';
+  const noun = getToken(tokens, index + (hasModifier ? 2 : 1));
+  const isCount =
+    value > 1 &&
+    isPluralNoun(noun) &&
+    !hasTag(getToken(tokens, index - 1), 'determiner', 'adjective', 'number');
+  return isCount
+    ? { kind: 'count', unit: noun.word.lemma, value, notation }
+    : null;
+}
+
 export function findNumbers(
   sentence: Sentence,
   context: LanguageContext,
 ): NumberMention[] {
   const { tokens } = sentence;
+  const { centuryNouns, centuryNounOffset } = context.cues.numbers;
   const numbers: NumberMention[] = [];
-  for (let index = 0; index < tokens.length; index += 1) {
-    const { text, fixedTag, role } = tokens[index].word;
-    const value =
-      fixedTag === 'number' && role === null && PLAIN_NUMBER.test(text)
-        ? parseNumber(text)
-        : NaN;
-    const type =
-      value > 0 ? classifyNumber(tokens, index, value, context) : null;
-    if (type) {
+  const addNumber = (index: number, reading: NumberReading | null): void => {
+    if (reading) {
       numbers.push({
-        ...type,
+        ...reading,
         sentence,
         index,
-        text,
-        value,
+        text: tokens[index].word.text,
         isPaired: isPaired(tokens, index),
         isEstimate: isEstimate(tokens, index, context),
       });
+    }
+  };
+  for (let index = 0; index < tokens.length; index += 1) {
+    const { fixedTag, role, lower } = tokens[index].word;
+    if (fixedTag === 'number') {
+      const readNumber = role === 'numeral' ? readCount : readDigits;
+      addNumber(index, readNumber(tokens, index, context));
+    } else if (fixedTag === null && centuryNouns.has(lower)) {
+      const numberIndex = index - centuryNounOffset;
+      addNumber(numberIndex, readCentury(tokens, numberIndex, context));
     }
   }
   return numbers;

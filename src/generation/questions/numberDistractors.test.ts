@@ -1,11 +1,9 @@
 import { analyzeText } from '../../../test/support/analyzeText';
 import type { Language } from '../../domain/entities';
-import { findNumbers } from './findNumbers';
 import { selectNumberDistractors } from './numberDistractors';
 
 async function readNumbers(text: string, language?: Language) {
-  const { sentences, context } = await analyzeText(text, language);
-  return sentences.flatMap(sentence => findNumbers(sentence, context));
+  return (await analyzeText(text, language)).numbers.all;
 }
 
 /** The distractors of the first number, in ascending order. */
@@ -13,22 +11,6 @@ async function listDistractors(text: string, language?: Language) {
   const numbers = await readNumbers(text, language);
   return selectNumberDistractors(numbers[0], numbers)!.sort();
 }
-
-describe('findNumbers', () => {
-  it.each([
-    ['en', 'The war ended in 1918.', 'year', ''],
-    ['en', 'Rome won in 202 BC.', 'year', 'BCE'],
-    ['en', 'The army of 1500 soldiers fled.', 'quantity', 'soldier'],
-    ['es', 'El agua cubre el 71 por ciento.', 'quantity', '%'],
-    ['fr', 'Le mur mesure 6 000 km.', 'quantity', 'km'],
-    ['de', 'Planck fand 1900 das Gesetz.', 'year', ''],
-  ] as const)(
-    'in %s, reads the number of "%s" as a %s',
-    async (language, text, kind, unit) => {
-      expect(await readNumbers(text, language)).toMatchObject([{ kind, unit }]);
-    },
-  );
-});
 
 describe('selectNumberDistractors', () => {
   it('uses the years of the document', async () => {

@@ -178,16 +178,36 @@ function removeDuplicates(choices: Choice[], answer: Choice): Choice[] {
 }
 
 /**
+ * Takes the first choices of `pool` on each side of the answer. The answer's
+ * rank among them is drawn at random, so that it does not tend to the middle.
+ */
+export function selectAroundAnswer(
+  answer: NumberMention,
+  pool: Choice[],
+): string[] | null {
+  const random = createSeededRandom(answer.sentence.text);
+  const lowerCount = Math.floor(random() * (DISTRACTOR_COUNT + 1));
+  const lower = pool.filter(({ value }) => value < answer.value);
+  const higher = pool.filter(({ value }) => value > answer.value);
+  const selected = [
+    ...lower.slice(0, lowerCount),
+    ...higher,
+    ...lower.slice(lowerCount),
+  ].slice(0, DISTRACTOR_COUNT);
+  return selected.length === DISTRACTOR_COUNT
+    ? selected.map(({ text }) => text)
+    : null;
+}
+
+/**
  * Uses the document's own numbers of the same unit, and variations of the
- * answer where it has too few. The answer's rank among the choices is drawn at
- * random, so that it does not tend to the middle.
+ * answer where it has too few.
  */
 export function selectNumberDistractors(
   answer: NumberMention,
   sameUnit: NumberMention[],
 ): string[] | null {
-  const random = createSeededRandom(answer.sentence.text);
-  const lowerCount = Math.floor(random() * (DISTRACTOR_COUNT + 1));
+  const random = createSeededRandom(answer.text);
   const nearest = sortByScore(
     sameUnit.filter(other => isPlausible(answer, other)),
     other => -Math.abs(other.value - answer.value) * (0.5 + random()),
@@ -201,14 +221,5 @@ export function selectNumberDistractors(
   const pool =
     [distinct, own].find(choices => choices.length >= DISTRACTOR_COUNT) ??
     listUsable([...own, ...listVariations(answer)]);
-  const lower = pool.filter(({ value }) => value < answer.value);
-  const higher = pool.filter(({ value }) => value > answer.value);
-  const selected = [
-    ...lower.slice(0, lowerCount),
-    ...higher,
-    ...lower.slice(lowerCount),
-  ].slice(0, DISTRACTOR_COUNT);
-  return selected.length === DISTRACTOR_COUNT
-    ? selected.map(({ text }) => text)
-    : null;
+  return selectAroundAnswer(answer, pool);
 }

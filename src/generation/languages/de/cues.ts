@@ -1,4 +1,5 @@
 import type { Cues } from '../types';
+import { NUMBER_CUES } from './numberCues';
 
 export const CUES: Cues = {
   namingBefore: `nennt man, nennt man auch, nannte man, nennt sich, heißt,
@@ -115,6 +116,7 @@ export const CUES: Cues = {
     /^(literatur(verzeichnis)?|quellen|einzelnachweise|anmerkungen|weblinks|siehe auch|(übungs)?aufgaben|übungen|fragen|danksagung|inhalt(sverzeichnis)?|stichwortverzeichnis|lernziele|vorwort)$/i,
   instructionVerbs: `beschreibe beschreiben erkläre erklären nenne nennen vergleiche
     berechne berechnen betrachte betrachten stelle gib zeichne bestimme beachte`,
+  numbers: NUMBER_CUES,
   yearLeads: 'jahr jahre seit bis ab von um vor nach ende anfang',
   strongYearLeads: 'jahr jahre',
   decadeLeads: '',

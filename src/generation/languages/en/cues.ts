@@ -1,4 +1,5 @@
 import type { Cues } from '../types';
+import { NUMBER_CUES } from './numberCues';
 
 export const CUES: Cues = {
   namingBefore: `called, termed, known as, referred to as, named, dubbed,
@@ -130,6 +131,7 @@ export const CUES: Cues = {
     summarize summarise calculate consider imagine suppose watch visit read click
     look think let try check find write give draw assume remember understand
     distinguish differentiate outline determine evaluate analyze apply take`,
+  numbers: NUMBER_CUES,
   yearLeads: 'in since until by from around of before after year early late',
   strongYearLeads: 'in year',
   decadeLeads: '',

@@ -1,4 +1,5 @@
 import type { Cues } from '../types';
+import { NUMBER_CUES } from './numberCues';
 
 export const CUES: Cues = {
   namingBefore: `llama, llaman, llamado, llamada, llamados, llamadas, llamó,
@@ -127,6 +128,7 @@ export const CUES: Cues = {
     compare comparar identifique identificar calcule calcular considere imagine
     suponga supongamos vea visite lea haga observe recuerde escriba escribir
     determine utilice tenga consulte consideremos veamos`,
+  numbers: NUMBER_CUES,
   yearLeads: 'en de desde hasta hacia año del para',
   strongYearLeads: 'en año',
   decadeLeads: 'década años',

@@ -1,4 +1,5 @@
 import type { Cues } from '../types';
+import { NUMBER_CUES } from './numberCues';
 
 export const CUES: Cues = {
   namingBefore: `appelle, appellent, appelé, appelée, appelés, appelées,
@@ -114,6 +115,7 @@ export const CUES: Cues = {
   instructionVerbs: `décrire décrivez expliquer expliquez définir définissez comparer
     comparez identifier calculer calculez considérons imaginons supposons prenons
     regardez lisez notez notons rappelons soit écrire déterminer montrer donner`,
+  numbers: NUMBER_CUES,
   yearLeads: "en de depuis dès vers année an avant après fin début à d'",
   strongYearLeads: 'en an',
   decadeLeads: 'décennie années',

@@ -1,0 +1,93 @@
+import { analyzeText } from '../../../test/support/analyzeText';
+import { scoreNumber } from './scoreNumber';
+
+async function scoreFirstNumber(text: string) {
+  const { numbers, document } = await analyzeText(text);
+  return scoreNumber(numbers.all[0], document);
+}
+
+async function expectHigherScore(_: string, better: string, worse: string) {
+  expect(await scoreFirstNumber(better)).toBeGreaterThan(
+    await scoreFirstNumber(worse),
+  );
+}
+
+describe('scoreNumber', () => {
+  it.each([
+    [
+      'a year that the text repeats',
+      'The mine flooded in 1850. It shut in 1850.',
+      'The mine flooded in 1850. It shut in 1851.',
+    ],
+    [
+      'a single year to one of a pair',
+      'The mine flooded in 1850.',
+      'The mine flooded in 1850 and 1851.',
+    ],
+    [
+      'the year of a founding',
+      'The town was founded in 1850.',
+      'The town was painted in 1850.',
+    ],
+    [
+      'the year of a turning point',
+      'The colony gained independence in 1850.',
+      'The colony gained wealth in 1850.',
+    ],
+    [
+      'the year of a theory',
+      'The idea was proposed in 1850.',
+      'The idea was mocked in 1850.',
+    ],
+    [
+      'the year of a battle',
+      'In 1815, the army reached the Battle of Waterloo.',
+      'In 1815, the army reached the village of Genappe.',
+    ],
+    [
+      'a full date to a year',
+      'The mine flooded on May 4, 1850.',
+      'The mine flooded in 1850.',
+    ],
+    [
+      'a year to a month',
+      'The mine flooded in 1850.',
+      'The mine flooded in May 1850.',
+    ],
+    [
+      'an exact year to an estimate',
+      'The mine flooded in 1850.',
+      'The mine flooded around 1850.',
+    ],
+    [
+      'an old year to a recent one',
+      'The mine flooded in 1850.',
+      'The mine flooded in 2015.',
+    ],
+    [
+      'the year of a famous person',
+      'In 1898, Marie Curie discovered radium.',
+      'In 1898, Marie Dulac discovered radium.',
+    ],
+    [
+      'a constant to a past figure',
+      'Forests are 30% of the land.',
+      'Forests were 30% of the land.',
+    ],
+    [
+      'a figure of the whole world',
+      'Forests cover 30% of the world.',
+      'Forests cover 30% of the valley.',
+    ],
+    [
+      'a figure with a named dimension',
+      'The crater has a diameter of 40 km.',
+      'The crater has a trail of 40 km.',
+    ],
+    [
+      'a figure in the main clause',
+      'The canal runs for 80 km.',
+      'Ships use a canal which runs for 80 km.',
+    ],
+  ])('prefers %s', expectHigherScore);
+});
