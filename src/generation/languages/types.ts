@@ -79,6 +79,18 @@ export interface Cues {
   splitNaming: Map<string, string[]>;
   /** Follow the subject that a sentence defines: "refers to". */
   definingVerbs: PhraseList;
+  /** Signal a cause, a function or a mechanism: "because", "regulates". */
+  explanations: PhraseList;
+  /** Signal a general law: "every", "always", "proportional". */
+  universals: PhraseList;
+  /** Leave open what, how many or when: "various", "a role", "recently". */
+  vagueWords: PhraseList;
+  /** Introduce the agent or the means of an action: "by", "through". */
+  meansLeads: WordList;
+  /** Introduce the place or the occasion of an action: "in", "at". */
+  settingLeads: WordList;
+  /** Endings of the nouns that are derived from a verb. */
+  actionSuffixes: WordList;
   /** After a comma, join two main clauses: "and", "whereas". */
   clauseLinks: PhraseList;
   /** After a comma, open a remark that the main clause does not need. */
