@@ -65,8 +65,12 @@ function addNouns(
       (isFeminineAgent || nouns.get(head ?? '')?.noun.G === noun.G)
     );
   };
+  // "das Doppeldeutigste"
+  const isRareSuperlative = (key: string, noun: Noun): boolean =>
+    noun.G === 'N' && key.endsWith('ste') && !commonness.has(key);
   const stored = [...nouns].filter(
-    ([key, { noun }]) => !isPredictable(key, noun),
+    ([key, { noun }]) =>
+      !isPredictable(key, noun) && !isRareSuperlative(key, noun),
   );
   // "das Spezielle", "die Orbitale": listed as nouns, but seldom meant so.
   const isAdjectiveForm = ([key]: (typeof stored)[number]): boolean =>

@@ -107,7 +107,7 @@ function classifyFrenchForm(
   }
   if (
     (FRENCH_PREDICTABLE_FORM.test(form) && form.length > lemma.length) ||
-    /ée?s?$|ant$/.test(form)
+    /ée?s?$|ant$|ât$/.test(form)
   ) {
     return [];
   }

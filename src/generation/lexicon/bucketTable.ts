@@ -1,6 +1,7 @@
 /**
  * A read-only string map that needs no parsing when it loads: each bucket
- * holds its entries as `\nkey\tvalue`, and a lookup searches one bucket.
+ * holds its entries as `|key=value`, and a lookup searches one bucket.
+ * Neither separator needs an escape in JSON or occurs in an entry.
  */
 export type BucketTable = readonly string[];
 
@@ -20,18 +21,18 @@ export function createBucketTable(entries: Map<string, string>): BucketTable {
   const bucketCount = Math.ceil(entries.size / ENTRIES_PER_BUCKET);
   const buckets: string[] = new Array(bucketCount).fill('');
   for (const key of [...entries.keys()].sort()) {
-    buckets[hashString(key) % bucketCount] += `\n${key}\t${entries.get(key)}`;
+    buckets[hashString(key) % bucketCount] += `|${key}=${entries.get(key)}`;
   }
   return buckets;
 }
 
 export function lookUpValue(table: BucketTable, key: string): string | null {
   const bucket = table[hashString(key) % table.length];
-  const keyIndex = bucket.indexOf(`\n${key}\t`);
+  const keyIndex = bucket.indexOf(`|${key}=`);
   if (keyIndex < 0) {
     return null;
   }
   const start = keyIndex + key.length + 2;
-  const end = bucket.indexOf('\n', start);
+  const end = bucket.indexOf('|', start);
   return bucket.slice(start, end < 0 ? bucket.length : end);
 }
