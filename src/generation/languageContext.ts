@@ -36,6 +36,7 @@ const PHRASE_LISTS = [
 const WORD_LISTS = [
   'etymologyLeads',
   'connectives',
+  'dateWords',
   'kindNouns',
   'actionSuffixes',
   'settingLeads',
@@ -66,11 +67,8 @@ const WORD_LISTS = [
   'limitLeads',
   'correlatives',
   'absoluteVerbs',
-  'pluralReferences',
-  'singularReferences',
   'approximationWords',
   'objectPronouns',
-  'comparatives',
   'contextNouns',
 ] as const;
 

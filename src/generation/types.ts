@@ -70,6 +70,8 @@ export interface Sentence {
   page: number | null;
   /** `aside` is a caption or exercise: evidence about terms, never a stem. */
   kind: 'prose' | 'note' | 'heading' | 'aside';
+  /** The index of the heading above it; -1 if there is none. */
+  headingIndex: number;
   isParagraphStart: boolean;
   /** True when a connective such as "however" or a first clause was cut. */
   hasLostLink: boolean;

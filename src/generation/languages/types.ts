@@ -99,7 +99,7 @@ export interface Cues {
   absoluteVerbs: WordList;
   /** Announce a second half, which a cut would lose: "both". */
   correlatives: WordList;
-  /** Open a note on the origin or the grammar of a word. */
+  /** Open a note on the origin or grammar of a word, or a cross-reference. */
   etymologyLeads: WordList;
   /** Join two names for one thing: "also called". */
   synonymLinks: PhraseList;
@@ -121,16 +121,12 @@ export interface Cues {
   weakBackReferences: PhraseList;
   /** Lemmas that, after a bare definite article, mean one named earlier. */
   contextNouns: WordList;
-  /** Compare with an earlier thing unless a complement follows: "similar". */
-  comparatives: WordList;
+  /** Matches a finite verb in a past tense. */
+  pastVerb: RegExp;
+  /** Matches a verb in the future tense or the conditional. */
+  hypotheticalVerb: RegExp;
   /** Pronouns before a verb; most are spelled like an article. */
   objectPronouns: WordList;
-  /** Of a verb with an implied "we"; null where the pronoun is written. */
-  firstPersonEnding: RegExp | null;
-  /** Pronouns and possessives that need a singular noun before them. */
-  singularReferences: WordList;
-  /** The same, for a plural noun. */
-  pluralReferences: WordList;
   /** No reference to the text in "also called" and the like. */
   namingAdverbs: WordList;
   /** Signal an opinion, a guess or a made-up example. */
@@ -163,6 +159,8 @@ export interface Cues {
   eraMarks: PhraseList;
   percentUnits: PhraseList;
   months: WordList;
+  /** Make the number beside them a date: "century". */
+  dateWords: WordList;
   /** Units and scale words that make a number a figure worth asking. */
   units: WordList;
 }

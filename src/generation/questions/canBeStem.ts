@@ -23,7 +23,7 @@ const NOISE = new RegExp(
 const SENTENCE_START = new RegExp(`^[${UPPERCASE}\\d]`);
 export const FULL_STOP = /\.["”»“]?$/;
 
-export function countMatches(text: string, pattern: RegExp): number {
+function countMatches(text: string, pattern: RegExp): number {
   return text.match(pattern)?.length ?? 0;
 }
 

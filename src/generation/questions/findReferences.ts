@@ -1,18 +1,16 @@
 import type { LanguageContext } from '../languageContext';
 import {
+  findVerbIndex,
   getToken,
   isContentToken,
-  isFiniteVerb,
   isNominal,
 } from '../text/tokens';
 import type { FunctionRole, Mention, Sentence, Token } from '../types';
 import { countBackReferences, countWeakBackReferences } from './backReferences';
+import { INVERTED_SUBJECT_LENGTH } from './findSubject';
 import { hasImpliedSubject } from './impliedSubjects';
 import { hasExplicitDefinition } from './sentenceEvidence';
-import { hasContextNoun, isVagueNoun } from './vagueNouns';
 
-/** In a verb-second language, the subject can stand this far after the verb. */
-const INVERTED_SUBJECT_LENGTH = 3;
 /** A demonstrative this close after the verb is still in the main clause. */
 const OBJECT_LENGTH = 4;
 
@@ -20,26 +18,11 @@ const OBJECT_LENGTH = 4;
 export interface References {
   backReference: number;
   weakBackReference: number;
-  /** Inside the description that a definition gives, it seldom points out. */
-  weakReferenceInDescription: boolean;
   earlyDemonstrative: number;
   lateDemonstrative: number;
-  /** A pronoun before any noun that it could stand for. */
+  /** A pronoun, or an implied subject, before any noun that it could mean. */
   unresolvedPronoun: number;
   laterPronoun: number;
-  disagreeingPronoun: boolean;
-  /** "The city fell…" */
-  vagueSubject: boolean;
-  /** "The event…", "Der Vorgang…" */
-  genericSubject: boolean;
-  /** "…fled the country" */
-  contextNoun: boolean;
-  /** "…a similar molecule" */
-  openComparison: boolean;
-  /** "La Somalie l'a ratifiée." */
-  objectPronoun: boolean;
-  /** Spanish leaves out a subject that an earlier sentence names. */
-  impliedSubject: boolean;
 }
 
 /**
@@ -99,23 +82,6 @@ function findPronounLimit(
   return verbIndex + (grammar.capitalizesNouns ? INVERTED_SUBJECT_LENGTH : 0);
 }
 
-function hasOpenComparison(
-  tokens: Token[],
-  { words }: LanguageContext,
-): boolean {
-  return tokens.some(({ word }, index) => {
-    const namesOtherSide = getToken(tokens, index + 1).tag === 'preposition';
-    const isInIndefinitePhrase = [index - 1, index - 2].some(
-      position => getToken(tokens, position).word.role === 'indefiniteArticle',
-    );
-    return (
-      words.comparatives.has(word.lower) &&
-      isInIndefinitePhrase &&
-      !namesOtherSide
-    );
-  });
-}
-
 /** Only the subject precedes the first verb, so its object is named earlier. */
 function hasObjectPronoun(
   tokens: Token[],
@@ -128,78 +94,37 @@ function hasObjectPronoun(
   );
 }
 
-/** "Les calculs montrent que sa…": no earlier noun has the pronoun's number. */
-function hasDisagreeingPronoun(
-  tokens: Token[],
-  { words }: LanguageContext,
-): boolean {
-  return tokens.some(({ word }, index) => {
-    const isPlural = words.pluralReferences.has(word.lower);
-    if (!isPlural && !words.singularReferences.has(word.lower)) {
-      return false;
-    }
-    const excludedInflection = isPlural ? 'singular' : 'plural';
-    return !tokens
-      .slice(0, index)
-      .some(
-        token =>
-          token.tag === 'name' ||
-          (token.tag === 'noun' &&
-            token.word.inflection !== excludedInflection) ||
-          (isPlural && token.word.role === 'coordinator'),
-      );
-  });
-}
-
 export function findReferences(
   { tokens }: Sentence,
   mentions: Mention[],
   context: LanguageContext,
 ): References {
-  const foundIndex = tokens.findIndex(token =>
-    isFiniteVerb(token, context.grammar),
-  );
-  const verbIndex = foundIndex < 0 ? tokens.length : foundIndex;
-  const leadingMentions = mentions.filter(({ last }) => last < verbIndex);
-  const vagueSubject = leadingMentions.find(
-    mention =>
-      getToken(tokens, mention.phrase.first - 2).tag === 'punctuation' &&
-      isVagueNoun(mention, context),
-  );
+  const verbIndex = findVerbIndex(tokens, context.grammar);
   const demonstratives = listRoleIndexes(tokens, 'demonstrative');
   const earlyDemonstrative = countBefore(
     demonstratives,
     Math.max(verbIndex + OBJECT_LENGTH, tokens.length / 2),
   );
-  const weakCount = countWeakBackReferences(tokens, mentions, context);
-  const openingWeakCount = hasExplicitDefinition(mentions)
-    ? countWeakBackReferences(
-        tokens.slice(0, verbIndex + OBJECT_LENGTH),
-        mentions,
-        context,
-      )
-    : weakCount;
+  // In the description that a definition gives, "another" seldom points out.
+  const referringTokens = hasExplicitDefinition(mentions)
+    ? tokens.slice(0, verbIndex + OBJECT_LENGTH)
+    : tokens;
   const pronouns = listRoleIndexes(tokens, 'anaphor');
+  const possessives = listRoleIndexes(tokens, 'possessive');
   const pronounLimit = findPronounLimit(tokens, verbIndex, context);
   return {
     backReference: countBackReferences(tokens, context),
-    weakBackReference: openingWeakCount,
-    weakReferenceInDescription: weakCount > openingWeakCount,
+    weakBackReference: countWeakBackReferences(
+      referringTokens,
+      mentions,
+      context,
+    ),
     earlyDemonstrative,
     lateDemonstrative: demonstratives.length - earlyDemonstrative,
-    unresolvedPronoun: countBefore(
-      [...pronouns, ...listRoleIndexes(tokens, 'possessive')],
-      pronounLimit,
-    ),
+    unresolvedPronoun:
+      countBefore([...pronouns, ...possessives], pronounLimit) +
+      Number(hasObjectPronoun(tokens, verbIndex, context)) +
+      Number(hasImpliedSubject(tokens, mentions, verbIndex, context)),
     laterPronoun: pronouns.length - countBefore(pronouns, pronounLimit),
-    disagreeingPronoun: hasDisagreeingPronoun(tokens, context),
-    vagueSubject: vagueSubject !== undefined,
-    genericSubject:
-      vagueSubject !== undefined &&
-      context.categories.genericNouns.has(vagueSubject.term.key),
-    contextNoun: hasContextNoun(mentions, context),
-    openComparison: hasOpenComparison(tokens, context),
-    objectPronoun: hasObjectPronoun(tokens, verbIndex, context),
-    impliedSubject: hasImpliedSubject(tokens, mentions, verbIndex, context),
   };
 }

@@ -51,8 +51,6 @@ describe('scoreSentence', () => {
       'a back reference',
       'Green plants use the latter to make sugar from water.',
     ],
-    ['a hedge', 'Green plants perhaps use light to make sugar from water.'],
-    ['the author', 'Green plants use light to make our sugar from water.'],
     [
       'an unresolved pronoun',
       'In the summer they use light to make sugar from water.',
@@ -60,10 +58,6 @@ describe('scoreSentence', () => {
     [
       'a generic subject',
       'The event uses light to make sugar from fresh water.',
-    ],
-    [
-      'an attribution',
-      'According to botanists, plants use light to make sugar from water.',
     ],
     [
       'a date without its year',
@@ -112,22 +106,10 @@ describe('scoreSentence', () => {
       'Mongolia se extiende sobre una gran llanura de hierba seca.',
     ],
     [
-      'a verb in the first person',
-      'es',
-      'Los químicos medimos la masa con una balanza muy precisa.',
-      'Los químicos miden la masa con una balanza muy precisa.',
-    ],
-    [
       'a missing main verb',
       'fr',
       'Une comète très brillante qui passe près du Soleil en 1986.',
       'Une comète très brillante passe près du Soleil en 1986.',
-    ],
-    [
-      'a pronoun that agrees with no noun',
-      'fr',
-      'Les calculs montrent que sa chute date de juillet 1992.',
-      'Les calculs montrent que leur chute date de juillet 1992.',
     ],
     [
       'a subject without an article',
@@ -136,16 +118,16 @@ describe('scoreSentence', () => {
       'La gravitation explique la chute des corps sur le sol.',
     ],
     [
-      'a variable',
+      'a run-on heading',
       'en',
-      'A heavy cart with mass m is rolling down a steep hill.',
-      'A heavy cart with wheels is rolling down a steep hill.',
+      'Green Leaves The plants make sugar from light and water.',
+      'Green leaves of plants make sugar from light and water.',
     ],
     [
-      'a label',
+      'a hypothetical verb',
       'en',
-      'Reflex: an automatic response to a sudden stimulus.',
-      'A reflex is an automatic response to a sudden stimulus.',
+      'Green plants would make sugar from light and water.',
+      'Green plants can make sugar from light and water.',
     ],
   ] as const)(
     'marks a sentence down for %s',
@@ -154,6 +136,22 @@ describe('scoreSentence', () => {
       expect(await score(text, language)).toBeLessThan(plainScore!);
     },
   );
+
+  it.each([
+    ['a colon', 'Botanists have made the following discovery:'],
+    ['a formula', 'The energy is E = mc.'],
+  ])('marks a sentence down after %s', async (_, previous) => {
+    const scoreAfter = async (first: string) => {
+      const { sentences, document } = await analyzeText([
+        first,
+        'Green plants use light to make sugar from fresh water.',
+      ]);
+      return scoreSentence(sentences[1], document);
+    };
+    expect(await scoreAfter(previous)).toBeLessThan(
+      (await scoreAfter('The energy is large.'))!,
+    );
+  });
 
   it('takes "the study of" for no back reference', async () => {
     expect(await score('Botany is the study of green plants and algae.')).toBe(

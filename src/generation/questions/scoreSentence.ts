@@ -1,82 +1,90 @@
 import type { AnalyzedDocument } from '../analyzeDocument';
-import { sumFeatures } from '../scoring';
 import type { LanguageContext } from '../languageContext';
+import { sumFeatures } from '../scoring';
 import { UPPERCASE_START } from '../text/splitWords';
-import { getToken, isFiniteVerb, isQuote } from '../text/tokens';
+import { findVerbIndex, getToken, isFiniteVerb } from '../text/tokens';
 import type { Sentence, Token } from '../types';
-import { canBeStem, countMatches, FULL_STOP } from './canBeStem';
+import { canBeStem, FULL_STOP } from './canBeStem';
+import { findAnchors } from './findAnchors';
 import { findReferences } from './findReferences';
+import { findSubject } from './findSubject';
 import { countWords } from './questionLimits';
-import { hasExplicitDefinition } from './sentenceEvidence';
+import { findVagueNouns } from './vagueNouns';
 
 const WEIGHTS = {
-  base: 1.15,
+  base: -0.75,
 
-  // Does it need the text before it? `References` describes these.
-  backReference: -1.24,
-  weakBackReference: -0.68,
-  weakReferenceInDescription: -0.01,
-  earlyDemonstrative: -3.1,
-  lateDemonstrative: -1.21,
-  unresolvedPronoun: -0.76,
-  laterPronoun: -0.27,
-  disagreeingPronoun: -0.28,
-  vagueSubject: -0.74,
-  genericSubject: -0.01,
-  contextNoun: -0.67,
-  openComparison: -0.01,
-  objectPronoun: -0.6,
-  impliedSubject: -0.23,
-  lostLink: -0.28,
-  /** A definition holds whatever came before it. */
-  lostLinkInDefinition: 0.33,
-  dateWithoutYear: -1.11,
-  documentPart: -0.94,
-  paragraphStart: 1.07,
+  // `References` describes these.
+  backReference: -2.13,
+  weakBackReference: -0.76,
+  earlyDemonstrative: -3.51,
+  lateDemonstrative: -1.41,
+  unresolvedPronoun: -0.81,
+  laterPronoun: -0.44,
 
-  // Is it a plain fact?
-  speaker: -0.23,
-  /** "We call…" and "when you…" are usual in a textbook's definitions. */
-  speakerInDefinition: 0.03,
-  hedge: -0.07,
-  attribution: -0.01,
-  negation: -0.01,
-  quotation: -0.01,
+  // `VagueNouns` describes these.
+  vagueSubject: -0.38,
+  resumedNoun: -0.23,
+  genericNoun: -0.13,
+  contextNoun: -0.65,
+  bareSurname: -0.57,
 
-  // Is it easy to read?
-  excessWords: -0.01,
-  excessCommas: -0.01,
-  excessNumbers: -0.01,
-  symbols: -0.01,
-  secondClause: -0.03,
+  // `Anchors` describes these.
+  titleWord: 0.47,
+  headingTerm: 0.47,
+  termImportance: 0.85,
+  subjectImportance: 0.39,
+  pluralShare: 0.67,
+  date: 0.4,
+  dateWithoutYear: -0.92,
+  undatedPast: -0.44,
+  unnamedPast: -0.34,
+
+  // Where does it stand?
+  paragraphStart: 0.74,
+  sectionStart: 0.61,
+  /** The later a sentence comes, the more it takes as known. */
+  depth: -0.77,
+  /** A list item, a table cell or a line of a slide. */
+  note: -0.47,
+  afterColon: -0.6,
+  /** Probably a step of a calculation. */
+  nearFormula: -0.48,
+
+  // Is it a general statement?
+  definition: 0.31,
+  /** "…is a…" */
+  classification: 0.71,
+  /** "will" and "would" are usual in a worked example. */
+  hypothetical: -0.61,
+  documentPart: -1.03,
+  missingSubject: -0.54,
+  subjectLength: 0.28,
+  length: 0.24,
+
+  // Is it a whole sentence?
   /** "Osmosis: the movement of…" is an entry of a list, not a sentence. */
-  label: -0.73,
+  label: -1.24,
   /** A glossary names the terms that its author wants learned. */
-  glossaryLabel: 1.2,
-  missingMainVerb: -1.18,
-  variable: -0.15,
-  missingArticle: -0.58,
-  unpunctuated: -1.52,
+  glossaryLabel: 1.23,
+  missingMainVerb: -1.29,
+  missingArticle: -0.72,
+  unpunctuated: -0.69,
+  runOn: -0.38,
 };
 
-const COMFORTABLE_WORD_COUNT = 28;
-const COMFORTABLE_COMMA_COUNT = 3;
-const COMFORTABLE_NUMBER_COUNT = 3;
-/** In tokens; quotation marks around fewer mark a term, not speech. */
-const MAX_QUOTED_TERM_LENGTH = 5;
+/** In sentences from the start of the document. */
+const MAX_DEPTH = 200;
+/** In sentences. */
+const FORMULA_DISTANCE = 4;
+/** In tokens. */
+const MAX_SUBJECT_LENGTH = 12;
+const FORMULA = /[=→×]/;
 
-function measureExcess(count: number, comfortableCount: number): number {
-  return Math.max(0, count - comfortableCount);
-}
-
-function isFirstPerson(
-  { word, tag }: Token,
-  { cues: { firstPersonEnding } }: LanguageContext,
-): boolean {
-  return (
-    word.role === 'speaker' ||
-    (tag === 'verb' && firstPersonEnding?.test(word.lower) === true)
-  );
+function isNearFormula({ index }: Sentence, sentences: Sentence[]): boolean {
+  return sentences
+    .slice(Math.max(0, index - FORMULA_DISTANCE), index + FORMULA_DISTANCE + 1)
+    .some(({ text }) => FORMULA.test(text));
 }
 
 /** "Halley's comet, which returns every 76 years." */
@@ -102,14 +110,14 @@ function opensWithBareNoun(
   );
 }
 
-/** "the mass m": the symbol of a formula or of a worked example. */
-function hasVariable(tokens: Token[]): boolean {
+/** "Inertia The first law…": a capital article with no punctuation before it. */
+function isRunOn(tokens: Token[]): boolean {
   return tokens.some(
     ({ word }, index) =>
-      word.role === null &&
-      /^[a-z]$/.test(word.text) &&
-      getToken(tokens, index - 1).tag === 'noun' &&
-      getToken(tokens, index + 1).word.text !== '.',
+      word.isCapitalized &&
+      word.role !== null &&
+      word.text.length > 1 &&
+      getToken(tokens, index - 1).tag !== 'punctuation',
   );
 }
 
@@ -121,56 +129,46 @@ export function scoreSentence(
   sentence: Sentence,
   document: AnalyzedDocument,
 ): number | null {
-  const { context } = document;
-  const mentions = document.mentionsBySentence[sentence.index];
-  const { tokens, text } = sentence;
-  const { phrases, words } = context;
-  const hasLabel = mentions[0]?.definition === 'label';
+  const { context, sentences } = document;
+  const { index, tokens, text } = sentence;
+  const mentions = document.mentionsBySentence[index];
   if (!canBeStem(sentence, mentions, context)) {
     return null;
   }
+  const hasLabel = mentions[0]?.definition === 'label';
   const hasDefinition = mentions.some(({ definition }) => definition);
-  const hasSpeaker = tokens.some(token => isFirstPerson(token, context));
-  // "is often called" and "If…, it is called" are no hedges.
-  const givesName = mentions.some(({ definition }) => definition === 'naming');
-  const hasMonth = tokens.some(
-    ({ word }) => word.role === null && words.months.has(word.lower),
-  );
-  const quotedLength =
-    tokens.map(isQuote).lastIndexOf(true) - tokens.findIndex(isQuote);
+  const subject = findSubject(tokens, mentions, context);
+  const verbIndex = findVerbIndex(tokens, context.grammar);
   return sumFeatures(WEIGHTS, {
     base: true,
     ...findReferences(sentence, mentions, context),
-    lostLink: sentence.hasLostLink,
-    lostLinkInDefinition:
-      sentence.hasLostLink && hasExplicitDefinition(mentions),
-    dateWithoutYear: hasMonth && !/\d{3}/.test(text),
-    documentPart: tokens.some(({ word }) =>
-      words.documentParts.has(word.lower),
-    ),
+    ...findVagueNouns(sentence, subject, document),
+    ...findAnchors(sentence, subject, document),
     paragraphStart: sentence.isParagraphStart,
-    speaker: hasSpeaker,
-    speakerInDefinition: hasSpeaker && givesName,
-    hedge: givesName ? 0 : phrases.hedges.countIn(tokens),
-    attribution: phrases.attributions.countIn(tokens) > 0,
-    negation: tokens.some(({ word }) => words.negations.has(word.lower)),
-    quotation: quotedLength > MAX_QUOTED_TERM_LENGTH,
-    excessWords: measureExcess(countWords(text), COMFORTABLE_WORD_COUNT),
-    excessCommas: measureExcess(
-      countMatches(text, /, /g),
-      COMFORTABLE_COMMA_COUNT,
+    sectionStart: sentence.headingIndex === index - 1,
+    depth: Math.sqrt(Math.min(1, index / MAX_DEPTH)),
+    note: sentence.kind === 'note',
+    afterColon: index > 0 && sentences[index - 1].text.endsWith(':'),
+    nearFormula: isNearFormula(sentence, sentences),
+    definition: hasDefinition,
+    classification:
+      getToken(tokens, verbIndex).word.role === 'copula' &&
+      getToken(tokens, verbIndex + 1).word.role === 'indefiniteArticle',
+    hypothetical: tokens.some(
+      ({ tag, word }) =>
+        tag === 'verb' && context.cues.hypotheticalVerb.test(word.lower),
     ),
-    excessNumbers: measureExcess(
-      countMatches(text, /\d[\d.,]*|%/g),
-      COMFORTABLE_NUMBER_COUNT,
+    documentPart: tokens.some(({ word }) =>
+      context.words.documentParts.has(word.lower),
     ),
-    symbols: countMatches(text, /[₀-₉⁰-⁹¹²³⁺⁻/·]/g),
-    secondClause: countMatches(text, /[;:—–]/g) - Number(hasLabel),
+    missingSubject: subject === undefined,
+    subjectLength: Math.min(1, verbIndex / MAX_SUBJECT_LENGTH),
+    length: Math.sqrt(countWords(text)),
     label: hasLabel,
     glossaryLabel: hasLabel && !UPPERCASE_START.test(text),
     missingMainVerb: !hasDefinition && lacksMainVerb(tokens, context),
     missingArticle: !hasLabel && opensWithBareNoun(tokens, context),
-    variable: !hasDefinition && hasVariable(tokens),
     unpunctuated: !hasLabel && !FULL_STOP.test(text),
+    runOn: isRunOn(tokens),
   });
 }

@@ -1,60 +1,86 @@
+import type { AnalyzedDocument } from '../analyzeDocument';
 import type { LanguageContext } from '../languageContext';
 import { getToken, hasTag } from '../text/tokens';
-import type { Mention } from '../types';
+import type { Mention, Sentence, Term } from '../types';
 
-const MIN_VAGUE_COMMONNESS = 2;
+/** How many sentences back a reader looks for what "the furnace" means. */
+const RECENT_SENTENCE_COUNT = 3;
 
-/** A definite noun with nothing to say which one is meant. */
+/** Nouns whose meaning the sentence leaves to the text before it. */
+export interface VagueNouns {
+  /** "The furnace…" */
+  vagueSubject: boolean;
+  /** "…the furnace", just after a sentence about a furnace. */
+  resumedNoun: number;
+  /** "…the event" */
+  genericNoun: number;
+  /** "…fled the country", with no name before it. */
+  contextNoun: boolean;
+  /** "Burgoyne needed…", for a person whom only this text introduces. */
+  bareSurname: boolean;
+}
+
+/** A definite noun with no complement to say which one is meant. */
 function isBareDefinite(
-  { sentence, determiner, phrase }: Mention,
-  { words, grammar }: LanguageContext,
+  { sentence, determiner, phrase, term, definition }: Mention,
+  { words }: LanguageContext,
 ): boolean {
   const next = getToken(sentence.tokens, phrase.last + 1);
-  const opensAttribute =
-    next.tag === 'preposition' && !words.yearLeads.has(next.word.lower);
   const isSpecified =
-    phrase.first < phrase.last ||
-    opensAttribute ||
-    hasTag(next, 'name', 'number', 'participle') ||
+    hasTag(next, 'name', 'number') ||
     next.word.role === 'relative' ||
-    words.complementLeads.has(next.word.lower) ||
-    (grammar.capitalizesNouns && next.word.text === ',');
-  return determiner === 'definite' && !isSpecified;
-}
-
-/** A bare definite noun that is an everyday word and no term of the text. */
-export function isVagueNoun(
-  mention: Mention,
-  context: LanguageContext,
-): boolean {
-  const { term, head } = mention;
-  const isEveryday =
-    head.commonness >= MIN_VAGUE_COMMONNESS ||
-    context.categories.genericNouns.has(term.key);
+    words.complementLeads.has(next.word.lower);
   return (
-    isEveryday &&
-    !term.isName &&
-    term.definitionStrength === 0 &&
-    isBareDefinite(mention, context)
+    determiner === 'definite' && !term.isName && !definition && !isSpecified
   );
 }
 
-/**
- * Whether a noun such as "the country" or "the treaty" stands for a name that
- * the sentence does not give before it.
- */
-export function hasContextNoun(
-  mentions: Mention[],
-  context: LanguageContext,
-): boolean {
-  const firstName = mentions.find(
-    ({ term }) => term.isName && term.person === null,
+function isBareSurname(mention: Mention): boolean {
+  const { term, first, last } = mention;
+  return (
+    term.person !== null &&
+    !term.isWellKnown &&
+    first === last &&
+    term.mentions[0] !== mention
   );
-  return mentions.some(
-    mention =>
-      context.words.contextNouns.has(mention.head.lemma) &&
-      mention.definition === null &&
-      mention.first <= (firstName?.first ?? Infinity) &&
-      isBareDefinite(mention, context),
+}
+
+function listRecentTerms(
+  { index, headingIndex }: Sentence,
+  { mentionsBySentence }: AnalyzedDocument,
+): Term[] {
+  return mentionsBySentence
+    .slice(Math.max(headingIndex + 1, index - RECENT_SENTENCE_COUNT), index)
+    .flatMap(mentions => mentions.map(({ term }) => term));
+}
+
+export function findVagueNouns(
+  sentence: Sentence,
+  subject: Mention | undefined,
+  document: AnalyzedDocument,
+): VagueNouns {
+  const { context, topic } = document;
+  const allMentions = document.mentionsBySentence[sentence.index];
+  // The quiz title explains the topic of the document.
+  const mentions = allMentions.filter(({ term }) => !topic.terms.has(term));
+  const bareNouns = mentions.filter(mention =>
+    isBareDefinite(mention, context),
   );
+  const recentTerms = listRecentTerms(sentence, document);
+  const firstName = allMentions.find(({ term }) => term.isName && !term.person);
+  return {
+    vagueSubject: bareNouns.some(mention => mention === subject),
+    resumedNoun: bareNouns.filter(({ term }) => recentTerms.includes(term))
+      .length,
+    genericNoun: bareNouns.filter(({ term }) =>
+      context.categories.genericNouns.has(term.key),
+    ).length,
+    contextNoun: bareNouns.some(
+      ({ head, phrase }) =>
+        context.words.contextNouns.has(head.lemma) &&
+        phrase.first === phrase.last &&
+        phrase.first < (firstName?.first ?? Infinity),
+    ),
+    bareSurname: mentions.some(isBareSurname),
+  };
 }

@@ -29,6 +29,13 @@ function getPage(
   );
 }
 
+/** The index of the heading above the sentence that follows `previous`. */
+function getHeadingIndex(previous: Sentence | undefined): number {
+  return previous?.kind === 'heading'
+    ? previous.index
+    : previous?.headingIndex ?? -1;
+}
+
 function listEmphasizedTexts(
   { text, emphasis }: Passage,
   span: TextSpan,
@@ -92,6 +99,7 @@ function appendSentence(
         : tokens,
       page: getPage(passage, span.start),
       kind,
+      headingIndex: getHeadingIndex(sentences[sentences.length - 1]),
       isParagraphStart: span.start === 0,
       hasLostLink: cleaned.hasLostLink || shortened !== null,
       emphasizedTexts: listEmphasizedTexts(passage, span),

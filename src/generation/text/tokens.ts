@@ -38,6 +38,12 @@ export function isFiniteVerb({ tag }: Token, grammar: Grammar): boolean {
   );
 }
 
+/** The index of the first finite verb; the token count if there is none. */
+export function findVerbIndex(tokens: Token[], grammar: Grammar): number {
+  const index = tokens.findIndex(token => isFiniteVerb(token, grammar));
+  return index < 0 ? tokens.length : index;
+}
+
 export function isContentToken({ word }: Token): boolean {
   return word.fixedTag === null;
 }
