@@ -1,44 +1,100 @@
 import { analyzeText } from '../../../test/support/analyzeText';
 import { scoreConcept } from './scoreConcept';
 
-async function score(text: string, answer: string) {
-  const { getMention, document } = await analyzeText(text);
-  return scoreConcept(getMention(answer), document);
+type Input = Parameters<typeof analyzeText>[0];
+
+/** The score of the last mention of `answer`. */
+async function score(input: Input, answer: string) {
+  const { getTerm, document } = await analyzeText(input);
+  return scoreConcept(getTerm(answer).mentions.slice(-1)[0], document);
 }
 
 describe('scoreConcept', () => {
-  it('prefers a term where the sentence defines it', async () => {
-    expect(
-      await score(
-        'The wearing away of rock by rivers is called erosion.',
-        'erosion',
-      ),
-    ).toBeGreaterThan(
-      await score(
-        'The wearing away of rock by rivers causes erosion.',
-        'erosion',
-      ),
+  it.each([
+    [
+      'a definition',
+      'The wear of rock is called erosion.',
+      'The wear of rock brings erosion.',
+    ],
+    ['an explanation', 'Wind causes erosion.', 'Wind brings erosion.'],
+    [
+      'a general law',
+      'Wind always brings erosion.',
+      'Wind slowly brings erosion.',
+    ],
+    [
+      'an exact statement',
+      'Erosion shapes steep coasts.',
+      'Erosion shapes various coasts.',
+    ],
+    [
+      'a sentence without figures',
+      'Wind brings erosion to steep coasts.',
+      'Wind brings erosion to 14 coasts.',
+    ],
+    [
+      'a blank outside a list',
+      'Wind brings erosion.',
+      'Wind brings dust, drought and erosion.',
+    ],
+    [
+      'a whole noun phrase',
+      'Wind brings erosion.',
+      'Wind brings considerable erosion.',
+    ],
+    [
+      'a term with a gloss',
+      'Wind brings erosion (wear).',
+      'Wind brings erosion by wear.',
+    ],
+    [
+      'the means to the setting',
+      'Coasts shrink through erosion.',
+      'Coasts shrink in erosion.',
+    ],
+  ])('prefers %s', async (_, betterText, worseText) => {
+    expect(await score(betterText, 'erosion')).toBeGreaterThan(
+      await score(worseText, 'erosion'),
     );
   });
 
-  it('marks down an item of a list', async () => {
-    const stem = 'Miners in the mountains of Bolivia extract';
-    expect(await score(`${stem} tin, zinc and lead.`, 'tin')).toBeLessThan(
-      await score(`${stem} tin.`, 'tin'),
+  it('prefers a term in bold', async () => {
+    const text = 'Wind brings erosion.';
+    expect(
+      await score([{ text, emphasis: [{ start: 12, end: 19 }] }], 'erosion'),
+    ).toBeGreaterThan((await score(text, 'erosion')) + 1);
+  });
+
+  it('prefers the first mention of a term to a later one', async () => {
+    const { getTerm, document } = await analyzeText(
+      'Wind brings erosion. Wind brings erosion.',
+    );
+    const [first, second] = getTerm('erosion').mentions;
+    expect(scoreConcept(first, document)).toBeGreaterThan(
+      scoreConcept(second, document),
+    );
+  });
+
+  it('marks down the topic of the document', async () => {
+    const text = 'Wind brings erosion.';
+    expect(
+      await score([{ kind: 'heading', text: 'Erosion' }, text], 'erosion'),
+    ).toBeLessThan(
+      await score(
+        [
+          { kind: 'heading', text: 'Coasts' },
+          { kind: 'heading', text: 'Erosion' },
+          text,
+        ],
+        'erosion',
+      ),
     );
   });
 
   it('marks down an occupation that only stands for a person', async () => {
-    expect(
-      await score(
-        'The philosopher wrote a letter to a friend in Paris.',
-        'philosopher',
-      ),
-    ).toBeLessThan(
-      await score(
-        'The monastery wrote a letter to a friend in Paris.',
-        'monastery',
-      ),
+    const rest = 'wrote a letter to a friend in Paris.';
+    expect(await score(`The philosopher ${rest}`, 'philosopher')).toBeLessThan(
+      await score(`The monastery ${rest}`, 'monastery'),
     );
   });
 

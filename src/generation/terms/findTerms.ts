@@ -7,7 +7,7 @@ import { classifyTerm } from './classifyTerm';
 import { collectTerms, type TermIndex } from './collectTerms';
 import { linkSectionTopic, linkTerms } from './linkTerms';
 import { describePerson, dropGenitiveNames, mergeSurnames } from './persons';
-import { measureCategoryShares, scoreTerm } from './scoreTerm';
+import { measureTopicShares, scoreTerm } from './scoreTerm';
 
 /** Bounds the work on a long book. */
 const MAX_TERM_COUNT = 600;
@@ -44,13 +44,13 @@ export async function findTerms(
       ? dropGenitiveNames(terms, context)
       : terms,
   );
-  const categoryShares = measureCategoryShares(mergedTerms);
+  const topicShares = measureTopicShares(mergedTerms);
   let bestTerms: Term[] = [];
   await forEachInSlices(mergedTerms, slicer, term => {
     if (term.categories[0] === 'person') {
       describePerson(term, context);
     }
-    scoreTerm(term, categoryShares, context);
+    scoreTerm(term, topicShares, context);
     bestTerms.push(term);
     // One sort of all the terms of a book would overrun a time slice.
     if (bestTerms.length === 2 * MAX_TERM_COUNT) {

@@ -12,11 +12,13 @@ const WEIGHTS = {
   heading: 0.12,
   frequency: 0.3,
   rarity: 0.42,
-  listedInCategory: 0.27,
+  listedInCategory: 0.22,
   multiword: 0.05,
   typedName: 0.06,
   /** Much of the document is about things of its category. */
-  topicalCategory: 0.2,
+  topicalCategory: 0.15,
+  /** The taxonomy lists it under the subject of the document. */
+  topicalSubject: 0.6,
   /** Used once, and neither defined nor in a category. */
   strayWord: -0.25,
   untypedName: -0.15,
@@ -41,16 +43,50 @@ const SATURATION_COUNT = 10;
 const TOPICAL_CATEGORY_SHARE = 0.08;
 const EVERYDAY_GROUPS: BroadGroup[] = ['object', 'role', 'unit'];
 
-/** Each category's share of the mentions of all terms that have one. */
-export function measureCategoryShares(terms: Term[]): Map<Category, number> {
+/** What the document is about. The shares of each map add up to about 1. */
+export interface TopicShares {
+  /** Of the mentions of all terms that have a category. */
+  byCategory: Map<Category, number>;
+  /** Of the terms in the taxonomy, by subject index. */
+  bySubject: Map<number, number>;
+}
+
+function listSubjects({ taxon }: Term): number[] {
+  const sets = taxon ? [...taxon.sets, ...taxon.childSets] : [];
+  return [...new Set(sets.map(set => set.subjectIndex))];
+}
+
+function addShare<Key>(
+  shares: Map<Key, number>,
+  key: Key,
+  share: number,
+): void {
+  shares.set(key, (shares.get(key) ?? 0) + share);
+}
+
+function getMaxShare<Key>(shares: Map<Key, number>, keys: Key[]): number {
+  return Math.max(0, ...keys.map(key => shares.get(key) ?? 0));
+}
+
+export function measureTopicShares(terms: Term[]): TopicShares {
+  const shares: TopicShares = { byCategory: new Map(), bySubject: new Map() };
   const typedTerms = terms.filter(term => term.categories.length > 0);
-  const total = typedTerms.reduce((sum, term) => sum + term.mentions.length, 0);
-  const shares = new Map<Category, number>();
+  const mentionCount = typedTerms.reduce(
+    (sum, term) => sum + term.mentions.length,
+    0,
+  );
   typedTerms.forEach(({ categories, mentions }) =>
     categories.forEach(category =>
-      shares.set(
-        category,
-        (shares.get(category) ?? 0) + mentions.length / total,
+      addShare(shares.byCategory, category, mentions.length / mentionCount),
+    ),
+  );
+  const subjectLists = terms.filter(term => term.taxon).map(listSubjects);
+  subjectLists.forEach(subjects =>
+    subjects.forEach(subject =>
+      addShare(
+        shares.bySubject,
+        subject,
+        1 / subjects.length / subjectLists.length,
       ),
     ),
   );
@@ -79,7 +115,7 @@ function hasPlainModifier({ sentence, first, last, head }: Mention): boolean {
 /** Estimates how likely a teacher of this document is to test the term. */
 export function scoreTerm(
   term: Term,
-  categoryShares: Map<Category, number>,
+  shares: TopicShares,
   { categories, vocabulary }: LanguageContext,
 ): void {
   const { mentions, isName, key } = term;
@@ -123,11 +159,11 @@ export function scoreTerm(
       term.definitionStrength === 0,
     topicalCategory: Math.min(
       1,
-      Math.max(
-        0,
-        ...term.categories.map(category => categoryShares.get(category) ?? 0),
-      ) / TOPICAL_CATEGORY_SHARE,
+      getMaxShare(shares.byCategory, term.categories) / TOPICAL_CATEGORY_SHARE,
     ),
+    topicalSubject: isName
+      ? 0
+      : getMaxShare(shares.bySubject, listSubjects(term)),
     typedName: isName && isTyped,
     untypedName: isName && !isTyped,
     genericNoun:
