@@ -52,6 +52,15 @@ describe('describeTopicCues', () => {
     expect(await describeCues('zinc', { title: 'Copper' })).toEqual(NO_CUES);
   });
 
+  it('takes a frequent term of a titled text for no topic', async () => {
+    expect(
+      await describeCues('zinc', {
+        title: 'Corrosion',
+        body: Array(8).fill(BODY[2]),
+      }),
+    ).toEqual(NO_CUES);
+  });
+
   it('notices that the title names a distractor too', async () => {
     expect(
       await describeCues('copper', { title: 'Copper and lead' }),
@@ -72,5 +81,17 @@ describe('describeTopicCues', () => {
         distractors: ['copper oxide', 'lime', 'borax'],
       }),
     ).toEqual(NO_CUES);
+  });
+});
+
+describe('findTopic', () => {
+  it('reads a title that is a question in a plain paragraph', async () => {
+    const { topic } = await analyzeText(['What is copper?', ...BODY]);
+    expect(topic.titleWords).toEqual(['copper']);
+  });
+
+  it('reads the title below a bare chapter number', async () => {
+    const { topic } = await analyzeText(['Chapter 3', 'Copper', ...BODY]);
+    expect(topic.titleWords).toEqual(['copper']);
   });
 });

@@ -3,10 +3,15 @@ import type { TermIndex } from '../terms/collectTerms';
 import { isContentToken } from '../text/tokens';
 import type { Sentence, Term } from '../types';
 import { toComparable } from './conflicts';
+import { isInIntroduction } from './factEvidence';
 
-/** A term in more than this share of the sentences is the document's topic. */
+const MAX_TITLE_LINE_COUNT = 2;
+const MAX_PLAIN_TITLE_TOKEN_COUNT = 8;
+/** Bounds the work on a long book; terms are sorted by importance. */
+const MAX_TOPIC_RANK = 300;
+/** Without a title, a term in this share of the sentences is the topic. */
 const TOPIC_SENTENCE_SHARE = 0.25;
-/** The same, for a term of the first sentence of a document without a title. */
+/** The same, for a term of the first sentence. */
 const OPENING_TOPIC_SENTENCE_SHARE = 0.1;
 const MIN_TOPIC_MENTION_COUNT = 6;
 /** A shorter word is part of others by chance: "ion" in "nation". */
@@ -40,30 +45,79 @@ function toSearchText(lemma: string): string {
     : word.slice(0, Math.max(MIN_STEM_LENGTH, word.length - ENDING_LENGTH));
 }
 
-export function findTopic(
+/** A heading, or a short line that does not end like a statement. */
+function isTitleLike({ kind, tokens, text }: Sentence): boolean {
+  return (
+    kind === 'heading' ||
+    (tokens.length <= MAX_PLAIN_TITLE_TOKEN_COUNT && !text.endsWith('.'))
+  );
+}
+
+/** The words of the first opening line that says more than "Chapter 3". */
+function findTitleWords(
   sentences: Sentence[],
-  { terms, mentionsBySentence }: TermIndex,
   { words }: LanguageContext,
-): Topic {
-  const hasTitle = sentences[0]?.kind === 'heading';
-  const openingTerms = (mentionsBySentence[0] ?? []).map(({ term }) => term);
-  const isInShare = ({ mentions }: Term, share: number): boolean =>
-    mentions.length >=
-    Math.max(MIN_TOPIC_MENTION_COUNT, sentences.length * share);
-  const topicTerms = [
-    ...openingTerms.filter(
-      term => hasTitle || isInShare(term, OPENING_TOPIC_SENTENCE_SHARE),
-    ),
-    ...terms.filter(term => isInShare(term, TOPIC_SENTENCE_SHARE)),
-  ];
-  return {
-    terms: new Set(topicTerms.flatMap(term => [term, ...term.synonyms])),
-    titleWords: (hasTitle ? sentences[0].tokens : [])
+): string[] {
+  for (const sentence of sentences.slice(0, MAX_TITLE_LINE_COUNT)) {
+    if (!isTitleLike(sentence)) {
+      break;
+    }
+    const titleWords = sentence.tokens
       .filter(
         token =>
           isContentToken(token) && !words.documentParts.has(token.word.lower),
       )
-      .map(({ word }) => toSearchText(word.lemma)),
+      .map(({ word }) => toSearchText(word.lemma));
+    if (titleWords.length > 0) {
+      return titleWords;
+    }
+  }
+  return [];
+}
+
+/** Whether the title has every content word of `term`. */
+function isInTitle({ mentions }: Term, titleWords: string[]): boolean {
+  const { sentence, first, last } = mentions[0];
+  return sentence.tokens
+    .slice(first, last + 1)
+    .filter(isContentToken)
+    .every(({ word }) => titleWords.includes(toSearchText(word.lemma)));
+}
+
+/** Whether a document without a title is about `term`. */
+function isDominant({ mentions }: Term, sentenceCount: number): boolean {
+  const share =
+    mentions[0].sentence.index === 0
+      ? OPENING_TOPIC_SENTENCE_SHARE
+      : TOPIC_SENTENCE_SHARE;
+  return (
+    mentions.length >= Math.max(MIN_TOPIC_MENTION_COUNT, sentenceCount * share)
+  );
+}
+
+/** A document gives the other names of its topic in its introduction. */
+function listOtherNames({ synonyms }: Term): Term[] {
+  return [...synonyms].filter(({ mentions }) =>
+    isInIntroduction(mentions[0].sentence),
+  );
+}
+
+export function findTopic(
+  sentences: Sentence[],
+  { terms }: TermIndex,
+  context: LanguageContext,
+): Topic {
+  const titleWords = findTitleWords(sentences, context);
+  const topicTerms = terms
+    .slice(0, MAX_TOPIC_RANK)
+    .filter(term =>
+      titleWords.length > 0
+        ? isInTitle(term, titleWords)
+        : isDominant(term, sentences.length),
+    );
+  return {
+    terms: new Set(topicTerms.flatMap(term => [term, ...listOtherNames(term)])),
+    titleWords,
   };
 }
 
@@ -81,9 +135,7 @@ export function describeTopicCues(
   { terms, titleWords }: Topic,
 ): TopicCues {
   const answerShare = measureTitleShare(answer, titleWords);
-  const isTopic =
-    terms.has(term) ||
-    term.words.every(word => titleWords.includes(toSearchText(word)));
+  const isTopic = terms.has(term);
   const distractorShare =
     isTopic || answerShare > 0
       ? Math.max(
