@@ -1,4 +1,5 @@
-import type { BroadGroup, Category, PersonField } from './categories/types';
+import type { Origin, PersonField } from './categories/people/types';
+import type { BroadGroup, Category } from './categories/types';
 import type { Concept } from './lexicon/concept';
 import type { Gender, WordEntry } from './lexicon/wordEntry';
 import type { Taxon } from './taxonomy/Taxonomy';
@@ -133,12 +134,9 @@ export type PersonRole = 'scholar' | 'leader' | 'artist';
 
 export interface Person {
   role: PersonRole | null;
-  /** True when `role` is that of the best-known bearer of the surname. */
-  isRoleGuessed: boolean;
-  /** Known only for a famous person. */
+  /** Null unless `FAMOUS_PEOPLE` lists the person. */
   field: PersonField | null;
-  /** The place that an adjective beside the name refers to. */
-  origin: string | null;
+  origin: Origin | null;
   /** A year in which the person was active; negative before the common era. */
   year: number | null;
 }

@@ -57,30 +57,6 @@ export type TermListsByCategory = Readonly<Partial<Record<Category, TermList>>>;
 /** Lowercase names or nouns, and the lowercase prefixes of the words that refer to them. */
 export type RelatedWords = readonly [terms: TermList, stems: TermList];
 
-export type PersonField =
-  | 'philosophy'
-  | 'physicalScience'
-  | 'lifeScience'
-  | 'mathematics'
-  | 'psychology'
-  | 'economics'
-  | 'sociology'
-  | 'politics'
-  | 'religion'
-  | 'exploration'
-  | 'literature'
-  | 'visualArt'
-  | 'music';
-
-/** Famous people of one field and period. */
-export interface Contemporaries {
-  readonly field: PersonField;
-  /** The middle of the period; negative before the Common Era. */
-  readonly year: number;
-  /** The last word of each name, capitalised. */
-  readonly surnames: TermList;
-}
-
 export interface CategoryTable {
   /**
    * Lowercase singular lemmas, German included; plural only where the term is used in the plural.

@@ -1,15 +1,55 @@
-import { FAMOUS_PEOPLE } from '../categories/famousPeople';
-import type { Contemporaries } from '../categories/types';
+import { FAMOUS_PEOPLE } from '../categories/people';
+import { PLACES_BY_ORIGIN } from '../categories/people/origins';
+import type {
+  Origin,
+  PersonField,
+  PersonList,
+} from '../categories/people/types';
 
-const contemporariesBySurname = new Map<string, Contemporaries>();
-FAMOUS_PEOPLE.forEach(group =>
-  group.surnames
-    .toLowerCase()
+export interface FamousPerson {
+  field: PersonField;
+  origin: Origin;
+  /** The year of the main work; negative before the Common Era. */
+  year: number;
+}
+
+const peopleByName = new Map<string, FamousPerson>();
+const originsByPlace = new Map<string, Origin>();
+
+function addPeople(list: PersonList, field: PersonField, origin: Origin): void {
+  for (const entry of list.toLowerCase().split(',')) {
+    const yearStart = entry.lastIndexOf(' ');
+    const person = { field, origin, year: Number(entry.slice(yearStart)) };
+    entry
+      .slice(0, yearStart)
+      .split('/')
+      .forEach(name => peopleByName.set(name, person));
+  }
+}
+
+Object.entries(FAMOUS_PEOPLE).forEach(([field, listsByOrigin]) =>
+  Object.entries(listsByOrigin).forEach(([origin, list]) =>
+    addPeople(list, field as PersonField, origin as Origin),
+  ),
+);
+Object.entries(PLACES_BY_ORIGIN).forEach(([origin, places]) =>
+  places
     .split(',')
-    .forEach(surname => contemporariesBySurname.set(surname, group)),
+    .forEach(place => originsByPlace.set(place, origin as Origin)),
 );
 
-/** The field and period of the best-known bearer of the lowercase `surname`. */
-export function findFamousPerson(surname: string): Contemporaries | null {
-  return contemporariesBySurname.get(surname) ?? null;
+/** Looks up a lowercase name by its first and last word, or else by its last. */
+export function findFamousPerson(name: string): FamousPerson | null {
+  const words = name.split(' ');
+  const surname = words[words.length - 1];
+  return (
+    peopleByName.get(`${words[0]} ${surname}`) ??
+    peopleByName.get(surname) ??
+    null
+  );
+}
+
+/** The region that has the lowercase country or city `place`. */
+export function findOriginOfPlace(place: string): Origin | null {
+  return originsByPlace.get(place) ?? null;
 }

@@ -62,7 +62,6 @@ const PERSON_WEIGHTS = {
   importance: 1.18,
 };
 
-const GUESSED_ROLE_CONFIDENCE = 0.55;
 const END_OF_ANTIQUITY_YEAR = 600;
 const MAX_CONTEMPORARY_YEAR_COUNT = 50;
 const MIN_ANACHRONISM_YEAR_COUNT = 120;
@@ -97,8 +96,6 @@ function scorePersonSimilarity(
 ): number {
   const hasBothRoles = left.role !== null && right.role !== null;
   const knownRole = left.role ?? right.role;
-  const roleConfidence =
-    left.isRoleGuessed || right.isRoleGuessed ? GUESSED_ROLE_CONFIDENCE : 1;
   const yearDifference = Math.abs((left.year ?? NaN) - (right.year ?? NaN));
   const isSameTitle = haveSameGenus(answer, other);
   const isCoordinated = areCoordinated(answer, other);
@@ -107,12 +104,9 @@ function scorePersonSimilarity(
     coordinated: isCoordinated,
     interchangeable: areInterchangeable(answer, other),
     sameRole: hasBothRoles && left.role === right.role,
-    differentRole:
-      hasBothRoles && left.role !== right.role ? roleConfidence : 0,
+    differentRole: hasBothRoles && left.role !== right.role,
     unmatchedRole:
-      !hasBothRoles && knownRole !== null && knownRole !== 'scholar'
-        ? roleConfidence
-        : 0,
+      !hasBothRoles && knownRole !== null && knownRole !== 'scholar',
     sameTitle: isSameTitle,
     differentTitle:
       !isSameTitle && answer.genera.size > 0 && other.genera.size > 0,

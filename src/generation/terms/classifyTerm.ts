@@ -5,8 +5,9 @@ import type { Gender } from '../lexicon/wordEntry';
 import type { Taxon } from '../taxonomy/Taxonomy';
 import { getToken } from '../text/tokens';
 import type { Term } from '../types';
+import { classifyName } from './classifyName';
 import { isMalformedTerm } from './isMalformedTerm';
-import { actsAsPerson, findRoleBefore, getLastWord } from './persons';
+import { getLastWord } from './persons';
 
 const GENDERS: Gender[] = ['m', 'f', 'n'];
 
@@ -30,56 +31,6 @@ interface Classification {
 }
 
 const UNCLASSIFIED: Classification = { categories: [], confidence: 0 };
-
-/** "Vinton G. Cerf" */
-function hasMiddleInitial({ mentions }: Term): boolean {
-  return /^[^ .]+ [A-Z]\. [^ .]+$/.test(mentions[0].text);
-}
-
-function classifyName(
-  term: Term,
-  context: LanguageContext,
-): Category[] | undefined {
-  const { categories } = context;
-  const [{ sentence, first, last, head }] = term.mentions;
-  const firstWord = sentence.tokens[first].word;
-  const lastWord = sentence.tokens[last].word;
-  const isBare = term.mentions.some(({ determiner }) => determiner === 'none');
-  const hasGivenName =
-    categories.isGivenName(firstWord.lower) ||
-    (/^[A-Z]$/.test(firstWord.text) && lastWord.text.length > 1) ||
-    hasMiddleInitial(term) ||
-    (!firstWord.isInDictionary &&
-      categories.getGivenNameGender(firstWord.lower) !== null);
-  const byHead =
-    first < last
-      ? categories.nameHeads.get(head.lemma) ??
-        categories.nameHeads.get(firstWord.lemma)
-      : undefined;
-  if (byHead && !(hasGivenName && isBare)) {
-    return byHead;
-  }
-  const isOrdinaryWord =
-    first === last && head.isInDictionary && head.commonness > 0;
-  const isAcronym =
-    /^[A-Z.]+$/.test(firstWord.text) && firstWord.text.length > 1;
-  if (isOrdinaryWord || isAcronym) {
-    return undefined;
-  }
-  if (
-    (first < last && hasGivenName && isBare) ||
-    term.mentions.some(mention => findRoleBefore(mention, context))
-  ) {
-    return ['person'];
-  }
-  const wellKnown = categories.findWellKnownName(lastWord.lower);
-  if (wellKnown === 'person') {
-    return term.mentions.some(mention => actsAsPerson(mention, context))
-      ? [wellKnown]
-      : undefined;
-  }
-  return wellKnown && first === last ? [wellKnown] : undefined;
-}
 
 /** The commonest of `votes`, if it occurs more than `minCount` times. */
 function findMajority(votes: Category[], minCount: number): Category | null {

@@ -49,6 +49,28 @@ describe('finding names', () => {
     expect(getTerm('Glimmo Zorbel').categories).toEqual(['person']);
   });
 
+  it('does not fold a country into the name of its ruler', async () => {
+    const { getTerm } = await analyzeText(
+      'They met Elisabeth of Austria. They never saw Austria.',
+    );
+    expect(getTerm('Austria').categories).toEqual(['country']);
+  });
+
+  it('joins a German given name to a famous surname over a particle', async () => {
+    const { mentionTexts } = await analyzeText(
+      'Dort forschte Wilhelm von Humboldt.',
+      'de',
+    );
+    expect(mentionTexts).toContain('Wilhelm von Humboldt');
+  });
+
+  it('continues a name after the full stop of "St."', async () => {
+    const { mentionTexts } = await analyzeText(
+      'They crossed the Gulf of St. Lawrence by ship.',
+    );
+    expect(mentionTexts).toContain('Gulf of St. Lawrence');
+  });
+
   it('gives an unknown name the category of its list', async () => {
     const { getTerm } = await analyzeText(
       'They visit Spain, Zorbia and Italy.',
@@ -96,7 +118,6 @@ describe('finding names', () => {
     );
     expect(getTerm('Anna Zorbel').person).toEqual({
       role: 'scholar',
-      isRoleGuessed: false,
       field: null,
       origin: null,
       year: 1911,

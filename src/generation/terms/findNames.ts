@@ -1,4 +1,5 @@
 import type { LanguageContext } from '../languageContext';
+import { findFamousPerson } from '../lexicon/findFamousPerson';
 import { getToken, isNominal } from '../text/tokens';
 import type { Token, TokenRange } from '../types';
 
@@ -29,6 +30,9 @@ export function markNamesAmongNouns(
     const { lower, lemma, classes, isInDictionary } = token.word;
     const previous = getToken(tokens, index - 1);
     const next = getToken(tokens, index + 1);
+    const nameAfter = words.nameParticles.has(next.word.lower)
+      ? getToken(tokens, index + 2)
+      : next;
     const nameBefore = words.nameParticles.has(previous.word.lower)
       ? getToken(tokens, index - 2)
       : previous;
@@ -44,6 +48,11 @@ export function markNamesAmongNouns(
         (!isInDictionary &&
           (categories.getGivenNameGender(lower) !== null ||
             (isBare && isInitial(tokens, index + 1)))));
+    const precedesFamousSurname =
+      isBare &&
+      (categories.isGivenName(lower) || !isInDictionary) &&
+      findFamousPerson(nameAfter.word.lower) !== null &&
+      !lower.endsWith('s');
     const isListedName =
       categories.names.has(lower) ||
       categories.names.has(lower.replace(/s$/, '')) ||
@@ -60,6 +69,7 @@ export function markNamesAmongNouns(
       followsGivenName ||
       followsInitial ||
       startsFullName ||
+      precedesFamousSurname ||
       (!isKnownNoun &&
         (isListedName ||
           followsNoun ||
@@ -105,6 +115,9 @@ function measureLink(
   const link = getToken(tokens, range.last + 1).word;
   if (isInitial(tokens, range.last)) {
     return isFalseInitial(tokens, range, context) ? 0 : 1;
+  }
+  if (SAINT.test(word.lower) && link.text === '.' && range.first < range.last) {
+    return 1;
   }
   const isPerson =
     categories.isGivenName(word.lower) || isInitial(tokens, range.last - 2);

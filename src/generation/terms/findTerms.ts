@@ -6,7 +6,8 @@ import type { Mention, Sentence, Term } from '../types';
 import { classifyTerm } from './classifyTerm';
 import { collectTerms, type TermIndex } from './collectTerms';
 import { linkSectionTopic, linkTerms } from './linkTerms';
-import { describePerson, dropGenitiveNames, mergeSurnames } from './persons';
+import { dropGenitiveNames, mergeSurnames } from './mergeSurnames';
+import { describePerson } from './persons';
 import { measureTopicShares, scoreTerm } from './scoreTerm';
 
 /** Bounds the work on a long book. */

@@ -1,13 +1,14 @@
-import {
-  BROAD_GROUP_BY_CATEGORY,
-  type Category,
-  type PersonField,
-} from '../categories/types';
+import type { Origin, PersonField } from '../categories/people/types';
+import { BROAD_GROUP_BY_CATEGORY, type Category } from '../categories/types';
 import { findBest } from '../collections';
 import type { LanguageContext } from '../languageContext';
-import { findFamousPerson } from '../lexicon/findFamousPerson';
-import { getToken, hasTag, isPossessiveMark } from '../text/tokens';
-import type { Mention, PersonRole, Term } from '../types';
+import {
+  findFamousPerson,
+  findOriginOfPlace,
+  type FamousPerson,
+} from '../lexicon/findFamousPerson';
+import { getToken } from '../text/tokens';
+import type { Mention, PersonRole, Term, Word } from '../types';
 import { ROMAN_NUMERAL } from './findNames';
 
 /** People of any other field are scholars. */
@@ -73,24 +74,6 @@ function findRoleAfter(
   return lemmas.find(lemma => isRoleNoun(lemma, context)) ?? null;
 }
 
-/** Whether a name acts like a person, and not like a place or a product. */
-export function actsAsPerson(
-  { sentence: { tokens }, first, last, determiner, isListed }: Mention,
-  { words }: LanguageContext,
-): boolean {
-  const previous = getToken(tokens, first - 1);
-  const next = getToken(tokens, last + 1);
-  const isAgent =
-    hasTag(next, 'verb', 'participle', 'adverb') ||
-    isPossessiveMark(next) ||
-    previous.tag === 'verb' ||
-    words.agentLeads.has(previous.word.lower) ||
-    words.nameParticles.has(previous.word.lower);
-  return (
-    determiner === 'none' && previous.tag !== 'noun' && (isAgent || isListed)
-  );
-}
-
 /** The year that the token at `index` states, if any. */
 function readYear(
   { sentence: { tokens }, last }: Mention,
@@ -135,18 +118,35 @@ function findYear(
   return findBest(years, ({ distance }) => -distance)?.year ?? null;
 }
 
+/** The regions that a place or its adjective refers to: "Paris", "French". */
+export function listOrigins(
+  { lower }: Word,
+  { categories }: LanguageContext,
+): Origin[] {
+  return [lower, ...categories.listReferents(lower)].flatMap(
+    place => findOriginOfPlace(place) ?? [],
+  );
+}
+
 /** "the Greek philosopher Plato", "el físico danés Roemer" */
 function findOrigin(
   mentions: Mention[],
-  { categories }: LanguageContext,
-): string | null {
-  const origin = mentions
+  context: LanguageContext,
+): Origin | null {
+  const [origin = null] = mentions
+    .filter(mention => findRoleBefore(mention, context))
     .flatMap(({ sentence: { tokens }, first }) =>
       ROLE_OFFSETS_BEFORE.map(offset => getToken(tokens, first - offset).word),
     )
-    .flatMap(({ lower }) => categories.listReferents(lower))
-    .find(referent => categories.names.has(referent));
-  return origin ?? null;
+    .flatMap(word => listOrigins(word, context));
+  return origin;
+}
+
+/** The entry of `FAMOUS_PEOPLE` for the name as the document spells it. */
+export function findListedPerson({ mentions }: Term): FamousPerson | null {
+  return findFamousPerson(
+    mentions[0].text.toLowerCase().replace(/ d['’]/, ' '),
+  );
 }
 
 /** "Charles V" */
@@ -173,101 +173,15 @@ export function describePerson(term: Term, context: LanguageContext): void {
         .flatMap(noun => categories.nouns.get(noun) ?? [])
         .map(category => ROLE_BY_CATEGORY[category])
         .find(role => role !== undefined);
-  const famous = findFamousPerson(getLastWord(term));
-  const surnameRole = famous
-    ? ROLE_BY_FIELD[famous.field] ?? 'scholar'
-    : categories.findPersonRole(getLastWord(term));
-  const guessedRole = statedRole ? null : surnameRole;
+  const famous = findListedPerson(term);
+  const famousRole = famous && (ROLE_BY_FIELD[famous.field] ?? 'scholar');
   term.genera = new Set(roleNouns);
   term.gender = categories.getGivenNameGender(term.words[0]);
+  term.isWellKnown = famous !== null || categories.names.has(term.key);
   term.person = {
-    role: statedRole ?? guessedRole,
-    isRoleGuessed: guessedRole !== null,
-    origin: findOrigin(mentions, context),
+    role: famousRole ?? statedRole ?? null,
+    origin: famous?.origin ?? findOrigin(mentions, context),
     field: famous?.field ?? null,
     year: famous?.year ?? findYear(mentions, context),
   };
-}
-
-/** Drops "Plancks", which would otherwise count as a name beside "Planck". */
-export function dropGenitiveNames(
-  terms: Term[],
-  { categories }: LanguageContext,
-): Term[] {
-  const lastWords = new Set(terms.filter(term => term.isName).map(getLastWord));
-  return terms.filter(term => {
-    const word = getLastWord(term);
-    const base = word.slice(0, -1);
-    const isKnown = (name: string): boolean =>
-      categories.names.has(name) || categories.findWellKnownName(name) !== null;
-    return !(
-      term.isName &&
-      word.endsWith('s') &&
-      !isKnown(word) &&
-      (lastWords.has(base) || isKnown(base))
-    );
-  });
-}
-
-/** "Murray Rothbard" is a person when the text goes on with "Rothbard" alone. */
-function isUnlistedPerson(term: Term, nameKeys: Set<string>): boolean {
-  const [{ sentence, last }] = term.mentions;
-  return (
-    term.isName &&
-    term.categories.length === 0 &&
-    term.words.length === 2 &&
-    nameKeys.has(getLastWord(term)) &&
-    /^[A-Z][^A-Z\d]+$/.test(sentence.tokens[last].word.text) &&
-    !sentence.tokens[last].word.isInDictionary &&
-    term.mentions.every(({ determiner }) => determiner === 'none')
-  );
-}
-
-/** Also a surname that the dictionary has as a noun, if it is always capitalised. */
-function canBeSurname({ isName, mentions }: Term): boolean {
-  return (
-    isName ||
-    mentions.every(
-      ({ head, determiner }) => head.isCapitalized && determiner === 'none',
-    )
-  );
-}
-
-/** Folds "Darwin" into the most mentioned person with that surname. */
-export function mergeSurnames(terms: Term[]): Term[] {
-  const nameKeys = new Set(
-    terms.filter(term => term.isName).map(term => term.key),
-  );
-  const personsBySurname = new Map<string, Term>();
-  for (const term of terms) {
-    if (isUnlistedPerson(term, nameKeys)) {
-      term.categories = ['person'];
-      term.groups = ['person'];
-      term.categoryConfidence = 1;
-    }
-    const surname = getLastWord(term);
-    const namesake = personsBySurname.get(surname);
-    if (
-      term.categories[0] === 'person' &&
-      surname !== term.key &&
-      !/^[ivx]+$/.test(surname) &&
-      term.mentions.length > (namesake?.mentions.length ?? 0)
-    ) {
-      personsBySurname.set(surname, term);
-    }
-  }
-  return terms.filter(term => {
-    const namesake = personsBySurname.get(term.key);
-    const person = namesake && canBeSurname(term) ? namesake : null;
-    if (person) {
-      term.mentions.forEach(mention => {
-        mention.term = person;
-        person.mentions.push(mention);
-      });
-      term.coordinatedTerms.forEach(other =>
-        person.coordinatedTerms.add(other),
-      );
-    }
-    return !person;
-  });
 }
