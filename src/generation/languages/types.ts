@@ -134,6 +134,14 @@ export interface Cues {
   negations: WordList;
   /** Signal a fact that singles out one thing: "first", "largest". */
   distinctions: WordList;
+  /** The first letters of the verbs that credit an idea: "discovered". */
+  ideaStems: WordList;
+  /** The lemmas of the nouns that do so: "theory", "founder". */
+  ideaNouns: WordList;
+  /** The first letters of the verbs of war and government: "conquered". */
+  powerStems: WordList;
+  /** Mark a biographical detail: "married", "friend". */
+  privateLifeWords: WordList;
   /** The first letters of the verbs that report a deed or an event. */
   eventStems: WordList;
   /** Open a sentence that describes their object: "In osmosis, …". */

@@ -130,6 +130,22 @@ export const CUES: Cues = {
   negations: 'nicht nie kein keine keinen ohne weder',
   distinctions: `erste erster ersten erstmals einzige größte größten kleinste
     höchste älteste wichtigste hauptstadt`,
+  ideaStems: `entdeck erfand erfund gründ gegründ begründ entwick prägt geprägt
+    einführ eingeführ formul bewies bewiesen nachgewies identifiz isolier
+    entwarf patent postul definier unterschied zeigt schuf geschaff konzipier
+    vertrat lehrt klassifiz berechn beschrieb erkannt vorgeschlag aufgestell`,
+  ideaNouns: `theorie konzept gesetz modell prinzip begriff idee lehre hypothese
+    experiment theorem gleichung methode entdeckung erfindung begründer gründer
+    erfinder pionier schöpfer vorläufer these`,
+  powerStems: `erober besieg annekt einigt stürzt gestürzt regier herrscht
+    gekrönt gewählt ausgeruf verkünd abgeschaff unterzeichn befehlig ermord
+    hingericht abgesetz reformier erließ kolonis befrei kapitul unterwarf
+    ernannt`,
+  privateLifeWords: `geboren heiratete ehe ehefrau ehemann sohn tochter mutter
+    bruder schwester onkel vetter familie freund freundin freunde freundschaft
+    kollege schüler studierte studium universität gymnasium professor brief
+    briefe traf kennen besuchte besuch reiste wohnte lebte kindheit beerdigung
+    begraben denkmal museum ehrendoktor film interview`,
   eventStems: `entdeck erfand erfund gründ gegründ entwick prägt geprägt
     unterzeichn einführ eingeführ veröffentl besieg gewählt schuf geschaff
     schrieb verfass erbaut erricht start verabschied ratifiz abgeschaff erober

@@ -142,6 +142,22 @@ export const CUES: Cues = {
   negations: 'not no never cannot neither nor without',
   distinctions: `first only largest smallest highest lowest longest oldest most
     main primary capital deepest`,
+  ideaStems: `discover invent found propos develop coin introduc formulat
+    demonstrat identif isolat design patent devis pioneer postulat theoriz
+    theoris defin distinguish prove proved proving show creat conceiv believ
+    argu assert maintain emphasiz advocat reject classif predict calculat deduc
+    credit`,
+  ideaNouns: `theory concept law model principle term notion idea doctrine
+    hypothesis experiment theorem equation method discovery invention founder
+    inventor pioneer creator precursor thesis`,
+  powerStems: `conquer defeat invad annex unif overthr seiz rule reign crown
+    elect proclaim declar abolish sign led lead command assassin execut depos
+    succeed reform decree coloniz liberat surrend`,
+  privateLifeWords: `born married marriage wife husband son daughter mother
+    brother sister uncle cousin family friend friends friendship colleague
+    student pupil studied graduated university college professor letter letters
+    met visited visit moved travelled traveled stayed lived childhood funeral
+    buried statue museum award honorary film interview`,
   eventStems: `discover invent found propos develop coin sign introduc publish
     establish defeat elect creat form wrote written built launch declar adopt
     ratif abolish conquer invad captur surrend assassin execut crown unif annex

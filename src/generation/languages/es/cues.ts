@@ -142,6 +142,21 @@ export const CUES: Cues = {
   negations: 'no nunca ni sin ningún ninguna',
   distinctions: `primer primero primera único única mayor menor principal
     capital`,
+  ideaStems: `descubr invent fund propus propon propuest desarroll acuñ introduj
+    introduc formul demostr identific aisl diseñ patent ideó idead postul defin
+    distingu prob cre concib sost sostuv defend defiend plante enunci clasific
+    predij calcul deduj establec rechaz`,
+  ideaNouns: `teoría concepto ley modelo principio término noción idea doctrina
+    hipótesis experimento teorema ecuación método descubrimiento invención
+    invento fundador inventor pionero creador precursor tesis`,
+  powerStems: `conquist derrot venci invad anexi unific derroc gobern rein coron
+    elegid proclam declar aboli firm lider dirig encabez asesin ejecut depus
+    sucedi reform decret promulg coloniz liber rindi`,
+  privateLifeWords: `nació nacido nacida casó matrimonio esposa esposo marido
+    hijo hija hijos madre hermano hermana tío primo familia amigo amiga amigos
+    amistad colega alumno estudió graduó universidad colegio profesor carta
+    cartas conoció visitó visita trasladó mudó viajó vivió infancia funeral
+    enterrado estatua museo honoris película entrevista`,
   eventStems: `descubr invent fund propus propuest desarroll acuñ firm introduj
     public establec derrot elegid cre escrib constru lanz declar adopt ratific
     aboli conquist invad captur rindi asesin coron unific anexi independ comenz

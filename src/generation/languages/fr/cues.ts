@@ -127,6 +127,22 @@ export const CUES: Cues = {
     peuvent`,
   negations: `pas jamais ni sans aucun aucune ne n' non`,
   distinctions: 'premier première seul seule principal principale capitale',
+  ideaStems: `découvr découvert invent fond propos développ forg introdui formul
+    démontr identifi isol conçu conçoi brevet imagin postul théoris défini
+    distingu prouv montr cré soutien souten défend énonc élabor class prédi
+    calcul dédui établi rejet`,
+  ideaNouns: `théorie concept loi modèle principe terme notion idée doctrine
+    hypothèse expérience théorème équation méthode découverte invention
+    fondateur inventeur pionnier créateur précurseur thèse`,
+  powerStems: `conqui vain battu envahi annex unifi renvers gouvern règn régn
+    couronn sacré élu proclam déclar aboli sign dirig command assassin exécut
+    destitu succèd succéd réform décrèt promulg colonis libèr libér capitul
+    empar`,
+  privateLifeWords: `né née naît mariage épouse époux mari fils fille mère frère
+    sœur oncle cousin famille ami amie amis amitié collègue élève étudie diplôme
+    université lycée professeur lettre lettres rencontre visite installe voyage
+    séjourne séjour enfance funérailles enterré statue musée honoris film
+    entretien`,
   eventStems: `découvr découvert invent fond propos développ sign introdui publi
     établi vain élu cré écri construi lanc déclar adopt ratifi aboli conqui
     envahi captur capitul assassin couronn sacré unifi annex indépend naît naqui
