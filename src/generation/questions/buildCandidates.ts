@@ -1,15 +1,16 @@
 import { forEachInSlices } from '../../tasks/forEachInSlices';
 import type { TimeSlicer } from '../../tasks/TimeSlicer';
 import type { AnalyzedDocument } from '../analyzeDocument';
-import { appendToList, sortByScore } from '../collections';
+import { sortByScore } from '../collections';
 import { toLogProbability } from '../scoring';
 import type { Candidate, Mention, Sentence, Term } from '../types';
 import { buildNumberQuestion } from './buildNumberQuestion';
 import { buildTermQuestion, findSiblings } from './buildTermQuestion';
 import { buildTitleQuestions } from './buildTitleQuestions';
 import { favourKeyTerms } from './favourKeyTerms';
-import { findNumbers, type NumberMention } from './findNumbers';
+import type { NumberMention } from './findNumbers';
 import { scoreBlank } from './scoreBlank';
+import { scoreNumber } from './scoreNumber';
 import { scoreSentence } from './scoreSentence';
 import type { StemScores } from './scoreTermQuestion';
 
@@ -18,7 +19,7 @@ const MAX_ANSWER_TERM_COUNT = 220;
 const MAX_PLAIN_MENTION_COUNT = 10;
 const MAX_DEFINITION_COUNT = 10;
 const MAX_STEMS_PER_TERM = 3;
-const MAX_NUMBER_COUNT = 200;
+const MAX_NUMBER_COUNT = 60;
 
 const MIN_ANSWER_IMPORTANCE = 0.1;
 /** The log-probability that a stem stands alone and is worth asking. */
@@ -92,29 +93,31 @@ async function buildNumberQuestions(
   getSentenceScore: SentenceScorer,
   slicer: TimeSlicer,
 ): Promise<Candidate[]> {
-  const { sentences, context } = document;
-  const allNumbers: NumberMention[] = [];
-  await forEachInSlices(sentences, slicer, sentence => {
-    allNumbers.push(...findNumbers(sentence, context));
-  });
-  const stride = Math.ceil(allNumbers.length / MAX_NUMBER_COUNT);
-  const numbers = allNumbers.filter((_, index) => index % stride === 0);
-  const numbersByUnit = new Map<string, NumberMention[]>();
-  numbers.forEach(number =>
-    appendToList(numbersByUnit, number.kind + number.unit, number),
-  );
-
-  const candidates: Candidate[] = [];
-  await forEachInSlices(numbers, slicer, number => {
-    const score = getSentenceScore(number.sentence);
-    const sameUnit = numbersByUnit.get(number.kind + number.unit) ?? [];
-    const candidate =
-      score > -Infinity &&
-      buildNumberQuestion(number, score, sameUnit, document);
-    if (candidate) {
-      candidates.push(candidate);
+  const { numbers } = document;
+  const scoredNumbers: { number: NumberMention; score: number }[] = [];
+  await forEachInSlices(numbers.all, slicer, number => {
+    if (getSentenceScore(number.sentence) > -Infinity) {
+      scoredNumbers.push({ number, score: scoreNumber(number, document) });
     }
   });
+  const best = sortByScore(scoredNumbers, ({ score }) => score);
+
+  const candidates: Candidate[] = [];
+  await forEachInSlices(
+    best.slice(0, MAX_NUMBER_COUNT),
+    slicer,
+    ({ number }) => {
+      const candidate = buildNumberQuestion(
+        number,
+        getSentenceScore(number.sentence),
+        numbers.listSameUnit(number),
+        document,
+      );
+      if (candidate) {
+        candidates.push(candidate);
+      }
+    },
+  );
   return candidates;
 }
 

@@ -6,31 +6,31 @@ import type { Distractor } from './createDistractor';
 import { describeTopicCues } from './topic';
 
 const WEIGHTS = {
-  base: 2,
-  person: 0.1,
-  otherName: 0.1,
+  base: 1.21,
+  person: 0.14,
+  otherName: 0.22,
 
   // The log-probabilities that its parts pass
-  sentence: 1.2,
-  blank: 1.1,
+  sentence: 1.1,
+  blank: 0.92,
   /** The sum over the three distractors. */
-  distractors: 0.7,
-  weakestDistractor: 1,
+  distractors: 0.82,
+  weakestDistractor: 0.96,
 
   // What singles out the answer among the four choices?
   /** The stem points to the answer, and to one distractor at most. */
   echo: -0.3,
-  longestAnswer: -0.1,
-  muchLongerAnswer: -0.3,
+  longestAnswer: -0.06,
+  muchLongerAnswer: -0.35,
   /** Only the answer has several words, or only the answer is an acronym. */
-  uniqueShape: -0.3,
+  uniqueShape: -0.5,
   /** A strait among three seas. */
-  uniqueHead: -0.4,
+  uniqueHead: -0.05,
 
   // Does the quiz title give it away? `TopicCues` describes these.
-  topicAnswer: -1.2,
-  oneOfSeveralTopics: 0.3,
-  titleEcho: -0.9,
+  topicAnswer: -0.87,
+  oneOfSeveralTopics: 0.67,
+  titleEcho: -1.22,
 };
 
 /** The log-odds that the stem stands alone and that its blank is worth asking. */
