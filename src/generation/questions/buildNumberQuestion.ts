@@ -17,8 +17,6 @@ const WEIGHTS = {
   number: 1.2,
 
   // Do the choices test knowledge?
-  /** After "since" or "more than", another number is true as well. */
-  limit: -0.45,
   /** The share of the distractors that the document does not contain. */
   variations: -0.3,
   /** The share of the distractors that are a year or two from the answer. */
@@ -33,12 +31,7 @@ export function scoreNumberQuestion(
   sameUnit: NumberMention[],
   document: AnalyzedDocument,
 ): number {
-  const { sentence, index } = number;
   const isDate = isDateMention(number);
-  const leads = sentence.tokens.slice(
-    Math.max(0, index - (isDate ? 1 : 2)),
-    index,
-  );
   const measureShare = (isMatch: (choice: string) => boolean): number =>
     distractors.filter(isMatch).length / distractors.length;
   return sumFeatures(WEIGHTS, {
@@ -46,9 +39,6 @@ export function scoreNumberQuestion(
     quantity: !isDate,
     sentence: toLogProbability(sentenceScore),
     number: toLogProbability(scoreNumber(number, document)),
-    limit: leads.some(({ word }) =>
-      document.context.words.limitLeads.has(word.lower),
-    ),
     variations:
       !number.notation &&
       measureShare(choice => !sameUnit.some(other => other.text === choice)),

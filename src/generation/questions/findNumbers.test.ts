@@ -9,6 +9,9 @@ describe('findNumbers', () => {
   it.each([
     ['en', 'The war ended in 1918.', 'year', ''],
     ['en', 'Rome won in 202 BC.', 'year', 'BCE'],
+    ['en', 'Caesar died in 44 BC.', 'year', 'BCE'],
+    ['en', 'He led the 1848 revolution.', 'year', ''],
+    ['es', 'Surgió en la década de 1930.', 'year', 'decade'],
     ['en', 'The army of 1500 soldiers fled.', 'quantity', 'soldier'],
     ['es', 'El agua cubre el 71 por ciento.', 'quantity', '%'],
     ['fr', 'Le mur mesure 6 000 km.', 'quantity', 'km'],

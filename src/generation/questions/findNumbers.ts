@@ -4,7 +4,12 @@ import type { Sentence, Token } from '../types';
 
 export const PERCENT = '%';
 export const BEFORE_COMMON_ERA = 'BCE';
+export const DECADE = 'decade';
+/** A year that is a multiple of this is often an estimate. */
+export const ROUND_YEAR_STEP = 50;
 
+/** A smaller number beside a month is usually the day. */
+const MIN_COMMON_ERA_YEAR = 100;
 const MIN_UNMARKED_YEAR = 1000;
 const MAX_YEAR = 2100;
 const PLAIN_NUMBER = /^(0[.,]|[1-9])[\d.,\s]{0,14}$/;
@@ -16,7 +21,7 @@ interface NumberReading {
   /** A quantity is written in digits, a count as a word. */
   kind: 'year' | 'century' | 'quantity' | 'count';
   value: number;
-  /** For a year or a century, the era that follows it, if any. */
+  /** For a date: `BEFORE_COMMON_ERA`, `DECADE` or empty. */
   unit: string;
   /** For a century or a count, the spellings of the values from 1 on. */
   notation?: string[];
@@ -85,6 +90,22 @@ function findUnit(
     : word.lemma;
 }
 
+/** "les années 1960", "la década de 1930" */
+function isDecade(
+  tokens: Token[],
+  index: number,
+  value: number,
+  { words }: LanguageContext,
+): boolean {
+  return (
+    value >= MIN_UNMARKED_YEAR &&
+    value % 10 === 0 &&
+    [-2, -1].some(offset =>
+      words.decadeLeads.has(getToken(tokens, index + offset).word.lower),
+    )
+  );
+}
+
 function isYear(
   tokens: Token[],
   index: number,
@@ -100,7 +121,10 @@ function isYear(
       words.months.has(getToken(tokens, index - 3).word.lower));
   const hasStrongLead = words.strongYearLeads.has(previous.lower);
   if (value < MIN_UNMARKED_YEAR) {
-    return endsDate || (hasStrongLead && !hasTag(next, 'noun', 'adjective'));
+    return (
+      value >= MIN_COMMON_ERA_YEAR &&
+      (endsDate || (hasStrongLead && !hasTag(next, 'noun', 'adjective')))
+    );
   }
   // German states a year without any preposition.
   const hasWeakLead =
@@ -126,9 +150,12 @@ function classifyNumber(
   if (unit !== null) {
     return { kind: 'quantity', unit };
   }
-  if (/^\d{3,4}$/.test(tokens[index].word.text) && value <= MAX_YEAR) {
+  if (/^\d{2,4}$/.test(tokens[index].word.text) && value <= MAX_YEAR) {
     if (context.phrases.eraMarks.measureFrom(tokens, index + 1) > 0) {
       return { kind: 'year', unit: BEFORE_COMMON_ERA };
+    }
+    if (isDecade(tokens, index, value, context)) {
+      return { kind: 'year', unit: DECADE };
     }
     if (isYear(tokens, index, value, context)) {
       return { kind: 'year', unit: '' };

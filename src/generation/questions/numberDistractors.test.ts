@@ -30,7 +30,7 @@ describe('selectNumberDistractors', () => {
   it('keeps the choices on the same side of another year in the stem', async () => {
     expect(
       await listDistractors('It began in 1914 and ended in 1915.'),
-    ).toEqual(['1911', '1912', '1913']);
+    ).toEqual(['1905', '1908', '1911']);
   });
 
   it('varies a percentage by about a tenth, below 100', async () => {
@@ -76,12 +76,21 @@ describe('selectNumberDistractors', () => {
     ['an estimated year', 'The mill was built around 1823.', 1823, 5],
     ['a round year before the common era', 'It fell in 1700 BC.', 1700, 50],
     ['an estimated figure', 'It covers about 22% of the land.', 22, 5],
+    ['the hours of a day', 'The cycle lasts 24 hours.', 24, 12],
     ['a multiple of five', 'The wall has 35 towers.', 35, 5],
   ])('varies %s in wide steps', async (_, text, answer, step) => {
     const distractors = await listDistractors(text);
     expect(
       distractors.map(choice => Math.abs(Number(choice) - answer) % step),
     ).toEqual([0, 0, 0]);
+  });
+
+  it('offers decades for a decade', async () => {
+    const distractors = await listDistractors(
+      'Le rock naît dans les années 1950.',
+      'fr',
+    );
+    expect(distractors.map(choice => Number(choice) % 10)).toEqual([0, 0, 0]);
   });
 
   it('varies a power of two by powers of two', async () => {

@@ -2,8 +2,10 @@ import { createSeededRandom } from '../../domain/random';
 import { sortByScore } from '../collections';
 import {
   BEFORE_COMMON_ERA,
+  DECADE,
   parseNumber,
   PERCENT,
+  ROUND_YEAR_STEP,
   type NumberMention,
 } from './findNumbers';
 import { DISTRACTOR_COUNT } from './questionLimits';
@@ -20,8 +22,6 @@ const VARIATION_SHARE = 0.1;
 const MAX_OWN_NUMBER_COUNT = 40;
 const MAX_PERCENTAGE = 100;
 const STEP_MULTIPLES = [-1, 1, -2, 2, -3, 3, -4, 4, -5, 5];
-/** An early year that is a multiple of this is usually an estimate. */
-const ROUND_YEAR_STEP = 50;
 const MIN_EXACT_YEAR = 1500;
 const MIN_YEAR = 100;
 /** Later years may still lie in the future. */
@@ -30,10 +30,13 @@ const LATEST_VARIED_YEAR = 2020;
 const MIN_DISTINCT_YEAR_DISTANCE = 3;
 /** "About 1990" is true of the years closer than this as well. */
 const ESTIMATED_YEAR_STEP = 5;
+const DECADE_STEP = 10;
 const HALF_DECIMAL_STEP = 5;
 const MIN_HALF_DECIMAL_VALUE = 25;
 /** From here on, a power of two among other counts stands out. */
 const MIN_POWER_OF_TWO = 32;
+/** Usual hours and angles, which would stand out among 27, 30 and 33. */
+const CONVENTIONAL_VALUES = [24, 48, 60, 72, 90, 120, 180, 360];
 
 interface Choice {
   text: string;
@@ -68,7 +71,11 @@ function formatLike(value: number, model: Choice): string {
     : String(Math.round(value)).replace(/\B(?=(\d{3})+$)/g, separator);
 }
 
-function getYearStep({ value, unit, isEstimate }: NumberMention): number {
+/** The distance below which another year would be true as well. */
+function getYearPrecision({ value, unit, isEstimate }: NumberMention): number {
+  if (unit === DECADE) {
+    return DECADE_STEP;
+  }
   const isEarly = value < MIN_EXACT_YEAR || unit === BEFORE_COMMON_ERA;
   if (isEarly && value % ROUND_YEAR_STEP === 0) {
     return ROUND_YEAR_STEP;
@@ -76,9 +83,16 @@ function getYearStep({ value, unit, isEstimate }: NumberMention): number {
   return isEstimate ? ESTIMATED_YEAR_STEP : 1;
 }
 
+function getYearStep(answer: NumberMention): number {
+  return Math.max(getYearPrecision(answer), MIN_DISTINCT_YEAR_DISTANCE);
+}
+
 /** About 10% of the figure, twice that for an estimate, and as round as it. */
 function getQuantityStep(answer: NumberMention): number {
-  const { value, isEstimate } = answer;
+  const { value, unit, isEstimate } = answer;
+  if (unit !== PERCENT && CONVENTIONAL_VALUES.includes(value)) {
+    return value / 2;
+  }
   const isHalfDecimal =
     value >= MIN_HALF_DECIMAL_VALUE && value % 10 === HALF_DECIMAL_STEP;
   const precision = isHalfDecimal ? HALF_DECIMAL_STEP : getRoundness(answer);
@@ -125,7 +139,7 @@ function isPlausible(answer: NumberMention, other: Choice): boolean {
         : AGE_REFERENCE_YEAR - answer.value;
     const distance = Math.abs(other.value - answer.value);
     return (
-      distance >= getYearStep(answer) &&
+      distance >= getYearPrecision(answer) &&
       distance <= Math.max(MIN_YEAR_WINDOW, age * MAX_YEAR_DISTANCE_SHARE)
     );
   }

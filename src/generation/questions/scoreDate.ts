@@ -3,30 +3,33 @@ import type { LanguageContext } from '../languageContext';
 import { sumFeatures } from '../scoring';
 import type { Mention } from '../types';
 import { hasLandmark, hasObscurePerson, hasWord } from './factEvidence';
-import type { NumberMention } from './findNumbers';
+import { DECADE, ROUND_YEAR_STEP, type NumberMention } from './findNumbers';
 
 const WEIGHTS = {
-  base: -1.72,
-  century: 0.3,
+  base: -1.47,
+  century: 0.01,
 
   // Is it a landmark of the subject? `NumberCues` describes the word classes.
-  milestone: 0.63,
-  turningPoint: 0.91,
-  theory: 0.67,
-  landmark: 0.43,
+  milestone: 0.71,
+  turningPoint: 0.89,
+  theory: 0.62,
+  landmark: 0.42,
   /** "the Treaty of Paris of 1783" */
-  datesLandmark: 0.71,
+  datesLandmark: 0.68,
   /** Authors give the day of the events that matter most. */
-  fullDate: 0.72,
-  premodern: 0.57,
+  fullDate: 0.69,
+  premodern: 0.52,
 
   // Or is it incidental?
-  recent: -1.01,
+  /** A science text mentions its history in passing. */
+  scienceShare: -1.22,
+  recent: -1.08,
   /** A month without a day marks one step of a narrative. */
-  monthOnly: -0.54,
-  estimate: -0.98,
+  monthOnly: -0.53,
+  /** An estimate, a decade or a round year. */
+  imprecise: -0.95,
   /** The date of a minor figure's work or deed. */
-  obscurePerson: -0.54,
+  obscurePerson: -0.6,
 };
 
 const MIN_MODERN_YEAR = 1700;
@@ -64,7 +67,7 @@ function followsLandmark(
 /** The part of `scoreNumber` that is particular to years and centuries. */
 export function scoreDate(
   date: NumberMention,
-  { context, mentionsBySentence }: AnalyzedDocument,
+  { context, mentionsBySentence, topic }: AnalyzedDocument,
 ): number {
   const { sentence, value } = date;
   const cues = context.cues.numbers;
@@ -81,9 +84,11 @@ export function scoreDate(
     datesLandmark: followsLandmark(date, mentions),
     fullDate: precision === 'day',
     premodern: isYear && value < MIN_MODERN_YEAR,
+    scienceShare: topic.scienceShare,
     recent: value >= MIN_RECENT_YEAR,
     monthOnly: precision === 'month',
-    estimate: date.isEstimate,
+    imprecise:
+      date.isEstimate || date.unit === DECADE || value % ROUND_YEAR_STEP === 0,
     obscurePerson: hasObscurePerson(mentions),
   });
 }

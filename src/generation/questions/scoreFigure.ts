@@ -5,27 +5,28 @@ import { hasWord } from './factEvidence';
 import type { NumberMention } from './findNumbers';
 
 const WEIGHTS = {
-  base: -1.31,
+  base: -2.17,
   count: -0.5,
 
   // Is it a constant of the subject? `NumberCues` describes the word classes.
-  universal: 0.71,
+  universal: 0.67,
   dimension: 0.58,
   /** A count of the parts of a whole. */
   partCount: 1,
-  firstNumber: 0.49,
+  sectionOpening: 0.6,
+  firstNumber: 0.69,
 
   // Or is it incidental?
-  pastTense: -0.8,
-  inSubordinateClause: -0.57,
-  /** Years per sentence; the figures of a chronicle are details. */
-  yearDensity: -1.31,
+  pastTense: -0.83,
+  inSubordinateClause: -0.52,
 };
+
+const SECTION_OPENING_LENGTH = 2;
 
 /** The part of `scoreNumber` that is particular to quantities and counts. */
 export function scoreFigure(
   { sentence, index, kind }: NumberMention,
-  { context, numbers, sentences }: AnalyzedDocument,
+  { context }: AnalyzedDocument,
 ): number {
   const cues = context.cues.numbers;
   const tokensBefore = sentence.tokens.slice(0, index);
@@ -44,6 +45,8 @@ export function scoreFigure(
     inSubordinateClause: tokensBefore.some(
       ({ word }) => word.role === 'relative' || word.role === 'subordinator',
     ),
-    yearDensity: Math.sqrt(numbers.yearCount / sentences.length),
+    sectionOpening:
+      sentence.headingIndex >= 0 &&
+      sentence.index - sentence.headingIndex <= SECTION_OPENING_LENGTH,
   });
 }

@@ -16,28 +16,28 @@ describe('scoreNumber', () => {
   it.each([
     [
       'a year that the text repeats',
-      'The mine flooded in 1850. It shut in 1850.',
-      'The mine flooded in 1850. It shut in 1851.',
+      'The mine flooded in 1851. It shut in 1851.',
+      'The mine flooded in 1851. It shut in 1852.',
     ],
     [
       'a single year to one of a pair',
-      'The mine flooded in 1850.',
-      'The mine flooded in 1850 and 1851.',
+      'The mine flooded in 1851.',
+      'The mine flooded in 1851 and 1852.',
     ],
     [
       'the year of a founding',
-      'The town was founded in 1850.',
-      'The town was painted in 1850.',
+      'The town was founded in 1851.',
+      'The town was painted in 1851.',
     ],
     [
       'the year of a turning point',
-      'The colony gained independence in 1850.',
-      'The colony gained wealth in 1850.',
+      'The colony gained independence in 1851.',
+      'The colony gained wealth in 1851.',
     ],
     [
       'the year of a theory',
-      'The idea was proposed in 1850.',
-      'The idea was mocked in 1850.',
+      'The idea was proposed in 1851.',
+      'The idea was mocked in 1851.',
     ],
     [
       'the year of a battle',
@@ -46,22 +46,37 @@ describe('scoreNumber', () => {
     ],
     [
       'a full date to a year',
-      'The mine flooded on May 4, 1850.',
-      'The mine flooded in 1850.',
+      'The mine flooded on May 4, 1851.',
+      'The mine flooded in 1851.',
     ],
     [
       'a year to a month',
-      'The mine flooded in 1850.',
-      'The mine flooded in May 1850.',
+      'The mine flooded in 1851.',
+      'The mine flooded in May 1851.',
+    ],
+    [
+      'a date to a limit',
+      'The mine flooded in 1852.',
+      'The mine flooded after 1852.',
+    ],
+    [
+      'a year of a history text',
+      'The king sold the castle in 1852.',
+      'The king sold the sulfur in 1852.',
+    ],
+    [
+      'an early sentence',
+      'The mine flooded in 1852.\n\nIt was deep.',
+      'It was deep.\n\nThe mine flooded in 1852.',
     ],
     [
       'an exact year to an estimate',
-      'The mine flooded in 1850.',
-      'The mine flooded around 1850.',
+      'The mine flooded in 1851.',
+      'The mine flooded around 1851.',
     ],
     [
       'an old year to a recent one',
-      'The mine flooded in 1850.',
+      'The mine flooded in 1851.',
       'The mine flooded in 2015.',
     ],
     [

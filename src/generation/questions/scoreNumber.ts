@@ -1,6 +1,7 @@
 import type { AnalyzedDocument } from '../analyzeDocument';
+import type { LanguageContext } from '../languageContext';
 import { sumFeatures } from '../scoring';
-import { isFiniteVerb } from '../text/tokens';
+import { findVerbIndex, getToken } from '../text/tokens';
 import type { Sentence } from '../types';
 import { isInIntroduction } from './factEvidence';
 import { isDateMention, PERCENT, type NumberMention } from './findNumbers';
@@ -10,21 +11,26 @@ import { scoreFigure } from './scoreFigure';
 /** The evidence that counts alike for dates and figures. */
 const WEIGHTS = {
   // Does the document stress it?
-  repeated: 0.51,
-  repeatedInIntroduction: 0.67,
-  inIntroduction: 0.72,
-  /** The position of the sentence, from 0 to 1. */
-  position: -0.55,
-  paragraphStart: 0.37,
-  topicSubject: 0.44,
+  repeated: 0.61,
+  /** The year also stands in the introduction or in a heading. */
+  repeatedProminently: 0.59,
+  /** 1 for the first sentence; halves after `EARLINESS_SENTENCE_COUNT`. */
+  earliness: 1.44,
+  paragraphStart: 0.38,
+  topicSubject: 0.33,
   /** The taxonomy lists a name of the sentence, other than a place. */
-  curriculumName: 0.47,
+  curriculumName: 0.46,
 
   // Or is it one detail among others?
-  paired: -0.77,
-  otherNumbers: -0.45,
+  /** The root of the years per sentence; in a chronicle, each matters less. */
+  yearDensity: -1.42,
+  /** After "since" or "more than", another number is true as well. */
+  limit: -0.2,
+  paired: -0.67,
+  otherNumbers: -0.47,
 };
 
+const EARLINESS_SENTENCE_COUNT = 20;
 const OTHER_FIGURE = /^\d{3}|^\d+[.,]|^%/;
 
 /** Whether the topic of the document stands before the first finite verb. */
@@ -32,11 +38,19 @@ function hasTopicSubject(
   { tokens, index }: Sentence,
   { context, mentionsBySentence, topic }: AnalyzedDocument,
 ): boolean {
-  const verbIndex = tokens.findIndex(token =>
-    isFiniteVerb(token, context.grammar),
-  );
+  const verbIndex = findVerbIndex(tokens, context.grammar);
   return mentionsBySentence[index].some(
     ({ term, last }) => last < verbIndex && topic.terms.has(term),
+  );
+}
+
+function isLimit(number: NumberMention, { words }: LanguageContext): boolean {
+  // "plus de 50" has a word between the lead and the figure.
+  const offsets = isDateMention(number) ? [-1] : [-2, -1];
+  return offsets.some(offset =>
+    words.limitLeads.has(
+      getToken(number.sentence.tokens, number.index + offset).word.lower,
+    ),
   );
 }
 
@@ -61,17 +75,24 @@ export function scoreNumber(
     scoreKind(number, document) +
     sumFeatures(WEIGHTS, {
       repeated: kind !== 'century' && repetitions.length > 0,
-      repeatedInIntroduction:
+      repeatedProminently:
         kind === 'year' &&
-        repetitions.some(other => isInIntroduction(other.sentence)),
-      inIntroduction: isInIntroduction(sentence),
-      position: sentence.index / document.sentences.length,
+        repetitions.some(
+          other =>
+            isInIntroduction(other.sentence) ||
+            other.sentence.kind === 'heading',
+        ),
+      earliness: 1 / (1 + sentence.index / EARLINESS_SENTENCE_COUNT),
+      yearDensity: Math.sqrt(
+        document.numbers.yearCount / document.sentences.length,
+      ),
       paragraphStart: sentence.isParagraphStart,
       topicSubject: hasTopicSubject(sentence, document),
       curriculumName: document.mentionsBySentence[sentence.index].some(
         ({ term }) =>
           term.isName && term.taxon !== null && term.groups[0] !== 'place',
       ),
+      limit: isLimit(number, document.context),
       paired: number.isPaired,
       otherNumbers: countOtherFigures(number),
     })

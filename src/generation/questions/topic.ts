@@ -1,3 +1,4 @@
+import type { BroadGroup } from '../categories/types';
 import type { LanguageContext } from '../languageContext';
 import type { TermIndex } from '../terms/collectTerms';
 import { isContentToken } from '../text/tokens';
@@ -13,6 +14,16 @@ const MAX_TOPIC_RANK = 300;
 const TOPIC_SENTENCE_SHARE = 0.25;
 /** The same, for a term of the first sentence. */
 const OPENING_TOPIC_SENTENCE_SHARE = 0.1;
+const MAIN_TERM_COUNT = 100;
+const SCIENCE_GROUPS: BroadGroup[] = [
+  'bodyPart',
+  'organism',
+  'condition',
+  'substance',
+  'particle',
+  'quantity',
+  'phenomenon',
+];
 const MIN_TOPIC_MENTION_COUNT = 6;
 /** A shorter word is part of others by chance: "ion" in "nation". */
 const MIN_COMPOUND_PART_LENGTH = 4;
@@ -24,6 +35,8 @@ export interface Topic {
   terms: Set<Term>;
   /** A result of `toSearchText` for each content word of the title. */
   titleWords: string[];
+  /** The share of the main terms that belong to the natural sciences. */
+  scienceShare: number;
 }
 
 /** The ways in which the quiz title points to an answer. */
@@ -102,6 +115,13 @@ function listOtherNames({ synonyms }: Term): Term[] {
   );
 }
 
+function measureScienceShare(terms: Term[]): number {
+  const scienceTerms = terms.filter(({ groups }) =>
+    SCIENCE_GROUPS.includes(groups[0]),
+  );
+  return scienceTerms.length / Math.max(1, terms.length);
+}
+
 export function findTopic(
   sentences: Sentence[],
   { terms }: TermIndex,
@@ -118,6 +138,7 @@ export function findTopic(
   return {
     terms: new Set(topicTerms.flatMap(term => [term, ...listOtherNames(term)])),
     titleWords,
+    scienceShare: measureScienceShare(terms.slice(0, MAIN_TERM_COUNT)),
   };
 }
 

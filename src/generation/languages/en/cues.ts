@@ -174,7 +174,8 @@ export const CUES: Cues = {
     look think let try check find write give draw assume remember understand
     distinguish differentiate outline determine evaluate analyze apply take`,
   numbers: NUMBER_CUES,
-  yearLeads: 'in since until by from around of before after year early late',
+  yearLeads: `in since until by from around of before after year early late
+    the`,
   strongYearLeads: 'in year',
   decadeLeads: '',
   approximationWords: `about around approximately roughly nearly almost circa
