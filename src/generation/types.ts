@@ -74,8 +74,6 @@ export interface Sentence {
   /** The index of the heading above it; -1 if there is none. */
   headingIndex: number;
   isParagraphStart: boolean;
-  /** True when a connective such as "however" or a first clause was cut. */
-  hasLostLink: boolean;
   /** Lowercase. */
   emphasizedTexts: string[];
 }

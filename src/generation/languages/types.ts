@@ -95,6 +95,8 @@ export interface Cues {
   clauseLinks: PhraseList;
   /** After a comma, open a remark that the main clause does not need. */
   remarkLinks: PhraseList;
+  /** The same, for a remark that only a long sentence has to lose. */
+  elaborationLinks: PhraseList;
   /** Auxiliaries that make no main clause: "the price being high". */
   absoluteVerbs: WordList;
   /** Announce a second half, which a cut would lose: "both". */
@@ -115,6 +117,12 @@ export interface Cues {
   connectives: WordList;
   /** Openers that continue an earlier sentence. */
   dependentOpeners: PhraseList;
+  /** Start like a dependent opener, but need no earlier sentence. */
+  independentOpeners: PhraseList;
+  /** Open a sentence that can give a name to the one before it. */
+  summaryOpeners: PhraseList;
+  /** With the spaces around it. */
+  semicolon: string;
   /** Phrases that need an earlier sentence, wherever they stand. */
   backReferences: PhraseList;
   /** Like `backReferences`, but the sentence often still stands alone. */

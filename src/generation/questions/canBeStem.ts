@@ -1,4 +1,5 @@
 import type { LanguageContext } from '../languageContext';
+import { endsOpenly } from '../text/clauses';
 import { LOWERCASE, UPPERCASE } from '../text/splitWords';
 import { getToken, hasTag, isFiniteVerb } from '../text/tokens';
 import type { Mention, Sentence, Token } from '../types';
@@ -17,6 +18,10 @@ const NOISE = new RegExp(
     `[${LOWERCASE}]{3}([${LOWERCASE}][${UPPERCASE}][${LOWERCASE}]|\\.?\\d+[ .,])`,
     // Two sentences without a space between them
     `[${LOWERCASE}]{3}\\.[${LOWERCASE}${UPPERCASE}]{2}`,
+    // A Greek letter that extraction lost: "die -Zellen"
+    ` -[${UPPERCASE}]|""`,
+    // Phonetic symbols
+    '[\\u0250-\\u02AF]',
     'et al\\.',
   ].join('|'),
 );
@@ -67,21 +72,38 @@ function canOpenWithVerb(
   );
 }
 
-/** "The idea that… is called…" and "The term X refers to…" continue nothing. */
+/** "There are…" and "The term osmosis…", unlike "The term is…" */
+function hasIndependentOpener(
+  tokens: Token[],
+  { phrases }: LanguageContext,
+): boolean {
+  const length = phrases.independentOpeners.measureFrom(tokens, 0);
+  const next = getToken(tokens, length);
+  const lacksTerm =
+    getToken(tokens, length - 1).tag === 'noun' &&
+    hasTag(next, 'verb', 'participle', 'adverb', 'pronoun');
+  return length > 0 && !lacksTerm;
+}
+
+/** "The idea that… is called…" continues nothing. */
 function continuesEarlierSentence(
   tokens: Token[],
   mentions: Mention[],
-  { phrases, words }: LanguageContext,
+  context: LanguageContext,
 ): boolean {
+  const { phrases, words } = context;
   const length = phrases.dependentOpeners.measureFrom(tokens, 0);
-  if (length === 0) {
+  // "The Second World War"
+  const opensName =
+    length > 1 &&
+    tokens[length - 1].word.isCapitalized &&
+    getToken(tokens, length).word.isCapitalized;
+  if (length === 0 || opensName || hasIndependentOpener(tokens, context)) {
     return false;
   }
   const next = getToken(tokens, length).word;
   const isSpecified =
-    next.role === 'relative' ||
-    words.complementLeads.has(next.lower) ||
-    phrases.conceptLeads.measureFrom(tokens, 0) > 0;
+    next.role === 'relative' || words.complementLeads.has(next.lower);
   return !(
     tokens[length - 1].tag === 'noun' &&
     isSpecified &&
@@ -99,16 +121,13 @@ function isStatement(
     tokens.some(token => isFiniteVerb(token, context.grammar)) ||
     mentions.some(({ definition }) => definition === 'subject');
   return (
-    (first.tag !== 'verb' || canOpenWithVerb(tokens, mentions, context)) &&
+    (first.tag !== 'verb' ||
+      hasIndependentOpener(tokens, context) ||
+      canOpenWithVerb(tokens, mentions, context)) &&
     !context.words.instructionVerbs.has(first.word.lower) &&
     !continuesEarlierSentence(tokens, mentions, context) &&
     hasVerb &&
-    !hasTag(
-      tokens[tokens.length - 1],
-      'determiner',
-      'preposition',
-      'conjunction',
-    )
+    !endsOpenly(tokens, context)
   );
 }
 

@@ -26,8 +26,8 @@ export interface References {
 }
 
 /**
- * "such as", "those who", "When…, this is called" and "cells… these cells"
- * point to no earlier sentence.
+ * "such as", "those who", "When…, this is called", "…; this is called" and
+ * "cells… these cells" point to no earlier sentence.
  */
 function isSelfContained(tokens: Token[], index: number): boolean {
   const next = getToken(tokens, index + 1);
@@ -35,11 +35,15 @@ function isSelfContained(tokens: Token[], index: number): boolean {
     tokens[0].word.role === 'subordinator' &&
     getToken(tokens, index - 1).word.text === ',' &&
     next.word.role === 'copula';
+  const isAfterClause = tokens
+    .slice(0, index)
+    .some(({ word }) => word.text === ';');
   const repeatsNoun =
     next.tag === 'noun' &&
     tokens.slice(0, index).some(({ word }) => word.lemma === next.word.lemma);
   return (
     sumsUpCondition ||
+    isAfterClause ||
     repeatsNoun ||
     (tokens[index].word.role === 'demonstrative' &&
       (next.tag === 'preposition' ||

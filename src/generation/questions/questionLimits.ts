@@ -5,10 +5,16 @@ export const DISTRACTOR_COUNT = 3;
 
 const MIN_WORD_COUNT = 8;
 const MAX_WORD_COUNT = 40;
+/** In characters; spares most sentences the word count. */
+const MIN_OVERLONG_LENGTH = 200;
 const WORD = /[0-9A-Za-zÀ-ÖØ-öø-žΑ-ω]/;
 
 export function countWords(text: string): number {
   return text.split(/\s/).filter(word => WORD.test(word)).length;
+}
+
+export function exceedsStemLength(text: string): boolean {
+  return text.length > MIN_OVERLONG_LENGTH && countWords(text) > MAX_WORD_COUNT;
 }
 
 /** Whether a sentence has 8 to 40 words and fits a stem once it is blanked. */

@@ -129,6 +129,12 @@ describe('scoreSentence', () => {
       'Green plants would make sugar from light and water.',
       'Green plants can make sugar from light and water.',
     ],
+    [
+      'a name as its label',
+      'en',
+      'Carl Jung: a doctor of the mind and of its dreams.',
+      'Therapist: a doctor of the mind and of its dreams.',
+    ],
   ] as const)(
     'marks a sentence down for %s',
     async (_, language, text, plainText) => {
@@ -206,5 +212,28 @@ describe('scoreSentence', () => {
         'Conduction is the transfer of heat from one atom to another.',
       ),
     ).toBeGreaterThan(plainScore!);
+  });
+
+  it.each([
+    ['"There are"', 'There are two kinds of acid in a living cell.'],
+    [
+      '"The term" and a term',
+      'The term antibiotic was first used by Selman Waksman.',
+    ],
+    ['a name', 'The Second World War ended in Europe in May 1945.'],
+  ])('accepts a sentence that opens with %s', async (_, text) => {
+    expect(await score(text)).not.toBeNull();
+  });
+
+  it('rejects "The term" without a term', async () => {
+    expect(
+      await score('The term was first used by Selman Waksman in 1942.'),
+    ).toBeNull();
+  });
+
+  it('resolves a demonstrative after a semicolon', async () => {
+    expect(
+      await score('Water crosses a membrane. This movement is called osmosis.'),
+    ).toBeGreaterThan(0);
   });
 });

@@ -12,65 +12,67 @@ import { countWords } from './questionLimits';
 import { findVagueNouns } from './vagueNouns';
 
 const WEIGHTS = {
-  base: -0.75,
+  base: -0.8,
 
   // `References` describes these.
   backReference: -2.13,
-  weakBackReference: -0.76,
-  earlyDemonstrative: -3.51,
-  lateDemonstrative: -1.41,
-  unresolvedPronoun: -0.81,
-  laterPronoun: -0.44,
+  weakBackReference: -0.69,
+  earlyDemonstrative: -3.53,
+  lateDemonstrative: -1.36,
+  unresolvedPronoun: -0.87,
+  laterPronoun: -0.46,
 
   // `VagueNouns` describes these.
-  vagueSubject: -0.38,
-  resumedNoun: -0.23,
-  genericNoun: -0.13,
-  contextNoun: -0.65,
-  bareSurname: -0.57,
+  vagueSubject: -0.35,
+  resumedNoun: -0.24,
+  genericNoun: -0.15,
+  contextNoun: -0.64,
+  bareSurname: -0.56,
 
   // `Anchors` describes these.
   titleWord: 0.47,
-  headingTerm: 0.47,
-  termImportance: 0.85,
-  subjectImportance: 0.39,
-  pluralShare: 0.67,
-  date: 0.4,
-  dateWithoutYear: -0.92,
-  undatedPast: -0.44,
-  unnamedPast: -0.34,
+  headingTerm: 0.5,
+  termImportance: 0.87,
+  subjectImportance: 0.35,
+  pluralShare: 0.64,
+  date: 0.39,
+  dateWithoutYear: -0.99,
+  undatedPast: -0.45,
+  unnamedPast: -0.35,
 
   // Where does it stand?
-  paragraphStart: 0.74,
-  sectionStart: 0.61,
+  paragraphStart: 0.72,
+  sectionStart: 0.65,
   /** The later a sentence comes, the more it takes as known. */
   depth: -0.77,
   /** A list item, a table cell or a line of a slide. */
-  note: -0.47,
-  afterColon: -0.6,
+  note: -0.49,
+  afterColon: -0.51,
   /** Probably a step of a calculation. */
-  nearFormula: -0.48,
+  nearFormula: -0.46,
 
   // Is it a general statement?
   definition: 0.31,
   /** "…is a…" */
-  classification: 0.71,
+  classification: 0.68,
   /** "will" and "would" are usual in a worked example. */
-  hypothetical: -0.61,
-  documentPart: -1.03,
-  missingSubject: -0.54,
-  subjectLength: 0.28,
-  length: 0.24,
+  hypothetical: -0.64,
+  documentPart: -0.93,
+  missingSubject: -0.51,
+  subjectLength: 0.3,
+  length: 0.26,
 
   // Is it a whole sentence?
   /** "Osmosis: the movement of…" is an entry of a list, not a sentence. */
-  label: -1.24,
+  label: -1.14,
   /** A glossary names the terms that its author wants learned. */
   glossaryLabel: 1.23,
-  missingMainVerb: -1.29,
-  missingArticle: -0.72,
-  unpunctuated: -0.69,
-  runOn: -0.38,
+  /** "Skinner: …" heads a note that says anything about the name. */
+  nameLabel: -1.08,
+  missingMainVerb: -1.53,
+  missingArticle: -0.83,
+  unpunctuated: -0.6,
+  runOn: -0.36,
 };
 
 /** In sentences from the start of the document. */
@@ -166,6 +168,7 @@ export function scoreSentence(
     length: Math.sqrt(countWords(text)),
     label: hasLabel,
     glossaryLabel: hasLabel && !UPPERCASE_START.test(text),
+    nameLabel: hasLabel && mentions[0].term.isName,
     missingMainVerb: !hasDefinition && lacksMainVerb(tokens, context),
     missingArticle: !hasLabel && opensWithBareNoun(tokens, context),
     unpunctuated: !hasLabel && !FULL_STOP.test(text),

@@ -1,8 +1,16 @@
 import type { LanguageContext } from '../languageContext';
-import type { Token } from '../types';
+import type { FunctionRole, Token } from '../types';
 import { getToken, hasTag, isFiniteVerb } from './tokens';
 
 const MAX_SUBJECT_TOKEN_COUNT = 8;
+const OPEN_ROLES = new Set<FunctionRole | null>([
+  'definiteArticle',
+  'indefiniteArticle',
+  'preposition',
+  'coordinator',
+  'subordinator',
+  'relative',
+]);
 
 /** Whether a finite verb comes before any relative or subordinate clause. */
 function isMainClause(tokens: Token[], context: LanguageContext): boolean {
@@ -51,9 +59,30 @@ function isEnclosed(tokens: Token[]): boolean {
   );
 }
 
+/** Whether the last word, such as "and" or "which", needs another after it. */
+export function endsOpenly(
+  tokens: Token[],
+  { grammar }: LanguageContext,
+): boolean {
+  const hasStop = getToken(tokens, tokens.length - 1).word.text === '.';
+  const { tag, word } = getToken(tokens, tokens.length - (hasStop ? 2 : 1));
+  // "…relies on." and "…steigt an." end in a particle.
+  const isParticle =
+    hasStop &&
+    (grammar.capitalizesNouns
+      ? tag !== 'conjunction'
+      : tag === 'preposition' && grammar.modifierPosition === 'before');
+  return (
+    /^[,;:–—-]$/.test(word.text) ||
+    (!word.isCapitalized && !isParticle && OPEN_ROLES.has(word.role))
+  );
+}
+
 export function isCompleteClause(
   tokens: Token[],
   context: LanguageContext,
 ): boolean {
-  return !isEnclosed(tokens) && isMainClause(tokens, context);
+  const isOpen =
+    endsOpenly(tokens, context) && !context.grammar.capitalizesNouns;
+  return !isEnclosed(tokens) && !isOpen && isMainClause(tokens, context);
 }

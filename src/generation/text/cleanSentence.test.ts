@@ -50,4 +50,26 @@ describe('cleaning a sentence', () => {
       'All people are born free.',
     );
   });
+
+  it('removes the commas that lost footnote marks leave', async () => {
+    expect(await clean('Sleep aids recall,, and so does rest,.')).toBe(
+      'Sleep aids recall, and so does rest.',
+    );
+  });
+
+  it('removes a pronunciation', async () => {
+    expect(await clean('Camus (/kamy ʁ/) wrote novels.')).toBe(
+      'Camus wrote novels.',
+    );
+  });
+
+  it.each([
+    ['brackets', '(a soft organ)'],
+    ['dashes', '— a soft organ —'],
+  ])('shortens a long sentence by an insertion in %s', async (_, insertion) => {
+    const predicate = `is ${'very '.repeat(35)}large.`;
+    expect(await clean(`The liver ${insertion} ${predicate}`)).toBe(
+      `The liver ${predicate}`,
+    );
+  });
 });

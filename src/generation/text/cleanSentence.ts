@@ -1,5 +1,6 @@
 import type { LanguageContext } from '../languageContext';
 import type { Vocabulary } from '../lexicon/Vocabulary';
+import { exceedsStemLength } from '../questions/questionLimits';
 import { capitalize, splitWords, toLower, UPPERCASE } from './splitWords';
 
 const BRACKETED_TEXT = / ?\(([^()]*)\)| ?\[([^[\]]*)\]/g;
@@ -12,6 +13,10 @@ const FOOTNOTE_MARK = /^[\d ,–-]+$/;
 const LEADING_NUMBER = new RegExp(
   `^(?:D[eé]finition|Definición|Satz) \\d+(?:\\.\\d+)*:? (?=[${UPPERCASE}])`,
 );
+/** In brackets, or between dashes that have a space on their outer sides. */
+const INSERTION = / \([^()]*\)| [—–-] ?[^\d —–][^—–]*?( -|[—–])(?=[ ,])/g;
+/** What lost footnote marks leave before a comma or the full stop: ",." */
+const STRAY_PUNCTUATION = /[ ,]+(?=, |\.$)/g;
 const LEAD_TOKEN_COUNT = 4;
 const MAX_GLOSS_TOKEN_COUNT = 9;
 const MAX_OPENER_LENGTH = 28;
@@ -38,7 +43,7 @@ function isReference(
     tokens.every(word => vocabulary.getWord(word).role !== null) ||
     (CITATION.test(content) && !tokens.some(word => words.months.has(word))) ||
     isDigression(content, tokens, vocabulary) ||
-    /[=<>]|https?:|www\./.test(content) ||
+    /[=<>\u0250-\u02AF]|https?:|www\./.test(content) ||
     tokens
       .slice(0, LEAD_TOKEN_COUNT)
       .some(
@@ -68,6 +73,11 @@ function removeOuterQuotes(text: string): string {
     : inner.trim();
 }
 
+/** Makes a sentence that is too long for a stem shorter by its insertions. */
+function removeInsertions(text: string): string {
+  return exceedsStemLength(text) ? text.replace(INSERTION, '') : text;
+}
+
 function removeOpener(text: string, context: LanguageContext): string {
   const commaIndex = text.indexOf(', ');
   if (commaIndex < 0 || commaIndex > MAX_OPENER_LENGTH) {
@@ -84,15 +94,14 @@ function removeOpener(text: string, context: LanguageContext): string {
  * citations, figure references, etymologies, digressions in brackets and an
  * opener such as "However,".
  */
-export function cleanSentence(
-  text: string,
-  context: LanguageContext,
-): { text: string; hasLostLink: boolean } {
+export function cleanSentence(text: string, context: LanguageContext): string {
   const unquoted = removeOuterQuotes(text.trim()).replace(LEADING_NUMBER, '');
   const hasBrackets = unquoted.includes('(') || unquoted.includes('[');
   const withoutReferences = hasBrackets
     ? removeReferences(unquoted, context)
     : unquoted;
-  const cleaned = removeOpener(withoutReferences, context);
-  return { text: cleaned, hasLostLink: cleaned !== withoutReferences };
+  return removeOpener(removeInsertions(withoutReferences), context).replace(
+    STRAY_PUNCTUATION,
+    '',
+  );
 }

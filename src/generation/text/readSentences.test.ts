@@ -89,4 +89,19 @@ describe('reading blocks', () => {
       'The law bans mergers (where the result would be far less competition in a market).';
     expect((await analyzeText(text)).texts).toEqual([text]);
   });
+
+  it('closes a whole fact that leads into a formula', async () => {
+    const { texts } = await analyzeText(
+      'An ester forms in a warm flask when an acid reacts with an alcohol:',
+    );
+    expect(texts).toEqual([
+      'An ester forms in a warm flask when an acid reacts with an alcohol.',
+    ]);
+  });
+
+  it('leaves a sentence open that announces a list', async () => {
+    const text =
+      'A written contract between a buyer and a seller usually has three parts:';
+    expect((await analyzeText(text)).texts).toEqual([text]);
+  });
 });

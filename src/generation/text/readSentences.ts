@@ -9,11 +9,16 @@ import {
   joinLabel,
   type Passage,
 } from './collectPassages';
+import { joinNaming } from './joinNaming';
 import { removeConnectives } from './removeConnectives';
 import { splitClauses } from './splitClauses';
 import { splitSentences } from './splitSentences';
 import { toLower } from './splitWords';
 import { tokenize } from './tokenize';
+import { getToken } from './tokens';
+
+/** A shorter sentence before a colon only announces what follows. */
+const MIN_LEAD_IN_TOKEN_COUNT = 14;
 
 function hasWebAddress(text: string): boolean {
   return text.includes('://') || text.includes('www.');
@@ -77,7 +82,70 @@ function addSlideTitle(
   return { ...sentence, text, tokens: tokenize(text, false, context) };
 }
 
-/** Appends the sentence at `span`, as two when its clauses can be split. */
+/**
+ * "Esters form from an acid and an alcohol:" is a whole fact, unlike
+ * "…has three parts:" and "…by the formula:".
+ */
+function closeLeadIn(text: string, tokens: Token[]): string | null {
+  const isWholeFact =
+    text.endsWith(':') &&
+    tokens.length >= MIN_LEAD_IN_TOKEN_COUNT &&
+    getToken(tokens, tokens.length - 2).tag === 'noun' &&
+    getToken(tokens, tokens.length - 3).word.role !== 'definiteArticle' &&
+    tokens.every(({ word }) => word.role !== 'numeral');
+  return isWholeFact ? text.replace(/ ?:$/, '.') : null;
+}
+
+function readText(
+  rawText: string,
+  isHeading: boolean,
+  context: LanguageContext,
+): Pick<Sentence, 'text' | 'tokens'> {
+  const text = cleanSentence(rawText, context);
+  const tokens = hasWebAddress(text) ? [] : tokenize(text, isHeading, context);
+  const edited =
+    removeConnectives(text, tokens, context) ?? closeLeadIn(text, tokens);
+  return edited
+    ? { text: edited, tokens: tokenize(edited, isHeading, context) }
+    : { text, tokens };
+}
+
+/** The sentence itself or, if it can be split, each of its clauses. */
+function splitSentence(whole: Sentence, context: LanguageContext): Sentence[] {
+  const clauses = splitClauses(whole.text, whole.tokens, context);
+  if (!clauses) {
+    return [whole];
+  }
+  const isHeading = whole.kind === 'heading';
+  const rest: Sentence = {
+    ...whole,
+    ...readText(clauses.second, isHeading, context),
+    kind: clauses.isSecondDependent ? 'aside' : whole.kind,
+    isParagraphStart: false,
+  };
+  return [
+    { ...whole, ...readText(clauses.first, isHeading, context) },
+    ...splitSentence(rest, context),
+  ];
+}
+
+/** Appends `sentence`, or joins it to the last one if it only names that. */
+function appendOrJoin(
+  sentences: Sentence[],
+  sentence: Sentence,
+  context: LanguageContext,
+): void {
+  const lastIndex = sentences.length - 1;
+  const joined =
+    lastIndex >= 0 && joinNaming(sentences[lastIndex], sentence, context);
+  if (joined) {
+    sentences[lastIndex] = joined;
+  } else {
+    sentences.push({ ...sentence, index: sentences.length });
+  }
+}
+
+/** Appends the sentence at `span`, as several if its clauses can be split. */
 function appendSentence(
   sentences: Sentence[],
   passage: Passage,
@@ -85,44 +153,19 @@ function appendSentence(
   context: LanguageContext,
 ): void {
   const { kind } = passage;
-  const createSentence = (rawText: string): Sentence => {
-    const cleaned = cleanSentence(rawText, context);
-    const tokens = hasWebAddress(cleaned.text)
-      ? []
-      : tokenize(cleaned.text, kind === 'heading', context);
-    const shortened = removeConnectives(cleaned.text, tokens, context);
-    return {
-      index: sentences.length,
-      text: shortened ?? cleaned.text,
-      tokens: shortened
-        ? tokenize(shortened, kind === 'heading', context)
-        : tokens,
-      page: getPage(passage, span.start),
-      kind,
-      headingIndex: getHeadingIndex(sentences[sentences.length - 1]),
-      isParagraphStart: span.start === 0,
-      hasLostLink: cleaned.hasLostLink || shortened !== null,
-      emphasizedTexts: listEmphasizedTexts(passage, span),
-    };
+  const isHeading = kind === 'heading';
+  const previous = sentences[sentences.length - 1];
+  const whole: Sentence = {
+    ...readText(passage.text.slice(span.start, span.end), isHeading, context),
+    index: sentences.length,
+    page: getPage(passage, span.start),
+    kind,
+    headingIndex: getHeadingIndex(previous),
+    isParagraphStart: span.start === 0,
+    emphasizedTexts: listEmphasizedTexts(passage, span),
   };
-  const whole = createSentence(passage.text.slice(span.start, span.end));
-  const clauses = splitClauses(whole.text, whole.tokens, context);
-  if (clauses) {
-    sentences.push({
-      ...createSentence(clauses.first),
-      hasLostLink: whole.hasLostLink,
-    });
-    sentences.push({
-      ...createSentence(clauses.second),
-      kind: clauses.isSecondDependent ? 'aside' : kind,
-      hasLostLink: true,
-      isParagraphStart: false,
-    });
-  } else {
-    sentences.push(
-      addSlideTitle(whole, sentences[sentences.length - 1], context),
-    );
-  }
+  const parts = splitSentence(addSlideTitle(whole, previous, context), context);
+  parts.forEach(part => appendOrJoin(sentences, part, context));
 }
 
 /** Turns blocks into cleaned sentences with tagged tokens. */

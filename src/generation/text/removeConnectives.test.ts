@@ -45,4 +45,17 @@ describe('removing connectives', () => {
     const text = 'El oro es un metal, es decir, conduce el calor.';
     expect((await analyzeText(text, 'es')).texts).toEqual([text]);
   });
+
+  it.each([
+    ['Auch Pilze speichern Zucker.', 'Pilze speichern Zucker.'],
+    [
+      'Auch wenn es regnet, wachsen Pilze.',
+      'Auch wenn es regnet, wachsen Pilze.',
+    ],
+  ])(
+    'removes an opening "Auch" only before a phrase: %s',
+    async (text, expected) => {
+      expect((await analyzeText(text, 'de')).texts).toEqual([expected]);
+    },
+  );
 });

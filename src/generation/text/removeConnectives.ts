@@ -61,6 +61,13 @@ function measureInsertion(
   return isBesideVerb && isFirstComma && !isParaphrase ? length + 2 : 0;
 }
 
+/** The "auch" of "Auch wenn…" and "Auch heute…" carries meaning. */
+function canOpenSentence(lead: Token, next: Token): boolean {
+  const isModified =
+    lead.tag === 'adverb' && hasTag(next, 'adverb', 'conjunction');
+  return next.tag !== 'punctuation' && !isModified;
+}
+
 /**
  * Removes the words that only tie a sentence to the one before it, such as
  * an opening "But", "therefore" and "jedoch". Returns null when there is none.
@@ -74,7 +81,9 @@ export function removeConnectives(
   const afterLead = getToken(tokens, leadLength);
   let result = '';
   let position =
-    leadLength > 0 && afterLead.tag !== 'punctuation' ? afterLead.start : 0;
+    leadLength > 0 && canOpenSentence(tokens[0], afterLead)
+      ? afterLead.start
+      : 0;
   for (let index = 1; index < tokens.length; index += 1) {
     const insertionLength =
       tokens[index].tag === 'punctuation'

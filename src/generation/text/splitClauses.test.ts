@@ -112,4 +112,37 @@ describe('splitting clauses', () => {
     );
     expect(texts).toHaveLength(1);
   });
+
+  it('splits at every semicolon', async () => {
+    const { texts } = await analyzeText(
+      'The liver makes the bile that breaks up fat; the kidneys filter the blood of the body; the heart pumps it.',
+    );
+    expect(texts).toHaveLength(3);
+  });
+
+  it('cuts the closing reason of a long sentence', async () => {
+    const { texts } = await analyzeText(
+      `The liver stores sugar for the rest of the body, because muscles need ${'very '.repeat(
+        28,
+      )}much energy.`,
+    );
+    expect(texts[0]).toBe('The liver stores sugar for the rest of the body.');
+  });
+
+  it('keeps the relative clause that completes a long definition', async () => {
+    const { texts } = await analyzeText(
+      `An employer in the law of contract is a person, who pays ${'very '.repeat(
+        28,
+      )}many workers.`,
+    );
+    expect(texts).toHaveLength(1);
+  });
+
+  it('does not cut after a word that needs a continuation', async () => {
+    const { texts } = await analyzeText(
+      'La autora fue admitida como académica honoraria y, aunque dio un discurso de ingreso en Madrid, no volvió.',
+      'es',
+    );
+    expect(texts).toHaveLength(1);
+  });
 });
