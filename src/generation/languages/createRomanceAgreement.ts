@@ -1,13 +1,13 @@
 import {
   findDeterminerIndex,
-  findLeadIndex,
   findNextIndex,
   getToken,
   hasTag,
 } from '../text/tokens';
 import { toWordSet } from '../text/wordLists';
 import type { Mention, NounUsage, Token } from '../types';
-import type { Agreement, WordList } from './types';
+import { parseNeutralArticles } from './parseNeutralArticles';
+import type { Agreement, PhraseList, WordList } from './types';
 
 /** How many tokens after the blank can still agree with it. */
 const AGREEMENT_DISTANCE = 4;
@@ -17,8 +17,10 @@ interface RomanceWords {
   perfectAuxiliaries: WordList;
   /** Makes the perfect passive, whose participle agrees again. */
   passiveParticiple: string;
-  /** Prepositions that merge with some articles: "de" and "el" give "del". */
-  contractingPrepositions: WordList;
+  /** Those with a preposition first: "del/de la, el/la". */
+  neutralArticles: PhraseList;
+  /** Matches the adjectives that have one form for both genders. */
+  genderlessAdjective: RegExp;
   /** Pronouns and nominalised participles that take the subject's gender. */
   agreeingPredicates: WordList;
   /** Relative pronouns that show the gender of their antecedent. */
@@ -43,9 +45,16 @@ function fitsDeterminer(
 /** Creates the agreement rules of Spanish or French. */
 export function createRomanceAgreement(words: RomanceWords): Agreement {
   const perfectAuxiliaries = toWordSet(words.perfectAuxiliaries);
-  const contractingPrepositions = toWordSet(words.contractingPrepositions);
+  const neutralArticles = parseNeutralArticles(words.neutralArticles);
   const agreeingPredicates = toWordSet(words.agreeingPredicates);
   const agreeingRelatives = toWordSet(words.agreeingRelatives);
+
+  function showsGender(token: Token): boolean {
+    return (
+      hasTag(token, 'adjective', 'participle') &&
+      !words.genderlessAdjective.test(token.word.lower)
+    );
+  }
 
   /** "es aquel que", "son las encargadas de", "es la que", "est l'une des" */
   function hasAgreeingPredicate([verb, ...predicate]: Token[]): boolean {
@@ -89,8 +98,7 @@ export function createRomanceAgreement(words: RomanceWords): Agreement {
         'preposition',
       ),
     );
-    const hasAgreeingWord =
-      decisive !== undefined && hasTag(decisive, 'adjective', 'participle');
+    const hasAgreeingWord = decisive !== undefined && showsGender(decisive);
     if (definition === 'label') {
       // "Esqueleto: formado por…"
       return getToken(tokens, nextIndex + 1).tag === 'participle';
@@ -109,16 +117,19 @@ export function createRomanceAgreement(words: RomanceWords): Agreement {
       { genderByDeterminer },
     ) =>
       phrase.first < first ||
+      getToken(tokens, first - 1).tag === 'adjective' ||
       genderByDeterminer.has(
         getToken(tokens, findDeterminerIndex(tokens, first)).word.lower,
       ),
     showsGenderAfter,
-    isArticleReplaceable: ({ sentence: { tokens }, first }) =>
-      getToken(tokens, first - 2).tag !== 'determiner' &&
-      !contractingPrepositions.has(
-        getToken(tokens, findLeadIndex(tokens, first)).word.lower,
-      ),
-    fitsArticle: () => true,
+    // In "toda la" and "tout le", the first determiner agrees too.
+    listNeutralArticles: ({ sentence: { tokens }, first }) =>
+      getToken(tokens, first - 2).tag === 'determiner' ? [] : neutralArticles,
+    listGenders: ({ sentence: { tokens }, phrase }, { genderByDeterminer }) => {
+      const { lower } = getToken(tokens, phrase.first - 1).word;
+      const gender = genderByDeterminer.get(lower);
+      return gender ? [gender] : [];
+    },
     fitsCase: () => true,
     fitsDeterminer,
   };

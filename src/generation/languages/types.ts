@@ -35,8 +35,6 @@ export interface Grammar {
   pluralArticles: WordList;
   /** Articles that contain a preposition: "del", "au", "zum". */
   contractedArticles: WordList;
-  /** Each row has the articles that differ only by gender or first sound. */
-  articleSets: WordList[];
   /** Words whose form depends on whether a vowel sound follows. */
   onsetSensitiveWords: WordList;
   vowelOnset: RegExp;
@@ -181,16 +179,24 @@ export interface Cues {
   units: WordList;
 }
 
+/** A spelling of an article that shows neither the gender nor the first sound. */
+export interface NeutralArticle {
+  /** "del/de la" */
+  text: string;
+  /** The lowercase articles that it stands for, with straight apostrophes. */
+  forms: string[];
+}
+
 /** What the words around a blank show about its answer. */
 export interface Agreement {
   /** Whether the determiner, or the ending of an adjective, shows the gender. */
   showsGenderBefore(blank: Mention, context: LanguageContext): boolean;
   /** Whether a later adjective, participle or pronoun shows the gender. */
   showsGenderAfter(blank: Mention): boolean;
-  /** Whether any article can replace the one before the blank. */
-  isArticleReplaceable(blank: Mention): boolean;
-  /** Whether `article`, seen elsewhere before a noun of `gender`, fits there. */
-  fitsArticle(article: string, gender: Gender | null): boolean;
+  /** The neutral articles that suit the blank's case, the longest forms first. */
+  listNeutralArticles(blank: Mention): NeutralArticle[];
+  /** The genders that the determiner of `mention` allows; none without one. */
+  listGenders(mention: Mention, context: LanguageContext): Gender[];
   /** Whether `form` has the case endings that the blank needs. */
   fitsCase(blank: Mention, form: Mention, context: LanguageContext): boolean;
   /** Whether a singular noun with this usage fits the blank's determiner. */

@@ -1,5 +1,7 @@
 export type Gender = 'm' | 'f' | 'n';
 
+export const GENDERS: Gender[] = ['m', 'f', 'n'];
+
 /** `invariant` forms are both singular and plural. */
 export type Inflection = 'singular' | 'plural' | 'invariant' | 'genitive';
 

@@ -45,6 +45,6 @@ export function createDistractor(
     isMuchShorter: text.length * MUCH_LONGER_RATIO <= answer.length,
     hasOtherShape:
       isAcronym(text) !== isAcronym(answer) ||
-      (isMultiword(answer, stem) && !isMultiword(text, stem)),
+      (isMultiword(answer) && !isMultiword(text)),
   };
 }

@@ -1,16 +1,22 @@
 import type { LanguageContext } from '../languageContext';
 import { findRoleBefore } from '../terms/persons';
+import { capitalize } from '../text/splitWords';
 import { getRangeText, getToken } from '../text/tokens';
 import type { Mention } from '../types';
+
+/** The text that replaces the article before a blank: "El/La". */
+interface ArticleReplacement {
+  /** The index of the first replaced token. */
+  first: number;
+  text: string;
+}
 
 /** A blank, with what the words around it demand of a choice. */
 export interface Slot {
   mention: Mention;
-  /** The first blanked token: the article, when the choices carry their own. */
-  first: number;
   answer: string;
-  /** The articles that a choice may carry; null when it carries none. */
-  articles: string[] | null;
+  /** Null when the stem keeps the article of the sentence. */
+  articles: ArticleReplacement | null;
   needsGender: boolean;
   /** Whether the word before the blank shows that a vowel follows, or none. */
   needsOnset: boolean;
@@ -62,9 +68,36 @@ function needsGender(mention: Mention, context: LanguageContext): boolean {
   );
 }
 
+function findArticleReplacement(
+  mention: Mention,
+  { agreement }: LanguageContext,
+): ArticleReplacement | null {
+  const { sentence, first, phrase, term } = mention;
+  if (phrase.first < first || term.person) {
+    return null;
+  }
+  const textBefore = sentence.tokens
+    .slice(0, first)
+    .map(({ word }) => ` ${word.lower}`)
+    .join('');
+  for (const { text, forms } of agreement.listNeutralArticles(mention)) {
+    const form = forms.find(item => textBefore.endsWith(` ${item}`));
+    if (form) {
+      const index = first - form.split(' ').length;
+      return {
+        first: index,
+        text: sentence.tokens[index].word.isCapitalized
+          ? text.split('/').map(capitalize).join('/')
+          : text,
+      };
+    }
+  }
+  return null;
+}
+
 /**
- * Returns the blank alone and, where its article would rule out choices of
- * another gender or first sound, also the blank with the article inside it.
+ * Returns the blank as the sentence has it and, where its article would rule
+ * out choices of another gender or first sound, also with a neutral article.
  * Returns none where the blank would split a name.
  */
 export function createSlots(
@@ -74,36 +107,29 @@ export function createSlots(
   if (splitsName(mention, context)) {
     return [];
   }
-  const { sentence, first, last, phrase } = mention;
-  const { grammar, agreement, words } = context;
+  const { sentence, first } = mention;
   const previous = getToken(sentence.tokens, first - 1).word.lower;
   const plainSlot: Slot = {
     mention,
-    first,
     answer: getRangeText(sentence, mention),
     articles: null,
     needsGender: needsGender(mention, context),
-    needsOnset: words.onsetSensitiveWords.has(previous),
+    needsOnset: context.words.onsetSensitiveWords.has(previous),
   };
-  const articles = grammar.articleSets
-    .map(set => set.split(' '))
-    .find(set => set.includes(previous));
-  const isConstrained = plainSlot.needsGender || plainSlot.needsOnset;
-  if (
-    !articles ||
-    !isConstrained ||
-    phrase.first < first ||
-    !agreement.isArticleReplaceable(mention)
-  ) {
-    return [plainSlot];
-  }
-  const articleSlot: Slot = {
-    mention,
-    first: first - 1,
-    answer: getRangeText(sentence, { first: first - 1, last }),
-    articles,
-    needsGender: agreement.showsGenderAfter(mention),
-    needsOnset: false,
-  };
-  return [plainSlot, articleSlot];
+  const needsGenderAfter = context.agreement.showsGenderAfter(mention);
+  const isConstrainedByArticle =
+    plainSlot.needsOnset || (plainSlot.needsGender && !needsGenderAfter);
+  const articles =
+    isConstrainedByArticle && findArticleReplacement(mention, context);
+  return articles
+    ? [
+        plainSlot,
+        {
+          ...plainSlot,
+          articles,
+          needsGender: needsGenderAfter,
+          needsOnset: false,
+        },
+      ]
+    : [plainSlot];
 }

@@ -20,12 +20,12 @@ export interface Stem extends SplitStem {
 /** Null when the stem would show the answer or break a length limit. */
 export function createStem(slot: Slot, context: LanguageContext): Stem | null {
   const { mention, answer } = slot;
-  const { before, after, echoes } = splitStem(slot, context);
+  const { before, after, sourceSentence, echoes } = splitStem(slot, context);
   const comparable = toComparable(`${before} 0 ${after}`);
   if (
     comparable.includes(toComparable(mention.text)) ||
     answer.length > MAX_CHOICE_LENGTH ||
-    !hasStemLength(before + answer + after)
+    !hasStemLength(sourceSentence)
   ) {
     return null;
   }
@@ -33,6 +33,7 @@ export function createStem(slot: Slot, context: LanguageContext): Stem | null {
     slot,
     before,
     after,
+    sourceSentence,
     echoes,
     comparable,
     roots: collectRoots(mention.sentence, mention),

@@ -112,7 +112,7 @@ function shortenName(fullName: string): string {
   return ROMAN_NUMERAL.test(surname) ? fullName : surname;
 }
 
-function choosePlainForm(
+function chooseForm(
   blank: Mention,
   term: Term,
   context: LanguageContext,
@@ -138,32 +138,14 @@ function choosePlainForm(
   return canChangeNumber ? changeNumber(forms[0], context) : null;
 }
 
-function chooseArticledForm(
-  blank: Mention,
-  articles: string[],
-  term: Term,
-  context: LanguageContext,
-): string | null {
-  const form = getUsage(term).articledForms.find(
-    ({ article, mention }) =>
-      articles.includes(article) &&
-      (context.grammar.capitalizesNouns ||
-        UPPERCASE_START.test(mention.text) ===
-          UPPERCASE_START.test(blank.text)) &&
-      context.agreement.fitsArticle(article, term.gender) &&
-      fitsNumberAndCase(blank, mention, context),
-  );
-  return form?.text ?? null;
-}
-
 /** Null when the capital of `text` would set it apart from the answer. */
 function matchCapital(
   text: string,
-  { mention, first, answer }: Slot,
+  { mention: { sentence, first }, answer }: Slot,
   { grammar }: LanguageContext,
 ): string | null {
   const isCapitalized = UPPERCASE_START.test(answer);
-  if (isCapitalized && isSentenceStart(mention.sentence.tokens, first)) {
+  if (isCapitalized && isSentenceStart(sentence.tokens, first)) {
     return capitalize(text);
   }
   return grammar.capitalizesNouns ||
@@ -178,13 +160,11 @@ export function fitTerm(
   term: Term,
   context: LanguageContext,
 ): string | null {
-  const { mention, articles, answer } = slot;
+  const { mention, answer } = slot;
   if (slot.needsGender && !hasSameGender(term, mention.term)) {
     return null;
   }
-  const text = articles
-    ? chooseArticledForm(mention, articles, term, context)
-    : choosePlainForm(mention, term, context);
+  const text = chooseForm(mention, term, context);
   const { vowelOnset } = context.grammar;
   if (
     text === null ||

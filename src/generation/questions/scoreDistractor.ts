@@ -45,8 +45,8 @@ export function isAcronym(choice: string): boolean {
   return ACRONYM.test(choice);
 }
 
-export function isMultiword(choice: string, { slot }: Stem): boolean {
-  return choice.split(/[ '’]/).length > (slot.articles ? 2 : 1);
+export function isMultiword(choice: string): boolean {
+  return /[ '’]/.test(choice);
 }
 
 /** Whether every word of the stem that points to the answer points to `term`. */
@@ -92,8 +92,7 @@ export function scoreDistractor(
     ),
     lengthDifference: Math.abs(Math.log(text.length / answer.length)),
     nameShape:
-      term.person !== null &&
-      isMultiword(text, stem) !== isMultiword(answer, stem),
+      term.person !== null && isMultiword(text) !== isMultiword(answer),
     acronymShape: isAcronym(text) !== isAcronym(answer),
   });
 }

@@ -1,15 +1,12 @@
 import { BROAD_GROUP_BY_CATEGORY, type Category } from '../categories/types';
 import { findBest } from '../collections';
 import type { LanguageContext } from '../languageContext';
-import type { Gender } from '../lexicon/wordEntry';
 import type { Taxon } from '../taxonomy/Taxonomy';
-import { getToken } from '../text/tokens';
 import type { Term } from '../types';
 import { classifyName } from './classifyName';
 import { isMalformedTerm } from './isMalformedTerm';
 import { getLastWord } from './persons';
-
-const GENDERS: Gender[] = ['m', 'f', 'n'];
+import { findGender } from './findGender';
 
 /** How far each source of a category can be trusted. */
 const CONFIDENCE = {
@@ -113,34 +110,6 @@ function inferCategories(
   return byGenus.length === 1 && byGenus[0] !== 'partOfSpeech'
     ? { categories: byGenus, confidence: CONFIDENCE.genus }
     : UNCLASSIFIED;
-}
-
-/** The document's own articles outrank the dictionary and the ending. */
-function findGender(
-  term: Term,
-  { genderByDeterminer, grammar }: LanguageContext,
-): Gender | null {
-  if (genderByDeterminer.size === 0) {
-    return null;
-  }
-  const observed = term.mentions.map(
-    ({ sentence: { tokens }, phrase, isPlural, head }) => {
-      const determiner = getToken(tokens, phrase.first - 1).word.lower;
-      // A German article is a relative pronoun after a comma, and "die" is plural too.
-      const isAmbiguous =
-        grammar.capitalizesNouns &&
-        (isPlural ||
-          head.inflection === 'invariant' ||
-          getToken(tokens, phrase.first - 2).word.text === ',');
-      return isAmbiguous ? undefined : genderByDeterminer.get(determiner);
-    },
-  );
-  const countVotes = (gender: Gender): number =>
-    observed.filter(item => item === gender).length;
-  const majority = findBest(GENDERS, countVotes) ?? 'm';
-  return countVotes(majority) > 0
-    ? majority
-    : term.mentions[0].head.gender ?? grammar.guessGender(term.headLemma);
 }
 
 function findHeadTaxon(

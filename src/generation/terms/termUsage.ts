@@ -1,20 +1,10 @@
 import { sortByScore } from '../collections';
-import { toLower, uncapitalize } from '../text/splitWords';
-import { getRangeText } from '../text/tokens';
 import type { Mention, NounUsage, Term } from '../types';
-
-/** A term with the article that the document gives it: "la célula". */
-interface ArticledForm {
-  article: string;
-  text: string;
-  mention: Mention;
-}
 
 /** The ways in which the document writes a term. */
 export interface TermUsage extends NounUsage {
   /** One mention for each spelling, the most frequent first. */
   forms: Mention[];
-  articledForms: ArticledForm[];
 }
 
 const usageCache = new WeakMap<Term, TermUsage>();
@@ -29,27 +19,6 @@ function listForms(mentions: Mention[]): Mention[] {
   return sortByScore([...forms.values()], form => form.count).map(
     form => form.mention,
   );
-}
-
-function listArticledForms(mentions: Mention[]): ArticledForm[] {
-  const forms = new Map<string, ArticledForm>();
-  for (const mention of mentions) {
-    const { sentence, first, last, phrase, determiner } = mention;
-    if (
-      first === phrase.first &&
-      (determiner === 'definite' || determiner === 'indefinite')
-    ) {
-      const text = uncapitalize(
-        getRangeText(sentence, { first: first - 1, last }),
-      );
-      forms.set(toLower(text), {
-        article: sentence.tokens[first - 1].word.lower,
-        text,
-        mention,
-      });
-    }
-  }
-  return [...forms.values()];
 }
 
 /** A label, a list item or a part of a phrase lacks its article for other reasons. */
@@ -79,7 +48,6 @@ function describeUsage(term: Term): TermUsage {
   );
   return {
     forms: listForms(mentions),
-    articledForms: listArticledForms(mentions),
     determiners,
     isCountable:
       singulars.length < mentions.length || determiners.has('indefinite'),

@@ -1,21 +1,27 @@
 import type { LanguageContext } from '../../languageContext';
-import type { Gender } from '../../lexicon/wordEntry';
-import { findLeadIndex, findNextIndex, getToken } from '../../text/tokens';
-import type { Mention, Token } from '../../types';
-import type { Agreement } from '../types';
+import { GENDERS, type Gender } from '../../lexicon/wordEntry';
+import { findNextIndex, getToken } from '../../text/tokens';
+import type { Mention } from '../../types';
+import { parseNeutralArticles } from '../parseNeutralArticles';
+import type { Agreement, NeutralArticle } from '../types';
+import { findCase, getArticle, getLead, type Case } from './findCase';
 
 const DATIVE_PREPOSITION =
   /^(aus|bei|mit|nach|seit|von|zu|in|an|unter|zwischen|neben|vor)$/;
 const DATIVE_PLURAL_ENDING = /[ns]$/;
-const NOMINATIVE_ARTICLES: Record<Gender, string[]> = {
-  m: ['der', 'ein'],
-  f: ['die', 'eine'],
-  n: ['das', 'ein'],
+const NEUTRAL_ARTICLES: Record<Case, NeutralArticle[]> = {
+  nominative: parseNeutralArticles('der/die/das, ein/eine'),
+  accusative: parseNeutralArticles('den/die/das, einen/eine/ein'),
+  dative: parseNeutralArticles(`im/in der, am/an der, vom/von der,
+    beim/bei der, zum/zur, dem/der, einem/einer`),
+  genitive: parseNeutralArticles('des/der, eines/einer'),
 };
-
-function getLead({ sentence: { tokens }, phrase }: Mention): Token {
-  return getToken(tokens, findLeadIndex(tokens, phrase.first));
-}
+const SINGULAR_ARTICLES: Record<Gender, RegExp> = {
+  m: /^(de[mnrs]|ein(e[mns])?|im|am|vom|zum|beim)$/,
+  f: /^(die|der|einer?|zur)$/,
+  n: /^(das|de[ms]|ein(e[ms])?|im|am|vom|zum|beim|ins|ans)$/,
+};
+const ENDINGS_AFTER_EIN: Record<Gender, string> = { m: 'er', f: 'e', n: 'es' };
 
 function getAdjectiveEnding({
   sentence: { tokens },
@@ -59,6 +65,34 @@ function isDativePlural(
   );
 }
 
+/** The ending that the adjective of a noun of `gender` needs in the blank. */
+function findAdjectiveEnding(blank: Mention, gender: Gender | null): string {
+  if (blank.isPlural && blank.determiner === 'definite') {
+    return 'en';
+  }
+  const nounCase = findCase(blank);
+  if (nounCase === null || gender === null) {
+    return getAdjectiveEnding(blank);
+  }
+  if (
+    nounCase === 'nominative' ||
+    (nounCase === 'accusative' && gender !== 'm')
+  ) {
+    return blank.determiner === 'indefinite' ? ENDINGS_AFTER_EIN[gender] : 'e';
+  }
+  return 'en';
+}
+
+/** Only masculine and neuter nouns have a genitive ending, and not "Virus". */
+function fitsGenitive(blank: Mention, form: Mention): boolean {
+  if (findCase(blank) !== 'genitive') {
+    return isGenitive(form) === isGenitive(blank);
+  }
+  return form.term.gender === 'f'
+    ? !isGenitive(form)
+    : isGenitive(form) || form.head.lower.endsWith('us');
+}
+
 function fitsCase(
   blank: Mention,
   form: Mention,
@@ -70,13 +104,32 @@ function fitsCase(
   const needsDativePlural =
     blank.isPlural &&
     (followsDativePreposition || isDativePlural(blank, context));
+  const ending = getAdjectiveEnding(form);
   return (
-    ['', getAdjectiveEnding(blank)].includes(getAdjectiveEnding(form)) &&
-    isGenitive(form) === isGenitive(blank) &&
+    (ending === '' ||
+      ending === findAdjectiveEnding(blank, form.term.gender)) &&
+    fitsGenitive(blank, form) &&
     (needsDativePlural
       ? DATIVE_PLURAL_ENDING.test(form.head.lower)
       : !isDativePlural(form, context))
   );
+}
+
+function listGenders(mention: Mention): Gender[] {
+  const { sentence, phrase, head, isPlural } = mention;
+  const article = getArticle(mention);
+  const mayBePlural =
+    isPlural ||
+    (head.inflection === 'invariant' && /^(die|de[nr])$/.test(article));
+  const isRelativePronoun =
+    getToken(sentence.tokens, phrase.first - 2).word.text === ',';
+  if (mayBePlural || isRelativePronoun) {
+    return [];
+  }
+  if (article === 'der' && phrase.first === 1) {
+    return ['m'];
+  }
+  return GENDERS.filter(gender => SINGULAR_ARTICLES[gender].test(article));
 }
 
 /** A relative pronoun, perhaps after a preposition, follows the comma. */
@@ -105,15 +158,16 @@ export const AGREEMENT: Agreement = {
       getToken(sentence.tokens, phrase.first - 1).word.role ===
         'namingParticiple'),
   showsGenderAfter,
-  // Only where the case is sure to be the nominative.
-  isArticleReplaceable: blank =>
-    blank.first === 1 || getLead(blank).word.role === 'copula',
-  fitsArticle: (article, gender) =>
-    gender !== null && NOMINATIVE_ARTICLES[gender].includes(article),
+  listNeutralArticles: blank => {
+    const nounCase = findCase(blank);
+    return nounCase ? NEUTRAL_ARTICLES[nounCase] : [];
+  },
+  listGenders,
   fitsCase,
   fitsDeterminer: (blank, { isCountable, determiners }) =>
     blank.determiner !== 'none' ||
     blank.definition === 'naming' ||
+    getLead(blank).word.lower === 'als' ||
     !isCountable ||
     determiners.has('none'),
 };

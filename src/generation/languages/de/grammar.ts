@@ -203,7 +203,6 @@ export const GRAMMAR: Grammar = {
     f: 'die eine einer zur',
     n: 'das ins ans',
   },
-  articleSets: ['der die das', 'ein eine'],
   onsetSensitiveWords: '',
   vowelOnset: /^[aeiouäöü]/i,
   termLinks: '',

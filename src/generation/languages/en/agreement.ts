@@ -19,8 +19,8 @@ function fitsDeterminer(
 export const AGREEMENT: Agreement = {
   showsGenderBefore: () => false,
   showsGenderAfter: () => false,
-  isArticleReplaceable: () => true,
-  fitsArticle: () => true,
+  listNeutralArticles: () => [{ text: 'a(n)', forms: ['a', 'an'] }],
+  listGenders: () => [],
   fitsCase: () => true,
   fitsDeterminer,
 };

@@ -88,7 +88,6 @@ export const GRAMMAR: Grammar = {
     IRREGULAR_SINGULAR.test(word) ? null : rewriteSuffix(word, PLURAL_RULES)[0],
   guessGender: () => null,
   genderedDeterminers: {},
-  articleSets: ['a an'],
   onsetSensitiveWords: 'a an',
   vowelOnset: /^(?:[aio]|e(?!u)|u(?!ni|s[eu]|r[aei])|hour|hono|heir)/i,
   termLinks: 'of',

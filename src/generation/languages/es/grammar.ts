@@ -112,7 +112,6 @@ export const GRAMMAR: Grammar = {
     f: `la las una unas esta estas esa esas alguna algunas mucha muchas otra otras
       toda todas varias cuya cuyas ninguna`,
   },
-  articleSets: ['el la', 'los las', 'un una'],
   onsetSensitiveWords: '',
   vowelOnset: /^h?[aeiouáéíóú]/i,
   termLinks: 'de del',

@@ -119,7 +119,6 @@ export const GRAMMAR: Grammar = {
     m: 'le du au un ce cet tout tous aucun certains',
     f: 'la une cette sa toute toutes aucune certaines',
   },
-  articleSets: ["le la l'", 'un une'],
   onsetSensitiveWords:
     "le la l' de d' du au que qu' ce cet sa son lorsque lorsqu'",
   vowelOnset: /^[aeiouyhéèêâîœ]/i,
