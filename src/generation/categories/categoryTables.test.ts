@@ -27,6 +27,8 @@ describe.each([
     ...Object.values(table.nouns),
     ...Object.values(table.nameHeads),
     ...Object.values(table.suffixes),
+    ...Object.values(table.generalNouns),
+    ...Object.values(table.generalSuffixes),
     ...Object.values(table.parentTerms),
     ...table.synonymSets,
     ...table.relatedWords.flat(),

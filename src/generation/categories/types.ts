@@ -54,6 +54,8 @@ export type TermList = string;
 
 export type TermListsByCategory = Readonly<Partial<Record<Category, TermList>>>;
 
+export type TermListsByGroup = Readonly<Partial<Record<BroadGroup, TermList>>>;
+
 /** Lowercase names or nouns, and the lowercase prefixes of the words that refer to them. */
 export type RelatedWords = readonly [terms: TermList, stems: TermList];
 
@@ -72,6 +74,10 @@ export interface CategoryTable {
    * The longest match applies, and an entry in `nouns` takes precedence.
    */
   readonly suffixes: TermListsByCategory;
+  /** Lowercase singular nouns that have a broad group but no category: "device". */
+  readonly generalNouns: TermListsByGroup;
+  /** Lowercase endings that only suggest a broad group: "tion". */
+  readonly generalSuffixes: TermListsByGroup;
   /** Capitalised given names, the same list in every language. */
   readonly givenNames: TermList;
   /** Lowercase words that precede the name of a person, without a full stop: "dr", "queen". */

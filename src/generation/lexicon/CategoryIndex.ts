@@ -1,6 +1,6 @@
 import { forEachInSlices } from '../../tasks/forEachInSlices';
 import type { TimeSlicer } from '../../tasks/TimeSlicer';
-import type { Category, TermListsByCategory } from '../categories/types';
+import type { BroadGroup, Category, TermList } from '../categories/types';
 import { appendToList } from '../collections';
 import type { LanguageModule } from '../languages/types';
 import type { PersonRole } from '../types';
@@ -28,6 +28,8 @@ export class CategoryIndex {
   readonly genericNouns: Set<string>;
   readonly personTitles: Set<string>;
   private readonly suffixes: CategoriesByKey = new Map();
+  private readonly generalNouns = new Map<string, BroadGroup[]>();
+  private readonly generalSuffixes = new Map<string, BroadGroup[]>();
   private readonly givenNames: Set<string>;
   private readonly referentsByPrefix = new Map<string, string[]>();
   private readonly nounCounts = new Map<Category, number>();
@@ -50,6 +52,8 @@ export class CategoryIndex {
     await index.addLists(index.nameHeads, table.nameHeads, slicer);
     await index.addLists(index.parents, table.parentTerms, slicer);
     await index.addLists(index.suffixes, table.suffixes, slicer);
+    await index.addLists(index.generalNouns, table.generalNouns, slicer);
+    await index.addLists(index.generalSuffixes, table.generalSuffixes, slicer);
     await forEachInSlices(table.synonymSets, slicer, (list, setIndex) =>
       index
         .splitKeys(list)
@@ -66,22 +70,28 @@ export class CategoryIndex {
   }
 
   /** The categories of the longest known ending of `lemma`. */
-  findBySuffix(lemma: string, hasCompounds: boolean): Category[] | undefined {
-    const lastStart = lemma.length - MIN_SUFFIX_LENGTH;
-    for (let start = MIN_SUFFIX_STEM_LENGTH; start <= lastStart; start += 1) {
-      const ending = lemma.slice(start);
-      const isHead =
-        hasCompounds &&
-        start > MIN_SUFFIX_STEM_LENGTH &&
-        ending.length >= MIN_COMPOUND_HEAD_LENGTH;
-      const categories =
+  findBySuffix(lemma: string): Category[] | undefined {
+    return this.findByEnding(
+      lemma,
+      (ending, isHead) =>
         this.suffixes.get(ending) ??
-        (isHead ? this.nouns.get(ending) : undefined);
-      if (categories) {
-        return categories;
-      }
-    }
-    return undefined;
+        (isHead ? this.nouns.get(ending) : undefined),
+    );
+  }
+
+  /** The broad groups of a general noun, or of a compound that ends in one. */
+  findGeneralGroups(lemma: string): BroadGroup[] | undefined {
+    return (
+      this.generalNouns.get(lemma) ??
+      this.findByEnding(lemma, (ending, isHead) =>
+        isHead ? this.generalNouns.get(ending) : undefined,
+      )
+    );
+  }
+
+  /** The broad groups that a derivational suffix of `lemma` suggests. */
+  guessGroups(lemma: string): BroadGroup[] | undefined {
+    return this.findByEnding(lemma, ending => this.generalSuffixes.get(ending));
   }
 
   /** The terms that an adjective refers to: "france" and "paris" for "french". */
@@ -127,15 +137,34 @@ export class CategoryIndex {
     return this.language.grammar.normalizeKey(list.toLowerCase()).split(',');
   }
 
-  private addLists(
-    target: CategoriesByKey,
-    lists: TermListsByCategory,
+  /** `isHead` is true for an ending that can be the last part of a compound. */
+  private findByEnding<Value>(
+    lemma: string,
+    lookUp: (ending: string, isHead: boolean) => Value | undefined,
+  ): Value | undefined {
+    const lastStart = lemma.length - MIN_SUFFIX_LENGTH;
+    for (let start = MIN_SUFFIX_STEM_LENGTH; start <= lastStart; start += 1) {
+      const ending = lemma.slice(start);
+      const isHead =
+        this.language.grammar.capitalizesNouns &&
+        start > MIN_SUFFIX_STEM_LENGTH &&
+        ending.length >= MIN_COMPOUND_HEAD_LENGTH;
+      const value = lookUp(ending, isHead);
+      if (value) {
+        return value;
+      }
+    }
+    return undefined;
+  }
+
+  private addLists<Type extends Category | BroadGroup>(
+    target: Map<string, Type[]>,
+    lists: Partial<Record<Type, TermList>>,
     slicer: TimeSlicer,
   ): Promise<void> {
-    return forEachInSlices(Object.entries(lists), slicer, ([category, list]) =>
-      this.splitKeys(list).forEach(key =>
-        appendToList(target, key, category as Category),
-      ),
+    const entries = Object.entries(lists) as [Type, TermList][];
+    return forEachInSlices(entries, slicer, ([type, list]) =>
+      this.splitKeys(list).forEach(key => appendToList(target, key, type)),
     );
   }
 }

@@ -1,13 +1,11 @@
 import type { LanguageContext } from '../languageContext';
 import type { Term } from '../types';
-import { hasOverlap } from './termProfile';
 
 /** What the words of a term other than its head say. */
 interface Modifiers {
   words: string[];
   /** The nouns and names that they stand for: "kidney" for "renal". */
   referents: string[];
-  hasNationality: boolean;
 }
 
 const modifierCache = new WeakMap<Term, Modifiers>();
@@ -20,18 +18,10 @@ function describeModifiers(
     word => word !== term.headLemma && !termLinks.has(word),
   );
   const referents = words.flatMap(word => categories.listReferents(word));
-  return {
-    words,
-    referents,
-    hasNationality:
-      referents.some(referent => categories.names.has(referent)) ||
-      words.some(word =>
-        hasOverlap(categories.nouns.get(word) ?? [], ['language', 'people']),
-      ),
-  };
+  return { words, referents };
 }
 
-export function getModifiers(term: Term, context: LanguageContext): Modifiers {
+function getModifiers(term: Term, context: LanguageContext): Modifiers {
   const modifiers = modifierCache.get(term) ?? describeModifiers(term, context);
   modifierCache.set(term, modifiers);
   return modifiers;

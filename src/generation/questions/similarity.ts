@@ -1,139 +1,71 @@
 import type { AnalyzedDocument } from '../analyzeDocument';
-import { sumFeatures } from '../scoring';
-import type { LanguageContext } from '../languageContext';
-import type { Concept } from '../lexicon/concept';
 import { MAX_COMMONNESS } from '../lexicon/wordEntry';
+import { sumFeatures } from '../scoring';
 import type { Term } from '../types';
-import { getModifiers } from './modifiers';
 import { scoreNameSimilarity } from './nameSimilarity';
+import {
+  haveSameHead,
+  haveSameModifier,
+  measureSharedEnding,
+} from './spellingRelations';
+import { measureSubjectRelevance } from './subjectRelevance';
 import { findSharedSet, scoreTaxonomyCloseness } from './taxonomyRelations';
 import {
   areCoordinated,
-  areInterchangeable,
   getProfile,
   hasOverlap,
   haveSameAdjacentWord,
   haveSameGenus,
   measureDistance,
+  measureFrameOverlap,
+  measureUsageDifference,
 } from './termProfile';
+import { scoreTypeCloseness } from './typeRelations';
 
 const WEIGHTS = {
-  base: -2.33,
-  sameCategory: 1.64,
-  /** Two of a hundred diseases have less in common than two of five forces. */
-  broadCategory: -0.47,
-  sameGroup: 1.09,
-  differentGroup: -0.01,
-  coordinated: 1.77,
-  interchangeable: -1.01,
-  sameHead: 3.54,
-  sameGenus: 0.74,
-  sameEnding: 1.04,
-  /** "English law" and "labour law" divide their head in different ways. */
-  differentModifierKind: -0.01,
-  wordNet: 1.17,
-  definedTogether: 1.16,
-  bothInHeadings: 0.53,
-  sameAdjacentWord: 0.52,
-  nearby: 0.68,
-  importance: 1.13,
-  loosePhrase: -0.01,
-  description: -0.08,
-  parentTerm: -0.11,
+  base: -2.04,
+
+  // Spelling
+  sameHead: 4.12,
+  sharedEnding: 1.83,
+  sameModifier: 1.25,
+  /** Only one of them has several words. */
+  differentShape: -0.18,
   /** An everyday word beside a technical term. */
-  commonnessDifference: -0.53,
-  differentShape: -0.21,
-  /** A long name beside a concept is often a title or two glued phrases. */
-  longName: -0.35,
-  name: -0.08,
+  commonnessDifference: -0.31,
+
+  // What the document says of them
+  coordinated: 1.56,
+  /** One is listed together with a sibling of the other. */
+  coordinatedWithSibling: 1.15,
+  sameGenus: 0.73,
+  definedTogether: 0.58,
+  bothInHeadings: 0.3,
+  nearby: 0.69,
+
+  // Their grammatical contexts
+  sameAdjacentWord: 0.41,
+  sameFrames: 1.36,
+  usageDifference: -0.61,
+  bothPlural: 0.37,
+
+  // Is the other a term of the subject?
+  importance: 0.95,
+  subjectRelevance: 0.36,
+  onlyOneInTaxonomy: -0.32,
 };
 
-/** The number of listed terms at which `broadCategory` reaches 1. */
-const BROAD_CATEGORY_SIZE = 120;
-const WORDNET_CLOSENESS = {
-  sibling: 1,
-  family: 0.7,
-  domain: 0.25,
-  unrelated: -0.4,
-};
-/** A later sense is less likely to be the one that the document means. */
-const LATER_SENSE_FACTOR = 0.85;
 const MAX_USEFUL_IMPORTANCE = 0.9;
 /** In sentences; further apart, two terms need a category or a head in common. */
 const MAX_WEAKLY_RELATED_DISTANCE = 150;
 /** The same, for terms that are not both defined and share no ending. */
 const MAX_UNRELATED_DISTANCE = 40;
 const ENDING_LENGTH = 4;
-const MIN_COMPOUND_HEAD_LENGTH = 5;
+/** In characters; `sharedEnding` rises from 0 to 1 between these. */
+const CHANCE_ENDING_LENGTH = 2;
+const FULL_ENDING_LENGTH = 7;
 /** Terms this many sentences apart count as half as near. */
 const NEARBY_SENTENCE_COUNT = 15;
-
-function measureWordNetCloseness(left: Concept, right: Concept): number {
-  let best = WORDNET_CLOSENESS.unrelated;
-  left.senses.forEach((a, leftIndex) =>
-    right.senses.forEach((b, rightIndex) => {
-      if (a.domain === b.domain) {
-        const closeness =
-          a.parent === b.parent
-            ? WORDNET_CLOSENESS.sibling
-            : a.family === b.family || a.grandparent === b.grandparent
-            ? WORDNET_CLOSENESS.family
-            : WORDNET_CLOSENESS.domain;
-        best = Math.max(
-          best,
-          closeness * LATER_SENSE_FACTOR ** (leftIndex + rightIndex),
-        );
-      }
-    }),
-  );
-  return best;
-}
-
-function measureSharedEnding(left: string, right: string): number {
-  let length = 0;
-  while (
-    length < left.length &&
-    left[left.length - 1 - length] === right[right.length - 1 - length]
-  ) {
-    length += 1;
-  }
-  return length;
-}
-
-/** "active transport" and "passive transport"; "Herzkammer" and "Vorkammer". */
-function hasSameHead(
-  left: Term,
-  right: Term,
-  { grammar, vocabulary, words }: LanguageContext,
-): boolean {
-  if (left.headLemma === right.headLemma) {
-    return true;
-  }
-  const length = grammar.capitalizesNouns
-    ? measureSharedEnding(left.headLemma, right.headLemma)
-    : 0;
-  for (let start = -length; start <= 1 - MIN_COMPOUND_HEAD_LENGTH; start += 1) {
-    const head = left.headLemma.slice(start);
-    if (
-      !words.derivationalSuffixes.has(head) &&
-      vocabulary.lookUpEntry(head)?.classes.includes('n')
-    ) {
-      return true;
-    }
-  }
-  return false;
-}
-
-/** A repeated phrase with a participle describes, and names nothing: "lost heat". */
-function isDescription({ isLoosePhrase, mentions }: Term): boolean {
-  const [{ sentence, first, last }] = mentions;
-  return (
-    isLoosePhrase &&
-    sentence.tokens
-      .slice(first, last + 1)
-      .some(({ word }) => word.classes.includes('p'))
-  );
-}
 
 function getCommonness({ words, mentions }: Term): number {
   return words.length > 1 ? 0 : mentions[0].head.commonness / MAX_COMMONNESS;
@@ -143,22 +75,41 @@ function measureNearness(distance: number): number {
   return NEARBY_SENTENCE_COUNT / (NEARBY_SENTENCE_COUNT + distance);
 }
 
+function measureEndingStrength(left: Term, right: Term): number {
+  const length = Math.min(measureSharedEnding(left, right), FULL_ENDING_LENGTH);
+  return (
+    Math.max(0, length - CHANCE_ENDING_LENGTH) /
+    (FULL_ENDING_LENGTH - CHANCE_ENDING_LENGTH)
+  );
+}
+
+function areEvidentSiblings(left: Term, right: Term): boolean {
+  return (
+    left.headLemma === right.headLemma ||
+    areCoordinated(left, right) ||
+    findSharedSet(left.taxon, right.taxon) !== null ||
+    hasOverlap(left.categories, right.categories)
+  );
+}
+
+function isCoordinatedWithSibling(term: Term, other: Term): boolean {
+  return (
+    term.coordinatedTerms.size > 0 &&
+    [...term.coordinatedTerms].some(item => areEvidentSiblings(item, other))
+  );
+}
+
 /** A cheap test that spares most pairs of a long book the full comparison. */
 export function canBeSimilar(answer: Term, other: Term): boolean {
   if (answer.isMalformed || other.isMalformed) {
     return false;
   }
-  if (
-    answer.headLemma === other.headLemma ||
-    answer.coordinatedTerms.has(other) ||
-    findSharedSet(answer.taxon, other.taxon) ||
-    hasOverlap(answer.categories, other.categories)
-  ) {
+  if (areEvidentSiblings(answer, other)) {
     return true;
   }
   const hasWeakEvidence =
     (answer.definitionStrength > 0 && other.definitionStrength > 0) ||
-    measureSharedEnding(answer.headLemma, other.headLemma) >= ENDING_LENGTH;
+    measureSharedEnding(answer, other) >= ENDING_LENGTH;
   if (
     Math.abs(answer.introductionIndex - other.introductionIndex) >
     (hasWeakEvidence ? MAX_WEAKLY_RELATED_DISTANCE : MAX_UNRELATED_DISTANCE)
@@ -175,74 +126,61 @@ export function canBeSimilar(answer: Term, other: Term): boolean {
 function scoreConceptSimilarity(
   answer: Term,
   other: Term,
-  context: LanguageContext,
+  document: AnalyzedDocument,
 ): number {
-  const { categories } = context;
-  const confidence = answer.categoryConfidence * other.categoryConfidence;
-  const category = answer.categories.find(item =>
-    other.categories.includes(item),
-  );
-  const isSameGroup = hasOverlap(answer.groups, other.groups);
-  const isSameHead = hasSameHead(answer, other, context);
+  const isSameHead = haveSameHead(answer, other, document.context);
+  const left = getProfile(answer);
+  const right = getProfile(other);
   const introductionDistance = Math.abs(
     answer.introductionIndex - other.introductionIndex,
   );
-  return sumFeatures(WEIGHTS, {
-    base: true,
-    sameCategory: category ? confidence : 0,
-    broadCategory: category
-      ? confidence *
-        Math.min(1, categories.countNouns(category) / BROAD_CATEGORY_SIZE)
-      : 0,
-    sameGroup: isSameGroup ? confidence : 0,
-    differentGroup: isSameGroup ? 0 : confidence,
-    coordinated: areCoordinated(answer, other),
-    interchangeable: areInterchangeable(answer, other),
-    // An undefined term with the same head is often a kind of the answer.
-    sameHead: isSameHead ? (2 + other.definitionStrength) / 3 : 0,
-    sameGenus: haveSameGenus(answer, other),
-    sameEnding:
-      !isSameHead &&
-      measureSharedEnding(answer.headLemma, other.headLemma) >= ENDING_LENGTH,
-    differentModifierKind:
-      isSameHead &&
-      getModifiers(answer, context).hasNationality !==
-        getModifiers(other, context).hasNationality,
-    wordNet:
-      answer.concept && other.concept && answer.headLemma !== other.headLemma
-        ? measureWordNetCloseness(answer.concept, other.concept)
-        : 0,
-    definedTogether:
-      Math.min(answer.definitionStrength, other.definitionStrength) *
-      measureNearness(introductionDistance),
-    bothInHeadings:
-      getProfile(answer).isInHeading && getProfile(other).isInHeading,
-    sameAdjacentWord: haveSameAdjacentWord(answer, other),
-    nearby: measureNearness(measureDistance(answer, other)),
-    importance: Math.min(other.importance, MAX_USEFUL_IMPORTANCE),
-    loosePhrase: other.isLoosePhrase,
-    description: isDescription(other),
-    parentTerm:
-      categories.parents.has(other.key) && !categories.parents.has(answer.key),
-    commonnessDifference: Math.abs(
-      getCommonness(answer) - getCommonness(other),
-    ),
-    differentShape: answer.words.length > 1 !== other.words.length > 1,
-    name: other.isName,
-    longName: other.isName && other.words.length > answer.words.length + 1,
-  });
+  return (
+    scoreTypeCloseness(answer, other, isSameHead, document.context) +
+    sumFeatures(WEIGHTS, {
+      base: true,
+      // An undefined term with the same head is often a kind of the answer.
+      sameHead: isSameHead ? (2 + other.definitionStrength) / 3 : 0,
+      sharedEnding: isSameHead ? 0 : measureEndingStrength(answer, other),
+      sameModifier: haveSameModifier(answer, other),
+      differentShape: answer.words.length > 1 !== other.words.length > 1,
+      commonnessDifference: Math.abs(
+        getCommonness(answer) - getCommonness(other),
+      ),
+      coordinated: areCoordinated(answer, other),
+      coordinatedWithSibling:
+        !areEvidentSiblings(answer, other) &&
+        (isCoordinatedWithSibling(answer, other) ||
+          isCoordinatedWithSibling(other, answer)),
+      sameGenus: haveSameGenus(answer, other),
+      definedTogether:
+        Math.min(answer.definitionStrength, other.definitionStrength) *
+        measureNearness(introductionDistance),
+      bothInHeadings: left.isInHeading && right.isInHeading,
+      nearby: measureNearness(measureDistance(answer, other)),
+      sameAdjacentWord: haveSameAdjacentWord(answer, other),
+      sameFrames: measureFrameOverlap(answer, other),
+      usageDifference: measureUsageDifference(answer, other),
+      bothPlural: Math.min(left.usageShares.plural, right.usageShares.plural),
+      importance: Math.min(other.importance, MAX_USEFUL_IMPORTANCE),
+      subjectRelevance: measureSubjectRelevance(
+        other.taxon?.sets ?? [],
+        document,
+      ),
+      onlyOneInTaxonomy: (answer.taxon === null) !== (other.taxon === null),
+    })
+  );
 }
 
 /** The log-odds that `other` is the same sort of thing as `answer`. */
 export function scoreSimilarity(
   answer: Term,
   other: Term,
-  { context }: AnalyzedDocument,
+  document: AnalyzedDocument,
 ): number {
   return (
-    scoreTaxonomyCloseness(answer, other) +
+    scoreTaxonomyCloseness(answer, other, document) +
     (answer.isName
       ? scoreNameSimilarity(answer, other)
-      : scoreConceptSimilarity(answer, other, context))
+      : scoreConceptSimilarity(answer, other, document))
   );
 }

@@ -1,18 +1,21 @@
 import { sumFeatures } from '../scoring';
 import type { SiblingSet, Taxon } from '../taxonomy/Taxonomy';
+import type { TermIndex } from '../terms/collectTerms';
 import type { Term } from '../types';
+import { measureSubjectRelevance } from './subjectRelevance';
 import { hasOverlap } from './termProfile';
 
 const WEIGHTS = {
-  siblingSet: 2.86,
+  siblingSet: 1.99,
   /** The members of a long list have less in common. */
-  largeSet: -0.19,
-  sameParent: 0.32,
-  sameAncestor: 0.99,
+  largeSet: -0.38,
+  /** The set belongs to a subject of the document. */
+  relevantSet: 0.9,
+  sameAncestor: 0.71,
   /** An unlisted term counts as its head: "cane sugar" beside "starch". */
-  siblingHeads: 0.85,
+  siblingHeads: 0.51,
   /** The taxonomy lists both, far apart. */
-  unrelated: -0.06,
+  unrelated: -0.43,
 };
 
 /** The smallest sibling set that has both terms, if any. */
@@ -45,8 +48,16 @@ export function isTaxonomyAncestor(parent: Term, child: Term): boolean {
   return hasOverlap(parent.taxon?.synonyms ?? [], childTaxon?.ancestors ?? []);
 }
 
+function listSharedSets(left: Taxon, right: Taxon): SiblingSet[] {
+  return left.sets.filter(set => right.sets.includes(set));
+}
+
 /** What the taxonomy adds to the log-odds that two terms are of one sort. */
-export function scoreTaxonomyCloseness(answer: Term, other: Term): number {
+export function scoreTaxonomyCloseness(
+  answer: Term,
+  other: Term,
+  document: TermIndex,
+): number {
   const left = answer.taxon ?? answer.headTaxon;
   const right = other.taxon ?? other.headTaxon;
   if (left === null || right === null || left === right) {
@@ -54,13 +65,18 @@ export function scoreTaxonomyCloseness(answer: Term, other: Term): number {
   }
   const areListed = answer.taxon !== null && other.taxon !== null;
   const set = findSharedSet(left, right);
+  const areSiblings = areListed && set !== null;
   const hasSameAncestor = !set && hasOverlap(left.ancestors, right.ancestors);
   return sumFeatures(WEIGHTS, {
-    siblingSet: areListed && set !== null,
+    siblingSet: areSiblings,
     largeSet: set ? Math.log(set.members.length) : 0,
-    sameParent: !set && hasOverlap(left.parents, right.parents),
+    relevantSet: set
+      ? measureSubjectRelevance(listSharedSets(left, right), document)
+      : 0,
     sameAncestor: hasSameAncestor,
-    siblingHeads: !areListed && set !== null,
+    siblingHeads:
+      !areSiblings &&
+      (set ?? findSharedSet(answer.headTaxon, other.headTaxon)) !== null,
     unrelated: areListed && !set && !hasSameAncestor,
   });
 }

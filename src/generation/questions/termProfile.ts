@@ -1,4 +1,4 @@
-import { isContentToken } from '../text/tokens';
+import { findLeadIndex, getToken, isContentToken } from '../text/tokens';
 import type { Mention, Term } from '../types';
 
 /** Bounds the work for a very frequent term. */
@@ -7,12 +7,20 @@ const MAX_PROFILED_MENTION_COUNT = 12;
 const ADJACENT_WINDOW_SIZE = 3;
 const MIN_DISTINGUISHING_STRENGTH = 0.6;
 
+/** A singular without a determiner is `bare`, as a mass noun usually is. */
+type Usage = 'plural' | 'bare' | 'definite' | 'other';
+
+const USAGES: Usage[] = ['plural', 'bare', 'definite', 'other'];
+
 /** Where, and among which words, the document uses a term. */
 interface TermProfile {
   /** Ascending. */
   sentenceIndexes: number[];
   /** The root of the nearest content word on each side of each mention. */
   adjacentRoots: string[];
+  /** The word before the phrase of each mention, and the word after the mention. */
+  frames: string[];
+  usageShares: Record<Usage, number>;
   isInHeading: boolean;
 }
 
@@ -32,6 +40,31 @@ function listAdjacentRoots({ sentence, first, last }: Mention): string[] {
   ];
 }
 
+function listFrames({ sentence: { tokens }, phrase, last }: Mention): string[] {
+  return [
+    `${getToken(tokens, findLeadIndex(tokens, phrase.first)).word.lower} _`,
+    `_ ${getToken(tokens, last + 1).word.lower}`,
+  ];
+}
+
+function classifyUsage({ isPlural, determiner }: Mention): Usage {
+  if (isPlural) {
+    return 'plural';
+  }
+  if (determiner === 'none') {
+    return 'bare';
+  }
+  return determiner === 'definite' ? 'definite' : 'other';
+}
+
+function measureUsageShares(mentions: Mention[]): Record<Usage, number> {
+  const shares = { plural: 0, bare: 0, definite: 0, other: 0 };
+  for (const mention of mentions) {
+    shares[classifyUsage(mention)] += 1 / mentions.length;
+  }
+  return shares;
+}
+
 function createProfile(term: Term): TermProfile {
   const mentions = term.mentions.slice(0, MAX_PROFILED_MENTION_COUNT);
   return {
@@ -39,6 +72,8 @@ function createProfile(term: Term): TermProfile {
       .map(({ sentence }) => sentence.index)
       .sort((left, right) => left - right),
     adjacentRoots: [...new Set(mentions.flatMap(listAdjacentRoots))],
+    frames: [...new Set(mentions.flatMap(listFrames))],
+    usageShares: measureUsageShares(mentions),
     isInHeading: mentions.some(({ sentence }) => sentence.kind === 'heading'),
   };
 }
@@ -112,5 +147,25 @@ export function haveSameAdjacentWord(left: Term, right: Term): boolean {
   return hasOverlap(
     getProfile(left).adjacentRoots,
     getProfile(right).adjacentRoots,
+  );
+}
+
+/** The Jaccard index of their frames: both follow "during" or precede "between". */
+export function measureFrameOverlap(left: Term, right: Term): number {
+  const leftFrames = getProfile(left).frames;
+  const rightFrames = getProfile(right).frames;
+  const sharedCount = leftFrames.filter(frame =>
+    rightFrames.includes(frame),
+  ).length;
+  return sharedCount / (leftFrames.length + rightFrames.length - sharedCount);
+}
+
+/** From 0 to 1; a mass noun beside a noun that is always plural gives 1. */
+export function measureUsageDifference(left: Term, right: Term): number {
+  const leftShares = getProfile(left).usageShares;
+  const rightShares = getProfile(right).usageShares;
+  return USAGES.reduce(
+    (sum, usage) => sum + Math.abs(leftShares[usage] - rightShares[usage]) / 2,
+    0,
   );
 }

@@ -83,7 +83,7 @@ function inferNameCategories(
 
 function inferCategories(
   term: Term,
-  { categories, grammar }: LanguageContext,
+  { categories }: LanguageContext,
 ): Classification {
   // "white light" is a kind of light, and so no sibling of "heat".
   const byHead = categories.nouns.get(term.headLemma);
@@ -91,7 +91,7 @@ function inferCategories(
     return { categories: byHead, confidence: CONFIDENCE.head };
   }
   const bySuffix =
-    categories.findBySuffix(term.headLemma, grammar.capitalizesNouns) ??
+    categories.findBySuffix(term.headLemma) ??
     (term.key === term.headLemma
       ? undefined
       : categories.parents.get(term.headLemma));

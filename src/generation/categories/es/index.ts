@@ -1,6 +1,7 @@
 import { GIVEN_NAMES } from '../givenNames';
 import type { CategoryTable } from '../types';
 import { FORMAL_SCIENCE_NOUNS } from './formalScienceNouns';
+import { GENERAL_NOUNS, GENERAL_SUFFIXES } from './generalNouns';
 import { GENERIC_NOUNS } from './genericNouns';
 import { HUMANITIES_NOUNS } from './humanitiesNouns';
 import { LIFE_SCIENCE_NOUNS } from './lifeScienceNouns';
@@ -22,6 +23,8 @@ export const CATEGORY_TABLE: CategoryTable = {
   names: NAMES,
   nameHeads: NAME_HEADS,
   suffixes: SUFFIXES,
+  generalNouns: GENERAL_NOUNS,
+  generalSuffixes: GENERAL_SUFFIXES,
   givenNames: GIVEN_NAMES,
   personTitles: PERSON_TITLES,
   genericNouns: GENERIC_NOUNS,
