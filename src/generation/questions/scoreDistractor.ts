@@ -4,6 +4,7 @@ import type { Term } from '../types';
 import { measureSharedContext } from './conflicts';
 import type { Stem } from './createStem';
 import { isEcho, ROOT_LENGTH } from './echoes';
+import { scorePersonCues } from './scorePersonCues';
 import { findSharedSet } from './taxonomyRelations';
 import { areCoordinated } from './termProfile';
 
@@ -71,28 +72,31 @@ export function scoreDistractor(
   const { mention, answer } = stem.slot;
   const answerTerm = mention.term;
   const isPlace = answerTerm.isName && answerTerm.groups[0] === 'place';
-  return sumFeatures(WEIGHTS, {
-    base: true,
-    sharedContext: measureSharedContext(stem.roots, term),
-    definingStem: mention.definition !== null,
-    definedDistractor: term.definitionStrength,
-    clues: stem.clues,
-    coordinated: areCoordinated(answerTerm, term),
-    sameHead: answerTerm.headLemma === term.headLemma,
-    siblingSet: findSharedSet(answerTerm.taxon, term.taxon) !== null,
-    listedAnswer: mention.isListed,
-    personAnswer: answerTerm.person !== null,
-    placeAnswer: isPlace,
-    otherNameAnswer: answerTerm.isName && !isPlace && !answerTerm.person,
-    missesEcho: !sharesEchoes(term, stem, document),
-    ownStemWord: term.words.some(
-      word =>
-        stem.roots.has(word.slice(0, ROOT_LENGTH)) &&
-        !answerTerm.words.includes(word),
-    ),
-    lengthDifference: Math.abs(Math.log(text.length / answer.length)),
-    nameShape:
-      term.person !== null && isMultiword(text) !== isMultiword(answer),
-    acronymShape: isAcronym(text) !== isAcronym(answer),
-  });
+  return (
+    scorePersonCues(term, stem.slot.mention, document) +
+    sumFeatures(WEIGHTS, {
+      base: true,
+      sharedContext: measureSharedContext(stem.roots, term),
+      definingStem: mention.definition !== null,
+      definedDistractor: term.definitionStrength,
+      clues: stem.clues,
+      coordinated: areCoordinated(answerTerm, term),
+      sameHead: answerTerm.headLemma === term.headLemma,
+      siblingSet: findSharedSet(answerTerm.taxon, term.taxon) !== null,
+      listedAnswer: mention.isListed,
+      personAnswer: answerTerm.person !== null,
+      placeAnswer: isPlace,
+      otherNameAnswer: answerTerm.isName && !isPlace && !answerTerm.person,
+      missesEcho: !sharesEchoes(term, stem, document),
+      ownStemWord: term.words.some(
+        word =>
+          stem.roots.has(word.slice(0, ROOT_LENGTH)) &&
+          !answerTerm.words.includes(word),
+      ),
+      lengthDifference: Math.abs(Math.log(text.length / answer.length)),
+      nameShape:
+        term.person !== null && isMultiword(text) !== isMultiword(answer),
+      acronymShape: isAcronym(text) !== isAcronym(answer),
+    })
+  );
 }

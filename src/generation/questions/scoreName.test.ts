@@ -1,60 +1,107 @@
 import { analyzeText } from '../../../test/support/analyzeText';
 import { scoreName } from './scoreName';
 
-async function score(text: string, answer: string) {
-  const { getMention, document } = await analyzeText(text);
-  return scoreName(getMention(answer), document);
+async function scoreBracketedName(markedText: string) {
+  const [, name] = markedText.split(/[[\]]/);
+  const { getMention, document } = await analyzeText(
+    markedText.replace(/[[\]]/g, ''),
+  );
+  return scoreName(getMention(name), document);
 }
 
 describe('scoreName', () => {
-  it('prefers a person in a sentence that reports a deed', async () => {
-    expect(
-      await score(
-        'Marie Curie discovered the element radium in Paris.',
-        'Marie Curie',
-      ),
-    ).toBeGreaterThan(
-      await score(
-        'Marie Curie liked the element radium in Paris.',
-        'Marie Curie',
-      ),
+  it.each([
+    [
+      'a famous person to an unknown one',
+      '[Marie Curie] liked the element radium.',
+      '[Marie Dulac] liked the element radium.',
+    ],
+    [
+      'the originator of an idea',
+      '[Marie Curie] discovered the element radium.',
+      '[Marie Curie] liked the element radium.',
+    ],
+    [
+      'a person in a sentence about an idea',
+      '[Marie Curie] liked the theory.',
+      '[Marie Curie] liked the weather.',
+    ],
+    [
+      'a person in a sentence about power',
+      '[Hannibal] conquered the valley.',
+      '[Hannibal] liked the valley.',
+    ],
+    [
+      'a public fact to a private one',
+      '[Marie Curie] wrote about her work.',
+      '[Marie Curie] wrote about her daughter.',
+    ],
+    [
+      'the only person of a sentence',
+      '[Marie Curie] worked with a spoon.',
+      '[Marie Curie] worked with Albert Einstein.',
+    ],
+    [
+      'a person whom the document returns to',
+      '[Marie Dulac] liked radium. They thanked Dulac.',
+      '[Marie Dulac] liked radium. They thanked nobody.',
+    ],
+    [
+      'a person to the author of a cited work',
+      '[Marie Dulac] (Paris) has two views of ethics.',
+      '[Marie Dulac] (1966) has two views of ethics.',
+    ],
+    [
+      'a historical figure to a recent author',
+      'In 1905 [Marie Dulac] had two views of ethics.',
+      'In 2005 [Marie Dulac] had two views of ethics.',
+    ],
+    [
+      'a fact that singles out the name',
+      '[Spain] has the largest fleet.',
+      '[Spain] has a large fleet.',
+    ],
+    [
+      'a country to a continent',
+      'Olives grow well in [Spain].',
+      'Olives grow well in [Europe].',
+    ],
+    [
+      'a place that a verb acts on',
+      'The army reached [Spain].',
+      'The army rested in [Spain].',
+    ],
+    [
+      'a place to one that only completes a name',
+      'The delegates chose Stephens in [Georgia].',
+      'The delegates chose Stephens of [Georgia].',
+    ],
+    [
+      'a treaty to an institution',
+      'They praised the [Treaty of Zorb].',
+      'They praised the [University of Zorb].',
+    ],
+    [
+      'an institution that is more than the setting',
+      'They praised the [University of Zorb].',
+      'They worked at the [University of Zorb].',
+    ],
+  ])('prefers %s', async (_, better, worse) => {
+    expect(await scoreBracketedName(better)).toBeGreaterThan(
+      await scoreBracketedName(worse),
     );
   });
 
-  it('marks down a name in a statistic', async () => {
-    expect(
-      await score('Spain sends 49% of the tourists to the coast.', 'Spain'),
-    ).toBeLessThan(
-      await score('Spain sends ferries of tourists to the coast.', 'Spain'),
+  it('marks down the person whom the title names', async () => {
+    const scoreUnderTitle = async (title: string) => {
+      const { document } = await analyzeText([
+        { kind: 'heading', text: title },
+        'Marie Curie liked the element radium.',
+      ]);
+      return scoreName(document.mentionsBySentence[1][0], document);
+    };
+    expect(await scoreUnderTitle('Marie Curie')).toBeLessThan(
+      await scoreUnderTitle('Chemistry'),
     );
-  });
-
-  it('prefers a famous person to an unknown one', async () => {
-    const deed = 'discovered the element radium in Paris.';
-    expect(await score(`Marie Curie ${deed}`, 'Marie Curie')).toBeGreaterThan(
-      await score(`Marie Dulac ${deed}`, 'Marie Dulac'),
-    );
-  });
-
-  it('marks down a place that only completes a name', async () => {
-    expect(
-      await score('The delegates chose Stephens of Georgia.', 'Georgia'),
-    ).toBeLessThan(
-      await score('The delegates chose Stephens in Georgia.', 'Georgia'),
-    );
-  });
-
-  it('marks down a name among many of its sort', async () => {
-    const fact = 'Spain sends wine by ship to';
-    expect(
-      await score(`${fact} France, Italy and Greece.`, 'Spain'),
-    ).toBeLessThan(await score(`${fact} France and its ports.`, 'Spain'));
-  });
-
-  it('marks down the author of a cited work', async () => {
-    const claim = 'proposes two views of ethics.';
-    expect(
-      await score(`Marie Dulac (1996) ${claim}`, 'Marie Dulac'),
-    ).toBeLessThan(await score(`Marie Dulac (Paris) ${claim}`, 'Marie Dulac'));
   });
 });

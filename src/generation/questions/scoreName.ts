@@ -1,101 +1,205 @@
 import type { AnalyzedDocument } from '../analyzeDocument';
 import { sumFeatures } from '../scoring';
-import { findRoleBefore } from '../terms/persons';
-import { getToken } from '../text/tokens';
-import type { Mention } from '../types';
+import { hasTag } from '../text/tokens';
+import type { Mention, Person } from '../types';
 import { describePosition, isFirstMention } from './blankPosition';
 import {
   hasDistinction,
   hasLandmark,
+  hasObscurePerson,
   isCitation,
-  isStatistic,
 } from './factEvidence';
-import { reportsEvent } from './sentenceEvidence';
+import { findSubject } from './findSubject';
+import { getLeadToken, hasVerbStem, isPartOfAddress } from './nameEvidence';
+import { isInBrackets } from './sentenceEvidence';
+import { getProfile } from './termProfile';
 
 const WEIGHTS = {
-  base: -0.82,
-  importance: 0.49,
-  firstMention: 0.35,
-  event: 0.07,
-  /** The sentence names a war, a treaty or a law. */
-  landmark: 0.09,
+  base: -0.57,
+  importance: 0.68,
+  /** The whole document is about it, so the quiz title names it. */
+  documentTopic: -3.38,
+  /** The sentence ties it to the topic of the document. */
+  besideTopic: 0.38,
   /** "the first", "the largest" */
-  distinction: 0.09,
-  statistic: -0.49,
-  /** The sentence cites the person's work or opinion. */
-  citedAuthor: -0.38,
-  famousPerson: 0.46,
-  /** The document returns to the person. */
-  recurringPerson: 0.46,
-  /** Nothing in the sentence ties its fact to this place and no other. */
-  incidentalPlace: -0.75,
-  /** The same, for a person who is not famous. */
-  incidentalPerson: -0.35,
-  /** The sentence has many names of its sort, so one more would fit too. */
-  enumerated: -0.57,
-  defined: 0.28,
-  person: -0.22,
-  personWithRole: 0.29,
-  /** Mentioned once, and unknown to the bundled tables. */
-  obscure: -0.41,
-  /** "Montgomery, Alabama", "Erasmus of Rotterdam" */
-  partOfAddress: -0.85,
-  /** "la placa India" */
-  placeAsModifier: -0.59,
-
-  // `BlankPosition` describes these.
-  subject: 0.45,
-  listed: -0.52,
-  openingAdjunct: -0.21,
-  openComplement: -0.01,
-  possessor: -0.33,
+  distinction: 0.35,
+  /** The sentence has a person whom neither the tables nor the text single out. */
+  besideObscurePerson: -0.28,
+  privateLife: -0.36,
+  /** From 0 at the start of the document to 1 at its end. */
+  position: -0.34,
+  subject: 0.21,
+  listed: -0.39,
+  possessor: -0.58,
+  inBrackets: -0.5,
 };
 
-const MIN_RECURRING_COUNT = 3;
-const MIN_ENUMERATION_LENGTH = 4;
+const PERSON_WEIGHTS = {
+  personBase: -0.5,
+  famous: 1.74,
+  famousArtist: -0.67,
+  singleMention: -0.85,
+  firstMention: 0.5,
+  fullName: 0.3,
+  /** A researcher of our time, whom the text merely cites. */
+  recentAuthor: -0.49,
+  obscureCitation: -0.61,
+  /** The agent of "discovered", "proposed" or "coined". */
+  originator: 0.72,
+  ideaNoun: 0.3,
+  /** "conquered", "was crowned" */
+  powerVerb: 0.56,
+  otherPersonCount: -0.44,
+};
+
+const PLACE_WEIGHTS = {
+  placeBase: -0.51,
+  country: -0.46,
+  continent: -1.12,
+  placeEvent: 0.44,
+  /** The sentence names a war, a treaty or a law. */
+  landmark: 0.47,
+  definedPlace: 1.02,
+  /** "invaded Poland" */
+  directObject: 0.73,
+  partOfAddress: -0.68,
+  /** The document is about a place, so its geography is the subject matter. */
+  geographyDocument: 0.45,
+};
+
+/** For events, laws, works, organisations and peoples. */
+const OTHER_NAME_WEIGHTS = {
+  eventOrDocument: 0.92,
+  organisation: -0.19,
+  inTaxonomy: 0.71,
+  inHeading: 0.97,
+  event: 0.51,
+  defined: 0.83,
+  /** "at the University of Vienna" */
+  adjunct: -0.84,
+};
+
+const FIRST_RECENT_YEAR = 1985;
+const MAX_OTHER_PERSON_COUNT = 3;
+
+function scorePerson(
+  mention: Mention,
+  person: Person,
+  isSubject: boolean,
+  { context, mentionsBySentence }: AnalyzedDocument,
+): number {
+  const { sentence, term } = mention;
+  const { words } = context;
+  const isFamous = person.field !== null;
+  const isAgent =
+    isSubject || words.agentLeads.has(getLeadToken(mention).word.lower);
+  const otherPeople = mentionsBySentence[sentence.index].filter(
+    other => other.term.person !== null && other.term !== term,
+  );
+  return sumFeatures(PERSON_WEIGHTS, {
+    personBase: true,
+    famous: isFamous,
+    famousArtist: isFamous && person.role === 'artist',
+    singleMention: term.mentions.length === 1,
+    firstMention: isFirstMention(mention),
+    fullName: mention.first < mention.last,
+    recentAuthor: !isFamous && (person.year ?? 0) >= FIRST_RECENT_YEAR,
+    obscureCitation: !isFamous && isCitation(sentence, context),
+    originator: isAgent && hasVerbStem(sentence, words.ideaStems),
+    ideaNoun: sentence.tokens.some(({ word }) =>
+      words.ideaNouns.has(word.lemma),
+    ),
+    powerVerb: hasVerbStem(sentence, words.powerStems),
+    otherPersonCount: Math.min(otherPeople.length, MAX_OTHER_PERSON_COUNT),
+  });
+}
+
+function scorePlace(
+  mention: Mention,
+  { context, mentionsBySentence, topic }: AnalyzedDocument,
+): number {
+  const { sentence, term } = mention;
+  return sumFeatures(PLACE_WEIGHTS, {
+    placeBase: true,
+    country: term.categories[0] === 'country',
+    continent: term.categories[0] === 'continent',
+    placeEvent: hasVerbStem(sentence, context.words.eventStems),
+    landmark: hasLandmark(mentionsBySentence[sentence.index]),
+    definedPlace: mention.definition !== null,
+    directObject: hasTag(
+      getLeadToken(mention),
+      'verb',
+      'participle',
+      'nonFiniteVerb',
+    ),
+    partOfAddress: isPartOfAddress(mention, context),
+    geographyDocument: [...topic.terms].some(
+      ({ isName, groups }) => isName && groups[0] === 'place',
+    ),
+  });
+}
+
+function scoreOtherName(
+  mention: Mention,
+  { context: { words } }: AnalyzedDocument,
+): number {
+  const { sentence, term } = mention;
+  const [group] = term.groups;
+  const lead = getLeadToken(mention);
+  return sumFeatures(OTHER_NAME_WEIGHTS, {
+    eventOrDocument: group === 'event' || group === 'document',
+    organisation: group === 'organisation',
+    inTaxonomy: term.taxon !== null,
+    inHeading: getProfile(term).isInHeading,
+    event: hasVerbStem(sentence, words.eventStems),
+    defined: mention.definition !== null,
+    adjunct:
+      lead.tag === 'preposition' && !words.complementLeads.has(lead.word.lower),
+  });
+}
+
+function scoreByType(
+  mention: Mention,
+  isSubject: boolean,
+  document: AnalyzedDocument,
+): number {
+  const { person, groups } = mention.term;
+  if (person) {
+    return scorePerson(mention, person, isSubject, document);
+  }
+  return groups[0] === 'place'
+    ? scorePlace(mention, document)
+    : scoreOtherName(mention, document);
+}
 
 /** The log-odds that a teacher would ask for this name in its sentence. */
 export function scoreName(
   mention: Mention,
-  { context, mentionsBySentence }: AnalyzedDocument,
+  document: AnalyzedDocument,
 ): number {
-  const { sentence, term, first } = mention;
-  const sentenceMentions = mentionsBySentence[sentence.index];
-  const previous = getToken(sentence.tokens, first - 1);
-  const isPlace = term.groups[0] === 'place';
-  const isPerson = term.person !== null;
-  const isEvent = reportsEvent(sentence, context);
-  const isLandmark = hasLandmark(sentenceMentions);
-  const isDistinction = hasDistinction(sentence, context);
-  const isIncidental =
-    !mention.definition && !isEvent && !isLandmark && !isDistinction;
-  const sameGroupCount = sentenceMentions.filter(
-    other => other.term.isName && other.term.groups[0] === term.groups[0],
-  ).length;
-  return sumFeatures(WEIGHTS, {
-    base: true,
-    importance: term.importance,
-    firstMention: isFirstMention(mention),
-    event: isEvent,
-    landmark: isLandmark,
-    distinction: isDistinction,
-    statistic: isStatistic(sentence, context),
-    citedAuthor: isPerson && !term.isWellKnown && isCitation(sentence, context),
-    famousPerson: isPerson && term.isWellKnown,
-    recurringPerson: isPerson && term.mentions.length >= MIN_RECURRING_COUNT,
-    incidentalPlace: isPlace && isIncidental,
-    incidentalPerson: isPerson && !term.isWellKnown && isIncidental,
-    enumerated: sameGroupCount >= MIN_ENUMERATION_LENGTH,
-    defined: mention.definition !== null,
-    person: isPerson,
-    personWithRole: isPerson && findRoleBefore(mention, context) !== null,
-    obscure: !term.isWellKnown && term.mentions.length === 1,
-    partOfAddress:
-      isPlace &&
-      (previous.word.text === ',' ||
-        context.words.termLinks.has(previous.word.lower)) &&
-      getToken(sentence.tokens, first - 2).tag === 'name',
-    placeAsModifier: isPlace && previous.tag === 'noun',
-    ...describePosition(mention, context),
-  });
+  const { context, mentionsBySentence, sentences, topic } = document;
+  const { sentence, term } = mention;
+  const mentions = mentionsBySentence[sentence.index];
+  const others = mentions.filter(other => other.term !== term);
+  const isSubject = findSubject(sentence.tokens, mentions, context) === mention;
+  const { listed, possessor } = describePosition(mention, context);
+  return (
+    scoreByType(mention, isSubject, document) +
+    sumFeatures(WEIGHTS, {
+      base: true,
+      importance: term.importance,
+      documentTopic: topic.terms.has(term),
+      besideTopic: others.some(other => topic.terms.has(other.term)),
+      distinction: hasDistinction(sentence, context),
+      besideObscurePerson: hasObscurePerson(others),
+      privateLife: sentence.tokens.some(({ word }) =>
+        context.words.privateLifeWords.has(word.lower),
+      ),
+      position: sentence.index / sentences.length,
+      subject: isSubject,
+      listed,
+      possessor,
+      inBrackets: isInBrackets(sentence, mention),
+    })
+  );
 }

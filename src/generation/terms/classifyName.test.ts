@@ -5,6 +5,7 @@ describe('classifyName', () => {
     ['en', 'She left Howard University.', 'Howard University', 'institution'],
     ['en', 'They elected Bill Zorbel.', 'Bill Zorbel', 'person'],
     ['en', 'Then Glimmo Zorbel won the race.', 'Glimmo Zorbel', 'person'],
+    ['en', 'In 1905 Anna Zorbel won.', 'Anna Zorbel', 'person'],
     ['fr', 'Ils pensent à Gioachino Rossini.', 'Gioachino Rossini', 'person'],
     ['de', 'Sie besuchten die Insel Zorbin.', 'Zorbin', 'island'],
   ] as const)(

@@ -2,7 +2,7 @@ import { BROAD_GROUP_BY_CATEGORY, type Category } from '../categories/types';
 import type { LanguageContext } from '../languageContext';
 import { getToken, hasTag, isPossessiveMark } from '../text/tokens';
 import type { Mention, Term, Word } from '../types';
-import { findListedPerson, findRoleBefore } from './persons';
+import { findListedPerson, findRoleBefore, hasArticle } from './persons';
 import { ROMAN_NUMERAL } from './findNames';
 
 /** A shorter head noun is a surname too: "Max Bill", "Hans Berg". */
@@ -18,10 +18,12 @@ function listWords({ sentence, first, last }: Mention): Word[] {
 }
 
 /** Whether a name acts like a person, and not like a place or a product. */
-function actsAsPerson(
-  { sentence: { tokens }, first, last, determiner }: Mention,
-  { words }: LanguageContext,
-): boolean {
+function actsAsPerson(mention: Mention, { words }: LanguageContext): boolean {
+  const {
+    sentence: { tokens },
+    first,
+    last,
+  } = mention;
   const previous = getToken(tokens, first - 1);
   const next = getToken(tokens, last + 1);
   const isAgent =
@@ -30,7 +32,7 @@ function actsAsPerson(
     isPossessiveMark(next) ||
     previous.tag === 'verb' ||
     words.agentLeads.has(previous.word.lower);
-  return determiner === 'none' && previous.tag !== 'noun' && isAgent;
+  return !hasArticle(mention) && previous.tag !== 'noun' && isAgent;
 }
 
 /** "Treaty of Ghent", "Howard University" */
@@ -123,7 +125,7 @@ export function classifyName(
 ): Category[] | undefined {
   const mentions = term.mentions.slice(0, MAX_INSPECTED_MENTION_COUNT);
   const [mention] = mentions;
-  const isBare = mentions.some(({ determiner }) => determiner === 'none');
+  const isBare = !mentions.every(hasArticle);
   const isFullName = isBare && startsWithGivenName(mention, context);
   const byHead = classifyByHead(mentions, isFullName, context);
   if (byHead || isImpossiblePerson(mention, context)) {

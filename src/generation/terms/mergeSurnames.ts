@@ -1,6 +1,6 @@
 import type { LanguageContext } from '../languageContext';
 import type { Term } from '../types';
-import { findListedPerson, getLastWord } from './persons';
+import { findListedPerson, getLastWord, hasArticle } from './persons';
 
 /** Drops "Plancks", which would otherwise count as a name beside "Planck". */
 export function dropGenitiveNames(
@@ -34,7 +34,7 @@ function isUnlistedPerson(term: Term, namesByKey: Map<string, Term>): boolean {
     /^[A-Z][^A-Z\d ]+ [A-Z][^A-Z\d ]+$/.test(text) &&
     sentence.tokens[first].word.commonness === 0 &&
     !sentence.tokens[last].word.isInDictionary &&
-    term.mentions.every(({ determiner }) => determiner === 'none')
+    !term.mentions.some(hasArticle)
   );
 }
 

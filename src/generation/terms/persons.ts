@@ -8,7 +8,7 @@ import {
   type FamousPerson,
 } from '../lexicon/findFamousPerson';
 import { getToken } from '../text/tokens';
-import type { Mention, PersonRole, Term, Word } from '../types';
+import type { Mention, Person, PersonRole, Term } from '../types';
 import { ROMAN_NUMERAL } from './findNames';
 
 /** People of any other field are scholars. */
@@ -30,6 +30,8 @@ const ROLE_BY_CATEGORY: Partial<Record<Category, PersonRole>> = {
 const ROLE_OFFSETS_BEFORE = [1, 2, 3];
 const ROLE_OFFSETS_AFTER = [2, 3, 4];
 const MAX_INSPECTED_MENTION_COUNT = 10;
+const GENERATION_YEAR_COUNT = 30;
+const MAX_GENERATION_COUNT = 10;
 const MODERN_YEAR = /^(1\d|20)\d\d$/;
 /** The first number of "(354-430)" or of "(427–347 BC)". */
 const EARLY_YEAR = /^\d{2,3}(?:[-–]\d{2,3})?$/;
@@ -38,6 +40,11 @@ const ERA_MARK_OFFSETS = [1, 3];
 
 export function getLastWord({ words }: Term): string {
   return words[words.length - 1];
+}
+
+/** The year in "In 1905 Einstein…" is a determiner, but no article. */
+export function hasArticle({ determiner }: Mention): boolean {
+  return determiner === 'definite' || determiner === 'indefinite';
 }
 
 function isRoleNoun(lemma: string, { categories }: LanguageContext): boolean {
@@ -118,28 +125,39 @@ function findYear(
   return findBest(years, ({ distance }) => -distance)?.year ?? null;
 }
 
-/** The regions that a place or its adjective refers to: "Paris", "French". */
-export function listOrigins(
-  { lower }: Word,
+/** The regions in "the Greek philosopher Plato", "el físico danés Roemer". */
+export function listOriginsBefore(
+  { sentence: { tokens }, first }: Mention,
   { categories }: LanguageContext,
 ): Origin[] {
-  return [lower, ...categories.listReferents(lower)].flatMap(
-    place => findOriginOfPlace(place) ?? [],
-  );
+  return ROLE_OFFSETS_BEFORE.map(offset => getToken(tokens, first - offset))
+    .flatMap(({ word }) => [
+      word.lower,
+      ...categories.listReferents(word.lower),
+    ])
+    .flatMap(place => findOriginOfPlace(place) ?? []);
 }
 
-/** "the Greek philosopher Plato", "el físico danés Roemer" */
 function findOrigin(
   mentions: Mention[],
   context: LanguageContext,
 ): Origin | null {
   const [origin = null] = mentions
     .filter(mention => findRoleBefore(mention, context))
-    .flatMap(({ sentence: { tokens }, first }) =>
-      ROLE_OFFSETS_BEFORE.map(offset => getToken(tokens, first - offset).word),
-    )
-    .flatMap(word => listOrigins(word, context));
+    .flatMap(mention => listOriginsBefore(mention, context));
   return origin;
+}
+
+/** From 0 for contemporaries or an undated person to 1 for centuries apart. */
+export function measurePeriodGap(left: Person, right: Person): number {
+  if (left.year === null || right.year === null) {
+    return 0;
+  }
+  const generationCount = Math.min(
+    Math.abs(left.year - right.year) / GENERATION_YEAR_COUNT,
+    MAX_GENERATION_COUNT,
+  );
+  return Math.log1p(generationCount) / Math.log1p(MAX_GENERATION_COUNT);
 }
 
 /** The entry of `FAMOUS_PEOPLE` for the name as the document spells it. */
@@ -150,7 +168,7 @@ export function findListedPerson({ mentions }: Term): FamousPerson | null {
 }
 
 /** "Charles V" */
-function hasRegnalNumber({ sentence, last }: Mention): boolean {
+export function hasRegnalNumber({ sentence, last }: Mention): boolean {
   return ROMAN_NUMERAL.test(sentence.tokens[last].word.text);
 }
 
