@@ -10,6 +10,8 @@ export interface NumberCues {
   centuryNouns: Set<string>;
   /** The index of the century noun, relative to that of its number. */
   centuryNounOffset: number;
+  /** Precede a number that is a label: "article", "no." */
+  identifierLeads: RegExp;
   /** Report a founding, a discovery, an adoption, a conquest or an end. */
   milestoneWords: RegExp;
   /** Name a turning point of a state: "independence", "constitution". */

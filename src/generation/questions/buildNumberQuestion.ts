@@ -3,24 +3,21 @@ import { sumFeatures, toLogProbability } from '../scoring';
 import { getTokenEnd } from '../text/tokens';
 import type { Candidate } from '../types';
 import { toComparable } from './conflicts';
-import { isDateMention, parseNumber, type NumberMention } from './findNumbers';
+import { isDateMention, type NumberMention } from './findNumbers';
 import { selectNotationDistractors } from './notationDistractors';
-import { isAdjacentYear, selectNumberDistractors } from './numberDistractors';
+import { selectNumberDistractors } from './numberDistractors';
 import { scoreNumber } from './scoreNumber';
 
 const WEIGHTS = {
-  year: 1.5,
-  quantity: 1,
+  year: 1.56,
+  quantity: 0.92,
 
   // The log-probabilities that its parts pass
-  sentence: 1.2,
-  number: 1.2,
+  sentence: 0.94,
+  number: 1.07,
 
-  // Do the choices test knowledge?
   /** The share of the distractors that the document does not contain. */
-  variations: -0.3,
-  /** The share of the distractors that are a year or two from the answer. */
-  adjacentYears: -0.35,
+  variations: -0.17,
 };
 
 /** The log-odds that a teacher keeps the whole question. */
@@ -32,19 +29,16 @@ export function scoreNumberQuestion(
   document: AnalyzedDocument,
 ): number {
   const isDate = isDateMention(number);
-  const measureShare = (isMatch: (choice: string) => boolean): number =>
-    distractors.filter(isMatch).length / distractors.length;
+  const variations = distractors.filter(
+    choice =>
+      !number.notation && !sameUnit.some(other => other.text === choice),
+  );
   return sumFeatures(WEIGHTS, {
     year: isDate,
     quantity: !isDate,
     sentence: toLogProbability(sentenceScore),
     number: toLogProbability(scoreNumber(number, document)),
-    variations:
-      !number.notation &&
-      measureShare(choice => !sameUnit.some(other => other.text === choice)),
-    adjacentYears: measureShare(choice =>
-      isAdjacentYear(number, parseNumber(choice)),
-    ),
+    variations: variations.length / distractors.length,
   });
 }
 

@@ -50,6 +50,12 @@ describe('findNumbers', () => {
     ]);
   });
 
+  it('skips the number of a legal provision', async () => {
+    expect(
+      await readNumbers('Der Vertrag folgt Art. 1101 des Gesetzes.', 'de'),
+    ).toEqual([]);
+  });
+
   it('skips a count after a determiner', async () => {
     expect(await readNumbers('Blood fills the four chambers.')).toEqual([]);
   });

@@ -166,6 +166,17 @@ function classifyNumber(
   return isCount ? { kind: 'quantity', unit: next.word.lemma } : null;
 }
 
+/** "Art. 1101", "ISO 9001" */
+function isIdentifier(
+  tokens: Token[],
+  index: number,
+  { cues }: LanguageContext,
+): boolean {
+  const offset = getToken(tokens, index - 1).word.text === '.' ? 2 : 1;
+  const lead = getToken(tokens, index - offset).word.lower;
+  return cues.numbers.identifierLeads.test(lead);
+}
+
 function readDigits(
   tokens: Token[],
   index: number,
@@ -173,7 +184,10 @@ function readDigits(
 ): NumberReading | null {
   const { text } = tokens[index].word;
   const value = PLAIN_NUMBER.test(text) ? parseNumber(text) : NaN;
-  const type = value > 0 ? classifyNumber(tokens, index, value, context) : null;
+  const type =
+    value > 0 && !isIdentifier(tokens, index, context)
+      ? classifyNumber(tokens, index, value, context)
+      : null;
   return type && { ...type, value };
 }
 

@@ -76,8 +76,9 @@ function getYearPrecision({ value, unit, isEstimate }: NumberMention): number {
   if (unit === DECADE) {
     return DECADE_STEP;
   }
-  const isEarly = value < MIN_EXACT_YEAR || unit === BEFORE_COMMON_ERA;
-  if (isEarly && value % ROUND_YEAR_STEP === 0) {
+  const isVague =
+    isEstimate || value < MIN_EXACT_YEAR || unit === BEFORE_COMMON_ERA;
+  if (isVague && value % ROUND_YEAR_STEP === 0) {
     return ROUND_YEAR_STEP;
   }
   return isEstimate ? ESTIMATED_YEAR_STEP : 1;
@@ -150,7 +151,7 @@ function isPlausible(answer: NumberMention, other: Choice): boolean {
   return (
     ratio >= MIN_QUANTITY_RATIO &&
     ratio <= MAX_QUANTITY_RATIO &&
-    getPrecision(other) < 1 === getPrecision(answer) < 1 &&
+    Math.min(1, getPrecision(other)) === Math.min(1, getPrecision(answer)) &&
     other.value !== 1
   );
 }
@@ -175,7 +176,7 @@ function fitsStem(answer: NumberMention, { value }: Choice): boolean {
   );
 }
 
-export function isAdjacentYear(answer: NumberMention, value: number): boolean {
+function isAdjacentYear(answer: NumberMention, value: number): boolean {
   return (
     answer.kind === 'year' &&
     Math.abs(value - answer.value) < MIN_DISTINCT_YEAR_DISTANCE

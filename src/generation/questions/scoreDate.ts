@@ -6,30 +6,32 @@ import { hasLandmark, hasObscurePerson, hasWord } from './factEvidence';
 import { DECADE, ROUND_YEAR_STEP, type NumberMention } from './findNumbers';
 
 const WEIGHTS = {
-  base: -1.47,
+  base: -1.25,
   century: 0.01,
 
   // Is it a landmark of the subject? `NumberCues` describes the word classes.
-  milestone: 0.71,
+  milestone: 0.7,
   turningPoint: 0.89,
-  theory: 0.62,
-  landmark: 0.42,
+  theory: 0.54,
+  landmark: 0.36,
   /** "the Treaty of Paris of 1783" */
-  datesLandmark: 0.68,
+  datesLandmark: 0.75,
   /** Authors give the day of the events that matter most. */
-  fullDate: 0.69,
-  premodern: 0.52,
+  fullDate: 0.81,
+  premodern: 0.53,
 
   // Or is it incidental?
   /** A science text mentions its history in passing. */
-  scienceShare: -1.22,
-  recent: -1.08,
+  scienceShare: -1.39,
+  /** Most dates of a life are details. */
+  biography: -0.46,
+  recent: -1.15,
   /** A month without a day marks one step of a narrative. */
-  monthOnly: -0.53,
+  monthOnly: -0.43,
   /** An estimate, a decade or a round year. */
-  imprecise: -0.95,
+  imprecise: -1.03,
   /** The date of a minor figure's work or deed. */
-  obscurePerson: -0.6,
+  obscurePerson: -0.62,
 };
 
 const MIN_MODERN_YEAR = 1700;
@@ -85,6 +87,7 @@ export function scoreDate(
     fullDate: precision === 'day',
     premodern: isYear && value < MIN_MODERN_YEAR,
     scienceShare: topic.scienceShare,
+    biography: [...topic.terms].some(({ person }) => person !== null),
     recent: value >= MIN_RECENT_YEAR,
     monthOnly: precision === 'month',
     imprecise:

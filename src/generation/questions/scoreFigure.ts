@@ -5,20 +5,22 @@ import { hasWord } from './factEvidence';
 import type { NumberMention } from './findNumbers';
 
 const WEIGHTS = {
-  base: -2.17,
+  base: -2.09,
   count: -0.5,
 
   // Is it a constant of the subject? `NumberCues` describes the word classes.
-  universal: 0.67,
-  dimension: 0.58,
+  universal: 0.53,
+  dimension: 0.59,
   /** A count of the parts of a whole. */
   partCount: 1,
-  sectionOpening: 0.6,
-  firstNumber: 0.69,
+  sectionOpening: 0.56,
+  /** The sentence names the place or the work that the document is about. */
+  namedTopic: 0.49,
+  firstNumber: 0.65,
 
   // Or is it incidental?
-  pastTense: -0.83,
-  inSubordinateClause: -0.52,
+  pastTense: -0.8,
+  inSubordinateClause: -0.55,
 };
 
 const SECTION_OPENING_LENGTH = 2;
@@ -26,7 +28,7 @@ const SECTION_OPENING_LENGTH = 2;
 /** The part of `scoreNumber` that is particular to quantities and counts. */
 export function scoreFigure(
   { sentence, index, kind }: NumberMention,
-  { context }: AnalyzedDocument,
+  { context, mentionsBySentence, topic }: AnalyzedDocument,
 ): number {
   const cues = context.cues.numbers;
   const tokensBefore = sentence.tokens.slice(0, index);
@@ -38,6 +40,9 @@ export function scoreFigure(
     partCount:
       kind === 'count' &&
       tokensBefore.some(({ word }) => cues.compositionWords.test(word.lower)),
+    namedTopic: mentionsBySentence[sentence.index].some(
+      ({ term }) => term.isName && topic.terms.has(term),
+    ),
     firstNumber: !tokensBefore.some(token => hasTag(token, 'number')),
     pastTense: sentence.tokens.some(
       token => token.tag === 'verb' && cues.pastVerbs.test(token.word.lower),

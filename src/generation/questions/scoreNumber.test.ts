@@ -1,9 +1,14 @@
 import { analyzeText } from '../../../test/support/analyzeText';
 import { scoreNumber } from './scoreNumber';
 
+const PASSAGE = 'The shaft was deep. '.repeat(20);
+
 async function scoreFirstNumber(text: string) {
   const { numbers, document } = await analyzeText(text);
-  return scoreNumber(numbers.all[0], document);
+  return scoreNumber(
+    numbers.all.find(({ sentence }) => sentence.kind === 'prose')!,
+    document,
+  );
 }
 
 async function expectHigherScore(_: string, better: string, worse: string) {
@@ -15,9 +20,19 @@ async function expectHigherScore(_: string, better: string, worse: string) {
 describe('scoreNumber', () => {
   it.each([
     [
-      'a year that the text repeats',
-      'The mine flooded in 1851. It shut in 1851.',
-      'The mine flooded in 1851. It shut in 1852.',
+      'a year that another passage repeats',
+      `The mine flooded in 1851. ${PASSAGE} It shut in 1851.`,
+      `The mine flooded in 1851. ${PASSAGE} It shut in 1852.`,
+    ],
+    [
+      'the only year to one of many',
+      'The mine flooded in 1851. It shut. It burnt.',
+      'The mine flooded in 1851. It shut in 1861. It burnt in 1871.',
+    ],
+    [
+      'a year of a heading',
+      'The flood of 1851\n\nThe mine flooded in 1851.',
+      'The flood of 1852\n\nThe mine flooded in 1851.',
     ],
     [
       'a single year to one of a pair',

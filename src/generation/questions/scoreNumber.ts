@@ -11,26 +11,29 @@ import { scoreFigure } from './scoreFigure';
 /** The evidence that counts alike for dates and figures. */
 const WEIGHTS = {
   // Does the document stress it?
-  repeated: 0.61,
+  /** The value recurs in another passage. */
+  repeatedElsewhere: 0.79,
   /** The year also stands in the introduction or in a heading. */
-  repeatedProminently: 0.59,
+  repeatedProminently: 0.47,
   /** 1 for the first sentence; halves after `EARLINESS_SENTENCE_COUNT`. */
-  earliness: 1.44,
-  paragraphStart: 0.38,
-  topicSubject: 0.33,
+  earliness: 1.35,
+  paragraphStart: 0.37,
+  topicSubject: 0.42,
   /** The taxonomy lists a name of the sentence, other than a place. */
-  curriculumName: 0.46,
+  curriculumName: 0.41,
 
   // Or is it one detail among others?
-  /** The root of the years per sentence; in a chronicle, each matters less. */
-  yearDensity: -1.42,
+  /** From 0 to 1; the more years a document has, the less each matters. */
+  yearCount: -1.27,
   /** After "since" or "more than", another number is true as well. */
-  limit: -0.2,
-  paired: -0.67,
-  otherNumbers: -0.47,
+  limit: -0.19,
+  paired: -0.7,
+  otherNumbers: -0.46,
 };
 
 const EARLINESS_SENTENCE_COUNT = 20;
+const PASSAGE_SENTENCE_COUNT = 15;
+const TYPICAL_YEAR_COUNT = 30;
 const OTHER_FIGURE = /^\d{3}|^\d+[.,]|^%/;
 
 /** Whether the topic of the document stands before the first finite verb. */
@@ -69,12 +72,20 @@ export function scoreNumber(
   document: AnalyzedDocument,
 ): number {
   const { sentence, kind } = number;
+  const { yearCount } = document.numbers;
   const repetitions = document.numbers.listRepetitions(number);
   const scoreKind = isDateMention(number) ? scoreDate : scoreFigure;
   return (
     scoreKind(number, document) +
     sumFeatures(WEIGHTS, {
-      repeated: kind !== 'century' && repetitions.length > 0,
+      repeatedElsewhere:
+        kind !== 'century' &&
+        repetitions.some(
+          other =>
+            Math.abs(other.sentence.index - sentence.index) >
+            PASSAGE_SENTENCE_COUNT,
+        ),
+      yearCount: yearCount / (yearCount + TYPICAL_YEAR_COUNT),
       repeatedProminently:
         kind === 'year' &&
         repetitions.some(
@@ -83,9 +94,6 @@ export function scoreNumber(
             other.sentence.kind === 'heading',
         ),
       earliness: 1 / (1 + sentence.index / EARLINESS_SENTENCE_COUNT),
-      yearDensity: Math.sqrt(
-        document.numbers.yearCount / document.sentences.length,
-      ),
       paragraphStart: sentence.isParagraphStart,
       topicSubject: hasTopicSubject(sentence, document),
       curriculumName: document.mentionsBySentence[sentence.index].some(

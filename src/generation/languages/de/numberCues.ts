@@ -6,6 +6,7 @@ export const NUMBER_CUES: NumberCues = {
   centuryNotations: [ARABIC_NUMERALS],
   centuryNouns: new Set(['jahrhundert', 'jahrhunderts']),
   centuryNounOffset: 2,
+  identifierLeads: toWordPattern('§ art artikel nr abs paragra* din iso'),
   milestoneWords: toWordPattern(`*gründet* *gründung entstand* entdeck* erfand*
     erfund* erfindung ratifiz* unterzeichn* verabschied* kraft beschloss*
     angenommen proklam* ausgerufen verkünd* endete* fiel untergang abgeschafft

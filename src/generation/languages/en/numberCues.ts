@@ -12,6 +12,7 @@ export const NUMBER_CUES: NumberCues = {
   ],
   centuryNouns: new Set(['century']),
   centuryNounOffset: 1,
+  identifierLeads: toWordPattern('§ article section no iso'),
   milestoneWords: toWordPattern(`founded founding establish* created creation
     formed inaugurat* discover* invent* adopt* ratifi* signed passed enact*
     proclaim* declar* ended fell fall collaps* abol* dissol* surrend* began

@@ -15,6 +15,7 @@ export const NUMBER_CUES: NumberCues = {
   ],
   centuryNouns: new Set(['siglo']),
   centuryNounOffset: -1,
+  identifierLeads: toWordPattern('§ art artículo núm iso'),
   milestoneWords: toWordPattern(`fundó funda fundad* fundación fundaron creó
     crea cread* creación crearon establec* inaugur* descubr* invent* adopt*
     ratific* firmó firma* aprob* promulg* proclam* declar* termin* fin cayó

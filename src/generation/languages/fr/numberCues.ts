@@ -20,6 +20,7 @@ export const NUMBER_CUES: NumberCues = {
   ],
   centuryNouns: new Set(['siècle']),
   centuryNounOffset: 1,
+  identifierLeads: toWordPattern('§ art article iso'),
   milestoneWords: toWordPattern(`fonde fondent fondé* fonda fondation crée*
     créé* créa création inaugur* découv* invent* adopt* ratifi* signe signé*
     signa signature vote voté* promulg* proclam* déclar* termin* fin chute
