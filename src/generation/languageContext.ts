@@ -59,6 +59,7 @@ const WORD_LISTS = [
   'units',
   'onsetSensitiveWords',
   'termLinks',
+  'eponymHeads',
   'nameParticles',
   'descriptiveAdjectives',
   'abbreviations',

@@ -36,17 +36,30 @@ function resolveAfterNoun(word: Word, next: Token, hasVerb: boolean): Tag {
     : verbTag;
 }
 
+/** "transfieren electrones", "son compuestos que…"; not "son rojos". */
+function isBarePluralNoun(word: Word, verb: Token, next: Token): boolean {
+  return (
+    word.inflection === 'plural' &&
+    next.word.classes !== 'n' &&
+    (next.word.role === 'relative' ||
+      next.word.classes === 'a' ||
+      (verb.word.role === null &&
+        !word.classes.includes('p') &&
+        next.tag !== 'punctuation'))
+  );
+}
+
 /**
  * Creates the tagger of Spanish or French. Their dictionaries hardly separate
  * nouns from adjectives, so the position in the phrase decides. A word after
- * one of `quotingNouns` is a noun: "el término ósmosis".
+ * one of `nounLeads` is a noun: "el término ósmosis", "se llama solvente".
  */
 export function createRomanceTagger(
   prenominalAdjectives: WordList,
-  quotingNouns: WordList,
+  nounLeads: WordList,
 ): Grammar['resolveTag'] {
   const prenominalLemmas = toWordSet(prenominalAdjectives);
-  const quotingLemmas = toWordSet(quotingNouns);
+  const nounLeadSet = toWordSet(nounLeads);
   const isPrenominal = ({ word }: Token): boolean =>
     prenominalLemmas.has(word.lemma) || prenominalLemmas.has(word.lower);
 
@@ -57,10 +70,13 @@ export function createRomanceTagger(
     const next = getToken(tokens, index + 1);
     const verbTag = resolveVerbForm(word);
     const canBeNominal = /[na]/.test(classes);
+    const lead =
+      previous.tag === 'adverb' ? getToken(tokens, index - 2) : previous;
     const opensPhrase =
       previous.tag === 'determiner' ||
       previous.tag === 'number' ||
-      quotingLemmas.has(previous.word.lower) ||
+      (canBeNominal && nounLeadSet.has(lead.word.lower)) ||
+      (canBeNominal && lead.word.role === 'namingParticiple') ||
       (previous.tag === 'adjective' &&
         (isPrenominal(previous) || classes === 'n') &&
         !isNominal(getToken(tokens, index - 2)) &&
@@ -68,6 +84,13 @@ export function createRomanceTagger(
 
     if (classes === 'r') {
       return 'adverb';
+    }
+    // "se refiere", "en empruntant"
+    if (previous.word.role === 'pronoun' && !word.isInDictionary) {
+      return verbTag ?? 'verb';
+    }
+    if (previous.tag === 'preposition' && classes[0] === 'g') {
+      return 'nonFiniteVerb';
     }
     if (!opensPhrase && (isNominal(previous) || previous.tag === 'adjective')) {
       const hasVerb = tokens.some(
@@ -93,6 +116,9 @@ export function createRomanceTagger(
     ) {
       return 'noun';
     }
+    if (previous.tag === 'verb' && isBarePluralNoun(word, previous, next)) {
+      return 'noun';
+    }
     if (previous.tag === 'verb' && previous.word.role !== null) {
       return classes.includes('p')
         ? 'participle'
@@ -111,8 +137,11 @@ export function createRomanceTagger(
     const continuesAdjectives =
       (previous.tag === 'conjunction' || previous.word.text === ',') &&
       getToken(tokens, index - 2).tag === 'adjective';
+    const followsVerb =
+      previous.tag === 'verb' ||
+      (previous.tag === 'participle' && isNominal(getToken(tokens, index - 2)));
     return previous.tag === 'adverb' ||
-      (classes[0] === 'a' && (continuesAdjectives || previous.tag === 'verb'))
+      (classes[0] === 'a' && (continuesAdjectives || followsVerb))
       ? 'adjective'
       : 'noun';
   };

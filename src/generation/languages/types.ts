@@ -40,6 +40,8 @@ export interface Grammar {
   vowelOnset: RegExp;
   /** Prepositions that join the parts of a term: "law of effect". */
   termLinks: WordList;
+  /** Nouns that form a term with a possessive name: "Wien's law". */
+  eponymHeads: WordList;
   /** Words after a noun that start its complement: "of", "des". */
   complementLeads: WordList;
   /** Introduce the agent of a passive verb: "by". */
@@ -50,6 +52,8 @@ export interface Grammar {
   verbsBeforeSubject: RegExp | null;
   /** Lowercase words inside the name of a person: "van". */
   nameParticles: WordList;
+  /** The endings of adjectives that name a kind of their noun: "volcanic". */
+  relationalAdjective: RegExp;
   /** Adjectives that describe a noun without naming a kind of it. */
   descriptiveAdjectives: WordList;
   /** Words that end in a full stop without ending the sentence. */

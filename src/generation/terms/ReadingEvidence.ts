@@ -1,12 +1,15 @@
 import type { LanguageContext } from '../languageContext';
-import { getToken } from '../text/tokens';
+import { findNextIndex, getToken, hasTag } from '../text/tokens';
+import type { Token } from '../types';
 import { isEmphasized } from './createMention';
 import { findDefinition } from './findDefinition';
-import type { NounPhrase, Reading } from './findPhrases';
+import type { NounPhrase, Reading } from './nounPhrase';
+import { isArticle } from './predicatePatterns';
 
 const MIN_TERM_COUNT = 2;
 /** A phrase with a preposition repeats by chance more often than one without. */
 const MIN_LINKED_TERM_COUNT = 3;
+const MAX_MODIFIER_COMMONNESS = 2;
 const ACRONYM = /^[A-Z]{2,6}s?$/;
 
 /** Whether a reading starts or ends with an adjective such as "important". */
@@ -28,8 +31,9 @@ function hasDescriptiveEdge(
 function hasVagueLink(
   phrase: NounPhrase,
   reading: Reading,
-  { categories, words }: LanguageContext,
+  context: LanguageContext,
 ): boolean {
+  const { categories, words } = context;
   const { tokens } = phrase.sentence;
   const { lemma } = tokens[reading.headIndex].word;
   // "escala Celsius", "modelo de Bohr"
@@ -38,9 +42,41 @@ function hasVagueLink(
     reading.last > phrase.last &&
     ((categories.genericNouns.has(lemma) && !isEponym) ||
       words.kindNouns.has(lemma) ||
+      hasSeveralComplements(phrase, reading, context) ||
       tokens
         .slice(reading.first, reading.last)
         .some(({ tag }) => tag === 'determiner'))
+  );
+}
+
+function hasSeveralComplements(
+  { sentence, last }: NounPhrase,
+  reading: Reading,
+  { words }: LanguageContext,
+): boolean {
+  return (
+    sentence.tokens
+      .slice(last, reading.last)
+      .filter(({ word }) => words.termLinks.has(word.lower)).length > 1
+  );
+}
+
+/** "The myenteric plexus lies…": each modifier of the subject names a kind. */
+function isClassifiedSubject(
+  { sentence: { tokens } }: NounPhrase,
+  { first, last, headIndex }: Reading,
+  { categories, grammar }: LanguageContext,
+): boolean {
+  const isClassifying = ({ tag, word }: Token): boolean =>
+    word.commonness <= MAX_MODIFIER_COMMONNESS &&
+    (tag === 'noun' || grammar.relationalAdjective.test(word.lower));
+  return (
+    (first === 0 || (first === 1 && isArticle(tokens[0]))) &&
+    getToken(tokens, findNextIndex(tokens, last)).tag === 'verb' &&
+    !categories.genericNouns.has(tokens[headIndex].word.lemma) &&
+    tokens
+      .slice(first, last + 1)
+      .every(token => token === tokens[headIndex] || isClassifying(token))
   );
 }
 
@@ -73,7 +109,7 @@ function isMarked(
     case 'complement':
     case 'concept':
       return hasComplement
-        ? next.tag === 'punctuation'
+        ? hasTag(next, 'punctuation', 'conjunction')
         : !context.words.termLinks.has(next.word.lower);
     case 'subject':
       return (
@@ -83,7 +119,11 @@ function isMarked(
     case 'apposition':
       return !hasDescriptiveEdge(phrase, reading, context) && !hasComplement;
     default:
-      return false;
+      return (
+        !hasComplement &&
+        !hasDescriptiveEdge(phrase, reading, context) &&
+        isClassifiedSubject(phrase, reading, context)
+      );
   }
 }
 

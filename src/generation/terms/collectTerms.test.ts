@@ -62,4 +62,51 @@ describe('finding whole terms', () => {
     );
     expect(mentionTexts).toContain('escala Réaumur');
   });
+
+  it.each([
+    ['en', "Wien's law", "The colour of a star follows Wien's law."],
+    [
+      'en',
+      'law of conservation of charge',
+      'The rule is called the law of conservation of charge.',
+    ],
+    [
+      'en',
+      'palatoglossal arch',
+      'The palatoglossal arch lies beside the tongue.',
+    ],
+    ['es', 'doble enlace', 'Los alquenos tienen un doble enlace.'],
+    [
+      'es',
+      'ánodos de sacrificio',
+      'Los bloques se denominan ánodos de sacrificio porque se corroen.',
+    ],
+    [
+      'de',
+      'kapillare Steighöhe',
+      'Die kapillare Steighöhe hängt vom Radius ab.',
+    ],
+  ] as const)('in %s, keeps "%s" together', async (language, term, text) => {
+    const { mentionTexts } = await analyzeText(text, language);
+    expect(mentionTexts).toContain(term);
+  });
+
+  it.each([
+    ['en', ['forgetting', 'loss'], 'Forgetting is a loss.'],
+    ['es', ['líquido', 'solvente'], 'El líquido se denomina solvente.'],
+    [
+      'es',
+      ['metales', 'electrones'],
+      'Los metales transfieren electrones aquí.',
+    ],
+    ['es', ['luz'], 'Es posible que se transmita la luz.'],
+    ['fr', ['ville', 'route'], 'Il quitte la ville en empruntant la route.'],
+    ['de', ['Elemente'], 'Üblicherweise sind die Elemente geordnet.'],
+  ] as const)(
+    'in %s, finds only the nouns %j',
+    async (language, nouns, text) => {
+      const { mentionTexts } = await analyzeText(text, language);
+      expect(mentionTexts).toEqual(nouns);
+    },
+  );
 });

@@ -4,7 +4,8 @@ import type { LanguageContext } from '../languageContext';
 import { isSentenceStart } from '../text/tokenize';
 import type { Mention, Sentence, Term } from '../types';
 import { createMention } from './createMention';
-import { findPhrases, type NounPhrase } from './findPhrases';
+import { findPhrases } from './findPhrases';
+import type { NounPhrase } from './nounPhrase';
 import { ReadingEvidence } from './ReadingEvidence';
 
 const MIN_KEY_LENGTH = 2;

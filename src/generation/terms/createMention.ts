@@ -12,7 +12,7 @@ import type {
   Word,
 } from '../types';
 import { findDefinition } from './findDefinition';
-import type { NounPhrase, Reading } from './findPhrases';
+import type { NounPhrase, Reading } from './nounPhrase';
 
 export function isEmphasized(sentence: Sentence, reading: Reading): boolean {
   if (sentence.emphasizedTexts.length === 0) {

@@ -39,6 +39,42 @@ describe('recognising definitions', () => {
       'osmosis',
       'In osmosis, water moves across a thin membrane.',
     ],
+    [
+      'en',
+      'subject',
+      'osmosis',
+      'Osmosis, which needs no energy, is the movement of water.',
+    ],
+    [
+      'en',
+      'naming',
+      'motion',
+      'Aristotle defined motion as the actuality of a potential.',
+    ],
+    [
+      'en',
+      'apposition',
+      'esters',
+      'Fruit contains esters, compounds that have a sweet smell.',
+    ],
+    [
+      'en',
+      'apposition',
+      'frenulum',
+      'A fold under the tongue, the frenulum, holds it in place.',
+    ],
+    [
+      'en',
+      'apposition',
+      'iodine',
+      'The hormone has one essential component: iodine.',
+    ],
+    [
+      'es',
+      'subject',
+      'base',
+      'Una base es aquella en la que sobran iones de hidróxido.',
+    ],
     ['en', 'concept', 'entropy', 'Clausius introduced the concept of entropy.'],
     ['es', 'naming', 'ósmosis', 'El paso del agua se denomina ósmosis.'],
     ['fr', 'naming', 'osmose', 'On appelle osmose le passage de l’eau.'],
@@ -119,4 +155,34 @@ describe('recognising definitions', () => {
     );
     expect(getMention('ácido').definition).toBe('subject');
   });
+
+  it.each([
+    [
+      'en',
+      'hormones',
+      'Hormones—secreted by the glands—travel in the blood to the organs.',
+    ],
+    [
+      'en',
+      'courts',
+      'The plan created courts, a congress, and a president with a veto.',
+    ],
+    [
+      'fr',
+      'sud',
+      'Au sud, les coulées de lave sont plus récentes que les autres.',
+    ],
+    ['fr', 'nef', 'La nef mesure 15 mètres de large au milieu.'],
+    [
+      'de',
+      'Wasserdampf',
+      'Im Fall von Wasserdampf spricht man von Luftfeuchtigkeit.',
+    ],
+  ] as const)(
+    'in %s, finds no definition of "%s" in: %s',
+    async (language, term, text) => {
+      const { getMention } = await analyzeText(text, language);
+      expect(getMention(term).definition).toBeNull();
+    },
+  );
 });

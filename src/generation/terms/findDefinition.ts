@@ -8,6 +8,7 @@ import {
   isQuote,
 } from '../text/tokens';
 import type { DefinitionPattern, Sentence, Token, TokenRange } from '../types';
+import { followsDescription, precedesDescription } from './appositionPatterns';
 import {
   endsClause,
   isLabelSeparator,
@@ -84,76 +85,6 @@ function isTopic(
   );
 }
 
-/** ", a softening of…", ", or the idea that…", ", which is the…", ", whereby…" */
-function isApposition(
-  tokens: Token[],
-  leadIndex: number,
-  nextIndex: number,
-  context: LanguageContext,
-): boolean {
-  const { phrases, words } = context;
-  const mark = getToken(tokens, nextIndex).word.text;
-  const first = getToken(tokens, nextIndex + 1);
-  if (mark === ':' || mark === '—') {
-    return isArticle(first);
-  }
-  if (mark !== ',' || getToken(tokens, leadIndex).word.text === ',') {
-    return false;
-  }
-  if (phrases.paraphraseLinks.measureFrom(tokens, nextIndex + 1) > 0) {
-    return true;
-  }
-  if (first.word.role === 'relative') {
-    return startsDefinition(tokens, nextIndex + 2, context);
-  }
-  // Before the verb, the comma more often ends an opening phrase.
-  const followsVerb = tokens
-    .slice(0, leadIndex + 1)
-    .some(token => hasTag(token, 'verb', 'participle'));
-  if (!followsVerb && leadIndex >= 0) {
-    return false;
-  }
-  const articleIndex =
-    nextIndex + 1 + phrases.synonymLinks.measureFrom(tokens, nextIndex + 1);
-  const isDescribed = tokens
-    .slice(articleIndex, articleIndex + MIN_DESCRIPTION_TOKEN_COUNT)
-    .some(
-      ({ word }) => word.role === 'relative' || words.termLinks.has(word.lower),
-    );
-  const { role } = getToken(tokens, articleIndex).word;
-  return (
-    role === 'indefiniteArticle' ||
-    (role === 'definiteArticle' &&
-      isDescribed &&
-      tokens[nextIndex - 1].tag !== 'name' &&
-      !hasListAfter(tokens, articleIndex) &&
-      !(followsVerb && startsMainClause(tokens, articleIndex)))
-  );
-}
-
-/** Whether a verb comes before any comma or relative pronoun from `start` on. */
-function startsMainClause(tokens: Token[], start: number): boolean {
-  const boundary = tokens
-    .slice(start)
-    .find(
-      token =>
-        hasTag(token, 'verb', 'punctuation') ||
-        token.word.role === 'relative' ||
-        token.word.role === 'subordinator',
-    );
-  return boundary?.tag === 'verb';
-}
-
-function hasListAfter(tokens: Token[], start: number): boolean {
-  return tokens
-    .slice(start)
-    .some(
-      ({ word }, offset) =>
-        word.role === 'coordinator' &&
-        getToken(tokens, start + offset + 1).word.role === 'definiteArticle',
-    );
-}
-
 /** Recognises the patterns with which a sentence defines the phrase `range`. */
 export function findDefinition(
   { tokens, kind }: Sentence,
@@ -220,8 +151,10 @@ export function findDefinition(
     return 'topic';
   }
   if (
-    hasDescriptionAfter &&
-    isApposition(tokens, leadIndex, nextIndex, context)
+    followsDescription(tokens, leadIndex, nextIndex) ||
+    (hasDescriptionAfter &&
+      !(hasPreposition && leadIndex < 0) &&
+      precedesDescription(tokens, leadIndex, nextIndex, context))
   ) {
     return 'apposition';
   }

@@ -9,13 +9,21 @@ import {
 } from '../text/tokens';
 import type { Token } from '../types';
 
-const LABEL_SEPARATORS = [':', '–', '—', '-', '='];
+const DASHES = ['–', '—', '-'];
+const LABEL_SEPARATORS = [...DASHES, ':', '='];
 
-/** A hyphen needs a space before it, and a colon one after it. */
+/**
+ * A hyphen needs a space before it, and a colon one after it. A pair of dashes
+ * encloses an aside.
+ */
 export function isLabelSeparator(tokens: Token[], index: number): boolean {
   const { word, start } = getToken(tokens, index);
   return (
     LABEL_SEPARATORS.includes(word.text) &&
+    !(
+      DASHES.includes(word.text) &&
+      tokens.slice(index + 1).some(token => token.word === word)
+    ) &&
     (word.text === '-'
       ? getTokenEnd(tokens[index - 1]) < start
       : getTokenEnd(tokens[index]) < getToken(tokens, index + 1).start ||
@@ -39,7 +47,17 @@ function hasSplitNaming(
     return false;
   }
   const next = getToken(tokens, nextIndex);
-  const isFronted = leadIndex === 0 && next.tag === 'verb';
+  const isFronted =
+    leadIndex === 0 &&
+    (next.tag === 'verb' || next.word.role === 'coordinator');
+  // In "Im Fall von X spricht man von Y", the name is Y.
+  if (
+    !isFronted &&
+    next.tag === 'verb' &&
+    getToken(tokens, nextIndex + 1).tag === 'pronoun'
+  ) {
+    return false;
+  }
   const searched = isFronted || endsClause(next) ? tokens : [next];
   return searched.some(({ word }) => verbs.includes(word.lower));
 }

@@ -10,17 +10,17 @@ export function isArticle({ word }: Token): boolean {
   return word.role === 'definiteArticle' || word.role === 'indefiniteArticle';
 }
 
-/** Skips "or Y" in "X, or Y, is…" and "of a gas" in "The X of a gas is…". */
+/** Skips the remark in "X, or Y, is…" and "of a gas" in "The X of a gas is…". */
 export function findPredicateIndex(
   tokens: Token[],
   nextIndex: number,
   { phrases, words, grammar }: LanguageContext,
 ): number {
   const next = getToken(tokens, nextIndex).word;
-  if (
-    next.text === ',' &&
-    phrases.synonymLinks.measureFrom(tokens, nextIndex + 1) > 0
-  ) {
+  const opensRemark =
+    phrases.synonymLinks.measureFrom(tokens, nextIndex + 1) > 0 ||
+    getToken(tokens, nextIndex + 1).word.role === 'relative';
+  if (next.text === ',' && opensRemark) {
     return (
       tokens.findIndex(
         ({ word }, index) => index > nextIndex && word.text === ',',
@@ -70,9 +70,9 @@ export function startsDefinition(
   const { phrases, grammar, words } = context;
   const verbLength = phrases.definingVerbs.measureFrom(tokens, index);
   if (verbLength > 0) {
-    return !words.agentLeads.has(
-      getToken(tokens, index + verbLength).word.lower,
-    );
+    // Neither "is represented by…" nor "mide 80 cm".
+    const object = getToken(tokens, index + verbLength).word;
+    return !words.agentLeads.has(object.lower) && !/^\d/.test(object.text);
   }
   const complement = getToken(tokens, index + 1);
   const second = getToken(tokens, index + 2);
@@ -90,6 +90,7 @@ export function startsDefinition(
     complement.word.role === 'quantifier' ||
     isBareNoun ||
     // "es aquella que…", "est celle qui…"
+    complement.word.role === 'demonstrative' ||
     (hasTag(complement, 'determiner', 'pronoun') &&
       second.word.role === 'relative') ||
     (complement.tag === 'adjective' && second.tag === 'noun');

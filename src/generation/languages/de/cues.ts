@@ -19,7 +19,6 @@ export const CUES: Cues = {
     ],
     ['unter', ['versteht', 'verstanden']],
     ['von', ['spricht', 'gesprochen']],
-    ['bei', ['handelt']],
   ]),
   definingVerbs: `bezeichnet, beschreibt, bedeutet, besagt, besteht aus,
     bestehen aus, umfasst, misst, dient, dienen, entsteht, entstehen, gibt an,

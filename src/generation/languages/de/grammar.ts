@@ -15,6 +15,7 @@ import type { EntryLookup, Grammar } from '../types';
 
 const MIN_COMPOUND_MODIFIER_LENGTH = 3;
 const MIN_COMPOUND_HEAD_LENGTH = 4;
+const RELATIONAL_ADJECTIVE = /.{3}(isch|al|[aä]r|ell|iv|ut|op|gen)e[mnrs]?$/;
 const ADJECTIVE_ENDING = /e[mnrs]?$/;
 const ADJECTIVE_SUFFIX =
   /.{3}(isch|lich|ig|end|bar|los|iv|är|ell|al|iert)$|^(ab|an|auf|aus|ein|zu|vor|nach|um|durch)ge.{2,}[tn]$/;
@@ -108,9 +109,13 @@ function resolveTag(tokens: Token[], index: number): Tag {
       word.classes[0] === 'a' ||
       /.{3}(isch|lich)e[mnrs]?$/.test(word.lower) ||
       isPlaceAdjective ||
-      (index === 0 && word.classes !== 'n');
+      (index === 0 &&
+        (word.classes !== 'n' || RELATIONAL_ADJECTIVE.test(word.lower)));
     if (precedesNoun && isInflected && isAdjective) {
       return 'adjective';
+    }
+    if (index === 0 && /erweise$/.test(word.lower)) {
+      return 'adverb';
     }
     if (index > 0 || /^n|^$/.test(word.classes)) {
       return 'noun';
@@ -208,11 +213,13 @@ export const GRAMMAR: Grammar = {
   termLinks: '',
   pluralArticles: '',
   contractedArticles: 'im am vom zum zur beim ins ans',
+  eponymHeads: '',
   complementLeads: 'des der eines einer von',
   agentLeads: 'von',
   derivationalSuffixes: 'tion ismus heit keit schaft ation',
   verbsBeforeSubject: null,
   nameParticles: 'von van de da di',
+  relationalAdjective: RELATIONAL_ADJECTIVE,
   descriptiveAdjectives: `allgemein ähnlich bekannt bestimmt bisherig damalig
     eigen eigentlich einzeln entsprechend erst früh ganz gering gesamt gewiss
     gleich groß größer größt gut heutig hoh höher jeweilig klein kleiner letzt

@@ -4,7 +4,7 @@ import { NUMBER_CUES } from './numberCues';
 export const CUES: Cues = {
   namingBefore: `called, termed, known as, referred to as, named, dubbed,
     so-called, is labeled, classified as, refer to as, we call, what we call,
-    said to have, said to be, call, categorized as, categorised as,
+    said to have, said to be, categorized as, categorised as,
     described as, refer to it as`,
   namingAfter: '',
   conceptLeads: `the concept of, the notion of, the idea of, the term,
@@ -12,7 +12,11 @@ export const CUES: Cues = {
   paraphraseLinks: `that is, i.e., meaning, which means, whereby`,
   attributions: `according to, says, said, stated, writes, argues, argued,
     suggests, notes, claims, reported, concludes, told`,
-  splitNaming: new Map(),
+  splitNaming: new Map([
+    ['define', ['as']],
+    ['defines', ['as']],
+    ['defined', ['as']],
+  ]),
   definingVerbs: `refers to, refer to, means, describes, is defined as,
     are defined as, can be defined as, occurs when, occur when, happens when,
     arises when, exists when, involves, consists of, states that, holds that,

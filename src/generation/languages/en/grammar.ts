@@ -93,11 +93,14 @@ export const GRAMMAR: Grammar = {
   termLinks: 'of',
   pluralArticles: '',
   contractedArticles: '',
+  eponymHeads: `law principle theorem rule equation constant number paradox
+    disease syndrome area algorithm effect`,
   complementLeads: 'of',
   agentLeads: 'by',
   derivationalSuffixes: '',
   verbsBeforeSubject: null,
   nameParticles: 'van von de da di del der du la le ibn bin',
+  relationalAdjective: /.{3}(al|ic|ar|ive|ary|ory|ous|ian|ine|oid)$/,
   descriptiveAdjectives: `actual additional appropriate available bad best
     better big certain clear common considerable current different distinct
     earlier early entire enormous essential exact existing famous final first

@@ -127,6 +127,14 @@ function resolveAfterNoun(tokens: Token[], index: number): Tag {
 }
 
 function resolveGerund(word: Word, previous: Token, next: Token): Tag {
+  // "Forgetting refers to…"
+  if (
+    previous.word.text === '' &&
+    isClearVerb(next) &&
+    next.word.classes[0] !== 'p'
+  ) {
+    return 'noun';
+  }
   const isProgressive = previous.tag === 'verb' && previous.word.role !== null;
   const takesObject = canContinuePhrase(next) && previous.tag !== 'participle';
   const isVerbal =
@@ -164,10 +172,20 @@ function resolveAsVerb(word: Word, previous: Token, next: Token): Tag | null {
   return followsBreak && isVerbal && next.tag !== 'punctuation' ? 'verb' : null;
 }
 
+/** "compounds that have…" */
+function isAntecedent(tokens: Token[], index: number): boolean {
+  return (
+    tokens[index].word.classes === 'vn' &&
+    getToken(tokens, index - 1).tag === 'punctuation' &&
+    getToken(tokens, index + 1).word.lower === 'that' &&
+    isClearVerb(getToken(tokens, index + 2))
+  );
+}
+
 export function resolveTag(tokens: Token[], index: number): Tag {
   const { word } = tokens[index];
   const { classes } = word;
-  if (classes === 'n') {
+  if (classes === 'n' || isAntecedent(tokens, index)) {
     return 'noun';
   }
   const previous = getToken(tokens, index - 1);

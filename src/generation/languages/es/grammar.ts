@@ -27,6 +27,7 @@ const MORPHOLOGY: SuffixMorphology = {
     [/.{3}mente$/, 'r'],
     [/[uo]lar(es)?$/, 'ai'],
     [/(ó|aron|eron|aban?|[aei]rán?|[aei]rían?|[aei]ran|[aei]mos)$/, 'v'],
+    [/.{3}[^m][ae]n$/, 'v'],
     [/([aá]ndo|[iy][eé]ndo|[aei]r)(se|l[aeo]s?)?$/, 'i'],
     [/[aií]d[oa]$/, 'p'],
     [/(ic[oa]|al|iv[oa]|os[oa]|ble)$/, 'a'],
@@ -101,7 +102,8 @@ export const GRAMMAR: Grammar = {
     importante alto alta baja largo larga fuerte enorme famoso famosa siguiente
     verdadero verdadera posible determinado determinada múltiple amplio amplia
     actual breve viejo vieja joven cuarto cuarta escaso escasa elevado elevada`,
-    'término palabra',
+    `término palabra llama llaman llamamos llamar denomina denominan denominamos
+    denominarse`,
   ),
   normalizeKey: text => text,
   pluralize: word => rewriteSuffix(word, PLURAL_RULES)[0] ?? null,
@@ -117,11 +119,14 @@ export const GRAMMAR: Grammar = {
   termLinks: 'de del',
   pluralArticles: 'los las',
   contractedArticles: 'al del',
+  eponymHeads: '',
   complementLeads: 'de del',
   agentLeads: 'por',
   derivationalSuffixes: '',
   verbsBeforeSubject: /^(hay|exist|surg|aparec|comenz|estall)/,
   nameParticles: 'de del van von da di',
+  relationalAdjective:
+    /.{3}(al|ar|[iíó]c[oa]|iv[oa]|[ao]ri[oa]|[gá]en[oa]|ne[oa]|ian[oa])(e?s)?$/,
   descriptiveAdjectives: `actual adecuado adecuada anterior cierto común
     concreto concreta correspondiente determinado determinada diferente
     disponible distinto distinta específico específica existente grande

@@ -110,7 +110,7 @@ export const GRAMMAR: Grammar = {
     importante haut haute bas basse long longue fort forte faible gros grosse
     énorme célèbre véritable vrai vraie simple multiple vaste large jeune vieux
     vieille beau belle futur future double unique immense mêmes`,
-    'terme mot',
+    'terme mot appelle appellent nomme',
   ),
   normalizeKey: text => text,
   pluralize: word => rewriteSuffix(word, PLURAL_RULES)[0],
@@ -125,11 +125,14 @@ export const GRAMMAR: Grammar = {
   termLinks: "de d' du des à",
   pluralArticles: 'les des aux',
   contractedArticles: 'au aux du',
+  eponymHeads: '',
   complementLeads: `de d' du des`,
   agentLeads: 'par',
   derivationalSuffixes: '',
   verbsBeforeSubject: null,
   nameParticles: "de d' du van von da di",
+  relationalAdjective:
+    /.{3}(ique|ale?|aux|aire|el|elle|if|ive|ien|ienne|oire)s?$/,
   descriptiveAdjectives: `actuel actuelle approprié commun considérable
     correspondant différent différente disponible donné donnée entier entière
     essentiel essentielle existant important importante majeur majeure
