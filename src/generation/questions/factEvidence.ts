@@ -45,23 +45,6 @@ export function hasDistinction(
   return tokens.some(({ word }) => words.distinctions.has(word.lower));
 }
 
-/** Whether the sentence has a percentage, or a number with a unit and a year. */
-export function isStatistic(
-  sentence: Sentence,
-  { words, phrases }: LanguageContext,
-): boolean {
-  const { tokens } = sentence;
-  const hasFigure = tokens.some(
-    ({ word }, index) =>
-      index > 0 &&
-      words.units.has(word.lower) &&
-      /^\d/.test(tokens[index - 1].word.text),
-  );
-  return (
-    phrases.percentUnits.countIn(tokens) > 0 || (hasFigure && hasYear(sentence))
-  );
-}
-
 /** Whether a person is neither in the bundled tables nor often in the text. */
 export function hasObscurePerson(mentions: Mention[]): boolean {
   return mentions.some(
