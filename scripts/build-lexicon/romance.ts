@@ -34,9 +34,19 @@ function isIrregularSpanishForm(form: string, lemma: string): boolean {
   return (
     SPANISH_FINITE_FORM.test(form) &&
     hasIndicativeVowel &&
-    !/(ier|ies)en?$|[áéí].*(l[aeo]|[mts]e)$/.test(
-      form.slice(stem.length - 2),
-    ) &&
+    !/iesen?$|[áéí].*(l[aeo]|[mts]e)$/.test(form.slice(stem.length - 2)) &&
+    form.length <= lemma.length + 1
+  );
+}
+
+/** "permita", "tengan", "utilice": the third person of the present subjunctive. */
+function isSpanishSubjunctive(form: string, lemma: string): boolean {
+  const ending = lemma.endsWith('ar') ? /en?$/ : /an?$/;
+  const otherEndings =
+    /(a[rs]en?|[íi]d?an?|r(l[ae]|[mts]e))$|[áéíóú].*(l[ae]|[mts]e)$/;
+  return (
+    ending.test(form) &&
+    !otherEndings.test(form) &&
     form.length <= lemma.length + 1
   );
 }
@@ -56,7 +66,9 @@ export function buildSpanishWords(): Map<string, WordEntry> {
       feminine !== undefined ||
       adjectives.has(lemma) ||
       SPANISH_ADJECTIVE.test(lemma);
-    const isPlural = /..es$/.test(lemma) && lemmas.has(lemma.slice(0, -2));
+    const isPlural =
+      (/..es$/.test(lemma) && lemmas.has(lemma.slice(0, -2))) ||
+      (/..[ao]s$/.test(lemma) && lemmas.has(lemma.slice(0, -1)));
     if (!isPlural && !/(mente|[aei]rse)$/.test(lemma)) {
       words.addReading(lemma, isAdjective ? 'a' : 'n');
     }
@@ -65,6 +77,12 @@ export function buildSpanishWords(): Map<string, WordEntry> {
         commonness: words.getCommonness(lemma),
       });
     }
+    // The accent moves in "imágenes".
+    forms
+      .filter(form => /[áéíóú].+enes$/.test(form))
+      .forEach(form =>
+        words.addReading(form, 'n', { lemma, inflection: 'plural' }),
+      );
   }
   for (const { lemma, forms } of paradigms.filter(isVerb)) {
     const isCommon = commonVerbs.has(lemma);
@@ -84,6 +102,15 @@ export function buildSpanishWords(): Map<string, WordEntry> {
           isCommon && /[aí]d[oa]$|ido$/.test(form) && words.entries.has(form),
       )
       .forEach(form => words.addReading(form, 'p'));
+    forms
+      .filter(
+        form =>
+          isCommon &&
+          !words.entries.has(form) &&
+          (isSpanishSubjunctive(form, lemma) ||
+            /(drán?|drían?|ijo)$/.test(form)),
+      )
+      .forEach(form => words.addReading(form, 'v'));
   }
   return words.entries;
 }
@@ -105,8 +132,15 @@ function classifyFrenchForm(
   if (form === lemma) {
     return lemma.endsWith('er') ? [] : ['i'];
   }
+  // "limité" looks like a noun; "pu" has no feminine.
+  if (lemma.endsWith('er') ? form.endsWith('ité') : form.endsWith('u')) {
+    return ['p'];
+  }
+  const isPresent = form === `${lemma.slice(0, -1)}nt`;
   if (
-    (FRENCH_PREDICTABLE_FORM.test(form) && form.length > lemma.length) ||
+    (FRENCH_PREDICTABLE_FORM.test(form) &&
+      form.length > lemma.length &&
+      !isPresent) ||
     /ée?s?$|ant$|ât$/.test(form)
   ) {
     return [];
@@ -138,6 +172,12 @@ export function buildFrenchWords(): Map<string, WordEntry> {
     words.addReading(lemma, isAdjective ? 'a' : 'n', {
       inflection: /[sxz]$/.test(lemma) ? 'invariant' : 'singular',
     });
+    // "travaux"
+    forms
+      .filter(form => lemma.endsWith('ail') && form.endsWith('aux'))
+      .forEach(form =>
+        words.addReading(form, 'n', { lemma, inflection: 'plural' }),
+      );
     if (feminine) {
       words.addReading(feminine, 'a', {
         commonness: words.getCommonness(lemma),

@@ -14,6 +14,8 @@ export type PhraseList = string;
 
 export type EntryLookup = (word: string) => WordEntry | null;
 
+export type BaseForm = Pick<WordEntry, 'lemma' | 'inflection'>;
+
 export interface Grammar {
   functionWords: Record<FunctionRole, WordList>;
   /** Whether adjectives come before the noun or after it. */
@@ -22,6 +24,8 @@ export interface Grammar {
   capitalizesNouns: boolean;
   /** Analyses a form that the dictionary lacks, usually by its ending. */
   guessEntry(word: string, lookUp: EntryLookup): WordEntry;
+  /** The nouns of which a capitalised word could be an inflection, the likeliest first. */
+  listBaseForms(word: string): BaseForm[];
   /** Chooses the tag of a content word; the tokens before it are tagged. */
   resolveTag(tokens: Token[], index: number): Tag;
   /** Removes the inflection that the lemmas of a term's words still show. */

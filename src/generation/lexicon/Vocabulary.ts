@@ -1,4 +1,4 @@
-import type { LanguageModule } from '../languages/types';
+import type { BaseForm, LanguageModule } from '../languages/types';
 import type { Taxonomy } from '../taxonomy/Taxonomy';
 import { toLower, UPPERCASE_START, WORD_START } from '../text/splitWords';
 import { toWordSet } from '../text/wordLists';
@@ -84,23 +84,47 @@ export class Vocabulary {
     return value === null ? null : decodeEntry(lower, value);
   };
 
+  /** The listed noun of which `lower` is an inflection: "Makrophagen", "Genoms". */
+  private findListedBase(
+    lower: string,
+    entry: WordEntry,
+  ): BaseForm | undefined {
+    const isListed = (form: string): boolean =>
+      this.categories.nouns.has(form) || this.taxonomy.has(form);
+    if (isListed(lower) || isListed(entry.lemma)) {
+      return undefined;
+    }
+    // "Rechte" may be the plural of "Recht", but "Güte" is not that of "Gut".
+    const isGuessed = this.lookUpEntry(lower) === null;
+    return this.language.grammar
+      .listBaseForms(lower)
+      .find(
+        ({ lemma, inflection }) =>
+          isListed(lemma) &&
+          !this.categories.names.has(lemma) &&
+          (isGuessed ||
+            (entry.lemma === lower &&
+              inflection === 'plural' &&
+              lower.startsWith(lemma))),
+      );
+  }
+
   /**
    * Where nouns are capitalised, the capital outranks a dictionary that knows
    * "unterschalen" only as a verb or lacks the plural "Makrophagen".
    */
   private reanalyzeAsNoun(lower: string, entry: WordEntry): WordEntry {
-    const isListed = (form: string): boolean =>
-      this.categories.nouns.has(form) || this.taxonomy.has(form);
-    const singular =
-      entry.lemma === lower &&
-      !isListed(lower) &&
-      [lower.replace(/[en]$/, ''), lower.replace(/en$/, '')].find(isListed);
-    if (singular) {
-      return { ...entry, classes: 'n', lemma: singular, inflection: 'plural' };
+    const { grammar } = this.language;
+    const base = this.findListedBase(lower, entry);
+    if (base) {
+      const { gender } =
+        this.lookUpEntry(base.lemma) ??
+        grammar.guessEntry(base.lemma, this.lookUpEntry);
+      return { ...entry, ...base, classes: 'n', gender };
     }
     const guess =
       entry.classes === 'v'
-        ? this.language.grammar.guessEntry(lower, this.lookUpEntry)
+        ? grammar.guessEntry(lower, this.lookUpEntry)
         : entry;
     return guess !== entry && guess.classes === 'n'
       ? { ...guess, classes: 'vn' }

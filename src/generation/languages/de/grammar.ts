@@ -12,6 +12,7 @@ import {
   type SuffixRule,
 } from '../morphology';
 import type { EntryLookup, Grammar } from '../types';
+import { listBaseForms } from './listBaseForms';
 
 const MIN_COMPOUND_MODIFIER_LENGTH = 3;
 const MIN_COMPOUND_HEAD_LENGTH = 4;
@@ -53,6 +54,13 @@ function lookUpNoun(word: string, lookUp: EntryLookup): WordEntry | null {
 
 /** A compound takes its gender and inflection from its last part. */
 function guessCompound(word: string, lookUp: EntryLookup): WordEntry | null {
+  // "Eigenschaften" does not end in "das Haften".
+  if (/(ung|heit|keit|schaft)en$/.test(word)) {
+    return createEntry('n', word.slice(0, -2), {
+      inflection: 'plural',
+      gender: 'f',
+    });
+  }
   const lastStart = word.length - MIN_COMPOUND_HEAD_LENGTH;
   for (
     let start = MIN_COMPOUND_MODIFIER_LENGTH;
@@ -200,6 +208,7 @@ export const GRAMMAR: Grammar = {
   capitalizesNouns: true,
   guessEntry,
   resolveTag,
+  listBaseForms,
   normalizeKey: text => text.replace(/e[mnrs]? /g, ' '),
   pluralize: () => null,
   guessGender: lemma => matchSuffix(lemma, GENDER_RULES) as Gender | null,

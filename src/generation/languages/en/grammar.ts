@@ -83,6 +83,7 @@ export const GRAMMAR: Grammar = {
   capitalizesNouns: false,
   guessEntry,
   resolveTag,
+  listBaseForms: () => [],
   normalizeKey: text => text,
   pluralize: word =>
     IRREGULAR_SINGULAR.test(word) ? null : rewriteSuffix(word, PLURAL_RULES)[0],

@@ -105,6 +105,7 @@ export const GRAMMAR: Grammar = {
     `término palabra llama llaman llamamos llamar denomina denominan denominamos
     denominarse`,
   ),
+  listBaseForms: () => [],
   normalizeKey: text => text,
   pluralize: word => rewriteSuffix(word, PLURAL_RULES)[0] ?? null,
   guessGender: lemma => matchSuffix(lemma, GENDER_RULES) as Gender | null,

@@ -112,6 +112,7 @@ export const GRAMMAR: Grammar = {
     vieille beau belle futur future double unique immense mêmes`,
     'terme mot appelle appellent nomme',
   ),
+  listBaseForms: () => [],
   normalizeKey: text => text,
   pluralize: word => rewriteSuffix(word, PLURAL_RULES)[0],
   guessGender: lemma => matchSuffix(lemma, GENDER_RULES) as Gender | null,
