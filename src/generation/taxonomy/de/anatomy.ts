@@ -126,4 +126,32 @@ Nasennebenhöhle: Kieferhöhle, Stirnhöhle, Keilbeinhöhle, Siebbeinzelle
 (Teil des Rückenmarks): Vorderhorn, Hinterhorn, Seitenhorn, Zentralkanal
 (Kerngebiet des Gehirns): Striatum, Pallidum, Substantia nigra, Nucleus subthalamicus, Formatio reticularis, Locus coeruleus
 (Stelle der Netzhaut): gelber Fleck=Makula, blinder Fleck=Papille
+Organ: Herz, Lunge, Leber, Niere, Magen, Darm, Gehirn=Hirn, Haut, Milz, Bauchspeicheldrüse=Pankreas, Schilddrüse, Harnblase, Auge, Ohr, Gebärmutter=Uterus, Hoden, Eierstock, Speiseröhre, Kehlkopf, Thymus
+(anatomische Struktur): Muskel, Knochen, Nerv, Blutgefäß, Sehne, Gelenk, Drüse, Schleimhaut, Lymphknoten, Knorpel, Band, Lymphgefäß
+Körperteil: Kopf, Hals, Brust, Bauch, Rücken, Schulter, Arm, Hand, Bein, Fuß, Knie, Hüfte, Becken
+(Teil des Gesichts): Mund, Nase, Auge, Ohr, Stirn, Kinn, Wange
+(System des Körpers): Nervensystem, Immunsystem=Abwehrsystem, Blutkreislauf=Herz-Kreislauf-System=Kreislaufsystem, Verdauungstrakt=Magen-Darm-Trakt=Verdauungssystem, Atemwege=Atemweg=Atmungssystem, Skelett, Muskulatur, Hormonsystem, Harnwege
+(Vorgang im Körper): Atmung, Verdauung, Durchblutung, Blutbildung=Hämatopoese, Blutgerinnung, Ausscheidung, Immunantwort=Immunreaktion=Abwehrreaktion, Muskelkontraktion, Wärmeregulation=Thermoregulation, Erregungsleitung, Wundheilung, Schlaf
+(Flüssigkeit des Körpers): Blut, Lymphe, Urin=Harn, Speichel, Schweiß, Galle, Magensaft, Sperma, Tränenflüssigkeit, Muttermilch, Liquor, Schleim
+Immunzelle=Abwehrzelle: Fresszelle=Phagozyt, T-Zelle=T-Lymphozyt, B-Zelle=B-Lymphozyt, natürliche Killerzelle=NK-Zelle, Mastzelle
+Fresszelle: Makrophage, neutrophiler Granulozyt, dendritische Zelle, Monozyt
+(löslicher Teil der Abwehr): Antikörper=Immunglobulin, Komplementsystem, Interferon, Lysozym, Histamin, Interleukin
+(Struktur am Auge): Bindehaut, Hornhaut, Netzhaut=Retina, Linse, Iris=Regenbogenhaut, Pupille, Augenlid=Lid, Sehnerv, Glaskörper, Tränendrüse, Lederhaut, Aderhaut
+Reiz=Stimulus=Stimuli: Licht, Schall, Druck, Wärme, Kälte, Geruch, Geschmack, Berührung
+(Messgröße des Körpers): Blutdruck, Herzfrequenz=Puls=Herzschlag, Körpertemperatur, Körpergewicht, Körpergröße, Blutzucker=Blutzuckerspiegel, Atemfrequenz, Blutvolumen, Sauerstoffsättigung
+(Abschnitt der Fortpflanzung): Eisprung=Ovulation, Befruchtung, Einnistung, Schwangerschaft, Geburt, Stillzeit, Menstruation, Pubertät, Wechseljahre=Menopause
+Gewebe: Lebergewebe, Lungengewebe, Fettgewebe, Nervengewebe, Muskelgewebe, Knochengewebe, Drüsengewebe
+(Protein des Körpers): Hämoglobin=Blutfarbstoff, Kollagen, Insulin, Myosin, Aktin, Albumin, Keratin, Fibrin, Antikörper
+Blutgefäß=Gefäß: Arterie=Arteria=Schlagader, Vene=Vena, Kapillare
+Hormon: Insulin, Glucagon=Glukagon, Adrenalin=Epinephrin, Cortisol=Kortisol, Thyroxin, Testosteron, Östrogen=Estrogen, Progesteron, Oxytocin, Melatonin, Wachstumshormon=Somatotropin, Aldosteron, Prolaktin, Parathormon, ADH=Vasopressin
+Knochen: Schädel, Wirbel, Rippe, Brustbein, Schlüsselbein, Schulterblatt, Oberarmknochen=Humerus, Elle=Ulna, Speiche, Hüftbein, Oberschenkelknochen=Femur, Kniescheibe=Patella, Schienbein=Tibia, Wadenbein=Fibula
+(Teil des Gehirns und Rückenmarks): Großhirn, Kleinhirn=Cerebellum, Hirnstamm, Thalamus, Hypothalamus, Hypophyse=Hirnanhangdrüse, Rückenmark
+(Stoff im Blut): Sauerstoff, Kohlenstoffdioxid, Glucose, Harnstoff, Cholesterin, Hämoglobin, Albumin, Bilirubin, Natrium, Kalium, Calcium
+(Körperöffnung): Mund, Nasenloch, After=Anus, Gehörgang, Harnröhrenmündung
+(Empfindung des Körpers): Hunger, Durst, Schmerz, Müdigkeit, Übelkeit, Juckreiz, Schwindel
+(Schutzreflex): Husten, Niesen, Lidschluss, Erbrechen
+(Barriere gegen Erreger): Haut, Schleimhaut, Magensäure, Darmflora, Tränenflüssigkeit, Flimmerepithel
+(Teil der Gliedmaßen): Oberarm, Unterarm, Handgelenk, Finger, Oberschenkel, Unterschenkel, Ferse, Zehe, Ellenbogen=Ellbogen
+Finger: Daumen, Zeigefinger, Mittelfinger, Ringfinger
+Nervensystem: vegetatives Nervensystem=autonomes Nervensystem, somatisches Nervensystem=willkürliches Nervensystem
 `;

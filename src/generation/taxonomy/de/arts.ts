@@ -129,4 +129,28 @@ Renaissance: Frührenaissance, Hochrenaissance, Spätrenaissance
 (Bautyp einer Kirche): Basilika, Hallenkirche, Saalkirche, Zentralbau
 Museum: Louvre, Prado, Uffizien, Eremitage, British Museum, Pergamonmuseum, Albertina, Alte Pinakothek
 Filmgenre: Western, Komödie, Thriller, Horrorfilm, Science-Fiction-Film, Melodram, Dokumentarfilm
+Kunstwerk: Gemälde, Skulptur=Plastik, Gedicht, Roman, Drama=Theaterstück, Oper, Lied, Film, Sinfonie=Symphonie, Zeichnung, Fotografie
+Künstler: Maler, Bildhauer, Dichter, Komponist, Architekt, Schauspieler, Sänger, Regisseur, Tänzer, Fotograf
+(Kunstgattung): Malerei, Bildhauerei, Architektur=Baukunst, Musik, Literatur, Theater, Tanz, Film, Fotografie
+(Element eines Erzählwerks): Handlung, Figur, Erzähler, Schauplatz, Motiv, Dialog, Stil, Titel
+Figur: Held=Protagonist=Hauptfigur, Gegenspieler=Antagonist, Nebenfigur
+(Form der Sprache): Prosa, Vers
+(Textsorte): Erzählung, Gedicht, Drama, Brief, Rede, Tagebuch, Essay, Biografie=Biographie, Chronik, Bericht
+(Ebene der Sprache): Grammatik, Wortschatz=Lexik, Aussprache, Rechtschreibung=Orthografie, Bedeutung
+(Schriftzeichen): Buchstabe, Ziffer, Satzzeichen, Hieroglyphe, Rune
+(Sprache nach Funktion): Amtssprache, Arbeitssprache, Muttersprache, Fremdsprache, Fachsprache, Umgangssprache, Verkehrssprache
+(Überlieferungsform): Handschrift=Manuskript, Druck, Inschrift, mündliche Überlieferung
+Handschrift: Codex=Kodex, Schriftrolle
+(Fach der Geisteswissenschaften): Germanistik, Kunstgeschichte, Musikwissenschaft, Rhetorik, Semiotik, Romanistik, Anglistik, Archäologie, Philosophiegeschichte
+(Stilrichtung): Romanik, Gotik, Renaissance, Barock, Rokoko, Klassizismus, Romantik, Realismus, Naturalismus, Impressionismus, Expressionismus, Jugendstil, Kubismus, Surrealismus, Postmoderne
+(Ort der Kultur): Museum, Theater, Bibliothek, Salon, Akademie, Kino, Konzertsaal, Verlag, Galerie
+Bauwerk=Gebäude: Kapelle, Kathedrale=Dom, Schloss, Tempel, Turm, Rathaus, Moschee, Burg, Villa, Pyramide
+(Teil eines Gebäudes): Fassade, Dach, Mauer=Wand, Säule, Fenster, Portal, Kuppel, Treppe, Fundament, Gewölbe
+(Umgang mit einem Werk): Entstehung, Aufführung, Veröffentlichung, Übersetzung, Rezeption, Verfilmung, Restaurierung
+Musikinstrument: Klavier, Violine=Geige, Cello=Violoncello, Flöte, Oboe, Klarinette, Trompete, Horn, Posaune, Gitarre, Harfe, Orgel, Pauke, Cembalo, Saxophon, Laute
+(Thema der Dichtung): Liebe, Tod, Natur, Krieg, Schuld, Vergänglichkeit, Heimat, Einsamkeit, Sehnsucht, Freiheit
+(Mitwirkender an einem Buch): Autor=Verfasser=Schriftsteller, Verleger, Übersetzer, Herausgeber, Illustrator, Leser, Kritiker
+(Werkstoff der Kunst): Marmor, Bronze, Holz, Leinwand, Papier, Ton, Elfenbein, Glas, Gold, Pergament
+(Teil einer Aufführung): Bühnenbild, Kostüm, Maske, Beleuchtung, Requisit, Chor, Orchester
+(Kreis von Künstlern): Florentiner Camerata=florentiner Camerata, Gruppe 47, Göttinger Hainbund, Blauer Reiter, Wiener Secession
 `;

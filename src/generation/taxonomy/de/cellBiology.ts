@@ -123,4 +123,43 @@ Mikroskop: Lichtmikroskop, Elektronenmikroskop, Rasterkraftmikroskop
 (Teil eines Virus): Kapsid=Capsid, Virushülle, Spike-Protein, Virusgenom
 (Vermehrung von Phagen): lytischer Zyklus, lysogener Zyklus
 (Schritt der Virusvermehrung): Adsorption, Penetration, Uncoating, Replikation, Zusammenbau, Freisetzung
+(biologischer Vorgang): Photosynthese=Fotosynthese, Zellatmung, Gärung, Zellteilung, Proteinbiosynthese=Proteinsynthese, Replikation, Diffusion, Phagozytose, Befruchtung, Verdauung, Apoptose, Zelldifferenzierung, Transpiration, Keimung
+(Struktur einer Zelle): Zellkern=Nukleus, Mitochondrium=Mitochondrien, Ribosom, Zellmembran=Plasmamembran, Zellwand, Chloroplast, Vakuole, Golgi-Apparat, endoplasmatisches Retikulum, Lysosom, Zytoskelett=Cytoskelett, Geißel=Flagellum, Zentriol, Peroxisom
+(Stoff in der Zelle): Protein=Eiweiß, Kohlenhydrat, Lipid, DNA=DNS=Desoxyribonukleinsäure=DNA-Molekül, RNA=RNS=Ribonukleinsäure, ATP=Adenosintriphosphat, Vitamin, Mineralstoff, Chlorophyll, NADH
+(kleines Molekül des Stoffwechsels): Glucose=Glukose=Traubenzucker, Sauerstoff, Kohlenstoffdioxid=Kohlendioxid=CO2, Wasser, ATP, ADP, Pyruvat, Lactat=Laktat, Ethanol, Harnstoff, Ammoniak, Phosphat, Aminosäure, Fettsäure
+(Zelltyp): Nervenzelle=Neuron, Muskelzelle, Blutzelle=Blutkörperchen, Keimzelle=Gamet=Geschlechtszelle, Stammzelle, Epithelzelle, Leberzelle, Fettzelle, Sinneszelle, Knochenzelle, Tumorzelle=Krebszelle
+(Zelle nach Organismus): Pflanzenzelle=pflanzliche Zelle, Tierzelle=tierische Zelle, Bakterienzelle, Pilzzelle
+(Ereignis am Erbgut): Mutation, Rekombination, Replikation, Transkription, Translation, Spleißen, DNA-Reparatur, Methylierung, Transposition
+Rekombination: Crossing-over=Crossover
+Genexpression: Transkription, Translation
+Kernteilung=Karyokinese: Mitose, Meiose=Reifeteilung
+(Träger von Erbinformation): Chromosom, Plasmid, mitochondriale DNA, Boten-RNA=mRNA
+Chromosom: Bakterienchromosom, Autosom, Gonosom=Geschlechtschromosom
+(Bauform der DNA): Einzelstrang, Doppelstrang=Doppelhelix
+(Bauelement der DNA): Basenpaar, Phosphatgruppe, Desoxyribose, Wasserstoffbrücke=Wasserstoffbrückenbindung
+(Erbinformation und Ausprägung): Genom=Erbgut=Erbmaterial, Phänotyp=Erscheinungsbild, Proteom, Karyogramm
+(Eigenschaft eines Erregers): Virulenz, Resistenz, Infektiosität=Ansteckungsfähigkeit, Wirtsspezifität, Inkubationszeit
+Virus: RNA-Virus, DNA-Virus
+RNA-Virus: Retrovirus, Influenzavirus, Coronavirus
+Bakterium: Cyanobakterium=Cyanobakterien=Blaualge, Mykobakterium, Milchsäurebakterium, Darmbakterium
+Stoffwechsel=Metabolismus: Kohlenhydratstoffwechsel, Fettstoffwechsel, Eiweißstoffwechsel
+Taxis: Phototaxis, Chemotaxis, Thermotaxis, Gravitaxis
+Botenstoff=Signalstoff: Hormon, Neurotransmitter=Transmitter, Zytokin, Pheromon
+Zytokin=Cytokin: Interferon, Interleukin, Tumornekrosefaktor
+Zytokin: Lymphokin
+(Zelle nach Rolle): Wirtszelle, Tochterzelle, Mutterzelle, Vorläuferzelle, Zielzelle
+(Bedingung im Medium): Temperatur, pH-Wert, Substratkonzentration, Salzgehalt, Sauerstoffgehalt, Lichtintensität, Wassergehalt
+Enzym: Amylase, Pepsin, Trypsin, Lipase, Katalase, Laktase=Lactase, DNA-Polymerase, RNA-Polymerase, Helikase=Helicase, Ligase, Restriktionsenzym, ATP-Synthase, Urease, reverse Transkriptase, Primase, Rubisco
+Ion: Natriumion=Natrium-Ion, Kaliumion=Kalium-Ion, Calciumion=Calcium-Ion=Kalziumion, Chloridion=Chlorid-Ion, Magnesiumion, Phosphation
+Membran=Biomembran: Zellmembran=Plasmamembran=Cytoplasmamembran, Kernmembran=Kernhülle, Thylakoidmembran, Mitochondrienmembran, Tonoplast
+(Raum der Zelle): Zytoplasma=Cytoplasma=Zellplasma, Kernplasma=Karyoplasma, Extrazellularraum=Extrazellulärraum, Periplasma
+(Abschnitt auf einer Nukleinsäure): Promotor, Exon, Intron, Operator, Terminator, Telomer, Enhancer, Startcodon, Stoppcodon, Primer
+(Verfahren der Biotechnologie): Polymerase-Kettenreaktion=PCR, Gelelektrophorese, Sequenzierung=DNA-Sequenzierung, Klonierung, Genom-Editierung, Zellkultur, Zentrifugation, Mikroskopie, Fermentation
+(Merkmal in der Vererbungslehre): Blütenfarbe, Augenfarbe, Haarfarbe, Blutgruppe, Körpergröße, Fellfarbe, Samenform, Geschlecht
+(Leistung eines Proteins): Katalyse, Transport, Signalübertragung=Signaltransduktion, Bewegung, Speicherung, Abwehr
+Sequenz: Aminosäuresequenz=Aminosäurensequenz=Primärstruktur, Basensequenz=Nukleotidsequenz=DNA-Sequenz
+Chromosomensatz: haploider Chromosomensatz=einfacher Chromosomensatz, diploider Chromosomensatz=doppelter Chromosomensatz
+(Gruppe von Mikroben und Erregern): Bakterium, Virus, Archaee, Hefe, Schimmelpilz, Amöbe, Mikroalge, Prion
+(Bindung in Biomolekülen): Peptidbindung, glykosidische Bindung, Esterbindung, Disulfidbrücke, Wasserstoffbrücke, Ionenbindung
+(Zustand einer Bakterienkultur): Biofilm, Endospore, Kolonie
 `;

@@ -126,4 +126,36 @@ Alkaloid: Koffein=Coffein, Nikotin, Morphin, Chinin, Atropin, Kokain, Strychnin
 Sprengstoff: Dynamit, TNT=Trinitrotoluol, Schwarzpulver, Hexogen
 (Voraussetzung der Verbrennung): Brennstoff, Sauerstoff, Zündtemperatur=Entzündungstemperatur
 Löschmittel: Wasser, Löschschaum, Löschpulver, Kohlenstoffdioxid, Sand
+(Eigenschaft eines Stoffes): Dichte, Schmelzpunkt=Schmelztemperatur=Gefrierpunkt, Siedepunkt=Siedetemperatur=Kondensationstemperatur, Löslichkeit, Härte, Farbe, Geruch, elektrische Leitfähigkeit, Wärmeleitfähigkeit, Viskosität, Reaktivität=Reaktionsfähigkeit, Brennbarkeit, Verformbarkeit, Giftigkeit=Toxizität, Lichtdurchlässigkeit, Dampfdruck, Glanz
+(häufige Chemikalie): Wasser, Sauerstoff, Wasserstoff, Stickstoff, Kohlenstoffdioxid, Ammoniak, Methan, Chlor, Salzsäure, Schwefelsäure, Salpetersäure, Natronlauge, Natriumchlorid=Kochsalz, Ethanol, Essigsäure, Kohlenstoffmonoxid=Kohlenmonoxid=CO, Schwefeldioxid, Wasserstoffperoxid, Calciumcarbonat
+(Größe eines Atoms): Atommasse, Ordnungszahl=Kernladungszahl=Protonenzahl, Massenzahl, Atomradius, Elektronegativität, Ionisierungsenergie, Elektronenaffinität, Wertigkeit=Valenz, Elektronenkonfiguration, Kernspin, Neutronenzahl
+Atom: Wasserstoffatom=H-Atom=Wasserstoff-Atom, Kohlenstoffatom=C-Atom, Sauerstoffatom=O-Atom, Stickstoffatom=N-Atom, Chloratom, Schwefelatom, Metallatom
+Molekül: Wassermolekül, Sauerstoffmolekül, Wasserstoffmolekül, Zuckermolekül, Stickstoffmolekül
+Elektron: Valenzelektron=Außenelektron, Rumpfelektron
+(chemischer oder physikalischer Vorgang): Verbrennung, Elektrolyse, Neutralisation, Fällung, Hydrolyse, Polymerisation, Destillation, Kristallisation, Verdampfung, Filtration, Dissoziation, Adsorption, Gärung, Hydrierung
+(Größe einer Reaktion): Reaktionsgeschwindigkeit, Aktivierungsenergie, Gleichgewichtskonstante, Reaktionsenthalpie, Konzentration, Temperatur, Druck, Ausbeute, Stoffmenge, pH-Wert, Entropie
+(Stoffgruppe): Säure, Base, Salz, Metall, Oxid, Alkohol, Ester, Aldehyd, Keton, Kohlenwasserstoff, Ether, Hydrid, Edelgas
+chemische Verbindung: organische Verbindung, anorganische Verbindung
+Kohlenstoffverbindung: organische Verbindung, Carbonat, Carbid
+Metalloxid: Eisenoxid, Aluminiumoxid=Al2O3, Kupferoxid, Magnesiumoxid, Calciumoxid, Zinkoxid
+Oxid: Metalloxid, Nichtmetalloxid
+funktionelle Gruppe: Aldehydgruppe, Hydroxygruppe=Hydroxylgruppe=OH-Gruppe, Carboxygruppe=Carboxylgruppe, Aminogruppe, Ketogruppe, Estergruppe
+Säure: Cyansäure, Blausäure, Kohlensäure, Phosphorsäure, Flusssäure
+(Schreibweise der Chemie): Elementsymbol, Summenformel, Strukturformel, Reaktionsgleichung, Elektronenkonfiguration
+(Behandlung im Labor): Erhitzen=Erwärmen, Abkühlen, Rühren, Verdünnen, Filtrieren, Eindampfen, Trocknen, Wiegen
+Redoxreaktion: Thermitreaktion, Verbrennung, Knallgasreaktion, Korrosion
+(Bezugsbedingung): Raumtemperatur=Zimmertemperatur, Normaldruck, absoluter Nullpunkt, Vakuum
+(Energieinhalt eines Brennstoffs): Heizwert, Brennwert
+Kristall: Salzkristall, Eiskristall, Zuckerkristall
+chemisches Element: Wasserstoff, Sauerstoff, Kohlenstoff, Stickstoff, Schwefel, Phosphor, Chlor, Fluor, Natrium, Kalium, Calcium=Kalzium, Magnesium, Aluminium, Silicium=Silizium, Eisen, Kupfer, Zink, Silber, Gold, Blei, Quecksilber, Helium, Uran, Lithium, Brom, Iod=Jod
+(Baustein der Materie): Atom, Molekül, Ion, Elektron, Proton, Neutron
+(Anziehung zwischen Teilchen): Ionenbindung, Atombindung=kovalente Bindung=Elektronenpaarbindung, Metallbindung=metallische Bindung, Wasserstoffbrückenbindung=Wasserstoffbrücke, Van-der-Waals-Kraft, Dipol-Dipol-Wechselwirkung
+(Verwendung eines Stoffes): Düngemittel, Lösungsmittel, Katalysator, Brennstoff, Farbstoff, Kühlmittel, Desinfektionsmittel, Bleichmittel, Sprengstoff, Schmiermittel, Konservierungsmittel, Bindemittel
+(Erscheinungsform eines Stoffes): Pulver, Kristall, Schmelze, Dampf, Lösung, Gel, Schaum, Rauch
+(Beobachtung bei einer Reaktion): Gasentwicklung, Farbumschlag=Farbänderung, Niederschlag, Erwärmung, Flamme, Geruch
+(Art einer Verbindung nach Anion): Chlorid, Sulfat, Nitrat, Carbonat, Phosphat, Sulfid, Hydroxid, Oxid, Fluorid, Bromid, Acetat, Silicat=Silikat, Cyanid
+(organische Chemikalie): Methan, Ethen=Ethylen, Benzol, Methanol, Ethanol, Aceton, Formaldehyd, Essigsäure, Glycerin, Harnstoff, Phenol, Glucose, Toluol, Chloroform
+(Umwandlung von Zuckern): Mutarotation, Karamellisierung, Hydrolyse, Gärung
+(Gefahr eines Stoffes): Entzündlichkeit, Giftigkeit, Ätzwirkung, Explosionsgefahr
+Gleichgewicht: chemisches Gleichgewicht, thermisches Gleichgewicht, mechanisches Gleichgewicht
 `;

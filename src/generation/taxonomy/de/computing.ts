@@ -127,4 +127,29 @@ Cyberangriff: Phishing, Denial of Service=DoS, Man-in-the-Middle-Angriff, SQL-In
 (Schicht eines neuronalen Netzes): Eingabeschicht, verdeckte Schicht, Ausgabeschicht
 (Daten im maschinellen Lernen): Trainingsdaten, Validierungsdaten, Testdaten
 (Lernaufgabe): Klassifikation, Regression, Clustering
+Gerät=Endgerät: Smartphone, Tablet=Tabletcomputer, Laptop=Notebook, Desktop-PC, Drucker, Router, Fernseher, Spielkonsole, Kamera, Smartwatch
+Mobiltelefon=Handy: Smartphone
+Smartphone: iPhone, Android-Gerät
+(Komponente eines Geräts): Prozessor=CPU=Mikroprozessor, Arbeitsspeicher=RAM, Festplatte, Bildschirm=Display=Monitor, Tastatur, Akku, Gehäuse, Grafikkarte, Sensor, Lautsprecher, Mikrofon, Netzteil
+(Art von Software): Betriebssystem, Browser, Datenbank, Compiler, Treiber, Textverarbeitung, Computerspiel, Suchmaschine, Firewall, Tabellenkalkulation
+Smartphone-Betriebssystem: Android, iOS, Windows Phone, Symbian
+(Technik der Übertragung): WLAN=Wi-Fi, Bluetooth, Ethernet, USB, LTE, UMTS, GSM, DSL, NFC, Glasfaser
+(Kommunikationsdienst): E-Mail=Internet-E-Mail, SMS, Chat, Telefonie, World Wide Web=WWW, Usenet, Videokonferenz, Fax, Streaming
+(Bedrohung im Netz): Spam, Schadsoftware=Schadprogramm=Malware, Phishing, Identitätsdiebstahl, Denial of Service
+(Operation mit Daten): Speicherung, Übertragung, Verschlüsselung, Entschlüsselung, Kompression, Sortierung, Suche, Löschung, Eingabe, Ausgabe
+(Leistungsmerkmal eines Systems): Rechenleistung, Speicherkapazität, Übertragungsrate=Datenrate=Übertragungskapazität, Taktfrequenz, Auflösung, Stromverbrauch=Energieverbrauch, Latenz, Zuverlässigkeit
+(Dateneinheit): Datei, Verzeichnis=Ordner, Datensatz, Datenpaket, Tabelle, Byte
+(Kennung im Netz): Domain, IP-Adresse, URL, E-Mail-Adresse, MAC-Adresse, Port
+Unternehmen: Samsung, Apple, Google, Microsoft, Sony, HTC, LG, Nokia, IBM, Intel, Huawei, Motorola, Amazon
+(Bedienelement): Schaltfläche=Button, Menü, Fenster, Symbolleiste, Textfeld
+(Gebiet der Informatik): künstliche Intelligenz=KI, Kryptografie, Computergrafik, Softwaretechnik, Wirtschaftsinformatik, Bioinformatik, Robotik, Komplexitätstheorie
+(App-Marktplatz): Google Play=Play Store, App Store, Microsoft Store
+Programmiersprache: Java, Python, C++, JavaScript, Pascal, Fortran, COBOL, Lisp, Prolog, Haskell, PHP, BASIC, Assembler
+(Tätigkeit der Softwareentwicklung): Analyse, Entwurf, Implementierung=Programmierung, Test, Dokumentation, Wartung, Fehlersuche=Debugging
+(Rolle im Umgang mit Computern): Benutzer=Anwender=Nutzer, Programmierer=Entwickler, Administrator, Angreifer, Provider=Internetanbieter
+(Art von Daten): Text, Bild, Audio, Video, Zahl
+(Form eines Programms): Quelltext=Quellcode, Maschinencode, Bytecode, Pseudocode
+(Teil eines Betriebssystems): Kernel=Betriebssystemkern, Dateisystem, Treiber=Gerätetreiber, Shell, Scheduler
+Kernel: Linux-Kernel, Mikrokernel
+(frühes Rechnernetz): Arpanet=ARPANET, Usenet, NSFNET, Bildschirmtext
 `;

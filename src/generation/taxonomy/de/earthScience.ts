@@ -126,4 +126,36 @@ Kohlenstoffspeicher: Ozean, Wald, Moor, Boden, Permafrost, Atmosphäre
 (Strategie der Nachhaltigkeit): Effizienz, Suffizienz, Konsistenz
 Küstenschutz: Deich, Buhne, Sperrwerk, Sandvorspülung, Lahnung
 Abfall=Müll: Hausmüll, Sondermüll, Elektroschrott, Bauschutt, Atommüll=radioaktiver Abfall
+(geologischer Vorgang): Erosion=Abtragung, Verwitterung, Sedimentation=Ablagerung, Vulkanismus, Subduktion, Gebirgsbildung=Orogenese, Metamorphose, Vergletscherung=Vereisung, Hebung, Absenkung=Senkung, Faltung, Kontinentaldrift=Kontinentalverschiebung, Diagenese
+(Naturereignis): Erdbeben, Vulkanausbruch, Tsunami, Sturmflut, Dürre, Wirbelsturm, Erdrutsch, Lawine, Waldbrand, Meteoriteneinschlag, Hitzewelle, Gewitter
+Erdbeben=Beben: Seebeben
+Wirbelsturm: Hurrikan, Taifun, Zyklon, Tornado
+(Messgröße von Wetter und Meer): Temperatur, Niederschlag, Luftdruck, Luftfeuchtigkeit=Luftfeuchte, Windgeschwindigkeit, Sonneneinstrahlung, Bewölkung, Verdunstung, Salzgehalt, Meeresspiegel, Tidenhub, Wassertiefe=Meerestiefe, Wellenhöhe, Strömungsgeschwindigkeit
+Temperatur: Durchschnittstemperatur=Mitteltemperatur, Höchsttemperatur, Tiefsttemperatur
+(Bereich der Erde): Erdoberfläche, Erdinneres, Atmosphäre=Erdatmosphäre=Lufthülle, Meeresboden=Ozeanboden=Meeresgrund, Meeresoberfläche, Tiefsee
+(Wettererscheinung): Regen, Schnee, Hagel, Nebel, Wind, Blitz, Donner, Wolke, Frost, Tau, Regenbogen
+(Form von Eis): Gletscher, Meereis, Eisberg, Schelfeis, Eisschild=Inlandeis, Permafrost, Firn
+Meereis: Packeis, Treibeis, Festeis
+Eisberg: Tafeleisberg
+(Bewegung des Meeres): Gezeiten=Tide=Tiden, Meeresströmung, Seegang, Brandung, Tsunami, Sturmflut
+(Wasserstand): Hochwasser, Niedrigwasser, Mittelwasser
+(Material der Erdoberfläche): Sand, Ton, Kies, Schlamm=Schlick, Staub, Löss, Geröll, Asche, Lava, Humus, Torf, Eis
+(Großform der Erdkruste): Subduktionszone, mittelozeanischer Rücken, Grabenbruch, Sedimentbecken, Faltengebirge, Kontinentalschelf=Schelf, Hotspot, Kraton, Inselbogen
+Lithosphärenplatte=tektonische Platte=Erdplatte: kontinentale Platte, ozeanische Platte
+Meer: Randmeer, Binnenmeer, Mittelmeer
+(Einfluss auf das Klima): Sonnenaktivität, Vulkanismus, Treibhauseffekt, Meeresströmung, Albedo, Erdbahn, Kontinentaldrift, Aerosol, Entwaldung
+(Umweltbelastung): Luftverschmutzung, Wasserverschmutzung, Lärm, Abfall=Müll, Bodenerosion, Überdüngung=Eutrophierung, Versauerung, Ozonabbau, globale Erwärmung=Erderwärmung, Artensterben, Flächenverbrauch
+Umweltverschmutzung: Luftverschmutzung, Wasserverschmutzung, Bodenverschmutzung
+Geowissenschaft: Paläoklimatologie, Ozeanographie, Seismologie, Mineralogie, Paläontologie, Glaziologie, Vulkanologie
+(Abschnitt des Devons): Unterdevon, Mitteldevon, Oberdevon
+Meer: Nordsee, Ostsee, Mittelmeer, Schwarzes Meer, Rotes Meer, Nordatlantik, Karibisches Meer, Nordpolarmeer
+(Gas der Luft): Stickstoff, Sauerstoff=Luftsauerstoff, Argon, Kohlenstoffdioxid, Wasserdampf, Ozon, Methan, Helium, Neon
+(Form der Erdoberfläche): Vulkan, Moräne, Düne, Delta, Kliff, Canyon, Krater, Doline, Flussterrasse, Schwemmfächer, Nehrung, Mäander
+Moräne: Grundmoräne, Endmoräne, Seitenmoräne, Mittelmoräne
+(Quelle von Emissionen): Verkehr, Industrie, Landwirtschaft, Kraftwerk, Heizung, Brandrodung, Deponie
+(Kenngröße eines Erdbebens): Magnitude, Intensität, Herdtiefe, Dauer
+(Schutz vor Naturgefahren): Frühwarnsystem, Deich, Evakuierung, Rückhaltebecken, Schutzwald
+(Größe eines Flusses): Abfluss, Gefälle, Einzugsgebiet, Fließgeschwindigkeit, Wasserstand=Pegel=Wasserspiegel, Länge
+(Bestandteil des Bodens): Humus, Mineral, Bodenwasser, Bodenluft, Bodenlebewesen
+(Ereignis der Erdgeschichte): Massenaussterben, Eiszeitalter=Eiszeit, kambrische Explosion, Große Sauerstoffkatastrophe, Meteoriteneinschlag
 `;

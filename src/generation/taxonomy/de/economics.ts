@@ -145,4 +145,33 @@ Kosten: Materialkosten, Personalkosten, Raumkosten, Transportkosten, Lagerkosten
 (Lagerbestand): Mindestbestand=Sicherheitsbestand, Meldebestand, Höchstbestand
 Fertigungsorganisation: Werkstattfertigung, Fließfertigung, Gruppenfertigung, Baustellenfertigung
 (Analyseinstrument): SWOT-Analyse, ABC-Analyse, Nutzwertanalyse, Break-even-Analyse, Portfolioanalyse, Benchmarking
+(volkswirtschaftliche Größe): Bruttoinlandsprodukt=BIP, Inflation=Teuerung=Preissteigerung, Arbeitslosigkeit, Konsum, Investition, Export=Ausfuhr, Import=Einfuhr, Geldmenge, Zins=Zinssatz, Wechselkurs, Staatsverschuldung, Produktivität, Kaufkraft, Steuereinnahmen, Staatsausgaben, Ersparnis
+(Größe eines Unternehmens): Umsatz, Gewinn, Kosten, Absatz, Eigenkapital, Schulden=Verbindlichkeiten, Marktanteil, Liquidität, Rendite, Marktkapitalisierung=Börsenwert, Wertschöpfung, Dividende=Ausschüttung
+(wirtschaftlicher Akteur): Unternehmen=Firma, Haushalt=Privathaushalt, Staat, Zentralbank, Gewerkschaft, Ausland
+(Rolle in der Wirtschaft): Unternehmer, Arbeitnehmer, Verbraucher=Konsument, Anleger=Investor, Händler, Gläubiger, Schuldner, Steuerzahler=Steuerbürger, Lieferant, Führungskraft=Manager
+Arbeitnehmer=Arbeitskraft: Arbeiter, Angestellter, Auszubildender
+(wirtschaftliche Tätigkeit): Produktion=Herstellung=Erzeugung, Konsum=Verbrauch, Handel, Sparen, Investition, Transport, Werbung, Spekulation, Kreditvergabe, Lagerung
+Wirtschaftszweig=Branche=Wirtschaftsbereich: Landwirtschaft, Bergbau, Baugewerbe=Bauwirtschaft, Handel, Tourismus, Automobilindustrie, chemische Industrie, Maschinenbau, Textilindustrie, Bankwesen, Energiewirtschaft, Gesundheitswesen
+(Zahlung): Lohn=Arbeitsentgelt, Steuer, Zins, Miete, Dividende, Rente=Pension, Subvention, Zoll, Gebühr, Prämie, Kaufpreis
+(Vermögenswert): Aktie, Anleihe, Immobilie, Bargeld, Gold, Patent, Spareinlage, Maschine, Forderung
+Wertpapier: Aktie, Anleihe, Pfandbrief, Wechsel, Scheck
+Anleihe: Unternehmensanleihe, Staatsanleihe
+Börse: Wertpapierbörse, Warenbörse, Devisenbörse
+Börse: Präsenzbörse=Parkettbörse, Computerbörse
+Finanzmarkt: Kapitalmarkt, Geldmarkt, Devisenmarkt
+Preisindex: BIP-Deflator, Verbraucherpreisindex, Erzeugerpreisindex
+Preis: Marktpreis, Mindestpreis, Höchstpreis
+(Saldo): Überschuss, Defizit=Fehlbetrag
+Gut=Wirtschaftsgut: Ware=Sachgut, Dienstleistung
+(Grundbegriff des Wirtschaftens): Knappheit, Bedürfnis, Nutzen, Anreiz, Wettbewerb=Konkurrenz, Arbeitsteilung, Tausch, Risiko, Privateigentum
+(Werttheorie): Produktionskostentheorie, Grenznutzentheorie, Nachfragetheorie
+(Lage der Wirtschaft): Wachstum=Wirtschaftswachstum, Stagnation, Rezession
+Steuer: Einkommensteuer, Umsatzsteuer=Mehrwertsteuer, Körperschaftsteuer, Gewerbesteuer, Grundsteuer, Erbschaftsteuer=Erbschaftssteuer, Vermögensteuer, Tabaksteuer, Energiesteuer, Kirchensteuer
+(Eingriff des Staates): Subvention, Zoll, Mindestlohn, Steuersenkung, Verstaatlichung, Privatisierung, Preiskontrolle, Deregulierung, Umverteilung, Konjunkturprogramm
+(Einfluss auf Angebot und Nachfrage): Preis, Einkommen, Präferenz, Produktionskosten, Technologie, Erwartung, Werbung
+(Bereich eines Unternehmens): Beschaffung=Einkauf, Produktion=Fertigung, Marketing, Finanzierung, Personalwesen, Rechnungswesen, Logistik, Forschung und Entwicklung
+(Finanzinstitution): Geschäftsbank, Zentralbank=Notenbank, Börse, Versicherung, Investmentfonds, Ratingagentur, Bausparkasse
+Rohstoff: Erdöl, Erdgas, Kohle, Eisenerz, Kupfer, Gold, Holz, Baumwolle, Weizen, Kaffee, Kautschuk
+(Maß des Wohlstands): Pro-Kopf-Einkommen, Lebenserwartung, Gini-Koeffizient, Index der menschlichen Entwicklung=HDI, Armutsquote
+(Stufe der Wertschöpfung): Rohstoff, Vorleistung=Vorprodukt, Endprodukt
 `;

@@ -129,4 +129,32 @@ Hochland: Hochland von Tibet, Altiplano, Dekkan, Hochland von Äthiopien, Meseta
 (Höhenstufe der Anden): Tierra caliente, Tierra templada, Tierra fría, Tierra helada
 (Daseinsgrundfunktion): Wohnen, Arbeiten, Versorgung, Bildung, Erholung, Verkehr
 Kartenprojektion: Zylinderprojektion, Kegelprojektion, Azimutalprojektion
+(Naturraum): Gebirge, Ebene, Küste, Insel, Wüste, Tal, Halbinsel, Hochebene=Plateau, Delta, Sumpf, Steppe, Wald, Bucht, Fjord, Sandbank, Höhle
+(Weltgegend): Europa, Asien, Afrika, Nordamerika, Südamerika, Mittelamerika=Zentralamerika, Australien, Antarktis, Arktis, Karibik
+(Teil Amerikas): Nordamerika, Mittelamerika, Südamerika
+Staat: Deutschland, Frankreich, Großbritannien=Vereinigtes Königreich, Italien, Spanien, Russland, Vereinigte Staaten=USA, China=Volksrepublik China, Japan, Indien, Österreich, Schweiz, Polen, Niederlande, Schweden, Dänemark, Norwegen, Belgien, Türkei, Ägypten, Brasilien, Kanada, Mexiko=Mexico, Griechenland, Portugal, Ungarn, Iran, Israel, Südafrika
+Stadt: Berlin, Paris, London, Rom, Wien, New York, Moskau, Hamburg, München, Köln, Frankfurt, Prag, Athen, Florenz, Venedig, Amsterdam, Brüssel, Genf, Zürich, Tokio, Peking, Washington, Leipzig, Bonn, Weimar, Messina, Halberstadt, Orléans=Orleans
+Küste: Nordküste, Ostküste, Südküste, Westküste
+Küste: Nordseeküste, Ostseeküste, Atlantikküste, Mittelmeerküste, Pazifikküste
+(Lage zum Meer): Küstenregion=Küstengebiet, Hinterland=Binnenland=Landesinneres, offenes Meer=Hochsee
+(Merkmal eines Staates): Hauptstadt, Amtssprache, Einwohnerzahl=Bevölkerungszahl, Fläche, Währung, Staatsform, Flagge, Nationalhymne, Bevölkerungsdichte
+(Größe der Bevölkerung): Bevölkerungswachstum, Geburtenrate, Sterberate, Kindersterblichkeit, Lebenserwartung, Bevölkerungsdichte, Altersstruktur, Wanderungssaldo, Alphabetisierungsrate
+Siedlung: Dorf, Kleinstadt, Großstadt, Weiler, Vorort
+Großstadt: Metropole, Megastadt
+Infrastruktur: Straßennetz, Eisenbahn, Hafen, Flughafen, Kanal, Stromnetz, Wasserversorgung, Kanalisation, Pipeline
+Migrant: Flüchtling, Arbeitsmigrant, Aussiedler, Siedler
+(historische deutsche Landschaft): Rheinland, Westfalen, Holstein, Franken, Schwaben, Pommern, Schlesien, Pfalz, Friesland, Lausitz
+(Region in Südeuropa): Oberitalien=Norditalien, Süditalien, Südfrankreich, Sizilien, Katalonien, Andalusien, Dalmatien
+Inselgruppe: Shetlandinseln, Orkneyinseln, Färöer, Hebriden, Azoren, Kanaren
+US-Bundesstaat: Oklahoma, Oregon, Kalifornien=California, Texas, Florida, Alaska, Virginia
+(Nutzung des Raumes): Landwirtschaft, Fischerei=Fischfang, Bergbau, Tourismus=Fremdenverkehr, Schifffahrt=Schiffsverkehr, Forstwirtschaft, Industrie, Naturschutz, Energiegewinnung=Energieerzeugung
+Fluss: Rhein, Donau, Elbe, Weser, Oder, Main, Ems, Maas, Schelde, Themse, Seine, Weichsel, Wolga, Nil, Amazonas, Mississippi, Ganges, Jangtsekiang=Jangtse, Euphrat, Tigris, Kongo
+Gebirge: Alpen, Himalaya=Himalaja, Anden, Rocky Mountains, Ural, Pyrenäen, Kaukasus, Karpaten, Apennin, Appalachen, Schwarzwald, Harz, Erzgebirge
+(Gewässerform): Fluss, See, Meer, Bach, Kanal, Lagune, Teich, Quelle
+(Teil eines Flusssystems): Quelle, Nebenfluss=Zufluss, Mündung=Flussmündung, Oberlauf, Mittellauf, Unterlauf, Wasserscheide
+(Raumtyp): Ballungsraum=Agglomeration=Verdichtungsraum, ländlicher Raum
+(Exportgut): Erdöl, Kaffee, Kakao, Baumwolle, Holz, Kupfer, Getreide, Textilien, Maschinen, Fisch, Diamant, Banane
+(Problem einer Großstadt): Wohnungsnot, Stau, Luftverschmutzung, Slumbildung, Kriminalität, Lärm, Segregation
+(Flächeneinheit): Quadratmeter, Hektar, Quadratkilometer, Ar
+Sprache: Deutsch, Englisch, Französisch, Spanisch, Italienisch, Russisch, Arabisch, Chinesisch, Portugiesisch, Niederländisch, Latein, Griechisch, Türkisch, Polnisch, Japanisch, Hindi
 `;

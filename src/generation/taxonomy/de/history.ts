@@ -160,4 +160,45 @@ Abrüstungsvertrag: SALT, START, INF-Vertrag, ABM-Vertrag, KSE-Vertrag
 (Betriebsform der DDR): Volkseigener Betrieb=VEB, Landwirtschaftliche Produktionsgenossenschaft=LPG, Produktionsgenossenschaft des Handwerks=PGH
 (historische Hilfswissenschaft): Numismatik, Heraldik, Genealogie, Paläografie=Paläographie, Diplomatik, Epigraphik, Chronologie
 Kalender: julianischer Kalender, gregorianischer Kalender, islamischer Kalender, jüdischer Kalender, Revolutionskalender
+(Art eines historischen Ereignisses): Krieg, Revolution, Aufstand=Revolte=Rebellion, Putsch=Staatsstreich, Reform, Friedensschluss, Hungersnot, Seuche=Epidemie, Wirtschaftskrise, Krönung, Attentat, Streik
+(militärische Handlung): Schlacht, Belagerung, Invasion=Einmarsch, Blockade, Rückzug, Kapitulation, Waffenstillstand, Mobilmachung, Besetzung=Besatzung, Luftangriff
+Eroberung: Rückeroberung
+Krieg: Weltkrieg, Bürgerkrieg, Religionskrieg=Glaubenskrieg, Unabhängigkeitskrieg, Erbfolgekrieg, Kolonialkrieg
+Weltkrieg: Erster Weltkrieg, Zweiter Weltkrieg
+(Träger von Macht): König, Kaiser, Papst, Herzog, Graf, Bischof, Kurfürst, Sultan, Zar, Präsident, Kanzler, Konsul, Statthalter, Pharao, Kalif
+Bischof: Erzbischof
+Fürst: Kurfürst, Herzog, Landgraf, Markgraf
+(gesellschaftliche Gruppe der Geschichte): Adliger=Adeliger, Bauer, Handwerker, Kaufmann=Händler, Geistlicher=Kleriker, Sklave, Soldat, Beamter, Gelehrter, Lohnarbeiter, Bettler, Bankier
+Bauer=Landwirt: Kleinbauer, Großbauer, Leibeigener, Pächter
+Soldat: Söldner, Offizier, Legionär, Wehrpflichtiger
+Adel=Aristokratie: Hochadel, niederer Adel
+(politisches Gebilde): Königreich, Kaiserreich, Fürstentum, Stadtstaat, Republik, Kolonie, Provinz, Grafschaft, Bistum, Kalifat
+Streitkräfte=Militär: Heer, Flotte=Marine, Luftwaffe
+(Strafe der Geschichte): Hinrichtung=Todesstrafe, Verbannung=Exil, Folter, Reichsacht, Kirchenbann=Exkommunikation, Enteignung, Kerker, Zwangsarbeit
+(hoheitliche Anordnung): Edikt, Dekret=Erlass, Bulle, Privileg, Manifest, Charta
+(langfristige Entwicklung): Industrialisierung, Kolonisation=Kolonisierung, Christianisierung=Missionierung, Urbanisierung=Verstädterung, Säkularisierung, Demokratisierung, Globalisierung, Entkolonialisierung=Dekolonisation, Zentralisierung, Aufrüstung
+(Phase eines Reiches): Gründung, Aufstieg, Blütezeit, Niedergang, Teilung, Untergang=Zusammenbruch
+(Wirtschaftsweise der Geschichte): Ackerbau, Viehzucht, Jagd, Handwerk, Handel, Bergbau, Fischfang
+Handel: Seehandel, Landhandel
+Handel: Sklavenhandel, Gewürzhandel, Salzhandel, Tuchhandel, Getreidehandel
+(Vereinigung im Mittelalter): Gilde, Zunft, Orden, Städtebund, Universität
+(Bauwerk der Geschichte): Festung, Tempel, Palast, Kirche, Kloster, Stadtmauer, Grab=Grabmal, Rathaus, Aquädukt, Theater, Hafen
+Festung: Burg, Zitadelle
+(Missstand der Kirche): Ablasshandel=Ablass, Ämterkauf=Simonie, Nepotismus=Vetternwirtschaft
+(Seite im Weltkrieg): Alliierte=Siegermächte, Achsenmächte, Mittelmächte, neutrale Staaten
+(Angehöriger eines Volkes): Brite, Franzose, Deutscher, Spanier, Italiener, Russe, Amerikaner=US-Amerikaner, Niederländer, Portugiese, Schweizer, Grieche, Japaner, Chinese
+(Bürger einer Polis): Athener, Spartaner, Thebaner, Korinther
+(Losung der Französischen Revolution): Freiheit, Gleichheit, Brüderlichkeit
+(Zeitalter Europas): Antike=Altertum, Mittelalter, Renaissance, Reformation, Aufklärung=Aufklärungsepoche, Industrialisierung, Imperialismus, Kalter Krieg
+(Reich der Geschichte): Römisches Reich=Imperium Romanum, Byzantinisches Reich=Byzanz=Oströmisches Reich, Frankenreich=Fränkisches Reich, Heiliges Römisches Reich, Osmanisches Reich, Perserreich, Habsburgermonarchie, Preußen, Sowjetunion=UdSSR, Britisches Empire, Mongolenreich
+(Volk der Geschichte): Römer, Griechen, Germanen, Kelten, Perser, Ägypter, Araber, Slawen, Hunnen, Wikinger, Mongolen, Etrusker, Phönizier, Osmanen
+(politische Richtung der Geschichte): Nationalsozialisten=Nazis, Kommunisten, Sozialdemokraten, Liberale, Konservative, Monarchisten, Anarchisten
+(Mittel der Herrschaft): Zensur, Propaganda, Terror, Geheimpolizei, Bürokratie, stehendes Heer, Heiratspolitik
+(Last der Bevölkerung): Steuer, Frondienst, Zehnt, Wehrdienst, Tribut, Einquartierung, Zoll
+(Folge eines Krieges): Reparation, Gebietsabtretung, Vertreibung, Besatzung, Hungersnot, Inflation, Kriegsgefangenschaft, Demontage
+(Forderung einer Revolution): Verfassung, Pressefreiheit, Wahlrecht, nationale Einheit, Bodenreform, Volksbewaffnung
+(Ausrüstung eines Kriegers): Schwert, Lanze, Bogen, Schild, Helm, Rüstung, Armbrust, Gewehr, Kanone
+(Neuerung der Geschichte): Buchdruck, Kompass, Schießpulver=Schwarzpulver, Dampfmaschine, Eisenbahn, Telegraf, Rad, Schrift, Pflug, Papier
+(Reisender der Neuzeit): Entdecker, Missionar, Kaufmann, Siedler=Kolonist, Pirat, Pilger
+Reichsstand=Reichsstände: Kurfürst, Reichsfürst, Reichsstadt, Reichsgraf
 `;

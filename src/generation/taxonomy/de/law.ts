@@ -125,4 +125,28 @@ Zuständigkeit: örtliche Zuständigkeit, sachliche Zuständigkeit, funktionelle
 (Schritt eines Staatsvertrags): Verhandlung, Paraphierung, Unterzeichnung, Ratifikation=Ratifizierung, Inkrafttreten
 (Pflicht des Bürgers): Schulpflicht, Wehrpflicht, Steuerpflicht, Meldepflicht
 (Grundsatz des Datenschutzes): Zweckbindung, Datenminimierung=Datensparsamkeit, Transparenz, Speicherbegrenzung
+(Recht des Einzelnen): Meinungsfreiheit, Religionsfreiheit=Glaubensfreiheit, Gewissensfreiheit, Pressefreiheit, Versammlungsfreiheit, Wahlrecht, Eigentumsrecht, Persönlichkeitsrecht, Asylrecht, Freizügigkeit, Berufsfreiheit, Recht auf Leben, Recht auf Bildung, Briefgeheimnis, Streikrecht
+Rechtsnorm=Rechtsvorschrift=Vorschrift: Verfassung, Gesetz, Verordnung, Satzung, Richtlinie
+(Inhalt einer Norm): Gebot, Verbot, Erlaubnis, Ermächtigung
+(Rechtsposition): Anspruch, Pflicht=Verpflichtung, Befugnis, Haftung, Vollmacht, Eigentum, Besitz, Obliegenheit
+(Rechtsfolge): Schadensersatz=Schadenersatz=Entschädigung, Geldstrafe, Freiheitsstrafe, Bußgeld, Nichtigkeit, Unterlassung, Herausgabe, Enteignung, Ausweisung, Auslieferung
+(Rechtshandlung): Kündigung, Anfechtung, Rücktritt, Widerruf, Mahnung, Klage, Angebot, Annahme, Genehmigung, Abtretung, Aufrechnung, Verzicht
+(Person im Rechtsleben): Richter, Staatsanwalt, Rechtsanwalt=Anwalt, Zeuge, Angeklagter, Kläger, Notar, Vormund, Gesetzgeber, Sachverständiger, Gerichtsvollzieher
+Vertragspartei=Vertragspartner: Käufer, Verkäufer, Mieter, Vermieter, Arbeitgeber, Arbeitnehmer, Pächter, Darlehensgeber
+Vertrag: Kaufvertrag, Mietvertrag, Arbeitsvertrag, Ehevertrag, Werkvertrag, Erbvertrag, Darlehensvertrag, Schenkung
+(geschuldete Gegenleistung): Kaufpreis, Miete, Lohn, Zins, Pacht, Honorar
+Rechtsgebiet: Strafrecht, Arbeitsrecht, Steuerrecht, Baurecht, Wettbewerbsrecht, Familienrecht, Erbrecht, Verfassungsrecht, Völkerrecht, Sozialrecht, Urheberrecht, Sachenrecht, Schuldrecht
+(Erscheinungsform des Rechts): Gesetzesrecht, Gewohnheitsrecht, Richterrecht, Naturrecht
+Gericht=Gerichtshof: Strafgericht, Zivilgericht, Verwaltungsgericht, Verfassungsgericht, Arbeitsgericht, Schiedsgericht
+(Tätigkeit des Staates): Gesetzgebung, Rechtsprechung, Verwaltung, Strafverfolgung, Steuererhebung, Landesverteidigung
+Straftat=Delikt: Mord, Diebstahl, Betrug, Körperverletzung, Raub, Erpressung, Beleidigung, Bestechung, Steuerhinterziehung, Brandstiftung
+(Dokument der Menschenrechte): Allgemeine Erklärung der Menschenrechte=Menschenrechtserklärung, Europäische Menschenrechtskonvention=EMRK, UN-Zivilpakt, UN-Sozialpakt, Atlantik-Charta, Magna Carta, Bill of Rights, Grundrechtecharta
+(Rechtsinstitut): Ehe, Eigentum, Adoption, Vormundschaft, Erbschaft, Staatsbürgerschaft=Staatsangehörigkeit, Verjährung, Insolvenz=Konkurs
+(Element eines Anspruchs): Schaden, Verschulden, Kausalität, Rechtswidrigkeit, Pflichtverletzung
+(geschütztes Gut): Leben, Gesundheit, Freiheit, Eigentum, Ehre, Privatsphäre, Menschenwürde
+(Schriftstück im Recht): Testament, Vertrag, Urteil, Klageschrift, Haftbefehl, Bescheid, Protokoll, Gutachten, Vollmacht
+(Verfahrenshandlung): Anklage, Vernehmung=Verhör, Durchsuchung, Festnahme=Verhaftung, Beweisaufnahme, Plädoyer, Urteilsverkündung, Berufung, Revision, Vollstreckung
+(Grundsatz der Rechtsordnung): Rechtssicherheit, Verhältnismäßigkeit, Rückwirkungsverbot, Unschuldsvermutung, Vertragsfreiheit, Treu und Glauben, Gleichbehandlung, rechtliches Gehör
+(Verletzung der Menschenrechte): Folter, Sklaverei, Völkermord=Genozid, Zensur, Vertreibung, Menschenhandel, Kinderarbeit
+Rechtsordnung=Rechtssystem: deutsches Recht, römisches Recht, Common Law, islamisches Recht, französisches Recht
 `;

@@ -132,4 +132,21 @@ Fraktal: Mandelbrot-Menge, Koch-Kurve, Sierpinski-Dreieck, Cantor-Menge, Julia-M
 (numerisches Verfahren): Bisektion=Intervallhalbierung, Newton-Verfahren, Regula falsi, Euler-Verfahren, Runge-Kutta-Verfahren, Simpson-Regel, Monte-Carlo-Simulation
 (Schätzung von Werten): Interpolation, Extrapolation, Regression
 Kongruenzsatz: SSS, SWS, WSW, SsW
+(mathematisches Objekt): Zahl, Menge, Funktion, Vektor, Matrix, Gleichung, Polynom, Intervall, Graph, Gruppe, Ungleichung
+(Rechenverfahren): Addition, Subtraktion, Multiplikation, Division, Potenzieren, Wurzelziehen=Radizieren, Ableiten=Differentiation, Integration, Kürzen, Runden, Ausklammern, Logarithmieren
+(geometrisches Gebilde): Punkt, Gerade, Strecke, Ebene, Kreis, Dreieck, Viereck, Kugel, Würfel, Zylinder, Kegel, Pyramide, Parabel, Ellipse, Winkel
+(messbare Größe einer Figur): Flächeninhalt, Umfang, Volumen=Rauminhalt, Radius, Durchmesser, Höhe, Seitenlänge, Steigung, Krümmung
+(besonderer Punkt): Mittelpunkt, Schnittpunkt, Brennpunkt, Scheitelpunkt, Wendepunkt, Eckpunkt, Berührpunkt, Ursprung, Schwerpunkt
+(Kennzahl der Statistik): Mittelwert=Durchschnitt, Median, Varianz, Standardabweichung, Korrelation, Häufigkeit, Spannweite, Quantil, Stichprobenumfang
+(Darstellungsform): Formel, Tabelle, Diagramm, Skizze, Karte, Text
+(Bestimmung eines Wertes): Messung, Berechnung, Schätzung, Zählung, Simulation
+Messfehler=Messabweichung: systematischer Fehler, zufälliger Fehler
+(Zahlwort): Hundert, Tausend, Million=Mio, Milliarde=Mrd, Billion
+(Bruchteil): Hälfte, Drittel, Viertel, Fünftel, Zehntel
+(Gebiet der Mathematik): Algebra, Geometrie, Analysis, Stochastik, Zahlentheorie, Topologie, Mengenlehre, Numerik, Logik, Kombinatorik
+Funktion: lineare Funktion, quadratische Funktion, Exponentialfunktion, Logarithmusfunktion, Sinusfunktion, Kosinusfunktion=Cosinusfunktion, Wurzelfunktion, Betragsfunktion
+(Eigenschaft in der Analysis): Stetigkeit, Differenzierbarkeit, Integrierbarkeit, Monotonie, Konvergenz, Beschränktheit, Symmetrie, Periodizität, Linearität
+(Bestandteil einer Formel): Variable, Konstante, Koeffizient, Exponent, Vorzeichen, Klammer, Index, Bruchstrich
+(Baustein einer Theorie): Definition, Axiom, Satz=Theorem, Beweis, Vermutung, Beispiel
+(aus einer Funktion gewonnen): Ableitung, Stammfunktion, Grenzwert=Limes, Nullstelle, Umkehrfunktion, Extremwert=Extremum, Asymptote
 `;

@@ -115,4 +115,35 @@ Arzneistoff: Metformin, Insulin, Heparin, Cortison=Kortison, Furosemid, Digitoxi
 Arzneimittel: Protonenpumpenhemmer, Calciumantagonist=Kalziumantagonist, Glucocorticoid=Glukokortikoid, Antidiabetikum, Antiepileptikum, Abführmittel=Laxans, Antiemetikum, Muskelrelaxans, Bronchodilatator
 Symptom: Schüttelfrost, Appetitlosigkeit, Nachtschweiß, Herzrasen, Zittern=Tremor, Blässe, Zyanose, Verwirrtheit, Sehstörung, Taubheitsgefühl, Sodbrennen, Auswurf, Durst
 (Störung des Bewusstseins): Benommenheit, Somnolenz, Sopor, Koma
+Krankheit=Erkrankung: Krebs=Krebserkrankung, Diabetes mellitus=Diabetes=Zuckerkrankheit, Tuberkulose=Tbc, Malaria, Aids=AIDS, Grippe=Influenza, Asthma, Herzinfarkt, Schlaganfall, Depression, Demenz, Lungenentzündung=Pneumonie, Masern, Cholera, Pest, Hepatitis, Epilepsie, Bluthochdruck=Hypertonie, Rheuma, Osteoporose, Pocken, Syphilis
+(Art einer Gesundheitsstörung): Infektion, Allergie, Autoimmunerkrankung=Autoimmunkrankheit, Immundefekt=Immunschwäche, Tumor, Verletzung, Vergiftung, Fehlbildung, Stoffwechselstörung, Mangelerscheinung
+Symptom=Krankheitszeichen: Fieber, Husten, Schmerz, Übelkeit, Erbrechen, Durchfall, Müdigkeit, Atemnot, Schwindel, Juckreiz, Ausschlag=Hautausschlag, Gewichtsverlust, Schlafstörung, Schwellung, Blutung, Lähmung, Krampf, Ausfluss, Appetitlosigkeit
+(ärztliche Aufgabe): Diagnostik=Diagnose, Therapie=Behandlung, Prävention=Vorbeugung=Prophylaxe, Rehabilitation, Nachsorge, Pflege, Prognose
+(medizinische Maßnahme): Impfung, Operation, Chemotherapie, Bestrahlung=Strahlentherapie, Transplantation, Dialyse, Bluttransfusion, Physiotherapie, Psychotherapie, Diät, Quarantäne, Beatmung
+(Untersuchung): Bluttest=Blutuntersuchung, Hauttest, Röntgen=Röntgenuntersuchung, Ultraschall=Sonografie, Biopsie, Computertomografie=CT, Magnetresonanztomografie=MRT, EKG, Anamnese, Abstrich, Endoskopie, Provokationstest
+Arzneimittel=Medikament=Arznei=Präparat=Arzneistoff: Antibiotikum, Impfstoff=Vakzin, Schmerzmittel, Antihistaminikum, Kortison=Cortison, Insulin, Antidepressivum, Zytostatikum, Virostatikum, Betablocker
+Krankheitserreger=Erreger=Pathogen=Keim: Virus, Bakterium, Pilz, Parasit, Prion
+Infektion=Ansteckung: Erstinfektion=Primärinfektion, Reinfektion, Superinfektion, Sekundärinfektion
+Tuberkulose: Lungentuberkulose, Hauttuberkulose, Kehlkopftuberkulose, Knochentuberkulose, Darmtuberkulose, Miliartuberkulose
+(Erkrankung nach zeitlicher Folge): Vorerkrankung, Folgeerkrankung, Begleiterkrankung=Komorbidität, Rückfall=Rezidiv
+(Personengruppe in der Medizin): Säugling, Kleinkind, Schulkind, Jugendlicher, Schwangere, Senior
+Säugling: Neugeborenes
+Risikofaktor: Rauchen, Übergewicht, Bewegungsmangel, Alkoholkonsum, Stress, Bluthochdruck, Veranlagung=genetische Disposition, Unterernährung, Drogenkonsum, Luftverschmutzung
+Mangel: Jodmangel=Iodmangel, Eisenmangel, Vitaminmangel, Sauerstoffmangel, Eiweißmangel, Flüssigkeitsmangel
+Lebensmittel=Nahrungsmittel: Brot, Fleisch, Fisch, Milch, Ei, Käse, Obst, Gemüse, Nuss, Reis, Kartoffel, Mehl, Zucker, Butter, Honig, Hülsenfrucht
+Milch: Kuhmilch, Muttermilch, Ziegenmilch
+Arzt=Mediziner: Chirurg, Internist, Hausarzt, Psychiater, Kinderarzt, Zahnarzt, Radiologe, Neurologe
+(Klassifikation von Krankheiten): ICD-10, ICD-11, DSM-5, DSM-IV
+Infektionskrankheit: Viruserkrankung=Virusinfektion, bakterielle Infektion, Pilzinfektion=Mykose, Parasitenbefall=Parasitose
+Seuche=Epidemie: Pandemie
+(Kennzahl einer Krankheit): Inzidenz=Neuerkrankungsrate, Prävalenz, Mortalität=Sterblichkeit, Letalität, Inkubationszeit, Überlebensrate, Schweregrad
+(Material einer Untersuchung): Blut, Urin, Stuhl, Speichel, Sputum=Auswurf, Liquor, Gewebeprobe
+(Bestandteil der Nahrung): Kohlenhydrat, Fett, Eiweiß=Protein, Vitamin, Mineralstoff, Ballaststoff, Wasser, Alkohol
+(Auslöser einer Allergie): Pollen=Blütenstaub, Hausstaubmilbe, Tierhaar, Insektengift, Nickel, Erdnuss, Latex, Schimmelpilz, Penicillin
+(Folge einer Erkrankung): Heilung=Genesung, Rückfall, Chronifizierung, Behinderung, Tod, Immunität
+(Beteiligter im Gesundheitswesen): Patient=Erkrankter, Arzt, Pflegekraft, Apotheker, Krankenkasse, Hebamme, Angehöriger
+(Eigenschaft einer Therapie): Wirksamkeit, Verträglichkeit, Dosierung=Dosis, Nebenwirkung, Wechselwirkung, Kontraindikation
+Therapie: Kombinationstherapie, Monotherapie
+(schädliche Einwirkung): Gift=Toxin, Strahlung, Lärm, Hitze, Kälte, Feinstaub, Tabakrauch
+Suchtmittel=Droge: Alkohol, Nikotin, Cannabis, Kokain, Heroin, Koffein, Amphetamin, LSD, Morphin
 `;

@@ -152,4 +152,36 @@ Wasserpflanze: Seerose, Schilf, Rohrkolben, Wasserpest, Wasserlinse, Seegras
 Heilpflanze: Kamille, Pfefferminze, Salbei, Baldrian, Johanniskraut, Arnika, Fingerhut
 Gewürz: Pfeffer, Zimt, Muskat, Nelke, Safran, Vanille, Ingwer
 Bestäuber: Biene, Hummel, Schmetterling, Schwebfliege, Kolibri, Fledermaus
+(Großgruppe der Lebewesen): Tier, Pflanze, Pilz, Bakterium, Archaeen=Archaee, Alge, Flechte, Protozoen=Urtierchen
+(Tiergruppe): Säugetier=Säuger, Vogel, Fisch, Reptil=Kriechtier, Amphibie=Lurch, Insekt, Spinne, Krebstier, Schnecke, Muschel, Wurm, Qualle, Schwamm, Koralle, Tintenfisch
+Tier: Hund, Katze, Pferd, Rind, Schwein, Schaf, Ziege, Maus, Ratte, Wolf, Fuchs, Hase, Reh, Hirsch, Bär, Löwe, Elefant, Affe, Wal, Robbe, Fledermaus, Huhn, Frosch, Schlange, Biene, Ameise, Hai
+(Pflanzengruppe): Moos, Farn, Nacktsamer, Bedecktsamer=Blütenpflanze, Schachtelhalm, Bärlapp, Grünalge
+Landpflanze: Moos, Farn, Samenpflanze
+(Teil einer Pflanze): Wurzel, Blatt, Blüte, Frucht, Samen, Stängel=Stengel, Rinde, Knospe, Ast=Zweig, Pollen, Knolle, Dorn
+(Struktur eines Pilzes oder Mooses): Hyphe, Spore, Fruchtkörper, Gametangium=Gametangien, Sporangium, Rhizoid
+(Körperteil eines Tieres): Flügel, Schnabel, Schwanz, Flosse, Kieme, Fühler=Antenne, Kralle, Fell, Feder, Schuppe, Panzer, Horn, Huf, Rüssel, Stachel
+Lebensraum=Habitat: Wald, Wiese, Meer, See, Fluss, Moor, Wüste, Steppe, Savanne, Gebirge, Höhle, Tundra, Acker
+(Vorgang der Evolution): Mutation, Selektion=Auslese, Gendrift, Isolation, Rekombination, Artbildung, Aussterben, Genfluss, Domestikation, Hybridisierung
+(Lebensäußerung): Fortpflanzung=Vermehrung=Reproduktion, Wachstum, Ernährung=Nahrungsaufnahme, Atmung, Ausscheidung=Exkretion, Fortbewegung, Reizbarkeit, Kommunikation
+(Verhalten von Tieren): Balz, Brutpflege, Nahrungssuche, Revierverteidigung, Nestbau, Winterschlaf, Vogelzug, Flucht, Tarnung, Körperpflege
+(Ressource oder Bedingung): Licht=Sonnenlicht, Wasser, Temperatur, Nahrung, Sauerstoff, Wind, Salzgehalt, pH-Wert, Boden
+(Gefährdung von Arten): Lebensraumverlust, Klimawandel, Überfischung, Wilderei, Umweltverschmutzung, invasive Art, Überdüngung
+(Teilgebiet der Biologie): Systematik=Taxonomie, Genetik, Ökologie, Physiologie, Morphologie, Zellbiologie, Verhaltensbiologie=Ethologie, Evolutionsbiologie, Neurobiologie, Immunologie, Biochemie
+Taxon=Taxa: Art=Spezies, Unterart, Gattung, Untergattung, Familie, Ordnung, Klasse, Stamm
+(Begriff der Ökologie): Nahrungskette, ökologische Nische, Stoffkreislauf, Energiefluss, Sukzession, Biodiversität=biologische Vielfalt, Biomasse
+Pilz: Speisepilz, Giftpilz, Schimmelpilz, Hefe
+Wiederkäuer: Rind, Schaf, Ziege, Hirsch, Giraffe
+(Partner im Parasitismus): Wirt=Wirtsorganismus, Parasit=Schmarotzer
+(Merkmal einer Art): Körpergröße, Gewicht, Färbung, Lebenserwartung, Verbreitungsgebiet=Areal, Nahrung, Sozialverhalten, Tragzeit, Gebiss
+(Nahrung von Tieren): Gras, Samen, Frucht, Nektar, Aas, Insekt, Plankton, Fisch, Wurzel, Blatt
+(Tier nach Geschlecht und Alter): Männchen, Weibchen, Jungtier=Junges
+(Behausung eines Tieres): Nest, Bau, Höhle, Bienenstock, Kokon
+(Gewebe oder Zelle der Pflanze): Epidermis, Xylem, Phloem, Kambium, Palisadengewebe, Schwammgewebe, Spaltöffnung=Stoma, Wurzelhaar, Kutikula=Cuticula, Endodermis
+(Stoff einer Pflanze): Cellulose=Zellulose, Stärke, Lignin, Chlorophyll, Harz, Nektar, Gerbstoff, ätherisches Öl, Alkaloid, Wachs
+(Nährelement der Pflanze): Stickstoff, Phosphor, Kalium, Magnesium, Calcium, Schwefel, Eisen
+(Meeresbewohner): Wal, Robbe, Hai, Hering, Kabeljau=Dorsch, Qualle, Koralle, Muschel, Seestern, Krill, Tintenfisch, Meeresschildkröte, Scholle
+(Schritt der Menschwerdung): aufrechter Gang=Bipedie, Werkzeuggebrauch, Feuergebrauch, Sprache, Gehirnvergrößerung
+(Verwandtschaftsgruppe): Schwestergruppe, Außengruppe, Stammgruppe, Kronengruppe
+(Maßnahme des Artenschutzes): Schutzgebiet, Wiederansiedlung=Auswilderung, Renaturierung, Jagdverbot, Nachzucht, Biotopverbund
+(Stadium im Leben eines Tieres): Ei, Embryo, Larve, Puppe, Imago
 `;

@@ -94,4 +94,24 @@ Bedingung: notwendige Bedingung, hinreichende Bedingung
 (Rechtsquelle des Islam): Koran, Sunna, Idschma, Qiyas
 Wallfahrtsort=Pilgerort: Jerusalem, Mekka, Rom, Santiago de Compostela, Lourdes, Varanasi, Mariazell
 (römische Gottheit): Jupiter, Juno, Minerva, Mars, Venus, Neptun, Merkur, Diana
+(Grundthema der Philosophie): Wahrheit, Freiheit, Gerechtigkeit, Glück=Glückseligkeit, Tugend, Schönheit, Sein, Zeit, Tod, Gott, Natur, Sprache
+(Vermögen des Menschen): Vernunft, Wille, Gewissen, Wahrnehmung, Gefühl, Einbildungskraft, Gedächtnis, Trieb
+(philosophische Position): Rationalismus, Empirismus, Idealismus, Materialismus, Skeptizismus, Relativismus, Positivismus, Existenzialismus=Existentialismus, Pragmatismus, Nihilismus, Utilitarismus, Determinismus, Dualismus
+(Gebiet der Philosophie): Ethik=Moralphilosophie, Logik, Erkenntnistheorie=Epistemologie, Ontologie, Ästhetik, Staatsphilosophie=Staatstheorie=politische Philosophie, Sprachphilosophie, Wissenschaftstheorie, Naturphilosophie, Rechtsphilosophie
+praktische Philosophie: Ethik, Staatsphilosophie, Rechtsphilosophie
+theoretische Philosophie: Logik, Erkenntnistheorie, Metaphysik, Wissenschaftstheorie
+(Element wissenschaftlichen Denkens): Hypothese, Definition, Beweis, Axiom, Gegenbeispiel, Paradoxon=Paradoxie, Naturgesetz, Beobachtung, Vorhersage=Prognose, Analogie
+(Deutung der Welt): Wissenschaft, Religion, Mythologie=Mythos, Aberglaube, Pseudowissenschaft, Magie
+Tugend: Treue, Tapferkeit=Mut, Weisheit, Besonnenheit, Ehrlichkeit, Demut, Barmherzigkeit, Fleiß, Geduld
+(religiöse Gestalt): Prophet, Heiliger, Priester, Mönch, Ketzer=Häretiker, Missionar, Pilger, Engel
+Konfession: Katholizismus=katholische Kirche, Protestantismus=evangelische Kirche, Orthodoxie=Ostkirche=orthodoxe Kirche, Anglikanismus
+(religiöse Handlung): Gebet, Opfer, Taufe, Fasten, Wallfahrt=Pilgerfahrt, Predigt, Beichte, Meditation, Segen
+(Gelübde und Pflicht): Zölibat=Ehelosigkeit, Armut, Gehorsam
+(gelehrte Schrift): Abhandlung=Traktat, Dialog, Kommentar, Brief, Enzyklopädie, Wörterbuch, Manifest, Essay
+(Ordnung des Handelns): Moral, Recht, Konvention, Religion
+Religion: Christentum, Islam, Judentum, Buddhismus, Hinduismus, Konfuzianismus, Daoismus=Taoismus, Sikhismus, Shintō=Shintoismus, Zoroastrismus
+(Inhalt des Geistes): Begriff, Urteil, Empfindung, Erinnerung, Wunsch, Absicht, Überzeugung
+(Leitidee der Aufklärung): Vernunft, Toleranz, Fortschritt, Mündigkeit, Menschenrechte, Gewaltenteilung, Bildung
+(Gegenstand der ethischen Bewertung): Handlung, Absicht=Gesinnung, Folge, Charakter
+(Begriff der Theologie): Sünde, Gnade, Erlösung, Offenbarung, Schöpfung, Auferstehung, Buße, Dreifaltigkeit=Trinität
 `;

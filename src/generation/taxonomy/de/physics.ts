@@ -145,4 +145,44 @@ Teleskop: Linsenteleskop=Refraktor, Spiegelteleskop=Reflektor, Radioteleskop
 (Element der Himmelskugel): Zenit, Nadir, Horizont, Ekliptik, Himmelsäquator, Himmelspol
 (Zeitpunkt im Sonnenjahr): Sommersonnenwende, Wintersonnenwende, Tagundnachtgleiche=Äquinoktium
 Raumfahrtbehörde: NASA, ESA, Roskosmos, JAXA, DLR
+physikalische Größe: Masse, Kraft, Energie, Geschwindigkeit, Beschleunigung, Druck, Temperatur, Volumen, Dichte, Leistung, Impuls, Zeit, Länge, Fläche, Ladung=elektrische Ladung, Spannung, Stromstärke, Widerstand, Frequenz, Drehmoment, Entropie
+Länge: Abstand=Entfernung=Distanz, Wegstrecke=Weglänge, Wellenlänge, Radius, Höhe, Tiefe, Breite
+Fläche=Flächeninhalt: Querschnittsfläche, Kontaktfläche, Grundfläche
+Materialkonstante=Stoffkonstante: Elastizitätsmodul=E-Modul, spezifische Wärmekapazität, Dichte, Wärmeleitfähigkeit, spezifischer Widerstand, Brechungsindex=Brechzahl, Permeabilität, Permittivität, Kompressibilität, Ausdehnungskoeffizient, Viskosität
+Kraft: Gewichtskraft=Schwerkraft, Reibungskraft, Federkraft=Spannkraft, Auftriebskraft=Auftrieb, Zugkraft, Schubkraft, Normalkraft, Zentripetalkraft=Radialkraft, Magnetkraft=magnetische Kraft, elektrische Kraft=Coulombkraft, Trägheitskraft=Scheinkraft, Strömungswiderstand=Luftwiderstand, Hangabtriebskraft
+Trägheitskraft: Zentrifugalkraft=Fliehkraft, Corioliskraft
+(Kraft in einer Zerlegung): Gesamtkraft=resultierende Kraft=Resultierende, Teilkraft=Kraftkomponente, Gegenkraft
+(Bestimmungsstück einer Kraft): Betrag, Richtung, Angriffspunkt, Wirkungslinie
+mechanische Spannung: Zugspannung, Druckspannung, Schubspannung=Scherspannung, Biegespannung
+Verformung=Deformation: Dehnung, Stauchung=Kompression, Biegung, Scherung, Torsion=Verdrillung
+Druck: Luftdruck, Schweredruck=hydrostatischer Druck, Kolbendruck, Dampfdruck, Staudruck, osmotischer Druck
+Dampfdruck: Sättigungsdampfdruck
+(physikalische Erscheinung): Reibung, Gravitation, Magnetismus, Reflexion, Brechung, Beugung, Interferenz=Überlagerung, Induktion, Resonanz, Dämpfung, Wärmeausdehnung=thermische Ausdehnung, Radioaktivität, Trägheit, Absorption, Streuung, Turbulenz, Konvektion
+(Gegenstand im Versuch): Feder=Schraubenfeder, Pendel, Magnet, Draht, Spule, Kondensator, Kugel, Kolben, Linse, Spiegel, Batterie, Lampe, Hebel, Rohr=Röhre, Seil, Elektrode
+Kondensator: Plattenkondensator
+Draht: Heizdraht, Metalldraht
+Messgerät=Messinstrument: Kalorimeter, Thermometer, Waage, Barometer, Kraftmesser, Voltmeter, Amperemeter, Stoppuhr, Oszilloskop, Spektrometer, Manometer
+Ladungsträger=geladenes Teilchen: Elektron, Proton, Ion, Positron
+Lichtquelle: Sonne, Glühlampe, Kerze, Laser, Leuchtdiode=LED, Leuchtstoffröhre
+(Wärme beim Phasenwechsel): Schmelzwärme, Verdampfungswärme, Sublimationswärme
+latente Wärme: Schmelzwärme, Verdampfungswärme, Kondensationswärme
+(Einheit des Alltags): Meter, Kilogramm, Sekunde, Liter, Hektar, Grad Celsius, Watt, Volt, Joule, Newton, Pascal, Hertz=Hz, Ampere
+Himmelskörper: Stern, Planet, Mond, Komet, Asteroid, Meteoroid, Zwergplanet
+(Ebene des Kosmos): Universum=Weltall=Kosmos, Galaxie, Sonnensystem, Galaxienhaufen
+(Modell der Physik): Feldlinie, Lichtstrahl, Massenpunkt, ideales Gas, starrer Körper
+Energie=Energieform: kinetische Energie=Bewegungsenergie, potentielle Energie=potenzielle Energie, thermische Energie=Wärmeenergie, elektrische Energie, chemische Energie, Strahlungsenergie, Kernenergie
+mechanische Energie: kinetische Energie, potentielle Energie
+potentielle Energie: Lageenergie=Höhenenergie, Spannenergie
+(Größe der Wärmelehre): Temperatur, Wärmemenge=Wärme, Wärmekapazität, innere Energie, Entropie, Wärmestrom, Wirkungsgrad, Druck, Volumen
+(Größe des Lichts): Beleuchtungsstärke, Lichtstärke, Lichtstrom, Leuchtdichte, Wellenlänge, Frequenz
+(Medium): Luft, Wasser, Glas, Vakuum, Metall, Eis, Öl
+(Art von Strahlung): Licht=sichtbares Licht, Infrarotstrahlung=Infrarot, UV-Strahlung=Ultraviolettstrahlung, Röntgenstrahlung, Gammastrahlung, Mikrowelle, Radiowelle, Alphastrahlung, Betastrahlung, Neutronenstrahlung
+(Teil eines Stromkreises): Spannungsquelle=Stromquelle, Schalter, Leitung=Kabel, Verbraucher, Sicherung, Messgerät
+(Wirkung des Stroms): Wärmewirkung, magnetische Wirkung, chemische Wirkung, Lichtwirkung
+(Bewegung eines Körpers): freier Fall, Kreisbewegung, Schwingung, waagerechter Wurf, gleichförmige Bewegung, schiefer Wurf
+(Bahnform): Kreisbahn, Ellipsenbahn, Parabelbahn, Hyperbelbahn
+Ladung: positive Ladung, negative Ladung
+Magnetfeld=magnetisches Feld: Erdmagnetfeld
+Geschwindigkeit: Umlaufgeschwindigkeit=Bahngeschwindigkeit, Sinkgeschwindigkeit, Schallgeschwindigkeit, Lichtgeschwindigkeit, Fluchtgeschwindigkeit, Strömungsgeschwindigkeit
+(Änderung eines Körpers): Erwärmung, Abkühlung, Verformung, Beschleunigung, Aufladung, Magnetisierung
 `;

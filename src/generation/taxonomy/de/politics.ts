@@ -94,4 +94,33 @@ Demokratietheorie: Identitätstheorie, Konkurrenztheorie, Pluralismustheorie, El
 Konflikt: Nahostkonflikt, Ost-West-Konflikt=Kalter Krieg, Nord-Süd-Konflikt, Nordirlandkonflikt, Kaschmirkonflikt, Zypernkonflikt
 Massenvernichtungswaffe: Kernwaffe=Atomwaffe=Nuklearwaffe, Chemiewaffe=chemische Waffe, Biowaffe=biologische Waffe
 (globale Herausforderung): Klimawandel, Terrorismus, Armut, Migration, Pandemie, Ressourcenknappheit
+(Staatsorgan): Parlament, Regierung=Kabinett, Staatsoberhaupt, Verfassungsgericht, Rechnungshof, Zentralbank, Streitkräfte, Polizei
+(politischer Akteur): Partei, Gewerkschaft, Regierung, Kirche, Medien, Bürgerinitiative, Arbeitgeberverband, Militär, Nichtregierungsorganisation=NGO, Unternehmen, Wähler
+(politisches Amt): Abgeordneter=Parlamentarier, Minister, Präsident, Regierungschef, Bürgermeister, Generalsekretär, Botschafter, Richter, Gouverneur, Staatssekretär
+(politischer Wert): Freiheit, Gleichheit, Gerechtigkeit, Sicherheit, Frieden, Wohlstand, Solidarität, Toleranz, Nachhaltigkeit, Stabilität
+Gleichheit: Gleichberechtigung, Chancengleichheit
+(Prinzip eines Staates): Gewaltenteilung, Volkssouveränität, Rechtsstaatlichkeit, Föderalismus, Mehrheitsprinzip, Minderheitenschutz, Subsidiarität, Pluralismus, Neutralität, Gewaltmonopol
+Ideologie=Weltanschauung: Liberalismus, Konservatismus=Konservativismus, Sozialismus, Nationalismus, Faschismus, Anarchismus, Feminismus, Imperialismus, Populismus, Pazifismus, Antiklerikalismus, Konstitutionalismus
+Liberalismus: Neoliberalismus, Ordoliberalismus
+Sozialismus: Realsozialismus, Frühsozialismus, demokratischer Sozialismus
+Herrschaftsform=Staatsform=Regierungsform: Demokratie=Volksherrschaft, Monarchie, Aristokratie, Oligarchie, Tyrannis=Tyrannei, Theokratie, Räterepublik, Meritokratie
+Demokratie: liberale Demokratie, parlamentarische Demokratie
+(politische Handlung): Wahl, Volksabstimmung=Referendum, Demonstration, Petition, Streik, Boykott, Verhandlung, Rücktritt, Veto, Misstrauensvotum, Debatte
+Protest: Demonstration, Streik, Boykott
+Mehrheit: Zweidrittelmehrheit, absolute Mehrheit, relative Mehrheit, einfache Mehrheit
+(Politikfeld): Außenpolitik, Finanzpolitik, Sozialpolitik, Umweltpolitik, Bildungspolitik, Verteidigungspolitik, Agrarpolitik, Handelspolitik, Energiepolitik, Gesundheitspolitik
+(Mittel der Außenpolitik): Diplomatie, Sanktion, Bündnis=Allianz, Militärintervention, Entwicklungshilfe, Abschreckung, Abrüstung, Vermittlung
+völkerrechtlicher Vertrag=Abkommen=Übereinkommen=Pakt=Konvention: Friedensvertrag, Handelsabkommen, Bündnisvertrag, Nichtangriffspakt
+(Änderung einer Mitgliedschaft): Beitritt, Austritt, Ausschluss, Suspendierung
+(Stellung zum Staat): Staatsbürger=Staatsangehöriger, Ausländer, Staatenloser
+(Ergebnis einer Auseinandersetzung): Konsens, Kompromiss, Mehrheitsentscheidung, Eskalation, Patt
+(Missstand in der Politik): Korruption, Zensur, Wahlfälschung, Folter, Propaganda, Willkür, Terrorismus, Diskriminierung
+(Stellung eines Staates): Souveränität=Unabhängigkeit, Autonomie, Hegemonie=Vorherrschaft, Abhängigkeit, Neutralität
+(Organ der Vereinten Nationen): Generalversammlung=UN-Generalversammlung, Sicherheitsrat, Generalsekretär=UN-Generalsekretär, Menschenrechtsrat, Internationaler Gerichtshof
+(Rechtsdokument der Politik): Verfassung, Gesetz, Resolution, Koalitionsvertrag, Parteiprogramm, Haushaltsplan=Budget=Etat, Verordnung
+Ministerium: Außenministerium=Auswärtiges Amt, Innenministerium, Finanzministerium, Verteidigungsministerium, Justizministerium, Wirtschaftsministerium
+(Bestandteil einer Wahl): Kandidat, Wahlkreis, Stimmzettel, Wahlkampf, Wahlbeteiligung, Sperrklausel=Fünf-Prozent-Hürde, Stichwahl
+(Art von Rechten): Freiheitsrecht=Abwehrrecht, politisches Recht, soziales Recht, kulturelles Recht
+(Staatssymbol): Flagge, Wappen, Nationalhymne, Nationalfeiertag
+(Staat nach Macht): Supermacht, Mittelmacht, Regionalmacht, Kleinstaat
 `;

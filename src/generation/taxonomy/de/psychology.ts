@@ -90,4 +90,29 @@ Persönlichkeitsstörung: Borderline-Persönlichkeitsstörung=Borderline, narzis
 (neuropsychologische Störung): Aphasie, Agnosie, Apraxie, Amnesie, Neglect, Legasthenie, Dyskalkulie
 (Faktor der psychischen Gesundheit): Resilienz, Vulnerabilität, Stressor, soziale Unterstützung, Coping=Bewältigung
 Bezugsnorm: soziale Bezugsnorm, individuelle Bezugsnorm, sachliche Bezugsnorm
+(psychische Funktion): Wahrnehmung, Gedächtnis, Aufmerksamkeit, Denken, Lernen, Emotion=Gefühl, Motivation, Sprache, Wille, Vorstellungskraft=Fantasie, Bewusstsein
+(Eigenschaft einer Person): Intelligenz, Kreativität, Temperament, Selbstbewusstsein=Selbstvertrauen, Empathie=Mitgefühl, Ausdauer, Ängstlichkeit, Extraversion, Gewissenhaftigkeit, Aggressivität, Neugier, Resilienz
+Emotion: Angst=Furcht, Freude, Wut=Ärger=Zorn, Trauer, Ekel, Scham, Schuldgefühl, Stolz, Neid, Liebe, Frustration, Überraschung, Eifersucht
+(Forschungsmethode): Experiment, Befragung=Umfrage, Beobachtung, Fallstudie, Zwillingsstudie, Simulation, Metaanalyse, Inhaltsanalyse, Längsschnittstudie, Test
+Befragung: Interview, Fragebogen
+Beobachtung: Verhaltensbeobachtung, Selbstbeobachtung=Introspektion
+(Schritt der Forschung): Fragestellung, Hypothese, Datenerhebung, Auswertung, Interpretation, Veröffentlichung=Publikation, Replikation
+psychische Störung=psychische Erkrankung: Depression, Psychose, Angststörung, Sucht=Abhängigkeit, Essstörung, Schlafstörung, Persönlichkeitsstörung, Zwangsstörung, Autismus, Demenz
+(Einfluss auf die Entwicklung): Veranlagung=Erbanlage=genetischer Faktor, Erziehung, Reifung, Gleichaltrige, Schule, Medien, Ernährung
+(Lebensphase): Kindheit=Kindesalter, Jugend=Adoleszenz=Jugendalter, Erwachsenenalter, Alter
+(Lernform): Nachahmung=Imitation=Modelllernen, Konditionierung, Gewöhnung=Habituation, Prägung, Einsicht, Versuch und Irrtum
+(Reaktion auf Belastung): Flucht, Vermeidung, Aggression, Verdrängung, erlernte Hilflosigkeit, Kompensation, Resignation
+(Bildungseinrichtung): Kindergarten, Grundschule, Gymnasium, Realschule, Hauptschule, Berufsschule, Hochschule, Volkshochschule
+Hochschule: Universität, Fachhochschule, Technische Hochschule=TH, Kunstakademie
+(Bildungsweg): Studium, Berufsausbildung=Lehre, Schulbildung, Weiterbildung
+Wissenschaft=Disziplin=Einzelwissenschaft: Psychologie, Soziologie, Philosophie, Biologie, Physik, Chemie, Medizin, Mathematik, Informatik, Linguistik=Sprachwissenschaft, Anthropologie, Pädagogik=Erziehungswissenschaft, Theologie, Geschichtswissenschaft, Rechtswissenschaft, Wirtschaftswissenschaft=Ökonomie, Politikwissenschaft, Geografie=Geographie, Astronomie, Geologie, Kybernetik, Kognitionswissenschaft
+Neurowissenschaft: Neurophysiologie, Neuropsychologie, Neuroanatomie, Neuroinformatik
+Wissenschaftler=Forscher=Gelehrter: Philosoph, Historiker, Psychologe, Soziologe, Ökonom, Theologe, Physiker, Chemiker, Biologe, Mathematiker, Astronom, Geologe, Jurist, Archäologe
+Kommunikationsmodell: Sender-Empfänger-Modell, Vier-Seiten-Modell, Organon-Modell, Eisbergmodell
+(Schulleistungsstudie): PISA-Studie=PISA, TIMSS, IGLU
+(Leistung des Denkens): Problemlösen, Schlussfolgern, Entscheiden, Planen, Begriffsbildung, Urteilen
+(Maß im Experiment): Reaktionszeit, Fehlerrate, Herzfrequenz, Hautleitfähigkeit, Intelligenzquotient=IQ, Blickbewegung
+(Bezugsperson): Mutter, Vater, Geschwister, Lehrer, Freund, Therapeut, Partner
+(seelische Belastung): Stress, Trauma, Einsamkeit, Überforderung, Mobbing, Vernachlässigung, Missbrauch
+Schulfach: Mathematik, Deutsch, Englisch, Geschichte, Biologie, Physik, Chemie, Erdkunde, Musik, Sport, Latein
 `;

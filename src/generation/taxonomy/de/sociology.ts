@@ -91,4 +91,24 @@ Zeitung: Frankfurter Allgemeine Zeitung=FAZ, Süddeutsche Zeitung, Neue Zürcher
 Frage: offene Frage, geschlossene Frage, Filterfrage, Suggestivfrage
 (Schritt der Forschung): Hypothesenbildung, Operationalisierung, Datenerhebung, Auswertung, Interpretation
 Sportart: Fußball, Handball, Tennis, Schwimmen, Leichtathletik, Turnen, Skifahren, Eishockey, Basketball
+(Bereich der Gesellschaft): Politik, Wirtschaft, Religion, Wissenschaft, Kunst, Recht, Familie, Bildungswesen=Bildungssystem, Medien, Sport, Militär, Gesundheitswesen
+(soziales Merkmal): Alter=Lebensalter, Geschlecht, Einkommen, Beruf, Bildung, Herkunft, Religion, Nationalität, Hautfarbe, Wohnort, Vermögen, Familienstand, Sprache
+(soziales Problem): Armut, Arbeitslosigkeit, Kriminalität, Diskriminierung, Obdachlosigkeit, Ausbeutung, Korruption, Analphabetismus, Drogenkonsum, Suizid=Selbstmord, Hunger
+Diskriminierung=Benachteiligung: Rassismus=Rassendiskriminierung, Sexismus, Fremdenfeindlichkeit=Xenophobie, Antisemitismus, Homophobie
+(sozialer Prozess): Sozialisation, Integration, Ausgrenzung=Exklusion, Migration, Individualisierung, Emanzipation, Urbanisierung, Säkularisierung, Globalisierung, Rationalisierung, Segregation
+(soziale Beziehung): Kooperation=Zusammenarbeit, Konflikt, Konkurrenz, Tausch, Herrschaft, Freundschaft, Verwandtschaft, Nachbarschaft
+(Element der Kultur): Sprache, Norm, Wert, Symbol, Ritual, Brauch=Sitte, Mythos, Kleidung, Technik
+(soziales Gebilde): Familie, Stamm, Nation, Klasse, Verein, Gemeinde, Partei, Betrieb, soziale Bewegung, Kaste
+Verwandter=Angehöriger: Eltern, Geschwister, Großeltern, Enkel, Onkel, Tante, Ehepartner
+(Ereignis im Lebenslauf): Geburt, Einschulung, Hochzeit=Heirat=Eheschließung, Scheidung, Ruhestand, Tod
+Massenmedium: Zeitung, Fernsehen, Radio=Hörfunk, Internet, Buch, Kino=Film, Zeitschrift, Plakat
+Rundfunk: Fernsehen, Hörfunk
+(Bevölkerungsgruppe nach Herkunft): Ureinwohner=Indigene, Siedler, Flüchtling, Gastarbeiter, Sklave
+(Datenquelle der Sozialforschung): Volkszählung=Zensus, Umfrage, Melderegister, Mikrozensus, Tagebuch
+Gesellschaftsformation=Gesellschaftsordnung: Urgesellschaft, Sklavenhaltergesellschaft, Feudalismus, Kapitalismus, Sozialismus
+(soziale Ressource): Macht, Reichtum, Prestige=Ansehen, Wissen, Grundbesitz=Landbesitz
+(Beruf): Lehrer, Arzt, Ingenieur, Journalist, Landwirt, Handwerker, Anwalt, Polizist, Verkäufer, Pfarrer, Politiker
+(Grundbedürfnis): Nahrung, Kleidung, Wohnung=Unterkunft, Gesundheit, Bildung, Sicherheit
+(Ort des sozialen Lebens): Arbeitsplatz, Schule, Haushalt, Kirche, Verein, Gefängnis, Krankenhaus, Nachbarschaft
+(Merkmal der Lebensführung): Ernährung, Konsum, Freizeit, Kleidung, Wohnen, Mediennutzung
 `;

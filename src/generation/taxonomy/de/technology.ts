@@ -100,4 +100,26 @@ Werkstoffprüfung: Zugversuch, Härteprüfung, Kerbschlagbiegeversuch, Ultrascha
 Wertstoff: Altpapier, Altglas, Schrott=Altmetall, Biomüll=Bioabfall, Kunststoffabfall
 Tierhaltung: Käfighaltung, Bodenhaltung, Freilandhaltung, Weidehaltung
 Bewässerung: Tröpfchenbewässerung, Beregnung, Furchenbewässerung
+Werkstoff=Material: Stahl, Holz, Glas, Beton, Kunststoff=Plastik, Gummi, Keramik, Aluminium, Kupfer, Papier, Leder, Stein, Baumwolle, Wolle
+Energieträger=Energiequelle: Kohle, Erdöl=Öl, Erdgas, Uran, Holz, Wasserkraft, Windenergie=Windkraft, Sonnenenergie=Solarenergie, Erdwärme=Geothermie, Wasserstoff, Biogas
+Kraftstoff=Treibstoff: Benzin, Diesel, Kerosin, Bioethanol
+Energiespeicher: Batterie, Pumpspeicherkraftwerk, Kondensator, Schwungrad, Wärmespeicher
+Maschine: Dampfmaschine, Verbrennungsmotor, Elektromotor, Turbine, Generator, Pumpe, Kompressor=Verdichter, Webstuhl, Druckerpresse, Kran
+(Maschinenteil): Kolben, Zylinder, Welle, Zahnrad, Ventil, Lager, Feder, Schraube, Gehäuse, Kupplung, Bremse, Achse, Dichtung
+Bauelement=Bauteil: Transistor, Diode, Widerstand, Kondensator, Spule, Schalter, Relais, Sensor, Sicherung, Transformator
+Transistor: Feldeffekttransistor=FET, Bipolartransistor
+Fahrzeug=Verkehrsmittel: Auto=Automobil=Pkw, Lastwagen=Lkw, Eisenbahn=Zug, Schiff, Flugzeug, Fahrrad, Bus, Straßenbahn, Kutsche, Motorrad
+(technisches Verfahren): Gießen, Schmieden, Schweißen, Walzen, Bohren, Fräsen, Löten, Kleben, Härten, Schleifen
+(technische Kenngröße): Wirkungsgrad, Leistung, Lebensdauer, Energiedichte, Drehzahl, Gewicht, Festigkeit, Genauigkeit=Präzision, Kapazität
+(Arbeit in der Landwirtschaft): Bewässerung, Düngung, Aussaat, Ernte, Pflügen, Züchtung, Schädlingsbekämpfung, Fruchtwechsel
+(Betriebsmittel der Landwirtschaft): Düngemittel=Dünger, Saatgut, Pflanzenschutzmittel=Pestizid, Futtermittel
+Nutzpflanze=Kulturpflanze: Weizen, Mais, Reis, Kartoffel, Gerste, Roggen, Soja, Baumwolle, Zuckerrohr, Kaffee, Tabak, Raps, Kakao, Tee
+(Werkzeug): Sense, Pflug, Axt, Hammer, Säge, Sichel, Messer, Spaten, Zange
+(technische Anlage): Kraftwerk, Raffinerie, Hochofen, Kläranlage, Staudamm, Bergwerk, Deich, Schleuse, Brücke, Tunnel
+(Weg eines Rohstoffs): Erkundung=Exploration, Gewinnung=Förderung, Aufbereitung, Verarbeitung, Transport, Recycling, Entsorgung
+Erfindung: Dampfmaschine, Telefon, Glühlampe, Automobil, Flugzeug, Radio, Fernsehen, Computer, Transistor, Laser, Buchdruck, Fotografie, Dynamo
+(unerwünschter Effekt in der Technik): Verschleiß, Korrosion, Reibung, Überhitzung, Kurzschluss, Materialermüdung, Vibration, Leckage
+(Betriebsstoff): Kraftstoff, Schmieröl, Kühlwasser, Druckluft, Kältemittel
+(tierisches Erzeugnis): Fleisch, Milch, Ei, Wolle, Leder, Honig, Seide
+(Phase eines Produkts): Entwicklung, Konstruktion, Fertigung, Montage, Betrieb, Wartung, Entsorgung
 `;

@@ -196,4 +196,34 @@ adaptive immunity: humoral immunity, cell-mediated immunity=cellular immunity
 (biliary duct): cystic duct, common hepatic duct, common bile duct, pancreatic duct
 plasma protein: albumin, globulin, fibrinogen, transferrin
 reflex: stretch reflex, withdrawal reflex, pupillary reflex, blink reflex, gag reflex, cough reflex
+organ: heart, lung, liver, kidney, stomach, intestine=bowel, brain, skin, spleen, pancreas, thyroid gland=thyroid, bladder=urinary bladder, eye, ear, uterus=womb, testis=testicle, ovary, esophagus=oesophagus, larynx, thymus, gallbladder=gall bladder, trachea=windpipe
+(anatomical structure): muscle, bone, nerve, blood vessel, tendon, joint, gland, mucous membrane=mucosa, lymph node, cartilage, ligament, lymphatic vessel=lymph vessel, duct, ganglion=ganglia
+(part of the body): head, neck, chest=thorax, abdomen=belly, back, shoulder, arm, hand, leg, foot, hip, pelvis
+(part of the face): mouth, nose, eye, ear, forehead, chin, cheek, jaw
+digit: finger, toe
+finger: thumb, index finger, middle finger, ring finger, little finger
+(tract of the body): digestive tract=gastrointestinal tract=GI tract=alimentary canal=gut, respiratory tract=airway, urinary tract, reproductive tract
+(body process): breathing=ventilation, digestion, circulation=blood circulation, blood clotting=coagulation, excretion, immune response, muscle contraction, thermoregulation, nerve conduction, wound healing, sleep, gas exchange, absorption, hematopoiesis=haematopoiesis
+(fluid or secretion of the body): blood, lymph, urine, saliva, sweat=perspiration, bile, gastric juice, semen, tears, breast milk, cerebrospinal fluid=CSF, mucus, synovial fluid, sebum
+(measure of the body): blood pressure, heart rate=pulse rate, body temperature, body weight, blood glucose=blood sugar, respiratory rate=breathing rate, blood volume, oxygen saturation, cardiac output, metabolic rate, muscle tone, blood pH
+(substance in the blood): oxygen, carbon dioxide, glucose, urea, cholesterol, hemoglobin, albumin, bilirubin, sodium, potassium, calcium, bicarbonate, creatinine
+hormone: insulin, glucagon, epinephrine=adrenaline, cortisol, thyroxine, testosterone, estrogen=oestrogen, progesterone, oxytocin, melatonin, growth hormone=GH, aldosterone, prolactin, parathyroid hormone=PTH, antidiuretic hormone=ADH=vasopressin, calcitriol, calcitonin, melanocyte-stimulating hormone=MSH, erythropoietin=EPO, leptin
+immune cell: macrophage, neutrophil, T cell=T lymphocyte, B cell=B lymphocyte, natural killer cell=NK cell, mast cell, dendritic cell, eosinophil, basophil
+phagocyte: macrophage, neutrophil, dendritic cell
+stimulus=stimuli: light, sound, pressure, heat, cold, odor=odour, touch, vibration, stretch
+(bodily sensation): hunger, thirst, pain, fatigue, nausea, itch, dizziness
+(protective reflex): cough, sneeze, blink, vomiting, withdrawal reflex, gag reflex
+(structure of the skin): epidermis, dermis, hair follicle, sweat gland, sebaceous gland, nail, hypodermis, arrector pili
+(structure at the eye): cornea, retina, lens, iris, pupil, eyelid, optic nerve, conjunctiva, sclera, choroid, lacrimal gland=tear gland, vitreous humor
+(region of the ear): outer ear=external ear, middle ear, inner ear
+(skeletal region): skull, vertebral column=spine=backbone=spinal column, rib cage=thoracic cage, pelvis, shoulder girdle=pectoral girdle
+joint: knee joint=knee, hip joint, shoulder joint, elbow joint=elbow, ankle joint=ankle, wrist joint=wrist, temporomandibular joint
+(event of human reproduction): ovulation, fertilization=conception, implantation, pregnancy=gestation, birth=childbirth, lactation, menstruation, puberty, menopause
+reproductive organ=sex organ: gonad, uterus, vagina, penis, prostate
+gonad: ovary, testis
+sensory system: visual system, auditory system, olfactory system, vestibular system, somatosensory system, gustatory system
+(structure of a neuron): axon=nerve fiber=nerve fibre, dendrite, cell body=soma, axon terminal=synaptic terminal, myelin sheath, node of Ranvier, axon hillock
+sphincter: pyloric sphincter, lower esophageal sphincter, anal sphincter, urethral sphincter
+(supply to a tissue): innervation=nerve supply, blood supply, lymphatic drainage
+(barrier to infection): skin, mucus, stomach acid, cilia, tears, normal microbiota=normal flora
 `;

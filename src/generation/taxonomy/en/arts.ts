@@ -205,4 +205,33 @@ palace: Palace of Versailles, Buckingham Palace, Hampton Court, Winter Palace, T
 cathedral: Chartres Cathedral, Canterbury Cathedral, St Paul's Cathedral=St. Paul's Cathedral, Florence Cathedral, Cologne Cathedral, Durham Cathedral, Reims Cathedral
 (Greek vessel): amphora, krater, kylix, hydria, lekythos
 (historic instrument): lyre, aulos, viol, shawm, sackbut, hurdy-gurdy, dulcimer
+work of art=artwork: painting, sculpture, poem, novel, play, opera, song, film=movie, symphony, drawing, photograph, mosaic
+sculpture: statue, bust, relief
+artist: painter, sculptor, poet, composer, architect, actor, singer, playwright=dramatist, novelist, dancer, photographer, film director
+musician: composer, singer, conductor, pianist, violinist
+art form: painting, sculpture, architecture, music, literature, theater=theatre, dance, cinema, photography
+literary work: poem, novel, play, short story, essay, memoir
+poetry: epic poetry, lyric poetry, dramatic poetry
+(form of language): prose, verse
+(mode of language): spoken language=speech, written language=writing, sign language
+(level of language): grammar, vocabulary=lexicon, pronunciation, spelling=orthography, meaning, punctuation
+(written sign): letter, digit=numeral, punctuation mark, hieroglyph, rune, diacritic
+(language by role): official language, native language=mother tongue=first language, foreign language, lingua franca, liturgical language
+(aspect of a word): etymology, pronunciation, spelling, definition, part of speech
+(means of transmission): manuscript, printed book, inscription, oral tradition, recording
+(kind of text): letter, speech, diary, biography, chronicle, report, review, pamphlet, sermon, textbook
+(theme of literature): love, death, nature, war, guilt, identity, revenge, ambition, loneliness, fate, power
+(contributor to a book): author=writer, publisher, translator, editor, illustrator, critic, printer
+artistic style=art style: Romanesque, Gothic, Renaissance, Baroque, Rococo, Neoclassicism, Romanticism, Realism, Impressionism, Expressionism, Art Nouveau, Cubism, Surrealism, Pop Art, Minimalism
+(cultural venue): museum, theater, library, gallery, concert hall, cinema, salon, coffeehouse, academy
+building: chapel, cathedral, palace, temple, tower, town hall, mosque, castle, villa, skyscraper, tenement
+(part of a building): facade=façade, roof, wall, column=pillar, window, door, dome, staircase=stairs, foundation, ceiling, floor, arch, courtyard
+(material of art): marble, bronze, wood, canvas, paper, clay, ivory, glass, gold, parchment, plaster
+(stage in the life of a work): composition, rehearsal, premiere, publication, translation, reception, adaptation, restoration
+(element of a performance): scenery=set, costume, lighting, prop, makeup, choreography, script
+musical instrument: piano, violin, cello, flute, oboe, clarinet, trumpet, trombone, guitar, harp, organ, drum, harpsichord, saxophone, lute
+(quality of an interval): consonance, dissonance
+color=colour: red, blue, green, yellow, orange, purple, pink, brown, black, white, gray=grey
+(major library): Library of Congress, British Library, Bodleian Library, Library of Alexandria
+prize=award: Nobel Prize, Pulitzer Prize, Academy Award=Oscar, Fields Medal, Turing Award
 `;

@@ -185,4 +185,37 @@ RNA polymerase: RNA polymerase I, RNA polymerase II, RNA polymerase III
 (Mendel's pea trait): seed shape, seed color=seed colour, flower color=flower colour, pod shape, plant height, flower position
 (biological collection of molecules): genome, transcriptome, proteome, metabolome, epigenome
 (laboratory equipment in biology): microscope, centrifuge, incubator, autoclave, spectrophotometer, thermal cycler, inoculating loop
+(biological process): photosynthesis, cellular respiration, fermentation, cell division, protein synthesis, DNA replication, diffusion, active transport, phagocytosis, fertilization=fertilisation, digestion, cell death, differentiation=cell differentiation, cell signaling=cell signalling=signal transduction, secretion
+(structure of a cell): nucleus, mitochondrion=mitochondria, ribosome, plasma membrane=cell membrane, cell wall, chloroplast, vacuole, Golgi apparatus=Golgi complex=Golgi body, endoplasmic reticulum=ER, lysosome, cytoskeleton, flagellum, cilium, centrosome, peroxisome, cytosol
+(substance in a cell): protein, carbohydrate, lipid, DNA=deoxyribonucleic acid, RNA=ribonucleic acid, ATP=adenosine triphosphate, vitamin, water, chlorophyll
+(small molecule of metabolism): glucose, oxygen=O2=oxygen gas, carbon dioxide=CO2, water=H2O, ATP, ADP, NADH, NADPH, pyruvate=pyruvic acid, lactate=lactic acid, ethanol, urea, ammonia, phosphate, amino acid, fatty acid, glycerol, acetyl CoA=acetyl-CoA
+cell: neuron=nerve cell, muscle cell, red blood cell=erythrocyte, white blood cell=leukocyte, sperm=sperm cell, egg=egg cell=ovum, stem cell, epithelial cell, liver cell=hepatocyte, fat cell=adipocyte, bone cell, cancer cell=tumor cell, fibroblast
+muscle cell: smooth muscle cell, cardiac muscle cell=cardiomyocyte, skeletal muscle cell
+(cell by organism): plant cell, animal cell, bacterial cell, fungal cell
+(event affecting genetic material): mutation=genetic mutation, recombination, replication, transcription, translation, splicing, DNA repair, methylation, transposition, nondisjunction
+mutation: gene mutation, chromosomal mutation
+recombination: crossing over=crossing-over
+cell death: apoptosis=programmed cell death, necrosis
+(level of genetic material): genome, chromosome, gene, codon, base pair
+(term of inheritance): genotype, phenotype, allele, locus=loci, karyotype, pedigree, gamete
+trait: dominant trait, recessive trait
+(paired genetic structure): homologous chromosome=homolog=homologue, sister chromatid
+membrane: plasma membrane, nuclear envelope=nuclear membrane, thylakoid membrane, inner membrane, outer membrane, tonoplast
+enzyme: amylase, pepsin, trypsin, lipase, catalase, lactase, DNA polymerase, RNA polymerase, helicase, ligase=DNA ligase, restriction enzyme=restriction endonuclease, ATP synthase, reverse transcriptase, primase, rubisco=RuBisCO, telomerase, lysozyme, topoisomerase
+protein: hemoglobin=haemoglobin, collagen, insulin, actin, myosin, keratin, albumin, tubulin, histone, antibody, elastin, fibrinogen, myoglobin
+(chain of amino acids): dipeptide, tripeptide, oligopeptide, polypeptide=polypeptide chain
+(stretch of nucleic acid): promoter, exon, intron, operator, terminator, telomere, centromere, enhancer, start codon, stop codon, primer, origin of replication
+(biological sequence): DNA sequence=nucleotide sequence=base sequence, amino acid sequence=protein sequence
+chemical messenger=signaling molecule=signalling molecule: hormone, neurotransmitter, cytokine, pheromone
+(condition of a medium): temperature, pH, substrate concentration, salinity, oxygen concentration, light intensity, osmolarity, pressure
+gradient: electrochemical gradient, pressure gradient, temperature gradient
+(method of cell and molecular biology): polymerase chain reaction=PCR, gel electrophoresis, DNA sequencing=sequencing, cloning, gene editing=genome editing, cell culture, centrifugation, microscopy, staining, chromatography, blotting
+(kind of microbe or agent): bacterium=bacteria, virus, archaeon=archaea, yeast, mold=mould, protozoan=protozoa, alga=algae, prion, viroid
+microorganism=microbe: bacterium, archaeon, yeast, protozoan
+(bond in a biomolecule): peptide bond, glycosidic bond=glycosidic linkage, ester bond, phosphodiester bond, disulfide bond=disulfide bridge, hydrogen bond=H bond, ionic bond
+(property of a pathogen): virulence, drug resistance, infectivity, host range, incubation period
+(role of a protein): catalysis, transport, structural support, signaling, movement, storage, defense=defence
+(space in a tissue): extracellular matrix, cytoplasm, lumen, nucleoplasm, intermembrane space, periplasm
+(bacterial surface or survival structure): capsule, pilus=pili, flagellum, endospore, biofilm, fimbria=fimbriae
+organism=living thing=living organism: unicellular organism=single-celled organism, multicellular organism
 `;

@@ -183,4 +183,34 @@ oxide: acidic oxide, basic oxide, amphoteric oxide, neutral oxide
 (observation of a reaction): color change=colour change, effervescence, precipitate, temperature change, odor=odour
 (lab protective item): goggles, lab coat, gloves, fume hood=fume cupboard
 (thermodynamic partition): system, surroundings, boundary
+(property of a substance): density, melting point=freezing point, boiling point, solubility, hardness, color=colour, odor=odour, electrical conductivity, thermal conductivity, viscosity, reactivity, flammability, malleability, toxicity, vapor pressure=vapour pressure, polarity, acidity, surface tension, luster=lustre
+(common chemical): water=H2O, oxygen=O2=oxygen gas, hydrogen=H2=hydrogen gas, nitrogen=N2, carbon dioxide=CO2, ammonia=NH3, methane=CH4, chlorine, hydrochloric acid=HCl, sulfuric acid=sulphuric acid, nitric acid, sodium hydroxide=NaOH, sodium chloride=NaCl=table salt, ethanol, acetic acid, carbon monoxide=CO, sulfur dioxide=SO2, nitrogen dioxide=NO2, hydrogen peroxide, calcium carbonate
+element=chemical element: hydrogen, oxygen, carbon, nitrogen, sulfur, phosphorus, chlorine, fluorine, sodium=Na, potassium, calcium, magnesium, aluminum=aluminium, silicon, iron, copper, zinc, silver, gold, lead, mercury, helium, uranium, lithium, bromine, iodine
+atom: hydrogen atom, carbon atom, oxygen atom, nitrogen atom, chlorine atom, sulfur atom, sodium atom, helium atom
+molecule: water molecule, oxygen molecule, hydrogen molecule, nitrogen molecule, glucose molecule
+ion: hydrogen ion, sodium ion, potassium ion, calcium ion, chloride ion, hydroxide ion, iodide ion, ammonium ion, sulfate ion, nitrate ion, carbonate ion
+(characteristic of an atom): atomic mass=atomic weight, atomic number, mass number, atomic radius, electronegativity, ionization energy=ionisation energy, electron affinity, oxidation state=oxidation number, electron configuration, formal charge
+(quantity of a compound): molecular mass=molecular weight, percent composition, dipole moment, lattice energy
+(chemical or physical process): combustion=combustion reaction=burning, electrolysis, neutralization=neutralisation, precipitation, hydrolysis, polymerization, distillation, crystallization, evaporation, filtration, dissociation, adsorption, fermentation, hydrogenation, melting, corrosion
+(quantity of a reaction): reaction rate=rate of reaction, activation energy, equilibrium constant, enthalpy change, concentration, temperature, pressure, yield, pH, entropy change, rate constant, free energy change, half-life
+(class of compound): acid, base, salt, oxide, alcohol, ester, aldehyde, ketone, hydrocarbon, ether, hydride, amide
+(compound by anion): chloride, sulfate=sulphate, nitrate, carbonate, phosphate, sulfide=sulphide, hydroxide, oxide, fluoride, bromide, iodide, acetate, silicate, cyanide
+oxide: monoxide, dioxide, trioxide
+(attraction between particles): ionic bond, covalent bond, metallic bond, hydrogen bond, dispersion force=London dispersion force=London force, dipole-dipole attraction=dipole-dipole interaction
+(use of a chemical): fertilizer=fertiliser, solvent, catalyst, fuel, dye, refrigerant, disinfectant, bleach, explosive, lubricant, preservative, antifreeze, perfume, adhesive, detergent
+(physical form of a sample): powder, crystal, vapor=vapour, solution, gel, foam, smoke, droplet
+(organic chemical): methane, ethylene=ethene, benzene, methanol, ethanol, acetone, formaldehyde, acetic acid, glycerol, urea, phenol, glucose, toluene, chloroform, butane
+butane: n-butane, isobutane
+(group in a molecule): methyl group=methyl, hydroxyl group=hydroxyl, carboxyl group, amino group, phosphate group, ethyl group, phenyl group, sulfhydryl group
+(laboratory operation): heating, cooling, stirring=mixing, dilution, filtration, drying, weighing, titration
+(unit in chemistry): mole=mol, gram, liter=litre, kilojoule=kJ, kelvin, atmosphere=atm, nanometer=nanometre=nm, atomic mass unit=amu
+(reference condition): room temperature, absolute zero, standard pressure, body temperature
+(chemical notation): chemical symbol, chemical formula, chemical equation, electron configuration, orbital diagram
+polymer: polyamide, polyester, polyethylene, polystyrene, polypropylene, polyurethane
+polyamide: nylon, Kevlar
+solution: aqueous solution, solid solution
+(salt by water content): hydrate, anhydrous salt
+(topic of chemistry): stoichiometry, thermochemistry, kinetics=chemical kinetics, chemical equilibrium, nomenclature, electrochemistry, isomerism, chemical bonding
+matter: pure substance, mixture
+organic compound=organic molecule: hydrocarbon, alcohol, carbohydrate, ester, amine
 `;

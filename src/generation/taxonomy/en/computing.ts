@@ -191,4 +191,28 @@ printer: inkjet printer, laser printer, dot matrix printer, thermal printer, 3D 
 (process state): ready state, running state, blocked state=waiting state, terminated state
 (integer type): byte, short, int, long
 (part of a web page): header, footer, navigation bar, hyperlink, form, image, heading
+device: smartphone, tablet, laptop, desktop computer, printer, router, television, game console, camera, calculator, robot
+computer: personal computer=PC, mainframe, supercomputer, quantum computer, minicomputer
+(component of a device): processor=CPU=central processing unit, RAM=random-access memory, hard drive=hard disk, screen=display=monitor, keyboard, battery, graphics card, sensor, speaker, microphone, motherboard, power supply
+software=computer software=computer program: operating system, web browser=browser, database management system, compiler, device driver, word processor, video game, search engine, firewall, spreadsheet
+(transmission technology): Wi-Fi=WiFi, Bluetooth, Ethernet, USB, LTE, DSL, NFC, optical fiber=optical fibre=fiber optics
+(operation on data): storage, transmission, encryption, decryption, compression=data compression, sorting, searching, deletion, validation, backup
+(performance attribute): processing power, storage capacity, bandwidth, clock speed, resolution, power consumption, latency, reliability, scalability, usability
+(container of data): file, directory=folder, record, packet, table, data stream, buffer, memory location
+(development activity): requirements analysis, design, coding=programming=implementation, testing, debugging, refactoring, documentation, deployment, maintenance, code review
+(role in computing): user=end user, programmer=developer=software developer, administrator=system administrator, attacker, tester, service provider
+(kind of content): text, image, audio, video, animation
+(form of a program): source code, machine code, bytecode, pseudocode, assembly code
+(unit of a program): function, class, module, library, variable, statement, comment, interface, template
+(early storage medium): paper tape=punched tape, punched card=punch card, magnetic tape, magnetic drum, core memory, floppy disk
+character encoding: UTF-8, UTF-16, ASCII, EBCDIC, ISO 8859-1
+language: natural language, formal language
+computer language: programming language, markup language, query language
+(field of an instruction): operation code=opcode, operand
+(field of computer science): artificial intelligence=AI, cryptography, computer graphics, software engineering, computer architecture, information theory, robotics, complexity theory, networking, human-computer interaction
+(computer maker): Digital Equipment Corporation=DEC, IBM, Apple, Hewlett-Packard=HP, Intel, Microsoft, Xerox, Dell, Samsung, Google
+(web state mechanism): cookie, session, cache, local storage
+(endpoint of a network): client, server, proxy, peer
+(run-time fault): overflow, memory leak, deadlock, race condition, infinite loop, division by zero
+cipher=cryptographic algorithm=encryption algorithm: block cipher, stream cipher
 `;

@@ -181,4 +181,30 @@ waste: municipal solid waste, hazardous waste, electronic waste=e-waste, radioac
 (water quality indicator): dissolved oxygen, turbidity, pH, biochemical oxygen demand=BOD, nitrate concentration, salinity
 (environmental footprint): carbon footprint, water footprint, land footprint
 (forestry practice): clear-cutting=clearcutting, selective logging=selective cutting, coppicing, afforestation, controlled burning
+(geological process): erosion, weathering, deposition=sedimentation, volcanism=volcanic activity, subduction, orogeny=mountain building, metamorphism, glaciation, uplift, subsidence, folding, faulting, rifting, seafloor spreading, lithification, accretion, leaching
+natural hazard=natural disaster: earthquake, volcanic eruption=eruption, tsunami, flood, drought, hurricane, tornado, landslide, avalanche, wildfire, heat wave=heatwave, blizzard
+(measure of weather and sea): temperature, precipitation, air pressure=atmospheric pressure, humidity, wind speed, solar radiation=insolation, cloud cover, evaporation, salinity, sea level, tidal range, wave height, visibility
+(zone of the Earth): atmosphere, ocean floor=sea floor=seafloor=seabed, sea surface, land surface, mantle, core
+(weather phenomenon): rain, snow, hail, fog, wind, lightning, thunder, cloud, frost, dew, rainbow, haze
+wind: breeze, gale, gust
+(movement of the sea): tide, ocean current, wave, upwelling, storm surge
+(surface material): sand, clay, gravel, silt, dust, loess, volcanic ash, lava, humus, peat, ice, boulder
+(large feature of the crust): subduction zone, mid-ocean ridge, rift=rift valley, sedimentary basin, mountain belt, continental shelf, hotspot=hot spot, craton, island arc, transform fault, abyssal plain
+(geological structure): fault, fold, joint, unconformity, intrusion, bedding plane
+(influence on climate): solar activity, volcanism, greenhouse effect, ocean current, albedo, latitude, altitude, aerosol, deforestation, orbital variation
+(gas in the air): nitrogen, oxygen, argon, carbon dioxide, water vapor=water vapour, ozone, methane, helium, neon, nitrous oxide
+(layer in the upper air): ozone layer, ionosphere, magnetosphere
+(airborne particle): dust=dust particle, soot, pollen, sea salt, ash
+(source of emissions): transport=transportation, industry, agriculture, power plant=power station, landfill, deforestation, heating
+(surface feature): volcano, moraine, dune, delta, cliff, canyon, crater, sinkhole, terrace, alluvial fan, spit, meander, floodplain, lava flow, beach
+(part of a drainage system): drainage basin=watershed=river basin=catchment, headwaters=headwater, tributary, mouth, confluence, channel
+(earth material): granite, basalt, limestone, sandstone, shale, marble, slate, gneiss, schist, coal, chalk, obsidian, quartzite, conglomerate
+natural resource: water, timber, oil=petroleum, coal, natural gas, soil, fish, ore
+(human activity affecting the land): mining, logging, farming, grazing, fracking=hydraulic fracturing, urbanization, damming, road construction, irrigation
+(earth scientist): geologist, meteorologist, oceanographer, seismologist, paleontologist, climatologist, geographer
+geologic era: Paleozoic=Paleozoic era=Palaeozoic, Mesozoic=Mesozoic era, Cenozoic=Cenozoic era
+geologic period: Triassic=Triassic Period, Jurassic=Jurassic Period, Cretaceous=Cretaceous Period, Permian=Permian Period, Cambrian=Cambrian Period, Devonian=Devonian Period
+(limit on a mountain): tree line=treeline=timberline, snow line=snowline
+(characteristic of a place): climate, vegetation, terrain=relief=topography, soil, geology, drainage, wildlife
+(geological theory): plate tectonics, uniformitarianism, catastrophism, Neptunism
 `;

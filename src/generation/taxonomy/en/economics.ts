@@ -213,4 +213,35 @@ company: Walmart, Amazon, Apple, Coca-Cola, McDonald's, Nike, Starbucks, Toyota,
 (employee benefit): health insurance, pension, paid leave, stock option, company car, childcare
 (business objective): profit maximization=profit maximisation, growth, survival, market share, customer satisfaction, social responsibility
 (project constraint): scope, time, cost, quality
+(economic variable): gross domestic product=GDP, inflation, unemployment, consumption, investment, exports, imports, money supply, interest rate, exchange rate, national debt=public debt=government debt, productivity, tax revenue, government spending, saving, wage
+(figure of a firm): revenue=turnover, profit, cost, equity, debt, market share, cash flow, inventory, market capitalization, dividend, depreciation
+cost: production cost=cost of production, transaction cost, transport cost=transportation cost
+(role in the economy): entrepreneur, employee, consumer, investor, lender=creditor, borrower=debtor, taxpayer, supplier, manager, landlord, regulator
+(party to foreign trade): exporter, importer
+(party to employment): employer, employee
+(economic action): production, consumption, trade, saving, investment, lending, borrowing, advertising, speculation, hiring, pricing
+industry: agriculture, mining, construction, retail, tourism, banking, insurance, transportation, health care=healthcare, telecommunications, manufacturing
+payment: wage, tax, interest, rent, dividend, pension, subsidy, fee, premium, royalty, commission, fine, reimbursement
+wage: minimum wage, living wage
+asset: stock, bond, real estate, cash, gold, patent, bank deposit, equipment, inventory, accounts receivable
+(form of money): coin, banknote=paper money=paper currency, check=cheque, bank deposit, cryptocurrency
+(balance): surplus, deficit=shortfall
+(output of an economy): good, service
+(state of the economy): boom, recession=downturn, stagnation, recovery=upswing, stagflation
+(government measure): subsidy, tariff, quota, minimum wage, tax cut, nationalization=nationalisation, privatization=privatisation, price ceiling, deregulation, bailout, redistribution
+(influence on supply or demand): price, income, taste=preference, input cost, technology, expectation, population, advertising
+(measure of welfare): standard of living=living standard, cost of living, poverty rate, life expectancy, Gini coefficient, literacy rate, unemployment rate
+(threshold of poverty): poverty line=poverty level=poverty threshold, median income
+(labor market group): employed, unemployed, discouraged worker, retiree
+(population by work): labor force=labour force=workforce, economically inactive population
+(labor relations process): collective bargaining, strike, lockout, arbitration, mediation
+(stage of a product): raw material, intermediate good, final good=finished good
+(department of a firm): purchasing=procurement, production, marketing, finance, human resources, accounting, logistics, research and development=R&D, customer service
+(organization by purpose): business=company=firm, nonprofit organization=nonprofit=non-profit, government agency, household
+(example good): car, bread, coffee, pizza, gasoline=petrol, wheat, computer, shoe, cigarette, house, clothing, book, haircut
+(basic idea of economics): scarcity, opportunity cost, incentive, competition, division of labor=division of labour, utility, risk, private property, comparative advantage
+(financial trouble): default, bank run, bubble, credit crunch, hyperinflation, stock market crash
+bank: national bank, state bank
+good: collective good=public good, private good
+economy: capitalist economy=market economy, command economy=planned economy, traditional economy
 `;

@@ -162,4 +162,27 @@ Latin American city: Quito, La Paz, Montevideo, Asunción, Medellín, Curitiba, 
 (European lake): Lake Geneva, Lake Constance, Lake Garda, Lake Ladoga, Lake Balaton, Loch Ness, Windermere
 (northern sea): Barents Sea, Norwegian Sea, Beaufort Sea, Kara Sea, White Sea, Labrador Sea, Sea of Okhotsk
 (southern sea): Coral Sea, Tasman Sea, Ross Sea, Weddell Sea, Timor Sea, Java Sea
+(natural feature): mountain range, plain, coast=coastline=shore, island, desert, valley, peninsula, plateau, delta, swamp, forest, cave, glacier, isthmus, cape
+body of water: ocean, sea, lake, river, gulf, bay, strait, canal, lagoon, estuary, reservoir, fjord, inlet
+(part of the world): Europe, Asia, Africa, North America, South America, Australia, Antarctica, Arctic, Caribbean, Central America
+(great landmass): Eurasia, Americas=New World, Africa, Australia, Antarctica
+country: United States=U.S.=US=USA=United States of America, United Kingdom=UK=Britain=Great Britain, France, Germany, Italy, Spain, Russia, China=People's Republic of China, Japan, India, Canada, Mexico, Brazil, Australia, Egypt, Turkey, Iran, Iraq, Israel, South Africa, Netherlands, Sweden, Poland, Greece, Portugal, Ireland, Switzerland, Nigeria, Indonesia, Taiwan=Republic of China
+city: London, Paris, Rome, New York City, Berlin, Moscow, Vienna, Athens, Jerusalem, Istanbul=Constantinople, Beijing, Tokyo, Cairo, Chicago, Boston, Philadelphia, Los Angeles, Amsterdam, Venice, Florence, Geneva, Baghdad, Delhi, Toronto
+river: Nile, Amazon, Mississippi=Mississippi River, Rhine, Danube, Thames, Ganges, Indus, Yangtze, Yellow River, Tigris, Euphrates, Congo River, Volga, Ohio River, Tennessee River, Missouri River
+(ocean or sea): North Atlantic=North Atlantic Ocean, South Atlantic, Pacific Ocean, Indian Ocean, Arctic Ocean, Mediterranean Sea, Baltic Sea=Baltic, North Sea, Black Sea, Red Sea, Caribbean Sea
+strait: Davis Strait, Denmark Strait, Bering Strait, Strait of Gibraltar, Drake Passage
+archipelago=island group: Madeira, Azores, Canary Islands, Cape Verde, Bahamas, Falkland Islands, Faroe Islands
+(North American region): Great Lakes, Great Plains, Mississippi River Valley=Mississippi Valley, Gulf Coast, New England, Pacific Northwest, Appalachia
+(region of the Middle East): Palestine, Mesopotamia, Anatolia=Asia Minor, Arabia, Persia, Syria
+(attribute of a country): capital, official language, population, area, currency, flag, national anthem, form of government
+(population measure): population growth, birth rate, death rate, infant mortality, life expectancy, population density, age structure, net migration, literacy rate, fertility rate
+infrastructure: road, railway=railroad, port=harbor=harbour, airport, canal, power grid, water supply, sewer, pipeline, bridge
+road: highway=motorway, street, driveway, turnpike
+(person by residence): immigrant, emigrant, native, nomad, tourist, commuter
+(use of an area): agriculture=farming, fishing, mining, tourism, shipping, forestry, manufacturing, conservation, housing, recreation
+unit of area: acre, hectare, square kilometer=square kilometre=km2, square mile, square meter=square metre
+(people of a continent): Europeans, Africans, Asians, Americans, Australians
+(group of countries): European countries, African countries, Asian countries, Latin American countries
+(position relative to the sea): coast, interior=hinterland, open ocean
+language: English, French, Spanish, German, Italian, Russian, Arabic, Chinese, Portuguese, Dutch, Latin, Greek, Japanese, Hindi, Hebrew, Sanskrit
 `;

@@ -179,4 +179,39 @@ naval battle: Battle of Salamis, Battle of Lepanto, Battle of Trafalgar, Battle 
 (school of historiography): Annales school, Marxist historiography, Whig history, microhistory, postcolonial history, cliometrics
 (auxiliary science of history): archaeology, numismatics, paleography=palaeography, epigraphy, genealogy, heraldry
 calendar: Julian calendar, Gregorian calendar, Islamic calendar, Hebrew calendar, Chinese calendar, Maya calendar
+(kind of historical event): war, revolution, rebellion=revolt=uprising=insurrection, coup=coup d'état, reform, famine, epidemic, economic depression, coronation, assassination, strike, election, massacre
+(military action): battle, siege, invasion, blockade, retreat, surrender, armistice=ceasefire=truce, mobilization=mobilisation, occupation, bombing, raid, ambush
+war: world war, civil war, religious war, war of independence, colonial war, proxy war
+world war: World War I=First World War=Great War, World War II=Second World War
+(holder of power): king, queen, emperor, pope, duke, prince, bishop, sultan, tsar=czar, president, prime minister, consul, governor, pharaoh, caliph, emir, chieftain=chief, shogun, khan
+(social group of the past): noble=aristocrat=nobleman, peasant, artisan=craftsman, merchant=trader, priest, slave=enslaved person, soldier, scribe, sailor, laborer=labourer, servant, scholar, apprentice
+(person on the land): landowner=landlord, tenant farmer, sharecropper, serf, overseer, yeoman
+(political entity): kingdom, empire, city-state=polis, republic, colony, province, caliphate, principality, duchy, confederation
+(armed force): army, navy=fleet, air force, militia, marines
+militia: National Guard, minutemen
+(historical penalty): execution=capital punishment=death penalty, exile=banishment, torture, excommunication, confiscation, imprisonment, flogging, forced labor=forced labour
+(official pronouncement): edict=decree, proclamation, charter, papal bull, treaty, manifesto
+(long-term development): industrialization=industrialisation, colonization=colonisation, urbanization=urbanisation, Christianization, secularization, democratization, globalization=globalisation, decolonization=decolonisation, centralization, mechanization=mechanisation, westward expansion
+(phase of a state): founding, expansion, golden age, decline, partition, collapse=fall, reunification
+(livelihood of the past): farming, herding, hunting, fishing, trade=commerce, mining, weaving, raiding
+trade=commerce: slave trade, fur trade, spice trade, silk trade, opium trade, grain trade
+(historic structure): fortress=fort, temple, palace, church, monastery, city wall, tomb, aqueduct, pyramid, harbor, marketplace, mosque
+(instrument of rule): censorship, propaganda, terror, secret police, bureaucracy, standing army, patronage, taxation
+(burden on subjects): tax, tribute, tithe, conscription=draft, rent, labor service=corvée
+(consequence of war): reparations, annexation, displacement, occupation, famine, inflation, disarmament
+(military equipment): sword, spear, bow, shield, helmet, armor=armour, musket, rifle, cannon, chariot, tank, machine gun, bomb, revolver
+(traded commodity): silk, spice, gold, silver, salt, sugar, cotton, tobacco, tea, ivory, fur, grain, wine, timber, porcelain, wool, incense
+(people of the past): Romans, Greeks, Persians, Egyptians, Arabs, Celts, Slavs, Huns, Vikings, Mongols, Phoenicians, Ottomans, Aztecs, Franks, Saxons
+(Bronze Age power): Hittite Empire=Hittites, Mitanni, Assyria, Babylonia, Elam, Sea Peoples, Mycenaeans
+(ancient Near Eastern city): Susa, Babylon, Ur, Uruk, Nineveh, Persepolis, Hattusa
+(citizens of a polis): Athenians, Spartans, Thebans, Corinthians
+(political camp): Nazi, communist, social democrat, liberal, conservative, monarchist=royalist, anarchist
+fascist: Nazi
+communist: Bolshevik, Maoist
+(newcomer in an age of expansion): explorer, missionary, merchant, settler=colonist, pirate, soldier, convict
+(era notation): BCE=BC, CE=AD
+(northern European period): Viking Age, Migration Period, Iron Age, Bronze Age
+immigrant: Irish immigrant, German immigrant, Chinese immigrant, Italian immigrant, Mexican immigrant
+(cause of a reform movement): abolition=abolitionism, temperance, women's suffrage, prison reform, civil service reform, land reform
+(material remains): pottery, coin, inscription, tool, weapon, jewelry=jewellery, burial, shipwreck, textile
 `;

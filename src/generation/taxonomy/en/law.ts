@@ -175,4 +175,29 @@ immunity: sovereign immunity, diplomatic immunity, qualified immunity, parliamen
 (legal funding): legal aid, contingency fee=conditional fee, pro bono work, legal expenses insurance
 (copyright exclusive right): reproduction, distribution, public performance, adaptation, public display
 (trademark strength): generic mark, descriptive mark, suggestive mark, arbitrary mark, fanciful mark
+(right of the individual): freedom of speech=free speech, freedom of religion=religious freedom, freedom of the press, freedom of assembly, right to vote=suffrage, property right=right to property, right to privacy, due process, equal protection, right to counsel, right to bear arms, right to life, right to education, freedom of movement
+(legal position): right, duty=obligation, power, immunity, liability, privilege
+(relation to a thing): ownership, possession, lease, easement, lien, license=licence
+(legal consequence): damages, fine, imprisonment=incarceration, injunction, probation, restitution, forfeiture, deportation, community service, specific performance
+(legal act): offer, acceptance, revocation, rescission, waiver, assignment, notice, consent, ratification, termination
+(person in legal life): judge, prosecutor, defense attorney=defence counsel, witness, defendant, plaintiff=claimant, juror, police officer, legislator, guardian, notary, victim
+lawyer=attorney: prosecutor, defense attorney, solicitor, barrister
+legal proceeding=legal action: civil case=civil suit=lawsuit=civil action, criminal case=criminal prosecution=prosecution
+(written law): constitution, statute, regulation, ordinance=bylaw, treaty, executive order, court decision=judicial decision=court ruling
+court: lower court, higher court
+(deciding body): court, tribunal, jury, arbitrator, ombudsman
+(legal institution as a whole): court system=judicial system, prison system, police, legal profession
+legal system=law system: civil law system, common law system, customary law, religious law
+(step in a case): arrest, indictment, arraignment, discovery, trial, verdict, sentencing, appeal, settlement, cross-examination, plea bargain
+(issue in a claim): jurisdiction, standing, burden of proof, cause of action, statute of limitations, causation, remedy
+crime=criminal offense=criminal offence: murder, theft, fraud, assault, robbery, burglary, extortion, bribery, tax evasion, arson, kidnapping, perjury, treason, speeding
+assault: sexual assault, aggravated assault
+(legal wrong): breach of contract, infringement, negligence, trespass, defamation, nuisance
+(protected interest): life, health, liberty, property, reputation, privacy, dignity
+(legal document): will, contract, deed, warrant, subpoena, affidavit, complaint, certificate, patent
+(violation of human rights): torture, slavery, genocide, arbitrary detention, human trafficking, child labor=child labour, ethnic cleansing
+(area of law): criminal law, contract law, tort law, property law, family law, constitutional law, administrative law, tax law, employment law=labor law, environmental law, corporate law=company law, antitrust law=competition law
+(legal institution): marriage, adoption, inheritance, citizenship, guardianship, bankruptcy, trust
+marriage: same-sex marriage=gay marriage, common-law marriage
+(civil rights body): National Association for the Advancement of Colored People=NAACP, American Civil Liberties Union=ACLU, Amnesty International, Human Rights Watch
 `;

@@ -206,4 +206,25 @@ estimate: point estimate, interval estimate
 bias: selection bias, nonresponse bias=non-response bias, response bias, survivorship bias, publication bias
 regression: linear regression, logistic regression, polynomial regression, exponential regression
 (time series component): trend, seasonality=seasonal variation, cycle, random variation
+(mathematical object): number, set, function, vector, matrix, equation, graph, group, inequality, tensor
+(mathematical procedure): addition, subtraction, multiplication, division, exponentiation, differentiation, integration, factoring=factorization=factorisation, rounding, substitution
+mathematical operation: arithmetic operation, set operation, logical operation
+(geometric figure): point, line=straight line, plane, circle, triangle, rectangle, sphere, cube, cylinder, cone, pyramid, parabola, ellipse, angle
+(measure of a figure): area, perimeter, volume, radius, diameter, height, slope=gradient, curvature, arc length
+(special point): center=centre, intersection point, focus, vertex, inflection point, midpoint, origin, endpoint, intercept
+(statistical quantity): mean=average=arithmetic mean, median, mode, variance, standard deviation, correlation coefficient, range, percentile, sample size, p-value, margin of error, standard error, degrees of freedom=degree of freedom, z-score
+(way of presenting): formula, table, graph, verbal description, number line
+(way of finding a value): measurement, calculation=computation, estimation, counting, simulation
+(property in analysis): continuity, differentiability, integrability, monotonicity, convergence, boundedness, symmetry, periodicity, linearity, concavity
+(part of a formula): variable, coefficient, exponent, sign, parenthesis=parentheses, subscript, denominator, numerator
+(building block of a theory): definition, axiom=postulate, theorem, proof, conjecture, counterexample
+(obtained from a function): derivative, antiderivative, limit, zero=root, inverse, maximum, minimum, asymptote, domain, range
+(number word): hundred, thousand, million, billion, trillion
+(simple fraction): one-half=half, one-third, one-quarter=one-fourth, one-fifth, one-tenth, two-thirds, three-quarters
+axis=axes: horizontal axis=x-axis, vertical axis=y-axis, z-axis
+sample: random sample, convenience sample, quota sample
+(chance device): coin, die=dice, deck of cards, spinner, urn, roulette wheel
+(relation between variables): correlation, causation, independence
+(span of time): second, minute, hour, day, week, month, year, decade, century, millennium
+(area of mathematics): algebra, geometry, calculus, probability theory, statistics, number theory, topology, set theory, combinatorics, logic, arithmetic
 `;

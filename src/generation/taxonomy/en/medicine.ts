@@ -164,4 +164,33 @@ corticosteroid: prednisone, dexamethasone, hydrocortisone, budesonide, methylpre
 (first aid measure): cardiopulmonary resuscitation=CPR, recovery position, abdominal thrusts=Heimlich maneuver, tourniquet, splint, bandage
 (wound drainage): serous drainage, sanguineous drainage, serosanguineous drainage, purulent drainage
 (oxygen delivery device): nasal cannula, simple face mask, non-rebreather mask, Venturi mask, bag-valve mask
+disease=illness=sickness: cancer, diabetes=diabetes mellitus, tuberculosis=TB, malaria, AIDS, influenza=flu, asthma, heart attack=myocardial infarction, stroke, dementia, pneumonia, measles, cholera, plague, hepatitis, epilepsy, hypertension=high blood pressure, arthritis, osteoporosis, smallpox, syphilis, COVID-19, Parkinson's disease, polio
+(kind of health problem): infection, allergy=allergic reaction, autoimmune disease=autoimmune disorder, immunodeficiency, tumor=tumour=neoplasm, injury, poisoning, birth defect, malnutrition, addiction
+infection: respiratory infection, urinary tract infection=UTI, skin infection, ear infection, bloodstream infection
+viral infection=virus infection: common cold, influenza, measles, chickenpox
+poisoning: food poisoning, lead poisoning, carbon monoxide poisoning
+addiction: alcoholism, drug addiction, gambling addiction
+symptom: fever, cough, pain, nausea, vomiting, diarrhea=diarrhoea, fatigue=tiredness, shortness of breath=dyspnea, dizziness, itching, rash, weight loss, insomnia, swelling, bleeding=hemorrhage, paralysis, seizure, constipation, confusion, jaundice
+(task of medicine): diagnosis, treatment=therapy, prevention=prophylaxis, rehabilitation, prognosis, palliative care
+(medical intervention): vaccination=immunization=immunisation, surgery, chemotherapy, radiation therapy=radiotherapy, dialysis, blood transfusion, physical therapy=physiotherapy, psychotherapy, quarantine, mechanical ventilation, gene therapy, phage therapy
+(medical investigation): blood test, skin test, X-ray=radiograph, ultrasound, biopsy, CT scan=computed tomography, MRI=magnetic resonance imaging, electrocardiogram=ECG=EKG, urinalysis, endoscopy, physical examination, autopsy
+drug=medication=pharmaceutical: antibiotic, analgesic=painkiller, antihistamine, corticosteroid, antidepressant, antiviral, diuretic, anticoagulant, anesthetic=anaesthetic, beta blocker, antifungal, sedative, laxative
+opioid: opiate, fentanyl, methadone
+(clinical specimen): blood, urine, stool=feces=faeces, saliva, sputum, cerebrospinal fluid, pus
+(measure of population health): incidence, prevalence, mortality=mortality rate=death rate, life expectancy, case fatality rate, survival rate, birth rate=birthrate
+(outcome of illness): recovery=cure, relapse=recurrence, remission, disability, death, immunity
+(aspect of a medicine): efficacy=effectiveness, dose=dosage, side effect=adverse effect, drug interaction, contraindication, half-life, route of administration
+(harmful exposure): poison=toxin, radiation, noise, heat, air pollution, tobacco smoke, asbestos
+risk factor: smoking, obesity, physical inactivity=inactivity=sedentary lifestyle, alcohol consumption, stress, family history, poor diet, high cholesterol, old age
+wound: incision, laceration, abrasion, puncture, burn, bite
+food: bread, meat, fish, milk, egg, cheese, fruit, vegetable, nut, rice, potato, bean, sugar, butter, honey, pasta, pizza
+meal: breakfast, lunch, dinner, snack
+(component of food): carbohydrate, fat, protein, vitamin, mineral, dietary fiber=dietary fibre, water, alcohol
+(patient group): infant, child, adolescent=teenager=teen, pregnant woman, older adult
+(party in health care): patient, physician=doctor, nurse, pharmacist, insurer, midwife, therapist, caregiver, pharmaceutical company
+(goal of disease control): containment, elimination, eradication
+pandemic: COVID-19 pandemic, Black Death, Spanish flu=1918 influenza pandemic
+(US health body): Centers for Disease Control and Prevention=Centers for Disease Control=CDC, Food and Drug Administration=FDA, National Institutes of Health=NIH, American Medical Association=AMA
+deficiency: iron deficiency, iodine deficiency, vitamin deficiency, protein deficiency
+(medical supply): needle, bandage, catheter, test strip, glove, scalpel, splint
 `;

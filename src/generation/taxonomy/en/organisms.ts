@@ -202,4 +202,33 @@ deer: red deer, roe deer, white-tailed deer, reindeer=caribou, moose, fallow dee
 fungus: Penicillium, Aspergillus, Saccharomyces, Candida, Rhizopus, Neurospora, Amanita
 (part of an amniotic egg): amnion, chorion, allantois, yolk sac, albumen, shell
 (fish fin): dorsal fin, pectoral fin, pelvic fin, anal fin, caudal fin
+(major group of organisms): animal, plant, fungus=fungi, bacterium, archaeon, alga, lichen, protozoan
+(group of animals): mammal, bird, fish, reptile, amphibian, insect, spider, crustacean, snail, bivalve, worm, jellyfish, sponge, coral, cephalopod, sea star=starfish
+animal: dog, cat, horse, cow=cattle, pig=hog=swine, sheep, goat, mouse, rat, wolf, fox, rabbit, deer, bear, lion, elephant, monkey, whale, seal, bat, chicken, frog, snake, bee, ant, shark, butterfly, turtle, camel
+bee: honeybee=honey bee, bumblebee
+cephalopod: cuttlefish, squid, octopus, nautilus
+ruminant: cattle, sheep, goat, deer, giraffe, antelope
+(group of plants): moss, fern, conifer, flowering plant=angiosperm, liverwort, cycad, horsetail, club moss, hornwort
+(part of a plant): root, leaf, flower, fruit, seed, stem, bark, bud, pollen, cone, thorn, tuber, spore
+(plant tissue or cell): epidermis, xylem, phloem, cambium, mesophyll, cortex, pith, stoma=stomata, root hair, cuticle, endodermis
+(plant substance): cellulose, starch, lignin, chlorophyll, resin, nectar, tannin, latex, wax, sap
+(animal body part): wing, beak, tail, fin, gill, antenna, claw, fur, feather, scale, shell, horn, hoof, tentacle, jaw, tusk
+habitat: forest, grassland, ocean, lake, river, wetland, desert, tundra, cave, coral reef, estuary, farmland
+forest: rainforest=rain forest, deciduous forest, boreal forest=taiga
+(evolutionary process): mutation, natural selection, genetic drift, gene flow, speciation, extinction, hybridization=hybridisation, recombination, domestication, coevolution
+(life process): reproduction=procreation, growth, feeding, respiration, excretion, locomotion, communication, homeostasis, dispersal
+(activity of animals): mating, courtship, foraging, migration, hibernation, nesting, grooming, parental care, territorial defense, play
+(resource or condition): sunlight, water, temperature, food, oxygen, wind, salinity, soil, shelter, humidity
+(trait of a species): body size, coloration=colouration, lifespan=life span=longevity, diet, geographic range, gestation period, litter size, social behavior
+(food of animals): grass, seed, fruit, nectar, carrion, insect, plankton, fish, leaf, detritus
+(animal by sex and age): male, female, juvenile
+(relative in a lineage): ancestor, offspring=progeny, sibling, mate
+(living things of a region): flora, fauna
+(marine animal): whale, seal, shark, herring, cod, tuna, jellyfish, coral, oyster, sea urchin, krill, squid, sea turtle, crab, dolphin
+(ecological concept): food chain, niche=ecological niche, nutrient cycle, succession=ecological succession, biodiversity=biological diversity, biomass, carrying capacity, trophic level
+(subdivision of a species): subspecies, breed, cultivar, strain
+(step in human evolution): bipedalism, tool use, control of fire, language, brain enlargement
+(plant nutrient element): nitrogen, phosphorus, potassium, magnesium, calcium, sulfur=sulphur, iron, zinc, boron
+(animal home): nest, burrow, den, hive, web, cocoon
+(field of biology): taxonomy, genetics, ecology, physiology, anatomy, cell biology, ethology, evolutionary biology, neuroscience, immunology, biochemistry, paleontology=palaeontology
 `;

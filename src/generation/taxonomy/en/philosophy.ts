@@ -181,4 +181,31 @@ Greek hero: Achilles, Odysseus, Heracles=Hercules, Theseus, Perseus, Jason, Hect
 (divination practice): astrology, augury, oracle, tarot, palmistry
 (theoretical virtue): simplicity=parsimony, explanatory power, predictive power, coherence, testability
 (field of inquiry): science, philosophy, religion, art, mathematics, history
+(subject of philosophical inquiry): truth, freedom, justice, happiness, beauty, existence=being, time, death, God, knowledge, causality=causation, consciousness, language
+(human faculty): reason, will, conscience, perception, emotion, imagination, memory, intuition, desire
+(philosophical position): rationalism, empiricism, idealism, materialism=physicalism, skepticism=scepticism, relativism, positivism, existentialism, pragmatism, nihilism, utilitarianism, determinism, dualism, Stoicism
+(area of philosophy): ethics=moral philosophy, logic, epistemology=theory of knowledge, metaphysics, aesthetics, political philosophy, philosophy of language, philosophy of science, philosophy of mind, philosophy of law=legal philosophy, philosophy of religion
+metaphysics: ontology
+ethical theory=moral theory: consequentialism, deontology, virtue ethics, care ethics, divine command theory, contractualism
+(philosophical method): conceptual analysis, thought experiment, dialectic=dialectics, methodic doubt, reflective equilibrium, phenomenological description
+(element of inquiry): hypothesis, definition, proof, axiom, counterexample, paradox, law of nature, observation, prediction, analogy, generalization=generalisation, dilemma
+(way of explaining the world): science, religion, mythology, superstition, pseudoscience, magic
+virtue: loyalty, courage=bravery, wisdom, temperance=moderation, honesty, humility, compassion, patience, generosity, piety, benevolence, justice, gratitude
+vice: greed=avarice, cruelty, cowardice, envy, spite, laziness=sloth, arrogance, dishonesty
+(morally relevant feature): intention, consequence, character, consent, duty, harm
+(moral status of an act): obligation, permission, prohibition, supererogation
+(content of the mind): belief, desire, sensation, intention, memory, concept, emotion
+(epistemic state): certainty, doubt, ignorance, opinion, faith
+(hedonic state): pleasure, pain=suffering
+(moral pole): good=goodness, evil
+(religious figure): prophet, saint, priest, monk, heretic, missionary, pilgrim, angel, apostle, martyr
+(religious act): prayer, sacrifice, baptism, fasting, pilgrimage, preaching, confession, meditation, procession, almsgiving
+(theological concept): sin, grace, salvation, revelation, creation, resurrection, repentance, Trinity, covenant, incarnation
+(person by belief): Christian, Muslim, Jew, Hindu, Buddhist, Sikh, atheist, agnostic, pagan
+Christian: Protestant, Catholic=Roman Catholic, Orthodox Christian
+(teaching): doctrine=dogma=tenet, heresy, parable, commandment
+sacred text=scripture: Bible, Quran=Qur'an=Koran, Vedas, Avesta, Guru Granth Sahib
+(learned writing): treatise, dialogue, commentary, letter, encyclopedia, dictionary, essay, aphorism
+(system of norms): morality, law, etiquette, custom
+(ideal of the Enlightenment): reason, tolerance=toleration, progress, liberty, natural rights, secularism
 `;

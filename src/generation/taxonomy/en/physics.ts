@@ -190,4 +190,35 @@ comet: Halley's Comet, Comet Hale-Bopp, Comet Shoemaker-Levy 9, Comet Encke
 (zodiac constellation): Aries, Taurus, Gemini, Leo, Virgo, Libra, Scorpius, Sagittarius, Capricornus, Aquarius, Pisces
 (orbital element): semi-major axis=semimajor axis, eccentricity, inclination, orbital period
 (source of background radiation): radon, cosmic ray, rocks, medical X-ray, nuclear fallout, food
+physical quantity: mass, force, energy, velocity, acceleration, pressure, temperature, volume, density, power, momentum, time, length, area, electric charge=charge, voltage=potential difference, current=electric current, resistance=electrical resistance, frequency, torque, entropy
+(linear dimension): height, width, depth, thickness, radius, wavelength, diameter
+(constant of a material): Young's modulus, specific heat=specific heat capacity, density, thermal conductivity, resistivity, refractive index=index of refraction, permeability, permittivity, compressibility, coefficient of expansion, viscosity, coefficient of friction
+force: gravity=gravitational force, friction=frictional force, tension, normal force, buoyant force=buoyancy=upthrust, drag=air resistance, thrust, lift, spring force, magnetic force, electric force=electrostatic force=Coulomb force
+(interaction of charges or poles): attraction, repulsion
+(physical phenomenon): friction, gravitation, magnetism, reflection, refraction, diffraction, interference, induction, resonance, damping, thermal expansion, radioactivity, inertia, absorption, scattering, turbulence, convection, polarization=polarisation
+(repeated motion): oscillation=vibration, rotation, orbital motion, precession
+(object in an experiment): spring, pendulum, magnet, wire, coil, capacitor, ball, piston, lens, mirror, battery, light bulb, lever, tube, rope, electrode, pulley, cart, ramp, prism, rod
+(medium): air, water, glass, vacuum, steel, ice, oil, diamond
+charged particle: electron, proton, ion, positron, alpha particle, muon
+electron: free electron, bound electron
+light source: Sun, light bulb, candle, laser, light-emitting diode=LED, fluorescent lamp, flashlight
+(kind of radiation): visible light, infrared=infrared radiation, ultraviolet=ultraviolet radiation=UV, X-ray, gamma ray=gamma radiation, microwave, radio wave, alpha radiation, beta radiation, cosmic ray
+(light by composition): white light, monochromatic light
+(form of energy): kinetic energy, gravitational potential energy, elastic potential energy, thermal energy, electrical energy, chemical energy, radiant energy=light energy, nuclear energy, sound energy
+mechanical energy: kinetic energy, potential energy
+power: electric power=electrical power, mechanical power
+unit=unit of measurement: meter=metre, kilogram=kg, second, liter, kelvin, watt, volt, joule, newton, pascal, hertz=Hz, ampere=amp, ohm, coulomb, tesla
+unit of length: centimeter=centimetre=cm, kilometer=kilometre=km, mile=mi, nautical mile=nmi, nanometer=nm, inch, millimeter=millimetre=mm
+celestial body=astronomical object=celestial object: star, planet, moon, comet, asteroid, meteoroid, dwarf planet, black hole, nebula
+(level of the cosmos): universe=cosmos, galaxy, planetary system, galaxy cluster, star cluster
+planetary system: solar system=Solar System
+(evidence for the Big Bang): cosmic microwave background=cosmic background radiation=CMB=cosmic microwave background radiation, redshift, helium abundance
+(quantity of a star or planet): mass, radius, luminosity, surface temperature, orbital period, distance, age, albedo, rotation period, density
+crater: impact crater, volcanic crater
+impact crater: lunar crater
+(time of day): sunrise=dawn, noon=midday, sunset=dusk, midnight
+(way of observing the sky): naked eye=unaided eye, binoculars, telescope, spectrometer, space probe
+physical theory: theory of relativity=Theory of Relativity=relativity, quantum mechanics=quantum theory, classical mechanics=Newtonian mechanics, electromagnetism, thermodynamics, string theory, kinetic theory
+(idealization in physics): point mass, ideal gas, rigid body, blackbody=black body, point charge, field line
+(change of a body): heating, cooling, deformation, acceleration, magnetization, ionization
 `;

@@ -166,4 +166,36 @@ sovereignty: internal sovereignty, external sovereignty
 (public service): education, health care, policing, defense=defence, public transport, sanitation, fire protection
 (public official): legislator, judge, civil servant=bureaucrat, diplomat, minister, councillor=councilor
 (development bank): World Bank, Asian Development Bank, African Development Bank, Inter-American Development Bank, European Investment Bank
+(organ of state): legislature, cabinet, head of state, judiciary, armed forces=military, police, civil service, central bank
+(actor in politics): political party, labor union=trade union=labour union, church, media, corporation, military, voter, nongovernmental organization=NGO, social movement, think tank
+interest group=advocacy group=pressure group=special interest=special interest group: trade association, professional association, public interest group
+(public office): president, vice president, prime minister, senator, representative, governor, mayor, judge, ambassador, attorney general, secretary of state, sheriff
+elected official: senator, governor, mayor, councillor=councilor
+(political ideal): liberty=freedom, equality, justice, security, peace, prosperity, solidarity, tolerance, stability, dignity
+equality: equal opportunity=equality of opportunity, equality of outcome, equality before the law
+(principle of government): separation of powers, popular sovereignty, rule of law, federalism, majority rule, minority rights, judicial review, accountability, transparency, limited government
+ideology=political ideology: liberalism, conservatism, socialism, nationalism, fascism, anarchism, feminism, populism, environmentalism, libertarianism, pacifism
+form of government=system of government=political system: democracy, monarchy, oligarchy, theocracy, dictatorship, anarchy
+democracy: parliamentary democracy, presidential democracy
+(political act): voting, protest=demonstration, petition, strike, boycott, lobbying, campaigning, donation, negotiation, resignation, veto, filibuster
+public policy=government policy: foreign policy, tax policy, education policy, health policy, environmental policy, defense policy=defence policy, immigration policy, trade policy, energy policy, monetary policy
+(US governing body): Congress=US Congress=U.S. Congress=United States Congress, Supreme Court=US Supreme Court=U.S. Supreme Court=United States Supreme Court=Supreme Court of the United States, White House, state legislature, city council, school board=board of education, Electoral College
+constitution: US Constitution=U.S. Constitution=United States Constitution, state constitution, Articles of Confederation
+government agency: federal agency, state agency
+federal agency: Census Bureau=U.S. Census Bureau=US Census Bureau, Environmental Protection Agency=EPA, Internal Revenue Service=IRS, Federal Bureau of Investigation=FBI, Food and Drug Administration, NASA
+(party by strength): majority party, minority party
+electoral district=constituency: single-member district, multi-member district=multimember district
+(element of an election): candidate, ballot, campaign, turnout=voter turnout, polling place, voter registration, runoff
+(candidate by position): incumbent, challenger
+(legislative session): regular session, special session, joint session, lame-duck session
+(presidential speech): inaugural address, State of the Union address, farewell address
+(US administration): Trump administration, Obama administration, Bush administration, Clinton administration, Reagan administration, Biden administration, Nixon administration
+(outcome of a dispute): consensus, compromise, stalemate=deadlock=gridlock, escalation, majority vote
+(abuse of power): corruption, censorship, electoral fraud=voter fraud, torture, persecution, gerrymandering, surveillance
+corruption: bribery, nepotism, embezzlement, cronyism
+(standing of a state): independence, autonomy, hegemony, dependency, neutrality
+(change of membership): accession, withdrawal, expulsion, suspension
+(status toward a state): citizen, permanent resident, refugee, stateless person, undocumented immigrant
+(step in public spending): budget request, authorization, appropriation, audit
+(political document): constitution, statute, treaty, resolution, party platform=manifesto, budget, executive order
 `;

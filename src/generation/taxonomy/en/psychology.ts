@@ -169,4 +169,35 @@ cognitive distortion: catastrophizing=catastrophising, overgeneralization=overge
 (factor in attraction): proximity, similarity, physical attractiveness, reciprocity, self-disclosure
 (debate in psychology): reductionism, holism, determinism, free will
 learning style: visual learning, auditory learning, kinesthetic learning=kinaesthetic learning
+mental process: perception, memory, attention, thinking=thought, learning, emotion, motivation, language, imagination
+(attribute of a person): intelligence, creativity, temperament, self-esteem, empathy, persistence, extraversion=extroversion, conscientiousness, aggressiveness, curiosity, resilience, impulsivity, optimism
+emotion=emotional state=feeling: fear, happiness=joy, anger, sadness, disgust, shame, guilt, pride, envy, love, frustration, surprise, jealousy, grief, despair, sympathy, hope
+(higher thinking skill): problem solving=problem-solving, reasoning, decision making=decision-making, planning, categorization, object recognition
+(act of memory): encoding, storage, recall=recollection, recognition, rehearsal, forgetting, consolidation
+research method: experiment=experimentation, survey, observation, case study, interview, twin study, simulation, meta-analysis, content analysis, archival research, focus group
+(step of research): research question, hypothesis, sampling, data collection, data analysis, peer review, publication, replication
+(measure in a study): reaction time, error rate, heart rate, skin conductance, test score, eye movement, self-report, brain activity
+mental disorder=psychological disorder=mental illness=psychiatric disorder: depression, schizophrenia, bipolar disorder, phobia, addiction, anorexia nervosa=anorexia, autism, ADHD, post-traumatic stress disorder=PTSD, obsessive-compulsive disorder=OCD, dementia, insomnia
+(influence on development): heredity=genes, parenting, maturation, peer group=peers, schooling, nutrition, culture, media
+(psychological strain): trauma, loneliness, bullying, neglect, abuse, bereavement, sleep deprivation
+(source of behavior): instinct, habit, reflex, drive, incentive, imitation
+(consequence of behavior): reward, punishment
+(cause in attribution): situational factor, dispositional factor
+(state of activation): arousal, relaxation, drowsiness, sleep
+(person in one's life): parent, sibling, teacher, friend, coworker=colleague, classmate, neighbor=neighbour, stranger, acquaintance, spouse
+(layer of mind in Jung): ego, personal unconscious, collective unconscious
+childhood: early childhood, middle childhood
+intelligence: general intelligence=g factor, emotional intelligence
+behaviorism=behaviourism: radical behaviorism, methodological behaviorism
+(psychologist by school): behaviorist=behaviourist, psychoanalyst, cognitive psychologist, humanistic psychologist, Gestalt psychologist
+academic discipline=discipline=field of study: psychology, sociology, philosophy, biology, physics, chemistry, medicine, mathematics=math=maths, computer science, linguistics, anthropology, theology, history, economics, political science, geography, astronomy, geology, engineering, neuroscience
+science: natural science, social science, formal science
+natural science: physical science, life science
+scholar=researcher: philosopher, historian, psychologist, sociologist, economist, anthropologist, theologian, physicist, chemist, biologist, mathematician, astronomer, geologist, archaeologist, linguist, geographer
+social scientist: sociologist, economist, anthropologist, political scientist
+university: Harvard University=Harvard, Yale University=Yale, Princeton University=Princeton, Columbia University, Stanford University=Stanford, University of Chicago, University of California, Indiana University, Massachusetts Institute of Technology=MIT, University of Oxford=Oxford University, University of Cambridge=Cambridge University
+educational institution: kindergarten, elementary school=primary school, middle school, high school, university, vocational school
+school: public school, private school
+(learned society): American Psychological Association=APA, Royal Society, National Academy of Sciences, American Sociological Association
+(element of a course): lecture, textbook, exam=examination, homework, essay, seminar, grade
 `;

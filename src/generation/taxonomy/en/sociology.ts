@@ -182,4 +182,33 @@ occupation: teacher, doctor, lawyer, engineer, nurse, farmer, accountant, police
 (media conglomerate): Disney, Comcast, Warner Bros., News Corp, Sony, Paramount, Netflix
 (news value): timeliness, proximity, prominence, conflict, novelty, impact
 (equality policy): affirmative action, desegregation, quota, parental leave, equal pay, reparations
+(sphere of society): politics, economy, religion, science, art, law, family, education, media, sport, military, health care
+(social characteristic): age, gender, income, occupation, education, ethnicity, religion, nationality, race, marital status, wealth, sexual orientation, disability, language
+social problem: poverty, unemployment, crime, discrimination, homelessness, exploitation, corruption, illiteracy, drug abuse=substance abuse, suicide, hunger, pollution
+discrimination: racial discrimination, sex discrimination=gender discrimination, age discrimination, religious discrimination
+racism: white supremacy=White supremacy, institutional racism
+segregation: racial segregation, gender segregation
+privilege: white privilege, male privilege, class privilege
+(social process): socialization=socialisation, assimilation, exclusion=social exclusion, migration, urbanization, secularization, globalization, rationalization, social mobility, social control, stratification=social stratification, industrialization
+(social relation): cooperation, conflict, competition, exchange, coercion, friendship, kinship
+(cultural element): language, norm, value, symbol, ritual, myth, clothing, technology, cuisine, music
+(social unit): family=family unit, tribe, nation, social class, caste, neighborhood=neighbourhood, club, corporation, political party, congregation
+relative=family member: mother, father, son, daughter, brother, sister, uncle, aunt, grandmother, grandfather, nephew, niece, cousin, husband, wife
+(life event): birth, graduation, marriage=wedding, divorce, retirement, death
+(social resource): power, wealth, prestige, knowledge, social connections
+elite: power elite, intelligentsia, aristocracy
+(class position): upper class, middle class, working class, underclass
+lower class: underclass, working poor
+(measure of standing): socioeconomic status=SES, caste, age grade
+(sociologist by perspective): functionalist=structural functionalist, conflict theorist, symbolic interactionist=interactionist, feminist, postmodernist
+conflict theorist: Marxist
+(US racial or ethnic group): African American=Black American=Black people, White American=White people, Hispanic=Latino, Asian American, Native American=American Indian, Pacific Islander
+minority=minority group: ethnic minority, religious minority, linguistic minority, sexual minority
+(way of life): hunter-gatherer=forager, pastoralist=herder, horticulturalist, farmer
+(source of social data): census, survey, fieldwork=field research, official statistics, diary, experiment
+(institutional setting): workplace, school, household, church, prison, hospital, nursing home
+occupation=profession: teacher, doctor, engineer, journalist, farmer, lawyer, police officer, nurse, politician, athlete, programmer, architect, accountant, astronaut
+(means of communication): phone call, letter, email=e-mail, text message, face-to-face conversation, pamphlet, poster
+game: chess, checkers=draughts, poker, video game, puzzle
+(concept of sociology): sociological imagination, social construction, anomie, alienation, class struggle=class conflict, stigma, social fact, false consciousness
 `;

@@ -192,4 +192,28 @@ skyscraper: Empire State Building, Chrysler Building, Burj Khalifa, Willis Tower
 (workplace): factory, mine, farm, office, workshop, warehouse, shipyard, laboratory
 (standards body): ISO, IEEE, ANSI, ASTM, British Standards Institution=BSI, NIST, W3C, IETF
 (household water or heat device): boiler, radiator, thermostat, water heater, heat pump, stove
+material: steel, wood, glass, concrete, plastic, rubber, ceramic, aluminum, copper, paper, leather, stone, cotton, wool
+energy source=source of energy: coal, oil=petroleum=crude oil, natural gas, nuclear power, wood, hydropower=hydroelectric power=hydroelectricity, wind power=wind energy, solar power=solar energy, geothermal energy, hydrogen, tidal power
+fuel: gasoline=petrol, diesel, kerosene, heating oil, rocket fuel, charcoal, propane, ethanol
+machine: steam engine, internal combustion engine, electric motor, turbine, generator, pump, compressor, loom, printing press, crane, lathe
+(part of a machine): piston, cylinder, shaft, gear, valve, bearing, spring, screw, casing=housing, clutch, brake, axle, wheel, belt, blade, nozzle
+(electrical part): transistor, diode, resistor, capacitor, inductor, switch, relay, fuse, transformer, battery, antenna, socket, cable
+vehicle: car=automobile, truck=lorry, train, ship, boat, airplane=aeroplane, bicycle, bus, tram=streetcar, motorcycle, wagon, helicopter, rocket
+(workshop process): casting, forging, welding, rolling, drilling, milling, soldering, grinding, molding=moulding, smelting, annealing, extrusion
+(engineering measure): efficiency, power output, service life, energy density, speed, weight, strength, accuracy, capacity, reliability, cost
+(unwanted effect): wear, corrosion, overheating, short circuit, fatigue, vibration, leakage, heat loss, noise
+(stage of a product's life): design, prototyping, manufacture, assembly, operation, maintenance, disposal
+(stage of resource use): exploration, extraction, refining, transport, storage, recycling
+(technical installation): power plant, refinery, blast furnace, sewage works=sewage treatment plant, dam, mine, factory, shipyard, mill, warehouse
+(farm work): irrigation, plowing=ploughing, sowing=planting, harvesting, weeding, threshing, breeding, crop rotation, pest control
+(farm input): fertilizer, seed, pesticide, feed=fodder, water, machinery
+crop: wheat, maize=corn, rice, potato, barley, soybean, cotton, sugarcane=sugar cane, coffee, tobacco, tea, cocoa=cacao, bean, millet, cassava, grape, olive
+tool: knife, axe, hammer, saw, plow=plough, sickle, chisel, needle, drill, shovel, ladder
+container: bottle, jar, barrel, bucket, box, can, tank, bag
+textile=fabric=cloth: silk, linen, denim, velvet, felt, canvas
+(invention): steam engine, telephone, telegraph, light bulb, automobile, airplane, radio, television, computer, transistor, laser, printing press, compass, gunpowder, wheel
+(method of production): assembly line, handicraft, batch production, cottage industry
+(mode of travel): air travel, rail travel, road travel, sea travel
+(working fluid): steam, compressed air, hydraulic oil, refrigerant, coolant
+(household fixture): oven, refrigerator=fridge, faucet=tap, boiler, washing machine, toilet, air conditioner
 `;

@@ -155,4 +155,33 @@ sinapsis: sinapsis química, sinapsis eléctrica
 (elemento del arco reflejo): receptor, neurona sensitiva, centro integrador, neurona motora, efector
 (porción del oído): oído externo, oído medio, oído interno
 sabor: dulce, salado, ácido, amargo, umami
+órgano: corazón, pulmón, hígado, riñón, cerebro, estómago, intestino, páncreas, bazo, piel, vejiga, útero, tiroides, esófago, ojo, médula espinal, ovario, testículo
+(parte del cuerpo): cabeza, cuello, hombro, brazo, mano, pecho=tórax, espalda, abdomen=vientre, cadera, muslo, rodilla, pierna, pie
+(parte de la cara): frente, ojo, nariz, mejilla, labio, mentón, oreja, ceja
+(estructura anatómica): hueso, músculo, nervio, tendón, ligamento, cartílago, arteria, vena, glándula, ganglio, mucosa
+(función del organismo): respiración, digestión, circulación, excreción, reproducción, locomoción, inmunidad, termorregulación, sueño, crecimiento, visión, audición
+(proceso fisiológico): absorción, secreción, filtración, contracción, coagulación, ventilación, deglución, micción, sudoración, ovulación, cicatrización, lactancia
+(sustancia producida por el cuerpo): sangre, linfa, orina, saliva, bilis, sudor, lágrima, moco, semen, leche, jugo gástrico, sebo, líquido cefalorraquídeo
+(mensajero químico): insulina, glucagón, adrenalina, cortisol, dopamina, serotonina, acetilcolina, testosterona, estrógeno, progesterona, oxitocina, melatonina, glutamato, GABA, tiroxina
+(medida del cuerpo): frecuencia cardíaca, presión arterial=presión sanguínea=tensión arterial, temperatura corporal, glucemia, flujo sanguíneo, frecuencia respiratoria, peso, estatura, saturación de oxígeno
+(región del sistema nervioso): corteza cerebral, cerebelo, tronco encefálico, tálamo, hipotálamo, hipocampo, amígdala, cuerpo calloso, ganglios basales, médula espinal, bulbo olfatorio
+(célula del cuerpo): neurona, astrocito, eritrocito, linfocito, macrófago, plaqueta, osteoblasto, miocito, adipocito, melanocito
+(conducto del cuerpo): tráquea, bronquio, esófago, uréter, uretra, aorta, vena cava, colédoco, trompa de Falopio, conducto deferente
+(sensación corporal): hambre, sed, dolor, fatiga=cansancio, frío, náusea, picor, saciedad
+(fase de la vida): cigoto, embrión, feto, lactante=bebé, niño, adolescente, adulto
+(respuesta de un tejido): contracción, relajación, dilatación, secreción, inflamación, atrofia, hipertrofia
+(acción sobre una neurona): excitación, inhibición
+estímulo: luz, sonido, olor, sabor, presión, calor, vibración
+(sustancia que transporta la sangre): oxígeno, dióxido de carbono, glucosa, urea, hormona, aminoácido, anticuerpo, sodio, calcio
+hueso: fémur, tibia, peroné, húmero, radio, cúbito, clavícula, omóplato=escápula, esternón, costilla, vértebra, mandíbula, rótula, sacro
+articulación: hombro, codo, muñeca, cadera, rodilla, tobillo
+(órgano del tórax o del cuello): corazón, pulmón, tráquea, esófago, laringe, timo, diafragma, tiroides, faringe=garganta
+(órgano del abdomen): estómago, hígado, bazo, páncreas, riñón, colon, intestino delgado, vesícula biliar, vejiga, apéndice
+(unidad microscópica de un órgano): nefrona, alvéolo, vellosidad, sarcómero, osteona, folículo, lobulillo, acino, islote de Langerhans
+(defensa del organismo): fagocitosis, inflamación, fiebre, barrera cutánea, producción de anticuerpos, tos, coagulación
+(acto reflejo): tos, estornudo, bostezo, vómito, escalofrío, hipo, parpadeo, salivación
+(estado del organismo): reposo, ejercicio, sueño, ayuno, embarazo, estrés
+(suceso de la reproducción): ovulación, fecundación, implantación, parto, menstruación, pubertad, menopausia, lactancia
+(papel de un órgano): protección, sostén, almacenamiento, transporte, filtración, absorción, secreción
+(cambio del cerebro): neurogénesis, mielinización, sinaptogénesis, poda sináptica, neurodegeneración
 `;

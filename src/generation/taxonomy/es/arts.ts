@@ -186,4 +186,33 @@ danza=baile: ballet, vals, tango, minueto=minué, jota, sardana, cueca, marinera
 (ángulo o movimiento de cámara): picado, contrapicado, travelling, panorámica, zoom
 (fase de una película): preproducción, rodaje, posproducción=postproducción, distribución, exhibición
 (movimiento cinematográfico): neorrealismo, nouvelle vague, expresionismo alemán, Dogma 95, cinema novo
+(disciplina artística): pintura, escultura, arquitectura, música, literatura, danza, teatro, cine, fotografía, grabado, cómic=historieta
+artista: pintor, escultor, arquitecto, músico, escritor, bailarín, actor, fotógrafo, cineasta, grabador
+escritor: poeta, novelista, dramaturgo, ensayista, cronista
+músico: compositor, cantante, pianista, violinista, director de orquesta
+(forma escrita): novela, poema, cuento=relato corto, fábula, ensayo, obra de teatro, carta, discurso, biografía, artículo, refrán, anécdota
+(obra plástica): cuadro, estatua, fresco, mosaico, vidriera, tapiz, grabado, dibujo, relieve, retablo
+(corriente de las artes y las letras): humanismo, barroco, neoclasicismo, romanticismo, realismo, naturalismo, modernismo, simbolismo, impresionismo, expresionismo, cubismo, surrealismo, futurismo
+(componente de un relato): trama=argumento, personaje, narrador, ambiente, diálogo, tema, estilo, desenlace
+(aspecto de una lengua): vocabulario=léxico, sintaxis, ortografía, pronunciación, conjugación, puntuación, etimología
+lengua=idioma: español=castellano=lengua española, inglés, francés, alemán, italiano, latín, griego, árabe, ruso, chino, portugués, hebreo, japonés, sánscrito, hindi, persa, turco, mongol, catalán, quechua, náhuatl
+(forma abreviada): abreviatura, acrónimo=sigla, símbolo, acortamiento
+palabra=vocablo: neologismo, arcaísmo, tecnicismo, coloquialismo
+(parte de un monumento): fachada, columna, pilar, bóveda, cúpula, torre, portada, nave, capilla, frontón, escalera, cripta, claustro
+instrumento musical: piano, violín, guitarra, flauta, trompeta, órgano, arpa, violonchelo, clarinete, tambor, saxofón, corneta
+(monumento de Roma): Capilla Sixtina, basílica de San Pedro, Coliseo, Panteón, Foro Romano, Fontana di Trevi
+(lugar de cultura): museo, biblioteca, archivo, teatro, galería, conservatorio, cine, observatorio
+color: rojo, azul, verde, amarillo, negro, blanco, gris, naranja, violeta=púrpura=morado, marrón=pardo, rosa
+(operación con un texto): redacción, traducción, edición, impresión, adaptación, lectura, censura
+(signo de identidad): emblema=escudo, lema, himno, sello, bandera
+(elemento musical): melodía, armonía, ritmo, timbre, tempo, dinámica, tonalidad, contrapunto
+(obra musical): sinfonía, sonata, concierto, ópera, cantata, misa, cuarteto, fuga, canción, ballet, zarzuela
+(aspecto de un cuadro): composición, color, luz, perspectiva, dibujo, pincelada, formato, encuadre
+(materia de una obra): mármol, bronce, madera, lienzo, marfil, terracota, yeso, oro, vidrio, papel
+(persona del mundo del arte): mecenas, marchante, crítico, conservador, modelo, aprendiz, restaurador
+(historia de un monumento): construcción, ampliación, incendio, demolición, restauración, inauguración, saqueo
+(cualidad de un estilo): claridad, concisión, elegancia, originalidad, sobriedad, lirismo, humor
+(elemento de una película): guion, montaje, banda sonora, encuadre, iluminación, decorado, efectos especiales, vestuario
+(obra de consulta): diccionario, enciclopedia, gramática, atlas, antología, manual, catálogo
+(fenómeno lingüístico): préstamo, derivación, composición, elisión, concordancia, asimilación, cambio semántico
 `;

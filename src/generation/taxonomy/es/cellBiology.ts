@@ -156,4 +156,35 @@ extremófilo: termófilo, halófilo, acidófilo, psicrófilo, alcalófilo
 (parte de un virus): cápside=cápsida, envoltura, material genético, espícula
 (fase del crecimiento microbiano): fase de latencia, fase exponencial, fase estacionaria, fase de muerte
 (grupo sanguíneo): grupo A, grupo B, grupo AB, grupo O=grupo 0
+proceso biológico: mitosis, meiosis, replicación, transcripción, traducción, fotosíntesis, respiración celular, fermentación, apoptosis, endocitosis, exocitosis, diferenciación, fecundación, morfogénesis
+(gran proceso de la célula): división celular, síntesis de proteínas=síntesis proteica, replicación, glucólisis, ciclo de Krebs, fotosíntesis, fagocitosis, transporte activo, difusión, apoptosis
+(estructura celular): núcleo, mitocondria, ribosoma, cloroplasto, lisosoma, vacuola, aparato de Golgi, retículo endoplasmático, membrana plasmática=membrana celular, pared celular, citoesqueleto, centrosoma, peroxisoma, flagelo, citosol
+(molécula de los seres vivos): ADN, ARN, ATP, glucosa, almidón, glucógeno, celulosa, colesterol, hemoglobina, insulina, colágeno, clorofila, actina, urea
+(molécula según su papel): enzima, hormona, anticuerpo, neurotransmisor, toxina, pigmento, vitamina, factor de transcripción, canal iónico, feromona
+(molécula pequeña del metabolismo): glucosa, piruvato, lactato, oxígeno, dióxido de carbono, ATP, NADH, etanol, glicerol, acetil-CoA, amoníaco
+célula: neurona, glóbulo rojo, glóbulo blanco, espermatozoide, óvulo, fibra muscular, hepatocito, fibroblasto, adipocito, queratinocito, osteocito
+(concepto de genética): gen, cromosoma, genoma, cariotipo, fenotipo, codón, mutación, plásmido, histona, nucleótido
+(fuente de variación genética): mutación, recombinación, transferencia horizontal, hibridación, deriva genética, flujo génico, transposición
+(operación de laboratorio): centrifugación, electroforesis, secuenciación, clonación, tinción, microscopía, cromatografía, cultivo celular, PCR, esterilización, incubación
+(modificación de una molécula): fosforilación, metilación, acetilación, glucosilación, hidrólisis, oxidación, desnaturalización, plegamiento, polimerización
+(comportamiento de una célula): proliferación, migración, diferenciación, adhesión, secreción, contracción, senescencia, apoptosis
+microorganismo=microbio=germen: bacteria, arquea, levadura, protozoo, microalga, moho
+(propiedad de membranas y proteínas): permeabilidad, fluidez, afinidad, especificidad, solubilidad, polaridad, estabilidad, conformación
+ciencia=disciplina científica: biología, química, física, matemáticas=matemática, geología, astronomía, medicina, informática, psicología, sociología, lingüística
+(efecto sobre un gen o receptor): activación, inhibición, degradación, mutación, amplificación
+(participante en la expresión génica): ARN polimerasa, ribosoma, ARN mensajero, ARN de transferencia, promotor, factor de transcripción, espliceosoma, represor
+(ion de la célula): sodio, potasio, calcio, cloruro, magnesio, fosfato, bicarbonato, protón
+(condición de una reacción enzimática): temperatura, pH, concentración de sustrato, fuerza iónica, presión
+(función de una proteína): catálisis, transporte, señalización, defensa, reserva, sostén, movimiento
+(muestra biológica): sangre, saliva, orina, cabello, piel, semen, líquido amniótico, médula ósea
+(aplicación de la genética): terapia génica, clonación, transgénesis, diagnóstico prenatal, huella genética, edición genética, mejora vegetal
+(carácter hereditario): grupo sanguíneo, color de ojos, color de piel, estatura, sexo, forma de la semilla
+(agresión a la célula): estrés oxidativo, choque térmico, hipoxia, radiación, infección viral, choque osmótico
+(producto de fermentación): etanol, ácido láctico, ácido acético, dióxido de carbono, metano, hidrógeno
+(marca epigenética): metilación del ADN, acetilación de histonas, remodelación de la cromatina, interferencia por ARN
+(hito de la biología): doble hélice, código genético, leyes de Mendel, teoría celular, penicilina, selección natural, Proyecto Genoma Humano
+(relación entre alelos): dominancia, recesividad, codominancia, epistasis, ligamiento, pleiotropía
+(rama cuantitativa de la biología): biología matemática, biofísica, bioquímica, bioestadística, bioinformática
+proteína: enzima, anticuerpo, hemoglobina, histona, colágeno, tubulina
+biopolímero: ácido nucleico, proteína, polisacárido
 `;

@@ -140,4 +140,46 @@ heterociclo: piridina, pirrol, furano, tiofeno, imidazol, indol
 alcaloide: cafeína, nicotina, morfina, quinina, cocaína, atropina, estricnina
 (peligro de una sustancia): toxicidad, inflamabilidad, corrosividad, explosividad, radiactividad
 (producto químico de uso común): jabón, detergente, lejía, fertilizante, explosivo, colorante, pintura, vinagre
+elemento químico: hidrógeno, carbono, nitrógeno, oxígeno, azufre, fósforo, cloro, sodio, potasio, calcio, magnesio, hierro, cobre, zinc, aluminio, silicio, helio, plomo, mercurio, oro, plata, uranio, galio, circonio, rutenio, platino, estroncio
+(sustancia común): agua=H2O, oxígeno, dióxido de carbono=CO2, metano, amoníaco, etanol, glucosa, cloruro de sodio=sal de mesa=sal común=NaCl, ácido sulfúrico, ácido clorhídrico, hidróxido de sodio, hidrógeno, nitrógeno, ozono, benceno, monóxido de carbono, dióxido de nitrógeno=NO2
+(propiedad de una sustancia): densidad, solubilidad, punto de fusión=punto de congelación, punto de ebullición, viscosidad, conductividad, dureza, color, olor, reactividad, toxicidad, acidez, volatilidad, polaridad, presión de vapor, tensión superficial
+(proceso fisicoquímico): combustión, disolución, precipitación, electrólisis, hidrólisis, destilación, evaporación, fusión, polimerización, neutralización, fermentación, corrosión, adsorción, filtración, ionización
+(magnitud medida en química): masa, volumen, temperatura, presión, concentración, cantidad de sustancia=cantidad molar, masa molar, pH, absorbancia, rendimiento, densidad, entalpía
+(clase de sustancias): ácido, base, sal, óxido, metal, alcohol, hidrocarburo, polímero, éster
+(constituyente de la materia): átomo, molécula, electrón, protón, neutrón, fotón
+(papel en una reacción o disolución): disolvente, catalizador, oxidante, reductor, indicador, ligando, tampón, inhibidor, precipitado
+(forma de un producto): polvo, cristal, gel, pasta, espuma, emulsión, aerosol, vapor, lámina
+(familia de compuestos orgánicos): alcano, alqueno, alquino, alcohol, aldehído, cetona, ácido carboxílico, éster, éter, amina, amida, fenol
+(interacción entre partículas): enlace covalente, enlace iónico, enlace metálico, enlace de hidrógeno=puente de hidrógeno, fuerza de dispersión, atracción dipolo-dipolo
+(característica de un elemento): número atómico, masa atómica, electronegatividad, radio atómico, energía de ionización, configuración electrónica, afinidad electrónica, número de oxidación=estado de oxidación
+átomo: átomo de hidrógeno=átomo de H, átomo de carbono, átomo de oxígeno, átomo de nitrógeno, átomo de cloro, átomo de sodio, átomo de azufre
+molécula: molécula de agua, molécula de oxígeno, molécula de hidrógeno, molécula de metano, molécula de glucosa
+(molécula según sus átomos): molécula diatómica, molécula poliatómica
+(propiedad de la materia): propiedad química, propiedad física
+compuesto químico=compuesto: compuesto iónico, compuesto covalente=compuesto molecular
+ecuación química: ecuación molecular, ecuación iónica completa, ecuación iónica neta
+reacción química=proceso químico: reacción redox=proceso redox=reacción de oxidación-reducción, reacción ácido-base, reacción de precipitación
+(reacción en un mecanismo): reacción directa, reacción inversa, reacción global, semirreacción
+(proceso según su calor): proceso endotérmico, proceso exotérmico
+fase: fase sólida, fase líquida, fase gaseosa
+estado de agregación=estado físico=estado de la materia: sólido, líquido, gas, plasma
+cambio de estado=cambio de fase=transición de fase: fusión, vaporización, condensación, sublimación, solidificación=congelación, deposición
+electrón: electrón de valencia, electrón interno=electrón del núcleo
+(ion común): amonio, hidróxido=ion hidróxido=ion de hidróxido, hidronio, cloruro, sulfato, nitrato, carbonato, fosfato, acetato, dicromato, permanganato, bicarbonato
+oxianión=oxoanión: sulfato, sulfito, nitrato, nitrito, fosfato, carbonato, dicromato, perclorato
+ion: catión=ion positivo, anión=ion negativo
+ácido: ácido sulfuroso, ácido sulfúrico, ácido nítrico, ácido nitroso, ácido fosfórico, ácido carbónico, ácido acético, ácido clorhídrico
+(óxido según sus oxígenos): monóxido, dióxido, trióxido, pentóxido
+(calor característico): calor de vaporización=entalpía de vaporización, calor de fusión, calor de sublimación, calor de combustión, calor específico, entalpía de formación
+(parte de una ecuación química): reactivo, producto, coeficiente, subíndice, flecha
+(tema de la química): estequiometría, nomenclatura, cinética, termoquímica, equilibrio químico, electroquímica, estructura atómica, enlace químico
+(masa de una especie): masa atómica, masa molecular, masa fórmula
+metal de transición interna: lantánido, actínido
+(señal de una reacción): precipitado, burbuja, cambio de color, llama, calentamiento, olor
+(manipulación de laboratorio): pesada, calentamiento, enfriamiento, agitación, dilución, filtración, lavado, secado, titulación=valoración
+(energía en química): energía de activación, energía de enlace, energía de ionización, energía de red=energía reticular, afinidad electrónica, energía libre, energía interna
+(magnitud de un equilibrio): constante de equilibrio, cociente de reacción, pH, potencial de electrodo, solubilidad, presión parcial, concentración molar=molaridad
+(producto de la industria química): fertilizante, plástico, colorante, jabón, medicamento, explosivo, pintura, plaguicida, perfume, combustible, vidrio
+(propiedad de un metal): maleabilidad, ductilidad, brillo, conductividad eléctrica, conductividad térmica, densidad, tenacidad
+disolución=solución: disolución acuosa=solución acuosa
 `;

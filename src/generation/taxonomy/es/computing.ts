@@ -148,4 +148,36 @@ algoritmo criptográfico: AES, DES, RSA, SHA, MD5, Diffie-Hellman, cifrado Césa
 (campo de la inteligencia artificial): aprendizaje automático, procesamiento del lenguaje natural, visión artificial=visión por computadora, sistema experto, reconocimiento de voz
 (tarea del aprendizaje automático): clasificación, regresión, agrupamiento=clustering, reducción de dimensionalidad
 (capa de una red neuronal): capa de entrada, capa oculta, capa de salida
+(equipo informático): procesador, memoria RAM, disco duro, placa base, tarjeta gráfica, monitor, teclado, ratón, impresora, enrutador=router, módem, cámara, batería
+(aparato digital): ordenador=computadora=computador, teléfono inteligente=smartphone, tableta, consola, televisor, calculadora, reloj inteligente, robot
+ordenador: ordenador personal=computadora personal=PC, supercomputadora=superordenador, mainframe, minicomputadora, sistema embebido=sistema empotrado
+computadora personal: Apple Macintosh=Macintosh, Commodore Amiga, IBM PC, Apple II, Commodore 64, ZX Spectrum, Atari ST
+dispositivo móvil: teléfono inteligente, tableta
+software=programa informático: sistema operativo, navegador, compilador, hoja de cálculo, procesador de textos, antivirus, motor de búsqueda, videojuego, controlador, gestor de bases de datos
+informática=computación=ciencias de la computación: inteligencia artificial, arquitectura de computadoras, ingeniería de software, teoría de la computación, computación gráfica, seguridad informática
+(operación con la información): almacenamiento, transmisión, compresión, cifrado, ordenación, búsqueda, visualización, copia de seguridad, digitalización, indexación, enrutamiento, autenticación
+(cualidad de un sistema): rendimiento, fiabilidad, seguridad, disponibilidad, portabilidad, compatibilidad, usabilidad, escalabilidad, funcionalidad
+(medida de un sistema): ancho de banda, latencia, capacidad, frecuencia de reloj, resolución, consumo, tiempo de ejecución
+(actividad de desarrollo): especificación, diseño, programación=codificación, compilación, prueba, depuración, documentación, despliegue, mantenimiento
+(persona de la informática): usuario, programador=desarrollador, administrador, atacante, fabricante, proveedor, analista
+(construcción de un lenguaje): variable, constante, función, bucle, clase, arreglo=array, puntero=apuntador, operador, comentario, excepción
+(recurso que gestiona el sistema): archivo=fichero, proceso, memoria, periférico, procesador, red
+(mecanismo del sistema operativo): interrupción, llamada al sistema, paginación, segmentación, planificación, cambio de contexto, multiplexación, sincronización, acceso directo a memoria=DMA
+multitarea: multitarea cooperativa, multitarea apropiativa=multitarea preventiva
+(modo de operación de un sistema): procesamiento por lotes, tiempo compartido, tiempo real, multiprocesamiento
+(pieza de la arquitectura): registro, bus, caché, temporizador, unidad de manejo de memoria=MMU=unidad de gestión de memoria, unidad aritmético-lógica, unidad de control, controlador de interrupciones
+(modo de acceso): acceso aleatorio=acceso directo, acceso secuencial, acceso indexado
+(operación con un archivo): apertura, lectura, escritura, cierre, borrado, copia, creación
+(lenguaje según su origen): lenguaje natural, lenguaje formal
+lenguaje formal: lenguaje de programación, lenguaje de marcado
+(unidad elemental): píxel, bit, carácter, paquete, muestra, registro
+(amenaza informática): virus, gusano, troyano, ransomware, phishing, denegación de servicio, spam, suplantación de identidad
+(protección informática): cortafuegos, antivirus, cifrado, copia de seguridad, contraseña, actualización, firma digital, VPN, biometría
+(operación con una estructura): inserción, eliminación, búsqueda, ordenación, recorrido, mezcla, actualización
+(mecanismo de una red): direccionamiento, enrutamiento, fragmentación, encapsulamiento, control de flujo, control de congestión, retransmisión, multiplexación
+(concepto de computación cuántica): cúbit=qubit, superposición, entrelazamiento, decoherencia, puerta cuántica
+(paso de un análisis de datos): recolección, limpieza, entrenamiento, validación, predicción, visualización
+(soporte de información): tarjeta perforada, cinta magnética, disquete, disco duro, CD-ROM, DVD, memoria USB, SSD
+(parte de una red neuronal): neurona artificial, peso, sesgo, función de activación, capa oculta
+(problema de la computabilidad): Entscheidungsproblem=problema de decisión, problema de la parada, P versus NP, tesis de Church-Turing, prueba de Turing=test de Turing
 `;

@@ -146,4 +146,29 @@ residuo: residuo urbano=residuo sólido urbano, residuo industrial, residuo agr�
 (etapa del tratamiento del agua): coagulación, floculación, decantación, filtración, cloración
 servicio ecosistémico: servicio de aprovisionamiento, servicio de regulación, servicio cultural, servicio de soporte
 parque nacional: Doñana, Picos de Europa, Ordesa, Timanfaya, Garajonay, Yellowstone, Iguazú, Torres del Paine, Canaima, Manu
+(proceso de la Tierra): erosión, sedimentación, vulcanismo, metamorfismo, subducción, plegamiento, glaciación, levantamiento, subsidencia, meteorización, acreción, fusión parcial, cristalización
+(fenómeno natural peligroso): terremoto=sismo=seísmo, erupción, tsunami, inundación, sequía, huracán, avalancha=alud, deslizamiento, incendio, ola de calor, tornado
+(fenómeno del tiempo): lluvia, nieve, granizo, viento, niebla, tormenta, helada, rocío
+roca: granito, basalto, caliza, arenisca, pizarra, esquisto, gneis, mármol, gabro, andesita, peridotita, sílex, marga, cuarcita
+(material natural): arena, grava, arcilla, limo, barro=lodo, ceniza, lava, hielo, humus, turba, polvo
+(estructura geológica): falla, pliegue, volcán, dorsal, fosa, rift, cuenca sedimentaria, plutón, morrena, filón, cratón
+(dato del clima): temperatura, precipitación, humedad, insolación, presión atmosférica, amplitud térmica, nubosidad, velocidad del viento
+(componente del medio físico): relieve=topografía, clima, suelo, vegetación, hidrografía, fauna, geología
+(daño ambiental): deforestación, desertificación, contaminación, sobrepesca, calentamiento global, erosión del suelo, acidificación, pérdida de biodiversidad
+(gas de la atmósfera): nitrógeno, oxígeno, argón, dióxido de carbono, vapor de agua, metano, ozono, óxido nitroso, dióxido de azufre
+(recurso del subsuelo): petróleo, gas natural, carbón, hierro, cobre, oro, plata, uranio, bauxita, sal, fosfato, diamante, litio, estaño
+(medida de un relieve o un río): altitud=elevación, profundidad, pendiente, superficie, longitud, anchura, caudal, espesor
+piedra preciosa=gema: diamante, rubí, zafiro, esmeralda
+(fuente de emisiones): transporte, industria, agricultura, calefacción, deforestación, generación eléctrica, residuos
+(movimiento del agua): ola, marea, corriente, crecida, escorrentía, infiltración, afloramiento
+(zona del globo): polo, trópico, ecuador, latitudes medias
+mineral: cuarzo, feldespato, mica, calcita, olivino, piroxeno, anfíbol, granate, pirita, halita, magnetita, talco, circón
+(cuerpo de agua): océano, mar, lago, río, acuífero, glaciar, laguna, embalse, manantial, pantano
+(indicio geológico): fósil, estrato, anomalía magnética, onda sísmica, testigo de hielo, cráter, meteorito
+(causa de variación del clima): actividad solar, vulcanismo, efecto invernadero, ciclos de Milankovitch, albedo, aerosol, circulación oceánica, deriva continental
+(depósito de carbono): atmósfera, océano, suelo, bosque, caliza, combustible fósil, permafrost
+(trabajo de campo): perforación, cartografía=mapeo, muestreo, prospección sísmica, datación, teledetección
+(medio contaminado): aire, agua dulce, suelo, océano, sedimento
+(roca espacial): meteoroide, meteoro, meteorito, asteroide, cometa
+(pilar del desarrollo sostenible): economía, sociedad, medio ambiente
 `;

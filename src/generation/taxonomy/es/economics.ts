@@ -150,4 +150,35 @@ contabilidad: contabilidad financiera, contabilidad de costes=contabilidad de co
 (elemento del coste de producción): materia prima, mano de obra, gastos indirectos de fabricación
 rentabilidad: rentabilidad económica=ROA, rentabilidad financiera=ROE
 (flujo de la empresa): ingreso, gasto, cobro, pago
+(variable macroeconómica): crecimiento económico, inflación, desempleo, consumo, inversión, ahorro, exportación, importación, deuda pública, déficit, tipo de interés=tasa de interés, tipo de cambio, productividad, poder adquisitivo
+(importe en una empresa): ventas=facturación, beneficio=ganancia, salario, impuesto, dividendo, deuda, tesorería, amortización, subvención, alquiler, inventario
+(lado de un presupuesto): ingreso, gasto
+(resultado de un ejercicio): beneficio, pérdida
+coste=costo: coste total=costo total, coste fijo=costo fijo, coste variable=costo variable, coste marginal=costo marginal, coste medio=costo medio, coste de oportunidad=costo de oportunidad
+(actor en torno a la empresa): cliente, proveedor, accionista, empleado, directivo=gerente, competidor, acreedor, sindicato, Estado, distribuidor
+(actividad de gestión): producción, marketing=mercadotecnia, financiación=financiamiento, contabilidad, contratación, aprovisionamiento, logística, investigación y desarrollo, venta, mantenimiento, auditoría
+(función directiva): planificación, organización, dirección, coordinación, control, motivación, evaluación, delegación
+gestión: gestión de proyectos, gestión de riesgos, gestión de la calidad, gestión de inventarios, gestión de recursos humanos
+(criterio de rendimiento): eficacia, eficiencia, rentabilidad, calidad, flexibilidad, fiabilidad, trazabilidad, seguridad, liquidez, solvencia
+(restricción de un proyecto): coste, plazo, calidad, alcance, riesgo
+(documento de gestión): presupuesto, cronograma, organigrama, cuadro de mando, balance, cuenta de resultados, plan de negocio, informe de auditoría
+(instrumento económico del Estado): impuesto, subsidio=subvención, regulación, cuota, nacionalización, privatización, devaluación, emisión de deuda, salario mínimo, control de precios
+(elemento del patrimonio): acción, bono, inmueble, oro, depósito bancario, tierra, patente, divisa
+(rama de actividad): agricultura, industria, construcción, comercio, transporte, banca, seguros, turismo, telecomunicaciones, energía, minería
+(mal económico): inflación, desempleo, recesión, escasez, sobreproducción, quiebra=bancarrota, endeudamiento, especulación, pobreza, deflación, estancamiento
+(concepto del mercado): oferta, demanda, precio, competencia, escasez, utilidad, incentivo
+(operación comercial): compra, venta, alquiler, préstamo, trueque, donación, entrega, pago, devolución
+(recurso productivo): mano de obra, materia prima, energía, maquinaria, tierra, información
+(fuente de ingresos): salario, dividendo, interés, alquiler, pensión, subsidio, honorarios, herencia, remesa
+(fuente de fondos): autofinanciación, crédito bancario, emisión de acciones, emisión de bonos, subvención, leasing, capital riesgo, micromecenazgo
+(determinante de la demanda): precio, renta, gustos, publicidad, expectativas, población
+(motor del crecimiento): innovación, inversión, educación, comercio exterior, demografía, instituciones, infraestructura, recursos naturales
+(institución económica): FMI, Banco Mundial, OMC, OCDE, Banco Central Europeo=BCE, Reserva Federal, OPEP, CEPAL, Banco Interamericano de Desarrollo=BID, G20
+(persona en la empresa): gerente, técnico, obrero, administrativo, becario, contable=contador, vendedor, consultor
+(método de gestión): taylorismo, fordismo, justo a tiempo, kanban, Seis Sigma, kaizen, benchmarking, dirección por objetivos
+(suceso en la vida de una empresa): constitución, fusión, adquisición, salida a bolsa, deslocalización, reestructuración, quiebra, escisión
+(ventaja de un producto): precio, calidad, marca, diseño, servicio posventa, plazo de entrega, garantía
+(eslabón comercial): fabricante, mayorista, minorista, transportista, consumidor
+(producto básico): petróleo, trigo, oro, cobre, café, azúcar, algodón, acero, gas, soja
+(problema de producción): cuello de botella, desperdicio, demora, defecto, avería, exceso de inventario
 `;

@@ -134,4 +134,38 @@ mes: enero, febrero, marzo, abril, mayo, junio, julio, agosto, septiembre=setiem
 (provincia de Ecuador): Pichincha, Guayas, Azuay, Manabí, Imbabura, Tungurahua, El Oro, Pastaza
 (estado de Venezuela): Zulia, Miranda, Carabobo, Táchira, Anzoátegui, Falcón, Guárico, Monagas, Lara
 (ciudad de Europa oriental y nórdica): Belgrado, Sarajevo, Bucarest, Sofía, Zagreb, Minsk, Riga, Helsinki, Oslo, Cracovia, Gdansk=Danzig
+país=Estado soberano: España, Francia, Alemania, Reino Unido, Italia, Rusia, Estados Unidos=EE. UU., China=República Popular China=República Popular de China=China comunista, Japón, India, Brasil, Canadá, México, Argentina, Chile, Colombia, Perú, Cuba, Australia, Egipto, Turquía, Irán, Portugal, Grecia, Corea, Bután, Cabo Verde
+país asiático: Taiwán=República de China, Mongolia, Nepal, Bután, Pakistán, Vietnam, Kazajistán, Afganistán, Corea del Norte, Corea del Sur
+ciudad: Madrid, Barcelona, París, Londres, Roma, Berlín, Viena, Moscú, Nueva York, Washington, Tokio, Pekín, El Cairo, Buenos Aires, Ciudad de México, Lima, Bogotá, Santiago, Atenas, Jerusalén, Estambul, La Meca=Meca, Ginebra, Bruselas
+(elemento del paisaje): montaña, llanura, meseta, valle, colina, río, lago, bosque, desierto, isla, costa, glaciar, pantano
+(equipamiento urbano): estación, hospital, escuela, museo, biblioteca, teatro, estadio, parque, mercado, ayuntamiento, cárcel, universidad, aeropuerto, cementerio
+(vía o espacio público): calle, avenida, plaza, paseo, puente, jardín, autopista
+(actividad de un territorio): agricultura, ganadería, industria, turismo, pesca, comercio, artesanía, transporte, minería, silvicultura, finanzas
+asentamiento: aldea=poblado, villa, ciudad, campamento
+(evolución de un territorio): urbanización, industrialización, éxodo rural, desindustrialización, globalización, envejecimiento, inmigración, terciarización, gentrificación
+(característica de un país): población, superficie, densidad, capital, idioma oficial, moneda, clima, relieve, forma de gobierno
+(indicador de desarrollo): mortalidad infantil, esperanza de vida, tasa de alfabetización, PIB per cápita, IDH, tasa de fecundidad, tasa de urbanización, tasa de pobreza
+(habitantes de un país): españoles, franceses, británicos, alemanes, estadounidenses, rusos, italianos, chinos, japoneses, portugueses, turcos, mexicanos, argentinos, persas, mongoles
+británicos: ingleses, escoceses, galeses
+europeos: españoles, franceses, británicos, alemanes, italianos, portugueses
+(habitantes de un continente): europeos, africanos, asiáticos, americanos
+(área del mundo): Oriente Medio, norte de África, África subsahariana, América Latina=Latinoamérica, América del Norte, Europa Occidental, Europa Oriental, Asia Central, Sudeste Asiático, Asia Oriental, Oceanía
+América Latina: Hispanoamérica
+(parte de Asia): Asia Occidental, Asia Central, Asia Oriental, Asia del Sur, Sudeste Asiático, Siberia
+Eurasia: Europa, Asia
+(parte del mundo conocido): Viejo Mundo, Nuevo Mundo
+(área de civilización): Occidente, Oriente
+río: Nilo, Amazonas, Misisipi, Yangtsé, Ganges, Danubio, Rin, Ebro, Tajo, Volga, Congo, Éufrates, Tigris, Paraná, Orinoco, Mekong, Indo=río Indo, río Ural, río Amarillo
+cordillera: Alpes, Pirineos, Himalaya, Andes, Montañas Rocosas, Cáucaso, Urales=montes Urales, Cárpatos, Atlas, Apalaches, Tian Shan, Altái, Pamir
+(extensión marina): Atlántico, Pacífico, Índico, Ártico, Mediterráneo, mar del Norte, Báltico, mar Negro, mar Rojo, Caribe, golfo Pérsico, mar Caspio, mar de Mármara
+(problema urbano): congestión, contaminación, segregación, inseguridad, ruido, hacinamiento, falta de vivienda
+(flujo de la globalización): mercancías, capitales, información, migrantes, turistas, servicios
+(dato de población): natalidad, mortalidad, fecundidad, esperanza de vida, saldo migratorio, densidad, nupcialidad
+(motivo de migración): trabajo, estudios, guerra, persecución, reagrupación familiar, hambre, desastre natural
+(cobertura del suelo): bosque, cultivo, pastizal, viñedo, matorral, suelo urbano, humedal
+(componente de la información geográfica): componente espacial, componente temática, componente temporal
+(capa de un sistema de información geográfica): capa vectorial, capa ráster
+dato geográfico=dato espacial=información geográfica: coordenada
+(geometría vectorial): punto, línea, polígono
+sistema de navegación por satélite: GPS=Sistema de Posicionamiento Global=Global Positioning System, Galileo, GLONASS, BeiDou
 `;

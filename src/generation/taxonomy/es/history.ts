@@ -173,4 +173,42 @@ Revolución Industrial: Primera Revolución Industrial=primera revolución indus
 (fase de la Guerra Fría): contención, coexistencia pacífica, distensión, rebrote
 (período de Japón): período Heian, período Kamakura, período Edo=shogunato Tokugawa, era Meiji, era Showa
 (corriente historiográfica): positivismo, historicismo, escuela de los Annales, materialismo histórico, microhistoria, historia cultural
+(acontecimiento histórico): batalla, asedio, revuelta=levantamiento=insurrección=rebelión=sublevación, golpe de Estado, invasión, masacre=matanza, coronación, abdicación, armisticio, hambruna, epidemia, huelga, atentado, expedición
+(proceso de la historia): colonización, descolonización, industrialización, evangelización=cristianización, urbanización, unificación, centralización, democratización, romanización, sedentarización, secularización, mestizaje
+(medida de represión): detención=arresto, exilio=destierro, deportación, tortura, ejecución, censura, confiscación, encarcelamiento, excomunión, trabajo forzado
+(grupo de la sociedad antigua): noble, campesino, comerciante=mercader, artesano, sacerdote, esclavo, soldado, obrero, funcionario, marinero, banquero
+(titular del poder): rey, emperador, papa, sultán, califa, zar, faraón, presidente, regente, virrey, duque, canciller
+soberano=monarca: rey, emperador, sultán, zar, faraón
+(unidad militar): regimiento, batallón, brigada, división, compañía, escuadrón, legión, tercio
+(fuerza armada): infantería, caballería, artillería, marina=armada=flota, aviación, milicia, guerrilla
+(acción militar): ofensiva, retirada, asedio, bombardeo, desembarco, bloqueo, emboscada, rendición, movilización, ocupación, rearme
+(construcción antigua): castillo, templo, iglesia, monasterio=abadía, palacio, muralla, tumba, acueducto, anfiteatro, pirámide, termas, molino
+(entidad política): imperio, reino, república, principado, ducado, condado, ciudad-Estado, virreinato, califato, confederación
+(gran episodio histórico): cruzadas, Reconquista, conquista de América, Reforma, Revolución francesa, Revolución Industrial, Primera Guerra Mundial, Gran Depresión, Segunda Guerra Mundial, Guerra Fría, Revolución rusa, guerra civil española
+guerra civil: guerra civil española, guerra civil rusa, guerra civil china, guerra de Secesión, guerra civil inglesa
+(época): Prehistoria, Antigüedad=Edad Antigua, Edad Media, Renacimiento, Ilustración, período de entreguerras, posguerra
+Antigüedad: Antigüedad clásica
+(pueblo antiguo): griegos, romanos, egipcios, persas, celtas, fenicios, íberos, visigodos, vikingos, árabes, mongoles, mayas, aztecas=mexicas, incas, cartagineses
+(mercancía antigua): especia, seda, oro, plata, sal, trigo, vino, azúcar, algodón, marfil, tabaco, lana, té, porcelana, cacao
+(objeto arqueológico): cerámica, joya, moneda, arma, estatua, inscripción, hueso, herramienta, manuscrito, mural
+(escrito histórico): tratado, edicto, testamento, carta, crónica, acta, manifiesto, panfleto, telegrama, bula
+(viajero histórico): explorador, misionero, peregrino, comerciante, colono, embajador, espía, pirata, conquistador
+(bando político): nazis, comunistas, monárquicos, republicanos, anarquistas, socialistas, liberales, conservadores, carlistas
+(fuerza de la guerra civil rusa): Ejército Rojo, Movimiento Blanco=Ejército Blanco, Ejército Negro, Ejército Verde, Legión Checoslovaca
+dinastía china: dinastía Xia, dinastía Shang, dinastía Zhou, dinastía Qin, dinastía Han, dinastía Tang, dinastía Song, dinastía Yuan, dinastía Ming, dinastía Qing
+(cuna de civilización): Mesopotamia, Antiguo Egipto, Antigua Grecia, Antigua Roma, China, valle del Indo, Mesoamérica, Persia, Fenicia
+Mesopotamia: Asiria, Babilonia, Sumeria, Acad
+(gran potencia histórica): Imperio romano, Imperio bizantino, Imperio otomano, Imperio persa, Imperio carolingio, Sacro Imperio Romano Germánico=Sacro Imperio, Imperio mongol, Imperio británico, Imperio español, Imperio ruso, Prusia, Unión Soviética=URSS
+(Estado dividido): Alemania Oriental=RDA=República Democrática Alemana, Alemania Occidental=RFA, Corea del Norte, Corea del Sur, Vietnam del Norte, Vietnam del Sur
+(pacto del siglo XX): Pacto germano-soviético=Pacto Ribbentrop-Mólotov, Pacto de Varsovia, Pacto Antikomintern, Pacto de Acero, Acuerdos de Múnich, Tratado de Versalles
+(barrera histórica): Telón de Acero=Cortina de Hierro, Muro de Berlín, Línea Maginot, Gran Muralla, Muro de Adriano
+concilio: Concilio de Nicea, Concilio de Calcedonia, Concilio de Trento, Concilio Vaticano I, Concilio Vaticano II
+(modo de adquirir un territorio): conquista, herencia, matrimonio, compra, cesión, plebiscito
+(causa de una crisis): hambre, impuesto, derrota, deuda, desempleo, inflación, epidemia, disputa sucesoria, corrupción
+(persona en una guerra): soldado, civil, prisionero, desertor, refugiado, guerrillero, mercenario, rehén
+(obra militar): fortaleza, trinchera, cuartel, arsenal, búnker, baluarte, campamento
+arma: espada, lanza, arco, ballesta, hacha, arcabuz, cañón, catapulta, fusil, ametralladora, bomba, misil
+(ciudad de la Antigüedad): Atenas, Esparta, Roma, Cartago, Alejandría, Babilonia, Tebas, Corinto, Troya, Antioquía, Bizancio, Pompeya
+(gran reforma): abolición de la esclavitud, sufragio universal, reforma agraria, desamortización, voto femenino, enseñanza obligatoria, jornada de ocho horas
+(innovación antigua): fuego, agricultura, escritura, rueda, metalurgia, cerámica, tejido, riego, moneda, calendario, domesticación
 `;

@@ -141,4 +141,34 @@ despido: despido procedente, despido improcedente, despido nulo
 (infracción tributaria o aduanera): evasión fiscal, elusión fiscal, contrabando
 (protección internacional): asilo, refugio, protección diplomática, protección subsidiaria
 (acción del derecho romano): mancipatio, stipulatio, traditio, usucapio, in iure cessio
+derecho fundamental: libertad de expresión, libertad religiosa, libertad de asociación, libertad de circulación, libertad de reunión, derecho a la vida, derecho a la intimidad, derecho de propiedad, derecho al voto, derecho de huelga, derecho a la educación, tutela judicial efectiva, derecho de asilo
+(texto jurídico): Constitución, tratado, ley, decreto, ordenanza, orden ministerial, directiva, circular, contrato, sentencia, testamento
+delito: homicidio, robo, violación, estafa, cohecho=soborno, calumnia, fraude fiscal, falsificación, acoso, traición, secuestro, malversación, tráfico de drogas, coacción
+sanción: multa, prisión, pena de muerte, decomiso, inhabilitación, expulsión, amonestación, trabajo comunitario
+(participante en un juicio): juez, abogado, fiscal, secretario judicial, testigo, perito, jurado, víctima, acusado, procurador
+(acto de un proceso): denuncia, investigación, registro, detención, acusación, vista, alegato, deliberación, veredicto, apelación, peritaje
+(institución del derecho civil): matrimonio, divorcio, filiación, adopción, sucesión, tutela, propiedad, donación, arrendamiento, hipoteca
+(principio del derecho): seguridad jurídica, legalidad, proporcionalidad, igualdad, irretroactividad, presunción de inocencia, buena fe, imparcialidad, publicidad
+(contenido de una norma): obligación=deber, prohibición, autorización=permiso, excepción, recomendación
+(materia jurídica): derecho civil, derecho penal, derecho administrativo, derecho constitucional, derecho mercantil, derecho laboral, derecho tributario, derecho internacional, derecho procesal
+tribunal: Tribunal Supremo=Corte Suprema, Tribunal Constitucional, Audiencia Nacional, Tribunal de Justicia, Audiencia Provincial, Corte Penal Internacional, Corte Interamericana, Tribunal Europeo de Derechos Humanos
+propiedad intelectual: derecho de autor=copyright, patente, marca, diseño industrial
+(suma debida): indemnización, multa, pensión, alquiler, salario, impuesto, fianza, interés, canon, peaje
+(falta contractual o civil): negligencia=imprudencia, dolo, mora=demora, abuso de derecho, fraude de ley
+(injerencia del Estado en la propiedad): expropiación, nacionalización, requisa, confiscación, embargo, servidumbre
+(suerte de una ley): aprobación, promulgación, publicación, reforma, derogación, anulación, transposición, codificación
+(atributo de una persona): nombre, domicilio, nacionalidad, sexo, edad, patrimonio, capacidad, estado civil
+(orden normativo): derecho, moral=moralidad, deontología, religión, usos sociales
+(atentado a los derechos humanos): tortura, esclavitud, trabajo infantil, discriminación, detención arbitraria, censura, desaparición forzada
+propiedad: propiedad privada, propiedad pública, propiedad comunal
+(negocio jurídico): compraventa, donación, préstamo, arrendamiento, permuta, mandato, depósito, fianza, seguro, licencia
+(prueba en un juicio): documento, testimonio, confesión, presunción, peritaje, inspección ocular
+(desenlace de un litigio): condena, absolución, sobreseimiento, transacción, desistimiento, allanamiento, caducidad
+(persona protegida por el derecho): menor, trabajador, consumidor, inquilino, refugiado, detenido, contribuyente
+(etapa de un contrato): negociación, oferta, aceptación, cumplimiento, incumplimiento, prórroga, resolución, cesión
+(motivo de discriminación): sexo, raza, religión, edad, discapacidad, orientación sexual, opinión política, nacionalidad
+(límite de una libertad): orden público, seguridad nacional, salud pública, derechos de terceros, moral pública, secreto profesional
+(origen del derecho): legislación, costumbre, jurisprudencia=precedente, doctrina, principios generales del derecho, equidad
+daño=perjuicio: daño moral, daño emergente, lucro cesante
+ordenamiento jurídico=ordenamiento=sistema jurídico: derecho interno, derecho internacional
 `;

@@ -160,4 +160,31 @@ correlación: correlación positiva=correlación directa, correlación negativa=
 estimación: estimación puntual, estimación por intervalos
 (componente de una serie temporal): tendencia, estacionalidad, ciclo, componente irregular
 (representación auxiliar): diagrama de Venn, diagrama de árbol, tabla de contingencia, tabla de verdad, recta numérica=recta real
+(área de las matemáticas): álgebra, geometría, aritmética, análisis, probabilidad, estadística, topología, lógica matemática, teoría de grafos, teoría de conjuntos, combinatoria
+(objeto matemático): número, función, vector, matriz, conjunto, ecuación, grafo, curva, ángulo, intervalo
+figura geométrica: triángulo, cuadrado, círculo, trapecio, pentágono, hexágono, elipse, cubo, esfera, cilindro, cono, pirámide
+(línea de una figura): lado, diagonal, altura, mediana, radio, diámetro, tangente, bisectriz, mediatriz, apotema
+(medida de una figura): longitud, área, volumen, ángulo, curvatura, pendiente
+(operación matemática): suma=adición, resta=sustracción, multiplicación, división, derivación, integración, factorización, potenciación, radicación
+(resultado de un cálculo): suma, diferencia, producto, cociente, resto, raíz cuadrada, logaritmo, derivada, integral, límite, media
+(parámetro estadístico): media, mediana, moda, varianza, desviación típica=desviación estándar, rango, cuartil, frecuencia, correlación, margen de error
+(propiedad matemática): continuidad, derivabilidad, convergencia, simetría, linealidad, periodicidad, convexidad, paridad, monotonía, unicidad, conmutatividad
+(elemento de un texto matemático): definición, axioma, teorema, demostración, conjetura, contraejemplo, notación, algoritmo
+(presentación de datos): tabla, histograma, diagrama de barras, gráfico circular, diagrama de dispersión, mapa, diagrama de árbol
+(símbolo en una ecuación): incógnita, coeficiente, exponente, subíndice, término independiente, signo
+(dispositivo aleatorio): dado, moneda, urna, baraja, ruleta, lotería
+(procedimiento cuantitativo): medición, estimación, modelización, simulación, optimización, muestreo, interpolación, conteo
+función: función lineal, función cuadrática, función exponencial, función logarítmica, seno, coseno, tangente, valor absoluto, raíz cuadrada
+(elemento del estudio de una función): dominio, recorrido, límite, derivada, primitiva=antiderivada, extremo, asíntota, punto de inflexión
+(concepto del álgebra lineal): base, dimensión, rango, núcleo, determinante, traza, valor propio=autovalor, vector propio=autovector, norma
+(concepto de teoría de grafos): vértice, arista, camino, ciclo, grado, componente conexa, coloración
+(resultado célebre): teorema de Pitágoras, teorema de Tales, último teorema de Fermat, teorema de Bayes, teorema central del límite, ley de los grandes números, teorema de los cuatro colores, teorema de incompletitud, hipótesis de Riemann
+(posición relativa): paralelismo, perpendicularidad, alineación, tangencia, intersección, inclusión
+campo: campo escalar, campo vectorial, campo tensorial
+(filosofía de las matemáticas): formalismo, logicismo, intuicionismo, platonismo
+(texto matemático antiguo): Shulba Sutras, papiro de Rhind, Elementos, Almagesto, Liber Abaci, Plimpton 322
+(problema clásico de construcción): cuadratura del círculo, duplicación del cubo, trisección del ángulo
+conjunto: subconjunto
+serie: serie infinita
+cifra=dígito: cifra significativa
 `;

@@ -152,4 +152,33 @@ medicina alternativa: homeopatía, acupuntura, quiropráctica, fitoterapia, natu
 (centro sanitario): hospital, centro de salud=ambulatorio, farmacia, laboratorio, residencia geriátrica
 discapacidad: discapacidad física=discapacidad motriz, discapacidad visual, discapacidad auditiva, discapacidad intelectual
 (cuestión bioética): eutanasia, aborto, clonación, gestación subrogada, eugenesia, experimentación animal
+enfermedad=patología=afección=dolencia: cáncer, diabetes, tuberculosis, malaria=paludismo, sida, gripe, asma, cólera, peste, viruela, sarampión, hepatitis, epilepsia, alzhéimer=enfermedad de Alzheimer, párkinson=enfermedad de Parkinson, cirrosis, artrosis, esquizofrenia, dengue, cardiopatía
+(signo o síntoma): fiebre, tos, dolor, fatiga, náusea, vómito, diarrea, mareo, temblor, convulsión, edema, disnea, sangrado, parálisis, insomnio, pérdida de peso
+(acto médico): diagnóstico, cribado, vacunación, anestesia, trasplante, transfusión, prescripción, hospitalización, rehabilitación, biopsia, autopsia, diálisis
+(alteración patológica): infección, inflamación, hemorragia, necrosis, isquemia, intoxicación, alergia, tumor, fibrosis, deshidratación, traumatismo
+(factor dañino para la salud): tabaquismo, consumo de alcohol, sedentarismo, obesidad, estrés, contaminación, desnutrición, hipertensión, falta de sueño
+(técnica de exploración): radiografía, ecografía, resonancia magnética, tomografía computarizada=TAC, tomografía por emisión de positrones=PET, electroencefalograma=EEG, gammagrafía, endoscopia, electrocardiograma, análisis de sangre
+alimento=comida: pan, carne, pescado, huevo, queso, arroz, pasta, verdura, fruta, mantequilla, aceite, azúcar, miel, chocolate, sándwich
+bebida: agua, leche, té, café, zumo=jugo, refresco, mate, bebida alcohólica
+bebida alcohólica: vino, cerveza, sidra, whisky, ron, vodka, tequila, pisco
+(componente de los alimentos): proteína, carbohidrato, grasa, vitamina, fibra, mineral, agua
+sustancia psicoactiva: alcohol, nicotina, cafeína, cannabis=marihuana, cocaína, heroína, morfina, anfetamina, LSD, éxtasis
+fármaco=medicamento: antibiótico, antiviral, analgésico, anticoagulante, antidepresivo, diurético, corticoide, antihistamínico, anestésico
+(grupo de riesgo): lactante, adolescente, embarazada, anciano, fumador, deportista, personal sanitario
+(desenlace de una enfermedad): curación, remisión, recaída, secuela, muerte=fallecimiento
+(característica de un fármaco): dosis, eficacia, toxicidad, vida media, biodisponibilidad, indicación, contraindicación, efecto secundario
+(estado causado por una sustancia): embriaguez, euforia, somnolencia, dependencia, tolerancia, abstinencia, alucinación
+(medida de salud pública): vacunación, cuarentena, cribado, saneamiento, desinfección, educación sanitaria, vigilancia epidemiológica
+(categoría de enfermedades): enfermedad infecciosa, enfermedad cardiovascular, cáncer, enfermedad mental, enfermedad autoinmune, enfermedad neurodegenerativa, enfermedad metabólica
+enfermedad cardiovascular: cardiopatía, ictus, hipertensión
+(medio terapéutico): cirugía, quimioterapia, radioterapia, inmunoterapia, fisioterapia, psicoterapia, dieta, diálisis, oxigenoterapia
+lesión: fractura, quemadura, esguince, luxación, herida, hematoma, úlcera, absceso, quiste
+(urgencia médica): infarto, ictus, embolia pulmonar, sepsis, ahogamiento, intoxicación, hemorragia, anafilaxia, electrocución
+(fuente de contagio): agua, alimento, aire, sangre, saliva, heces, suelo, mosquito, roedor, jeringa
+(persona en la asistencia): paciente=enfermo, médico, enfermero, farmacéutico, matrona, cuidador, donante, psicólogo
+(sustancia tóxica): plomo, mercurio, amianto=asbesto, arsénico, monóxido de carbono, benceno, dioxina, radón, cianuro
+(medida de una enfermedad): incidencia, prevalencia, mortalidad, letalidad, supervivencia, transmisibilidad, período de incubación
+(disciplina biomédica): anatomía, fisiología, farmacología, epidemiología, inmunología, genética, microbiología, toxicología, histología, neurociencia
+(paso de la elaboración de un alimento): cosecha, molienda, fermentación, destilación, cocción, maduración, pasteurización, envasado, refinado
+(elemento de un ensayo clínico): placebo, aleatorización, doble ciego, grupo control, consentimiento informado
 `;

@@ -169,4 +169,36 @@ lagarto: iguana, camaleón, geco, lagartija, varano
 (hito de la historia de la vida): Gran Oxidación, explosión cámbrica, colonización de la tierra, extinción del Pérmico, extinción del Cretácico
 (fósil de transición o viviente): Archaeopteryx, Tiktaalik, Ichthyostega, celacanto, Ambulocetus
 (parte de un helecho o musgo): fronde, soro, prótalo, rizoide, arquegonio, anteridio
+proceso biológico: respiración, fotosíntesis, digestión, reproducción, crecimiento, excreción, locomoción, transpiración, descomposición, fermentación, hibernación
+(etapa de la reproducción animal): celo=estro, cortejo, apareamiento=cópula, fecundación, gestación, puesta, incubación, eclosión, parto, lactancia, destete
+(parte del cuerpo de un animal): pata, ala, cola, pico, garra, pezuña, cuerno, hocico, aleta, antena, joroba, caparazón, tentáculo, oreja, diente
+mamífero: perro, gato, caballo, vaca, oveja, cabra, cerdo, lobo, zorro, oso, león, tigre, elefante, mono, ciervo, jabalí, conejo, rata, ratón, ballena, delfín, murciélago, camello, jaguar
+(gran grupo de animales): mamífero, ave, reptil, anfibio, pez, insecto, molusco, crustáceo, araña, gusano, medusa, esponja
+(parte de una planta): raíz, tallo, hoja, flor, fruto, semilla, yema, corteza, espina, tubérculo, bulbo, polen
+(parte de un árbol): tronco, rama, raíz, copa, corteza
+hábitat: bosque, pradera, sabana, desierto, tundra, estepa, pantano, manglar, arrecife, lago, río, estanque, páramo, matorral, estuario
+(conjunto de seres vivos de un lugar): fauna, flora=vegetación, microbiota
+(alimento de un animal): hierba, semilla, fruto, néctar, insecto, plancton, carroña, pez, hoja
+(presión sobre las especies): caza, pesca, deforestación, contaminación, urbanización, cambio climático, incendio, sequía, enfermedad
+(proceso de la evolución): selección natural, deriva genética, mutación, migración, hibridación, selección artificial, extinción, aislamiento reproductivo
+(rasgo de una especie): tamaño, peso, color, longevidad, dieta, hábitat, área de distribución, comportamiento, fecundidad
+(aspecto estudiado de un organismo): morfología, fisiología, comportamiento, ecología, genética, taxonomía, filogenia
+categoría taxonómica: subespecie, especie, género, familia, orden, clase, filo, reino
+(producto animal): leche, carne, lana, cuero, huevo, miel, marfil, seda, cera, grasa
+(refugio animal): nido, madriguera, colmena, cueva, hormiguero, capullo
+(necesidad de las plantas): agua, luz solar, dióxido de carbono, sales minerales, calor, oxígeno
+ave: águila, halcón, búho, cuervo, paloma, gorrión, pato, gallina, cigüeña, pingüino, avestruz, loro, golondrina, cóndor, pinzón, colibrí
+(animal pequeño): abeja, hormiga, mariposa, mosca, mosquito, araña, caracol, lombriz, saltamontes, pulgón, escarabajo, avispa, termita, garrapata
+(animal marino): ballena, delfín, tiburón, atún, foca, tortuga, pulpo, medusa, coral, cangrejo, ostra, mejillón, erizo de mar, sardina
+árbol: roble, haya, pino, abeto, encina, abedul, álamo, sauce, castaño, olivo, palmera, eucalipto, ceiba, cedro
+(grupo de organismos fotosintéticos): alga, musgo, helecho, conífera, angiosperma, liquen, cianobacteria
+(actividad de un animal): caza, migración, nidificación, acicalamiento, juego, descanso, marcaje del territorio, hibernación
+(sentido de un animal): vista=visión, oído=audición, olfato, tacto, gusto, ecolocalización
+(cría de un animal): potro, ternero, cordero, cachorro, polluelo, renacuajo, oruga, alevín
+(propiedad de un ecosistema): biomasa, productividad, riqueza de especies, resiliencia, estabilidad, conectividad
+(protección de la naturaleza): reintroducción, cría en cautividad, reforestación, reserva natural, corredor ecológico, veda, banco de semillas
+Homo: Homo habilis, Homo erectus, Homo sapiens, neandertal, Homo antecessor
+ser vivo=organismo vivo=organismo: animal, planta, hongo, bacteria, protista
+(uso de una planta): alimentación, medicina, ornamentación, construcción, leña, tinte, forraje
+(dinámica de un ecosistema): flujo de energía, ciclo de la materia, sucesión ecológica, perturbación
 `;

@@ -166,4 +166,35 @@ dios mesopotámico: Marduk, Ishtar=Inanna, Enlil, Enki, Anu, Shamash
 (bien religioso del budismo): Buda, dharma, sangha
 (hora canónica): maitines, laudes, prima, tercia, sexta, nona, vísperas, completas
 (forma de vida religiosa): monacato, eremitismo, sacerdocio, laicado
+(noción filosófica): libertad, verdad, justicia, felicidad, deber, conciencia, razón, naturaleza, tiempo, lenguaje, trabajo, deseo, muerte, belleza
+(doctrina filosófica): racionalismo, empirismo, idealismo, materialismo, escepticismo, estoicismo, epicureísmo, existencialismo, positivismo, utilitarismo, pragmatismo, nihilismo, fenomenología, esencialismo, humanismo
+(vía de conocimiento): razón, experiencia, intuición, revelación, tradición, testimonio, memoria, imaginación
+(forma de pensamiento): ciencia, filosofía, religión, arte, mito, magia, ideología, sentido común
+virtud: valentía, prudencia, templanza, justicia, caridad, humildad, generosidad, honestidad, paciencia, lealtad, compasión
+vicio: soberbia, avaricia, envidia, pereza, crueldad, cobardía, hipocresía, egoísmo, gula
+(elemento de un razonamiento): premisa, conclusión, definición, objeción, ejemplo, refutación, distinción
+(operación intelectual): análisis, síntesis, deducción, inducción, abstracción, comparación, interpretación, clasificación, verificación, predicción
+(principio del curso de las cosas): azar, necesidad, destino, providencia, libre albedrío, finalidad
+(acto religioso): oración, sacrificio, ayuno, peregrinación, limosna, meditación, confesión, bautismo, sermón=predicación, procesión
+(ser sobrenatural): dios=deidad=divinidad, ángel, demonio, fantasma, ninfa, gigante, dragón
+(personaje religioso): profeta, apóstol, sacerdote, monje, obispo, mártir, ermitaño, peregrino, teólogo, hereje
+(noción religiosa): pecado, gracia, salvación, fe, resurrección, creación, encarnación, milagro, profecía, juicio final, Reino de los Cielos=Reino de Dios, infalibilidad
+deidad: Yahveh=Jehová=Yahvé, Ahura Mazda, Brahma=Brahmā, Visnú, Shiva, Zeus, Ra, Odín, Marduk, Quetzalcóatl
+Iglesia cristiana: Iglesia católica, Iglesia ortodoxa, Iglesia copta, Iglesia anglicana, Iglesia luterana, Iglesia armenia
+texto sagrado: Biblia=Sagradas Escrituras, Corán, Vedas, Avesta, Talmud, Canon Pali
+Biblia: Tanaj=Biblia hebrea, Nuevo Testamento
+(postura ante la doctrina): ortodoxia, herejía, apostasía, cisma, misticismo
+(persona según su fe): creyente, ateo, agnóstico
+(pensador o creador): filósofo, poeta, teólogo, historiador, jurista, matemático, médico, pintor, músico, naturalista
+(saber antiguo): filosofía natural, historia natural, alquimia, astrología, teología, retórica
+(categoría metafísica): sustancia, esencia, existencia, causa, materia, forma, espacio, tiempo, movimiento, relación
+(pasión): amor, odio, deseo, alegría, tristeza, temor, admiración, piedad, ira, esperanza
+(ideal ético): felicidad, placer, virtud, sabiduría, autonomía, dignidad, autenticidad, santidad
+(objeto de la metafísica): Dios, alma, mundo, ser, infinito, nada
+(concepto de filosofía política): contrato social, estado de naturaleza, voluntad general, soberanía, derecho natural, propiedad, lucha de clases, bien común
+(obstáculo para la verdad): prejuicio, ilusión, ignorancia, mentira, superstición, dogmatismo, falacia
+(escrito filosófico): diálogo, tratado, ensayo, aforismo, carta, comentario, compendio
+(episodio bíblico): Creación, Diluvio, Éxodo, Anunciación, Natividad, Última Cena, Crucifixión, Resurrección, Ascensión, Pentecostés
+(herramienta del pensamiento científico): experimento mental, modelo matemático, observación, medición, simulación, analogía
+proposición=enunciado: premisa, conclusión
 `;

@@ -150,4 +150,44 @@ constelación: Orión, Osa Mayor, Osa Menor, Casiopea, Cruz del Sur, Escorpio, T
 (etapa del universo temprano): época de Planck, inflación cósmica, nucleosíntesis, recombinación, reionización
 (agencia espacial): NASA, ESA=Agencia Espacial Europea, Roscosmos, JAXA
 calendario: calendario juliano, calendario gregoriano, calendario maya, calendario hebreo, calendario musulmán
+magnitud física=magnitud: masa, velocidad, aceleración, fuerza, energía, potencia, presión, temperatura, volumen, longitud, tiempo, frecuencia, carga eléctrica, voltaje, corriente, resistencia, momento lineal, entropía, densidad
+(fenómeno físico): gravedad, electricidad, magnetismo, radiactividad, fricción, refracción, difracción, resonancia, convección, dilatación, superconductividad, capilaridad, inercia, flotabilidad, turbulencia
+propiedad física: densidad, elasticidad, viscosidad, conductividad, dureza, transparencia, calor específico, permeabilidad, resistividad, compresibilidad, índice de refracción
+(campo de la física): mecánica clásica, termodinámica, electromagnetismo, óptica, acústica, relatividad=teoría de la relatividad, mecánica cuántica, física nuclear, cosmología, mecánica de fluidos
+astro=cuerpo celeste=objeto astronómico: estrella, planeta, cometa, asteroide, satélite natural, agujero negro, planeta enano, meteoroide
+(cuerpo del sistema solar): Sol, Luna, Tierra, Mercurio, Venus, Marte, Júpiter, Saturno, Urano, Neptuno, Plutón, Titán, Ío=Io
+radiación: luz visible=espectro visible, infrarrojo, ultravioleta=luz ultravioleta=UV, rayos X, rayos gamma, microondas, onda de radio, rayos cósmicos
+(objeto de un experimento): resorte=muelle, péndulo, imán, bobina, lente, espejo, prisma, polea, pistón, esfera, láser, batería, alambre=cable, varilla, cuerda, bloque, rendija, placa
+(aparato eléctrico): generador, transformador, batería, motor, lámpara=bombilla, condensador=capacitor, resistor, interruptor, electroimán, antena, inductor
+(forma de movimiento): traslación, rotación, oscilación=vibración, caída libre, deslizamiento, rodadura, precesión
+(forma de una trayectoria): línea recta, circunferencia, elipse, parábola, hipérbola, espiral, hélice
+(interacción de ondas y materia): emisión, absorción, reflexión, refracción, difracción, dispersión, polarización, interferencia
+unidad de medida: metro, kilogramo=kg, segundo, amperio, kelvin, newton, julio, vatio, voltio, ohmio, pascal, hercio, culombio, tesla, mol
+(medio de propagación): vacío, aire, agua, vidrio, metal, plasma, hielo
+(parámetro de un astro): masa, radio, luminosidad, temperatura, edad, distancia, período orbital, excentricidad, inclinación, albedo
+deformación: alargamiento=elongación, compresión, torsión, flexión, cizalladura
+(proceso según su reversibilidad): proceso reversible, proceso irreversible
+(condición de un proceso): presión constante, volumen constante, temperatura constante
+(temperatura de referencia): cero absoluto, punto triple, punto crítico, punto de fusión, punto de ebullición, temperatura ambiente
+científico: físico, químico, biólogo, matemático, astrónomo, geólogo, geógrafo, meteorólogo, economista, sociólogo, antropólogo, lingüista
+fuerza: fuerza gravitacional=fuerza gravitatoria=fuerza de gravedad, fuerza eléctrica=fuerza electrostática=fuerza de Coulomb, fuerza magnética, fuerza normal, fricción=rozamiento, tensión, empuje=fuerza de flotación, fuerza elástica, fuerza nuclear
+interacción fundamental=fuerza fundamental: gravedad, electromagnetismo, fuerza nuclear fuerte, fuerza nuclear débil
+(ley o principio de la física): ley de Ohm, ley de Coulomb, ley de Hooke, ley de Faraday, ley de Gauss, ley de Ampère, gravitación universal=ley de la gravitación universal, segunda ley de Newton, leyes de Kepler, principio de Arquímedes, conservación de la energía, principio de incertidumbre
+ley de Newton: primera ley de Newton, segunda ley de Newton, tercera ley de Newton
+(forma de energía): energía cinética, energía potencial, energía térmica, energía eléctrica, energía química, energía nuclear, energía radiante
+partícula subatómica: electrón, protón, neutrón, neutrino, quark, muon, positrón, antiprotón, gluon, bosón de Higgs, pion
+(radiación nuclear): partícula alfa=partícula α, partícula beta=partícula β, rayo gamma=rayo γ, neutrón, positrón
+(proceso nuclear): fisión, fusión, desintegración=decaimiento, captura electrónica, aniquilación, creación de pares
+(característica de una onda): amplitud, frecuencia, período, fase, longitud de onda, número de onda, frecuencia angular, velocidad de propagación, intensidad
+(magnitud de la electricidad): voltaje=diferencia de potencial, corriente, resistencia, capacitancia, inductancia, carga, potencia, campo eléctrico, flujo magnético, densidad de corriente, densidad de carga, velocidad de deriva, resistividad
+(magnitud térmica): temperatura, calor, trabajo, entropía, entalpía, energía interna, capacidad calorífica, eficiencia
+(velocidad característica): velocidad del sonido, velocidad de la luz, velocidad de escape, velocidad terminal, velocidad de deriva
+(suceso cósmico): Big Bang, supernova, eclipse, erupción solar, colapso gravitatorio, acreción, impacto, tránsito
+(dimensión de un objeto): longitud, anchura, altura, espesor, diámetro, sección transversal, volumen, profundidad
+equilibrio: equilibrio estático, equilibrio térmico, equilibrio químico, equilibrio hidrostático
+(escala del cosmos): sistema solar, Vía Láctea, Grupo Local, supercúmulo de Virgo, universo observable
+universo=cosmos: universo observable
+medio interestelar=materia interestelar: gas interestelar, polvo interestelar
+(gran instrumento científico): Gran Colisionador de Hadrones=Large Hadron Collider=LHC, telescopio espacial Hubble, telescopio James Webb, LIGO, Estación Espacial Internacional
+(efecto eléctrico): atracción electrostática, repulsión electrostática
 `;

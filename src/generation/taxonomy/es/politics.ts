@@ -132,4 +132,35 @@ arma de destrucción masiva: arma nuclear, arma química, arma biológica
 (fin de un mandato): dimisión=renuncia, destitución, abdicación, derrocamiento, fallecimiento
 (amenaza a la seguridad): terrorismo, narcotráfico, crimen organizado, piratería, trata de personas, proliferación nuclear
 (concepto geopolítico): frontera, esfera de influencia, espacio vital, equilibrio de poder, disuasión, enclave
+(órgano del Estado): Gobierno, Parlamento, jefe del Estado, Tribunal Constitucional, Tribunal Supremo, Consejo de Estado, Tribunal de Cuentas, Defensor del Pueblo, ejército, policía, banco central, Fiscalía
+(titular de un cargo): presidente, ministro, diputado, senador, alcalde, concejal, gobernador, embajador, juez, fiscal
+parlamentario=legislador: diputado, senador
+(doctrina política): liberalismo, socialismo, conservadurismo, nacionalismo, fascismo, anarquismo, ecologismo, feminismo, populismo, islamismo, pacifismo
+libertarismo=movimiento libertario: anarcocapitalismo, minarquismo, austrolibertarismo, paleolibertarismo
+marxismo: marxismo-leninismo, trotskismo, luxemburguismo
+(ámbito de la acción pública): defensa, educación, sanidad, justicia, diplomacia, hacienda, medio ambiente, cultura, vivienda, transporte, agricultura, empleo, inmigración
+(acto político): elección, referéndum, nombramiento, dimisión=renuncia, disolución, ratificación, promulgación, veto, moción de censura, enmienda, destitución, investidura
+(valor político): libertad, igualdad, solidaridad, justicia, seguridad, pluralismo, transparencia, tolerancia, dignidad, paz
+(principio constitucional): separación de poderes=división de poderes, soberanía nacional, sufragio universal, laicidad, subsidiariedad, independencia judicial, jerarquía normativa, autonomía
+(fuerza de la vida pública): partido político, sindicato, ONG, grupo de presión, prensa, Iglesia, ejército, patronal, opinión pública
+organización internacional: ONU, OTAN, Unión Europea, Consejo de Europa, OCDE, OMC, FMI, Banco Mundial, OEA, Unión Africana, Sociedad de Naciones, UNESCO, OMS, Mercosur
+(organización de Eurasia): Organización de Cooperación de Shanghái, Comunidad de Estados Independientes=CEI, Organización del Tratado de la Seguridad Colectiva=OTSC, ASEAN, Banco Asiático de Desarrollo, Banco Asiático de Inversión en Infraestructura, Unión Económica Euroasiática, Liga Árabe
+(instrumento de las relaciones entre Estados): negociación, alianza, sanción, guerra, mediación, ayuda al desarrollo, espionaje, anexión, disuasión, extradición
+protesta: manifestación, huelga, boicot, disturbio, desobediencia civil, sabotaje, ocupación, cacerolazo
+(nivel territorial): municipio, comarca, provincia, departamento, comunidad autónoma, distrito, cantón, estado federado
+(cualidad del poder): legitimidad, legalidad, eficacia, estabilidad, representatividad, independencia, neutralidad
+(mal político): corrupción, censura, fraude electoral, terrorismo, propaganda, clientelismo, abstención, discriminación
+(régimen según quién manda): monarquía, aristocracia, democracia, dictadura, teocracia, anarquía
+(atributo del Estado): territorio, población, ejército, moneda, bandera, capital, Constitución, himno
+(actor de una elección): elector=votante, candidato, militante, interventor, encuestador, observador, donante
+(facultad de un jefe de Estado): indulto, veto, disolución de las cámaras, nombramiento, sanción de las leyes, mando de las fuerzas armadas
+(trabajo parlamentario): debate, votación, enmienda, interpelación, comisión de investigación, dictamen, comparecencia
+(iniciativa o texto de gobierno): proyecto de ley, proposición de ley, decreto ley, Presupuestos Generales del Estado, Estatuto de Autonomía, reforma constitucional
+(texto de una organización internacional): convenio=convención, resolución, recomendación, declaración, dictamen, informe
+(desafío mundial): cambio climático, terrorismo, migración, proliferación nuclear, pobreza, pandemia, narcotráfico, hambre
+(recurso de poder): ejército, economía, demografía, diplomacia, cultura, tecnología, territorio, recursos naturales
+(instrumento de una campaña): mitin, cartel, panfleto, debate, encuesta, eslogan, programa electoral
+(centro de ideas): Instituto Cato, Instituto Mises, Sociedad Mont Pelerin, Fundación Heritage, Club de Roma, Sociedad Fabiana
+conflicto armado=guerra: guerra civil, guerra mundial, guerra de independencia, guerra colonial
+(servicio público): educación, sanidad, correos, policía, transporte público, justicia, abastecimiento de agua, Seguridad Social
 `;

@@ -138,4 +138,27 @@ entrevista: entrevista estructurada, entrevista semiestructurada, entrevista abi
 (problema educativo): fracaso escolar, abandono escolar=deserción escolar, absentismo=ausentismo, acoso escolar, analfabetismo
 ley educativa: Ley Moyano, LGE=Ley General de Educación, LODE, LOGSE, LOE, LOMCE, LOMLOE
 (título académico): grado=licenciatura, máster=maestría, doctorado, diplomatura
+proceso cognitivo=función cognitiva: percepción, atención, memoria, lenguaje, razonamiento, aprendizaje, toma de decisiones, imaginación, planificación, resolución de problemas, categorización
+(estado emocional): miedo, ira=enojo, alegría, tristeza, asco, sorpresa, vergüenza, culpa, celos, orgullo, amor, odio, aburrimiento, esperanza, frustración
+(característica individual): inteligencia, creatividad, agresividad, empatía, impulsividad, autoestima, curiosidad, timidez, ambición, optimismo, perseverancia, liderazgo
+(trastorno psíquico): depresión, esquizofrenia, autismo, trastorno bipolar, trastorno de ansiedad, anorexia, adicción, demencia, dislexia, insomnio, TDAH
+(método de investigación): observación, experimento, cuestionario, entrevista, test, estudio de caso, simulación, metaanálisis, neuroimagen, introspección
+(elemento de una investigación): hipótesis, protocolo, muestra, variable, resultado, conclusión, teoría, sesgo
+(contenido mental): creencia=convicción, deseo, recuerdo, emoción, intención, sensación, sueño, imagen mental, actitud
+(conducta hacia otros): cooperación, competición, agresión, imitación, obediencia, altruismo, persuasión, evitación, conformidad
+(medio educativo): recompensa=premio, castigo, repetición, explicación, ejemplo, juego, evaluación, tutoría
+(factor de la conducta): herencia, educación, cultura, edad, sexo, personalidad, motivación, estrés, fatiga
+(ciencia de la mente): psicología, neurociencia, lingüística, inteligencia artificial, filosofía, antropología, psiquiatría, cibernética
+(actividad escolar): lectura, escritura, cálculo, memorización, expresión oral, dibujo
+(ámbito del desarrollo): motricidad, lenguaje, cognición, afectividad, socialización, moralidad, sexualidad
+(medida en psicología): tiempo de reacción, tasa de error, cociente intelectual=CI, conductancia de la piel, movimiento ocular, frecuencia cardíaca
+(fenómeno de la memoria): codificación, consolidación, recuperación, olvido, priming, interferencia
+(concepto freudiano): inconsciente, represión, pulsión, transferencia, complejo de Edipo, narcisismo, sublimación, superyó
+(dificultad psíquica): ansiedad=angustia, alucinación, paranoia, obsesión, apatía, insomnio, irritabilidad, fobia, ideación suicida
+(experiencia vital difícil): duelo, divorcio, maltrato, acoso, desempleo, accidente, aislamiento, abandono
+(necesidad humana): seguridad, pertenencia, estima, autonomía, autorrealización, sueño, alimento
+(modo de pensar): intuición, deducción, analogía, inducción, ensayo y error
+(señal social): mirada, sonrisa, gesto, postura, entonación, llanto, risa
+(exigencia científica): validez, fiabilidad=confiabilidad, reproducibilidad, objetividad, falsabilidad, representatividad, parsimonia
+conciencia=consciencia: autoconciencia
 `;

@@ -149,4 +149,29 @@ periodismo: periodismo de investigación, periodismo deportivo, periodismo cient
 (institución cultural): museo, biblioteca, archivo, universidad, academia, teatro
 universidad: Universidad de Salamanca, Universidad de Bolonia, Sorbona, Universidad de Oxford, Harvard, UNAM, Universidad de San Marcos, Universidad de Buenos Aires=UBA, Universidad Complutense
 (día de la semana): lunes, martes, miércoles, jueves, viernes, sábado, domingo
+institución=institución social: familia, escuela, Estado, religión, ejército, empresa, medios de comunicación, mercado, cárcel, hospital
+(proceso social): socialización, integración, exclusión, segregación, movilidad social, urbanización, secularización, individualización, aculturación, estigmatización, globalización
+problema social: pobreza, desempleo, delincuencia, racismo, suicidio, alcoholismo, analfabetismo, prostitución, fracaso escolar, soledad, violencia de género
+(variable social): edad, sexo, ocupación, ingresos, nivel educativo, religión, nacionalidad, etnia, lugar de residencia, estado civil
+(rasgo cultural): lengua, religión, gastronomía=cocina, vestimenta, música, danza, vivienda, fiesta, mito, artesanía
+pariente: padre, madre, hermano, hijo, tío, sobrino, primo, abuelo, nieto, cónyuge, suegro, cuñado
+profesión=oficio: médico, abogado, profesor, ingeniero, periodista, agricultor, obrero, comerciante, militar, arquitecto, enfermero, pescador, programador
+(colectividad humana): familia, clan, tribu, casta, clase social, nación, diáspora, secta, gremio, multitud
+(relación social): dominación, cooperación, conflicto, competencia, intercambio, amistad, parentesco, vecindad
+(recurso social): riqueza, poder, prestigio, conocimiento, contactos, tiempo libre
+(medio informativo): prensa escrita, radio, televisión, cine, internet, libro, cartel
+ceremonia: boda, funeral=entierro, bautizo, coronación, inauguración, conmemoración, iniciación, procesión
+(regla colectiva): ley, costumbre, rito, tabú, moda, etiqueta
+(categoría de la población): jóvenes, jubilados, desempleados, inmigrantes, obreros, campesinos, estudiantes, empresarios
+(ámbito de desigualdad): renta, patrimonio, salud, vivienda, educación, empleo, representación política
+(hito de la vida social): nacimiento, escolarización, matrimonio, divorcio, jubilación, viudez, muerte
+(hostilidad hacia un grupo): sexismo, antisemitismo, homofobia, islamofobia, edadismo, aporofobia
+(ocio): lectura, deporte, videojuego, cine, viaje, música, televisión, baile
+juego: ajedrez, damas, go, póquer, dominó, dados
+deporte: fútbol, baloncesto, tenis, ciclismo, natación, atletismo, béisbol, boxeo, buceo, rugby
+(actor de la información): periodista, fuente, lector, anunciante, editor, censor
+universidad: Universidad de Cambridge, Universidad de Oxford, Universidad de Harvard, Universidad de Edimburgo, Universidad de Glasgow, Instituto Tecnológico de Massachusetts=MIT, Universidad de Stanford, Universidad de Princeton, Universidad de Chicago, Universidad de Salamanca
+revista: Science=revista Science, Nature, Time=revista Time, The Lancet, The Economist, National Geographic
+(sociedad científica o académica): Royal Society, Real Academia Española=RAE, Unión Astronómica Internacional=UAI, Unión Internacional de Química Pura y Aplicada=IUPAC, Academia de Ciencias de Francia, Instituto Cervantes
+premio: Premio Nobel de Física, Premio Nobel de Química, Premio Nobel de Literatura, Premio Nobel de la Paz, Medalla Fields, Premio Turing, Premio Abel, Premio Cervantes
 `;

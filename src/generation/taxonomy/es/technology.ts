@@ -160,4 +160,31 @@ ganadería: ganadería intensiva=ganadería estabulada, ganadería extensiva
 (producto ganadero): carne, leche, lana, cuero, huevo, miel
 (producto alimentario elaborado): pan, vino, cerveza, aceite, queso, harina, azúcar, chocolate
 especia: pimienta, canela, clavo, nuez moscada, jengibre, azafrán, vainilla
+fuente de energía: carbón, petróleo, gas natural, uranio, leña, viento, luz solar, geotermia, energía hidráulica, carbón vegetal
+material: madera, acero, hormigón, vidrio, plástico, piedra, ladrillo, aluminio, cobre, caucho, cerámica, papel, cuero, tela, resina
+(pieza de una máquina): rueda, eje, engranaje, pistón, resorte, correa, válvula, biela, hélice, rodamiento, palanca, cilindro, freno, cable, neumático, tubo
+máquina: motor, bomba, turbina, compresor, generador, prensa, grúa, telar, robot, torno
+vehículo: automóvil=coche=auto, camión, tren, avión, barco=embarcación=buque, bicicleta, motocicleta, autobús, tranvía, helicóptero, nave espacial
+invento=invención: imprenta, máquina de vapor, teléfono, telégrafo, radio, televisión, computadora, automóvil, avión, fotografía, brújula, pólvora, transistor, láser
+infraestructura: carretera, ferrocarril, puente, túnel, canal, puerto, aeropuerto, presa, oleoducto, red eléctrica, alcantarillado
+(etapa industrial): diseño, extracción, fabricación, montaje=ensamblaje, control de calidad, embalaje, almacenamiento, transporte, comercialización, reparación, reciclaje
+(cualidad de un producto): resistencia, ligereza, precisión, fiabilidad, rendimiento, autonomía, durabilidad, coste, comodidad, seguridad
+(incidente técnico): avería, fuga, grieta, explosión, incendio, sobrecalentamiento, corrosión, desgaste, cortocircuito, colisión
+cultivo: trigo, maíz, arroz, cebada, patata, vid, olivo, algodón, soja=soya, remolacha, caña de azúcar, café, cacao, tabaco, girasol
+(edificio productivo): fábrica, taller, almacén, matadero, refinería, granja, laboratorio, central eléctrica, astillero, molino
+(trabajador rural): agricultor, ganadero, pescador, cazador, leñador, minero
+(parte de una casa): techo=tejado, muro=pared, suelo, escalera, puerta, ventana, cimiento, chimenea, sótano
+(fase de un vuelo): despegue, ascenso, crucero, descenso, aterrizaje
+(material de guerra): carro de combate, submarino, acorazado, bombardero, portaaviones, misil, torpedo, cañón
+(representación de un proyecto): maqueta, prototipo, plano, esquema, simulación
+(operación sobre un material): corte, taladrado, plegado, soldadura, moldeo, forja, laminación, pulido, revestimiento, extrusión, torneado, fresado
+(uso de la energía): calefacción, iluminación, transporte, cocción, refrigeración, industria
+(fuerza motriz): vapor, electricidad, viento, agua, tracción animal, aire comprimido
+(característica de una máquina): potencia, rendimiento, par motor, velocidad, peso, consumo, ruido, tamaño
+recipiente=contenedor: tanque, botella, barril, lata, caja, vaso, matraz, bolsa
+(práctica ganadera): selección, inseminación, destete, engorde, ordeño, esquila, trashumancia, sacrificio, vacunación
+(destino de un residuo): reciclaje, incineración, vertedero, compostaje, reutilización
+(evolución de la industria): mecanización, electrificación, estandarización, miniaturización, informatización, robotización, deslocalización
+(obra hidráulica): presa, dique, esclusa, canal, acueducto, pozo, cisterna, acequia
+(parte de un robot): sensor, actuador, efector, controlador, batería, chasis
 `;

@@ -170,4 +170,39 @@ rétrocontrôle=rétroaction: rétrocontrôle négatif=rétroaction négative, r
 (partie de l'utérus): endomètre=muqueuse utérine, myomètre, col de l'utérus
 (étape de la vie reproductive): puberté, grossesse, accouchement, allaitement, ménopause
 (régulation du milieu intérieur): thermorégulation, osmorégulation, régulation de la glycémie, équilibre acido-basique
+organe: cœur, poumon, foie, rein, cerveau, estomac, intestin, pancréas, rate, peau, vessie, utérus, thyroïde, œsophage, œil=yeux, moelle épinière, ovaire, testicule
+(partie du corps): tête, cou, épaule, bras, main, poitrine=thorax, dos, ventre=abdomen, hanche, cuisse, genou, jambe, pied
+(partie du visage): front, œil=yeux, nez, joue, lèvre, menton, oreille, sourcil
+(structure anatomique): os, muscle, nerf, tendon, ligament, cartilage, artère, veine, glande, ganglion, muqueuse
+(fonction de l'organisme): respiration, digestion, circulation, excrétion, reproduction, locomotion, immunité, thermorégulation, sommeil, croissance, vision, audition
+(processus physiologique): absorption, sécrétion, filtration, contraction, coagulation, ventilation, déglutition, miction, sudation, ovulation, cicatrisation, lactation
+(substance produite par le corps): sang, lymphe, urine, salive, bile, sueur, larme, mucus, sperme, lait, suc gastrique, sébum, liquide cérébrospinal
+(messager chimique): insuline, glucagon, adrénaline, cortisol, dopamine, sérotonine, acétylcholine, testostérone, œstrogène, progestérone, ocytocine, mélatonine, glutamate, GABA, thyroxine
+(mesure du corps): fréquence cardiaque, pression artérielle, température corporelle, glycémie, débit sanguin, fréquence respiratoire, poids, taille, pH, saturation en oxygène
+(région du système nerveux): cortex, cervelet, tronc cérébral, thalamus, hypothalamus, hippocampe, amygdale, corps calleux, striatum, moelle épinière, bulbe olfactif
+(substance nerveuse): substance blanche=matière blanche, substance grise=matière grise
+(cellule du corps): neurone, astrocyte, hématie, lymphocyte, macrophage, plaquette, ostéoblaste, myocyte, adipocyte, mélanocyte
+(conduit du corps): trachée, bronche, œsophage, uretère, urètre, aorte, veine cave, canal cholédoque, trompe de Fallope, canal déférent
+(sensation du corps): faim, soif, douleur, fatigue, froid, nausée, démangeaison, satiété
+(stade de la vie): zygote, embryon, fœtus, nourrisson=bébé, enfant, adolescent, adulte
+(réponse d'un tissu): contraction, relâchement, dilatation, sécrétion, inflammation, atrophie, hypertrophie
+(action sur un neurone): excitation, inhibition
+vaisseau=vaisseau sanguin: artère, veine, capillaire
+(stimulus sensoriel): lumière, son, odeur, saveur, pression, chaleur, vibration
+(substance transportée par le sang): oxygène, dioxyde de carbone, glucose, urée, hormone, acide aminé, anticorps, sodium, calcium
+os: fémur, tibia, péroné=fibula, humérus, radius, cubitus=ulna, clavicule, omoplate=scapula, sternum, côte, vertèbre, mandibule, rotule=patella, sacrum
+(organe du thorax ou du cou): cœur, poumon, trachée, œsophage, larynx, thymus, diaphragme, thyroïde, aorte
+(organe de l'abdomen): estomac, foie, rate, pancréas, rein, côlon, intestin grêle, vésicule biliaire, vessie, appendice
+(partie de la bouche): langue, dent, gencive, palais, lèvre, luette, joue
+(unité microscopique d'un organe): néphron, alvéole, villosité, sarcomère, ostéon, follicule, lobule, acinus, îlot de Langerhans
+(défense de l'organisme): phagocytose, inflammation, fièvre, barrière cutanée, production d'anticorps, toux, coagulation
+(acteur cellulaire de l'immunité): macrophage, neutrophile, lymphocyte B, lymphocyte T, cellule dendritique, mastocyte, cellule NK, éosinophile
+(manifestation réflexe): toux, éternuement, bâillement, vomissement, frisson, hoquet, clignement, salivation
+(qualité physique): force, endurance, souplesse, vitesse, équilibre, coordination
+(état de l'organisme): repos, effort, sommeil, jeûne, grossesse, stress, digestion
+(signal de l'activité cérébrale): potentiel électrique, champ magnétique, débit sanguin, consommation de glucose, signal BOLD
+(événement de la reproduction): ovulation, fécondation, nidation, accouchement, menstruation=règles, puberté, ménopause, allaitement
+(rôle d'un organe): protection, soutien, stockage, transport, filtration, absorption, sécrétion
+(enveloppe anatomique): plèvre, péricarde, péritoine, méninge, périoste, fascia, capsule articulaire
+(changement du cerveau): neurogenèse, myélinisation, synaptogenèse, élagage synaptique, neurodégénérescence
 `;

@@ -183,4 +183,41 @@ mouvement artistique: pointillisme=néo-impressionnisme, nabis, préraphaélisme
 jardin: jardin à la française, jardin à l'anglaise, jardin à l'italienne, jardin japonais
 (courant du cinéma): Nouvelle Vague, néoréalisme, expressionnisme allemand, réalisme poétique, Nouvel Hollywood
 (élément de bande dessinée): planche, case=vignette, bulle=phylactère, cartouche, onomatopée
+(domaine artistique): peinture, sculpture, architecture, musique, littérature, danse, théâtre, cinéma, photographie, gravure, bande dessinée
+artiste: peintre, sculpteur, architecte, musicien, écrivain, danseur, acteur, photographe, cinéaste, graveur
+écrivain: poète, romancier, dramaturge, essayiste
+musicien: compositeur, chanteur, pianiste, violoniste, chef d'orchestre
+(forme écrite): roman, poème, nouvelle, conte, fable, essai, pièce de théâtre, lettre, discours, biographie, article, proverbe
+(œuvre plastique): tableau, statue, fresque, mosaïque, vitrail, tapisserie, gravure, dessin, bas-relief, enluminure
+(courant des arts et des lettres): humanisme, baroque, classicisme, romantisme, réalisme, naturalisme, symbolisme, impressionnisme, expressionnisme, cubisme, surréalisme, futurisme
+(composante d'un récit): intrigue, personnage, narrateur, décor, dialogue, thème, style, dénouement
+(procédé d'écriture): métaphore, comparaison, ironie, hyperbole, allusion, anaphore, antithèse, métonymie, ellipse, personnification, parodie
+(aspect d'une langue): vocabulaire=lexique, syntaxe, orthographe, prononciation, conjugaison, ponctuation, étymologie
+langue: français, anglais, allemand, espagnol, italien, latin, grec, arabe, russe, chinois, portugais, hébreu, néerlandais, japonais, sanskrit
+grec: grec ancien, grec moderne
+(partie d'un monument): façade, colonne, pilier, voûte, coupole=dôme, tour, flèche, portail, nef, chœur, fronton, escalier, crypte
+(mobilier d'église): autel, chaire, orgue, fonts baptismaux, stalle, retable
+instrument de musique: piano, violon, guitare, flûte, trompette, orgue, harpe, violoncelle, clarinette, tambour, saxophone, clavecin
+(monument de Rome): chapelle Sixtine, basilique Saint-Pierre, Colisée, Panthéon, Villa Médicis, château Saint-Ange, fontaine de Trevi
+(institution savante française): Académie française, Sorbonne, Collège de France, Académie des sciences, École polytechnique, École normale supérieure, CNRS
+(lieu de culture): musée, bibliothèque, archives, théâtre, opéra, galerie, conservatoire, cinéma
+(thème littéraire): amour, mort, guerre, nature, exil, voyage, enfance, solitude, vengeance, quête
+couleur: rouge, bleu, vert, jaune, noir, blanc, gris, orange, violet, brun=marron, rose
+(opération sur un texte): rédaction, traduction, édition, impression, adaptation, lecture, censure
+(signe d'identité): emblème, devise, hymne, sceau
+(élément musical): mélodie, harmonie, rythme, timbre, tempo, nuance, tonalité, contrepoint
+(œuvre musicale): symphonie, sonate, concerto, opéra, cantate, messe, quatuor, fugue, chanson, ballet, prélude, oratorio
+(aspect d'un tableau): composition, couleur, lumière, perspective, dessin, touche, format, cadrage
+(matière d'une œuvre): marbre, bronze, bois, toile, ivoire, terre cuite, plâtre, or, verre, papier
+(personne du monde de l'art): mécène, commanditaire, marchand d'art, critique, conservateur, modèle, apprenti, restaurateur
+(édifice remarquable): cathédrale, palais, château, villa, théâtre, hôtel particulier, mausolée, baptistère, arc de triomphe, beffroi, gratte-ciel
+(histoire d'un monument): construction, agrandissement, incendie, démolition, restauration, classement, inauguration, pillage
+(élément d'un poème): vers, strophe, rime, refrain, césure, enjambement, allitération
+(élément du théâtre): acte, réplique, didascalie, décor, costume, chœur, masque, coulisses
+(personnage de conte): roi, princesse, fée, ogre, sorcière, chevalier, géant, nain, loup
+(qualité d'un style): clarté, concision, élégance, originalité, sobriété, lyrisme, réalisme, humour
+(élément d'un film): scénario, montage, bande-son, cadrage, éclairage, décor, effets spéciaux, générique
+(phénomène linguistique): emprunt, dérivation, composition, élision, liaison, accord, assimilation, glissement de sens
+(foyer de la Renaissance): Renaissance italienne, Renaissance française, Renaissance flamande, Renaissance allemande, Renaissance anglaise
+(ouvrage de référence): dictionnaire, encyclopédie, grammaire, atlas, anthologie, manuel, catalogue
 `;

@@ -177,4 +177,39 @@ virus: virus à ADN, virus à ARN
 (étape du cycle viral): attachement=adsorption, pénétration, décapsidation, réplication, assemblage, libération
 (milieu d'étude): in vivo, in vitro, in silico, in situ
 (science omique): génomique, transcriptomique, protéomique, métabolomique
+(processus cellulaire): mitose, méiose, réplication, transcription, traduction, photosynthèse, respiration cellulaire, fermentation, apoptose, endocytose, exocytose, osmose, différenciation, fécondation
+(grand processus de la cellule): division cellulaire, synthèse des protéines=synthèse protéique, réplication, glycolyse, cycle de Krebs, photosynthèse, phagocytose, transport actif, diffusion, apoptose
+(structure de la cellule): noyau, mitochondrie, ribosome, chloroplaste, lysosome, vacuole, appareil de Golgi, réticulum endoplasmique, membrane plasmique, paroi, cytosquelette, centrosome, peroxysome, flagelle, cytosol
+(molécule du vivant): ADN, ARN, ATP, glucose, amidon, glycogène, cellulose, cholestérol, hémoglobine, insuline, collagène, chlorophylle, actine, urée
+molécule organique: protéine, glucide, lipide, acide nucléique, vitamine, alcaloïde
+(molécule selon son rôle): enzyme, hormone, anticorps, neurotransmetteur, toxine, pigment, vitamine, facteur de transcription, canal ionique, antibiotique
+(petite molécule du métabolisme): glucose, pyruvate, lactate, dioxygène, dioxyde de carbone, ATP, NADH, éthanol, glycérol, acétyl-CoA, ammoniac
+cellule: neurone, globule rouge, globule blanc, spermatozoïde, ovule, fibre musculaire, hépatocyte, fibroblaste, adipocyte, kératinocyte, ostéocyte
+(notion de génétique): gène, chromosome, génome, caryotype, phénotype, codon, mutation, plasmide, histone, nucléotide
+(source de variation génétique): mutation, recombinaison, transfert horizontal, hybridation, dérive génétique, migration, transposition
+(opération de laboratoire): centrifugation, électrophorèse, séquençage, clonage, coloration, microscopie, chromatographie, culture cellulaire, PCR, marquage, stérilisation, incubation
+(modification d'une molécule): phosphorylation, méthylation, acétylation, glycosylation, hydrolyse, oxydation, dénaturation, repliement, polymérisation, épissage
+(comportement d'une cellule): prolifération, migration, différenciation, adhérence=adhésion, sécrétion, contraction, sénescence, apoptose
+(agent microscopique): bactérie, virus, levure, moisissure, protozoaire, archée, prion, microalgue
+micro-organisme=microbe=microorganisme=germe: bactérie, archée, levure, protozoaire
+(propriété d'une membrane ou d'une protéine): perméabilité, fluidité, affinité, spécificité, solubilité, polarité, stabilité, conformation
+science=discipline scientifique: biologie, chimie, physique, mathématiques, géologie, astronomie, médecine, informatique, psychologie, sociologie, linguistique
+peptide: polypeptide, dipeptide, oligopeptide
+(effet sur un gène ou un récepteur): activation, inhibition, dégradation, mutation, amplification
+(acteur de l'expression des gènes): ARN polymérase, ribosome, ARN messager, ARN de transfert, promoteur, facteur de transcription, spliceosome, répresseur
+(protéine de la réplication): ADN polymérase, hélicase, primase, ligase, topoisomérase, télomérase
+(ion de la cellule): sodium, potassium, calcium, chlorure, magnésium, phosphate, bicarbonate, proton
+(condition d'une réaction enzymatique): température, pH, concentration en substrat, force ionique, pression, durée d'incubation
+(fonction d'une protéine): catalyse, transport, signalisation, défense, stockage, soutien, motilité
+(échantillon biologique): sang, salive, urine, cheveu, peau, sperme, liquide amniotique, moelle osseuse
+(application de la génétique): thérapie génique, clonage, transgenèse, diagnostic prénatal, empreinte génétique, sélection assistée par marqueurs, édition du génome
+(caractère héréditaire): groupe sanguin, couleur des yeux, couleur de la peau, taille, sexe, forme des graines
+(organisme de laboratoire): drosophile=mouche du vinaigre, souris, levure, Escherichia coli=E. coli=colibacille, arabette, poisson-zèbre, nématode, pois, xénope, oursin
+(agression de la cellule): stress oxydatif, choc thermique, hypoxie, irradiation, infection virale, choc osmotique, carence
+(produit de fermentation): éthanol, acide lactique, acide acétique, dioxyde de carbone, méthane, hydrogène
+(marque épigénétique): méthylation de l'ADN, acétylation des histones, remodelage de la chromatine, interférence par ARN
+(structure d'un micro-organisme): capsule, paroi, flagelle, pilus, plasmide, spore, capside, nucléoïde
+(découverte de la biologie): double hélice, code génétique, lois de Mendel, théorie cellulaire, pénicilline, sélection naturelle
+protéine: enzyme, anticorps, hémoglobine, histone, collagène, tubuline
+polymère biologique=biopolymère: acide nucléique, protéine, polysaccharide
 `;

@@ -176,4 +176,37 @@ explosif: poudre noire, dynamite, nitroglycérine, TNT=trinitrotoluène, nitroce
 (matière colorante): indigo, garance, pourpre, ocre, cochenille, outremer
 (produit de formulation): tensioactif, épaississant, conservateur, parfum, pigment
 (extraction d'une essence): hydrodistillation, macération, infusion, décoction, enfleurage, pressage
+élément chimique: hydrogène, carbone, azote, oxygène, soufre, phosphore, chlore, sodium, potassium, calcium, magnésium, fer, cuivre, zinc, aluminium, silicium, hélium, plomb, mercure, or, argent, uranium
+(substance courante): eau, dioxygène, dioxyde de carbone, méthane, ammoniac, éthanol, glucose, chlorure de sodium, acide sulfurique, acide chlorhydrique, soude, dihydrogène, diazote, ozone, benzène
+(propriété d'une substance): masse volumique, solubilité, température de fusion, température d'ébullition, viscosité, conductivité, dureté, couleur, odeur, réactivité, toxicité, acidité, volatilité, polarité
+(processus physico-chimique): combustion, dissolution, précipitation, électrolyse, hydrolyse, distillation, évaporation, fusion, polymérisation, neutralisation, fermentation, corrosion, adsorption, filtration
+(grandeur mesurée en chimie): masse, volume, température, pression, concentration, quantité de matière, masse molaire, pH, absorbance, rendement, avancement, conductivité, enthalpie
+(classe de substances): acide, base, sel, oxyde, métal, alcool, hydrocarbure, polymère, ester
+(constituant de la matière): atome, molécule, électron, proton, neutron, photon
+(rôle en réaction ou en solution): solvant, catalyseur, oxydant, réducteur, indicateur, ligand, tampon, inhibiteur
+(matériel de laboratoire): bécher, burette, pipette, éprouvette, fiole jaugée, erlenmeyer, tube à essai, ballon, entonnoir, balance, thermomètre, agitateur, réfrigérant
+(forme d'un produit): poudre, cristal, gel, pâte, mousse, émulsion, aérosol, vapeur
+(famille de molécules organiques): alcane, alcène, alcyne, alcool, aldéhyde, cétone, acide carboxylique, ester, éther, amine, amide, phénol
+(interaction entre particules): liaison covalente, liaison ionique, liaison métallique, liaison hydrogène, force de van der Waals
+(caractéristique d'un élément): numéro atomique, masse atomique, électronégativité, rayon atomique, énergie d'ionisation, configuration électronique, valence, nombre d'oxydation
+atome: atome d'hydrogène, atome de carbone, atome d'oxygène, atome d'azote, atome de chlore, atome de soufre
+molécule: molécule d'eau, molécule de dioxygène, molécule de glucose, molécule de méthane
+(propriété de la matière): propriété chimique, propriété physique
+(produit de l'industrie chimique): engrais, plastique, colorant, savon, médicament, explosif, peinture, pesticide, parfum, carburant, verre, colle
+transformation physique: changement d'état=changement de phase, dissolution
+(élément d'un cristal): maille, motif, nœud, site interstitiel
+(ion courant): ion sodium, ion chlorure, ion hydroxyde, ion oxonium=ion hydronium, ion sulfate, ion nitrate, ion carbonate, ion calcium, ion ammonium, ion cuivre, ion permanganate
+(signe d'une réaction): précipité, dégagement gazeux=effervescence, changement de couleur, flamme, échauffement, odeur
+(geste de laboratoire): pesée, chauffage, refroidissement, agitation, dilution, filtration, rinçage, séchage, broyage, titrage
+(énergie en chimie): énergie d'activation, énergie de liaison, énergie d'ionisation, énergie réticulaire, affinité électronique, enthalpie libre, énergie interne
+(grandeur d'un équilibre): constante d'équilibre, quotient de réaction, taux d'avancement, pH, potentiel d'électrode, solubilité, pression partielle
+(milieu de réaction): milieu acide, milieu basique, milieu neutre
+(écriture d'une espèce): formule brute, formule développée, formule semi-développée, formule topologique, schéma de Lewis, représentation de Cram
+(matière première chimique): pétrole, gaz naturel, charbon, sel, soufre, calcaire, air, bois, minerai, sable
+(traitement d'un métal): grillage, réduction, affinage, électrolyse, trempe, galvanisation, laminage, recuit
+(unité de la chimie): mole, gramme, litre, dalton, bar, kelvin, joule, ppm
+(théorie ancienne de la matière): alchimie, phlogistique, atomisme, vitalisme, théorie des quatre éléments, calorique
+(propriété d'un métal): malléabilité, ductilité, éclat, conductivité électrique, conductivité thermique, densité, résistance à la corrosion, ténacité
+(substance naturelle organique): glucose, saccharose, cellulose, caféine, urée, acide citrique, menthol, vanilline, cholestérol, caoutchouc
+(spectre d'analyse): spectre infrarouge, spectre UV-visible, spectre de RMN, spectre de masse, diffractogramme
 `;

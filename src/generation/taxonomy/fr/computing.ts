@@ -167,4 +167,35 @@ fonction de hachage: MD5, SHA-1, SHA-256, bcrypt
 (couche d'un réseau de neurones): couche d'entrée, couche cachée, couche de sortie
 (domaine de l'intelligence artificielle): vision par ordinateur, traitement automatique des langues, reconnaissance vocale, système expert, planification
 (codage des couleurs): RVB=RGB, CMJN, TSL, niveaux de gris
+(matériel informatique): processeur, mémoire vive, disque dur, carte mère, carte graphique, écran, clavier, souris, imprimante, routeur, modem, caméra, batterie
+(appareil numérique): ordinateur, smartphone, tablette, console, téléviseur, appareil photo, montre connectée, robot, liseuse
+logiciel=programme informatique: système d'exploitation, navigateur, compilateur, tableur, traitement de texte, antivirus, moteur de recherche, jeu vidéo, pilote, messagerie
+(opération sur l'information): stockage, transmission, compression, chiffrement, tri, recherche, affichage, sauvegarde, numérisation, indexation, routage, authentification
+(contenu numérique): texte, image, son, vidéo, animation, carte
+(qualité d'un système): performance, fiabilité, sécurité, disponibilité, portabilité, compatibilité, ergonomie, extensibilité, interopérabilité
+(mesure d'un système): débit, latence, capacité, fréquence, résolution, consommation, temps de calcul
+(technologie numérique): intelligence artificielle, cloud=informatique en nuage, blockchain, réalité virtuelle, Internet des objets, big data=mégadonnées, robotique, informatique quantique, impression 3D
+intelligence artificielle: apprentissage automatique, système expert
+ordinateur=calculateur: ordinateur quantique, supercalculateur, ordinateur personnel, ordinateur central
+(activité de développement): spécification, conception, programmation=codage, test, débogage, documentation, déploiement, maintenance
+(personne de l'informatique): utilisateur, développeur=programmeur, administrateur, pirate, hébergeur, fournisseur d'accès, éditeur
+(construction d'un langage): variable, constante, fonction, boucle, classe, tableau, pointeur, opérateur, commentaire, exception
+(trace numérique): cookie, adresse IP, historique, géolocalisation, mot de passe, identifiant
+protocole: TCP=protocole TCP, IP=protocole IP, UDP, HTTP, FTP, SMTP, DNS, DHCP, SSH, TLS
+(unité élémentaire): pixel, bit, caractère, paquet, échantillon, enregistrement
+(service en ligne): courriel, réseau social, moteur de recherche, forum, blog, streaming, commerce électronique, visioconférence
+(ressource gérée par le système): fichier, processus, mémoire, périphérique, processeur, réseau
+(menace informatique): virus, ver, cheval de Troie, rançongiciel=ransomware, hameçonnage=phishing, déni de service, spam=pourriel, usurpation d'identité, fuite de données
+(protection informatique): pare-feu, antivirus, chiffrement, sauvegarde, mot de passe, mise à jour, signature numérique, VPN, biométrie
+(façon d'organiser des données): tableau, liste chaînée, pile, file, arbre, graphe, table de hachage, tuple
+(opération sur une structure): insertion, suppression, recherche, tri, parcours, fusion, copie, mise à jour
+(mécanisme d'un réseau): adressage, routage, fragmentation, encapsulation, acquittement, contrôle de flux, contrôle de congestion, retransmission, multiplexage
+(champ d'un paquet): adresse source, adresse de destination, numéro de port, numéro de séquence, somme de contrôle, durée de vie, fenêtre, drapeau
+(notion d'informatique quantique): qubit, superposition, intrication, décohérence, porte quantique, correction d'erreurs
+(application de l'intelligence artificielle): traduction automatique, reconnaissance vocale, reconnaissance faciale, recommandation, conduite autonome, diagnostic médical, génération de texte
+(étape d'une analyse de données): collecte, nettoyage, entraînement, validation, prédiction, visualisation
+(composant d'un circuit): transistor, diode, condensateur, résistance, tube à vide, relais, bobine
+(support d'information): carte perforée, bande magnétique, disquette, disque dur, CD-ROM, DVD, clé USB, SSD, papier
+(traitement d'une image): filtrage, recadrage, compression, segmentation, seuillage, rotation, détection de contours
+(enjeu du numérique): vie privée, fracture numérique, neutralité du net, cybersécurité, droit d'auteur, consommation énergétique, désinformation
 `;

@@ -171,4 +171,38 @@ fosse océanique: fosse des Mariannes, fosse des Tonga, fosse du Japon, fosse de
 (ouvrage de défense du littoral): digue, épi, brise-lames, enrochement
 (partie d'un glacier): névé, langue glaciaire, front, crevasse, sérac, rimaye
 météorite: chondrite, achondrite, sidérite, pallasite
+(processus de la Terre): érosion, sédimentation, volcanisme, métamorphisme, subduction, plissement, glaciation, surrection=soulèvement, subsidence, altération, accrétion, fusion partielle, cristallisation
+(phénomène naturel dangereux): séisme=tremblement de terre, éruption, tsunami, inondation, sécheresse, cyclone, avalanche, glissement de terrain, incendie, canicule, tornade
+(phénomène météorologique): pluie, neige, grêle, vent, brouillard, orage, gel, rosée, canicule, verglas
+(manifestation de l'orage): éclair=foudre, tonnerre, rafale, averse
+roche: granite, basalte, calcaire, grès, argile, schiste, gneiss, marbre, gabbro, andésite, péridotite, silex, marne, gypse
+(matériau naturel): sable, gravier, argile, limon, boue, galet, cendre, lave, glace, humus, tourbe
+(objet géologique): faille, pli, volcan, dorsale, fosse, rift, bassin sédimentaire, pluton, moraine, filon, craton
+(donnée du climat): température, pluviométrie=pluviosité, humidité, ensoleillement, pression atmosphérique, amplitude thermique, nébulosité, enneigement, vitesse du vent
+(composante d'un milieu physique): relief=topographie, climat, sol, végétation, hydrographie, faune, géologie
+(atteinte à l'environnement): déforestation, désertification, pollution, surpêche, réchauffement climatique, érosion des sols, acidification, artificialisation, perte de biodiversité
+(gaz de l'atmosphère): azote, oxygène, argon, dioxyde de carbone, vapeur d'eau, méthane, ozone, protoxyde d'azote, dioxyde de soufre
+(ressource du sous-sol): pétrole, gaz naturel, charbon, fer, cuivre, or, uranium, bauxite, sel, phosphate, diamant, lithium
+(mesure d'un relief ou d'un cours d'eau): altitude, profondeur, pente, superficie, longueur, largeur, débit, épaisseur
+(rejet volcanique): coulée de lave=coulée, cendre, bombe volcanique, nuée ardente, lapilli, fumerolle, lahar
+(période de la Terre): Cambrien, Ordovicien, Silurien, Dévonien, Carbonifère, Permien, Trias, Jurassique, Crétacé, Tertiaire=ère tertiaire, Quaternaire
+pierre précieuse=gemme: diamant, rubis, saphir, émeraude
+(source d'émissions): transport, industrie, agriculture, chauffage, déforestation, production d'électricité, déchets
+(mouvement de l'eau): vague, marée, courant, crue, ruissellement, infiltration, remontée d'eau
+(zone du globe): pôle, tropiques, équateur, moyennes latitudes
+parc national: parc de Yellowstone=Yellowstone, Yosemite, Grand Canyon
+minéral: quartz, feldspath, mica, calcite, olivine, pyroxène, amphibole, grenat, pyrite, halite, magnétite, talc
+(facteur d'une transformation des roches): pression, température, eau, temps, composition chimique, contrainte
+(masse d'eau): océan, mer, lac, fleuve, nappe phréatique, glacier, lagune, étang, source
+(indice géologique): fossile, strate, anomalie magnétique, onde sismique, carotte de glace, cerne, cratère, strie glaciaire
+(cause de variation du climat): activité solaire, volcanisme, gaz à effet de serre, cycles de Milankovitch, albédo, aérosol, circulation océanique, dérive des continents
+(conséquence du réchauffement): élévation du niveau de la mer, fonte des glaces, sécheresse, canicule, blanchissement des coraux, dégel du pergélisol, migration des espèces
+(réservoir de carbone): atmosphère, océan, sol, forêt, roche calcaire, combustible fossile, pergélisol
+polluant: particules fines, ozone, oxyde d'azote, dioxyde de soufre, nitrate, pesticide, plastique, métal lourd, hydrocarbure, CFC
+(signe de l'activité volcanique): geyser, fumerolle, source chaude, mare de boue, séisme, déformation du sol
+(travail de terrain): forage, cartographie, échantillonnage, sondage sismique, datation, télédétection, prospection
+(milieu touché par la pollution): air, eau douce, sol, océan, sédiment
+(pilier du développement durable): économie, société, environnement
+(mouvement vertical ou horizontal du sol): surrection, subsidence, rebond isostatique, coulissage, chevauchement, effondrement
+(partie d'un édifice volcanique): cratère, caldeira, cheminée, chambre magmatique, flanc, dôme, fissure
 `;

@@ -186,4 +186,42 @@ décision: décision stratégique, décision tactique, décision opérationnelle
 (activité des ressources humaines): recrutement, formation, rémunération, évaluation, gestion des carrières
 (organisme de l'économie sociale): association, coopérative, mutuelle, fondation
 (grande entreprise française): Renault, Peugeot, Michelin, Total=TotalEnergies, EDF, SNCF, Airbus, Danone, L'Oréal, LVMH, Carrefour, Orange
+(variable macroéconomique): croissance=croissance économique, inflation, chômage, consommation, investissement, épargne, exportation, importation, dette publique, déficit, taux d'intérêt, taux de change, productivité, pouvoir d'achat
+(somme dans une entreprise): chiffre d'affaires, bénéfice=profit, salaire, impôt, dividende, dette, trésorerie, amortissement, subvention, loyer, stock
+(côté d'un budget): recette, dépense
+(acteur autour de l'entreprise): client, fournisseur, actionnaire, salarié, dirigeant, concurrent, créancier, syndicat, État, sous-traitant, distributeur
+(activité de gestion): production, marketing, financement, comptabilité, recrutement, approvisionnement, logistique, recherche et développement, vente, maintenance, contrôle de gestion, communication
+(fonction du management): planification, organisation, direction, coordination, contrôle, motivation, évaluation, délégation
+management=gestion: gestion de projet, gestion des risques, gestion de la qualité, gestion des stocks, gestion des ressources humaines
+(critère de performance): efficacité, efficience, rentabilité, qualité, flexibilité, fiabilité, réactivité, traçabilité, conformité, sécurité, liquidité, solvabilité
+(contrainte d'un projet): coût, délai, qualité, périmètre, risque
+(document de gestion): budget, planning, organigramme, tableau de bord, cahier des charges, bilan, compte de résultat, plan d'affaires, rapport d'audit
+(instrument économique de l'État): impôt, subvention, réglementation, quota, nationalisation, privatisation, dévaluation, emprunt, salaire minimum, contrôle des prix
+(élément de patrimoine): action, obligation, immobilier, or, dépôt bancaire, assurance-vie, terre, brevet
+(branche d'activité): agriculture, industrie, construction, commerce, transport, banque, assurance, tourisme, télécommunications, énergie, santé
+(mal économique): inflation, chômage, récession, pénurie, surproduction, faillite, endettement, spéculation, pauvreté, déflation
+(notion du marché): offre, demande, prix, concurrence, rareté, utilité, incitation, profit
+(problème de personnel): turnover=rotation du personnel, absentéisme, grève, accident du travail, démotivation
+entreprise: Netflix, Uber, Amazon, Google, Apple, Microsoft, Airbnb, Toyota, Ford, Tesla, IBM
+(théorie du management): théorie X, théorie Y, théorie Z
+(attitude face au risque): aversion au risque, neutralité au risque, goût du risque
+(opération commerciale): achat, vente, location, prêt, troc, don, livraison, paiement
+marché financier: marché boursier=bourse, marché obligataire, marché des changes
+(mesure du bien-être): niveau de vie, espérance de vie, niveau d'instruction, qualité de l'environnement
+(ressource de production): main-d'œuvre, matière première, énergie, machine, terre, information
+(source de revenu): salaire, dividende, intérêt, loyer, pension de retraite, allocation, honoraires, plus-value, héritage
+(source de fonds): autofinancement, emprunt bancaire, émission d'actions, émission d'obligations, subvention, crédit-bail, capital-risque, financement participatif
+(déterminant de la demande): prix, revenu, goût, publicité, anticipation, démographie, taux d'intérêt
+(moteur de la croissance): innovation, investissement, éducation, commerce extérieur, démographie, institutions, infrastructure, ressources naturelles
+(institution économique): FMI, Banque mondiale, OMC, OCDE, BCE, Réserve fédérale=Fed, Banque de France, OPEP, Insee=INSEE, G20
+(personne dans l'entreprise): dirigeant, cadre, technicien, ouvrier, employé, stagiaire, comptable, commercial, consultant
+(étape d'un projet): étude de faisabilité, conception, planification, réalisation, suivi, livraison, clôture
+(méthode de gestion): taylorisme, fordisme, juste-à-temps, kanban, Six Sigma, kaizen, benchmarking, méthode agile, direction par objectifs
+(événement de la vie d'une entreprise): création, fusion, rachat=acquisition, introduction en bourse, délocalisation, restructuration, faillite, scission
+(avantage d'un produit): prix, qualité, marque, design, service après-vente, délai de livraison, garantie
+(outil commercial): publicité, promotion, parrainage=sponsoring, relations publiques, marketing direct, fidélisation, étude de marché
+(acteur de la finance): banque commerciale, banque centrale, assureur, fonds de pension, courtier, agence de notation, régulateur, épargnant
+(traitement d'un risque): évitement, réduction, transfert, acceptation
+(activité de vérification): audit, inspection, certification, essai, inventaire, étalonnage
+(produit de base): pétrole, blé, or, cuivre, café, sucre, coton, acier, gaz, charbon
 `;

@@ -148,4 +148,40 @@ parc national: Yellowstone, Yosemite, Banff, Serengeti, Kruger, Vanoise, Cévenn
 (usage de l'eau): usage agricole, usage industriel, usage domestique, usage récréatif
 (acteur du territoire): État, collectivité territoriale, entreprise, habitant, association, Union européenne
 (matière première échangée): pétrole, gaz naturel, charbon, minerai de fer, cuivre, bois, blé, terres rares, phosphate
+pays=État: France, Allemagne, Royaume-Uni, Italie, Espagne, Russie, États-Unis, Chine, Japon, Inde, Brésil, Canada, Mexique, Australie, Égypte, Turquie, Iran, Algérie, Belgique, Suisse, Pays-Bas, Pologne, Grèce, Corée, Portugal, Autriche, Suède
+ville: Paris, Londres, Rome, Berlin, Madrid, Vienne, Moscou, New York, Washington, Tokyo, Pékin, Le Caire=Caire, Rio de Janeiro=Rio, Bruxelles, Genève, Amsterdam, Athènes, Jérusalem, Istanbul, Venise, Florence, Strasbourg, Lyon, Marseille
+(élément du paysage): montagne, plaine, plateau, vallée, colline, fleuve, lac, forêt, désert, île, littoral, glacier, marais
+(direction): nord-est, nord-ouest, sud-est, sud-ouest
+(équipement urbain): gare, hôpital, école, musée, bibliothèque, théâtre, stade, parc, marché, hôtel de ville, prison, université, aéroport, cimetière
+(voie ou espace public): rue, avenue, boulevard, place, quai, pont, jardin, impasse
+(activité d'un territoire): agriculture, industrie, tourisme, pêche, commerce, artisanat, transport, exploitation minière, sylviculture, finance
+(unité de peuplement): hameau, village, bourg, ville moyenne, métropole, mégalopole
+(évolution d'un territoire): urbanisation, industrialisation, exode rural, littoralisation, désindustrialisation, mondialisation, vieillissement, immigration, tertiarisation, gentrification
+(caractéristique d'un pays): population, superficie, densité, capitale, langue officielle, monnaie, climat, relief, régime politique
+(indicateur de développement): mortalité infantile, espérance de vie, taux d'alphabétisation, PIB par habitant, IDH, taux de fécondité, taux d'urbanisation, taux de pauvreté
+(habitants d'un pays): Français, Britanniques, Allemands, Américains, Russes, Italiens, Espagnols, Chinois, Japonais, Portugais, Belges, Suisses, Turcs, Polonais, Autrichiens
+Britanniques: Anglais, Écossais, Gallois
+Européens: Français, Britanniques, Allemands, Italiens, Espagnols, Portugais
+(habitants d'un continent): Européens, Africains, Asiatiques, Américains, Océaniens
+(aire du monde): Proche-Orient, Afrique du Nord, Afrique subsaharienne, Amérique latine, Amérique du Nord, Europe occidentale, Europe de l'Est, Asie centrale, Asie du Sud-Est, Extrême-Orient, Océanie
+(partie du monde connu): Ancien Monde, Nouveau Monde
+(aire de civilisation): Occident, Orient
+(vallée française): vallée du Rhône, vallée de la Loire, vallée de la Seine, vallée du Rhin, vallée de la Garonne
+État américain: Wyoming, Montana, Idaho, Utah, Colorado, Nevada
+(loisir de plein air): randonnée, ski, alpinisme, baignade, camping, pêche, chasse, plongée
+fleuve: Nil, Amazone, Mississippi, Yangzi, Gange, Danube, Rhin, Rhône, Seine, Loire, Garonne, Volga, Congo, Niger, Euphrate, Tigre, Saint-Laurent, Mékong, Indus, Tamise
+massif=chaîne de montagnes: Alpes, Pyrénées, Massif central, Jura, Vosges, Himalaya, Andes, Rocheuses, Caucase, Oural, Carpates, Atlas, Appalaches, Apennins
+(étendue marine): Atlantique, Pacifique, océan Indien, océan Arctique, Méditerranée, mer du Nord, Manche, Baltique, mer Noire, mer Rouge, mer des Caraïbes, golfe Persique
+Eurasie: Europe, Asie
+(partie d'une ville): centre-ville, banlieue, faubourg, zone industrielle, quartier d'affaires, bidonville, port, lotissement
+(problème urbain): congestion=embouteillage, pollution, étalement urbain, ségrégation, insécurité, bruit, pénurie de logements
+(flux de la mondialisation): marchandises, capitaux, informations, migrants, touristes, services
+(réseau d'une ville): métro, tramway, autobus, train de banlieue, autoroute, piste cyclable, funiculaire
+(donnée de population): natalité, mortalité, fécondité, espérance de vie, solde migratoire, densité, nuptialité, âge médian
+(motif de migration): travail, études, guerre, persécution, regroupement familial, famine, catastrophe naturelle
+(contrainte naturelle): aridité, froid, altitude, pente, insularité, enclavement, humidité
+(lieu visité): plage, station de ski, site archéologique, parc d'attractions, château, musée, parc national, station thermale
+(hébergement): hôtel, camping, refuge, gîte, auberge, résidence secondaire
+(couverture du sol): forêt, culture, prairie, vignoble, verger, friche, zone bâtie, zone humide
+(opération d'aménagement): irrigation, drainage, défrichement, remembrement, reboisement, rénovation urbaine, poldérisation, électrification
 `;

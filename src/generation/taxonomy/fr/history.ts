@@ -199,4 +199,45 @@ pacte: pacte germano-soviétique=pacte Molotov-Ribbentrop, pacte d'Acier, pacte 
 (dispositif de Vichy): Révolution nationale, Service du travail obligatoire=STO, Milice, statut des Juifs, Chantiers de la jeunesse
 (forme de colonie): colonie de peuplement, colonie d'exploitation, colonie pénitentiaire
 (politique coloniale): assimilation, association, administration directe, administration indirecte
+(événement historique): bataille, siège, révolte=soulèvement=insurrection=rébellion, coup d'État, invasion, massacre, couronnement=sacre, abdication, armistice, famine, épidémie, grève, attentat, expédition
+(processus historique): colonisation, décolonisation, industrialisation, christianisation, urbanisation, unification, centralisation, démocratisation, romanisation, sédentarisation, laïcisation, émancipation
+(mesure de répression): arrestation, exil=bannissement, déportation, torture, exécution, censure, confiscation, emprisonnement, excommunication, travail forcé
+(groupe de la société ancienne): noble, paysan, marchand, artisan, prêtre, esclave, soldat, ouvrier, fonctionnaire, marin
+(détenteur du pouvoir): roi, empereur, pape, sultan, calife, tsar, pharaon, président, régent, duc, doge, chancelier
+souverain=monarque: roi, empereur, sultan, tsar, pharaon
+(unité militaire): régiment, bataillon, brigade, division, compagnie, escadron, légion, corps d'armée
+(composante d'une armée): infanterie, cavalerie, artillerie, marine=flotte, aviation, génie, blindés
+(action militaire): offensive, retraite, siège, bombardement, débarquement, blocus, embuscade, capitulation, mobilisation, occupation
+(construction ancienne): château, temple, église, monastère=couvent, palais, muraille=rempart, tombeau, aqueduc, amphithéâtre, pyramide, thermes, moulin
+(entité politique): empire, royaume, république, principauté, duché, comté, cité-État, colonie, califat, confédération
+(grand épisode de l'histoire): croisades, Reconquista, guerre de Cent Ans, Réforme, Révolution française, révolution industrielle, Première Guerre mondiale, Grande Dépression, Seconde Guerre mondiale, guerre froide, révolution russe
+(époque): Préhistoire, Antiquité=monde antique, Moyen Âge=Moyen-Âge, Renaissance, Lumières, Belle Époque, entre-deux-guerres, Trente Glorieuses
+(peuple ancien): Grecs, Romains, Égyptiens, Perses, Celtes, Phéniciens, Étrusques, Germains, Vikings, Arabes, Mongols, Mayas=Maya, Aztèques=Aztèque, Incas
+Celtes: Gaulois
+(royaume d'Europe): royaume de France, royaume d'Angleterre, Saint-Empire, royaume de Castille, royaume d'Aragon, royaume de Naples, royaume de Prusse
+(marchandise ancienne): épice, soie, or, sel, blé, vin, sucre, coton, fourrure, ivoire, tabac, laine, thé, porcelaine
+(objet archéologique): poterie, bijou, monnaie, arme, statue, inscription, ossement, outil, manuscrit, fresque
+(acte écrit): charte, traité, édit, testament, lettre, chronique, registre, proclamation, manifeste
+(voyageur historique): explorateur, missionnaire, pèlerin, marchand, colon, ambassadeur, espion, pirate
+traité: traité d'Aix-la-Chapelle, traité d'Utrecht, traité de Paris, traité de Versailles, traités de Westphalie, traité de Verdun
+(camp politique en conflit): nazis, communistes, royalistes, républicains, anarchistes, socialistes, libéraux
+(contrainte de guerre): rationnement, réquisition, conscription, couvre-feu, censure, évacuation
+(domaine d'un règne): diplomatie, finances, justice, armée, religion, commerce, arts, administration
+(moyen d'acquérir un territoire): conquête, héritage, mariage, achat, échange, traité, plébiscite
+(cause d'une crise): disette, impôt, défaite, dette, chômage, inflation, épidémie, querelle de succession, corruption
+(personne de la cour): reine, dauphin, favorite, courtisan, chambellan, connétable, chancelier, page, bouffon
+(chef militaire): général, maréchal, amiral, colonel, capitaine, lieutenant
+officier: général, colonel, commandant, capitaine, lieutenant
+(personne dans une guerre): soldat, civil, prisonnier, déserteur, réfugié, résistant, collaborateur, mercenaire, otage
+(ouvrage militaire): forteresse, tranchée, caserne, arsenal, bunker, bastion, donjon, camp
+(arme ancienne): épée, lance, arc, arbalète, hache, mousquet, canon, catapulte, fronde, baïonnette
+(grande puissance historique): Empire romain, Empire byzantin, Empire ottoman, Empire perse, Empire carolingien, Saint-Empire, Empire mongol, Empire britannique, Empire russe, Autriche-Hongrie, Prusse, URSS
+(berceau de civilisation): Mésopotamie, Égypte antique, Grèce antique, Rome antique, Chine, vallée de l'Indus, Mésoamérique, Perse, Phénicie
+(ville de l'Antiquité): Athènes, Sparte, Rome, Carthage, Alexandrie, Babylone, Thèbes, Corinthe, Troie, Antioche, Byzance, Pompéi, Syracuse
+(grande réforme): abolition de l'esclavage, suffrage universel, école obligatoire, séparation des Églises et de l'État, congés payés, droit de vote des femmes, abolition de la peine de mort, Sécurité sociale
+(assemblée historique): états généraux, Assemblée constituante, Assemblée législative, Convention, Conseil des Cinq-Cents, Chambre des pairs, Chambre des députés, parlement de Paris
+(fin d'un conflit ou d'un règne): victoire, défaite, trêve, abdication, déposition, assassinat, exil
+(innovation technique ancienne): feu, agriculture, écriture, roue, métallurgie, poterie, tissage, irrigation, monnaie, navigation
+(terre ou droit féodal): fief, alleu, apanage, tenure, bénéfice
+(travail de l'historien): fouille, datation, critique des sources, déchiffrement, restauration, inventaire
 `;

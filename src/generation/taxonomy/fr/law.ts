@@ -161,4 +161,39 @@ apport: apport en numéraire, apport en nature, apport en industrie
 (droit sur les données personnelles): droit d'accès, droit de rectification, droit à l'effacement=droit à l'oubli, droit d'opposition, droit à la portabilité
 (principe du droit de l'Union): primauté, effet direct, subsidiarité, proportionnalité, attribution
 (recours devant le juge de l'Union): recours en annulation, recours en manquement, recours en carence, renvoi préjudiciel=question préjudicielle
+droit fondamental=liberté fondamentale: liberté d'expression, liberté de religion, liberté d'association, liberté de circulation, liberté de réunion, droit à la vie, vie privée=droit à la vie privée, droit de propriété, droit de vote, droit de grève, droit à l'éducation, procès équitable, droit d'asile
+(texte juridique): Constitution, traité, loi, décret, ordonnance, arrêté, directive, circulaire, contrat, jugement, testament
+infraction: homicide, vol, viol, escroquerie, corruption, diffamation, fraude fiscale, contrefaçon, harcèlement, trahison, enlèvement, abus de confiance, trafic de stupéfiants
+sanction: amende, emprisonnement=peine de prison, peine de mort, confiscation, dommages-intérêts, nullité, déchéance, expulsion, avertissement, travail d'intérêt général
+(acteur d'un procès): juge, avocat, procureur, greffier, témoin, expert, juré, victime, accusé, huissier
+(acte d'un procès): plainte, enquête=investigation, perquisition, arrestation, audience, plaidoirie, délibéré, verdict, appel, expertise
+(institution du droit civil): mariage, divorce, filiation, adoption, succession, tutelle, propriété, donation, bail, hypothèque
+(principe juridique): sécurité juridique, légalité, proportionnalité, égalité, non-rétroactivité, présomption d'innocence, bonne foi, impartialité, contradictoire
+(contenu d'une règle): obligation, interdiction=prohibition, autorisation=permission, dérogation, recommandation
+(matière juridique): droit civil, droit pénal, droit administratif, droit constitutionnel, droit commercial, droit du travail, droit fiscal, droit international, droit de l'environnement
+juridiction=tribunal: Cour de cassation, cour d'appel, cour d'assises, tribunal judiciaire, tribunal administratif, tribunal de commerce, conseil de prud'hommes, Conseil d'État, Cour suprême
+propriété intellectuelle: droit d'auteur=copyright, brevet, marque, dessins et modèles
+(somme due): indemnité, amende, pension, loyer, salaire, impôt, caution, intérêt, redevance, péage
+(manquement): négligence, imprudence, dol, inexécution, retard, abus de droit
+(atteinte à la propriété par l'État): expropriation, nationalisation, réquisition, confiscation, préemption, servitude
+(sort d'un texte): adoption, promulgation, publication, modification, abrogation, annulation, transposition, codification
+(attribut d'une personne): nom, domicile, nationalité, sexe, âge, patrimoine, capacité, filiation
+norme juridique=règle juridique=règle de droit: loi, règlement, coutume
+(ordre normatif): droit, morale, déontologie, religion, politesse
+(atteinte aux droits humains): torture, esclavage, travail des enfants, discrimination, détention arbitraire, censure, mariage forcé
+(opération sur des données): collecte, conservation, transfert, effacement, rectification, anonymisation, profilage
+(opération juridique): vente, donation, prêt, bail=location, échange, mandat, dépôt, cautionnement, assurance, licence
+(moyen de preuve): écrit, témoignage, aveu, serment, présomption, expertise, constat
+(issue d'un litige): condamnation, acquittement, relaxe, non-lieu, transaction, désistement, cassation, classement sans suite
+(personne protégée par le droit): mineur, salarié, consommateur, locataire, réfugié, majeur protégé, lanceur d'alerte, détenu
+(étape d'un contrat): négociation, offre, acceptation, exécution, renouvellement, résiliation, cession
+(motif de discrimination): sexe, origine, religion, âge, handicap, orientation sexuelle, opinion politique, état de santé
+(limite d'une liberté): ordre public, sécurité nationale, santé publique, droits d'autrui, bonnes mœurs, secret professionnel
+(qualité d'une règle): clarté, accessibilité, prévisibilité, stabilité, généralité, effectivité, cohérence
+(autorité qui dit le droit): législateur, juge, gouvernement, constituant, doctrine, arbitre
+(texte fondateur): Déclaration des droits de l'homme et du citoyen, Déclaration universelle des droits de l'homme, Convention européenne des droits de l'homme, Charte des droits fondamentaux, Convention relative aux droits de l'enfant, Code civil, Magna Carta=Grande Charte, Habeas Corpus, RGPD
+(condition de travail): salaire, durée du travail, congé, sécurité, formation, repos hebdomadaire, préavis
+(objet de la propriété intellectuelle): œuvre littéraire, invention, logiciel, base de données, signe distinctif, variété végétale
+magistrat: juge, procureur
+litige=différend=contentieux: conflit du travail, litige commercial, litige de voisinage
 `;

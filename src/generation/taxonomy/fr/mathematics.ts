@@ -171,4 +171,36 @@ intervalle: intervalle de confiance, intervalle de fluctuation
 (erreur d'un test): erreur de première espèce, erreur de deuxième espèce
 (qualité d'un estimateur): biais, convergence, efficacité, robustesse
 (composante d'une série chronologique): tendance, saisonnalité, cycle, résidu
+(domaine mathématique): algèbre, géométrie, arithmétique, analyse, probabilités, statistique, topologie, logique, théorie des graphes, théorie des ensembles, combinatoire
+analyse: calcul intégral, calcul différentiel
+géométrie: trigonométrie
+(objet mathématique): nombre, fonction, vecteur, matrice, ensemble, équation, graphe, courbe, angle, intervalle
+figure géométrique: triangle, carré, cercle, trapèze, pentagone, hexagone, ellipse, cube, sphère, cylindre, cône, pyramide
+(ligne d'une figure): côté, diagonale, hauteur, médiane, rayon, diamètre, tangente, bissectrice, médiatrice
+(mesure géométrique): longueur, aire, volume, angle, courbure, pente
+(calcul): addition, soustraction, multiplication, division, dérivation, intégration, factorisation, exponentiation, extraction de racine
+(résultat d'un calcul): somme, différence, produit, quotient, reste, racine carrée, logarithme, dérivée, intégrale, limite, moyenne
+(paramètre statistique): moyenne, médiane, mode, variance, écart type, étendue, quartile, fréquence, effectif, corrélation
+(propriété mathématique): continuité, dérivabilité, convergence, symétrie, linéarité, périodicité, convexité, parité, monotonie, unicité, commutativité
+(élément d'un texte mathématique): définition, axiome, théorème, démonstration=preuve, conjecture, contre-exemple, notation, algorithme
+(présentation de données): tableau, courbe, histogramme, diagramme circulaire, nuage de points, carte, arbre
+(symbole dans une équation): inconnue, coefficient, exposant, indice, terme constant, signe
+(dispositif aléatoire): dé, pièce de monnaie, urne, jeu de cartes, roulette, loterie
+dérivée: dérivée partielle, dérivée seconde, dérivée directionnelle
+(démarche quantitative): mesure, estimation, modélisation, simulation, optimisation, échantillonnage, interpolation, dénombrement
+ensemble: sous-ensemble
+mathématicien: géomètre, algébriste, statisticien, logicien
+(sorte de nombre): nombre premier, fraction, nombre irrationnel, nombre négatif, nombre imaginaire, zéro
+fonction: fonction affine, fonction carré, fonction inverse, exponentielle=fonction exponentielle, logarithme, sinus, cosinus, tangente, valeur absolue, racine carrée
+(élément d'une étude de fonction): ensemble de définition, limite, dérivée, signe, sens de variation, extremum, asymptote, point d'inflexion
+(notion d'algèbre linéaire): base, dimension, rang, noyau, image, déterminant, trace, valeur propre, vecteur propre, norme
+(notion de théorie des graphes): sommet, arête, chemin, cycle, degré, composante connexe, clique, coloration
+(problème sur un graphe): plus court chemin, arbre couvrant, flot maximal, voyageur de commerce, couplage, coloration, cycle eulérien
+(notion de l'inférence): échantillon, estimateur, intervalle de confiance, hypothèse nulle, valeur p, seuil de signification, puissance, biais
+(résultat célèbre): théorème de Pythagore, théorème de Thalès, dernier théorème de Fermat, théorème de Bayes, théorème central limite, loi des grands nombres, théorème des quatre couleurs, théorème d'incomplétude, hypothèse de Riemann
+(position relative): parallélisme, perpendicularité=orthogonalité, alignement, tangence, intersection, inclusion
+(discipline d'application): astronomie, physique, économie, cryptographie, navigation, architecture, informatique, musique
+(distinction mathématique): médaille Fields, prix Abel, prix Wolf, prix Turing
+(comportement d'une suite): convergence, divergence, oscillation
+(notion d'arithmétique): diviseur, multiple, reste, congruence, PGCD, PPCM, nombre premier, factorielle
 `;

@@ -148,4 +148,41 @@ humeur: sang, flegme=phlegme, bile jaune, bile noire=atrabile
 (repas de la journée): petit-déjeuner, déjeuner, goûter, dîner
 (mode de cuisson): friture, cuisson à la vapeur, grillade, rôtissage, pochage
 (pratique médicale ancienne): saignée, purge, trépanation, variolisation, cautérisation, ventouse
+maladie=pathologie=affection: cancer, diabète, tuberculose, paludisme, sida, grippe, asthme, choléra, peste, variole, rougeole, hépatite, épilepsie, maladie d'Alzheimer, maladie de Parkinson, cirrhose, arthrose, schizophrénie
+(signe clinique): fièvre, toux, douleur, fatigue, nausée, vomissement, diarrhée, vertige, tremblement, convulsion, œdème, essoufflement, saignement, paralysie, insomnie, amaigrissement
+(acte médical): diagnostic, dépistage, vaccination, anesthésie, greffe, transfusion, prescription, hospitalisation, rééducation, biopsie, autopsie, dialyse
+(processus pathologique): infection, inflammation, hémorragie, nécrose, ischémie, intoxication, allergie, tumeur, fibrose, déshydratation, carence, traumatisme
+(facteur nuisible à la santé): tabagisme, consommation d'alcool, sédentarité, obésité, stress, pollution, malnutrition, hypertension, hérédité, manque de sommeil
+(technique d'exploration): radiographie, échographie, IRM=imagerie par résonance magnétique, scanner=tomodensitométrie, TEP=tomographie par émission de positons, EEG=électroencéphalographie, MEG=magnétoencéphalographie, scintigraphie, endoscopie, électrocardiogramme
+imagerie=imagerie médicale: neuroimagerie=imagerie cérébrale
+tomographie: tomodensitométrie, tomographie par émission de positons
+traceur: radiotraceur=traceur radioactif
+radiotraceur: FDG=fluorodésoxyglucose
+aliment=nourriture=denrée: pain, viande, poisson, œuf, fromage, riz, pâtes, légume, fruit, beurre, huile, sucre, miel, chocolat, pâtisserie
+boisson: eau, lait, thé, café, jus de fruits, soda, boisson alcoolisée=boisson alcoolique
+boisson alcoolisée: vin, bière, cidre, whisky, rhum, vodka, cognac
+(constituant des aliments): protéine, glucide, lipide=graisse=matière grasse, vitamine, fibre, sel minéral, eau
+substance psychoactive: alcool, nicotine, caféine, cannabis, cocaïne, héroïne, morphine, amphétamine, LSD, ecstasy
+psychotrope: stimulant, sédatif, hallucinogène
+(produit de soin): vaccin, antibiotique, antiviral, antalgique, anticoagulant, antidépresseur, diurétique, corticoïde, insuline, antiseptique, anesthésique
+(population à risque): nourrisson, adolescent, femme enceinte, personne âgée, fumeur, sportif, soignant
+(issue d'une maladie): guérison, rémission, rechute, séquelle, décès=mort
+(caractéristique d'un médicament): dose, efficacité, toxicité, demi-vie, biodisponibilité, indication, contre-indication, effet secondaire
+(état dû à une substance): ivresse, euphorie, somnolence, dépendance, tolérance, sevrage, hallucination
+(mesure de santé publique): vaccination, quarantaine, dépistage, assainissement, désinfection, éducation à la santé, surveillance épidémiologique
+déficience intellectuelle=retard mental: trisomie 21
+(catégorie de maladies): maladie infectieuse, maladie cardiovasculaire, cancer, maladie mentale, maladie auto-immune, maladie neurodégénérative, maladie métabolique
+(moyen thérapeutique): chirurgie, chimiothérapie, radiothérapie, immunothérapie, kinésithérapie, psychothérapie, régime, antibiothérapie, dialyse, oxygénothérapie
+(lésion): fracture, brûlure, entorse, luxation, plaie, hématome, ulcère, abcès, kyste
+(urgence médicale): infarctus, accident vasculaire cérébral=AVC, embolie pulmonaire, septicémie, noyade, intoxication, hémorragie, choc anaphylactique, électrocution=choc électrique
+(source de contamination): eau, aliment, air, sang, salive, selles, sol, moustique, rongeur, seringue
+(personne dans le soin): patient=malade, médecin, infirmier, pharmacien, sage-femme, aidant, donneur, psychologue
+(substance toxique): plomb, mercure, amiante, arsenic, monoxyde de carbone, benzène, pesticide, dioxine, radon, cyanure
+(mesure d'une maladie): incidence, prévalence, mortalité, létalité, taux de survie, contagiosité, durée d'incubation
+(habitude de vie): alimentation, activité physique, sommeil, hygiène, tabagisme, consommation d'alcool
+(discipline biomédicale): anatomie, physiologie, pharmacologie, épidémiologie, immunologie, génétique, microbiologie, toxicologie, histologie
+(fléau social): faim=famine, guerre, épidémie, pauvreté, sécheresse
+(étape de fabrication d'un aliment): récolte, broyage, maltage, fermentation, distillation, cuisson, affinage, pasteurisation, conditionnement
+(tricherie ou excès sportif): dopage, surentraînement, corruption, violence
+(élément d'un essai clinique): placebo, randomisation, double aveugle, groupe témoin, consentement éclairé, critère de jugement
 `;

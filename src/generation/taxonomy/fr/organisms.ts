@@ -179,4 +179,44 @@ pinnipède: phoque, otarie, morse
 (type biologique): phanérophyte, chaméphyte, hémicryptophyte, géophyte, thérophyte
 (voie de l'eau dans la racine): voie apoplasmique, voie symplasmique, voie transmembranaire
 (trouble d'une plante): chlorose, nécrose, flétrissement, étiolement, galle
+(processus biologique): respiration, photosynthèse, digestion, reproduction, croissance, excrétion, locomotion, transpiration, décomposition, fermentation, hibernation
+(étape de la reproduction animale): parade nuptiale, accouplement, fécondation, gestation, ponte, incubation=couvaison, éclosion, mise bas, allaitement, sevrage, mue
+(partie du corps d'un animal): patte, aile, queue, bec, griffe, sabot, corne, museau, nageoire, antenne, crinière, carapace, tentacule, oreille, dent
+mammifère: chien, chat, cheval, vache, mouton, chèvre, porc=cochon, loup, renard, ours, lion, tigre, éléphant, singe, cerf, sanglier, lapin, rat, souris, baleine, dauphin, chauve-souris, bison
+(grand groupe d'animaux): mammifère, oiseau, reptile, amphibien, poisson, insecte, mollusque, crustacé, araignée, ver, méduse, éponge
+(partie d'une plante): racine, tige, feuille, fleur, fruit, graine, bourgeon, écorce, épine, tubercule, bulbe, pollen
+(partie d'un arbre): tronc, branche, racine, feuillage, cime, souche
+(milieu de vie): forêt, prairie, savane, désert, toundra, steppe, marais, mangrove, récif, lac, rivière, mare, tourbière, lande, estuaire
+(individu selon le sexe): mâle, femelle, hermaphrodite
+cheval: jument, étalon, poulain, hongre
+bovin: vache, taureau, bœuf, veau, génisse
+(ensemble d'êtres vivants d'un lieu): faune, flore=végétation, microbiote, fonge
+(source de nourriture animale): herbe, graine, fruit, nectar, insecte, plancton, charogne, poisson, feuille
+(pression sur les espèces): chasse, pêche, déforestation, pollution, urbanisation, réchauffement climatique, incendie, sécheresse, prédation, maladie
+(mécanisme de l'évolution): sélection naturelle, dérive génétique, mutation, migration, hybridation, domestication, extinction, isolement reproductif
+(caractère d'une espèce): taille, masse, couleur, longévité, régime alimentaire, habitat, aire de répartition, comportement, fécondité
+(aspect étudié d'un organisme): morphologie, physiologie, comportement, écologie, génétique, taxonomie, phylogénie
+(rang de classification): sous-espèce, espèce, genre, famille, ordre, classe, embranchement, règne
+singe: chimpanzé, gorille, orang-outan, bonobo, gibbon, macaque, babouin
+primate: singe, lémurien, tarsier
+(produit animal): lait, viande, laine, cuir, fourrure, œuf=oeuf, miel, ivoire, soie, cire, graisse
+(abri animal): nid, terrier, ruche, tanière, fourmilière, cocon
+(théorie de la biologie): théorie de l'évolution, théorie cellulaire, théorie microbienne, génération spontanée, théorie chromosomique
+(élément nécessaire aux plantes): eau, lumière, dioxyde de carbone, sels minéraux, chaleur, oxygène
+oiseau: aigle, faucon, hibou, corbeau, pigeon, moineau, canard, poule, cigogne, manchot, autruche, perroquet, hirondelle, mésange, pinson, cygne
+(petit animal): abeille, fourmi, papillon, mouche, moustique, araignée, escargot, ver de terre, criquet, puceron, coccinelle, guêpe, termite, tique
+(animal marin): baleine, dauphin, requin, thon, phoque, tortue, pieuvre, méduse, corail, crabe, huître, moule, oursin, sardine, morue
+arbre: chêne, hêtre, pin, sapin, épicéa, bouleau, érable, peuplier, saule, châtaignier, olivier, palmier, eucalyptus, mélèze
+(groupe d'organismes photosynthétiques): algue, mousse, fougère, conifère, plante à fleurs, lichen, cyanobactérie
+(activité d'un animal): chasse, migration, nidification, toilettage, jeu, repos, marquage du territoire, hibernation, recherche de nourriture
+(sens d'un animal): vue=vision, ouïe=audition, odorat, toucher, goût, écholocation, électroréception
+(petit d'un animal): poulain, veau, agneau, chiot, chaton, poussin, louveteau, têtard, chenille, alevin, faon
+(relation entre espèces): prédation, compétition, parasitisme, mutualisme, commensalisme, amensalisme
+(propriété d'un écosystème): biomasse, productivité, richesse spécifique, résilience, stabilité, connectivité
+(matière du sol vivant): litière, humus, bois mort, cadavre, excrément
+(protection de la nature): réintroduction, élevage en captivité, reboisement, réserve naturelle, corridor écologique, quota de pêche, banque de graines
+(lignée humaine): australopithèque, Homo habilis, Homo erectus, Néandertalien=homme de Néandertal, Homo sapiens=homme moderne, Dénisovien, paranthrope
+hominidé: être humain, chimpanzé, gorille, orang-outan
+(indice du passé du vivant): fossile, empreinte, pollen, ADN ancien, organe vestigial
+(usage d'une plante): alimentation, médecine, ornement, construction, chauffage, teinture, fourrage
 `;

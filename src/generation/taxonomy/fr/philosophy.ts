@@ -158,4 +158,36 @@ conscience: conscience immédiate=conscience spontanée, conscience réfléchie=
 (notion de phénoménologie): intentionnalité, épochè, noèse, noème, monde de la vie, horizon
 (école de la pensée chinoise): confucianisme, taoïsme, légisme, moïsme
 (attitude morale): égoïsme, altruisme, tolérance, respect, générosité, compassion, indifférence
+(notion philosophique): liberté, vérité, justice, bonheur, devoir, conscience, raison, nature, temps, langage, travail, autrui, désir, mort, beauté
+(doctrine philosophique): rationalisme, empirisme, idéalisme, matérialisme, scepticisme, stoïcisme, épicurisme, existentialisme, positivisme, utilitarisme, pragmatisme, nihilisme, phénoménologie
+(source de connaissance): raison, expérience, intuition, révélation, tradition, témoignage, mémoire, imagination
+(forme de pensée): science, philosophie, religion, art, mythe, magie, idéologie, sens commun
+vertu: courage, prudence, tempérance=modération, justice, charité, humilité, générosité, honnêteté, patience, fidélité, compassion
+vice: orgueil, avarice, envie, paresse, cruauté, lâcheté, hypocrisie, égoïsme, gourmandise
+(élément d'un raisonnement): prémisse, conclusion, définition, objection, exemple, réfutation, distinction
+(opération intellectuelle): analyse, synthèse, déduction, induction, abstraction, comparaison, interprétation, classification, vérification, prédiction
+(principe du cours des choses): hasard, nécessité, destin, providence, libre arbitre, finalité
+(acte religieux): prière, sacrifice, jeûne, pèlerinage, aumône, méditation, confession, baptême, prédication, procession, offrande
+(être surnaturel): dieu=divinité, ange, démon, génie, fantôme, nymphe, géant, dragon
+(personnage religieux): prophète, apôtre, prêtre, moine, évêque, martyr, ermite, pèlerin, théologien
+(notion religieuse): péché, grâce, salut, foi, résurrection, création, incarnation, miracle, révélation, jugement dernier
+église: cathédrale, basilique, chapelle, abbatiale, collégiale
+divinité=dieu: Zeus, Héra, Athéna, Apollon, Artémis, Aphrodite, Arès, Hermès, Poséidon, Hadès, Dionysos, Héphaïstos, Déméter
+mythologie: mythologie grecque=mythes grecs, mythologie romaine, mythologie égyptienne, mythologie nordique, mythologie celtique
+(rapport à un maître): disciple, adversaire, précurseur, commentateur
+(penseur ou créateur): philosophe, poète, théologien, historien, juriste, mathématicien, médecin, peintre, musicien
+(catégorie métaphysique): substance, essence, existence, cause, matière, forme, espace, temps, mouvement, relation
+(passion): amour, haine, désir, joie, tristesse, crainte, admiration, pitié, colère, espérance
+(idéal éthique): bonheur, plaisir, vertu, sagesse, autonomie, dignité, authenticité, sainteté
+(objet de la métaphysique): Dieu, âme, monde, être, infini, néant
+(concept politique des philosophes): contrat social, état de nature, volonté générale, souveraineté, droit naturel, propriété, lutte des classes, bien commun
+(obstacle à la vérité): préjugé, illusion, ignorance, mensonge, superstition, dogmatisme, sophisme
+(attitude intellectuelle): doute, étonnement, certitude, ironie, curiosité, tolérance, indifférence
+(écrit philosophique): dialogue, traité, essai, aphorisme, lettre, méditation, commentaire, confession
+religion: christianisme, islam, judaïsme, hindouisme, bouddhisme, taoïsme, shintoïsme, zoroastrisme, sikhisme, jaïnisme, manichéisme
+(épisode biblique): Création, Déluge, Exode, Annonciation, Nativité, Cène, Crucifixion, Résurrection, Ascension, Pentecôte
+(objet sacré): relique, icône, croix, autel, calice, amulette, totem, chapelet
+(changement religieux): conversion, schisme, réforme, apostasie, syncrétisme, sécularisation, persécution
+(attribut d'un dieu antique): foudre, trident, caducée, lyre, arc, casque, chouette, aigle
+(propriété d'un énoncé): vérité, cohérence, nécessité, universalité, évidence, probabilité, clarté
 `;

@@ -190,4 +190,42 @@ orbite: orbite basse, orbite géostationnaire, orbite polaire, orbite de transfe
 (coordonnée céleste): ascension droite, déclinaison, azimut, hauteur
 calendrier: calendrier julien, calendrier grégorien, calendrier républicain, calendrier hégirien, calendrier hébraïque
 (instrument de mesure du temps): cadran solaire, clepsydre, sablier, horloge à pendule, montre à quartz, horloge atomique
+grandeur physique=grandeur: masse, vitesse, accélération, force, énergie, puissance, pression, température, volume, longueur, durée, fréquence, charge électrique, tension, intensité, résistance, quantité de mouvement, entropie
+(phénomène physique): gravitation, électricité, magnétisme, radioactivité, frottement, réfraction, diffraction, résonance, convection, dilatation, supraconductivité, capillarité, inertie, fluorescence
+(propriété physique): densité, élasticité, viscosité, conductivité, dureté, transparence, capacité thermique, perméabilité, résistivité, compressibilité, indice de réfraction
+(domaine de la physique): mécanique classique, thermodynamique, électromagnétisme, optique, acoustique, relativité=théorie de la relativité, mécanique quantique, physique nucléaire, cosmologie
+relativité: relativité restreinte, relativité générale
+astre=corps céleste=objet céleste: étoile, planète, comète, astéroïde, satellite naturel, trou noir, planète naine
+(corps du Système solaire): Soleil, Lune, Terre, Mercure, Vénus, Mars, Jupiter, Saturne, Uranus, Neptune, Pluton, Titan
+rayonnement=radiation: lumière visible, infrarouge, ultraviolet, rayons X, rayons gamma, micro-onde, onde radio, rayons cosmiques
+(objet d'une expérience): ressort, pendule, aimant, bobine, lentille, miroir, prisme, poulie, piston, bille, laser, pile, fil, écran
+(appareil électrique): dynamo, alternateur, transformateur, pile, moteur, lampe, condensateur, potentiomètre, interrupteur, électroaimant, antenne
+(forme de mouvement): translation, rotation, oscillation=vibration, chute libre, écoulement, glissement, roulement, précession
+(forme de trajectoire): ligne droite, cercle, ellipse, parabole, hyperbole, spirale, hélice
+(interaction d'une onde et de la matière): émission, absorption, réflexion, réfraction, diffusion, diffraction, dispersion, polarisation, interférence
+unité: mètre, kilogramme=kg, seconde, ampère, kelvin, newton, joule, watt, volt, ohm, pascal, hertz, coulomb, tesla
+unité de longueur: kilomètre=km, centimètre=cm, millimètre=mm, micromètre, nanomètre=nm
+(milieu de propagation): vide, air, eau, verre, métal, plasma
+(manifestation électrique): foudre, étincelle, arc électrique, court-circuit, électrisation, aurore polaire
+(paramètre d'un astre): masse, rayon, luminosité, température, âge, distance, période de révolution, excentricité, inclinaison, albédo
+(changement de forme): allongement=élongation, compression, torsion, flexion, cisaillement
+transformation: transformation réversible, transformation irréversible
+engin spatial: vaisseau spatial, sonde spatiale, satellite artificiel, station spatiale
+(température repère): zéro absolu, point triple, point critique, point de fusion, point d'ébullition
+scientifique=savant: physicien, chimiste, biologiste, mathématicien, astronome, géologue, géographe, historien, économiste, sociologue, archéologue, linguiste
+(loi ou principe de la physique): loi d'Ohm, loi de Coulomb, loi de Hooke, loi de Faraday, loi de la gravitation universelle, principe d'inertie, principe d'Archimède, conservation de l'énergie, principe d'incertitude, principe d'équivalence, principe de superposition
+(théorie de la gravitation): théorie de Newton=gravitation newtonienne, relativité générale, gravité quantique à boucles, théorie des cordes
+(forme d'énergie): énergie cinétique, énergie potentielle, énergie thermique, énergie électrique, énergie chimique, énergie nucléaire, énergie lumineuse=énergie rayonnante
+(force courante): poids, frottement, tension, réaction normale, poussée d'Archimède, force électrostatique, force magnétique, portance, force de rappel
+particule: électron, proton, neutron, photon, neutrino, quark, muon, positon=positron, gluon, boson de Higgs, pion
+(entité fondamentale): matière, énergie, espace, temps, champ, vide
+(caractéristique d'un signal): amplitude, fréquence, période, phase, longueur d'onde, célérité, polarisation, durée
+(appareil de mesure): balance, chronomètre, thermomètre, voltmètre, ampèremètre, oscilloscope, dynamomètre, manomètre, spectromètre, interféromètre, compteur Geiger
+(grandeur de l'électricité): tension=différence de potentiel, intensité, résistance, capacité, inductance, charge, puissance, impédance, champ électrique, flux magnétique
+(grandeur thermique): température, chaleur, travail, entropie, enthalpie, énergie interne, capacité thermique, rendement
+(événement cosmique): Big Bang, supernova, éclipse, éruption solaire, sursaut gamma, impact, effondrement gravitationnel, transit
+(étape d'une mission spatiale): lancement, mise en orbite, amarrage, sortie extravéhiculaire, survol, alunissage, rentrée atmosphérique
+(dimension d'un corps): longueur, largeur, hauteur, épaisseur, diamètre, section, volume
+(évolution d'un gaz): compression, détente=décompression, chauffage, refroidissement, liquéfaction, ionisation
+onde: onde sonore, onde électromagnétique, onde sismique, onde gravitationnelle, vague
 `;

@@ -145,4 +145,39 @@ arme de destruction massive: arme nucléaire, arme chimique, arme biologique
 (sommet sur l'environnement): conférence de Stockholm, sommet de Rio=sommet de la Terre, sommet de Johannesburg, conférence de Copenhague, COP21
 (opération de paix): maintien de la paix, rétablissement de la paix, imposition de la paix, consolidation de la paix
 (organisation armée islamiste): Al-Qaïda, État islamique=Daech, Hamas, Hezbollah, talibans, Boko Haram
+(organe de l'État): gouvernement, Parlement, chef de l'État, Conseil constitutionnel, Conseil d'État, Cour des comptes, Cour de cassation, armée, police, banque centrale
+(titulaire d'une charge): président, ministre, député, sénateur, maire, préfet, gouverneur, ambassadeur, juge, commissaire
+parlementaire: député, sénateur
+(doctrine politique): libéralisme, socialisme, conservatisme, nationalisme, fascisme, anarchisme, écologisme, féminisme, populisme, royalisme, pacifisme
+(domaine de l'action publique): défense, éducation, santé, justice, diplomatie, fiscalité, environnement, culture, logement, transport, agriculture, emploi, immigration
+(acte politique): élection, référendum, nomination, démission, dissolution, ratification, promulgation, veto, motion de censure, amendement, destitution
+(valeur politique): liberté, égalité, fraternité, justice, sécurité, laïcité, pluralisme, transparence, tolérance, dignité, paix
+(principe constitutionnel): séparation des pouvoirs, souveraineté nationale, suffrage universel, laïcité, subsidiarité, indépendance de la justice, responsabilité ministérielle, hiérarchie des normes
+(force de la vie publique): parti, syndicat, ONG, lobby, média, Église, armée, patronat, opinion publique
+organisation internationale: ONU, OTAN, Union européenne, Conseil de l'Europe, OCDE, OMC, FMI, Banque mondiale, OSCE, Union africaine, Société des Nations, UNESCO, OMS
+(organe du Conseil de l'Europe): Assemblée parlementaire, Comité des ministres, Cour européenne des droits de l'homme, Congrès des pouvoirs locaux et régionaux, Commissaire aux droits de l'homme, secrétaire général
+parlement: Parlement britannique, Parlement européen, Bundestag, Congrès des États-Unis, Douma, Knesset
+(instrument des relations entre États): négociation, alliance, sanction, guerre, médiation, aide au développement, espionnage, annexion, dissuasion
+(moyen de contestation): manifestation, grève, pétition, boycott, émeute, désobéissance civile, sabotage, occupation
+(échelon territorial): commune=municipalité, intercommunalité, canton, arrondissement, département, région, province, district
+(qualité du pouvoir): légitimité, légalité, efficacité, stabilité, représentativité, indépendance, neutralité
+(mal politique): corruption, censure, fraude électorale, terrorisme, propagande, clientélisme, abstention, discrimination
+ministère: ministère de la Guerre, ministère de l'Intérieur, ministère des Finances, ministère de la Justice, ministère des Affaires étrangères, ministère de la Marine
+(étape d'une appartenance internationale): candidature, signature, ratification, adhésion, suspension, retrait
+régime non démocratique: autoritarisme=régime autoritaire, totalitarisme=régime totalitaire
+(forme de gouvernement): monarchie, aristocratie, démocratie, tyrannie, théocratie, anarchie
+(attribut de l'État): territoire, population, armée, monnaie, impôt, drapeau, capitale, Constitution
+(acteur d'une élection): électeur, candidat, militant, assesseur, sondeur, observateur, donateur
+(pouvoir d'un chef d'État): droit de grâce, droit de veto, dissolution, nomination, promulgation, commandement des armées, pouvoirs exceptionnels
+(travail parlementaire): débat, vote, amendement, question au gouvernement, commission d'enquête, rapport, audition, navette
+(texte d'une organisation internationale): convention, résolution, recommandation, déclaration, avis, rapport, protocole additionnel
+(statut dans une organisation): État membre, observateur, pays candidat, État associé, pays tiers
+(enjeu mondial): réchauffement climatique, terrorisme, migration, prolifération nucléaire, pauvreté, pandémie, cybercriminalité, faim
+(ressource de puissance): armée, économie, démographie, diplomatie, culture, technologie, territoire, ressources naturelles
+(partisans d'une doctrine): libéraux, conservateurs, socialistes, communistes, écologistes, nationalistes, centristes, anarchistes, monarchistes
+(instrument d'une campagne): meeting, affiche, tract, débat télévisé, sondage, slogan, programme, porte-à-porte
+(rencontre politique): sommet, congrès, session parlementaire, conseil des ministres, primaire, conférence de presse
+(lien d'une personne à un État): citoyen, étranger, apatride, binational
+(bâtiment d'une institution): Palais de l'Europe, palais de l'Élysée, palais Bourbon, palais du Luxembourg, Maison-Blanche, Capitole, Kremlin, palais de Westminster, Berlaymont
+(service public): école, hôpital, poste, police, transports publics, justice, distribution d'eau, voirie
 `;

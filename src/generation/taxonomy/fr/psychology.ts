@@ -146,4 +146,34 @@ démence: maladie d'Alzheimer, démence vasculaire, démence à corps de Lewy, d
 (conduite addictive): alcoolisme, tabagisme, toxicomanie, jeu pathologique, cyberdépendance
 (indice non verbal): expression faciale, regard, geste, posture, intonation, distance interpersonnelle
 (règle d'éthique de la recherche): consentement éclairé, confidentialité, anonymat, débriefing, droit de retrait
+fonction cognitive=processus cognitif=fonction mentale: perception, attention, mémoire, langage, raisonnement, apprentissage, prise de décision, imagination, planification, résolution de problèmes
+(état émotionnel): peur, colère, joie, tristesse, dégoût, surprise, honte, culpabilité, jalousie, fierté, amour, haine, ennui, espoir, frustration
+(caractéristique individuelle): intelligence, créativité, agressivité, empathie, impulsivité, estime de soi, curiosité, timidité, ambition, optimisme, pessimisme, persévérance
+(trouble psychique): dépression, schizophrénie, autisme, trouble bipolaire, trouble anxieux, anorexie, addiction, démence, dyslexie, insomnie, TDAH
+(façon de recueillir des données): observation, expérimentation, questionnaire, entretien, test, étude de cas, simulation, méta-analyse, neuroimagerie, introspection
+(élément d'une recherche): hypothèse, protocole, échantillon, variable, résultat, conclusion, théorie, biais
+(contenu mental): croyance, désir, souvenir, émotion, intention, sensation, rêve, image mentale, attitude
+(conduite envers autrui): coopération, compétition, agression, imitation, obéissance, altruisme, persuasion, évitement, conformisme, moquerie
+(moyen éducatif): récompense, punition, répétition, explication, exemple, jeu, évaluation, tutorat
+(acteur de l'éducation): élève, enseignant=professeur, parent, directeur, inspecteur, psychologue scolaire
+(facteur du comportement): hérédité, éducation, culture, âge, sexe, personnalité, motivation, stress, fatigue
+(science de l'esprit): psychologie, neurosciences, linguistique, intelligence artificielle, philosophie, anthropologie, psychiatrie
+neurosciences: neuroscience cognitive, neuroanatomie, neurophysiologie, neurobiologie moléculaire
+(composante de la personne): tempérament, caractère, aptitude, valeur, habitude
+(apprentissage animal): dressage, habituation, empreinte, imitation
+(activité mentale scolaire): lecture, écriture, calcul, mémorisation, compréhension, expression orale, dessin
+(domaine du développement): motricité, langage, cognition, affectivité, socialisation, moralité
+(mesure en psychologie): temps de réaction, taux d'erreur, score, QI=quotient intellectuel, conductance cutanée, mouvement oculaire, fréquence cardiaque
+(phénomène de la mémoire): encodage, consolidation, rappel, oubli, amorçage, interférence, reconnaissance
+(concept freudien): inconscient, refoulement, pulsion, transfert, complexe d'Œdipe, narcissisme, sublimation, surmoi, fantasme
+(difficulté psychique): anxiété=angoisse, hallucination, délire, obsession, apathie, insomnie, irritabilité, phobie, idée suicidaire
+(expérience de vie difficile): deuil, divorce, maltraitance, harcèlement, chômage, accident, isolement, abandon
+(jugement sur autrui): stéréotype, préjugé, attribution, première impression, catégorisation
+(besoin humain): sécurité, appartenance, estime, autonomie, accomplissement, sommeil, nourriture
+(mode de pensée): intuition, déduction, analogie, induction, essai-erreur, heuristique
+(état modifié): rêve, hypnose, méditation, coma, ivresse, transe, anesthésie
+(signal social): regard, sourire, geste, posture, intonation, pleurs, rire
+(lieu de formation): crèche, école primaire, collège, lycée, université, centre d'apprentissage, grande école
+(exigence scientifique): validité, fidélité, reproductibilité, objectivité, réfutabilité, représentativité, parcimonie
+(support d'une expérience): mot, image, visage, son, chiffre, forme, couleur
 `;

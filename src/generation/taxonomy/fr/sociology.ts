@@ -142,4 +142,35 @@ industrie culturelle: édition, cinéma, industrie musicale, jeu vidéo, audiovi
 (émission de télévision): journal télévisé, série, téléréalité, documentaire, débat, jeu télévisé
 (compétition sportive): Jeux olympiques, Coupe du monde, Tour de France, Roland-Garros, Ligue des champions
 (mouvement de jeunesse): hippies, punks, beatniks, skinheads, zazous, yéyés
+institution=institution sociale: famille, école, État, religion, armée, entreprise, justice, médias, marché, prison, hôpital
+(processus social): socialisation, intégration, exclusion, ségrégation, mobilité sociale, urbanisation, sécularisation, individualisation, acculturation, stigmatisation, mondialisation, reproduction sociale
+(problème social): pauvreté=misère, chômage, délinquance, racisme, suicide, alcoolisme, illettrisme, prostitution, échec scolaire, solitude, mal-logement
+(variable sociale): âge, sexe, profession, revenu, diplôme, religion, nationalité, origine sociale, lieu de résidence, situation familiale
+(trait culturel): langue, religion, cuisine=gastronomie, vêtement, musique, danse, habitat, fête, mythe, artisanat
+(parent): père, mère, frère, sœur, fils, fille, oncle, tante, neveu, nièce, cousin, grand-père, grand-mère, époux=mari, épouse
+profession=métier: médecin, avocat, enseignant, ingénieur, journaliste, agriculteur, ouvrier, commerçant, militaire, technicien, architecte, infirmier, pêcheur
+(collectivité humaine): famille, clan, tribu, caste, classe sociale, nation, diaspora, secte, génération, foule
+(relation sociale): domination, coopération, conflit, concurrence, échange, amitié, parenté, voisinage
+(ressource sociale): richesse, pouvoir, prestige, savoir, relations, temps libre
+(moyen d'information): presse écrite, radio, télévision, cinéma, Internet, livre, affiche
+réseau social=média social: Facebook, Twitter, Instagram, YouTube, TikTok, LinkedIn
+cérémonie: mariage, funérailles, baptême, couronnement, inauguration, commémoration, initiation, procession
+(usage du temps): travail, loisir, sommeil, repas, trajet, tâches domestiques, études
+(groupe selon sa position): élite, classe moyenne, classes populaires, marginaux
+(règle collective): loi, coutume=usage, rite, tabou=interdit, mode, étiquette
+publication: journal, revue, livre, brochure, rapport, tract
+(catégorie de la population): jeunes=jeunesse, retraités, chômeurs, immigrés, cadres, ouvriers, agriculteurs, étudiants, femmes au foyer
+(domaine d'inégalité): revenu, patrimoine, santé, logement, éducation, emploi, accès à la culture, représentation politique
+(étape de la vie sociale): naissance, scolarité, mariage, divorce, retraite, veuvage, décès
+(cause collective): féminisme, écologisme, antiracisme, pacifisme, altermondialisme, syndicalisme, régionalisme
+(hostilité envers un groupe): sexisme, antisémitisme, homophobie, islamophobie, âgisme, validisme
+(loisir): lecture, sport, jeu vidéo, jardinage, bricolage, cinéma, voyage, musique, télévision
+sport: football, rugby, tennis, cyclisme, natation, athlétisme, basket-ball, boxe, ski, judo, hockey
+(personne dans le sport): joueur, entraîneur, arbitre, supporter, dirigeant, sponsor
+(acteur de l'information): journaliste, source, lecteur, annonceur, éditeur, censeur, influenceur
+(matériau du sociologue): recensement, sondage, entretien, observation participante, archives, journal de terrain
+(parure): vêtement, bijou, tatouage, coiffure, maquillage, masque, parfum
+(évolution de la famille): baisse de la fécondité, union libre, divorce, recomposition familiale, monoparentalité, célibat
+(pratique interdite): inceste, cannibalisme=anthropophagie, adultère, blasphème, infanticide, sorcellerie
+(effet des médias): information, divertissement, persuasion, désinformation, socialisation, surveillance
 `;

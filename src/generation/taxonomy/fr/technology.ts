@@ -171,4 +171,38 @@ moulage: moulage en sable, moulage en coquille, moulage à la cire perdue, moula
 (génération de téléphonie mobile): 2G=GSM, 3G=UMTS, 4G=LTE, 5G
 (partie d'un satellite): plateforme, charge utile, panneau solaire, antenne, propulseur
 (branche du génie): génie civil, génie mécanique, génie électrique, génie chimique=génie des procédés, génie industriel, génie biomédical
+source d'énergie: charbon, pétrole, gaz naturel, uranium, bois, vent, soleil, géothermie, énergie hydraulique
+matériau: bois, acier, béton, verre, plastique, pierre, brique, aluminium, cuivre, caoutchouc, céramique, papier, cuir, textile
+(pièce de machine): roue, axe, engrenage, piston, ressort, courroie, soupape, bielle, hélice, roulement, levier, cylindre, frein, câble, robinet
+machine: moteur, pompe, turbine, compresseur, alternateur, presse, grue, métier à tisser, robot, éolienne
+véhicule: automobile=voiture, camion, train, avion, navire=bateau, vélo=bicyclette, moto, autobus, tramway, hélicoptère, fusée
+invention: imprimerie, machine à vapeur, téléphone, télégraphe, radio, télévision, ordinateur, automobile, avion, photographie, boussole, poudre à canon, transistor, laser
+infrastructure: route, voie ferrée, pont, tunnel, canal, port, aéroport, barrage, oléoduc, réseau électrique, égout
+(étape industrielle): conception, extraction, fabrication, assemblage, contrôle, emballage, stockage, transport, commercialisation, réparation, recyclage
+(qualité d'un produit): solidité=robustesse, légèreté, précision, fiabilité, rendement, autonomie, durée de vie, coût, confort, sécurité
+(incident technique): panne, fuite, fissure, explosion, incendie, surchauffe, corrosion, usure, court-circuit, collision
+(plante cultivée): blé, maïs, riz, orge, pomme de terre, vigne, olivier, coton, soja, betterave, canne à sucre, café, cacao, tabac, tournesol
+(bâtiment productif): usine, atelier, entrepôt, abattoir, raffinerie, ferme, laboratoire, centrale, chantier naval, moulin
+(industrie): métallurgie, textile, chimie, agroalimentaire, électronique, aéronautique, automobile, armement, pharmacie
+métallurgie: sidérurgie
+(travailleur rural): agriculteur=cultivateur, éleveur, pêcheur, chasseur, bûcheron, vigneron
+éleveur: berger
+(partie d'une maison): toit, mur, plafond, plancher, escalier, porte, fenêtre, fondation, cheminée, cave
+(phase d'un vol): décollage, montée, croisière, descente, atterrissage
+(personne à bord): pilote, passager, mécanicien, navigateur, commandant
+(matériel de guerre): fusil, canon, bombe, missile, char, mine, torpille, grenade, mitrailleuse
+(représentation d'un projet): maquette, prototype, plan, schéma, simulation
+(opération sur un matériau): découpe, perçage, pliage, soudage, moulage, forgeage, laminage, polissage, collage, peinture, extrusion, tournage, fraisage
+(usage de l'énergie): chauffage, éclairage, transport, cuisson, climatisation, industrie, réfrigération
+(installation de production électrique): centrale nucléaire, centrale à charbon, barrage, éolienne, panneau solaire, centrale à gaz, usine marémotrice, centrale géothermique
+(force motrice): vapeur, électricité, vent, eau, traction animale, air comprimé, force humaine
+(élément d'un circuit électronique): résistance, condensateur, bobine, diode, transistor, potentiomètre, relais, fusible, interrupteur, microcontrôleur, amplificateur opérationnel
+(caractéristique d'une machine): puissance, rendement, couple, vitesse, masse, consommation, bruit, encombrement
+(organe d'un robot): capteur, actionneur, effecteur, contrôleur, batterie, châssis, bras
+(pratique de l'agriculture): labour, semis, irrigation, fertilisation, désherbage, taille, greffe, récolte, jachère, rotation des cultures
+(pratique de l'élevage): sélection, insémination, sevrage, engraissement, traite, tonte, transhumance, abattage, vaccination
+(devenir d'un déchet): recyclage, incinération, mise en décharge=enfouissement, compostage, méthanisation, réemploi
+(évolution de l'industrie): mécanisation, électrification, standardisation, miniaturisation, informatisation, robotisation, délocalisation
+(ouvrage hydraulique): barrage, digue, écluse, canal, aqueduc, puits, citerne, fontaine, château d'eau
+(objet du quotidien): montre, lampe, lunettes, stylo, bouteille, clé, miroir, aiguille, ciseaux
 `;
