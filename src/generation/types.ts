@@ -131,6 +131,8 @@ export interface NounUsage {
 export type PersonRole = 'scholar' | 'leader' | 'artist';
 
 export interface Person {
+  /** The form to show among surnames: "Darwin", but "Henry VIII". */
+  shortName: string;
   role: PersonRole | null;
   /** Null unless `FAMOUS_PEOPLE` lists the person. */
   field: PersonField | null;

@@ -71,6 +71,39 @@ describe('finding names', () => {
     expect(mentionTexts).toContain('Gulf of St. Lawrence');
   });
 
+  it('parts a place from the person after it', async () => {
+    const { mentionTexts } = await analyzeText(
+      'En Lisboa Mozart escribió una ópera.',
+      'es',
+    );
+    expect(mentionTexts.slice(0, 2)).toEqual(['Lisboa', 'Mozart']);
+  });
+
+  it('ends a German name at a famous surname', async () => {
+    const { mentionTexts } = await analyzeText(
+      'Dort traf Platon Zorbion.',
+      'de',
+    );
+    expect(mentionTexts).toContain('Platon');
+  });
+
+  it('leaves out an epithet before the given name', async () => {
+    const { mentionTexts } = await analyzeText(
+      'They met Texas-born Peter Zorbel.',
+    );
+    expect(mentionTexts).toContain('Peter Zorbel');
+  });
+
+  it.each([
+    ['Charles Darwin', 'Darwin'],
+    ['Henry VIII', 'Henry VIII'],
+    ['Charles de Gaulle', 'Charles de Gaulle'],
+    ['William James', 'William James'],
+  ])('shortens "%s" to "%s"', async (name, shortName) => {
+    const { getTerm } = await analyzeText(`They met ${name} twice.`);
+    expect(getTerm(name).person?.shortName).toBe(shortName);
+  });
+
   it('gives an unknown name the category of its list', async () => {
     const { getTerm } = await analyzeText(
       'They visit Spain, Zorbia and Italy.',
@@ -117,6 +150,7 @@ describe('finding names', () => {
       'In 1911 the physicist Anna Zorbel measured it.',
     );
     expect(getTerm('Anna Zorbel').person).toEqual({
+      shortName: 'Zorbel',
       role: 'scholar',
       field: null,
       origin: null,

@@ -1,3 +1,4 @@
+import { BROAD_GROUP_BY_CATEGORY } from '../categories/types';
 import type { LanguageContext } from '../languageContext';
 import { findFamousPerson } from '../lexicon/findFamousPerson';
 import { getToken, isNominal } from '../text/tokens';
@@ -7,6 +8,18 @@ export const ROMAN_NUMERAL = /^[IVX]+$|^Ier$/;
 
 /** This title is as often a part of the name of a place. */
 const SAINT = /^(sainte?|san|santa|sankt|st)$/;
+
+export function isRoleNoun(
+  lemma: string,
+  { categories }: LanguageContext,
+): boolean {
+  return (
+    categories.personTitles.has(lemma) ||
+    (categories.nouns.get(lemma) ?? []).some(
+      category => BROAD_GROUP_BY_CATEGORY[category] === 'role',
+    )
+  );
+}
 
 function isInitial(tokens: Token[], index: number): boolean {
   return (
@@ -119,8 +132,12 @@ function measureLink(
   if (SAINT.test(word.lower) && link.text === '.' && range.first < range.last) {
     return 1;
   }
+  const afterLink = getToken(tokens, range.last + 2).word;
   const isPerson =
-    categories.isGivenName(word.lower) || isInitial(tokens, range.last - 2);
+    categories.isGivenName(word.lower) ||
+    (categories.getGivenNameGender(word.lower) !== null &&
+      findFamousPerson(afterLink.lower) !== null) ||
+    isInitial(tokens, range.last - 2);
   const isCommonNoun =
     categories.nameHeads.has(word.lemma) ||
     (word.isInDictionary &&
@@ -135,7 +152,6 @@ function measureLink(
   if (!isLink) {
     return 0;
   }
-  const afterLink = getToken(tokens, range.last + 2).word;
   const hasArticle =
     afterLink.role === 'definiteArticle' ||
     words.nameParticles.has(afterLink.lower);
@@ -147,6 +163,36 @@ function isNamePart({ tag, word }: Token): boolean {
     tag === 'name' ||
     (word.isCapitalized && (tag === 'number' || ROMAN_NUMERAL.test(word.text)))
   );
+}
+
+/**
+ * Whether the token at `next` starts another name instead of extending `range`:
+ * "En Milán Mozart escribió", "dass Platon Dion traf", "Darwins Vetter".
+ */
+function startsSecondName(
+  tokens: Token[],
+  { last }: TokenRange,
+  next: number,
+  { categories, grammar }: LanguageContext,
+): boolean {
+  const { lower } = tokens[last].word;
+  const nextWord = tokens[next].word;
+  if (
+    next > last + 1 ||
+    categories.isGivenName(lower) ||
+    categories.getGivenNameGender(lower) !== null ||
+    ROMAN_NUMERAL.test(nextWord.text)
+  ) {
+    return false;
+  }
+  const person =
+    findFamousPerson(lower) ?? findFamousPerson(lower.replace(/s$/, ''));
+  const nextPerson = findFamousPerson(nextWord.lower);
+  const [category] = categories.names.get(lower) ?? [];
+  if (BROAD_GROUP_BY_CATEGORY[category] === 'place' && !person) {
+    return nextPerson !== null || categories.isGivenName(nextWord.lower);
+  }
+  return grammar.capitalizesNouns && person !== null && person !== nextPerson;
 }
 
 /**
@@ -171,7 +217,10 @@ export function matchName(
   const range = { first, last: first };
   for (;;) {
     const next = range.last + 1 + measureLink(tokens, range, context);
-    if (!isNamePart(getToken(tokens, next))) {
+    if (
+      !isNamePart(getToken(tokens, next)) ||
+      startsSecondName(tokens, range, next, context)
+    ) {
       break;
     }
     range.last = next;
@@ -193,21 +242,25 @@ export function matchName(
 export function removeTitles(
   tokens: Token[],
   name: TokenRange,
-  { categories }: LanguageContext,
+  context: LanguageContext,
 ): TokenRange {
+  const { categories } = context;
   if (categories.nameHeads.has(tokens[name.last].word.lemma)) {
     return name;
   }
   let { first } = name;
   for (let index = name.first; index < name.last; index += 1) {
-    const { lower, isInDictionary } = tokens[index].word;
+    const { text, lower, lemma, isInDictionary } = tokens[index].word;
     const nextIndex =
       tokens[index + 1].word.text === '.' ? index + 2 : index + 1;
     const next = getToken(tokens, nextIndex);
-    const isTitle = categories.personTitles.has(lower) && !SAINT.test(lower);
-    // "the Greek Aristotle"
+    const isTitle =
+      !SAINT.test(lower) &&
+      (categories.personTitles.has(lower.split('-')[0]) ||
+        (index === name.first && isRoleNoun(lemma, context)));
+    // "the Greek Aristotle", "Virginia-born Cyrus McCormick"
     const describesPerson =
-      isInDictionary &&
+      (isInDictionary || /-[a-z]+$/.test(text)) &&
       !categories.isGivenName(lower) &&
       (categories.isGivenName(next.word.lower) ||
         (index === name.first &&

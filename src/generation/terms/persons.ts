@@ -1,5 +1,5 @@
 import type { Origin, PersonField } from '../categories/people/types';
-import { BROAD_GROUP_BY_CATEGORY, type Category } from '../categories/types';
+import type { Category } from '../categories/types';
 import { findBest } from '../collections';
 import type { LanguageContext } from '../languageContext';
 import {
@@ -9,7 +9,7 @@ import {
 } from '../lexicon/findFamousPerson';
 import { getToken } from '../text/tokens';
 import type { Mention, Person, PersonRole, Term } from '../types';
-import { ROMAN_NUMERAL } from './findNames';
+import { isRoleNoun, ROMAN_NUMERAL } from './findNames';
 
 /** People of any other field are scholars. */
 const ROLE_BY_FIELD: Partial<Record<PersonField, PersonRole>> = {
@@ -45,15 +45,6 @@ export function getLastWord({ words }: Term): string {
 /** The year in "In 1905 Einstein…" is a determiner, but no article. */
 export function hasArticle({ determiner }: Mention): boolean {
   return determiner === 'definite' || determiner === 'indefinite';
-}
-
-function isRoleNoun(lemma: string, { categories }: LanguageContext): boolean {
-  return (
-    categories.personTitles.has(lemma) ||
-    (categories.nouns.get(lemma) ?? []).some(
-      category => BROAD_GROUP_BY_CATEGORY[category] === 'role',
-    )
-  );
 }
 
 /** "the chemist Curie", "el físico danés Roemer", "President Lincoln" */
@@ -172,6 +163,27 @@ export function hasRegnalNumber({ sentence, last }: Mention): boolean {
   return ROMAN_NUMERAL.test(sentence.tokens[last].word.text);
 }
 
+/** The document's own one-word form, or else the surname if it can stand alone. */
+function findShortName(
+  mentions: Mention[],
+  { categories, words }: LanguageContext,
+): string {
+  const oneWordMention = mentions.find(({ first, last }) => first === last);
+  if (oneWordMention) {
+    return oneWordMention.text;
+  }
+  const [{ sentence, last, text }] = mentions;
+  const surname = sentence.tokens[last].word;
+  const previous = sentence.tokens[last - 1].word;
+  const needsGivenName =
+    ROMAN_NUMERAL.test(surname.text) ||
+    words.abbreviations.has(surname.lower) ||
+    words.nameParticles.has(previous.lower) ||
+    previous.role !== null ||
+    categories.isGivenName(surname.lower);
+  return needsGivenName ? text : surname.text;
+}
+
 /** Finds the occupation and the period that make two people comparable. */
 export function describePerson(term: Term, context: LanguageContext): void {
   const { categories } = context;
@@ -197,6 +209,7 @@ export function describePerson(term: Term, context: LanguageContext): void {
   term.gender = categories.getGivenNameGender(term.words[0]);
   term.isWellKnown = famous !== null || categories.names.has(term.key);
   term.person = {
+    shortName: findShortName(mentions, context),
     role: famousRole ?? statedRole ?? null,
     origin: famous?.origin ?? findOrigin(mentions, context),
     field: famous?.field ?? null,
