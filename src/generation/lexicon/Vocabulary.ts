@@ -8,7 +8,8 @@ import type { CategoryIndex } from './CategoryIndex';
 import { decodeConcept, type Concept } from './concept';
 import { createEntry, decodeEntry, type WordEntry } from './wordEntry';
 
-const ROOT_LENGTH = 5;
+/** The length of `Word.root`. */
+export const ROOT_LENGTH = 5;
 
 const TAG_BY_ROLE: Record<FunctionRole, Tag> = {
   definiteArticle: 'determiner',

@@ -21,6 +21,12 @@ describe('areOverlapping', () => {
       'red blood cells',
     ],
     [
+      'a spelling with a hyphen',
+      'They sell zorbite glims. They sell zorbite-glims.',
+      'zorbite glims',
+      'zorbite-glims',
+    ],
+    [
       'the genus in the text',
       'A zorb is a glim that rolls down hills.',
       'zorb',

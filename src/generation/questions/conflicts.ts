@@ -2,7 +2,7 @@ import type { LanguageContext } from '../languageContext';
 import type { Concept } from '../lexicon/concept';
 import { getLastWord } from '../terms/persons';
 import { getToken, isContentToken } from '../text/tokens';
-import type { Mention, Sentence, Term } from '../types';
+import type { Sentence, Term } from '../types';
 import { haveEquivalentModifiers } from './modifiers';
 import {
   areTaxonomySynonyms,
@@ -13,6 +13,11 @@ import {
 /** Two words that share this much of the shorter one are forms of one word. */
 const SAME_STEM_SHARE = 0.8;
 const MIN_STEM_LENGTH = 4;
+const NAME_BY_GREEK_LETTER: Record<string, string> = {
+  α: 'alpha',
+  β: 'beta',
+  γ: 'gamma',
+};
 const SURNAME_START_LENGTH = 3;
 /** Bounds the work for a very frequent term. */
 const MAX_COMPARED_MENTION_COUNT = 8;
@@ -93,6 +98,23 @@ function haveNestedModifiers(left: Term, right: Term): boolean {
     left.words.length !== right.words.length &&
     (containsAll(leftStems, rightStems) || containsAll(rightStems, leftStems))
   );
+}
+
+const spellingCache = new WeakMap<Term, string>();
+
+/** Equal for "Wärme-Leitfähigkeit" and "Wärmeleitfähigkeit", or "rayo α" and "rayo alfa". */
+function normalizeSpelling(term: Term, { words }: LanguageContext): string {
+  const spelling =
+    spellingCache.get(term) ??
+    toComparable(
+      term.words.filter(word => !words.termLinks.has(word)).join(' '),
+    )
+      .replace(/[αβγ]/g, letter => NAME_BY_GREEK_LETTER[letter])
+      .replace(/ph/g, 'f')
+      .replace(/[kz](?! )/g, 'c')
+      .replace(/ /g, '');
+  spellingCache.set(term, spelling);
+  return spelling;
 }
 
 function isAcronymOf(acronym: Term, term: Term): boolean {
@@ -184,6 +206,7 @@ export function areSynonyms(
       rightSets.includes(index),
     ) ||
     [...left.synonyms].some(synonym => right.synonyms.has(synonym)) ||
+    normalizeSpelling(left, context) === normalizeSpelling(right, context) ||
     areInflections(left, right) ||
     arePersonVariants(left, right) ||
     haveNestedModifiers(left, right) ||
@@ -214,46 +237,11 @@ export function areOverlapping(
   );
 }
 
-/** The roots of the content words of a sentence, outside `blank`. */
-export function collectRoots(
-  { tokens }: Sentence,
-  blank?: Mention,
-): Set<string> {
-  const roots = new Set<string>();
-  tokens.forEach((token, index) => {
-    const isBlanked = blank && index >= blank.first && index <= blank.last;
-    if (
-      !isBlanked &&
-      (isContentToken(token) || /^\d{3}/.test(token.word.text))
-    ) {
-      roots.add(token.word.root);
-    }
-  });
-  return roots;
-}
-
-const rootsCache = new WeakMap<Sentence, string[]>();
-
-function listRoots(sentence: Sentence): string[] {
-  const roots = rootsCache.get(sentence) ?? [...collectRoots(sentence)];
-  rootsCache.set(sentence, roots);
-  return roots;
-}
-
-/**
- * The largest share of the stem's words that the document also uses in one
- * sentence with `term`. A high share suggests that `term` is true as well.
- */
-export function measureSharedContext(
-  stemRoots: Set<string>,
-  term: Term,
-): number {
-  const countSharedRoots = ({ sentence, definition }: Mention): number =>
-    definition
-      ? 0
-      : listRoots(sentence).filter(root => stemRoots.has(root)).length;
-  const counts = term.mentions
-    .slice(0, MAX_COMPARED_MENTION_COUNT)
-    .map(countSharedRoots);
-  return Math.max(...counts) / Math.max(stemRoots.size, MIN_STEM_LENGTH);
+/** The roots of the content words and years of a sentence. */
+export function collectRoots({ tokens }: Sentence): Set<string> {
+  return new Set(
+    tokens
+      .filter(token => isContentToken(token) || /^\d{3}/.test(token.word.text))
+      .map(({ word }) => word.root),
+  );
 }

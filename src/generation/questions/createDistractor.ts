@@ -2,12 +2,8 @@ import type { AnalyzedDocument } from '../analyzeDocument';
 import { toLogProbability } from '../scoring';
 import type { Term } from '../types';
 import type { Stem } from './createStem';
-import {
-  isAcronym,
-  isMultiword,
-  scoreDistractor,
-  sharesEchoes,
-} from './scoreDistractor';
+import { isAcronym } from './scoreCues';
+import { scoreDistractor, sharesEchoes } from './scoreDistractor';
 
 /** An answer this many times as long as another choice stands out. */
 const MUCH_LONGER_RATIO = 1.4;
@@ -25,6 +21,10 @@ export interface Distractor extends Sibling {
   sharesEchoes: boolean;
   isMuchShorter: boolean;
   hasOtherShape: boolean;
+}
+
+function isMultiword(choice: string): boolean {
+  return /[ '’]/.test(choice);
 }
 
 export function createDistractor(

@@ -1,9 +1,10 @@
 import { MAX_CHOICE_LENGTH } from '../../domain/limits';
 import type { LanguageContext } from '../languageContext';
-import { collectRoots, toComparable } from './conflicts';
+import { isContentToken } from '../text/tokens';
+import type { Word } from '../types';
+import { toComparable } from './conflicts';
 import type { Slot } from './createSlots';
 import { hasStemLength } from './questionLimits';
-import { measureClues } from './sentenceEvidence';
 import { splitStem, type SplitStem } from './splitStem';
 
 /** The stem as a learner sees it. */
@@ -11,10 +12,8 @@ export interface Stem extends SplitStem {
   slot: Slot;
   /** A result of `toComparable`. */
   comparable: string;
-  /** The roots of its content words. */
-  roots: Set<string>;
-  /** A result of `measureClues`. */
-  clues: number;
+  /** Its content words. */
+  words: Word[];
 }
 
 /** Null when the stem would show the answer or break a length limit. */
@@ -36,7 +35,13 @@ export function createStem(slot: Slot, context: LanguageContext): Stem | null {
     sourceSentence,
     echoes,
     comparable,
-    roots: collectRoots(mention.sentence, mention),
-    clues: measureClues(mention.sentence, mention, context),
+    words: mention.sentence.tokens
+      .filter(
+        (token, index) =>
+          (index < mention.first || index > mention.last) &&
+          isContentToken(token) &&
+          sourceSentence.includes(token.word.text),
+      )
+      .map(({ word }) => word),
   };
 }

@@ -50,10 +50,13 @@ describe('listEchoes', () => {
     ).toEqual(['Zeitpunkt']);
   });
 
-  it('finds a symbol that is the initial of the answer', async () => {
+  it('finds a cognate that shares four letters', async () => {
     expect(
-      await listEchoTexts('The symbol K stands for the kelvin.', 'kelvin'),
-    ).toEqual(['K']);
+      await listEchoTexts(
+        'Serological tests tell apart the serotypes.',
+        'serotypes',
+      ),
+    ).toEqual(['Serological']);
   });
 
   it('finds the nationality of a person', async () => {

@@ -1,12 +1,11 @@
 import type { LanguageContext } from '../languageContext';
-import { getToken, isContentToken } from '../text/tokens';
+import { ROOT_LENGTH } from '../lexicon/Vocabulary';
+import { isContentToken } from '../text/tokens';
 import type { Mention, Term, Word } from '../types';
 import { getRelatedStems } from './relatedStems';
 
 const MIN_WORD_LENGTH = 3;
 const MIN_SHORT_ROOT_LENGTH = 4;
-/** The length of `Word.root`. */
-export const ROOT_LENGTH = 5;
 const MAX_ENDING_LENGTH = 3;
 /** In tokens, between a person and the word for their nationality. */
 const NATIONALITY_DISTANCE = 4;
@@ -15,17 +14,16 @@ const PREFIX =
   /^(inter|intra|trans|contr[ae]|super|supra|unter|uber|con|com|pro|pre|des|dis|ver)(?=.{4})/;
 /** The first element of a formula: "CO2", "Ca²⁺". */
 const CHEMICAL_SYMBOL = /^([A-Z][a-z]?)([A-Z][a-z]?)*[\d²³₂₃₄⁺⁻]/;
-const LATIN_BY_GREEK_LETTER: Record<string, string> = {
-  α: 'a',
-  β: 'b',
-  γ: 'g',
-};
 
 /** A lowercase word without accents. */
 interface Spelling {
   text: string;
   /** The first letters, which the word shares with its derivatives. */
   root: string;
+  /** The fewer letters that cognates share: "nerv" of "nerve" and "nervous". */
+  onset: string;
+  /** One letter less, which words often share by chance. */
+  shortOnset: string;
 }
 
 const nationalityCache = new WeakMap<Word, boolean>();
@@ -36,7 +34,13 @@ function createSpelling(lower: string): Spelling {
   const text = lower.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
   const prefixLength = PREFIX.exec(text)?.[0].length ?? 0;
   const rootLength = Math.max(ROOT_LENGTH, prefixLength + MIN_WORD_LENGTH);
-  return { text, root: text.slice(0, rootLength) };
+  const onsetLength = MIN_SHORT_ROOT_LENGTH + Math.max(0, prefixLength - 1);
+  return {
+    text,
+    root: text.slice(0, rootLength),
+    onset: text.slice(0, onsetLength),
+    shortOnset: text.slice(0, onsetLength - 1),
+  };
 }
 
 function getSpelling(word: Word): Spelling {
@@ -66,6 +70,7 @@ function splitCompound(
   return [word];
 }
 
+/** The words of a term, and the two parts of each German compound. */
 function listParts(term: Term, context: LanguageContext): Spelling[] {
   const { grammar, words } = context;
   const parts =
@@ -103,13 +108,8 @@ function containsRoot(
     : text.startsWith(root) && text.length <= root.length + MAX_ENDING_LENGTH;
 }
 
-/** Also true for the initial of `term`: "m" and "mass". */
 function sharesRoot(word: Word, term: Term, context: LanguageContext): boolean {
   const parts = listParts(term, context);
-  if (word.lower.length === 1) {
-    const letter = LATIN_BY_GREEK_LETTER[word.lower] ?? word.lower;
-    return parts.some(({ text }) => text[0] === letter);
-  }
   const symbol = CHEMICAL_SYMBOL.exec(word.text)?.[1].toLowerCase();
   if (symbol) {
     return parts.some(({ text }) => text.startsWith(symbol));
@@ -118,6 +118,8 @@ function sharesRoot(word: Word, term: Term, context: LanguageContext): boolean {
   const hasCompounds = context.grammar.capitalizesNouns;
   return parts.some(
     part =>
+      (part.onset === spelling.onset &&
+        part.onset.length >= MIN_SHORT_ROOT_LENGTH) ||
       containsRoot(part, spelling, hasCompounds) ||
       containsRoot(spelling, part, hasCompounds),
   );
@@ -168,19 +170,29 @@ export function isEcho(
   );
 }
 
+/** The `words` that begin like a part of `term` and like no part of `other`. */
+export function listAlliterations(
+  words: Word[],
+  onset: 'onset' | 'shortOnset',
+  [term, other]: [Term, Term],
+  context: LanguageContext,
+): Word[] {
+  const listOnsets = (item: Term): string[] =>
+    listParts(item, context).map(part => part[onset]);
+  const otherOnsets = listOnsets(other);
+  const onsets = listOnsets(term).filter(item => !otherOnsets.includes(item));
+  return words.filter(word => onsets.includes(getSpelling(word)[onset]));
+}
+
 /** The words around `blank` that point to its answer. */
 export function listEchoes(blank: Mention, context: LanguageContext): Word[] {
   const { sentence, first, last, term } = blank;
-  const { tokens } = sentence;
-  const isAbbreviation = (index: number): boolean =>
-    index < tokens.length - 2 && getToken(tokens, index + 1).word.text === '.';
-  return tokens
+  return sentence.tokens
     .filter(
       (token, index) =>
         (index < first || index > last) &&
         isContentToken(token) &&
-        isEcho(token.word, term, context) &&
-        !isAbbreviation(index),
+        isEcho(token.word, term, context),
     )
     .map(({ word }) => word);
 }

@@ -12,26 +12,26 @@ import { haveSameAdjacentWord } from './termProfile';
 
 /** Does general knowledge rule out a person, or could the person be right too? */
 const WEIGHTS = {
-  personBase: 0.87,
+  personBase: 1.09,
   /** How far from the answer a famous distractor lived, if the stem has a year. */
-  periodGapWithYear: -0.58,
+  periodGapWithYear: -0.61,
   /** The same for any distractor, if another person in the stem shows the time. */
-  periodGapWithPerson: -0.9,
-  otherPerson: 0.41,
-  differentRole: -0.61,
+  periodGapWithPerson: -0.88,
+  otherPerson: 0.44,
+  differentRole: -0.62,
   /** Everyone knows which country a statesman ruled. */
   foreignLeader: -0.92,
-  leader: -0.66,
+  leader: -0.61,
   /** The stem says "the Danish physicist", and the distractor is no Dane. */
-  missesOrigin: -0.44,
+  missesOrigin: -0.65,
   /** The stem says "Pope", and the distractor is none. */
-  missesTitle: -1.01,
+  missesTitle: -0.89,
   /** "Philip II" beside "Richelieu" */
-  differentRegnalStyle: -0.87,
-  differentSex: -1.09,
-  sameAdjacentWord: 0.47,
+  differentRegnalStyle: -0.76,
+  differentSex: -1.08,
+  sameAdjacentWord: 0.49,
   /** The quiz title names the distractor or the answer. */
-  documentTopic: -2.4,
+  documentTopic: -1.53,
 };
 
 function areKnownToDiffer(left: string | null, right: string | null): boolean {

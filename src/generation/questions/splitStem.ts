@@ -75,10 +75,6 @@ export function splitStem(
     before,
     after,
     sourceSentence: opening + article + answer + after,
-    echoes: echoes.filter(word =>
-      word.text.length === 1
-        ? containsWord(`${before} ${after}`, word)
-        : `${before} ${after}`.includes(word.text),
-    ),
+    echoes: echoes.filter(word => `${before} ${after}`.includes(word.text)),
   };
 }

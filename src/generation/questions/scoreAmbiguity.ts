@@ -1,0 +1,77 @@
+import type { LanguageContext } from '../languageContext';
+import { sumFeatures } from '../scoring';
+import type { Term } from '../types';
+import type { Stem } from './createStem';
+import { haveSameHead, haveSameModifier } from './spellingRelations';
+import { findSharedSet } from './taxonomyRelations';
+import { areCoordinated, measureDistance } from './termProfile';
+
+/** Could the distractor be true as well? */
+const WEIGHTS = {
+  // Does the stem single out one answer?
+  definingStem: 0.31,
+  /** "…is called osmosis" and "Osmosis: …" fit nothing else. */
+  namingStem: 0.36,
+  /** "first", "largest" */
+  distinction: 0.27,
+  /** The logarithm of the number of content words, relative to a usual stem. */
+  stemLength: 0.13,
+  /** "such as ____" */
+  example: -0.16,
+
+  // Do the two terms exclude each other?
+  /** The document defines the distractor as something else. */
+  definedDistractor: 0.26,
+  coordinated: -0.15,
+  /** The logarithm of the number of sentences between the two terms. */
+  distance: 0.06,
+  /** Kinds of one thing often overlap: "visible light" and "white light". */
+  sameHead: -0.64,
+  /** The members of a sibling set do not. */
+  sameHeadInSet: 0.42,
+  /** "solar mass" and "solar radius" */
+  sameModifier: -0.66,
+  siblingSet: 0.17,
+  /** The taxonomy lists the answer, so its synonyms and parents are known. */
+  listedAnswer: 0.25,
+  /** The name of a whole category, such as "hormone". */
+  broadAnswer: -0.49,
+};
+
+const USUAL_CONTENT_WORD_COUNT = 7;
+const MAX_DISTANCE = 300;
+
+/** What the overlap of `term` with the answer adds to the log-odds. */
+export function scoreAmbiguity(
+  term: Term,
+  { slot: { mention }, words }: Stem,
+  context: LanguageContext,
+): number {
+  const { term: answer, sentence, first, definition } = mention;
+  const isConcept = !answer.isName;
+  const isInSet = findSharedSet(answer.taxon, term.taxon) !== null;
+  const isSameHead = isConcept && haveSameHead(answer, term, context);
+  const distance = Math.min(MAX_DISTANCE, measureDistance(answer, term));
+  return sumFeatures(WEIGHTS, {
+    definingStem: definition !== null,
+    namingStem: definition === 'naming' || definition === 'label',
+    distinction:
+      isConcept &&
+      sentence.tokens.some(({ word }) =>
+        context.words.distinctions.has(word.lower),
+      ),
+    stemLength:
+      isConcept && Math.log((1 + words.length) / USUAL_CONTENT_WORD_COUNT),
+    example:
+      context.phrases.exampleLinks.countIn(sentence.tokens.slice(0, first)) > 0,
+    definedDistractor: isConcept && term.definitionStrength,
+    coordinated: areCoordinated(answer, term),
+    distance: isConcept && Math.log(1 + distance),
+    sameHead: isSameHead,
+    sameHeadInSet: isSameHead && isInSet,
+    sameModifier: haveSameModifier(answer, term),
+    siblingSet: isInSet,
+    listedAnswer: answer.taxon !== null,
+    broadAnswer: context.categories.parents.has(answer.key),
+  });
+}
