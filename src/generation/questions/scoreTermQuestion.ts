@@ -6,31 +6,31 @@ import type { Distractor } from './createDistractor';
 import { describeTopicCues } from './topic';
 
 const WEIGHTS = {
-  base: 1.21,
-  person: 0.14,
-  otherName: 0.22,
+  base: 1.23,
+  person: -0.12,
+  otherName: 0.18,
 
   // The log-probabilities that its parts pass
-  sentence: 1.1,
-  blank: 0.92,
+  sentence: 1.08,
+  blank: 0.99,
   /** The sum over the three distractors. */
-  distractors: 0.82,
-  weakestDistractor: 0.96,
+  distractors: 0.73,
+  weakestDistractor: 1.19,
 
   // What singles out the answer among the four choices?
   /** The stem points to the answer, and to one distractor at most. */
-  echo: -0.3,
-  longestAnswer: -0.06,
-  muchLongerAnswer: -0.35,
+  echo: -0.43,
+  longestAnswer: -0.04,
+  muchLongerAnswer: -0.53,
   /** Only the answer has several words, or only the answer is an acronym. */
-  uniqueShape: -0.5,
+  uniqueShape: -0.4,
   /** A strait among three seas. */
   uniqueHead: -0.05,
 
   // Does the quiz title give it away? `TopicCues` describes these.
-  topicAnswer: -0.87,
-  oneOfSeveralTopics: 0.67,
-  titleEcho: -1.22,
+  topicAnswer: -0.79,
+  oneOfSeveralTopics: 0.75,
+  titleEcho: -1.19,
 };
 
 /** The log-odds that the stem stands alone and that its blank is worth asking. */
