@@ -30,7 +30,6 @@ const PHRASE_LISTS = [
   'dependentOpeners',
   'backReferences',
   'weakBackReferences',
-  'hedges',
   'eraMarks',
   'percentUnits',
   'remarkLinks',
@@ -39,6 +38,8 @@ const PHRASE_LISTS = [
 const WORD_LISTS = [
   'etymologyLeads',
   'connectives',
+  'comparisonLeads',
+  'comparatives',
   'dateWords',
   'kindNouns',
   'actionSuffixes',

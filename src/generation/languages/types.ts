@@ -135,6 +135,10 @@ export interface Cues {
   weakBackReferences: PhraseList;
   /** Lemmas that, after a bare definite article, mean one named earlier. */
   contextNouns: WordList;
+  /** Need the other side of the comparison in the sentence: "higher". */
+  comparatives: WordList;
+  /** Introduce the other side: "than". */
+  comparisonLeads: WordList;
   /** Matches a finite verb in a past tense. */
   pastVerb: RegExp;
   /** Matches a verb in the future tense or the conditional. */
@@ -143,8 +147,6 @@ export interface Cues {
   objectPronouns: WordList;
   /** No reference to the text in "also called" and the like. */
   namingAdverbs: WordList;
-  /** Signal an opinion, a guess or a made-up example. */
-  hedges: PhraseList;
   negations: WordList;
   /** Signal a fact that singles out one thing: "first", "largest". */
   distinctions: WordList;

@@ -23,6 +23,8 @@ export interface References {
   /** A pronoun, or an implied subject, before any noun that it could mean. */
   unresolvedPronoun: number;
   laterPronoun: number;
+  /** "A neutron is slightly heavier." */
+  openComparison: boolean;
 }
 
 /**
@@ -98,6 +100,20 @@ function hasObjectPronoun(
   );
 }
 
+/** After a definite article, the word makes a superlative: "le plus". */
+function hasOpenComparison(
+  tokens: Token[],
+  { words }: LanguageContext,
+): boolean {
+  return (
+    tokens.some(
+      ({ word }, index) =>
+        words.comparatives.has(word.lower) &&
+        getToken(tokens, index - 1).word.role !== 'definiteArticle',
+    ) && !tokens.some(({ word }) => words.comparisonLeads.has(word.lower))
+  );
+}
+
 export function findReferences(
   { tokens }: Sentence,
   mentions: Mention[],
@@ -130,5 +146,6 @@ export function findReferences(
       Number(hasObjectPronoun(tokens, verbIndex, context)) +
       Number(hasImpliedSubject(tokens, mentions, verbIndex, context)),
     laterPronoun: pronouns.length - countBefore(pronouns, pronounLimit),
+    openComparison: hasOpenComparison(tokens, context),
   };
 }

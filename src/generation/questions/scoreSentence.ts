@@ -5,6 +5,7 @@ import { UPPERCASE_START } from '../text/splitWords';
 import { findVerbIndex, getToken, isFiniteVerb } from '../text/tokens';
 import type { Sentence, Token } from '../types';
 import { canBeStem, FULL_STOP } from './canBeStem';
+import { describeSurroundings } from './describeSurroundings';
 import { findAnchors } from './findAnchors';
 import { findReferences } from './findReferences';
 import { findSubject } from './findSubject';
@@ -12,82 +13,75 @@ import { countWords } from './questionLimits';
 import { findVagueNouns } from './vagueNouns';
 
 const WEIGHTS = {
-  base: -0.8,
+  base: -1.06,
 
   // `References` describes these.
-  backReference: -2.13,
-  weakBackReference: -0.69,
-  earlyDemonstrative: -3.53,
-  lateDemonstrative: -1.36,
-  unresolvedPronoun: -0.87,
+  backReference: -2.02,
+  weakBackReference: -0.7,
+  earlyDemonstrative: -3.56,
+  lateDemonstrative: -1.39,
+  unresolvedPronoun: -0.88,
   laterPronoun: -0.46,
+  openComparison: -0.46,
 
   // `VagueNouns` describes these.
-  vagueSubject: -0.35,
+  vagueSubject: -0.25,
   resumedNoun: -0.24,
   genericNoun: -0.15,
-  contextNoun: -0.64,
-  bareSurname: -0.56,
+  contextNoun: -0.57,
+  bareSurname: -0.69,
 
   // `Anchors` describes these.
   titleWord: 0.47,
-  headingTerm: 0.5,
-  termImportance: 0.87,
-  subjectImportance: 0.35,
-  pluralShare: 0.64,
+  headingTerm: 0.51,
+  termImportance: 0.82,
+  subjectImportance: 0.29,
+  pluralShare: 0.59,
   date: 0.39,
-  dateWithoutYear: -0.99,
-  undatedPast: -0.45,
-  unnamedPast: -0.35,
+  dateWithoutYear: -1.05,
+  undatedPast: -0.42,
+  unnamedPast: -0.42,
 
-  // Where does it stand?
+  // `Surroundings` describes these.
   paragraphStart: 0.72,
   sectionStart: 0.65,
-  /** The later a sentence comes, the more it takes as known. */
-  depth: -0.77,
-  /** A list item, a table cell or a line of a slide. */
-  note: -0.49,
+  depth: -0.76,
+  note: -0.48,
   afterColon: -0.51,
-  /** Probably a step of a calculation. */
-  nearFormula: -0.46,
+  workedExample: -0.54,
+  nearbyDefinitions: 0.1,
 
   // Is it a general statement?
-  definition: 0.31,
+  definition: 0.19,
   /** "…is a…" */
-  classification: 0.68,
+  classification: 0.7,
   /** "will" and "would" are usual in a worked example. */
   hypothetical: -0.64,
-  documentPart: -0.93,
-  missingSubject: -0.51,
+  documentPart: -0.79,
+  /** "On peut…", "There is…", except in a definition. */
+  impersonal: -0.74,
+  /** A name, a mass noun or a bare plural. */
+  subjectWithoutArticle: 0.29,
+  missingSubject: -0.27,
   subjectLength: 0.3,
-  length: 0.26,
+  length: 0.31,
 
   // Is it a whole sentence?
   /** "Osmosis: the movement of…" is an entry of a list, not a sentence. */
-  label: -1.14,
+  label: -1.43,
   /** A glossary names the terms that its author wants learned. */
-  glossaryLabel: 1.23,
+  glossaryLabel: 0.83,
   /** "Skinner: …" heads a note that says anything about the name. */
-  nameLabel: -1.08,
-  missingMainVerb: -1.53,
-  missingArticle: -0.83,
-  unpunctuated: -0.6,
-  runOn: -0.36,
+  nameLabel: -1.01,
+  missingMainVerb: -1.52,
+  missingArticle: -0.89,
+  unpunctuated: -0.65,
+  innerColon: -0.54,
+  runOn: -0.31,
 };
 
-/** In sentences from the start of the document. */
-const MAX_DEPTH = 200;
-/** In sentences. */
-const FORMULA_DISTANCE = 4;
 /** In tokens. */
 const MAX_SUBJECT_LENGTH = 12;
-const FORMULA = /[=→×]/;
-
-function isNearFormula({ index }: Sentence, sentences: Sentence[]): boolean {
-  return sentences
-    .slice(Math.max(0, index - FORMULA_DISTANCE), index + FORMULA_DISTANCE + 1)
-    .some(({ text }) => FORMULA.test(text));
-}
 
 /** "Halley's comet, which returns every 76 years." */
 function lacksMainVerb(tokens: Token[], { grammar }: LanguageContext): boolean {
@@ -131,7 +125,7 @@ export function scoreSentence(
   sentence: Sentence,
   document: AnalyzedDocument,
 ): number | null {
-  const { context, sentences } = document;
+  const { context } = document;
   const { index, tokens, text } = sentence;
   const mentions = document.mentionsBySentence[index];
   if (!canBeStem(sentence, mentions, context)) {
@@ -146,12 +140,7 @@ export function scoreSentence(
     ...findReferences(sentence, mentions, context),
     ...findVagueNouns(sentence, subject, document),
     ...findAnchors(sentence, subject, document),
-    paragraphStart: sentence.isParagraphStart,
-    sectionStart: sentence.headingIndex === index - 1,
-    depth: Math.sqrt(Math.min(1, index / MAX_DEPTH)),
-    note: sentence.kind === 'note',
-    afterColon: index > 0 && sentences[index - 1].text.endsWith(':'),
-    nearFormula: isNearFormula(sentence, sentences),
+    ...describeSurroundings(sentence, document),
     definition: hasDefinition,
     classification:
       getToken(tokens, verbIndex).word.role === 'copula' &&
@@ -163,6 +152,9 @@ export function scoreSentence(
     documentPart: tokens.some(({ word }) =>
       context.words.documentParts.has(word.lower),
     ),
+    impersonal:
+      !hasDefinition && tokens.slice(0, 2).some(({ tag }) => tag === 'pronoun'),
+    subjectWithoutArticle: subject?.determiner === 'none',
     missingSubject: subject === undefined,
     subjectLength: Math.min(1, verbIndex / MAX_SUBJECT_LENGTH),
     length: Math.sqrt(countWords(text)),
@@ -172,6 +164,7 @@ export function scoreSentence(
     missingMainVerb: !hasDefinition && lacksMainVerb(tokens, context),
     missingArticle: !hasLabel && opensWithBareNoun(tokens, context),
     unpunctuated: !hasLabel && !FULL_STOP.test(text),
+    innerColon: !hasLabel && text.includes(':'),
     runOn: isRunOn(tokens),
   });
 }

@@ -1,13 +1,14 @@
 import type { LanguageContext } from '../languageContext';
 import type { Token } from '../types';
 import { isCompleteClause, startsWithSubject } from './clauses';
-import { getToken, hasTag } from './tokens';
+import { findVerbIndex, getToken, hasTag, isFiniteVerb } from './tokens';
 
 /** A second comma this close to the first closes an insertion. */
 const MAX_INSERTION_TOKEN_COUNT = 5;
 /** A longer sentence is hard to read, or exceeds the word limit of a stem. */
 const MAX_UNCUT_TOKEN_COUNT = 40;
-const MAX_GENUS_TOKEN_COUNT = 7;
+/** A shorter predicate needs its elaboration: "A firm is a person, who…" */
+const MIN_PREDICATE_TOKEN_COUNT = 7;
 
 /** Whether `tokens` give a term its name: "…, so it is called a base." */
 export function givesName(
@@ -23,76 +24,110 @@ export function givesName(
   );
 }
 
-/** "A firm is a person, which…": without the rest, it defines nothing. */
-function endsInGenus(tokens: Token[], index: number): boolean {
-  return tokens
-    .slice(Math.max(0, index - MAX_GENUS_TOKEN_COUNT), index)
-    .some(({ word }) => word.role === 'copula');
+/** "not A, but B" and "both A, and B" */
+function needsSecondHalf(fact: Token[], { words }: LanguageContext): boolean {
+  return fact.some(
+    ({ word }) =>
+      words.negations.has(word.lower) || words.correlatives.has(word.lower),
+  );
 }
 
-/** A relative clause, a reason, examples or a main clause after a colon. */
-function opensElaboration(
-  tokens: Token[],
-  index: number,
+/** "…, although…", "…, ce qui…", but not "a small, but heavy, core". */
+function isRemark(rest: Token[], { phrases }: LanguageContext): boolean {
+  return (
+    phrases.remarkLinks.measureFrom(rest, 0) > 0 &&
+    rest
+      .slice(0, MAX_INSERTION_TOKEN_COUNT)
+      .every(({ word }) => word.text !== ',') &&
+    rest.some(token => hasTag(token, 'verb', 'nonFiniteVerb', 'participle'))
+  );
+}
+
+/** A relative clause, a reason, examples or a second predicate. */
+function isElaboration(
+  rest: Token[],
   { grammar, phrases }: LanguageContext,
 ): boolean {
-  const next = getToken(tokens, index + 1);
-  if (tokens[index].word.text === ':') {
-    return startsWithSubject(tokens, index + 1);
-  }
+  const first = getToken(rest, 0);
+  const second = getToken(rest, 1);
+  const isSecondPredicate =
+    first.word.role === 'coordinator' &&
+    (hasTag(second, 'verb', 'pronoun') || second.word.role === 'relative');
   // German puts a comma before a restrictive clause as well.
   return (
     !grammar.capitalizesNouns &&
-    !endsInGenus(tokens, index) &&
-    (next.word.role === 'relative' ||
-      phrases.elaborationLinks.measureFrom(tokens, index + 1) > 0)
+    (first.word.role === 'relative' ||
+      isSecondPredicate ||
+      phrases.elaborationLinks.measureFrom(rest, 0) > 0)
   );
 }
 
-/** In a long sentence, an elaboration is a remark too. */
-function opensRemark(
-  tokens: Token[],
-  index: number,
-  context: LanguageContext,
+/** Whether `fact` stops in a list, or in a clause that has no verb yet. */
+function isInterrupted(
+  fact: Token[],
+  rest: Token[],
+  { grammar }: LanguageContext,
 ): boolean {
-  const mark = tokens[index].word.text;
+  const predicate = fact.slice(findVerbIndex(fact, grammar));
+  const roles = predicate.map(({ word }) => word.role);
+  const commaIndex = predicate.map(({ word }) => word.text).lastIndexOf(',');
+  const clauseIndex = Math.max(
+    0,
+    roles.lastIndexOf('relative'),
+    roles.lastIndexOf('subordinator'),
+  );
+  const isInList =
+    commaIndex > roles.lastIndexOf('coordinator') &&
+    rest.some(
+      ({ word }, index) =>
+        word.role === 'coordinator' &&
+        getToken(rest, index - 1).word.text === ',',
+    );
   return (
-    (mark === ',' &&
-      context.phrases.remarkLinks.measureFrom(tokens, index + 1) > 0) ||
-    (mark !== ';' &&
-      tokens.length > MAX_UNCUT_TOKEN_COUNT &&
-      opensElaboration(tokens, index, context))
+    predicate.length < MIN_PREDICATE_TOKEN_COUNT ||
+    isInList ||
+    !hasTag(
+      getToken(fact, fact.length - 1),
+      'noun',
+      'name',
+      'adjective',
+      'number',
+      'punctuation',
+    ) ||
+    !predicate.slice(clauseIndex).some(token => isFiniteVerb(token, grammar))
   );
 }
 
-/** Whether the mark at `index` ends the fact: "…, although…", "…, ce qui…". */
+/**
+ * Whether the mark at `index` ends the fact of its sentence. A long sentence
+ * can lose an elaboration too, or the main clause after a colon.
+ */
 export function isBeforeRemark(
   tokens: Token[],
   index: number,
   context: LanguageContext,
 ): boolean {
-  const { words } = context;
-  if (!opensRemark(tokens, index, context)) {
+  const mark = tokens[index].word.text;
+  const isLong = tokens.length > MAX_UNCUT_TOKEN_COUNT;
+  if (
+    !isLong &&
+    context.phrases.remarkLinks.measureFrom(tokens, index + 1) === 0
+  ) {
     return false;
   }
   const fact = tokens.slice(0, index);
-  const remark = tokens.slice(index + 1);
-  // "not A, but B" and "a small, but heavy, core" are no remarks.
-  const needsSecondHalf = fact.some(
-    ({ word }) =>
-      words.negations.has(word.lower) || words.correlatives.has(word.lower),
-  );
-  const isInserted = remark
-    .slice(0, MAX_INSERTION_TOKEN_COUNT)
-    .some(({ word }) => word.text === ',');
+  const rest = tokens.slice(index + 1);
+  const canShorten =
+    isLong &&
+    (mark === ':'
+      ? startsWithSubject(rest, 0)
+      : isElaboration(rest, context)) &&
+    !isInterrupted(fact, rest, context);
   return (
-    !needsSecondHalf &&
-    !isInserted &&
+    (canShorten || (mark === ',' && isRemark(rest, context))) &&
+    !needsSecondHalf(fact, context) &&
     tokens[index - 1].tag !== 'adverb' &&
-    remark.some(token =>
-      hasTag(token, 'verb', 'nonFiniteVerb', 'participle'),
-    ) &&
-    !givesName(remark, context) &&
+    !givesName(rest, context) &&
     isCompleteClause(fact, context)
   );
 }

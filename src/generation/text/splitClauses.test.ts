@@ -145,4 +145,22 @@ describe('splitting clauses', () => {
     );
     expect(texts).toHaveLength(1);
   });
+
+  it('cuts the second predicate of a long sentence', async () => {
+    const { texts } = await analyzeText(
+      `The liver stores sugar for the rest of the body, and has ${'very '.repeat(
+        30,
+      )}many cells.`,
+    );
+    expect(texts[0]).toBe('The liver stores sugar for the rest of the body.');
+  });
+
+  it('does not cut a long sentence inside a list', async () => {
+    const { texts } = await analyzeText(
+      `The liver stores three things for the body, iron, sugar, which is ${'very '.repeat(
+        28,
+      )}sweet, and fat.`,
+    );
+    expect(texts).toHaveLength(1);
+  });
 });

@@ -64,7 +64,7 @@ export const CUES: Cues = {
   removableLeads: `aber, doch, und, auch`,
   connectives: `jedoch aber also daher deshalb somit zudem außerdem allerdings
     dagegen hingegen ebenfalls dabei nämlich wiederum vielmehr dennoch ferner
-    folglich`,
+    folglich demgegenüber`,
   dependentOpeners: `dies, diese, dieser, dieses, diesem, diesen, er, sie, es,
     sein, seine, ihr, ihre, dessen, deren, dabei, daher, damit, dadurch,
     deshalb, dort, hier, jedoch, aber, und, oder, denn, doch, außerdem,
@@ -89,7 +89,7 @@ export const CUES: Cues = {
     jedenfalls, gegenbeispiel, ein zweites, ein zweiter, eine zweite,
     als weitere, als weiteres, als weiterer, als beispiel, das gleiche,
     dasselbe, dem entspricht, als drittes, als zweites, die übrige,
-    die übrigen`,
+    die übrigen, das gegenteil`,
   independentOpeners: `es gibt, es existieren, der begriff, das wort,
     ein beispiel für, beispiele für, das ziel der, das ziel des, ziel der,
     ziel des, der zweite hauptsatz, das zweite gesetz`,
@@ -130,14 +130,14 @@ export const CUES: Cues = {
     modell objekt organisation partei phänomen phase plan probe problem projekt
     provinz reform region sachverhalt schlacht situation stadt team teilnehmer
     text theorie treffen verfahren versammlung vertrag vorfall vorschlag werk`,
+  comparatives: `größer höher kleiner geringer niedriger stärker schwächer
+    schneller langsamer besser schlechter`,
+  comparisonLeads: `als je`,
   pastVerb:
     /([^e]te|ete|[^ei]ten)$|^(war|wurde|kam|gab|ging|begann|nahm|trat|ließ|fand|blieb|stand|erhielt|schrieb|zog|fiel|starb)(e?n)?$/,
   hypotheticalVerb: /^(würden?|wären?|könnten?|hätten?|seien|sei)$/,
   objectPronouns: '',
   namingAdverbs: 'auch so',
-  hedges: `könnte, könnten, vielleicht, wahrscheinlich, vermutlich, scheint, angenommen,
-    wenn, sollte, würde, wäre, sei, seien, sagte, wichtig, wichtige, interessant,
-    viele, einige, manche, oft, häufig, manchmal, kann, können`,
   negations: 'nicht nie kein keine keinen ohne weder',
   distinctions: `erste erster ersten erstmals einzige größte größten kleinste
     höchste älteste wichtigste hauptstadt`,

@@ -51,7 +51,9 @@ export const CUES: Cues = {
     as mentioned`,
   elaborationLinks: `because, since, as well as, such as, including,
     especially, particularly, for example, making, causing, resulting in,
-    leading to, allowing, creating, giving, producing, leaving`,
+    leading to, allowing, creating, giving, producing, leaving, where, whose,
+    in which, of which, from which, many of which, some of which, like,
+    notably, despite, along with, forming, providing, becoming`,
   absoluteVerbs: 'being having',
   correlatives: 'both either',
   etymologyLeads: `latin greek plural singular pronounced meaning literally
@@ -107,7 +109,8 @@ export const CUES: Cues = {
     the opposite, the reverse, the consequence, at other, for comparison,
     correspondingly, as an example, returning to, more broadly, related,
     additional, one potential, one possible, one solution, one way,
-    one reason, one such, to demonstrate, to illustrate, to see`,
+    one reason, one such, to demonstrate, to illustrate, to see, one was,
+    one is, simultaneously, for both, a common example is, if so, if not`,
   independentOpeners: `there is, there are, there was, there were,
     there exist, there exists, instead of, in addition to, in contrast to,
     in contrast with, as a result of, in response to, those who, examples of,
@@ -131,7 +134,8 @@ export const CUES: Cues = {
     you have learned, you learned, we discussed, our example, we have just,
     just described, we defined, you have seen, the photo, the picture,
     the image, to the left, to the right, at left, at right, the remainder,
-    the field, as noted, the analogy, the scenario, as indicated, one other`,
+    the field, as noted, the analogy, the scenario, as indicated, one other,
+    as we saw, as you saw, if so, the final, many other`,
   weakBackReferences: `also, then, again, too, instead, however, therefore,
     thus, another, the same, later, earlier, previous, now, there, the two,
     the three, the four, further, additional, next, still, in turn,
@@ -151,14 +155,14 @@ export const CUES: Cues = {
     result revolt sample ship site situation speech story strike study subject
     survey task team technique territory test theory town treaty trial uprising
     village`,
+  comparatives: `more less higher lower larger smaller greater stronger weaker
+    faster slower better worse`,
+  comparisonLeads: `than`,
   pastVerb:
     /ed$|^(was|were|had|did|took|began|became|made|came|went|led|won|gave|wrote|fought|left|saw|built|held|sent|lost|met|fell|grew|found|rose|brought|spent|told|knew|felt|kept|sought|drew)$/,
   hypotheticalVerb: /^(will|would|could|might)$/,
   objectPronouns: '',
   namingAdverbs: 'also',
-  hedges: `might, may, could, would, perhaps, probably, maybe, seem, seems, seemed,
-    suppose, imagine, if, should, likely, say, says, said, important,
-    interesting, many, some, often, sometimes`,
   negations: 'not no never cannot neither nor without',
   distinctions: `first only largest smallest highest lowest longest oldest most
     main primary capital deepest`,

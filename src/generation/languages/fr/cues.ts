@@ -52,7 +52,9 @@ export const CUES: Cues = {
   elaborationLinks: `car, parce que, parce qu', puisque, puisqu', ainsi que,
     par exemple, notamment, en particulier, tels que, telles que,
     c'est-à-dire, permettant, entraînant, provoquant, formant, donnant,
-    afin de, afin d'`,
+    afin de, afin d', où, dans lequel, dans laquelle, comme, tel que,
+    telle que, surtout, y compris, grâce à, en raison de, contrairement à,
+    puis, créant, faisant, laissant, devenant`,
   absoluteVerbs: 'étant ayant',
   correlatives: 'tant tantôt',
   etymologyLeads: `latin grec anglais allemand prononcer prononcé
@@ -136,15 +138,13 @@ export const CUES: Cues = {
     province question réforme région résultat réunion révolte royaume site
     situation soulèvement territoire texte théorie traité ultimatum vainqueur
     village ville zone`,
+  comparatives: `plus moins davantage meilleur meilleure`,
+  comparisonLeads: `que qu'`,
   pastVerb:
     /([^r]ait|[^r]aient|[èiu]rent)$|^(fut|eut|fit|prit|mit|devint|put|dut)$|...[^r]a$/,
   hypotheticalVerb: /[eir]r(a|ont|ait|aient)$|^(va|vont|aura|aurait|auraient)$/,
   objectPronouns: `le la les l' en lui leur`,
   namingAdverbs: 'aussi également',
-  hedges: `pourrait, pourraient, peut-être, probablement, semble, semblent, supposons,
-    imaginons, si, devrait, serait, aurait, important, importante, intéressant,
-    beaucoup, nombreux, nombreuses, certains, certaines, souvent, parfois, peut,
-    peuvent`,
   negations: `pas jamais ni sans aucun aucune ne n' non`,
   distinctions: 'premier première seul seule principal principale capitale',
   ideaStems: `découvr découvert invent fond propos développ forg introdui formul
