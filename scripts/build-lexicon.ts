@@ -15,7 +15,6 @@ import { buildGermanWords } from './build-lexicon/german';
 import {
   buildGivenNameGenders,
   buildNameCategories,
-  buildPersonRoles,
 } from './build-lexicon/names';
 import { buildFrenchWords, buildSpanishWords } from './build-lexicon/romance';
 import { installSources, readEnglishRanks } from './build-lexicon/sources';
@@ -52,7 +51,6 @@ const englishConcepts = buildEnglishConcepts(wordNet, englishRanks);
 
 writeTables('names', {
   categories: buildNameCategories(wordNet),
-  personRoles: buildPersonRoles(wordNet),
   givenNameGenders: buildGivenNameGenders(),
 });
 writeTables('en', {

@@ -1,5 +1,4 @@
 import type { Category } from '../../src/generation/categories/types';
-import type { PersonRole } from '../../src/generation/types';
 import { listTaggedWords } from './sources';
 import type { WordNet } from './wordNet';
 
@@ -20,42 +19,18 @@ const CATEGORY_BY_ANCESTOR: Record<string, Category | undefined> = {
 };
 
 /** Classifies one-word names, which most languages spell alike. */
-function classifyInstances(
-  wordNet: WordNet,
-  classByAncestor: Record<string, string | undefined>,
-): Map<string, string> {
+export function buildNameCategories(wordNet: WordNet): Map<string, string> {
   const categories = new Map<string, string>();
   for (const [lemma, [synset]] of wordNet.nounSynsets) {
     const category = wordNet
       .listAncestors(synset)
-      .map(ancestor => classByAncestor[ancestor.words[0]])
+      .map(ancestor => CATEGORY_BY_ANCESTOR[ancestor.words[0]])
       .find(item => typeof item === 'string');
     if (category && synset.isInstance && /^[a-z]{3,}$/.test(lemma)) {
       categories.set(lemma, category);
     }
   }
   return categories;
-}
-
-export function buildNameCategories(wordNet: WordNet): Map<string, string> {
-  return classifyInstances(wordNet, CATEGORY_BY_ANCESTOR);
-}
-
-const ROLE_BY_ANCESTOR: Record<string, PersonRole | undefined> = {
-  scientist: 'scholar',
-  intellectual: 'scholar',
-  inventor: 'scholar',
-  doctor: 'scholar',
-  leader: 'leader',
-  ruler: 'leader',
-  'head of state': 'leader',
-  serviceman: 'leader',
-  writer: 'artist',
-  artist: 'artist',
-};
-
-export function buildPersonRoles(wordNet: WordNet): Map<string, string> {
-  return classifyInstances(wordNet, ROLE_BY_ANCESTOR);
 }
 
 export function buildGivenNameGenders(): Map<string, string> {

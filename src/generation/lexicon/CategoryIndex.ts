@@ -3,7 +3,6 @@ import type { TimeSlicer } from '../../tasks/TimeSlicer';
 import type { BroadGroup, Category, TermList } from '../categories/types';
 import { appendToList } from '../collections';
 import type { LanguageModule } from '../languages/types';
-import type { PersonRole } from '../types';
 import { lookUpValue } from './bucketTable';
 import names from './data/names.json';
 import { findFamousPerson } from './findFamousPerson';
@@ -119,10 +118,6 @@ export class CategoryIndex {
   findWellKnownName(lower: string): Category | null {
     const category = lookUpValue(names.categories, lower) as Category | null;
     return category ?? (findFamousPerson(lower) ? 'person' : null);
-  }
-
-  findPersonRole(surname: string): PersonRole | null {
-    return lookUpValue(names.personRoles, surname) as PersonRole | null;
   }
 
   getGivenNameGender(lower: string): Gender | null {

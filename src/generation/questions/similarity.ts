@@ -4,6 +4,7 @@ import { sumFeatures } from '../scoring';
 import type { Term } from '../types';
 import { scoreNameSimilarity } from './nameSimilarity';
 import {
+  hasComplement,
   haveSameHead,
   haveSameModifier,
   measureSharedEnding,
@@ -23,36 +24,39 @@ import {
 import { scoreTypeCloseness } from './typeRelations';
 
 const WEIGHTS = {
-  base: -2.04,
+  base: -2.01,
 
   // Spelling
-  sameHead: 4.12,
-  sharedEnding: 1.83,
-  sameModifier: 1.25,
+  sameHead: 4.02,
+  sharedEnding: 1.65,
+  sameModifier: 1.23,
+  /** "droit anglais" and "droit de vote" divide their head in different ways. */
+  differentConstruction: -0.75,
+  sameGender: 0.27,
   /** Only one of them has several words. */
-  differentShape: -0.18,
+  differentShape: -0.15,
   /** An everyday word beside a technical term. */
-  commonnessDifference: -0.31,
+  commonnessDifference: -0.27,
 
   // What the document says of them
-  coordinated: 1.56,
+  coordinated: 1.54,
   /** One is listed together with a sibling of the other. */
-  coordinatedWithSibling: 1.15,
-  sameGenus: 0.73,
-  definedTogether: 0.58,
-  bothInHeadings: 0.3,
-  nearby: 0.69,
+  coordinatedWithSibling: 1.06,
+  sameGenus: 0.72,
+  definedTogether: 0.63,
+  bothInHeadings: 0.32,
+  nearby: 0.66,
 
   // Their grammatical contexts
   sameAdjacentWord: 0.41,
-  sameFrames: 1.36,
-  usageDifference: -0.61,
+  sameFrames: 1.38,
+  usageDifference: -0.67,
   bothPlural: 0.37,
 
   // Is the other a term of the subject?
   importance: 0.95,
-  subjectRelevance: 0.36,
-  onlyOneInTaxonomy: -0.32,
+  subjectRelevance: 0.33,
+  onlyOneInTaxonomy: -0.44,
 };
 
 const MAX_USEFUL_IMPORTANCE = 0.9;
@@ -141,6 +145,11 @@ function scoreConceptSimilarity(
       // An undefined term with the same head is often a kind of the answer.
       sameHead: isSameHead ? (2 + other.definitionStrength) / 3 : 0,
       sharedEnding: isSameHead ? 0 : measureEndingStrength(answer, other),
+      differentConstruction:
+        isSameHead &&
+        hasComplement(answer, document.context) !==
+          hasComplement(other, document.context),
+      sameGender: answer.gender !== null && answer.gender === other.gender,
       sameModifier: haveSameModifier(answer, other),
       differentShape: answer.words.length > 1 !== other.words.length > 1,
       commonnessDifference: Math.abs(

@@ -62,3 +62,8 @@ export function haveSameModifier(left: Term, right: Term): boolean {
     )
   );
 }
+
+/** "law of effect", "tension d'entrée" */
+export function hasComplement(term: Term, { words }: LanguageContext): boolean {
+  return term.words.some(word => words.termLinks.has(word.replace(/'.+/, "'")));
+}

@@ -6,16 +6,18 @@ import { measureSubjectRelevance } from './subjectRelevance';
 import { hasOverlap } from './termProfile';
 
 const WEIGHTS = {
-  siblingSet: 1.99,
+  siblingSet: 2.3,
   /** The members of a long list have less in common. */
-  largeSet: -0.38,
+  largeSet: -0.52,
   /** The set belongs to a subject of the document. */
-  relevantSet: 0.9,
-  sameAncestor: 0.71,
+  relevantSet: 1.05,
+  /** Each is in a set with one and the same third term. */
+  sharedSibling: 0.47,
+  sameAncestor: 0.58,
   /** An unlisted term counts as its head: "cane sugar" beside "starch". */
-  siblingHeads: 0.51,
+  siblingHeads: 0.5,
   /** The taxonomy lists both, far apart. */
-  unrelated: -0.43,
+  unrelated: -0.65,
 };
 
 /** The smallest sibling set that has both terms, if any. */
@@ -52,6 +54,12 @@ function listSharedSets(left: Taxon, right: Taxon): SiblingSet[] {
   return left.sets.filter(set => right.sets.includes(set));
 }
 
+function haveSharedSibling(left: Taxon, right: Taxon): boolean {
+  return left.sets.some(({ members }) =>
+    members.some(([key]) => right.siblings.has(key)),
+  );
+}
+
 /** What the taxonomy adds to the log-odds that two terms are of one sort. */
 export function scoreTaxonomyCloseness(
   answer: Term,
@@ -73,6 +81,7 @@ export function scoreTaxonomyCloseness(
     relevantSet: set
       ? measureSubjectRelevance(listSharedSets(left, right), document)
       : 0,
+    sharedSibling: !set && haveSharedSibling(left, right),
     sameAncestor: hasSameAncestor,
     siblingHeads:
       !areSiblings &&

@@ -5,7 +5,6 @@ import type { Mention, Term } from '../types';
 const MAX_PROFILED_MENTION_COUNT = 12;
 /** In tokens, on each side of a mention. */
 const ADJACENT_WINDOW_SIZE = 3;
-const MIN_DISTINGUISHING_STRENGTH = 0.6;
 
 /** A singular without a determiner is `bare`, as a mass noun usually is. */
 type Usage = 'plural' | 'bare' | 'definite' | 'other';
@@ -120,18 +119,6 @@ export function hasOverlap<Item>(
 
 export function areCoordinated(left: Term, right: Term): boolean {
   return left.coordinatedTerms.has(right) || right.coordinatedTerms.has(left);
-}
-
-/**
- * Listed together, with no definition of `answer` to tell them apart. What the
- * document says of one is then often true of the other.
- */
-export function areInterchangeable(answer: Term, other: Term): boolean {
-  return (
-    areCoordinated(answer, other) &&
-    hasOverlap(answer.categories, other.categories) &&
-    answer.definitionStrength < MIN_DISTINGUISHING_STRENGTH
-  );
 }
 
 export function haveSameGenus(left: Term, right: Term): boolean {

@@ -8,22 +8,27 @@ import type { LanguageContext } from '../languageContext';
 import type { Concept } from '../lexicon/concept';
 import { sumFeatures } from '../scoring';
 import type { Term } from '../types';
+import { findSharedSet } from './taxonomyRelations';
 import { hasOverlap } from './termProfile';
 
 const WEIGHTS = {
-  sameCategory: 1.8,
+  sameCategory: 1.79,
   /** Two of a hundred diseases have less in common than two of five forces. */
-  broadCategory: -0.99,
-  inferredCategory: -0.31,
+  broadCategory: -0.65,
+  inferredCategory: -0.27,
+  /** One of them has two categories, so the document may mean the other. */
+  ambiguousCategory: -0.31,
+  /** The category repeats what the taxonomy says. */
+  categoryOfSiblings: -0.89,
   /** The category repeats what the shared head says. */
-  categoryOfSameHead: -1.17,
-  sameGroup: 1.28,
-  uniformGroup: 0.63,
-  mixedGroup: -0.46,
+  categoryOfSameHead: -1.11,
+  sameGroup: 1.26,
+  uniformGroup: 0.55,
+  mixedGroup: -0.49,
   /** A term without a category has the group of its head: "recording device". */
-  sameGeneralGroup: 0.9,
-  sameSupertype: 0.51,
-  wordNet: 0.91,
+  sameGeneralGroup: 0.84,
+  sameSupertype: 0.49,
+  wordNet: 0.92,
 };
 
 /** The number of listed terms at which `broadCategory` reaches 1. */
@@ -146,6 +151,12 @@ export function scoreTypeCloseness(
         )
       : 0,
     inferredCategory: category !== undefined && !isSameHead && confidence < 1,
+    ambiguousCategory:
+      category !== undefined &&
+      answer.categories.length + other.categories.length > 2,
+    categoryOfSiblings:
+      category !== undefined &&
+      findSharedSet(answer.taxon, other.taxon) !== null,
     categoryOfSameHead: category !== undefined && isSameHead,
     sameGroup: group ? confidence : 0,
     uniformGroup: group && UNIFORM_GROUPS.includes(group) ? confidence : 0,

@@ -48,6 +48,12 @@ describe('Taxonomy', () => {
     expect((await findTaxon('epithelial tissue'))?.sets).toHaveLength(2);
   });
 
+  it('lists the siblings of a term in all its sets', async () => {
+    expect((await findTaxon('bone'))?.siblings).toEqual(
+      new Set(['cartilage', 'bone', 'ivory']),
+    );
+  });
+
   it('lists the sets of which a term is the parent', async () => {
     expect((await findTaxon('bone'))?.childSets[0].members).toEqual([
       ['femur'],

@@ -28,8 +28,8 @@ export interface Taxon {
   childSets: SiblingSet[];
   /** Includes its own key. */
   synonyms: string[];
-  /** The keys of its parents. */
-  parents: string[];
+  /** The first key of each member of `sets`. */
+  siblings: Set<string>;
   /** The keys of its parents, grandparents and great-grandparents. */
   ancestors: string[];
 }
@@ -113,11 +113,14 @@ export class Taxonomy {
     ]);
     const parents = this.listParents(synonyms);
     const grandparents = this.listParents(parents);
+    const sets = this.listMemberSets(synonyms);
     return {
-      sets: this.listMemberSets(synonyms),
+      sets,
       childSets,
       synonyms,
-      parents,
+      siblings: new Set(
+        sets.flatMap(set => set.members.map(([first]) => first)),
+      ),
       ancestors: removeDuplicates([
         ...parents,
         ...grandparents,

@@ -225,7 +225,7 @@ export const GRAMMAR: Grammar = {
   eponymHeads: '',
   complementLeads: 'des der eines einer von',
   agentLeads: 'von',
-  derivationalSuffixes: 'tion ismus heit keit schaft ation',
+  derivationalSuffixes: 'tion ismus heit keit schaft ation elle omen',
   verbsBeforeSubject: null,
   nameParticles: 'von van de da di',
   relationalAdjective: RELATIONAL_ADJECTIVE,
