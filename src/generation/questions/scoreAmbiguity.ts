@@ -9,33 +9,33 @@ import { areCoordinated, measureDistance } from './termProfile';
 /** Could the distractor be true as well? */
 const WEIGHTS = {
   // Does the stem single out one answer?
-  definingStem: 0.31,
+  definingStem: 0.3,
   /** "…is called osmosis" and "Osmosis: …" fit nothing else. */
-  namingStem: 0.36,
+  namingStem: 0.39,
   /** "first", "largest" */
-  distinction: 0.27,
+  distinction: 0.28,
   /** The logarithm of the number of content words, relative to a usual stem. */
-  stemLength: 0.13,
+  stemLength: 0.12,
   /** "such as ____" */
   example: -0.16,
 
   // Do the two terms exclude each other?
   /** The document defines the distractor as something else. */
-  definedDistractor: 0.26,
-  coordinated: -0.15,
+  definedDistractor: 0.27,
+  coordinated: -0.14,
   /** The logarithm of the number of sentences between the two terms. */
   distance: 0.06,
   /** Kinds of one thing often overlap: "visible light" and "white light". */
-  sameHead: -0.64,
+  sameHead: -0.66,
   /** The members of a sibling set do not. */
-  sameHeadInSet: 0.42,
+  sameHeadInSet: 0.38,
   /** "solar mass" and "solar radius" */
-  sameModifier: -0.66,
-  siblingSet: 0.17,
+  sameModifier: -0.67,
+  siblingSet: 0.18,
   /** The taxonomy lists the answer, so its synonyms and parents are known. */
-  listedAnswer: 0.25,
+  listedAnswer: 0.24,
   /** The name of a whole category, such as "hormone". */
-  broadAnswer: -0.49,
+  broadAnswer: -0.48,
 };
 
 const USUAL_CONTENT_WORD_COUNT = 7;

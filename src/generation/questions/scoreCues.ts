@@ -10,34 +10,34 @@ import { haveSameHead } from './spellingRelations';
 const WEIGHTS = {
   // A word of the stem points to the answer and not to the distractor.
   /** The rarity of that word: "cell" says little in a chapter on cells. */
-  missedEcho: -0.65,
+  missedEcho: -0.68,
   /** The same, if the word begins like a word of the answer. */
-  missedCognate: -1.62,
-  echoInDefinition: -0.95,
+  missedCognate: -1.59,
+  echoInDefinition: -0.99,
   /** The echo repeats the only word in which the two choices differ. */
-  echoOfModifier: -0.77,
-  echoOfName: -0.74,
+  echoOfModifier: -0.7,
+  echoOfName: -0.76,
   /** Only three letters agree: "valence" and "value". */
-  weakEcho: -0.84,
+  weakEcho: -0.85,
 
   // Other words of the stem
   /** A term built on a word of the stem is often true, or absurd there. */
-  ownEcho: -0.94,
+  ownEcho: -0.93,
   /** "The ____, or voice box, …" */
-  answerSynonym: -0.52,
+  answerSynonym: -0.54,
   /** The stem says "acid", and the document calls only the answer one. */
   answerGenus: -0.15,
 
   // The choices themselves
   topicAnswer: -1.55,
-  topicDistractor: -0.37,
+  topicDistractor: -0.35,
   /** A much more frequent term is too familiar, or includes the answer. */
-  moreFrequent: -0.16,
+  moreFrequent: -0.15,
   /** Some word may agree with the answer unnoticed. */
-  otherGender: -0.32,
-  lengthDifference: -0.32,
+  otherGender: -0.33,
+  lengthDifference: -0.31,
   /** "NADH" beside "chlorophyll". */
-  acronymShape: -0.29,
+  acronymShape: -0.31,
 };
 
 const ACRONYM = /(^|[ '’])[A-Z][A-Z\d]+s?$/;

@@ -12,26 +12,26 @@ import { haveSameAdjacentWord } from './termProfile';
 
 /** Does general knowledge rule out a person, or could the person be right too? */
 const WEIGHTS = {
-  personBase: 1.09,
+  personBase: 1.14,
   /** How far from the answer a famous distractor lived, if the stem has a year. */
-  periodGapWithYear: -0.61,
+  periodGapWithYear: -0.65,
   /** The same for any distractor, if another person in the stem shows the time. */
-  periodGapWithPerson: -0.88,
-  otherPerson: 0.44,
-  differentRole: -0.62,
+  periodGapWithPerson: -0.87,
+  otherPerson: 0.4,
+  differentRole: -0.65,
   /** Everyone knows which country a statesman ruled. */
-  foreignLeader: -0.92,
-  leader: -0.61,
+  foreignLeader: -0.96,
+  leader: -0.6,
   /** The stem says "the Danish physicist", and the distractor is no Dane. */
-  missesOrigin: -0.65,
+  missesOrigin: -0.64,
   /** The stem says "Pope", and the distractor is none. */
   missesTitle: -0.89,
   /** "Philip II" beside "Richelieu" */
-  differentRegnalStyle: -0.76,
-  differentSex: -1.08,
-  sameAdjacentWord: 0.49,
+  differentRegnalStyle: -0.8,
+  differentSex: -1.09,
+  sameAdjacentWord: 0.44,
   /** The quiz title names the distractor or the answer. */
-  documentTopic: -1.53,
+  documentTopic: -1.57,
 };
 
 function areKnownToDiffer(left: string | null, right: string | null): boolean {
