@@ -32,7 +32,7 @@ function showsSex(mention: Mention, context: LanguageContext): boolean {
   );
 }
 
-/** "Werner ____" and "____ de Janeiro" show a part of the answer. */
+/** "Werner ____", "Ludwig von ____" and "____ de Janeiro" show a part of the answer. */
 function splitsName(
   { sentence: { tokens }, first, last, term }: Mention,
   { categories, words }: LanguageContext,
@@ -47,7 +47,13 @@ function splitsName(
   const precedesNamePart =
     words.nameParticles.has(getToken(tokens, last + 1).word.lower) &&
     getToken(tokens, last + 2).tag === 'name';
-  return term.isName && (followsGivenName || precedesNamePart);
+  const followsNamePart =
+    term.person !== null &&
+    words.nameParticles.has(lower) &&
+    categories.isGivenName(getToken(tokens, first - 2).word.lower);
+  return (
+    term.isName && (followsGivenName || followsNamePart || precedesNamePart)
+  );
 }
 
 function needsGender(mention: Mention, context: LanguageContext): boolean {

@@ -131,6 +131,17 @@ describe('fitting a distractor to a blank', () => {
     ).toEqual([]);
   });
 
+  it('has no slot for a surname after its given name and particle', async () => {
+    expect(
+      await fit(
+        'Ludwig von Mises, ein Vertreter der Schule, schrieb viel. Mises las Adam Smith.',
+        'Mises',
+        'Adam Smith',
+        'de',
+      ),
+    ).toEqual([]);
+  });
+
   it('rejects another gender after a German adjective', async () => {
     expect(
       await fit(
@@ -212,5 +223,26 @@ describe('fitting a distractor to a blank', () => {
         'de',
       ),
     ).toEqual([null, 'Gehirns']);
+  });
+
+  it('takes a German country that ends like a plural', async () => {
+    expect(
+      await fit(
+        'Er lebt in Frankreich. Sie lebt in Polen.',
+        'Frankreich',
+        'Polen',
+        'de',
+      ),
+    ).toEqual(['Polen']);
+  });
+
+  it('takes a noun with the same invariant head in either number', async () => {
+    expect(
+      await fit(
+        'An endemic species is a rare one. An invasive species is a new one.',
+        'endemic species',
+        'invasive species',
+      ),
+    ).toEqual(['invasive species', 'invasive species']);
   });
 });

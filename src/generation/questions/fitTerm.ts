@@ -1,5 +1,4 @@
 import type { LanguageContext } from '../languageContext';
-import { ROMAN_NUMERAL } from '../terms/findNames';
 import { getUsage } from '../terms/termUsage';
 import { capitalize, UPPERCASE_START } from '../text/splitWords';
 import { isSentenceStart } from '../text/tokenize';
@@ -35,19 +34,21 @@ function hasSameGender(term: Term, answer: Term): boolean {
     : term.gender === answer.gender;
 }
 
-function fitsNumberAndCase(
-  blank: Mention,
-  form: Mention,
-  context: LanguageContext,
-): boolean {
-  const hasAnyNumber =
-    form.term.person !== null ||
-    (form.head.inflection === 'invariant' &&
-      form.first === form.last &&
-      !form.term.isName);
+function fitsNumber(blank: Mention, form: Mention): boolean {
+  const { term, head } = form;
+  if (form.isPlural === blank.isPlural || head.lower === blank.head.lower) {
+    return true;
+  }
+  if (!term.isName) {
+    return head.inflection === 'invariant' && !isMultiword(form);
+  }
+  // The dictionary often mistakes the number of "Hittites" or "Polen".
   return (
-    (hasAnyNumber || form.isPlural === blank.isPlural) &&
-    context.agreement.fitsCase(blank, form, context)
+    term.person !== null ||
+    (head.lower.endsWith('s') && blank.head.lower.endsWith('s')) ||
+    (term.groups[0] === 'place' &&
+      form.determiner === 'none' &&
+      blank.determiner === 'none')
   );
 }
 
@@ -106,12 +107,6 @@ function isMultiword({ first, last }: Mention): boolean {
   return first < last;
 }
 
-/** Among surnames, a person is a surname too; a monarch keeps the numeral. */
-function shortenName(fullName: string): string {
-  const surname = fullName.slice(fullName.lastIndexOf(' ') + 1);
-  return ROMAN_NUMERAL.test(surname) ? fullName : surname;
-}
-
 function chooseForm(
   blank: Mention,
   term: Term,
@@ -121,14 +116,18 @@ function chooseForm(
     return null;
   }
   const { forms } = getUsage(term);
-  const fitting = forms.filter(form => fitsNumberAndCase(blank, form, context));
+  const fitting = forms.filter(
+    form =>
+      fitsNumber(blank, form) &&
+      context.agreement.fitsCase(blank, form, context),
+  );
   const [best] = [
     ...fitting.filter(form => isMultiword(form) === isMultiword(blank)),
     ...fitting,
   ];
   if (best) {
     return term.person && !isMultiword(blank)
-      ? shortenName(best.text)
+      ? term.person.shortName
       : best.text;
   }
   const canChangeNumber =

@@ -44,7 +44,9 @@ function describeUsage(term: Term): TermUsage {
   const mentions = inSentences.length > 0 ? inSentences : term.mentions;
   const singulars = mentions.filter(mention => !mention.isPlural);
   const determiners = new Set(
-    singulars.filter(showsDeterminer).map(mention => mention.determiner),
+    (term.isName ? mentions : singulars)
+      .filter(showsDeterminer)
+      .map(mention => mention.determiner),
   );
   return {
     forms: listForms(mentions),

@@ -21,7 +21,11 @@ const SINGULAR_ARTICLES: Record<Gender, RegExp> = {
   f: /^(die|der|einer?|zur)$/,
   n: /^(das|de[ms]|ein(e[ms])?|im|am|vom|zum|beim|ins|ans)$/,
 };
-const ENDINGS_AFTER_EIN: Record<Gender, string> = { m: 'er', f: 'e', n: 'es' };
+const STRONG_NOMINATIVE_ENDINGS: Record<Gender, string> = {
+  m: 'er',
+  f: 'e',
+  n: 'es',
+};
 
 function getAdjectiveEnding({
   sentence: { tokens },
@@ -37,6 +41,7 @@ function getAdjectiveEnding({
 function isGenitive({ head, sentence, last, isPlural }: Mention): boolean {
   const isInflectedName =
     sentence.tokens[last].tag === 'name' &&
+    head.lower.endsWith('s') &&
     head.lower !== head.lemma &&
     !isPlural;
   return head.inflection === 'genitive' || isInflectedName;
@@ -48,10 +53,10 @@ function countUmlauts(text: string): number {
 
 /** "Metallen", whose plural in the other cases is "Metalle". */
 function isDativePlural(
-  { head, isPlural }: Mention,
+  { head, isPlural, term }: Mention,
   { vocabulary }: LanguageContext,
 ): boolean {
-  if (!isPlural || !head.lower.endsWith('n')) {
+  if (term.isName || !isPlural || !head.lower.endsWith('n')) {
     return false;
   }
   const shorter = vocabulary.getWord(head.text.slice(0, -1));
@@ -65,20 +70,32 @@ function isDativePlural(
   );
 }
 
-/** The ending that the adjective of a noun of `gender` needs in the blank. */
-function findAdjectiveEnding(blank: Mention, gender: Gender | null): string {
-  if (blank.isPlural && blank.determiner === 'definite') {
+/** For a blank without an adjective or a known case; empty where in doubt. */
+function guessAdjectiveEnding(blank: Mention, gender: Gender | null): string {
+  const { isPlural, determiner, phrase } = blank;
+  if (isPlural && determiner === 'definite') {
     return 'en';
   }
+  const isBareSubject = determiner === 'none' && phrase.first === 0;
+  if (isBareSubject && isPlural) {
+    return 'e';
+  }
+  return isBareSubject && gender ? STRONG_NOMINATIVE_ENDINGS[gender] : '';
+}
+
+/** The ending that the adjective of a noun of `gender` needs in the blank. */
+function findAdjectiveEnding(blank: Mention, gender: Gender | null): string {
   const nounCase = findCase(blank);
   if (nounCase === null || gender === null) {
-    return getAdjectiveEnding(blank);
+    return getAdjectiveEnding(blank) || guessAdjectiveEnding(blank, gender);
   }
   if (
     nounCase === 'nominative' ||
     (nounCase === 'accusative' && gender !== 'm')
   ) {
-    return blank.determiner === 'indefinite' ? ENDINGS_AFTER_EIN[gender] : 'e';
+    return blank.determiner === 'indefinite'
+      ? STRONG_NOMINATIVE_ENDINGS[gender]
+      : 'e';
   }
   return 'en';
 }
