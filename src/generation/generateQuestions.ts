@@ -28,8 +28,8 @@ function toQuestion({
   answer,
   distractors,
   sentence,
-  sourceSentence = before + answer + after,
 }: Candidate): GeneratedQuestion {
+  const sourceSentence = before + answer + after;
   const choices = [
     { text: answer, isCorrect: true },
     ...distractors.map(text => ({ text, isCorrect: false })),

@@ -198,8 +198,6 @@ export interface Candidate {
   /** The text on each side of the blank. */
   before: string;
   after: string;
-  /** Needed where `before` ends in a neutral article such as "el/la". */
-  sourceSentence?: string;
   answer: string;
   /** Null unless the answer is a concept or a name. */
   term: Term | null;

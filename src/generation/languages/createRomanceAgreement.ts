@@ -6,7 +6,7 @@ import {
 } from '../text/tokens';
 import { toWordSet } from '../text/wordLists';
 import type { Mention, NounUsage, Token } from '../types';
-import { parseNeutralArticles } from './parseNeutralArticles';
+import { parseArticleSets } from './parseArticleSets';
 import type { Agreement, PhraseList, WordList } from './types';
 
 /** How many tokens after the blank can still agree with it. */
@@ -18,7 +18,7 @@ interface RomanceWords {
   /** Makes the perfect passive, whose participle agrees again. */
   passiveParticiple: string;
   /** Those with a preposition first: "del/de la, el/la". */
-  neutralArticles: PhraseList;
+  articleSets: PhraseList;
   /** Matches the adjectives that have one form for both genders. */
   genderlessAdjective: RegExp;
   /** Pronouns and nominalised participles that take the subject's gender. */
@@ -45,7 +45,7 @@ function fitsDeterminer(
 /** Creates the agreement rules of Spanish or French. */
 export function createRomanceAgreement(words: RomanceWords): Agreement {
   const perfectAuxiliaries = toWordSet(words.perfectAuxiliaries);
-  const neutralArticles = parseNeutralArticles(words.neutralArticles);
+  const articleSets = parseArticleSets(words.articleSets);
   const agreeingPredicates = toWordSet(words.agreeingPredicates);
   const agreeingRelatives = toWordSet(words.agreeingRelatives);
 
@@ -123,8 +123,9 @@ export function createRomanceAgreement(words: RomanceWords): Agreement {
       ),
     showsGenderAfter,
     // In "toda la" and "tout le", the first determiner agrees too.
-    listNeutralArticles: ({ sentence: { tokens }, first }) =>
-      getToken(tokens, first - 2).tag === 'determiner' ? [] : neutralArticles,
+    listArticleSets: ({ sentence: { tokens }, first }) =>
+      getToken(tokens, first - 2).tag === 'determiner' ? [] : articleSets,
+    selectArticles: set => set,
     listGenders: ({ sentence: { tokens }, phrase }, { genderByDeterminer }) => {
       const { lower } = getToken(tokens, phrase.first - 1).word;
       const gender = genderByDeterminer.get(lower);

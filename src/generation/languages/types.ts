@@ -189,13 +189,8 @@ export interface Cues {
   units: WordList;
 }
 
-/** A spelling of an article that shows neither the gender nor the first sound. */
-export interface NeutralArticle {
-  /** "del/de la" */
-  text: string;
-  /** The lowercase articles that it stands for, with straight apostrophes. */
-  forms: string[];
-}
+/** Lowercase articles that differ only by gender or first sound: "del", "de la". */
+export type ArticleSet = string[];
 
 /** What the words around a blank show about its answer. */
 export interface Agreement {
@@ -203,8 +198,10 @@ export interface Agreement {
   showsGenderBefore(blank: Mention, context: LanguageContext): boolean;
   /** Whether a later adjective, participle or pronoun shows the gender. */
   showsGenderAfter(blank: Mention): boolean;
-  /** The neutral articles that suit the blank's case, the longest forms first. */
-  listNeutralArticles(blank: Mention): NeutralArticle[];
+  /** The sets that suit the blank's case, those with a preposition first. */
+  listArticleSets(blank: Mention): ArticleSet[];
+  /** The articles of `set` that a noun of `gender` can have in that case. */
+  selectArticles(set: ArticleSet, gender: Gender | null): string[];
   /** The genders that the determiner of `mention` allows; none without one. */
   listGenders(mention: Mention, context: LanguageContext): Gender[];
   /** Whether `form` has the case endings that the blank needs. */

@@ -11,8 +11,8 @@ import { canBeSimilar, scoreSimilarity } from './similarity';
 
 const MIN_SIMILARITY = -2.5;
 const MAX_SIBLING_COUNT = 18;
-/** A stem reads better with its own article than with "el/la". */
-const MIN_NEUTRAL_ADVANTAGE = 0.3;
+/** The term alone is the better answer, also on a flashcard. */
+const MIN_ARTICLED_ADVANTAGE = 0.3;
 
 /** The terms of the same sort as `answer` that cannot stand for it. */
 export function findSiblings(
@@ -54,11 +54,25 @@ function fillSlot(
     sentence,
     before: stem.before,
     after: stem.after,
-    sourceSentence: stem.sourceSentence,
     answer: slot.answer,
     term,
     distractors: set.distractors.map(({ text }) => text),
     score: set.score,
+  };
+}
+
+/** An article that all four choices share belongs in the stem. */
+function moveSharedArticle(candidate: Candidate, mention: Mention): Candidate {
+  const { before, answer, distractors } = candidate;
+  const article = answer.slice(0, -mention.text.length);
+  if (!distractors.every(text => text.startsWith(article))) {
+    return candidate;
+  }
+  return {
+    ...candidate,
+    before: before + article,
+    answer: answer.slice(article.length),
+    distractors: distractors.map(text => text.slice(article.length)),
   };
 }
 
@@ -69,10 +83,11 @@ export function buildTermQuestion(
   siblings: Sibling[],
   document: AnalyzedDocument,
 ): Candidate | null {
-  const [plain = null, neutral] = createSlots(mention, document.context).map(
+  const [plain = null, articled] = createSlots(mention, document.context).map(
     slot => fillSlot(slot, stemScores, siblings, document),
   );
-  const isNeutralBetter =
-    neutral && (!plain || neutral.score > plain.score + MIN_NEUTRAL_ADVANTAGE);
-  return isNeutralBetter ? neutral : plain;
+  const isArticledBetter =
+    articled &&
+    (!plain || articled.score > plain.score + MIN_ARTICLED_ADVANTAGE);
+  return isArticledBetter ? moveSharedArticle(articled, mention) : plain;
 }

@@ -22,9 +22,9 @@ describe('areOverlapping', () => {
     ],
     [
       'a spelling with a hyphen',
-      'They sell zorbite glims. They sell zorbite-glims.',
-      'zorbite glims',
-      'zorbite-glims',
+      'They sell zorbglims. They sell zorb-glims.',
+      'zorbglims',
+      'zorb-glims',
     ],
     [
       'the genus in the text',
@@ -112,6 +112,16 @@ describe('areOverlapping', () => {
         'They stain the lysosome. They stain a ribosome.',
         'lysosome',
         'ribosome',
+      ),
+    ).toBe(false);
+  });
+
+  it('is false for a word that only begins like the other', async () => {
+    expect(
+      await overlap(
+        'They sell glim. They sell glimstone.',
+        'glim',
+        'glimstone',
       ),
     ).toBe(false);
   });

@@ -13,6 +13,8 @@ import {
 /** Two words that share this much of the shorter one are forms of one word. */
 const SAME_STEM_SHARE = 0.8;
 const MIN_STEM_LENGTH = 4;
+/** Anything longer makes another word: "Wasser" and "Wasserstoff". */
+const MAX_ENDING_LENGTH = 4;
 const NAME_BY_GREEK_LETTER: Record<string, string> = {
   α: 'alpha',
   β: 'beta',
@@ -47,6 +49,7 @@ function hasSameStem(left: string, right: string): boolean {
   return (
     length >= MIN_STEM_LENGTH &&
     length >= SAME_STEM_SHARE * Math.min(left.length, right.length) &&
+    Math.max(left.length, right.length) - length <= MAX_ENDING_LENGTH &&
     !left.slice(length).includes(' ') &&
     !right.slice(length).includes(' ')
   );
@@ -55,6 +58,7 @@ function hasSameStem(left: string, right: string): boolean {
 /** The keys differ only in the ending of the last word; "type A" is not "type B". */
 function areInflections(left: Term, right: Term): boolean {
   return (
+    findSharedSet(left.taxon, right.taxon) === null &&
     hasSameStem(left.key, right.key) &&
     hasSameStem(getLastWord(left), getLastWord(right))
   );

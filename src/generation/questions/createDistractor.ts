@@ -23,8 +23,8 @@ export interface Distractor extends Sibling {
   hasOtherShape: boolean;
 }
 
-function isMultiword(choice: string): boolean {
-  return /[ '’]/.test(choice);
+function isMultiword(choice: string, { slot }: Stem): boolean {
+  return choice.split(/[ '’]/).length > (slot.articles ? 2 : 1);
 }
 
 export function createDistractor(
@@ -45,6 +45,6 @@ export function createDistractor(
     isMuchShorter: text.length * MUCH_LONGER_RATIO <= answer.length,
     hasOtherShape:
       isAcronym(text) !== isAcronym(answer) ||
-      (isMultiword(answer) && !isMultiword(text)),
+      (isMultiword(answer, stem) && !isMultiword(text, stem)),
   };
 }

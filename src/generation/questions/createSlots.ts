@@ -1,22 +1,18 @@
 import type { LanguageContext } from '../languageContext';
+import type { ArticleSet } from '../languages/types';
 import { findRoleBefore } from '../terms/persons';
-import { capitalize } from '../text/splitWords';
+import { listPossibleArticles } from '../terms/termUsage';
 import { getRangeText, getToken } from '../text/tokens';
 import type { Mention } from '../types';
-
-/** The text that replaces the article before a blank: "El/La". */
-interface ArticleReplacement {
-  /** The index of the first replaced token. */
-  first: number;
-  text: string;
-}
 
 /** A blank, with what the words around it demand of a choice. */
 export interface Slot {
   mention: Mention;
+  /** The first blanked token: the article, when the choices carry their own. */
+  first: number;
   answer: string;
-  /** Null when the stem keeps the article of the sentence. */
-  articles: ArticleReplacement | null;
+  /** The articles that a choice may carry; null when it carries none. */
+  articles: ArticleSet | null;
   needsGender: boolean;
   /** Whether the word before the blank shows that a vowel follows, or none. */
   needsOnset: boolean;
@@ -74,27 +70,23 @@ function needsGender(mention: Mention, context: LanguageContext): boolean {
   );
 }
 
-function findArticleReplacement(
+/** Null where no other article could replace the one before `mention`. */
+function createArticledSlot(
   mention: Mention,
   { agreement }: LanguageContext,
-): ArticleReplacement | null {
-  const { sentence, first, phrase, term } = mention;
-  if (phrase.first < first || term.person) {
-    return null;
-  }
-  const textBefore = sentence.tokens
-    .slice(0, first)
-    .map(({ word }) => ` ${word.lower}`)
-    .join('');
-  for (const { text, forms } of agreement.listNeutralArticles(mention)) {
-    const form = forms.find(item => textBefore.endsWith(` ${item}`));
-    if (form) {
-      const index = first - form.split(' ').length;
+): Slot | null {
+  const candidates = listPossibleArticles(mention);
+  for (const articles of agreement.listArticleSets(mention)) {
+    const article = candidates.find(({ lower }) => articles.includes(lower));
+    if (article) {
+      const { first } = article;
       return {
-        first: index,
-        text: sentence.tokens[index].word.isCapitalized
-          ? text.split('/').map(capitalize).join('/')
-          : text,
+        mention,
+        first,
+        answer: getRangeText(mention.sentence, { first, last: mention.last }),
+        articles,
+        needsGender: agreement.showsGenderAfter(mention),
+        needsOnset: false,
       };
     }
   }
@@ -102,8 +94,8 @@ function findArticleReplacement(
 }
 
 /**
- * Returns the blank as the sentence has it and, where its article would rule
- * out choices of another gender or first sound, also with a neutral article.
+ * Returns the blank alone and, where its article would rule out choices of
+ * another gender or first sound, also the blank with the article inside it.
  * Returns none where the blank would split a name.
  */
 export function createSlots(
@@ -117,25 +109,16 @@ export function createSlots(
   const previous = getToken(sentence.tokens, first - 1).word.lower;
   const plainSlot: Slot = {
     mention,
+    first,
     answer: getRangeText(sentence, mention),
     articles: null,
     needsGender: needsGender(mention, context),
     needsOnset: context.words.onsetSensitiveWords.has(previous),
   };
-  const needsGenderAfter = context.agreement.showsGenderAfter(mention);
   const isConstrainedByArticle =
-    plainSlot.needsOnset || (plainSlot.needsGender && !needsGenderAfter);
-  const articles =
-    isConstrainedByArticle && findArticleReplacement(mention, context);
-  return articles
-    ? [
-        plainSlot,
-        {
-          ...plainSlot,
-          articles,
-          needsGender: needsGenderAfter,
-          needsOnset: false,
-        },
-      ]
-    : [plainSlot];
+    plainSlot.needsOnset ||
+    (plainSlot.needsGender && !context.agreement.showsGenderAfter(mention));
+  const articledSlot =
+    isConstrainedByArticle && createArticledSlot(mention, context);
+  return articledSlot ? [plainSlot, articledSlot] : [plainSlot];
 }

@@ -19,12 +19,13 @@ export interface Stem extends SplitStem {
 /** Null when the stem would show the answer or break a length limit. */
 export function createStem(slot: Slot, context: LanguageContext): Stem | null {
   const { mention, answer } = slot;
-  const { before, after, sourceSentence, echoes } = splitStem(slot, context);
-  const comparable = toComparable(`${before} 0 ${after}`);
+  const { before, after, echoes } = splitStem(slot, context);
+  const visibleText = `${before} 0 ${after}`;
+  const comparable = toComparable(visibleText);
   if (
     comparable.includes(toComparable(mention.text)) ||
     answer.length > MAX_CHOICE_LENGTH ||
-    !hasStemLength(sourceSentence)
+    !hasStemLength(before + answer + after)
   ) {
     return null;
   }
@@ -32,7 +33,6 @@ export function createStem(slot: Slot, context: LanguageContext): Stem | null {
     slot,
     before,
     after,
-    sourceSentence,
     echoes,
     comparable,
     words: mention.sentence.tokens
@@ -40,7 +40,7 @@ export function createStem(slot: Slot, context: LanguageContext): Stem | null {
         (token, index) =>
           (index < mention.first || index > mention.last) &&
           isContentToken(token) &&
-          sourceSentence.includes(token.word.text),
+          visibleText.includes(token.word.text),
       )
       .map(({ word }) => word),
   };

@@ -3,7 +3,7 @@ import type { Language } from '../../domain/entities';
 import { createSlots } from './createSlots';
 import { fitTerm } from './fitTerm';
 
-/** The choice for each slot of the answer: with its own article, then with a neutral one. */
+/** The choice for each slot of the answer: without, then with its article. */
 async function fit(
   text: string,
   answer: string,
@@ -17,14 +17,14 @@ async function fit(
 }
 
 describe('fitting a distractor to a blank', () => {
-  it('needs "a(n)" when the first sounds differ', async () => {
+  it('moves "a" into the choices when the first sounds differ', async () => {
     expect(
       await fit(
         'Cells need a hormone. Cells need an enzyme.',
         'hormone',
         'enzyme',
       ),
-    ).toEqual([null, 'enzyme']);
+    ).toEqual([null, 'an enzyme']);
   });
 
   it('puts the distractor into the plural', async () => {
@@ -65,7 +65,7 @@ describe('fitting a distractor to a blank', () => {
     ).toEqual(['Newton']);
   });
 
-  it('needs a neutral Spanish article when the genders differ', async () => {
+  it('moves a Spanish article into the choices when the genders differ', async () => {
     expect(
       await fit(
         'La sangre llega hasta el hígado. Crece la piel.',
@@ -73,7 +73,7 @@ describe('fitting a distractor to a blank', () => {
         'piel',
         'es',
       ),
-    ).toEqual([null, 'piel']);
+    ).toEqual([null, 'la piel']);
   });
 
   it('rejects another gender when a later participle agrees', async () => {
@@ -183,10 +183,10 @@ describe('fitting a distractor to a blank', () => {
         'foie',
         'fr',
       ),
-    ).toEqual([null, 'foie']);
+    ).toEqual([null, 'le foie']);
   });
 
-  it('needs a neutral German article when the genders differ', async () => {
+  it('gives a German subject its own nominative article', async () => {
     expect(
       await fit(
         'Die Leber entgiftet. Nun schlägt das Herz.',
@@ -194,7 +194,7 @@ describe('fitting a distractor to a blank', () => {
         'Herz',
         'de',
       ),
-    ).toEqual([null, 'Herz']);
+    ).toEqual([null, 'Das Herz']);
   });
 
   it('rejects a German plural that lacks the dative ending', async () => {
@@ -211,7 +211,7 @@ describe('fitting a distractor to a blank', () => {
   it('accepts another gender before an adjective with one form', async () => {
     expect(
       await fit('El hígado es vital. Crece la piel.', 'hígado', 'piel', 'es'),
-    ).toEqual([null, 'piel']);
+    ).toEqual([null, 'La piel']);
   });
 
   it('takes the genitive of a neuter noun for a feminine genitive', async () => {
@@ -222,7 +222,7 @@ describe('fitting a distractor to a blank', () => {
         'Gehirn',
         'de',
       ),
-    ).toEqual([null, 'Gehirns']);
+    ).toEqual([null, 'des Gehirns']);
   });
 
   it('takes a German country that ends like a plural', async () => {
@@ -243,6 +243,23 @@ describe('fitting a distractor to a blank', () => {
         'endemic species',
         'invasive species',
       ),
-    ).toEqual(['invasive species', 'invasive species']);
+    ).toEqual(['invasive species', 'An invasive species']);
+  });
+
+  it('moves a preposition into the choices with its contracted article', async () => {
+    expect(
+      await fit('Sale del hígado. Sale de la piel.', 'hígado', 'piel', 'es'),
+    ).toEqual([null, 'de la piel']);
+  });
+
+  it('rejects a German article that the document uses in another case', async () => {
+    expect(
+      await fit(
+        'Das Herz schlägt. Es kommt aus der Leber.',
+        'Herz',
+        'Leber',
+        'de',
+      ),
+    ).toEqual([null, null]);
   });
 });

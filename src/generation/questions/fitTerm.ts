@@ -1,4 +1,5 @@
 import type { LanguageContext } from '../languageContext';
+import type { ArticleSet } from '../languages/types';
 import { getUsage } from '../terms/termUsage';
 import { capitalize, UPPERCASE_START } from '../text/splitWords';
 import { isSentenceStart } from '../text/tokenize';
@@ -107,7 +108,7 @@ function isMultiword({ first, last }: Mention): boolean {
   return first < last;
 }
 
-function chooseForm(
+function choosePlainForm(
   blank: Mention,
   term: Term,
   context: LanguageContext,
@@ -137,10 +138,30 @@ function chooseForm(
   return canChangeNumber ? changeNumber(forms[0], context) : null;
 }
 
+function chooseArticledForm(
+  blank: Mention,
+  set: ArticleSet,
+  term: Term,
+  context: LanguageContext,
+): string | null {
+  const { agreement, grammar } = context;
+  const articles = agreement.selectArticles(set, term.gender);
+  const form = getUsage(term).articledForms.find(
+    ({ article, mention }) =>
+      articles.includes(article) &&
+      (grammar.capitalizesNouns ||
+        UPPERCASE_START.test(mention.text) ===
+          UPPERCASE_START.test(blank.text)) &&
+      fitsNumber(blank, mention) &&
+      agreement.fitsCase(blank, mention, context),
+  );
+  return form?.text ?? null;
+}
+
 /** Null when the capital of `text` would set it apart from the answer. */
 function matchCapital(
   text: string,
-  { mention: { sentence, first }, answer }: Slot,
+  { mention: { sentence }, first, answer }: Slot,
   { grammar }: LanguageContext,
 ): string | null {
   const isCapitalized = UPPERCASE_START.test(answer);
@@ -159,11 +180,13 @@ export function fitTerm(
   term: Term,
   context: LanguageContext,
 ): string | null {
-  const { mention, answer } = slot;
+  const { mention, articles, answer } = slot;
   if (slot.needsGender && !hasSameGender(term, mention.term)) {
     return null;
   }
-  const text = chooseForm(mention, term, context);
+  const text = articles
+    ? chooseArticledForm(mention, articles, term, context)
+    : choosePlainForm(mention, term, context);
   const { vowelOnset } = context.grammar;
   if (
     text === null ||

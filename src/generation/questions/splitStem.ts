@@ -14,8 +14,6 @@ const WORD_SEPARATOR = /[\s().,;:'’"“”„«»]+/;
 export interface SplitStem {
   before: string;
   after: string;
-  /** Both sides around the answer, with its own article. */
-  sourceSentence: string;
   /** The words of both sides that still point to the answer. */
   echoes: Word[];
 }
@@ -49,18 +47,17 @@ function findNationalityIndex(
 
 /** Splits the sentence at `slot`, without the asides that point to the answer. */
 export function splitStem(
-  { mention, answer, articles }: Slot,
+  { mention, first }: Slot,
   context: LanguageContext,
 ): SplitStem {
   const { text, tokens } = mention.sentence;
-  const first = articles?.first ?? mention.first;
   const echoes = listEchoes(mention, context);
   const removeEchoes = (side: string): string =>
     side.replace(PARENTHESIS, parenthesis =>
       echoes.some(word => containsWord(parenthesis, word)) ? '' : parenthesis,
     );
   const cutIndex = findNationalityIndex(mention, echoes, context);
-  const opening = removeEchoes(
+  const before = removeEchoes(
     cutIndex === undefined
       ? text.slice(0, tokens[first].start)
       : text.slice(0, tokens[cutIndex].start) +
@@ -69,12 +66,9 @@ export function splitStem(
   const after = removeEchoes(
     text.slice(getTokenEnd(tokens[mention.last])).replace(GLOSS, ''),
   );
-  const before = articles ? `${opening}${articles.text} ` : opening;
-  const article = text.slice(tokens[first].start, tokens[mention.first].start);
   return {
     before,
     after,
-    sourceSentence: opening + article + answer + after,
     echoes: echoes.filter(word => `${before} ${after}`.includes(word.text)),
   };
 }

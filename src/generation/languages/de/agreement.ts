@@ -2,19 +2,20 @@ import type { LanguageContext } from '../../languageContext';
 import { GENDERS, type Gender } from '../../lexicon/wordEntry';
 import { findNextIndex, getToken } from '../../text/tokens';
 import type { Mention } from '../../types';
-import { parseNeutralArticles } from '../parseNeutralArticles';
-import type { Agreement, NeutralArticle } from '../types';
+import { parseArticleSets } from '../parseArticleSets';
+import type { Agreement, ArticleSet } from '../types';
 import { findCase, getArticle, getLead, type Case } from './findCase';
 
 const DATIVE_PREPOSITION =
   /^(aus|bei|mit|nach|seit|von|zu|in|an|unter|zwischen|neben|vor)$/;
 const DATIVE_PLURAL_ENDING = /[ns]$/;
-const NEUTRAL_ARTICLES: Record<Case, NeutralArticle[]> = {
-  nominative: parseNeutralArticles('der/die/das, ein/eine'),
-  accusative: parseNeutralArticles('den/die/das, einen/eine/ein'),
-  dative: parseNeutralArticles(`im/in der, am/an der, vom/von der,
+/** In the order of `GENDERS`; the neuter is left out where it is the masculine. */
+const ARTICLE_SETS: Record<Case, ArticleSet[]> = {
+  nominative: parseArticleSets('der/die/das, ein/eine'),
+  accusative: parseArticleSets('den/die/das, einen/eine/ein'),
+  dative: parseArticleSets(`im/in der, am/an der, vom/von der,
     beim/bei der, zum/zur, dem/der, einem/einer`),
-  genitive: parseNeutralArticles('des/der, eines/einer'),
+  genitive: parseArticleSets('des/der, eines/einer'),
 };
 const SINGULAR_ARTICLES: Record<Gender, RegExp> = {
   m: /^(de[mnrs]|ein(e[mns])?|im|am|vom|zum|beim)$/,
@@ -175,10 +176,12 @@ export const AGREEMENT: Agreement = {
       getToken(sentence.tokens, phrase.first - 1).word.role ===
         'namingParticiple'),
   showsGenderAfter,
-  listNeutralArticles: blank => {
+  listArticleSets: blank => {
     const nounCase = findCase(blank);
-    return nounCase ? NEUTRAL_ARTICLES[nounCase] : [];
+    return nounCase ? ARTICLE_SETS[nounCase] : [];
   },
+  selectArticles: (set, gender) =>
+    gender ? [set[GENDERS.indexOf(gender)] ?? set[0]] : [],
   listGenders,
   fitsCase,
   fitsDeterminer: (blank, { isCountable, determiners }) =>

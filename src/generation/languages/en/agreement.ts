@@ -19,7 +19,8 @@ function fitsDeterminer(
 export const AGREEMENT: Agreement = {
   showsGenderBefore: () => false,
   showsGenderAfter: () => false,
-  listNeutralArticles: () => [{ text: 'a(n)', forms: ['a', 'an'] }],
+  listArticleSets: () => [['a', 'an']],
+  selectArticles: set => set,
   listGenders: () => [],
   fitsCase: () => true,
   fitsDeterminer,

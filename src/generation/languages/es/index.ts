@@ -11,7 +11,7 @@ export const LANGUAGE_MODULE: LanguageModule = {
   agreement: createRomanceAgreement({
     perfectAuxiliaries: 'ha han había habían',
     passiveParticiple: 'sido',
-    neutralArticles: 'del/de la, al/a la, el/la, los/las, un/una, unos/unas',
+    articleSets: 'del/de la, al/a la, el/la, los/las, un/una, unos/unas',
     genderlessAdjective: /(e|[aiu]l|ar|ista|ior|[ae]yor|enor|es|istas)$/,
     agreeingPredicates: `aquel aquella aquellos aquellas uno encargado encargada
       encargados encargadas primero primera`,

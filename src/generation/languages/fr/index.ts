@@ -11,7 +11,7 @@ export const LANGUAGE_MODULE: LanguageModule = {
   agreement: createRomanceAgreement({
     perfectAuxiliaries: 'a ont avait avaient',
     passiveParticiple: 'été',
-    neutralArticles: 'du/de la/de l’, au/à la/à l’, le/la/l’, un/une, de/d’',
+    articleSets: "du/de la/de l', au/à la/à l', le/la/l', un/une, de/d'",
     genderlessAdjective: /(ique|[ai]ble|[ao]ire|iste|ile|ide|ogue|ène)s?$/,
     agreeingPredicates: 'celui celle ceux celles',
     agreeingRelatives: 'lequel laquelle lesquels lesquelles auquel duquel',
