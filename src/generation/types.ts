@@ -176,8 +176,6 @@ export interface Term {
   definitionStrength: number;
   /** The index of the sentence that defines it, or else first mentions it. */
   introductionIndex: number;
-  /** Several words that only repetition joins: "lost heat". */
-  isLoosePhrase: boolean;
   /** An adjective or a fragment that was read as a noun; never a choice. */
   isMalformed: boolean;
   /** How likely a teacher is to test the term; about 0 to 1. */

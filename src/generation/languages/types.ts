@@ -89,7 +89,7 @@ export interface Cues {
   explanations: PhraseList;
   /** Signal a general law: "every", "always", "proportional". */
   universals: PhraseList;
-  /** Leave open what, how many or when: "various", "a role", "recently". */
+  /** Judge, or leave open what and when: "useful", "various", "recently". */
   vagueWords: PhraseList;
   /** Introduce the agent or the means of an action: "by", "through". */
   meansLeads: WordList;

@@ -111,4 +111,13 @@ describe('scoreConcept', () => {
       await score(`In osmosis, ${rest}`, 'osmosis'),
     );
   });
+
+  it('marks down a label that figures follow', async () => {
+    expect(
+      await score('Erosion: 3 metres of the coast in a year', 'erosion'),
+    ).toBeLessThan(
+      (await score('Erosion: the wear of the coast in a year', 'erosion')) -
+        0.5,
+    );
+  });
 });

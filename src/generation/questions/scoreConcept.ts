@@ -6,96 +6,105 @@ import { sumFeatures } from '../scoring';
 import { findLeadIndex, getToken } from '../text/tokens';
 import type { Mention } from '../types';
 import { describePosition } from './blankPosition';
+import { hasExplicitDefinition } from './sentenceEvidence';
 import { describeTerm, isPartialPhrase } from './termEvidence';
 
 /** Is the term one that a teacher tests? */
 const TERM_WEIGHTS = {
-  base: -3.11,
-  importance: 2.47,
+  base: -2.92,
+  importance: 1.99,
   /** The whole document is about it, so the learner knows it from the title. */
-  documentTopic: -1.44,
+  documentTopic: -1.39,
   /** A word of ordinary language that the sentence only uses: "distance". */
-  everydayWord: -0.93,
+  everydayWord: -1.03,
   /** "The philosopher replied…" refers to a person; it teaches no term. */
-  undefinedRole: -1.07,
+  undefinedRole: -1.09,
   /** "In astronomy, …" sets the scene. */
   fieldAsContext: -0.66,
   /** A thing, a place or an institution, which is seldom a study term. */
-  concreteThing: -0.45,
-  doctrine: 0.39,
+  concreteThing: -0.43,
+  doctrine: 0.5,
 
   // `TermEvidence` describes these.
-  singleMention: -0.46,
-  frequency: -0.23,
-  length: 1.42,
-  specialistWord: 0.56,
-  parentTerm: -0.42,
-  topLevelTerm: -0.39,
-  listedNoun: 0.25,
-  actionNoun: -0.45,
-  hasSynonym: 0.33,
-  coordinatedTerm: 0.16,
-  headingTerm: -0.49,
-  complementShare: -0.85,
-  modifiedShare: -0.67,
-  indefiniteShare: -0.45,
-  pluralShare: -0.21,
+  singleMention: -0.41,
+  frequency: -0.11,
+  length: 1.45,
+  specialistWord: 0.57,
+  parentTerm: -0.46,
+  topLevelTerm: -0.4,
+  listedNoun: 0.39,
+  genericHead: -0.16,
+  compounds: -0.12,
+  actionNoun: -0.31,
+  hasSynonym: 0.35,
+  coordinatedTerm: 0.15,
+  headingTerm: -0.44,
+  complementShare: -0.89,
+  modifiedShare: -0.7,
+  indefiniteShare: -0.46,
+  pluralShare: -0.18,
 };
 
 /** Is this the passage that teaches the term? */
 const PASSAGE_WEIGHTS = {
-  subjectPattern: 1.25,
-  namingPattern: 1.33,
-  labelPattern: 0.92,
+  subjectPattern: 0.66,
+  namingPattern: 1.05,
+  labelPattern: 1.47,
+  /** A label before figures or a fragment: "Price: from 20 euros". */
+  labelOfData: -1.23,
   /** Any other `DefinitionPattern`. */
-  weakPattern: 0.37,
-  emphasis: 0.65,
+  weakPattern: 0.6,
+  emphasis: 0.6,
   /** The logarithm of the count of its earlier mentions. */
-  earlierMentions: -0.36,
+  earlierMentions: -0.33,
   /** The same, for its mentions in the sentences around this one. */
-  nearbyMentions: 0.53,
-  /** A heading shortly before the sentence names it. */
-  sectionTerm: 0.53,
+  nearbyMentions: 0.48,
+  /** The heading of the section names it. */
+  sectionTerm: 0.56,
 };
 
 /** Does the sentence state a fact to learn? */
 const FACT_WEIGHTS = {
-  explanation: 0.26,
-  generalLaw: 0.19,
-  vagueWords: -0.33,
+  explanation: 0.28,
+  generalLaw: 0.23,
+  vagueWords: -0.26,
   /** A clause after the blank narrows it down. */
-  relativeClause: 0.2,
+  relativeClause: 0.24,
   /** "When…" and "If…" often open a worked example. */
-  condition: -0.33,
-  numbers: -0.25,
-  names: -0.19,
-  showsTopic: 0.19,
+  condition: -0.22,
+  numbers: -0.23,
+  names: -0.16,
+  /** A definition without names holds in general. */
+  generalDefinition: 0.85,
+  /** The count of the other terms, among which the blank is just one. */
+  otherTerms: -0.05,
+  showsTopic: 0.15,
   /** The sentence names a class to which the answer belongs. */
-  showsParent: 0.5,
+  showsParent: 0.41,
   /** That of the best other term in the sentence. */
-  otherImportance: 0.19,
+  otherImportance: 0.33,
   /** The share of the other terms that the taxonomy lists. */
-  taxonDensity: 0.29,
+  taxonDensity: 0.24,
 };
 
 /** Is the blank a whole term, and the point of the sentence? */
 const POSITION_WEIGHTS = {
   partialPhrase: -0.36,
-  otherDeterminer: -0.31,
+  otherDeterminer: -0.32,
   indefiniteArticle: 0.38,
-  endsClause: 0.37,
+  endsClause: 0.34,
   /** "adenosine triphosphate (ATP)" */
-  glossed: 0.71,
-  means: 0.41,
-  setting: -0.35,
+  glossed: 0.79,
+  means: 0.39,
+  setting: -0.37,
   /** "el procesador Intel" */
-  beforeName: -1.11,
-  opensSentence: -0.27,
+  beforeName: -1.01,
+  opensSentence: -0.21,
 
   // `BlankPosition` describes these.
-  subject: 0.65,
-  listed: -0.41,
-  openingAdjunct: -0.24,
+  subject: 0.6,
+  listed: -0.39,
+  openingAdjunct: -0.27,
 };
 
 const CONCRETE_GROUPS: BroadGroup[] = [
@@ -107,18 +116,17 @@ const CONCRETE_GROUPS: BroadGroup[] = [
   'expression',
 ];
 const NEARBY_SENTENCE_COUNT = 3;
-const SECTION_SENTENCE_COUNT = 20;
 const MAX_COUNTED_ITEMS = 4;
 
 function scoreTermChoice(
   { term, head, definition, isEmphasized }: Mention,
-  { context, topic }: AnalyzedDocument,
+  document: AnalyzedDocument,
 ): number {
   const [group] = term.groups;
   return sumFeatures(TERM_WEIGHTS, {
     base: true,
     importance: term.importance,
-    documentTopic: topic.terms.has(term),
+    documentTopic: document.topic.terms.has(term),
     everydayWord:
       !definition && !isEmphasized && term.words.length === 1
         ? head.commonness / MAX_COMMONNESS
@@ -128,7 +136,7 @@ function scoreTermChoice(
       (!definition || definition === 'topic') && group === 'field',
     concreteThing: CONCRETE_GROUPS.includes(group),
     doctrine: group === 'doctrine',
-    ...describeTerm(term, context),
+    ...describeTerm(term, document),
   });
 }
 
@@ -137,33 +145,34 @@ function scorePassage(
   { mentionsBySentence }: AnalyzedDocument,
 ): number {
   const { term, definition, sentence } = mention;
-  const listMentions = (before: number, after: number): Mention[] =>
-    mentionsBySentence
-      .slice(Math.max(0, sentence.index - before), sentence.index + after + 1)
-      .flat()
-      .filter(other => other.term === term);
+  const { index, headingIndex } = sentence;
+  const isOfTerm = (other: Mention): boolean => other.term === term;
+  const nearbyMentions = mentionsBySentence
+    .slice(
+      Math.max(0, index - NEARBY_SENTENCE_COUNT),
+      index + NEARBY_SENTENCE_COUNT + 1,
+    )
+    .flat()
+    .filter(isOfTerm);
+  const earlierMentions = term.mentions.filter(
+    other => other.sentence.kind !== 'heading' && other.sentence.index < index,
+  );
   return sumFeatures(PASSAGE_WEIGHTS, {
     subjectPattern: definition === 'subject',
     namingPattern: definition === 'naming',
     labelPattern: definition === 'label',
+    labelOfData:
+      definition === 'label' &&
+      (getToken(sentence.tokens, mention.last + 2).tag === 'preposition' ||
+        /\d/.test(sentence.text)),
     weakPattern:
       definition !== null &&
       !['subject', 'naming', 'label'].includes(definition),
     emphasis: mention.isEmphasized,
-    earlierMentions: Math.log(
-      1 +
-        term.mentions.filter(
-          other =>
-            other.sentence.kind !== 'heading' &&
-            other.sentence.index < sentence.index,
-        ).length,
-    ),
-    nearbyMentions: Math.log(
-      listMentions(NEARBY_SENTENCE_COUNT, NEARBY_SENTENCE_COUNT).length,
-    ),
-    sectionTerm: listMentions(SECTION_SENTENCE_COUNT, 0).some(
-      other => other.sentence.kind === 'heading',
-    ),
+    earlierMentions: Math.log(1 + earlierMentions.length),
+    nearbyMentions: Math.log(nearbyMentions.length),
+    sectionTerm:
+      headingIndex >= 0 && mentionsBySentence[headingIndex].some(isOfTerm),
   });
 }
 
@@ -177,6 +186,7 @@ function scoreFact(
   const others = mentionsBySentence[sentence.index].filter(
     other => other !== mention,
   );
+  const nameCount = others.filter(other => other.term.isName).length;
   return sumFeatures(FACT_WEIGHTS, {
     explanation: explanations.countIn(tokens) > 0,
     generalLaw: universals.countIn(tokens) > 0,
@@ -189,10 +199,9 @@ function scoreFact(
       MAX_COUNTED_ITEMS,
       tokens.filter(({ word }) => /^\d/.test(word.text)).length,
     ),
-    names: Math.min(
-      MAX_COUNTED_ITEMS,
-      others.filter(other => other.term.isName).length,
-    ),
+    names: Math.min(MAX_COUNTED_ITEMS, nameCount),
+    generalDefinition: hasExplicitDefinition([mention]) && nameCount === 0,
+    otherTerms: others.length,
     showsTopic: others.some(other => topic.terms.has(other.term)),
     showsParent: others.some(other =>
       term.taxon?.ancestors.includes(other.term.key),

@@ -1,5 +1,5 @@
 import type { LanguageContext } from '../languageContext';
-import { hasTag, isContentToken, isNominal } from '../text/tokens';
+import { isContentToken, isNominal } from '../text/tokens';
 import type { Mention, Sentence, Token, TokenRange } from '../types';
 
 /** The number of telling words at which a sentence has all the clues it needs. */
@@ -7,8 +7,6 @@ const SATURATION_CLUE_COUNT = 6;
 const NON_NOUN_CLUE_SHARE = 0.5;
 const EVERYDAY_CLUE_SHARE = 0.6;
 const EVERYDAY_COMMONNESS = 4;
-const MIN_VERB_STEM_LENGTH = 3;
-const MAX_VERB_ENDING_LENGTH = 5;
 
 export function isInBrackets(
   { tokens }: Sentence,
@@ -49,29 +47,4 @@ export function measureClues(
     .filter((_, index) => index < blank.first || index > blank.last)
     .reduce((sum, token) => sum + weighClue(token, context), 0);
   return Math.min(1, clueCount / SATURATION_CLUE_COUNT);
-}
-
-function hasStemIn(verb: string, stems: Set<string>): boolean {
-  const minLength = Math.max(
-    MIN_VERB_STEM_LENGTH,
-    verb.length - MAX_VERB_ENDING_LENGTH,
-  );
-  for (let length = minLength; length <= verb.length; length += 1) {
-    if (stems.has(verb.slice(0, length))) {
-      return true;
-    }
-  }
-  return false;
-}
-
-/** Whether a verb reports a deed or an event: "founded", "was signed". */
-export function reportsEvent(
-  { tokens }: Sentence,
-  { words }: LanguageContext,
-): boolean {
-  return tokens.some(
-    token =>
-      hasTag(token, 'verb', 'participle') &&
-      hasStemIn(token.word.lower, words.eventStems),
-  );
 }

@@ -2,8 +2,8 @@ import { analyzeText } from '../../../test/support/analyzeText';
 import { describeTerm } from './termEvidence';
 
 async function describeWord(text: string, word: string) {
-  const { getTerm, context } = await analyzeText(text);
-  return describeTerm(getTerm(word), context);
+  const { getTerm, document } = await analyzeText(text);
+  return describeTerm(getTerm(word), document);
 }
 
 describe('describeTerm', () => {
@@ -22,5 +22,13 @@ describe('describeTerm', () => {
     ['pluralShare', 'The rates fall. The rate is low.'],
   ] as const)('measures the %s', async (feature, text) => {
     expect((await describeWord(text, 'rate'))[feature]).toBe(0.5);
+  });
+
+  it('counts the longer terms that contain the term', async () => {
+    const { compounds } = await describeWord(
+      'Energy flows. Kinetic energy turns into potential energy.',
+      'energy',
+    );
+    expect(compounds).toBe(Math.log(3));
   });
 });

@@ -1,5 +1,5 @@
 // What the whole document shows about a concept, whichever mention is asked.
-import type { LanguageContext } from '../languageContext';
+import type { AnalyzedDocument } from '../analyzeDocument';
 import { getToken } from '../text/tokens';
 import type { Mention, Term } from '../types';
 
@@ -20,6 +20,9 @@ export interface TermEvidence {
   /** The taxonomy lists it only as a parent. */
   topLevelTerm: boolean;
   listedNoun: boolean;
+  genericHead: boolean;
+  /** The logarithm of the count of the terms that contain it, itself included. */
+  compounds: number;
   /** Derived from a verb, and no listed term: "improvement". */
   actionNoun: boolean;
   hasSynonym: boolean;
@@ -45,13 +48,20 @@ export function isPartialPhrase({ first, last, phrase }: Mention): boolean {
 
 function createEvidence(
   term: Term,
-  { categories, words }: LanguageContext,
+  { context, terms }: AnalyzedDocument,
 ): TermEvidence {
+  const { categories, grammar, words } = context;
   const { key, headLemma, mentions, taxon } = term;
   const sample = mentions.slice(0, MAX_SAMPLE_SIZE);
   const measureShare = (matches: (mention: Mention) => boolean): number =>
     sample.filter(matches).length / sample.length;
   const isParent = taxon !== null && taxon.childSets.length > 0;
+  const compounds = terms.filter(
+    other =>
+      other !== term &&
+      (other.words.includes(key) ||
+        (grammar.capitalizesNouns && other.key.endsWith(key))),
+  );
   return {
     singleMention: mentions.length === 1,
     frequency: Math.log(sample.length),
@@ -60,6 +70,8 @@ function createEvidence(
     parentTerm: isParent,
     topLevelTerm: isParent && taxon.sets.length === 0,
     listedNoun: categories.nouns.has(key),
+    genericHead: categories.genericNouns.has(headLemma),
+    compounds: Math.log(1 + compounds.length),
     actionNoun:
       taxon === null &&
       [...words.actionSuffixes].some(suffix => headLemma.endsWith(suffix)),
@@ -79,9 +91,9 @@ function createEvidence(
 
 export function describeTerm(
   term: Term,
-  context: LanguageContext,
+  document: AnalyzedDocument,
 ): TermEvidence {
-  const evidence = evidenceByTerm.get(term) ?? createEvidence(term, context);
+  const evidence = evidenceByTerm.get(term) ?? createEvidence(term, document);
   evidenceByTerm.set(term, evidence);
   return evidence;
 }

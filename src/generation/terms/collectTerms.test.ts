@@ -64,6 +64,7 @@ describe('finding whole terms', () => {
   });
 
   it.each([
+    ['en', 'Charles de Gaulle', 'The army followed Charles de Gaulle.'],
     ['en', "Wien's law", "The colour of a star follows Wien's law."],
     [
       'en',

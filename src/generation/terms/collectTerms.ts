@@ -39,7 +39,6 @@ function createTerm(key: string, headLemma: string, isName: boolean): Term {
     synonyms: new Set(),
     definitionStrength: 0,
     introductionIndex: 0,
-    isLoosePhrase: false,
     isMalformed: false,
     importance: 0,
   };

@@ -32,7 +32,9 @@ function classifyDeterminer(tokens: Token[], first: number): Determiner {
   if (word.role === 'indefiniteArticle') {
     return 'indefinite';
   }
-  return tag === 'determiner' || tag === 'number' ? 'other' : 'none';
+  // The year of "In 1905 physicists…" counts nothing.
+  const isCount = tag === 'number' && !/^\d{4}$/.test(word.text);
+  return tag === 'determiner' || isCount ? 'other' : 'none';
 }
 
 /** The article decides where the noun does not show its number. */

@@ -8,7 +8,7 @@ import { collectTerms, type TermIndex } from './collectTerms';
 import { linkSectionTopic, linkTerms } from './linkTerms';
 import { dropGenitiveNames, mergeSurnames } from './mergeSurnames';
 import { describePerson } from './persons';
-import { measureTopicShares, scoreTerm } from './scoreTerm';
+import { measureCategoryShares, scoreTerm } from './scoreTerm';
 
 /** Bounds the work on a long book. */
 const MAX_TERM_COUNT = 600;
@@ -45,13 +45,14 @@ export async function findTerms(
       ? dropGenitiveNames(terms, context)
       : terms,
   );
-  const topicShares = measureTopicShares(mergedTerms);
+  const termIndex = { terms: mergedTerms, mentionsBySentence };
+  const categoryShares = measureCategoryShares(mergedTerms);
   let bestTerms: Term[] = [];
   await forEachInSlices(mergedTerms, slicer, term => {
     if (term.categories[0] === 'person') {
       describePerson(term, context);
     }
-    scoreTerm(term, topicShares, context);
+    scoreTerm(term, termIndex, categoryShares, context);
     bestTerms.push(term);
     // One sort of all the terms of a book would overrun a time slice.
     if (bestTerms.length === 2 * MAX_TERM_COUNT) {

@@ -17,10 +17,17 @@ const MAX_COMPLEMENT_COUNT = 2;
 function findFinalHead(
   tokens: Token[],
   first: number,
-  { grammar }: LanguageContext,
+  { grammar, words }: LanguageContext,
 ): number {
   let head = -1;
   for (let index = first; isModifier(getToken(tokens, index)); index += 1) {
+    // The "de" of "Charles de Gaulle" is no noun.
+    if (
+      getToken(tokens, index - 1).tag === 'name' &&
+      words.nameParticles.has(tokens[index].word.text)
+    ) {
+      break;
+    }
     const followsHead =
       head >= 0 &&
       (tokens[index].tag === 'adjective' ||

@@ -33,4 +33,16 @@ describe('the importance of a term', () => {
       plain.getTerm('element').importance,
     );
   });
+
+  it('is higher for a term of the subject of the document', async () => {
+    const rest =
+      'The ribosome, the lysosome and the vacuole lie in the cytoplasm.';
+    const biology = await analyzeText(`Mitosis begins. ${rest}`);
+    const economics = await analyzeText(
+      'Mitosis begins. Inflation, deflation and stagflation worry the central bank.',
+    );
+    expect(biology.getTerm('mitosis').importance).toBeGreaterThan(
+      economics.getTerm('mitosis').importance,
+    );
+  });
 });

@@ -2,8 +2,10 @@ import { findBest } from '../collections';
 import { sumFeatures } from '../scoring';
 import type { LanguageContext } from '../languageContext';
 import { MAX_COMMONNESS } from '../lexicon/wordEntry';
+import { measureSubjectRelevance } from '../questions/subjectRelevance';
 import type { BroadGroup, Category } from '../categories/types';
 import type { DefinitionPattern, Mention, Term } from '../types';
+import type { TermIndex } from './collectTerms';
 
 const WEIGHTS = {
   /** The strongest pattern that defines it anywhere. */
@@ -18,7 +20,7 @@ const WEIGHTS = {
   /** Much of the document is about things of its category. */
   topicalCategory: 0.15,
   /** The taxonomy lists it under the subject of the document. */
-  topicalSubject: 0.6,
+  topicalSubject: 0.2,
   /** Used once, and neither defined nor in a category. */
   strayWord: -0.25,
   untypedName: -0.15,
@@ -43,50 +45,16 @@ const SATURATION_COUNT = 10;
 const TOPICAL_CATEGORY_SHARE = 0.08;
 const EVERYDAY_GROUPS: BroadGroup[] = ['object', 'role', 'unit'];
 
-/** What the document is about. The shares of each map add up to about 1. */
-export interface TopicShares {
-  /** Of the mentions of all terms that have a category. */
-  byCategory: Map<Category, number>;
-  /** Of the terms in the taxonomy, by subject index. */
-  bySubject: Map<number, number>;
-}
-
-function listSubjects({ taxon }: Term): number[] {
-  const sets = taxon ? [...taxon.sets, ...taxon.childSets] : [];
-  return [...new Set(sets.map(set => set.subjectIndex))];
-}
-
-function addShare<Key>(
-  shares: Map<Key, number>,
-  key: Key,
-  share: number,
-): void {
-  shares.set(key, (shares.get(key) ?? 0) + share);
-}
-
-function getMaxShare<Key>(shares: Map<Key, number>, keys: Key[]): number {
-  return Math.max(0, ...keys.map(key => shares.get(key) ?? 0));
-}
-
-export function measureTopicShares(terms: Term[]): TopicShares {
-  const shares: TopicShares = { byCategory: new Map(), bySubject: new Map() };
+/** Each category's share of the mentions of all terms that have one. */
+export function measureCategoryShares(terms: Term[]): Map<Category, number> {
   const typedTerms = terms.filter(term => term.categories.length > 0);
-  const mentionCount = typedTerms.reduce(
-    (sum, term) => sum + term.mentions.length,
-    0,
-  );
+  const total = typedTerms.reduce((sum, term) => sum + term.mentions.length, 0);
+  const shares = new Map<Category, number>();
   typedTerms.forEach(({ categories, mentions }) =>
     categories.forEach(category =>
-      addShare(shares.byCategory, category, mentions.length / mentionCount),
-    ),
-  );
-  const subjectLists = terms.filter(term => term.taxon).map(listSubjects);
-  subjectLists.forEach(subjects =>
-    subjects.forEach(subject =>
-      addShare(
-        shares.bySubject,
-        subject,
-        1 / subjects.length / subjectLists.length,
+      shares.set(
+        category,
+        (shares.get(category) ?? 0) + mentions.length / total,
       ),
     ),
   );
@@ -115,20 +83,22 @@ function hasPlainModifier({ sentence, first, last, head }: Mention): boolean {
 /** Estimates how likely a teacher of this document is to test the term. */
 export function scoreTerm(
   term: Term,
-  shares: TopicShares,
+  termIndex: TermIndex,
+  categoryShares: Map<Category, number>,
   { categories, vocabulary }: LanguageContext,
 ): void {
-  const { mentions, isName, key } = term;
+  const { mentions, isName, key, taxon } = term;
   const isMultiword = key.includes(' ');
   const isTyped = term.categories.length > 0;
-  const isListed = term.taxon !== null || (isTyped && !term.isCategoryInferred);
+  const isListed = taxon !== null || (isTyped && !term.isCategoryInferred);
   const introduction = findBest(mentions, getStrength) ?? mentions[0];
   const isInHeading = mentions.some(
     ({ sentence }) => sentence.kind === 'heading',
   );
   term.definitionStrength = getStrength(introduction);
   term.introductionIndex = introduction.sentence.index;
-  term.isLoosePhrase =
+  // Several words that only repetition joins: "lost heat".
+  const isLoosePhrase =
     isMultiword &&
     !isName &&
     !isListed &&
@@ -149,9 +119,7 @@ export function scoreTerm(
         : 1 - mentions[0].head.commonness / MAX_COMMONNESS,
     listedInCategory: isListed,
     multiword: isMultiword,
-    loosePhrase: term.isLoosePhrase
-      ? 1 + Number(hasPlainModifier(mentions[0]))
-      : 0,
+    loosePhrase: isLoosePhrase ? 1 + Number(hasPlainModifier(mentions[0])) : 0,
     strayWord:
       mentions.length === 1 &&
       !isName &&
@@ -159,11 +127,18 @@ export function scoreTerm(
       term.definitionStrength === 0,
     topicalCategory: Math.min(
       1,
-      getMaxShare(shares.byCategory, term.categories) / TOPICAL_CATEGORY_SHARE,
+      Math.max(
+        0,
+        ...term.categories.map(category => categoryShares.get(category) ?? 0),
+      ) / TOPICAL_CATEGORY_SHARE,
     ),
-    topicalSubject: isName
-      ? 0
-      : getMaxShare(shares.bySubject, listSubjects(term)),
+    topicalSubject:
+      taxon && !isName
+        ? measureSubjectRelevance(
+            [...taxon.sets, ...taxon.childSets],
+            termIndex,
+          )
+        : 0,
     typedName: isName && isTyped,
     untypedName: isName && !isTyped,
     genericNoun:

@@ -84,7 +84,8 @@ export const GRAMMAR: Grammar = {
     auxiliary: `ha han había habían hay hubo haya hayan habría sido ser siendo sea
       sean será serán sería está están estaba estaban estuvo puede pueden podía
       podría podrían pudo debe deben debía suele suelen hizo hace dio va van`,
-    adverb: `no más menos muy ya también tampoco además así aquí allí ahí ahora
+    adverb: `etc demás cuanto
+      no más menos muy ya también tampoco además así aquí allí ahí ahora
       antes después luego entonces siempre nunca casi solo sólo tan tanto aún
       aun todavía hoy bien mal incluso bastante mucho poco dentro fuera cerca
       lejos través embargo junto debido alrededor encima debajo respecto acerca

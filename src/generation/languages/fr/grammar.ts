@@ -80,18 +80,19 @@ export const GRAMMAR: Grammar = {
       quand si tandis afin`,
     relative: "qui que qu' dont lequel laquelle lesquels lesquelles auquel",
     anaphor: `il ils elle elles lui eux cela ceci ça celui-ci celle-ci ceux-ci
-      celles-ci celui-là y`,
+      celles-ci celui-là y lui-même elle-même eux-mêmes elles-mêmes`,
     speaker:
       "je j' me m' mon ma mes tu te t' ta tes nous notre nos vous votre vos",
     pronoun:
-      "se s' ne n' on c' celui celle ceux celles chacun chacune rien quoi soi",
+      "se s' ne n' on c' celui celle ceux celles chacun chacune rien quoi soi soi-même",
     namingParticiple: `appelé appelée appelés appelées nommé nommée nommés
       nommées dénommé dénommée`,
     copula: 'est sont était étaient fut furent',
     auxiliary: `a ont avait avaient eut eurent ait aura aurait auraient ayant été être
       étant soit soient sera seront serait peut peuvent pouvait pourrait put doit
       doivent devait dut faut va vont`,
-    adverb: `pas plus moins très déjà aussi ainsi alors ici là maintenant
+    adverb: `ci-dessous ci-dessus ci-contre est-ce peut-on etc
+      pas plus moins très déjà aussi ainsi alors ici là maintenant
       ensuite puis toujours jamais presque encore bien mal même assez beaucoup
       peu trop tant autant surtout souvent parfois donc cependant toutefois
       pourtant néanmoins enfin environ près loin lors autour auprès grâce
