@@ -100,7 +100,7 @@ describe('finding names', () => {
     ['Charles de Gaulle', 'Charles de Gaulle'],
     ['William James', 'William James'],
   ])('shortens "%s" to "%s"', async (name, shortName) => {
-    const { getTerm } = await analyzeText(`They met ${name} twice.`);
+    const { getTerm } = await analyzeText(`Ils citent ${name} souvent.`, 'fr');
     expect(getTerm(name).person?.shortName).toBe(shortName);
   });
 
