@@ -10,48 +10,48 @@ import {
 } from './termProfile';
 
 const WEIGHTS = {
-  base: -1.03,
-  coordinated: 0.73,
-  sameAdjacentWord: 0.73,
-  nearby: 0.75,
+  base: -1.05,
+  coordinated: 0.69,
+  sameAdjacentWord: 0.87,
+  nearby: 0.72,
 };
 
 const NON_PERSON_WEIGHTS = {
-  sameCategory: 2.35,
+  sameCategory: 2.24,
   /** Countries are rarely mistyped, and any two are alternatives. */
-  bothCountries: 1.56,
+  bothCountries: 1.39,
   /** A country, a former state, a region or an island beside another of these. */
-  bothTerritories: 1.17,
-  bothEvents: 0.93,
+  bothTerritories: 1.11,
+  bothEvents: 0.86,
   /** An untyped name has only its list to show its sort. */
-  untypedCoordinated: 1.23,
-  sameHead: 1.55,
-  wellKnown: 0.68,
-  differentFame: -0.3,
-  commonNoun: -1.16,
+  untypedCoordinated: 1.19,
+  sameHead: 1.72,
+  wellKnown: 0.72,
+  differentFame: -0.33,
+  commonNoun: -0.92,
 };
 
 const PERSON_WEIGHTS = {
-  personBase: 1.4,
-  sameRole: 1.27,
-  sameField: 0.8,
+  personBase: 1.41,
+  sameRole: 1.17,
+  sameField: 0.81,
   /** The number of the two who are leaders or artists. */
-  nonScholarCount: -0.75,
-  unknownRole: -0.46,
-  distantPeriod: -0.33,
+  nonScholarCount: -0.68,
+  unknownRole: -0.48,
+  distantPeriod: -0.38,
   /** "Plato" and "Bertrand Russell": the ancients have a single name. */
-  differentShape: -1.2,
-  importance: 2.28,
+  differentShape: -1.35,
+  importance: 2.32,
 
   // Is either not a person at all?
-  knownGivenName: 0.41,
-  answerWithoutGivenName: -0.72,
+  knownGivenName: 0.4,
+  answerWithoutGivenName: -0.83,
   /** "David" in an example, or a name that was cut short. */
-  givenNameOnly: -0.7,
+  givenNameOnly: -0.67,
   /** "Roman Aufzeichnungen" */
-  everydaySurname: -1.11,
+  everydaySurname: -1.28,
   /** "the Beagle" */
-  takesArticle: -1.32,
+  takesArticle: -1.36,
 };
 
 const TERRITORIES: Category[] = [

@@ -52,9 +52,19 @@ describe('scoreName', () => {
       '[Marie Dulac] (1966) has two views of ethics.',
     ],
     [
-      'a historical figure to a recent author',
-      'In 1905 [Marie Dulac] had two views of ethics.',
-      'In 2005 [Marie Dulac] had two views of ethics.',
+      'a sentence with the year of the main work',
+      'In 1859 [Charles Darwin] was busy.',
+      'In 1829 [Charles Darwin] was busy.',
+    ],
+    [
+      'a date within the lifetime',
+      'In 1829 [Charles Darwin] was praised.',
+      'In 2009 [Charles Darwin] was praised.',
+    ],
+    [
+      'a deed to a career step',
+      '[Marie Curie] left the Republic of Zorb.',
+      '[Marie Curie] left the Institute of Zorb.',
     ],
     [
       'a fact that singles out the name',

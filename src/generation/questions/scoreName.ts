@@ -10,106 +10,132 @@ import {
   isCitation,
 } from './factEvidence';
 import { findSubject } from './findSubject';
-import { getLeadToken, hasVerbStem, isPartOfAddress } from './nameEvidence';
+import {
+  getLeadToken,
+  getSetting,
+  hasVerbStem,
+  isPartOfAddress,
+  measureYearDistance,
+  sharesTitleWord,
+} from './nameEvidence';
 import { isInBrackets } from './sentenceEvidence';
 import { getProfile } from './termProfile';
 
 const WEIGHTS = {
-  base: -0.57,
-  importance: 0.68,
+  base: -0.73,
+  importance: 0.76,
   /** The whole document is about it, so the quiz title names it. */
-  documentTopic: -3.38,
+  documentTopic: -3.11,
   /** The sentence ties it to the topic of the document. */
-  besideTopic: 0.38,
+  besideTopic: 0.4,
   /** "the first", "the largest" */
   distinction: 0.35,
   /** The sentence has a person whom neither the tables nor the text single out. */
-  besideObscurePerson: -0.28,
-  privateLife: -0.36,
+  besideObscurePerson: -0.4,
+  privateLife: -0.25,
   /** From 0 at the start of the document to 1 at its end. */
-  position: -0.34,
-  subject: 0.21,
-  listed: -0.39,
+  position: -0.35,
+  subject: 0.24,
+  listed: -0.37,
   possessor: -0.58,
-  inBrackets: -0.5,
+  inBrackets: -0.43,
 };
 
 const PERSON_WEIGHTS = {
-  personBase: -0.5,
-  famous: 1.74,
-  famousArtist: -0.67,
-  singleMention: -0.85,
-  firstMention: 0.5,
-  fullName: 0.3,
-  /** A researcher of our time, whom the text merely cites. */
-  recentAuthor: -0.49,
-  obscureCitation: -0.61,
+  personBase: -0.73,
+  famous: 1.92,
+  famousArtist: -0.69,
+  unlistedLeader: 0.66,
+  /** The sentence has the year of the work that the person is famous for. */
+  atMainWork: 1.06,
+  /** Its dates lie outside the life of the famous person, or of a namesake. */
+  outsideLifetime: -0.6,
+  /** The subject of a biography, or a relative. */
+  titleName: -0.68,
+  singleMention: -0.75,
+  firstMention: 0.53,
+  fullName: 0.16,
+  obscureCitation: -0.63,
   /** The agent of "discovered", "proposed" or "coined". */
-  originator: 0.72,
-  ideaNoun: 0.3,
+  originator: 0.78,
+  ideaNoun: 0.32,
   /** "conquered", "was crowned" */
-  powerVerb: 0.56,
-  otherPersonCount: -0.44,
+  powerVerb: 0.38,
+  /** The sentence is about a career: "taught at the University of Vienna". */
+  besideInstitution: -0.55,
+  otherPersonCount: -0.4,
 };
 
 const PLACE_WEIGHTS = {
-  placeBase: -0.51,
-  country: -0.46,
-  continent: -1.12,
-  placeEvent: 0.44,
+  placeBase: -0.43,
+  country: -0.44,
+  continent: -1.11,
+  placeEvent: 0.43,
   /** The sentence names a war, a treaty or a law. */
-  landmark: 0.47,
+  landmark: 0.46,
   definedPlace: 1.02,
   /** "invaded Poland" */
-  directObject: 0.73,
-  partOfAddress: -0.68,
+  directObject: 0.69,
+  partOfAddress: -0.69,
   /** The document is about a place, so its geography is the subject matter. */
-  geographyDocument: 0.45,
+  geographyDocument: 0.44,
 };
 
 /** For events, laws, works, organisations and peoples. */
 const OTHER_NAME_WEIGHTS = {
-  eventOrDocument: 0.92,
-  organisation: -0.19,
-  inTaxonomy: 0.71,
-  inHeading: 0.97,
-  event: 0.51,
-  defined: 0.83,
+  eventOrDocument: 1.02,
+  inTaxonomy: 0.56,
+  inHeading: 1,
+  event: 0.49,
+  defined: 0.79,
   /** "at the University of Vienna" */
-  adjunct: -0.84,
+  adjunct: -0.76,
 };
 
-const FIRST_RECENT_YEAR = 1985;
+const MAX_MAIN_WORK_YEAR_DISTANCE = 6;
+const MAX_LIFETIME_YEAR_DISTANCE = 70;
 const MAX_OTHER_PERSON_COUNT = 3;
 
 function scorePerson(
   mention: Mention,
   person: Person,
   isSubject: boolean,
-  { context, mentionsBySentence }: AnalyzedDocument,
+  { context, mentionsBySentence, topic }: AnalyzedDocument,
 ): number {
   const { sentence, term } = mention;
   const { words } = context;
   const isFamous = person.field !== null;
   const isAgent =
     isSubject || words.agentLeads.has(getLeadToken(mention).word.lower);
-  const otherPeople = mentionsBySentence[sentence.index].filter(
+  const yearDistance = isFamous
+    ? measureYearDistance(person.year, getSetting(sentence, context).years)
+    : null;
+  const mentions = mentionsBySentence[sentence.index];
+  const otherPeople = mentions.filter(
     other => other.term.person !== null && other.term !== term,
   );
   return sumFeatures(PERSON_WEIGHTS, {
     personBase: true,
     famous: isFamous,
     famousArtist: isFamous && person.role === 'artist',
+    unlistedLeader: !isFamous && person.role === 'leader',
+    atMainWork:
+      yearDistance !== null && yearDistance <= MAX_MAIN_WORK_YEAR_DISTANCE,
+    outsideLifetime:
+      yearDistance !== null && yearDistance > MAX_LIFETIME_YEAR_DISTANCE,
+    titleName: sharesTitleWord(term, topic),
     singleMention: term.mentions.length === 1,
     firstMention: isFirstMention(mention),
     fullName: mention.first < mention.last,
-    recentAuthor: !isFamous && (person.year ?? 0) >= FIRST_RECENT_YEAR,
     obscureCitation: !isFamous && isCitation(sentence, context),
     originator: isAgent && hasVerbStem(sentence, words.ideaStems),
     ideaNoun: sentence.tokens.some(({ word }) =>
       words.ideaNouns.has(word.lemma),
     ),
     powerVerb: hasVerbStem(sentence, words.powerStems),
+    besideInstitution: mentions.some(
+      other => other.term.categories[0] === 'institution',
+    ),
     otherPersonCount: Math.min(otherPeople.length, MAX_OTHER_PERSON_COUNT),
   });
 }
@@ -148,7 +174,6 @@ function scoreOtherName(
   const lead = getLeadToken(mention);
   return sumFeatures(OTHER_NAME_WEIGHTS, {
     eventOrDocument: group === 'event' || group === 'document',
-    organisation: group === 'organisation',
     inTaxonomy: term.taxon !== null,
     inHeading: getProfile(term).isInHeading,
     event: hasVerbStem(sentence, words.eventStems),

@@ -10,10 +10,23 @@ describe('scorePersonCues', () => {
       'Paul Dirac',
     ],
     [
-      'far from another person of the stem',
-      '[Isaac Newton] quarrelled with Leibniz.',
+      "far from the stem's century",
+      'In the 17th century [Isaac Newton] explained the tides.',
       'Robert Hooke',
       'Paul Dirac',
+    ],
+    ['of another epoch', '[Plato] wrote on justice.', 'Aristotle', 'Rawls'],
+    [
+      'of no religious role, beside a reformer',
+      '[Martin Luther] preached.',
+      'John Calvin',
+      'Thomas Hobbes',
+    ],
+    [
+      "from outside the stem's country",
+      '[Henri Becquerel] found the rays in Paris.',
+      'Paul Langevin',
+      'Max Planck',
     ],
     [
       'who led another country',

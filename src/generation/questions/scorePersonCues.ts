@@ -1,4 +1,5 @@
 import type { AnalyzedDocument } from '../analyzeDocument';
+import type { Origin } from '../categories/people/types';
 import { sumFeatures } from '../scoring';
 import {
   findRoleBefore,
@@ -6,33 +7,53 @@ import {
   listOriginsBefore,
   measurePeriodGap,
 } from '../terms/persons';
-import type { Mention, Term } from '../types';
-import { hasYear } from './factEvidence';
-import { haveSameAdjacentWord } from './termProfile';
+import type { Mention, Person, Term } from '../types';
+import { getSetting, sharesTitleWord } from './nameEvidence';
+import { areCoordinated, haveSameAdjacentWord } from './termProfile';
 
-/** Does general knowledge rule out a person, or could the person be right too? */
+/** Does general knowledge rule out a person? */
 const WEIGHTS = {
-  personBase: 1.14,
-  /** How far from the answer a famous distractor lived, if the stem has a year. */
-  periodGapWithYear: -0.65,
-  /** The same for any distractor, if another person in the stem shows the time. */
-  periodGapWithPerson: -0.87,
-  otherPerson: 0.4,
-  differentRole: -0.65,
+  personBase: 1.37,
+  /** How far from the answer a famous distractor lived, if the stem has a date. */
+  periodGapWithDate: -1.01,
+  /** The stem has a date, and nothing shows when the distractor lived. */
+  undatedWithDate: -0.44,
+  /** The subject matter alone tells an ancient or medieval from a modern. */
+  differentEpoch: -1.34,
+  /** A prophet or a reformer among people of other fields. */
+  religiousAnswer: -2.51,
+  /** People whom the document lists together often share the fact. */
+  coordinated: -0.79,
+  differentRole: -0.38,
   /** Everyone knows which country a statesman ruled. */
-  foreignLeader: -0.96,
-  leader: -0.6,
+  foreignLeader: -1.04,
+  leader: -0.48,
   /** The stem says "the Danish physicist", and the distractor is no Dane. */
-  missesOrigin: -0.64,
+  missesOrigin: -0.52,
+  /** The stem names the answer's country, and not the distractor's. */
+  missesCountry: -0.46,
   /** The stem says "Pope", and the distractor is none. */
-  missesTitle: -0.89,
+  missesTitle: -1.02,
   /** "Philip II" beside "Richelieu" */
-  differentRegnalStyle: -0.8,
-  differentSex: -1.09,
-  sameAdjacentWord: 0.44,
-  /** The quiz title names the distractor or the answer. */
-  documentTopic: -1.57,
+  differentRegnalStyle: -0.71,
+  differentSex: -1.32,
+  sameAdjacentWord: 0.48,
+  /** The quiz title has the name of only one of the two. */
+  titleName: -1.76,
 };
+
+const FIRST_MODERN_YEAR = 1400;
+
+function getEpoch({ year }: Person): 'premodern' | 'modern' | null {
+  if (year === null) {
+    return null;
+  }
+  return year < FIRST_MODERN_YEAR ? 'premodern' : 'modern';
+}
+
+function isFrom({ origin }: Person, origins: Origin[]): boolean {
+  return origin !== null && origins.includes(origin);
+}
 
 function areKnownToDiffer(left: string | null, right: string | null): boolean {
   return left !== null && right !== null && left !== right;
@@ -45,31 +66,30 @@ function areKnownToDiffer(left: string | null, right: string | null): boolean {
 export function scorePersonCues(
   term: Term,
   blank: Mention,
-  { context, mentionsBySentence, topic }: AnalyzedDocument,
+  { context, topic }: AnalyzedDocument,
 ): number {
   const answer = blank.term.person;
   const other = term.person;
   if (!answer || !other) {
     return 0;
   }
-  const periodGap = measurePeriodGap(answer, other);
-  const hasOtherPerson = mentionsBySentence[blank.sentence.index].some(
-    mention => mention.term.person !== null && mention.term !== blank.term,
-  );
+  const { years, origins } = getSetting(blank.sentence, context);
   const title = findRoleBefore(blank, context);
   const statedOrigins = listOriginsBefore(blank, context);
   return sumFeatures(WEIGHTS, {
     personBase: true,
-    periodGapWithYear: other.field && hasYear(blank.sentence) ? periodGap : 0,
-    periodGapWithPerson: hasOtherPerson ? periodGap : 0,
-    otherPerson: hasOtherPerson,
+    periodGapWithDate:
+      other.field && years.length > 0 ? measurePeriodGap(answer, other) : 0,
+    undatedWithDate: other.year === null && years.length > 0,
+    differentEpoch: areKnownToDiffer(getEpoch(answer), getEpoch(other)),
+    religiousAnswer: answer.field === 'religion' && other.field !== 'religion',
+    coordinated: areCoordinated(term, blank.term),
     differentRole: areKnownToDiffer(answer.role, other.role),
     foreignLeader:
       answer.role === 'leader' && areKnownToDiffer(answer.origin, other.origin),
     leader: other.role === 'leader',
-    missesOrigin:
-      statedOrigins.length > 0 &&
-      !statedOrigins.some(origin => origin === other.origin),
+    missesOrigin: statedOrigins.length > 0 && !isFrom(other, statedOrigins),
+    missesCountry: isFrom(answer, origins) && !isFrom(other, origins),
     missesTitle:
       title !== null && answer.role === 'leader' && !term.genera.has(title),
     differentRegnalStyle:
@@ -77,6 +97,7 @@ export function scorePersonCues(
       hasRegnalNumber(blank.term.mentions[0]),
     differentSex: (term.gender === 'f') !== (blank.term.gender === 'f'),
     sameAdjacentWord: haveSameAdjacentWord(term, blank.term),
-    documentTopic: topic.terms.has(term) || topic.terms.has(blank.term),
+    titleName:
+      sharesTitleWord(term, topic) !== sharesTitleWord(blank.term, topic),
   });
 }

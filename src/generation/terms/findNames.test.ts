@@ -104,6 +104,11 @@ describe('finding names', () => {
     expect(getTerm(name).person?.shortName).toBe(shortName);
   });
 
+  it('reads the sex from a German given name that ends like an adjective', async () => {
+    const { getTerm } = await analyzeText('Dort forschte Marie Curie.', 'de');
+    expect(getTerm('Marie Curie').gender).toBe('f');
+  });
+
   it('gives an unknown name the category of its list', async () => {
     const { getTerm } = await analyzeText(
       'They visit Spain, Zorbia and Italy.',

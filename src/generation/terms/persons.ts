@@ -8,7 +8,7 @@ import {
   type FamousPerson,
 } from '../lexicon/findFamousPerson';
 import { getToken } from '../text/tokens';
-import type { Mention, Person, PersonRole, Term } from '../types';
+import type { Mention, Person, PersonRole, Term, Token } from '../types';
 import { isRoleNoun, ROMAN_NUMERAL } from './findNames';
 
 /** People of any other field are scholars. */
@@ -37,6 +37,11 @@ const MODERN_YEAR = /^(1\d|20)\d\d$/;
 const EARLY_YEAR = /^\d{2,3}(?:[-–]\d{2,3})?$/;
 /** In tokens, from a year to its era mark. */
 const ERA_MARK_OFFSETS = [1, 3];
+
+/** As the document spells it, and without the second part of "Jean-Paul". */
+function getFirstWord({ mentions: [{ sentence, first }] }: Term): string {
+  return sentence.tokens[first].word.lower.split('-')[0];
+}
 
 export function getLastWord({ words }: Term): string {
   return words[words.length - 1];
@@ -116,17 +121,28 @@ function findYear(
   return findBest(years, ({ distance }) => -distance)?.year ?? null;
 }
 
-/** The regions in "the Greek philosopher Plato", "el físico danés Roemer". */
-export function listOriginsBefore(
-  { sentence: { tokens }, first }: Mention,
+/** The regions that the places and their adjectives in `tokens` refer to. */
+export function listOrigins(
+  tokens: Token[],
   { categories }: LanguageContext,
 ): Origin[] {
-  return ROLE_OFFSETS_BEFORE.map(offset => getToken(tokens, first - offset))
+  return tokens
     .flatMap(({ word }) => [
       word.lower,
       ...categories.listReferents(word.lower),
     ])
     .flatMap(place => findOriginOfPlace(place) ?? []);
+}
+
+/** The regions in "the Greek philosopher Plato", "el físico danés Roemer". */
+export function listOriginsBefore(
+  { sentence: { tokens }, first }: Mention,
+  context: LanguageContext,
+): Origin[] {
+  return listOrigins(
+    ROLE_OFFSETS_BEFORE.map(offset => getToken(tokens, first - offset)),
+    context,
+  );
 }
 
 function findOrigin(
@@ -206,7 +222,7 @@ export function describePerson(term: Term, context: LanguageContext): void {
   const famous = findListedPerson(term);
   const famousRole = famous && (ROLE_BY_FIELD[famous.field] ?? 'scholar');
   term.genera = new Set(roleNouns);
-  term.gender = categories.getGivenNameGender(term.words[0]);
+  term.gender = categories.getGivenNameGender(getFirstWord(term));
   term.isWellKnown = famous !== null || categories.names.has(term.key);
   term.person = {
     shortName: findShortName(mentions, context),
