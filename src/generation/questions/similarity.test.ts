@@ -1,5 +1,5 @@
 import { analyzeText } from '../../../test/support/analyzeText';
-import { scoreSimilarity } from './similarity';
+import { canBeSimilar, scoreSimilarity } from './similarity';
 
 describe('scoreSimilarity', () => {
   it.each([
@@ -142,4 +142,26 @@ describe('scoreSimilarity', () => {
       expect(scoreAgainst(sibling)).toBeGreaterThan(scoreAgainst(stranger));
     },
   );
+});
+
+describe('canBeSimilar', () => {
+  it.each([
+    ['the same broad group', 'liver', 'femur', true],
+    ['a long shared ending', 'zorbograph', 'glimograph', true],
+    ['nothing in common', 'zorb', 'glim', false],
+  ])('for distant terms with %s', async (_, left, right, expected) => {
+    const { getTerm } = await analyzeText(
+      `They see the ${left}. ${'They rest. '.repeat(
+        200,
+      )}They see the ${right}.`,
+    );
+    expect(canBeSimilar(getTerm(left), getTerm(right))).toBe(expected);
+  });
+
+  it('is true for nearby terms without a category', async () => {
+    const { getTerm } = await analyzeText(
+      'They see the zorb. They see the glim.',
+    );
+    expect(canBeSimilar(getTerm('zorb'), getTerm('glim'))).toBe(true);
+  });
 });

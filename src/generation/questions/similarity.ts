@@ -60,11 +60,12 @@ const WEIGHTS = {
 };
 
 const MAX_USEFUL_IMPORTANCE = 0.9;
-/** In sentences; further apart, two terms need a category or a head in common. */
+/** In sentences; further apart, two terms need a group, a head or a long ending in common. */
 const MAX_WEAKLY_RELATED_DISTANCE = 150;
 /** The same, for terms that are not both defined and share no ending. */
-const MAX_UNRELATED_DISTANCE = 40;
-const ENDING_LENGTH = 4;
+const MAX_UNRELATED_DISTANCE = 15;
+const WEAK_ENDING_LENGTH = 4;
+const STRONG_ENDING_LENGTH = 5;
 /** In characters; `sharedEnding` rises from 0 to 1 between these. */
 const CHANCE_ENDING_LENGTH = 2;
 const FULL_ENDING_LENGTH = 7;
@@ -108,22 +109,24 @@ export function canBeSimilar(answer: Term, other: Term): boolean {
   if (answer.isMalformed || other.isMalformed) {
     return false;
   }
-  if (areEvidentSiblings(answer, other)) {
+  const endingLength = measureSharedEnding(answer, other);
+  if (
+    (endingLength >= STRONG_ENDING_LENGTH && !answer.isName) ||
+    hasOverlap(answer.groups, other.groups) ||
+    areEvidentSiblings(answer, other)
+  ) {
     return true;
   }
+  const areBothListed = !answer.isCategoryInferred && !other.isCategoryInferred;
   const hasWeakEvidence =
     (answer.definitionStrength > 0 && other.definitionStrength > 0) ||
-    measureSharedEnding(answer, other) >= ENDING_LENGTH;
-  if (
-    Math.abs(answer.introductionIndex - other.introductionIndex) >
-    (hasWeakEvidence ? MAX_WEAKLY_RELATED_DISTANCE : MAX_UNRELATED_DISTANCE)
-  ) {
-    return false;
-  }
-  const areBothListed = !answer.isCategoryInferred && !other.isCategoryInferred;
+    endingLength >= WEAK_ENDING_LENGTH;
   return (
-    hasOverlap(answer.groups, other.groups) ||
-    (!answer.isName && !other.isName && !areBothListed)
+    !answer.isName &&
+    !other.isName &&
+    !areBothListed &&
+    Math.abs(answer.introductionIndex - other.introductionIndex) <=
+      (hasWeakEvidence ? MAX_WEAKLY_RELATED_DISTANCE : MAX_UNRELATED_DISTANCE)
   );
 }
 

@@ -56,7 +56,7 @@ function listSharedSets(left: Taxon, right: Taxon): SiblingSet[] {
 
 function haveSharedSibling(left: Taxon, right: Taxon): boolean {
   return left.sets.some(({ members }) =>
-    members.some(([key]) => right.siblings.has(key)),
+    members.some(member => right.siblings.has(member[0])),
   );
 }
 
