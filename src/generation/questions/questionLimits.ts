@@ -14,7 +14,11 @@ export function countWords(text: string): number {
 }
 
 export function exceedsStemLength(text: string): boolean {
-  return text.length > MIN_OVERLONG_LENGTH && countWords(text) > MAX_WORD_COUNT;
+  return (
+    text.length > MIN_OVERLONG_LENGTH &&
+    text.split(' ').length > MAX_WORD_COUNT &&
+    countWords(text) > MAX_WORD_COUNT
+  );
 }
 
 /** Whether a sentence has 8 to 40 words and fits a stem once it is blanked. */

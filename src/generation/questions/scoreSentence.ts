@@ -13,71 +13,71 @@ import { countWords } from './questionLimits';
 import { findVagueNouns } from './vagueNouns';
 
 const WEIGHTS = {
-  base: -1.06,
+  base: -1.09,
 
   // `References` describes these.
   backReference: -2.02,
-  weakBackReference: -0.7,
-  earlyDemonstrative: -3.56,
-  lateDemonstrative: -1.39,
-  unresolvedPronoun: -0.88,
-  laterPronoun: -0.46,
-  openComparison: -0.46,
+  weakBackReference: -0.69,
+  earlyDemonstrative: -3.55,
+  lateDemonstrative: -1.38,
+  unresolvedPronoun: -0.86,
+  laterPronoun: -0.47,
+  openComparison: -0.45,
 
   // `VagueNouns` describes these.
-  vagueSubject: -0.25,
+  vagueSubject: -0.24,
   resumedNoun: -0.24,
   genericNoun: -0.15,
-  contextNoun: -0.57,
-  bareSurname: -0.69,
+  contextNoun: -0.55,
+  bareSurname: -0.66,
 
   // `Anchors` describes these.
   titleWord: 0.47,
   headingTerm: 0.51,
-  termImportance: 0.82,
-  subjectImportance: 0.29,
-  pluralShare: 0.59,
-  date: 0.39,
+  termImportance: 0.81,
+  subjectImportance: 0.3,
+  pluralShare: 0.56,
+  date: 0.38,
   dateWithoutYear: -1.05,
-  undatedPast: -0.42,
+  undatedPast: -0.41,
   unnamedPast: -0.42,
 
   // `Surroundings` describes these.
-  paragraphStart: 0.72,
-  sectionStart: 0.65,
-  depth: -0.76,
-  note: -0.48,
-  afterColon: -0.51,
+  paragraphStart: 0.71,
+  sectionStart: 0.66,
+  depth: -0.75,
+  note: -0.46,
+  afterColon: -0.5,
   workedExample: -0.54,
   nearbyDefinitions: 0.1,
 
   // Is it a general statement?
-  definition: 0.19,
+  definition: 0.16,
   /** "…is a…" */
-  classification: 0.7,
+  classification: 0.77,
   /** "will" and "would" are usual in a worked example. */
-  hypothetical: -0.64,
-  documentPart: -0.79,
+  hypothetical: -0.62,
+  documentPart: -0.77,
   /** "On peut…", "There is…", except in a definition. */
-  impersonal: -0.74,
+  impersonal: -0.7,
   /** A name, a mass noun or a bare plural. */
-  subjectWithoutArticle: 0.29,
+  subjectWithoutArticle: 0.3,
   missingSubject: -0.27,
-  subjectLength: 0.3,
+  subjectLength: 0.32,
   length: 0.31,
 
   // Is it a whole sentence?
   /** "Osmosis: the movement of…" is an entry of a list, not a sentence. */
-  label: -1.43,
+  label: -1.44,
   /** A glossary names the terms that its author wants learned. */
   glossaryLabel: 0.83,
   /** "Skinner: …" heads a note that says anything about the name. */
-  nameLabel: -1.01,
-  missingMainVerb: -1.52,
-  missingArticle: -0.89,
-  unpunctuated: -0.65,
-  innerColon: -0.54,
-  runOn: -0.31,
+  nameLabel: -1,
+  missingMainVerb: -1.6,
+  missingArticle: -0.78,
+  unpunctuated: -0.68,
+  innerColon: -0.51,
+  runOn: -0.32,
 };
 
 /** In tokens. */

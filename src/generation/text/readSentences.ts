@@ -141,7 +141,8 @@ function appendOrJoin(
   if (joined) {
     sentences[lastIndex] = joined;
   } else {
-    sentences.push({ ...sentence, index: sentences.length });
+    sentence.index = sentences.length;
+    sentences.push(sentence);
   }
 }
 
@@ -155,9 +156,12 @@ function appendSentence(
   const { kind } = passage;
   const isHeading = kind === 'heading';
   const previous = sentences[sentences.length - 1];
+  const rawText = passage.text.slice(span.start, span.end);
+  const { text, tokens } = readText(rawText, isHeading, context);
   const whole: Sentence = {
-    ...readText(passage.text.slice(span.start, span.end), isHeading, context),
     index: sentences.length,
+    text,
+    tokens,
     page: getPage(passage, span.start),
     kind,
     headingIndex: getHeadingIndex(previous),
