@@ -38,6 +38,10 @@ describe('findFamousPerson', () => {
     expect(findFamousPerson('léon foucault')?.field).toBe('physics');
   });
 
+  it('finds a monarch without the regnal number', () => {
+    expect(findFamousPerson('ramses ii')?.year).toBe(-1250);
+  });
+
   it('returns null for another bearer of an ambiguous surname', () => {
     expect(findFamousPerson('thomas smith')).toBeNull();
   });

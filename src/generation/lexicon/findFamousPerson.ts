@@ -13,6 +13,8 @@ export interface FamousPerson {
   year: number;
 }
 
+const REGNAL_NUMBER = /^([ivx]+|ier)$/;
+
 const peopleByName = new Map<string, FamousPerson>();
 const originsByPlace = new Map<string, Origin>();
 
@@ -38,12 +40,16 @@ Object.entries(PLACES_BY_ORIGIN).forEach(([origin, places]) =>
     .forEach(place => originsByPlace.set(place, origin as Origin)),
 );
 
-/** Looks up a lowercase name by its first and last word, or else by its last. */
+/**
+ * Looks up a lowercase name by its first and last word, or else by its surname,
+ * which for a monarch is the word before the numeral.
+ */
 export function findFamousPerson(name: string): FamousPerson | null {
   const words = name.split(' ');
-  const surname = words[words.length - 1];
+  const lastWord = words[words.length - 1];
+  const surname = REGNAL_NUMBER.test(lastWord) ? words[0] : lastWord;
   return (
-    peopleByName.get(`${words[0]} ${surname}`) ??
+    peopleByName.get(`${words[0]} ${lastWord}`) ??
     peopleByName.get(surname) ??
     null
   );

@@ -10,48 +10,48 @@ import {
 } from './termProfile';
 
 const WEIGHTS = {
-  base: -1.05,
+  base: -1.11,
   coordinated: 0.69,
-  sameAdjacentWord: 0.87,
-  nearby: 0.72,
+  sameAdjacentWord: 0.81,
+  nearby: 0.81,
 };
 
 const NON_PERSON_WEIGHTS = {
-  sameCategory: 2.24,
+  sameCategory: 2.16,
   /** Countries are rarely mistyped, and any two are alternatives. */
-  bothCountries: 1.39,
+  bothCountries: 1.38,
   /** A country, a former state, a region or an island beside another of these. */
-  bothTerritories: 1.11,
-  bothEvents: 0.86,
+  bothTerritories: 1.14,
+  bothEvents: 0.57,
   /** An untyped name has only its list to show its sort. */
-  untypedCoordinated: 1.19,
-  sameHead: 1.72,
-  wellKnown: 0.72,
-  differentFame: -0.33,
-  commonNoun: -0.92,
+  untypedCoordinated: 1.18,
+  sameHead: 1.81,
+  wellKnown: 0.65,
+  differentFame: -0.31,
+  commonNoun: -0.94,
 };
 
 const PERSON_WEIGHTS = {
-  personBase: 1.41,
-  sameRole: 1.17,
-  sameField: 0.81,
+  personBase: 1.3,
+  sameRole: 1.08,
+  sameField: 0.91,
   /** The number of the two who are leaders or artists. */
-  nonScholarCount: -0.68,
-  unknownRole: -0.48,
-  distantPeriod: -0.38,
+  nonScholarCount: -0.67,
+  unknownRole: -0.54,
+  distantPeriod: -0.49,
   /** "Plato" and "Bertrand Russell": the ancients have a single name. */
-  differentShape: -1.35,
-  importance: 2.32,
+  differentShape: -1.4,
+  importance: 2.47,
 
   // Is either not a person at all?
-  knownGivenName: 0.4,
-  answerWithoutGivenName: -0.83,
+  knownGivenName: 0.43,
+  answerWithoutGivenName: -0.8,
   /** "David" in an example, or a name that was cut short. */
-  givenNameOnly: -0.67,
+  givenNameOnly: -0.55,
   /** "Roman Aufzeichnungen" */
-  everydaySurname: -1.28,
+  everydaySurname: -1.32,
   /** "the Beagle" */
-  takesArticle: -1.36,
+  takesArticle: -1.46,
 };
 
 const TERRITORIES: Category[] = [

@@ -22,74 +22,73 @@ import { isInBrackets } from './sentenceEvidence';
 import { getProfile } from './termProfile';
 
 const WEIGHTS = {
-  base: -0.73,
-  importance: 0.76,
+  base: -0.68,
+  importance: 0.78,
   /** The whole document is about it, so the quiz title names it. */
-  documentTopic: -3.11,
+  documentTopic: -3.15,
   /** The sentence ties it to the topic of the document. */
-  besideTopic: 0.4,
+  besideTopic: 0.38,
   /** "the first", "the largest" */
-  distinction: 0.35,
+  distinction: 0.39,
   /** The sentence has a person whom neither the tables nor the text single out. */
   besideObscurePerson: -0.4,
-  privateLife: -0.25,
+  privateLife: -0.23,
   /** From 0 at the start of the document to 1 at its end. */
-  position: -0.35,
+  position: -0.39,
   subject: 0.24,
-  listed: -0.37,
-  possessor: -0.58,
-  inBrackets: -0.43,
+  listed: -0.38,
+  possessor: -0.51,
+  inBrackets: -0.4,
 };
 
 const PERSON_WEIGHTS = {
-  personBase: -0.73,
+  personBase: -0.74,
   famous: 1.92,
-  famousArtist: -0.69,
-  unlistedLeader: 0.66,
+  famousArtist: -0.79,
+  unlistedLeader: 0.61,
   /** The sentence has the year of the work that the person is famous for. */
-  atMainWork: 1.06,
+  atMainWork: 1.05,
   /** Its dates lie outside the life of the famous person, or of a namesake. */
-  outsideLifetime: -0.6,
+  outsideLifetime: -0.55,
   /** The subject of a biography, or a relative. */
-  titleName: -0.68,
-  singleMention: -0.75,
-  firstMention: 0.53,
-  fullName: 0.16,
-  obscureCitation: -0.63,
+  titleName: -0.63,
+  singleMention: -0.74,
+  firstMention: 0.54,
+  obscureCitation: -0.56,
   /** The agent of "discovered", "proposed" or "coined". */
-  originator: 0.78,
-  ideaNoun: 0.32,
+  originator: 0.68,
+  ideaNoun: 0.3,
   /** "conquered", "was crowned" */
-  powerVerb: 0.38,
+  powerVerb: 0.39,
   /** The sentence is about a career: "taught at the University of Vienna". */
-  besideInstitution: -0.55,
+  besideInstitution: -0.57,
   otherPersonCount: -0.4,
 };
 
 const PLACE_WEIGHTS = {
-  placeBase: -0.43,
-  country: -0.44,
-  continent: -1.11,
-  placeEvent: 0.43,
+  placeBase: -0.44,
+  country: -0.42,
+  continent: -1.12,
+  placeEvent: 0.42,
   /** The sentence names a war, a treaty or a law. */
   landmark: 0.46,
-  definedPlace: 1.02,
+  definedPlace: 1.07,
   /** "invaded Poland" */
-  directObject: 0.69,
-  partOfAddress: -0.69,
+  directObject: 0.64,
+  partOfAddress: -0.71,
   /** The document is about a place, so its geography is the subject matter. */
-  geographyDocument: 0.44,
+  geographyDocument: 0.47,
 };
 
 /** For events, laws, works, organisations and peoples. */
 const OTHER_NAME_WEIGHTS = {
-  eventOrDocument: 1.02,
-  inTaxonomy: 0.56,
-  inHeading: 1,
-  event: 0.49,
-  defined: 0.79,
+  eventOrDocument: 1.01,
+  inTaxonomy: 0.52,
+  inHeading: 1.04,
+  event: 0.53,
+  defined: 0.83,
   /** "at the University of Vienna" */
-  adjunct: -0.76,
+  adjunct: -0.73,
 };
 
 const MAX_MAIN_WORK_YEAR_DISTANCE = 6;
@@ -126,7 +125,6 @@ function scorePerson(
     titleName: sharesTitleWord(term, topic),
     singleMention: term.mentions.length === 1,
     firstMention: isFirstMention(mention),
-    fullName: mention.first < mention.last,
     obscureCitation: !isFamous && isCitation(sentence, context),
     originator: isAgent && hasVerbStem(sentence, words.ideaStems),
     ideaNoun: sentence.tokens.some(({ word }) =>

@@ -13,33 +13,33 @@ import { areCoordinated, haveSameAdjacentWord } from './termProfile';
 
 /** Does general knowledge rule out a person? */
 const WEIGHTS = {
-  personBase: 1.37,
+  personBase: 1.33,
   /** How far from the answer a famous distractor lived, if the stem has a date. */
-  periodGapWithDate: -1.01,
+  periodGapWithDate: -0.78,
   /** The stem has a date, and nothing shows when the distractor lived. */
-  undatedWithDate: -0.44,
+  undatedWithDate: -0.36,
   /** The subject matter alone tells an ancient or medieval from a modern. */
-  differentEpoch: -1.34,
+  differentEpoch: -1.36,
   /** A prophet or a reformer among people of other fields. */
-  religiousAnswer: -2.51,
+  religiousAnswer: -2.05,
   /** People whom the document lists together often share the fact. */
-  coordinated: -0.79,
-  differentRole: -0.38,
+  coordinated: -0.66,
+  differentRole: -0.45,
   /** Everyone knows which country a statesman ruled. */
-  foreignLeader: -1.04,
-  leader: -0.48,
+  foreignLeader: -1.05,
+  leader: -0.4,
   /** The stem says "the Danish physicist", and the distractor is no Dane. */
-  missesOrigin: -0.52,
+  missesOrigin: -0.49,
   /** The stem names the answer's country, and not the distractor's. */
-  missesCountry: -0.46,
+  missesCountry: -0.44,
   /** The stem says "Pope", and the distractor is none. */
-  missesTitle: -1.02,
+  missesTitle: -0.99,
   /** "Philip II" beside "Richelieu" */
-  differentRegnalStyle: -0.71,
-  differentSex: -1.32,
-  sameAdjacentWord: 0.48,
+  differentRegnalStyle: -0.72,
+  differentSex: -1.26,
+  sameAdjacentWord: 0.43,
   /** The quiz title has the name of only one of the two. */
-  titleName: -1.76,
+  titleName: -1.6,
 };
 
 const FIRST_MODERN_YEAR = 1400;

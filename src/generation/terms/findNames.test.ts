@@ -6,6 +6,7 @@ describe('finding names', () => {
     ['en', 'They obeyed President Lincoln.', 'Lincoln', 'person'],
     ['en', 'They met the chemist Zorbel.', 'Zorbel', 'person'],
     ['en', 'They read Ulysses S. Grant.', 'Ulysses S. Grant', 'person'],
+    ['en', 'They obeyed Peter the Great.', 'Peter the Great', 'person'],
     ['es', 'Llegaron a Lisboa.', 'Lisboa', 'city'],
     [
       'fr',
@@ -71,6 +72,11 @@ describe('finding names', () => {
     expect(mentionTexts).toContain('Gulf of St. Lawrence');
   });
 
+  it('keeps the particle of a foreign name in English', async () => {
+    const { mentionTexts } = await analyzeText('They met Charles de Gaulle.');
+    expect(mentionTexts).toEqual(['Charles de Gaulle']);
+  });
+
   it('parts a place from the person after it', async () => {
     const { mentionTexts } = await analyzeText(
       'En Lisboa Mozart escribió una ópera.',
@@ -96,7 +102,7 @@ describe('finding names', () => {
 
   it.each([
     ['Charles Darwin', 'Darwin'],
-    ['Henry VIII', 'Henry VIII'],
+    ['Henri IV', 'Henri IV'],
     ['Charles de Gaulle', 'Charles de Gaulle'],
     ['William James', 'William James'],
   ])('shortens "%s" to "%s"', async (name, shortName) => {

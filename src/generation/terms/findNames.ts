@@ -117,6 +117,24 @@ function isFalseInitial(
   );
 }
 
+/** "Alexander the Great", "Charles le Téméraire" */
+function hasEpithet(
+  tokens: Token[],
+  { first, last }: TokenRange,
+  { categories, grammar }: LanguageContext,
+): boolean {
+  const article = getToken(tokens, last + 1).word;
+  const epithet = getToken(tokens, last + 2).word;
+  return (
+    first === last &&
+    !grammar.capitalizesNouns &&
+    categories.isGivenName(tokens[first].word.lower) &&
+    article.role === 'definiteArticle' &&
+    epithet.classes.includes('a') &&
+    epithet.isInDictionary
+  );
+}
+
 /** The number of tokens that join a name to a further name after `last`. */
 function measureLink(
   tokens: Token[],
@@ -133,6 +151,9 @@ function measureLink(
     return 1;
   }
   const afterLink = getToken(tokens, range.last + 2).word;
+  if (hasEpithet(tokens, range, context)) {
+    return 1;
+  }
   const isPerson =
     categories.isGivenName(word.lower) ||
     (categories.getGivenNameGender(word.lower) !== null &&

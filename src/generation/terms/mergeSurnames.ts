@@ -1,5 +1,7 @@
 import type { LanguageContext } from '../languageContext';
+import { getToken } from '../text/tokens';
 import type { Term } from '../types';
+import { ROMAN_NUMERAL } from './findNames';
 import { findListedPerson, getLastWord, hasArticle } from './persons';
 
 /** Drops "Plancks", which would otherwise count as a name beside "Planck". */
@@ -56,6 +58,15 @@ function isSurnameOf(term: Term, person: Term): boolean {
     : term.isName || canBeSurname(term);
 }
 
+/** False for "Henry VIII" and "Alexander the Great". */
+function endsWithSurname({ mentions: [{ sentence, last }] }: Term): boolean {
+  const previous = getToken(sentence.tokens, last - 1).word;
+  return (
+    !ROMAN_NUMERAL.test(sentence.tokens[last].word.text) &&
+    (previous.role !== 'definiteArticle' || previous.isCapitalized)
+  );
+}
+
 /** Folds "Darwin" into the most mentioned person with that surname. */
 export function mergeSurnames(terms: Term[]): Term[] {
   const namesByKey = new Map(
@@ -73,7 +84,7 @@ export function mergeSurnames(terms: Term[]): Term[] {
     if (
       term.categories[0] === 'person' &&
       surname !== term.key &&
-      !/^[ivx]+$/.test(surname) &&
+      endsWithSurname(term) &&
       term.mentions.length > (namesake?.mentions.length ?? 0)
     ) {
       personsBySurname.set(surname, term);
