@@ -24,39 +24,39 @@ import {
 import { scoreTypeCloseness } from './typeRelations';
 
 const WEIGHTS = {
-  base: -2.01,
+  base: -2.07,
 
   // Spelling
-  sameHead: 4.02,
-  sharedEnding: 1.65,
-  sameModifier: 1.23,
+  sameHead: 3.95,
+  sharedEnding: 1.73,
+  sameModifier: 1.28,
   /** "droit anglais" and "droit de vote" divide their head in different ways. */
-  differentConstruction: -0.75,
+  differentConstruction: -0.77,
   sameGender: 0.27,
   /** Only one of them has several words. */
   differentShape: -0.15,
   /** An everyday word beside a technical term. */
-  commonnessDifference: -0.27,
+  commonnessDifference: -0.36,
 
   // What the document says of them
-  coordinated: 1.54,
+  coordinated: 1.55,
   /** One is listed together with a sibling of the other. */
-  coordinatedWithSibling: 1.06,
-  sameGenus: 0.72,
-  definedTogether: 0.63,
-  bothInHeadings: 0.32,
-  nearby: 0.66,
+  coordinatedWithSibling: 0.98,
+  sameGenus: 0.7,
+  definedTogether: 0.61,
+  bothInHeadings: 0.33,
+  nearby: 0.68,
 
   // Their grammatical contexts
-  sameAdjacentWord: 0.41,
-  sameFrames: 1.38,
+  sameAdjacentWord: 0.4,
+  sameFrames: 1.3,
   usageDifference: -0.67,
   bothPlural: 0.37,
 
   // Is the other a term of the subject?
-  importance: 0.95,
-  subjectRelevance: 0.33,
-  onlyOneInTaxonomy: -0.44,
+  importance: 0.99,
+  subjectRelevance: 0.3,
+  onlyOneInTaxonomy: -0.41,
 };
 
 const MAX_USEFUL_IMPORTANCE = 0.9;

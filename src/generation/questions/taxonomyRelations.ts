@@ -6,18 +6,18 @@ import { measureSubjectRelevance } from './subjectRelevance';
 import { hasOverlap } from './termProfile';
 
 const WEIGHTS = {
-  siblingSet: 2.3,
+  siblingSet: 2.32,
   /** The members of a long list have less in common. */
-  largeSet: -0.52,
+  largeSet: -0.55,
   /** The set belongs to a subject of the document. */
-  relevantSet: 1.05,
+  relevantSet: 1.13,
   /** Each is in a set with one and the same third term. */
   sharedSibling: 0.47,
-  sameAncestor: 0.58,
+  sameAncestor: 0.57,
   /** An unlisted term counts as its head: "cane sugar" beside "starch". */
-  siblingHeads: 0.5,
+  siblingHeads: 0.48,
   /** The taxonomy lists both, far apart. */
-  unrelated: -0.65,
+  unrelated: -0.6,
 };
 
 /** The smallest sibling set that has both terms, if any. */

@@ -12,23 +12,23 @@ import { findSharedSet } from './taxonomyRelations';
 import { hasOverlap } from './termProfile';
 
 const WEIGHTS = {
-  sameCategory: 1.79,
+  sameCategory: 1.88,
   /** Two of a hundred diseases have less in common than two of five forces. */
-  broadCategory: -0.65,
-  inferredCategory: -0.27,
+  broadCategory: -0.87,
+  inferredCategory: -0.25,
   /** One of them has two categories, so the document may mean the other. */
-  ambiguousCategory: -0.31,
+  ambiguousCategory: -0.34,
   /** The category repeats what the taxonomy says. */
   categoryOfSiblings: -0.89,
   /** The category repeats what the shared head says. */
-  categoryOfSameHead: -1.11,
-  sameGroup: 1.26,
-  uniformGroup: 0.55,
-  mixedGroup: -0.49,
+  categoryOfSameHead: -1.04,
+  sameGroup: 1.21,
+  uniformGroup: 0.6,
+  mixedGroup: -0.43,
   /** A term without a category has the group of its head: "recording device". */
-  sameGeneralGroup: 0.84,
-  sameSupertype: 0.49,
-  wordNet: 0.92,
+  sameGeneralGroup: 0.77,
+  sameSupertype: 0.52,
+  wordNet: 0.9,
 };
 
 /** The number of listed terms at which `broadCategory` reaches 1. */
