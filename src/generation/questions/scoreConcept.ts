@@ -11,100 +11,100 @@ import { describeTerm, isPartialPhrase } from './termEvidence';
 
 /** Is the term one that a teacher tests? */
 const TERM_WEIGHTS = {
-  base: -2.92,
-  importance: 1.99,
+  base: -2.89,
+  importance: 1.97,
   /** The whole document is about it, so the learner knows it from the title. */
-  documentTopic: -1.39,
+  documentTopic: -1.4,
   /** A word of ordinary language that the sentence only uses: "distance". */
-  everydayWord: -1.03,
+  everydayWord: -1.01,
   /** "The philosopher replied…" refers to a person; it teaches no term. */
-  undefinedRole: -1.09,
+  undefinedRole: -1.11,
   /** "In astronomy, …" sets the scene. */
-  fieldAsContext: -0.66,
+  fieldAsContext: -0.67,
   /** A thing, a place or an institution, which is seldom a study term. */
-  concreteThing: -0.43,
-  doctrine: 0.5,
+  concreteThing: -0.44,
+  doctrine: 0.47,
 
   // `TermEvidence` describes these.
-  singleMention: -0.41,
-  frequency: -0.11,
-  length: 1.45,
-  specialistWord: 0.57,
+  singleMention: -0.4,
+  frequency: -0.1,
+  length: 1.44,
+  specialistWord: 0.55,
   parentTerm: -0.46,
   topLevelTerm: -0.4,
   listedNoun: 0.39,
-  genericHead: -0.16,
-  compounds: -0.12,
-  actionNoun: -0.31,
-  hasSynonym: 0.35,
-  coordinatedTerm: 0.15,
-  headingTerm: -0.44,
-  complementShare: -0.89,
-  modifiedShare: -0.7,
-  indefiniteShare: -0.46,
+  genericHead: -0.15,
+  compounds: -0.11,
+  actionNoun: -0.32,
+  hasSynonym: 0.37,
+  coordinatedTerm: 0.16,
+  headingTerm: -0.43,
+  complementShare: -0.9,
+  modifiedShare: -0.69,
+  indefiniteShare: -0.47,
   pluralShare: -0.18,
 };
 
 /** Is this the passage that teaches the term? */
 const PASSAGE_WEIGHTS = {
-  subjectPattern: 0.66,
-  namingPattern: 1.05,
-  labelPattern: 1.47,
+  subjectPattern: 0.69,
+  namingPattern: 1.1,
+  labelPattern: 1.49,
   /** A label before figures or a fragment: "Price: from 20 euros". */
-  labelOfData: -1.23,
+  labelOfData: -1.22,
   /** Any other `DefinitionPattern`. */
-  weakPattern: 0.6,
-  emphasis: 0.6,
+  weakPattern: 0.56,
+  emphasis: 0.61,
   /** The logarithm of the count of its earlier mentions. */
-  earlierMentions: -0.33,
+  earlierMentions: -0.34,
   /** The same, for its mentions in the sentences around this one. */
-  nearbyMentions: 0.48,
+  nearbyMentions: 0.49,
   /** The heading of the section names it. */
-  sectionTerm: 0.56,
+  sectionTerm: 0.54,
 };
 
 /** Does the sentence state a fact to learn? */
 const FACT_WEIGHTS = {
   explanation: 0.28,
-  generalLaw: 0.23,
-  vagueWords: -0.26,
+  generalLaw: 0.24,
+  vagueWords: -0.27,
   /** A clause after the blank narrows it down. */
-  relativeClause: 0.24,
+  relativeClause: 0.25,
   /** "When…" and "If…" often open a worked example. */
   condition: -0.22,
   numbers: -0.23,
   names: -0.16,
   /** A definition without names holds in general. */
-  generalDefinition: 0.85,
+  generalDefinition: 0.82,
   /** The count of the other terms, among which the blank is just one. */
-  otherTerms: -0.05,
+  otherTerms: -0.04,
   showsTopic: 0.15,
   /** The sentence names a class to which the answer belongs. */
-  showsParent: 0.41,
+  showsParent: 0.42,
   /** That of the best other term in the sentence. */
-  otherImportance: 0.33,
+  otherImportance: 0.36,
   /** The share of the other terms that the taxonomy lists. */
-  taxonDensity: 0.24,
+  taxonDensity: 0.23,
 };
 
 /** Is the blank a whole term, and the point of the sentence? */
 const POSITION_WEIGHTS = {
-  partialPhrase: -0.36,
-  otherDeterminer: -0.32,
-  indefiniteArticle: 0.38,
-  endsClause: 0.34,
+  partialPhrase: -0.35,
+  otherDeterminer: -0.31,
+  indefiniteArticle: 0.4,
+  endsClause: 0.33,
   /** "adenosine triphosphate (ATP)" */
-  glossed: 0.79,
+  glossed: 0.76,
   means: 0.39,
-  setting: -0.37,
+  setting: -0.36,
   /** "el procesador Intel" */
   beforeName: -1.01,
   opensSentence: -0.21,
 
   // `BlankPosition` describes these.
   subject: 0.6,
-  listed: -0.39,
-  openingAdjunct: -0.27,
+  listed: -0.43,
+  openingAdjunct: -0.3,
 };
 
 const CONCRETE_GROUPS: BroadGroup[] = [
@@ -116,6 +116,8 @@ const CONCRETE_GROUPS: BroadGroup[] = [
   'expression',
 ];
 const NEARBY_SENTENCE_COUNT = 3;
+/** The number of mentions on each side that can count as nearby. */
+const MAX_NEIGHBOUR_COUNT = 6;
 const MAX_COUNTED_ITEMS = 4;
 
 function scoreTermChoice(
@@ -146,17 +148,18 @@ function scorePassage(
 ): number {
   const { term, definition, sentence } = mention;
   const { index, headingIndex } = sentence;
-  const isOfTerm = (other: Mention): boolean => other.term === term;
-  const nearbyMentions = mentionsBySentence
+  const position = term.mentions.indexOf(mention);
+  const earlierMentions = term.mentions
+    .slice(0, position)
+    .filter(other => other.sentence.kind !== 'heading');
+  const nearbyMentions = term.mentions
     .slice(
-      Math.max(0, index - NEARBY_SENTENCE_COUNT),
-      index + NEARBY_SENTENCE_COUNT + 1,
+      Math.max(0, position - MAX_NEIGHBOUR_COUNT),
+      position + MAX_NEIGHBOUR_COUNT + 1,
     )
-    .flat()
-    .filter(isOfTerm);
-  const earlierMentions = term.mentions.filter(
-    other => other.sentence.kind !== 'heading' && other.sentence.index < index,
-  );
+    .filter(
+      other => Math.abs(other.sentence.index - index) <= NEARBY_SENTENCE_COUNT,
+    );
   return sumFeatures(PASSAGE_WEIGHTS, {
     subjectPattern: definition === 'subject',
     namingPattern: definition === 'naming',
@@ -172,7 +175,8 @@ function scorePassage(
     earlierMentions: Math.log(1 + earlierMentions.length),
     nearbyMentions: Math.log(nearbyMentions.length),
     sectionTerm:
-      headingIndex >= 0 && mentionsBySentence[headingIndex].some(isOfTerm),
+      headingIndex >= 0 &&
+      mentionsBySentence[headingIndex].some(other => other.term === term),
   });
 }
 
