@@ -142,6 +142,17 @@ describe('fitting a distractor to a blank', () => {
     ).toEqual([]);
   });
 
+  it('rejects another gender before a German genitive relative', async () => {
+    expect(
+      await fit(
+        'Die Leber, deren Zellen wachsen, entgiftet. Das Herz schlägt.',
+        'Leber',
+        'Herz',
+        'de',
+      ),
+    ).toEqual([null]);
+  });
+
   it('rejects another gender after a German adjective', async () => {
     expect(
       await fit(

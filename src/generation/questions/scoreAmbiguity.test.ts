@@ -19,6 +19,7 @@ const PLAIN_OPENING = 'The hard rock in the old hills is mixed with';
 describe('scoreAmbiguity', () => {
   it.each([
     ['names the answer', 'The hard rock in the old hills is called'],
+    ['has a figure', 'The hard rock in the 12 old hills is mixed with'],
     ['has a superlative', 'The largest rock in the old hills is mixed with'],
   ])('is higher when the stem %s', async (_, opening) => {
     expect(await scoreStem(opening)).toBeGreaterThan(

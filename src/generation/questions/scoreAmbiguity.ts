@@ -9,33 +9,36 @@ import { areCoordinated, measureDistance } from './termProfile';
 /** Could the distractor be true as well? */
 const WEIGHTS = {
   // Does the stem single out one answer?
-  definingStem: 0.3,
+  definingStem: 0.2,
   /** "…is called osmosis" and "Osmosis: …" fit nothing else. */
-  namingStem: 0.39,
+  namingStem: 0.3,
   /** "first", "largest" */
-  distinction: 0.28,
+  distinction: 0.24,
   /** The logarithm of the number of content words, relative to a usual stem. */
-  stemLength: 0.12,
+  stemLength: 0.14,
+  /** A year or a figure seldom holds for two concepts. */
+  numberInStem: 0.12,
   /** "such as ____" */
-  example: -0.16,
+  example: -0.13,
 
   // Do the two terms exclude each other?
+  definedAnswer: 0.16,
   /** The document defines the distractor as something else. */
-  definedDistractor: 0.27,
-  coordinated: -0.14,
+  definedDistractor: 0.24,
+  coordinated: -0.12,
   /** The logarithm of the number of sentences between the two terms. */
-  distance: 0.06,
+  distance: 0.04,
   /** Kinds of one thing often overlap: "visible light" and "white light". */
-  sameHead: -0.66,
+  sameHead: -0.67,
   /** The members of a sibling set do not. */
-  sameHeadInSet: 0.38,
+  sameHeadInSet: 0.42,
   /** "solar mass" and "solar radius" */
-  sameModifier: -0.67,
-  siblingSet: 0.18,
-  /** The taxonomy lists the answer, so its synonyms and parents are known. */
-  listedAnswer: 0.24,
+  sameModifier: -0.61,
+  siblingSet: 0.21,
+  /** The taxonomy would know if they were synonyms, or parent and kind. */
+  bothListed: 0.11,
   /** The name of a whole category, such as "hormone". */
-  broadAnswer: -0.48,
+  broadAnswer: -0.44,
 };
 
 const USUAL_CONTENT_WORD_COUNT = 7;
@@ -62,8 +65,11 @@ export function scoreAmbiguity(
       ),
     stemLength:
       isConcept && Math.log((1 + words.length) / USUAL_CONTENT_WORD_COUNT),
+    numberInStem:
+      isConcept && sentence.tokens.some(({ tag }) => tag === 'number'),
     example:
       context.phrases.exampleLinks.countIn(sentence.tokens.slice(0, first)) > 0,
+    definedAnswer: isConcept && answer.definitionStrength,
     definedDistractor: isConcept && term.definitionStrength,
     coordinated: areCoordinated(answer, term),
     distance: isConcept && Math.log(1 + distance),
@@ -71,7 +77,7 @@ export function scoreAmbiguity(
     sameHeadInSet: isSameHead && isInSet,
     sameModifier: haveSameModifier(answer, term),
     siblingSet: isInSet,
-    listedAnswer: answer.taxon !== null,
+    bothListed: isConcept && answer.taxon !== null && term.taxon !== null,
     broadAnswer: context.categories.parents.has(answer.key),
   });
 }

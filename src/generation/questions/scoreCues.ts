@@ -10,34 +10,34 @@ import { haveSameHead } from './spellingRelations';
 const WEIGHTS = {
   // A word of the stem points to the answer and not to the distractor.
   /** The rarity of that word: "cell" says little in a chapter on cells. */
-  missedEcho: -0.68,
+  missedEcho: -0.61,
   /** The same, if the word begins like a word of the answer. */
-  missedCognate: -1.59,
-  echoInDefinition: -0.99,
+  missedCognate: -1.58,
+  echoInDefinition: -1.02,
   /** The echo repeats the only word in which the two choices differ. */
-  echoOfModifier: -0.7,
+  echoOfModifier: -0.73,
   echoOfName: -0.76,
   /** Only three letters agree: "valence" and "value". */
-  weakEcho: -0.85,
+  weakEcho: -0.91,
 
   // Other words of the stem
   /** A term built on a word of the stem is often true, or absurd there. */
-  ownEcho: -0.93,
+  ownEcho: -0.94,
   /** "The ____, or voice box, …" */
-  answerSynonym: -0.54,
+  answerSynonym: -0.46,
   /** The stem says "acid", and the document calls only the answer one. */
-  answerGenus: -0.15,
+  answerGenus: -0.11,
 
   // The choices themselves
-  topicAnswer: -1.55,
+  topicAnswer: -1.57,
   topicDistractor: -0.35,
   /** A much more frequent term is too familiar, or includes the answer. */
-  moreFrequent: -0.15,
+  moreFrequent: -0.14,
   /** Some word may agree with the answer unnoticed. */
-  otherGender: -0.33,
-  lengthDifference: -0.31,
+  otherGender: -0.3,
+  lengthDifference: -0.3,
   /** "NADH" beside "chlorophyll". */
-  acronymShape: -0.31,
+  acronymShape: -0.2,
 };
 
 const ACRONYM = /(^|[ '’])[A-Z][A-Z\d]+s?$/;

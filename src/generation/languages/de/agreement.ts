@@ -8,6 +8,7 @@ import { findCase, getArticle, getLead, type Case } from './findCase';
 
 const DATIVE_PREPOSITION =
   /^(aus|bei|mit|nach|seit|von|zu|in|an|unter|zwischen|neben|vor)$/;
+const RELATIVE_PRONOUN = /^(de[mnr]|die|das|dessen|deren|welche[mnrs]?)$/;
 const DATIVE_PLURAL_ENDING = /[ns]$/;
 /** In the order of `GENDERS`; the neuter is left out where it is the masculine. */
 const ARTICLE_SETS: Record<Case, ArticleSet[]> = {
@@ -160,9 +161,8 @@ function showsGenderAfter({
   return (
     !isPlural &&
     getToken(tokens, nextIndex).word.text === ',' &&
-    [1, 2].some(
-      offset =>
-        getToken(tokens, nextIndex + offset).word.role === 'definiteArticle',
+    [1, 2].some(offset =>
+      RELATIVE_PRONOUN.test(getToken(tokens, nextIndex + offset).word.lower),
     )
   );
 }
