@@ -22,10 +22,10 @@ import { isInBrackets } from './sentenceEvidence';
 import { getProfile } from './termProfile';
 
 const WEIGHTS = {
-  base: -0.68,
-  importance: 0.78,
+  base: -0.69,
+  importance: 0.79,
   /** The whole document is about it, so the quiz title names it. */
-  documentTopic: -3.15,
+  documentTopic: -3.16,
   /** The sentence ties it to the topic of the document. */
   besideTopic: 0.38,
   /** "the first", "the largest" */
@@ -34,34 +34,34 @@ const WEIGHTS = {
   besideObscurePerson: -0.4,
   privateLife: -0.23,
   /** From 0 at the start of the document to 1 at its end. */
-  position: -0.39,
+  position: -0.38,
   subject: 0.24,
   listed: -0.38,
-  possessor: -0.51,
+  possessor: -0.53,
   inBrackets: -0.4,
 };
 
 const PERSON_WEIGHTS = {
-  personBase: -0.74,
-  famous: 1.92,
+  personBase: -0.7,
+  famous: 1.91,
   famousArtist: -0.79,
-  unlistedLeader: 0.61,
+  unlistedLeader: 0.6,
   /** The sentence has the year of the work that the person is famous for. */
-  atMainWork: 1.05,
+  atMainWork: 1.07,
   /** Its dates lie outside the life of the famous person, or of a namesake. */
   outsideLifetime: -0.55,
   /** The subject of a biography, or a relative. */
-  titleName: -0.63,
+  titleName: -0.6,
   singleMention: -0.74,
-  firstMention: 0.54,
+  firstMention: 0.6,
   obscureCitation: -0.56,
   /** The agent of "discovered", "proposed" or "coined". */
   originator: 0.68,
-  ideaNoun: 0.3,
+  ideaNoun: 0.31,
   /** "conquered", "was crowned" */
-  powerVerb: 0.39,
+  powerVerb: 0.4,
   /** The sentence is about a career: "taught at the University of Vienna". */
-  besideInstitution: -0.57,
+  besideInstitution: -0.56,
   otherPersonCount: -0.4,
 };
 
