@@ -7,7 +7,10 @@ export function sumFeatures<Weights extends Record<string, number>>(
 ): number {
   let sum = 0;
   for (const name in weights) {
-    sum += weights[name] * Number(features[name]);
+    const value: number | boolean = features[name];
+    if (value !== false) {
+      sum += value === true ? weights[name] : weights[name] * value;
+    }
   }
   return sum;
 }

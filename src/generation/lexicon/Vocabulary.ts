@@ -1,8 +1,8 @@
 import type { BaseForm, LanguageModule } from '../languages/types';
 import type { Taxonomy } from '../taxonomy/Taxonomy';
-import { toLower, UPPERCASE_START, WORD_START } from '../text/splitWords';
+import { splitWords, toLower, UPPERCASE_START, WORD_START } from '../text/splitWords';
 import { toWordSet } from '../text/wordLists';
-import type { FunctionRole, Tag, Word } from '../types';
+import type { FunctionRole, Tag, Token, Word } from '../types';
 import { lookUpValue } from './bucketTable';
 import type { CategoryIndex } from './CategoryIndex';
 import { decodeConcept, type Concept } from './concept';
@@ -43,6 +43,7 @@ export class Vocabulary {
   /** The words that the text so far has capitalised inside a sentence. */
   readonly names = new Set<Word>();
   private readonly words = new Map<string, Word>();
+  private readonly tokensByChunk = new Map<string, Token[]>();
   private readonly roles = new Map<string, FunctionRole>();
 
   constructor(
@@ -64,6 +65,19 @@ export class Vocabulary {
       this.words.set(text, word);
     }
     return word;
+  }
+
+  /**
+   * The tokens of one result of `splitChunks`, tagged without their context.
+   * Most chunks recur, so the result is cached and shared.
+   */
+  getTokens(chunk: string): readonly Readonly<Token>[] {
+    let tokens = this.tokensByChunk.get(chunk);
+    if (!tokens) {
+      tokens = this.analyzeChunk(chunk);
+      this.tokensByChunk.set(chunk, tokens);
+    }
+    return tokens;
   }
 
   /** Whether the text so far has used exactly this spelling. */
@@ -130,6 +144,16 @@ export class Vocabulary {
     return guess !== entry && guess.classes === 'n'
       ? { ...guess, classes: 'vn' }
       : entry;
+  }
+
+  private analyzeChunk(chunk: string): Token[] {
+    let position = 0;
+    return splitWords(chunk).map(spelling => {
+      const word = this.getWord(spelling);
+      const start = chunk.indexOf(spelling, position);
+      position = start + spelling.length;
+      return { word, start, tag: word.fixedTag ?? 'noun' };
+    });
   }
 
   private analyzeWord(text: string): Word {

@@ -15,6 +15,8 @@ const SAME_STEM_SHARE = 0.8;
 const MIN_STEM_LENGTH = 4;
 /** Anything longer makes another word: "Wasser" and "Wasserstoff". */
 const MAX_ENDING_LENGTH = 4;
+/** The letters that `removePluralEnding` always keeps. */
+const MIN_BASE_LENGTH = 3;
 const NAME_BY_GREEK_LETTER: Record<string, string> = {
   α: 'alpha',
   β: 'beta',
@@ -24,16 +26,28 @@ const SURNAME_START_LENGTH = 3;
 /** Bounds the work for a very frequent term. */
 const MAX_COMPARED_MENTION_COUNT = 8;
 
+function removePluralEnding(word: string): string {
+  if (!'esy'.includes(word[word.length - 1])) {
+    return word;
+  }
+  let end = word.length;
+  while (end > MIN_BASE_LENGTH && 'eisy'.includes(word[end - 1])) {
+    end -= 1;
+  }
+  return word.slice(0, end);
+}
+
 /** Lowercase words without accents or a plural ending, between spaces. */
 export function toComparable(text: string): string {
-  const words = text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .split(/[^0-9a-zß-žα-ω]+/)
-    .filter(word => word !== '')
-    .map(word => word.slice(0, 3) + word.slice(3).replace(/[eisy]*[esy]$/, ''));
-  return ` ${words.join(' ')} `;
+  const lower = text.toLowerCase();
+  const unaccented = /[^ -~]/.test(lower)
+    ? lower.normalize('NFD').replace(/[\u0300-\u036f]/g, '')
+    : lower;
+  const words = unaccented
+    .replace(/[^0-9a-zß-žα-ω ]/g, ' ')
+    .split(' ')
+    .filter(word => word !== '');
+  return ` ${words.map(removePluralEnding).join(' ')} `;
 }
 
 /** Takes two results of `toComparable`. */

@@ -7,10 +7,10 @@ const MIN_WORD_COUNT = 8;
 const MAX_WORD_COUNT = 40;
 /** In characters; spares most sentences the word count. */
 const MIN_OVERLONG_LENGTH = 200;
-const WORD = /[0-9A-Za-zÀ-ÖØ-öø-žΑ-ω]/;
+const WORD = /[0-9A-Za-zÀ-ÖØ-öø-žΑ-ω]\S*/g;
 
 export function countWords(text: string): number {
-  return text.split(/\s/).filter(word => WORD.test(word)).length;
+  return text.match(WORD)?.length ?? 0;
 }
 
 export function exceedsStemLength(text: string): boolean {

@@ -54,10 +54,15 @@ function listSharedSets(left: Taxon, right: Taxon): SiblingSet[] {
   return left.sets.filter(set => right.sets.includes(set));
 }
 
-function haveSharedSibling(left: Taxon, right: Taxon): boolean {
-  return left.sets.some(({ members }) =>
-    members.some(member => right.siblings.has(member[0])),
-  );
+function haveSharedSibling({ siblings }: Taxon, { sets }: Taxon): boolean {
+  for (const { members } of sets) {
+    for (const keys of members) {
+      if (siblings.has(keys[0])) {
+        return true;
+      }
+    }
+  }
+  return false;
 }
 
 /** What the taxonomy adds to the log-odds that two terms are of one sort. */

@@ -29,13 +29,13 @@ export interface Taxon {
   /** Includes its own key. */
   synonyms: string[];
   /** The first key of each member of `sets`. */
-  siblings: Set<string>;
+  readonly siblings: Set<string>;
   /** The keys of its parents, grandparents and great-grandparents. */
   ancestors: string[];
 }
 
 function removeDuplicates<Item>(items: Item[]): Item[] {
-  return [...new Set(items)];
+  return items.filter((item, index) => items.indexOf(item) === index);
 }
 
 function parseLine(line: string, subjectIndex: number): SiblingSet {
@@ -114,13 +114,18 @@ export class Taxonomy {
     const parents = this.listParents(synonyms);
     const grandparents = this.listParents(parents);
     const sets = this.listMemberSets(synonyms);
+    let siblings: Set<string> | undefined;
     return {
       sets,
       childSets,
       synonyms,
-      siblings: new Set(
-        sets.flatMap(set => set.members.map(([first]) => first)),
-      ),
+      // Lazy, because most terms of a book are never compared.
+      get siblings(): Set<string> {
+        siblings ??= new Set(
+          sets.flatMap(set => set.members.map(keys => keys[0])),
+        );
+        return siblings;
+      },
       ancestors: removeDuplicates([
         ...parents,
         ...grandparents,

@@ -135,23 +135,27 @@ export class ReadingEvidence {
   constructor(private readonly context: LanguageContext) {}
 
   addPhrase(phrase: NounPhrase): void {
-    phrase.readings.slice(0, -1).forEach(reading => {
-      this.counts.set(reading.key, (this.counts.get(reading.key) ?? 0) + 1);
-      if (isMarked(phrase, reading, this.context)) {
-        this.markedKeys.add(reading.key);
+    const { readings } = phrase;
+    for (let index = 0; index < readings.length - 1; index += 1) {
+      const { key } = readings[index];
+      this.counts.set(key, (this.counts.get(key) ?? 0) + 1);
+      if (isMarked(phrase, readings[index], this.context)) {
+        this.markedKeys.add(key);
       }
-    });
+    }
   }
 
   /** The longest reading that is marked, listed or repeated; else the head. */
   selectReading(phrase: NounPhrase): Reading {
     const { readings } = phrase;
-    return (
-      readings
-        .slice(0, -1)
-        .find(reading => this.isEstablished(phrase, reading)) ??
-      readings[readings.length - 1]
-    );
+    let index = 0;
+    while (
+      index < readings.length - 1 &&
+      !this.isEstablished(phrase, readings[index])
+    ) {
+      index += 1;
+    }
+    return readings[index];
   }
 
   private isEstablished(phrase: NounPhrase, reading: Reading): boolean {

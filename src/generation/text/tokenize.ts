@@ -1,6 +1,7 @@
 import type { LanguageContext } from '../languageContext';
+import type { Vocabulary } from '../lexicon/Vocabulary';
 import type { Token, Word } from '../types';
-import { splitWords } from './splitWords';
+import { splitChunks } from './splitWords';
 import { getToken, getTokenEnd, isQuote } from './tokens';
 
 const SUB_OR_SUPERSCRIPT = /[₀-₉²³⁺⁻]/;
@@ -58,10 +59,9 @@ export function isSentenceStart(tokens: Token[], index: number): boolean {
 
 /** The "A" of "Edwin A. Locke" is no article. */
 function isMiddleInitial(tokens: Token[], index: number): boolean {
-  const { text, role, isCapitalized } = tokens[index].word;
+  const { text, role } = tokens[index].word;
   return (
     role !== null &&
-    isCapitalized &&
     text.length === 1 &&
     getToken(tokens, index + 1).word.text === '.'
   );
@@ -99,6 +99,18 @@ function isCapitalizedName(
   return true;
 }
 
+function splitTokens(text: string, vocabulary: Vocabulary): Token[] {
+  const tokens: Token[] = [];
+  let chunkStart = 0;
+  for (const chunk of splitChunks(text)) {
+    for (const { word, start, tag } of vocabulary.getTokens(chunk)) {
+      tokens.push({ word, start: chunkStart + start, tag });
+    }
+    chunkStart += chunk.length + 1;
+  }
+  return tokens;
+}
+
 /** Splits a sentence into tokens and gives each its word class. */
 export function tokenize(
   text: string,
@@ -106,13 +118,7 @@ export function tokenize(
   context: LanguageContext,
 ): Token[] {
   const { grammar, vocabulary } = context;
-  let position = 0;
-  const tokens = splitWords(text).map((spelling): Token => {
-    const word = vocabulary.getWord(spelling);
-    const start = text.indexOf(spelling, position);
-    position = start + spelling.length;
-    return { word, start, tag: word.fixedTag ?? 'noun' };
-  });
+  const tokens = splitTokens(text, vocabulary);
   for (let index = 0; index < tokens.length; index += 1) {
     const token = tokens[index];
     if (
@@ -120,7 +126,7 @@ export function tokenize(
       (endsAbbreviation(tokens, index) || opensFormula(text, token))
     ) {
       token.tag = 'adverb';
-    } else if (isMiddleInitial(tokens, index)) {
+    } else if (token.word.isCapitalized && isMiddleInitial(tokens, index)) {
       token.tag = 'name';
     } else if (token.word.fixedTag === null) {
       const isName =

@@ -1,4 +1,4 @@
-import { appendToList } from '../collections';
+import { appendToList, sortByScore } from '../collections';
 import type { PhraseList, WordList } from '../languages/types';
 import type { Token } from '../types';
 import { splitWords } from './splitWords';
@@ -8,9 +8,12 @@ export function toWordSet(list: WordList): Set<string> {
 }
 
 function matchesAt(words: string[], tokens: Token[], start: number): boolean {
-  return words.every(
-    (word, offset) => tokens[start + offset]?.word.lower === word,
-  );
+  for (let offset = 0; offset < words.length; offset += 1) {
+    if (tokens[start + offset]?.word.lower !== words[offset]) {
+      return false;
+    }
+  }
+  return true;
 }
 
 /** Finds fixed phrases in tokens with one map lookup for each position. */
@@ -23,7 +26,8 @@ export class PhraseSet {
       .split(',')
       .map(phrase => splitWords(phrase))
       .filter(words => words.length > 0);
-    for (const words of phrases) {
+    // The longest first, so that a search can stop at its first match.
+    for (const words of sortByScore(phrases, ({ length }) => length)) {
       appendToList(this.byFirstWord, words[0], words);
       appendToList(this.byLastWord, words[words.length - 1], words);
     }
@@ -32,21 +36,27 @@ export class PhraseSet {
   /** The token count of the longest phrase that starts at `index`, or 0. */
   measureFrom(tokens: Token[], index: number): number {
     const phrases = this.byFirstWord.get(tokens[index]?.word.lower);
-    return phrases
-      ? getMaxLength(phrases.filter(words => matchesAt(words, tokens, index)))
-      : 0;
+    if (phrases) {
+      for (const words of phrases) {
+        if (matchesAt(words, tokens, index)) {
+          return words.length;
+        }
+      }
+    }
+    return 0;
   }
 
   /** The token count of the longest phrase that ends at `index`, or 0. */
   measureTo(tokens: Token[], index: number): number {
     const phrases = this.byLastWord.get(tokens[index]?.word.lower);
-    return phrases
-      ? getMaxLength(
-          phrases.filter(words =>
-            matchesAt(words, tokens, index + 1 - words.length),
-          ),
-        )
-      : 0;
+    if (phrases) {
+      for (const words of phrases) {
+        if (matchesAt(words, tokens, index + 1 - words.length)) {
+          return words.length;
+        }
+      }
+    }
+    return 0;
   }
 
   has(phrase: string): boolean {
@@ -63,8 +73,4 @@ export class PhraseSet {
     }
     return count;
   }
-}
-
-function getMaxLength(phrases: string[][]): number {
-  return Math.max(0, ...phrases.map(words => words.length));
 }
