@@ -1,6 +1,11 @@
 import type { BaseForm, LanguageModule } from '../languages/types';
 import type { Taxonomy } from '../taxonomy/Taxonomy';
-import { splitWords, toLower, UPPERCASE_START, WORD_START } from '../text/splitWords';
+import {
+  splitWords,
+  toLower,
+  UPPERCASE_START,
+  WORD_START,
+} from '../text/splitWords';
 import { toWordSet } from '../text/wordLists';
 import type { FunctionRole, Tag, Token, Word } from '../types';
 import { lookUpValue } from './bucketTable';

@@ -7,6 +7,7 @@ import type { Candidate, Mention, Sentence, Term } from '../types';
 import { buildNumberQuestion } from './buildNumberQuestion';
 import { buildTermQuestion, findSiblings } from './buildTermQuestion';
 import { buildTitleQuestions } from './buildTitleQuestions';
+import type { Sibling } from './createDistractor';
 import { favourKeyTerms } from './favourKeyTerms';
 import type { NumberMention } from './findNumbers';
 import { scoreBlank } from './scoreBlank';
@@ -20,6 +21,9 @@ const MAX_PLAIN_MENTION_COUNT = 10;
 const MAX_DEFINITION_COUNT = 10;
 const MAX_STEMS_PER_TERM = 3;
 const MAX_NUMBER_COUNT = 60;
+/** A text this long has far more good stems than the longest quiz needs. */
+const MIN_BOOK_SENTENCE_COUNT = 2000;
+const MAX_BOOK_STEM_COUNT = 260;
 
 const MIN_ANSWER_IMPORTANCE = 0.1;
 /** The log-probability that a stem stands alone and is worth asking. */
@@ -69,23 +73,65 @@ function selectStems(
   );
 }
 
-function buildTermQuestions(
-  term: Term,
+function keepBestStems(stems: ScoredMention[]): ScoredMention[] {
+  return sortByScore(
+    stems,
+    ({ mention, logProbability }) => logProbability + mention.term.importance,
+  ).slice(0, MAX_BOOK_STEM_COUNT);
+}
+
+async function collectStems(
   document: AnalyzedDocument,
   getSentenceScore: SentenceScorer,
-): Candidate[] {
-  const stems = selectStems(term, document, getSentenceScore);
-  const siblings = stems.length > 0 ? findSiblings(term, document) : [];
-  return stems.flatMap(stem => {
+  slicer: TimeSlicer,
+  onProgress: (fraction: number) => void,
+): Promise<ScoredMention[]> {
+  const answerTerms = document.terms
+    .slice(0, MAX_ANSWER_TERM_COUNT)
+    .filter(term => term.importance >= MIN_ANSWER_IMPORTANCE);
+  const stems: ScoredMention[] = [];
+  await forEachInSlices(
+    answerTerms,
+    slicer,
+    term => stems.push(...selectStems(term, document, getSentenceScore)),
+    onProgress,
+  );
+  return document.sentences.length >= MIN_BOOK_SENTENCE_COUNT
+    ? keepBestStems(stems)
+    : stems;
+}
+
+async function buildTermQuestions(
+  stems: ScoredMention[],
+  document: AnalyzedDocument,
+  slicer: TimeSlicer,
+  onProgress: (fraction: number) => void,
+): Promise<Candidate[]> {
+  const siblingsByTerm = new Map<Term, Sibling[]>();
+  const candidates: Candidate[] = [];
+  const addCandidate = (stem: ScoredMention): void => {
     const { mention } = stem;
+    const siblings =
+      siblingsByTerm.get(mention.term) ?? findSiblings(mention.term, document);
+    siblingsByTerm.set(mention.term, siblings);
     const shownTerms = document.mentionsBySentence[mention.sentence.index].map(
       other => other.term,
     );
     const hiddenSiblings = siblings.filter(
       sibling => !shownTerms.includes(sibling.term),
     );
-    return buildTermQuestion(mention, stem, hiddenSiblings, document) ?? [];
-  });
+    const candidate = buildTermQuestion(
+      mention,
+      stem,
+      hiddenSiblings,
+      document,
+    );
+    if (candidate) {
+      candidates.push(candidate);
+    }
+  };
+  await forEachInSlices(stems, slicer, addCandidate, onProgress);
+  return candidates;
 }
 
 async function buildNumberQuestions(
@@ -137,22 +183,16 @@ export async function buildCandidates(
     sentenceScores.set(sentence, score);
     return score;
   };
-  const answerTerms = terms
-    .slice(0, MAX_ANSWER_TERM_COUNT)
-    .filter(term => term.importance >= MIN_ANSWER_IMPORTANCE);
-
-  const termQuestions: Candidate[] = [];
-  await forEachInSlices(
-    answerTerms,
+  const stems = await collectStems(
+    document,
+    getSentenceScore,
     slicer,
-    term =>
-      termQuestions.push(
-        ...buildTermQuestions(term, document, getSentenceScore),
-      ),
-    onProgress,
+    fraction => onProgress(fraction / 3),
   );
   const candidates = [
-    ...termQuestions,
+    ...(await buildTermQuestions(stems, document, slicer, fraction =>
+      onProgress((1 + 2 * fraction) / 3),
+    )),
     ...(await buildNumberQuestions(document, getSentenceScore, slicer)),
     ...(await buildTitleQuestions(sentences, getSentenceScore, slicer)),
   ];
