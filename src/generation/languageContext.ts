@@ -33,6 +33,7 @@ const PHRASE_LISTS = [
   'eraMarks',
   'percentUnits',
   'remarkLinks',
+  'connectiveIdioms',
 ] as const;
 
 const WORD_LISTS = [
@@ -75,6 +76,7 @@ const WORD_LISTS = [
   'decadeLeads',
   'limitLeads',
   'correlatives',
+  'restrictives',
   'absoluteVerbs',
   'approximationWords',
   'objectPronouns',

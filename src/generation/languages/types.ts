@@ -105,6 +105,8 @@ export interface Cues {
   elaborationLinks: PhraseList;
   /** Auxiliaries that make no main clause: "the price being high". */
   absoluteVerbs: WordList;
+  /** Narrow the fact before them: "only", "except". */
+  restrictives: WordList;
   /** Announce a second half, which a cut would lose: "both". */
   correlatives: WordList;
   /** Open a note on the origin or grammar of a word, or a cross-reference. */
@@ -121,6 +123,8 @@ export interface Cues {
   removableLeads: PhraseList;
   /** The same, for adverbs inside a sentence. */
   connectives: WordList;
+  /** Start with a connective that has another sense there: "thus far". */
+  connectiveIdioms: PhraseList;
   /** Openers that continue an earlier sentence. */
   dependentOpeners: PhraseList;
   /** Start like a dependent opener, but need no earlier sentence. */
@@ -181,6 +185,7 @@ export interface Cues {
   limitLeads: WordList;
   /** Follow a year before the common era. */
   eraMarks: PhraseList;
+  decimalMark: '.' | ',';
   percentUnits: PhraseList;
   months: WordList;
   /** Make the number beside them a date: "century". */

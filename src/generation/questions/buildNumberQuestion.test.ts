@@ -22,4 +22,10 @@ describe('buildNumberQuestion', () => {
       await buildQuestion('In 1812, the War of 1812 reached the lakes.'),
     ).toBeNull();
   });
+
+  it('rejects a year before the short end of its range', async () => {
+    expect(
+      await buildQuestion('The revolt broke out in 1848 / 49.'),
+    ).toBeNull();
+  });
 });

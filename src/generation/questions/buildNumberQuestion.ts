@@ -3,7 +3,7 @@ import { sumFeatures, toLogProbability } from '../scoring';
 import { getTokenEnd } from '../text/tokens';
 import type { Candidate } from '../types';
 import { toComparable } from './conflicts';
-import { isDateMention, type NumberMention } from './findNumbers';
+import { isDateMention, parseNumber, type NumberMention } from './findNumbers';
 import { selectNotationDistractors } from './notationDistractors';
 import { selectNumberDistractors } from './numberDistractors';
 import { scoreNumber } from './scoreNumber';
@@ -20,6 +20,9 @@ const WEIGHTS = {
   variations: -0.17,
 };
 
+/** The "/99" of "1095/99" fits only the years of one century. */
+const SHORT_RANGE_END = /^ ?[/–-] ?\d\d?(?!\d)/;
+
 /** The log-odds that a teacher keeps the whole question. */
 export function scoreNumberQuestion(
   number: NumberMention,
@@ -31,7 +34,8 @@ export function scoreNumberQuestion(
   const isDate = isDateMention(number);
   const variations = distractors.filter(
     choice =>
-      !number.notation && !sameUnit.some(other => other.text === choice),
+      !number.notation &&
+      !sameUnit.some(({ value }) => value === parseNumber(choice)),
   );
   return sumFeatures(WEIGHTS, {
     year: isDate,
@@ -58,6 +62,7 @@ export function buildNumberQuestion(
     : selectNumberDistractors(number, sameUnit);
   if (
     !distractors ||
+    (kind === 'year' && SHORT_RANGE_END.test(after)) ||
     toComparable(`${before} ${after}`).includes(toComparable(text))
   ) {
     return null;

@@ -59,4 +59,14 @@ describe('findNumbers', () => {
   it('skips a count after a determiner', async () => {
     expect(await readNumbers('Blood fills the four chambers.')).toEqual([]);
   });
+
+  it.each([
+    ['en', 'A meter is 1.094 yards.'],
+    ['de', 'Die Meere fassen 1,386 Milliarden Kubikkilometer.'],
+  ] as const)(
+    'in %s, skips three decimals that look like thousands',
+    async (language, text) => {
+      expect(await readNumbers(text, language)).toEqual([]);
+    },
+  );
 });

@@ -177,13 +177,19 @@ function isIdentifier(
   return cues.numbers.identifierLeads.test(lead);
 }
 
+/** The English "1.094" and the German "1,386" may be decimals or thousands. */
+function isAmbiguous(text: string, { cues }: LanguageContext): boolean {
+  return /^[1-9]\d{0,2}([.,])\d{3}$/.exec(text)?.[1] === cues.decimalMark;
+}
+
 function readDigits(
   tokens: Token[],
   index: number,
   context: LanguageContext,
 ): NumberReading | null {
   const { text } = tokens[index].word;
-  const value = PLAIN_NUMBER.test(text) ? parseNumber(text) : NaN;
+  const isReadable = PLAIN_NUMBER.test(text) && !isAmbiguous(text, context);
+  const value = isReadable ? parseNumber(text) : NaN;
   const type =
     value > 0 && !isIdentifier(tokens, index, context)
       ? classifyNumber(tokens, index, value, context)

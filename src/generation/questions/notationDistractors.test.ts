@@ -46,4 +46,13 @@ describe('selectNotationDistractors', () => {
       ),
     ).toBeUndefined();
   });
+
+  it('offers no century that differs from another only in its ending', async () => {
+    expect(
+      await listDistractors(
+        'Il date du XVIIe siècle. Il dura aux XVe, XVIe, XVIIIe, XIXe et XXe siècles.',
+        'fr',
+      ),
+    ).toEqual(['XIXe', 'XVe', 'XXe']);
+  });
 });

@@ -1,5 +1,6 @@
 import { sortByScore } from '../collections';
 import type { LanguageContext } from '../languageContext';
+import { toComparable } from './conflicts';
 import type { NumberMention } from './findNumbers';
 import { selectAroundAnswer } from './numberDistractors';
 
@@ -53,8 +54,14 @@ export function selectNotationDistractors(
         (/^\d/.test(text) || vocabulary.hasSeen(text)) &&
         !answer.sentence.tokens.some(({ word }) => word.text === text),
     );
+  const nearest = sortByScore(
+    choices,
+    ({ value }) => -Math.abs(value - answer.value),
+  );
+  // "XVIIe" and "XVIIIe" differ only in what looks like an ending.
+  const keys = [answer, ...nearest].map(({ text }) => toComparable(text));
   return selectAroundAnswer(
     answer,
-    sortByScore(choices, ({ value }) => -Math.abs(value - answer.value)),
+    nearest.filter((_, index) => keys.indexOf(keys[index + 1]) > index),
   );
 }

@@ -105,4 +105,21 @@ describe('selectNumberDistractors', () => {
       await listDistractors('The clones took 100% of the market.'),
     ).toEqual(['70', '80', '90']);
   });
+
+  it('groups the digits of every choice like those of the answer', async () => {
+    expect(
+      await listDistractors(
+        'One river is 2,770 km long. One is 4810 km long. One is 1500 km long. One is 6,400 km long.',
+      ),
+    ).toEqual(['1,500', '4,810', '6,400']);
+  });
+
+  it('writes every choice with the decimal mark of the answer', async () => {
+    expect(
+      await listDistractors(
+        'Il mesure 2,5 m. Elle mesure 1.5 m. Il mesure 3,5 m. Elle mesure 4.5 m.',
+        'fr',
+      ),
+    ).toEqual(['1,5', '3,5', '4,5']);
+  });
 });

@@ -20,6 +20,7 @@ const MAX_QUANTITY_RATIO = 4;
 const MIN_QUANTITY_RATIO = 1.25;
 const VARIATION_SHARE = 0.1;
 const MAX_OWN_NUMBER_COUNT = 40;
+const MIN_GROUPED_VALUE = 1000;
 const MAX_PERCENTAGE = 100;
 const STEP_MULTIPLES = [-1, 1, -2, 2, -3, 3, -4, 4, -5, 5];
 const MIN_EXACT_YEAR = 1500;
@@ -69,6 +70,24 @@ function formatLike(value: number, model: Choice): string {
         .toFixed(model.text.split(separator)[1].length)
         .replace('.', separator)
     : String(Math.round(value)).replace(/\B(?=(\d{3})+$)/g, separator);
+}
+
+/** Gives all choices the separators of the answer, or of the first with any. */
+function unifyFormat(choices: Choice[], answer: Choice): Choice[] {
+  if (getPrecision(answer) < 1) {
+    const decimalMark = answer.text.replace(/\d/g, '');
+    return choices.map(({ text, value }) => ({
+      text: text.replace(/[.,]/, decimalMark),
+      value,
+    }));
+  }
+  const model =
+    [answer, ...choices].find(({ value }) => value >= MIN_GROUPED_VALUE) ??
+    answer;
+  return choices.map(({ value }) => ({
+    text: formatLike(value, model),
+    value,
+  }));
 }
 
 /** The distance below which another year would be true as well. */
@@ -236,5 +255,5 @@ export function selectNumberDistractors(
   const pool =
     [distinct, own].find(choices => choices.length >= DISTRACTOR_COUNT) ??
     listUsable([...own, ...listVariations(answer)]);
-  return selectAroundAnswer(answer, pool);
+  return selectAroundAnswer(answer, unifyFormat(pool, answer));
 }

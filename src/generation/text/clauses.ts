@@ -78,6 +78,18 @@ export function endsOpenly(
   );
 }
 
+/** Whether `lower` can open a restriction: "only", "not", "if". */
+export function opensRestriction(
+  lower: string,
+  { words, vocabulary }: LanguageContext,
+): boolean {
+  return (
+    words.restrictives.has(lower) ||
+    words.negations.has(lower) ||
+    vocabulary.getWord(lower).role === 'subordinator'
+  );
+}
+
 export function isCompleteClause(
   tokens: Token[],
   context: LanguageContext,

@@ -72,4 +72,18 @@ describe('cleaning a sentence', () => {
       `The liver ${predicate}`,
     );
   });
+
+  it.each([
+    'Metals (but not all) are solid.',
+    'Water boils at that heat (only at the pressure of the air at the level of the sea).',
+    `The liver (except in birds) is ${'very '.repeat(35)}large.`,
+  ])('keeps a restriction in brackets: %s', async text => {
+    expect(await clean(text)).toBe(text);
+  });
+
+  it('keeps an opener that admits exceptions', async () => {
+    expect(await clean('In general, metals are solid.')).toBe(
+      'In general, metals are solid.',
+    );
+  });
 });

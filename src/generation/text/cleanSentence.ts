@@ -1,6 +1,6 @@
 import type { LanguageContext } from '../languageContext';
-import type { Vocabulary } from '../lexicon/Vocabulary';
 import { exceedsStemLength } from '../questions/questionLimits';
+import { opensRestriction } from './clauses';
 import { capitalize, splitWords, toLower, UPPERCASE } from './splitWords';
 
 const BRACKETED_TEXT = / ?\(([^()]*)\)| ?\[([^[\]]*)\]/g;
@@ -14,35 +14,39 @@ const LEADING_NUMBER = new RegExp(
   `^(?:D[eé]finition|Definición|Satz) \\d+(?:\\.\\d+)*:? (?=[${UPPERCASE}])`,
 );
 /** In brackets, or between dashes that have a space on their outer sides. */
-const INSERTION = / \([^()]*\)| [—–-] ?[^\d —–][^—–]*?( -|[—–])(?=[ ,])/g;
+const INSERTION = / \(([^()]*)\)| [—–-] ?([^\d —–][^—–]*?)(?: -|[—–])(?=[ ,])/g;
 /** What lost footnote marks leave before a comma or the full stop: ",." */
 const STRAY_PUNCTUATION = /[ ,]+(?=, |\.$)/g;
 const LEAD_TOKEN_COUNT = 4;
+const RESTRICTION_LEAD_TOKEN_COUNT = 2;
 const MAX_GLOSS_TOKEN_COUNT = 9;
 const MAX_OPENER_LENGTH = 28;
 
-/** Long text in brackets, unless it gives a year or a condition of the fact. */
+/** Whether the fact needs the insertion `content`: "if dry", "or not". */
+function isRestriction(content: string, context: LanguageContext): boolean {
+  return splitWords(toLower(content))
+    .slice(0, RESTRICTION_LEAD_TOKEN_COUNT)
+    .some(word => opensRestriction(word, context));
+}
+
+/** Function words alone, or long text that gives no year. */
 function isDigression(
   content: string,
   tokens: string[],
-  vocabulary: Vocabulary,
+  context: LanguageContext,
 ): boolean {
-  return (
-    tokens.length > MAX_GLOSS_TOKEN_COUNT &&
-    vocabulary.getWord(tokens[0]).role !== 'subordinator' &&
-    !/\d{4}/.test(content)
-  );
+  const isDispensable =
+    tokens.every(word => context.vocabulary.getWord(word).role !== null) ||
+    (tokens.length > MAX_GLOSS_TOKEN_COUNT && !/\d{4}/.test(content));
+  return isDispensable && !isRestriction(content, context);
 }
 
-function isReference(
-  content: string,
-  { words, vocabulary }: LanguageContext,
-): boolean {
+function isReference(content: string, context: LanguageContext): boolean {
+  const { words } = context;
   const tokens = splitWords(toLower(content));
   return (
-    tokens.every(word => vocabulary.getWord(word).role !== null) ||
     (CITATION.test(content) && !tokens.some(word => words.months.has(word))) ||
-    isDigression(content, tokens, vocabulary) ||
+    isDigression(content, tokens, context) ||
     /[=<>\u0250-\u02AF]|https?:|www\./.test(content) ||
     tokens
       .slice(0, LEAD_TOKEN_COUNT)
@@ -74,8 +78,12 @@ function removeOuterQuotes(text: string): string {
 }
 
 /** Makes a sentence that is too long for a stem shorter by its insertions. */
-function removeInsertions(text: string): string {
-  return exceedsStemLength(text) ? text.replace(INSERTION, '') : text;
+function removeInsertions(text: string, context: LanguageContext): string {
+  return exceedsStemLength(text)
+    ? text.replace(INSERTION, (match, bracketed?: string, dashed?: string) =>
+        isRestriction(bracketed ?? dashed ?? '', context) ? match : '',
+      )
+    : text;
 }
 
 function removeOpener(text: string, context: LanguageContext): string {
@@ -100,8 +108,6 @@ export function cleanSentence(text: string, context: LanguageContext): string {
   const withoutReferences = hasBrackets
     ? removeReferences(unquoted, context)
     : unquoted;
-  return removeOpener(removeInsertions(withoutReferences), context).replace(
-    STRAY_PUNCTUATION,
-    '',
-  );
+  const shortened = removeInsertions(withoutReferences, context);
+  return removeOpener(shortened, context).replace(STRAY_PUNCTUATION, '');
 }

@@ -1,6 +1,11 @@
 import type { LanguageContext } from '../languageContext';
+import type { Grammar } from '../languages/types';
 import type { Token } from '../types';
-import { isCompleteClause, startsWithSubject } from './clauses';
+import {
+  isCompleteClause,
+  opensRestriction,
+  startsWithSubject,
+} from './clauses';
 import { findVerbIndex, getToken, hasTag, isFiniteVerb } from './tokens';
 
 /** A second comma this close to the first closes an insertion. */
@@ -32,10 +37,17 @@ function needsSecondHalf(fact: Token[], { words }: LanguageContext): boolean {
   );
 }
 
-/** "…, although…", "…, ce qui…", but not "a small, but heavy, core". */
-function isRemark(rest: Token[], { phrases }: LanguageContext): boolean {
+/**
+ * "…, although…", "…, ce qui…", but neither "a small, but heavy, core" nor a
+ * part of the fact: "…, but only when…", "…, pero que…".
+ */
+function isRemark(rest: Token[], context: LanguageContext): boolean {
+  const linkLength = context.phrases.remarkLinks.measureFrom(rest, 0);
+  const { lower, role } = getToken(rest, linkLength).word;
   return (
-    phrases.remarkLinks.measureFrom(rest, 0) > 0 &&
+    linkLength > 0 &&
+    role !== 'relative' &&
+    !opensRestriction(lower, context) &&
     rest
       .slice(0, MAX_INSERTION_TOKEN_COUNT)
       .every(({ word }) => word.text !== ',') &&
@@ -62,6 +74,15 @@ function isElaboration(
   );
 }
 
+/** Whether a clause resumes after an insertion: "…, such as Peru, decreed…" */
+function hasResumedClause(rest: Token[], grammar: Grammar): boolean {
+  return rest.some(({ word }, index) => {
+    const hasPronoun = getToken(rest, index + 1).tag === 'pronoun';
+    const verb = getToken(rest, index + (hasPronoun ? 2 : 1));
+    return word.text === ',' && isFiniteVerb(verb, grammar);
+  });
+}
+
 /** Whether `fact` stops in a list, or in a clause that has no verb yet. */
 function isInterrupted(
   fact: Token[],
@@ -86,6 +107,7 @@ function isInterrupted(
   return (
     predicate.length < MIN_PREDICATE_TOKEN_COUNT ||
     isInList ||
+    hasResumedClause(rest, grammar) ||
     !hasTag(
       getToken(fact, fact.length - 1),
       'noun',

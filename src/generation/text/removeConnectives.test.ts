@@ -21,6 +21,10 @@ describe('removing connectives', () => {
     ['en', 'Table salt is also called halite.'],
     ['fr', 'Le fer est aussi dur que le nickel.'],
     ['de', 'Gold ist weich, daher wird es legiert.'],
+    ['de', 'Die Mehrheit stimmte dagegen.'],
+    ['es', 'El mar contiene agua además de sal.'],
+    ['es', 'Los dos sucesos son igualmente probables.'],
+    ['en', 'Probes have thus far found no life.'],
   ] as const)(
     'in %s, keeps one that the sentence needs: %s',
     async (language, text) => {

@@ -11,7 +11,10 @@ function isRemovable(
   index: number,
   { words, phrases }: LanguageContext,
 ): boolean {
-  if (!words.connectives.has(tokens[index].word.text)) {
+  if (
+    !words.connectives.has(tokens[index].word.text) ||
+    phrases.connectiveIdioms.measureFrom(tokens, index) > 0
+  ) {
     return false;
   }
   const previous = getToken(tokens, index - 1);
@@ -19,7 +22,8 @@ function isRemovable(
   if (previous.word.text === ',' && next.word.text === ',') {
     return true;
   }
-  // Keeps "but also", "elle aussi", "aussi grand que" and "also called".
+  // Keeps "but also", "elle aussi", "aussi grand que", "also called" and
+  // "stimmte dagegen."
   const isComparison =
     (next.tag === 'adjective' || next.tag === 'adverb') &&
     tokens
@@ -29,6 +33,7 @@ function isRemovable(
     hasTag(previous, 'verb', 'noun', 'name', 'pronoun', 'adverb') &&
     previous.word.role !== 'anaphor' &&
     next.word.role !== 'subordinator' &&
+    next.word.text !== '.' &&
     !isComparison &&
     phrases.synonymLinks.measureFrom(tokens, index) < 2
   );

@@ -163,4 +163,59 @@ describe('splitting clauses', () => {
     );
     expect(texts).toHaveLength(1);
   });
+
+  it.each([
+    [
+      'en',
+      'Alpha amino acids are the most common form in nature, but only when they occur as L-isomers.',
+    ],
+    ['es', 'Una falacia es un argumento que parece válido, pero no lo es.'],
+    [
+      'es',
+      'Las paradojas son razonamientos con premisas verdaderas, pero que conducen a contradicciones.',
+    ],
+  ] as const)(
+    'in %s, keeps a restriction of the fact: %s',
+    async (language, text) => {
+      expect((await analyzeText(text, language)).texts).toEqual([text]);
+    },
+  );
+
+  it('does not split a reported opinion', async () => {
+    const text =
+      'Ptolemy believed that the stars are fixed to a sphere, and the planets circle the Earth.';
+    expect((await analyzeText(text)).texts).toEqual([text]);
+  });
+
+  it.each([
+    'If the price of a good rises, buyers want less of it, and the sellers offer more.',
+    'In a recession, the demand for most goods is weak, and the wages are lower.',
+  ])(
+    'makes no stem of a second clause that the opening limits: %s',
+    async text => {
+      const { sentences } = await analyzeText(text);
+      expect(sentences.map(({ kind }) => kind)).toEqual(['prose', 'aside']);
+    },
+  );
+
+  it('does not cut a long sentence between a subject and its verb', async () => {
+    const { texts } = await analyzeText(
+      `Councils govern the daily life of a town and national parliaments, such as the Bundestag, have ${'very '.repeat(
+        28,
+      )}much power.`,
+    );
+    expect(texts).toHaveLength(1);
+  });
+
+  it('does not split after the adverbial that opens a second clause', async () => {
+    const text =
+      'El juez negó las acusaciones y tras largas deliberaciones, el Senado aprobó su nombramiento.';
+    expect((await analyzeText(text, 'es')).texts).toEqual([text]);
+  });
+
+  it('does not split at the end of a German apposition', async () => {
+    const text =
+      'Es kam zu einem Streit, in dem Rohde, ein junger Professor der Universität in Kiel, und Wagner ihn verteidigten.';
+    expect((await analyzeText(text, 'de')).texts).toEqual([text]);
+  });
 });

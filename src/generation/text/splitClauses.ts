@@ -3,7 +3,7 @@ import type { Token } from '../types';
 import { isCompleteClause, startsWithSubject } from './clauses';
 import { isBeforeRemark } from './remarks';
 import { capitalize } from './splitWords';
-import { getToken, isNominal } from './tokens';
+import { getToken, hasTag, isNominal } from './tokens';
 
 /** A shorter first clause could not be a stem, so the sentence stays whole. */
 const MIN_CLAUSE_TOKEN_COUNT = 8;
@@ -42,6 +42,19 @@ function isBeforeSubject(
   );
 }
 
+/** "…et après le vote," opens a clause that the comma does not end. */
+function endsInAdverbial(tokens: Token[]): boolean {
+  const lastIndex = tokens
+    .map(({ word }) => word.role)
+    .lastIndexOf('coordinator');
+  const tail = tokens.slice(lastIndex + 1);
+  return (
+    lastIndex >= 0 &&
+    hasTag(getToken(tail, 0), 'preposition', 'adverb') &&
+    tail.every(({ tag }) => tag !== 'verb')
+  );
+}
+
 /** "…date de 1986, elle provient de…": two main clauses without a link. */
 function isCommaSplice(
   tokens: Token[],
@@ -56,12 +69,37 @@ function isCommaSplice(
   return (
     opensNounPhrase(getToken(first, subjectIndex)) &&
     startsWithSubject(first, subjectIndex) &&
+    !endsInAdverbial(first) &&
     first.every(
       ({ word }) =>
         word.role !== 'subordinator' &&
         word.role !== 'relative' &&
         word.text !== ';' &&
         !context.words.absoluteVerbs.has(word.lower),
+    )
+  );
+}
+
+/**
+ * Whether a subordinate clause of `first` may go on after the comma that ends
+ * it, as in "Marx believed that A, and B".
+ */
+function hasOpenSubordinateClause(
+  first: Token[],
+  { grammar }: LanguageContext,
+): boolean {
+  const commaIndex = first.map(({ word }) => word.text).lastIndexOf(',');
+  // A German subordinate clause ends in its verb, after any apposition.
+  const lacksFinalVerb =
+    grammar.capitalizesNouns &&
+    first.slice(commaIndex + 1).every(({ tag }) => tag !== 'verb');
+  return (
+    lacksFinalVerb ||
+    first.some(
+      ({ word }, index) =>
+        (index > 0 && word.role === 'subordinator') ||
+        (word.role === 'relative' &&
+          hasTag(getToken(first, index - 1), 'verb', 'participle')),
     )
   );
 }
@@ -85,8 +123,7 @@ function findNextClause(
   const isInList =
     mark === ',' && marks.lastIndexOf(',') >= index - LIST_ITEM_TOKEN_COUNT;
   const isInSubordinateClause =
-    mark === ',' &&
-    first.slice(1).some(({ word }) => word.role === 'subordinator');
+    mark === ',' && hasOpenSubordinateClause(first, context);
   const start = index + 1 + linkLength;
   const isClause =
     startsWithSubject(tokens, start) ||
@@ -97,6 +134,15 @@ function findNextClause(
     isCompleteClause(first, context)
     ? start
     : -1;
+}
+
+/** "If A, B, and C", "In the wild, B, and C": the opening limits C as well. */
+function sharesOpening(tokens: Token[], index: number): boolean {
+  const { role } = tokens[0].word;
+  return (
+    tokens[index].word.text === ',' &&
+    (role === 'subordinator' || role === 'preposition')
+  );
 }
 
 export interface Clauses {
@@ -119,13 +165,13 @@ export function splitClauses(
   for (let index = MIN_CLAUSE_TOKEN_COUNT; index < tokens.length; index += 1) {
     if (CLAUSE_MARKS.has(tokens[index].word.text)) {
       const clauseStart = findNextClause(tokens, index, context);
-      const isSecondDependent = clauseStart < 0;
-      if (!isSecondDependent || isBeforeRemark(tokens, index, context)) {
-        const start = isSecondDependent ? index + 1 : clauseStart;
+      const hasClause = clauseStart >= 0;
+      if (hasClause || isBeforeRemark(tokens, index, context)) {
+        const start = hasClause ? clauseStart : index + 1;
         return {
           first: `${text.slice(0, tokens[index].start).trim()}.`,
           second: capitalize(text.slice(getToken(tokens, start).start)),
-          isSecondDependent,
+          isSecondDependent: !hasClause || sharesOpening(tokens, index),
         };
       }
     }

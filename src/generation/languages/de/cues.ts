@@ -57,6 +57,7 @@ export const CUES: Cues = {
     dabei`,
   elaborationLinks: '',
   absoluteVerbs: '',
+  restrictives: 'nur lediglich außer ausschließlich erst',
   correlatives: 'sowohl zwar entweder',
   etymologyLeads: `lateinisch lat griechisch griech altgriechisch englisch
     engl französisch plural singular siehe vgl vergleiche anhören`,
@@ -66,6 +67,7 @@ export const CUES: Cues = {
   kindNouns: 'art form typ sorte beispiel begriff bezeichnung name',
   removableOpeners: '',
   removableLeads: `aber, doch, und, auch`,
+  connectiveIdioms: 'dabei sein, dabei zu',
   connectives: `jedoch aber also daher deshalb somit zudem außerdem allerdings
     dagegen hingegen ebenfalls dabei nämlich wiederum vielmehr dennoch ferner
     folglich demgegenüber`,
@@ -182,6 +184,7 @@ export const CUES: Cues = {
     geschätzt`,
   limitLeads: 'seit bis ab um vor nach über als',
   eraMarks: 'v. chr., v. u. z., vor christus',
+  decimalMark: ',',
   percentUnits: '%, prozent',
   months: `januar februar märz april mai juni juli august september oktober november
     dezember`,

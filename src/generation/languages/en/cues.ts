@@ -60,6 +60,7 @@ export const CUES: Cues = {
     in which, of which, from which, many of which, some of which, like,
     notably, despite, along with, forming, providing, becoming`,
   absoluteVerbs: 'being having',
+  restrictives: 'only except solely merely provided',
   correlatives: 'both either',
   etymologyLeads: `latin greek plural singular pronounced meaning literally
     see compare cf`,
@@ -76,7 +77,7 @@ export const CUES: Cues = {
     in summary, of course, interestingly, importantly, specifically, first,
     second, third, lastly, meanwhile, for example, for instance,
     unfortunately, fortunately, as the name suggests, as its name implies,
-    more specifically, simply put, put simply, in general, notably, overall,
+    more specifically, simply put, put simply, notably, overall,
     alternatively, hence, in particular, in essence, essentially, basically,
     in effect, in conclusion, to summarize, in sum, accordingly, even so,
     still, also, so, what is more, besides, surprisingly, not surprisingly,
@@ -93,6 +94,7 @@ export const CUES: Cues = {
     we know that, you may recall that, it follows that, therefore, hence,
     notice that, we now know that, it is important to remember that,
     it is important to realize that`,
+  connectiveIdioms: 'thus far, however much, however many',
   connectives: `however therefore thus also nevertheless moreover furthermore
     likewise`,
   dependentOpeners: `this, these, those, that, it, its, they, their, he, his,
@@ -211,6 +213,7 @@ export const CUES: Cues = {
     estimated some`,
   limitLeads: 'by before after since until around than over under',
   eraMarks: 'bc, bce, b.c.',
+  decimalMark: '.',
   percentUnits: '%, percent, per cent',
   months: `january february march april may june july august september october
     november december`,

@@ -60,6 +60,7 @@ export const CUES: Cues = {
     telle que, surtout, y compris, grâce à, en raison de, contrairement à,
     puis, créant, faisant, laissant, devenant`,
   absoluteVerbs: 'étant ayant',
+  restrictives: 'seulement uniquement sauf excepté',
   correlatives: 'tant tantôt',
   etymologyLeads: `latin grec anglais allemand prononcer prononcé
     littéralement voir cf écouter`,
@@ -74,7 +75,7 @@ export const CUES: Cues = {
     à l'inverse, en effet, en fait, enfin, finalement, ainsi, par conséquent,
     en résumé, autrement dit, par exemple, de même, or, d'ailleurs,
     par contre, d'abord, de son côté, plus généralement, plus précisément,
-    en général, en particulier, de fait, de ce fait, d'un autre côté,
+    en particulier, de fait, de ce fait, d'un autre côté,
     parallèlement, en parallèle, inversement, à l'opposé, de surcroît,
     qui plus est, en somme, en conclusion, en définitive, en réalité, en bref,
     bref, en conséquence, donc, aussi, bien sûr, évidemment, concrètement,
@@ -86,6 +87,8 @@ export const CUES: Cues = {
     notons qu', rappelons que, rappelons qu', on sait que, cela signifie qu',
     cependant, toutefois, néanmoins, pourtant, en effet, par ailleurs,
     en revanche, en outre, il convient de noter que, on remarque que`,
+  connectiveIdioms: `aussi bien, également réparti, également répartie,
+    également répartis, également réparties, également probables`,
   connectives: 'donc cependant toutefois pourtant néanmoins également aussi',
   dependentOpeners: `ce, cet, cette, ces, cela, ceci, c', celui-ci, celle-ci,
     ceux-ci, il, ils, elle, elles, son, sa, ses, leur, leurs, cependant,
@@ -188,6 +191,7 @@ export const CUES: Cues = {
     quelque`,
   limitLeads: 'depuis dès vers avant après plus moins',
   eraMarks: 'av., avant j',
+  decimalMark: ',',
   percentUnits: '%, pour cent',
   months: `janvier février mars avril mai juin juillet août septembre octobre novembre
     décembre`,
