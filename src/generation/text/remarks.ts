@@ -55,6 +55,14 @@ function isRemark(rest: Token[], context: LanguageContext): boolean {
   );
 }
 
+/** In "A if B, but C", the remark may be a part of the condition. */
+function endsInSubordinateClause(fact: Token[]): boolean {
+  const commaIndex = fact.map(({ word }) => word.text).lastIndexOf(',');
+  return fact
+    .slice(commaIndex + 1)
+    .some(({ word }) => word.role === 'subordinator');
+}
+
 /** A relative clause, a reason, examples or a second predicate. */
 function isElaboration(
   rest: Token[],
@@ -74,12 +82,18 @@ function isElaboration(
   );
 }
 
-/** Whether a clause resumes after an insertion: "…, such as Peru, decreed…" */
+/**
+ * Whether a clause resumes after an insertion: "…, such as Peru, decreed…" and
+ * "It was Ada, who…, that…"
+ */
 function hasResumedClause(rest: Token[], grammar: Grammar): boolean {
   return rest.some(({ word }, index) => {
-    const hasPronoun = getToken(rest, index + 1).tag === 'pronoun';
-    const verb = getToken(rest, index + (hasPronoun ? 2 : 1));
-    return word.text === ',' && isFiniteVerb(verb, grammar);
+    const next = getToken(rest, index + 1);
+    const verb = next.tag === 'pronoun' ? getToken(rest, index + 2) : next;
+    return (
+      word.text === ',' &&
+      (next.word.role === 'relative' || isFiniteVerb(verb, grammar))
+    );
   });
 }
 
@@ -104,9 +118,13 @@ function isInterrupted(
         word.role === 'coordinator' &&
         getToken(rest, index - 1).word.text === ',',
     );
+  const closesInsertion =
+    roles[commaIndex + 1] === 'relative' &&
+    getToken(rest, 0).word.role === 'relative';
   return (
     predicate.length < MIN_PREDICATE_TOKEN_COUNT ||
     isInList ||
+    closesInsertion ||
     hasResumedClause(rest, grammar) ||
     !hasTag(
       getToken(fact, fact.length - 1),
@@ -145,8 +163,10 @@ export function isBeforeRemark(
       ? startsWithSubject(rest, 0)
       : isElaboration(rest, context)) &&
     !isInterrupted(fact, rest, context);
+  const hasRemark =
+    mark === ',' && isRemark(rest, context) && !endsInSubordinateClause(fact);
   return (
-    (canShorten || (mark === ',' && isRemark(rest, context))) &&
+    (canShorten || hasRemark) &&
     !needsSecondHalf(fact, context) &&
     tokens[index - 1].tag !== 'adverb' &&
     !givesName(rest, context) &&

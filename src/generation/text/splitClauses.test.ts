@@ -218,4 +218,25 @@ describe('splitting clauses', () => {
       'Es kam zu einem Streit, in dem Rohde, ein junger Professor der Universität in Kiel, und Wagner ihn verteidigten.';
     expect((await analyzeText(text, 'de')).texts).toEqual([text]);
   });
+
+  it('does not cut the second half of a condition', async () => {
+    const text =
+      'A breach is material if the contract promises ornaments, but the buyer receives a box of candies.';
+    expect((await analyzeText(text)).texts).toEqual([text]);
+  });
+
+  it('does not cut a long cleft sentence at an insertion', async () => {
+    const { texts } = await analyzeText(
+      `It was under the firm leadership of Max Horkheimer, who became director in 1930, that the institute grew ${'very '.repeat(
+        28,
+      )}large.`,
+    );
+    expect(texts).toHaveLength(1);
+  });
+
+  it('does not split a numbered list at its semicolons', async () => {
+    const text =
+      'Beauty consists of (1) the fitness of the parts; (2) the variety that pleases the eye.';
+    expect((await analyzeText(text)).texts).toEqual([text]);
+  });
 });

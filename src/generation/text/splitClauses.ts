@@ -121,7 +121,9 @@ function findNextClause(
   const first = tokens.slice(0, index);
   const marks = first.map(({ word }) => word.text);
   const isInList =
-    mark === ',' && marks.lastIndexOf(',') >= index - LIST_ITEM_TOKEN_COUNT;
+    mark === ','
+      ? marks.lastIndexOf(',') >= index - LIST_ITEM_TOKEN_COUNT
+      : getToken(tokens, index + 1).word.text === '(';
   const isInSubordinateClause =
     mark === ',' && hasOpenSubordinateClause(first, context);
   const start = index + 1 + linkLength;
