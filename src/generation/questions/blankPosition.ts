@@ -1,4 +1,3 @@
-import type { LanguageContext } from '../languageContext';
 import { isSubjectPosition } from '../terms/findDefinition';
 import {
   findLeadIndex,
@@ -15,8 +14,6 @@ export interface BlankPosition {
   listed: boolean;
   /** In a prepositional phrase before the verb. */
   openingAdjunct: boolean;
-  /** "the ____ of water" */
-  openComplement: boolean;
   possessor: boolean;
 }
 
@@ -27,10 +24,7 @@ export function isFirstMention(mention: Mention): boolean {
   );
 }
 
-export function describePosition(
-  mention: Mention,
-  { words }: LanguageContext,
-): BlankPosition {
+export function describePosition(mention: Mention): BlankPosition {
   const { sentence, phrase, first, last, isListed } = mention;
   const { tokens } = sentence;
   const isUndefined = mention.definition === null;
@@ -51,9 +45,6 @@ export function describePosition(
       hasTag(predicate, 'verb', 'participle', 'adverb'),
     listed: isListed || isBesideCoordinator,
     openingAdjunct: isUndefined && isBeforeVerb && lead.tag === 'preposition',
-    openComplement:
-      isUndefined &&
-      (words.complementLeads.has(next.word.lower) || next.tag === 'name'),
     possessor: isPossessiveMark(next) || mention.head.inflection === 'genitive',
   };
 }

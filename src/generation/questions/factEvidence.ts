@@ -14,7 +14,6 @@ const LANDMARK_CATEGORIES: Category[] = [
 const INTRODUCTION_SENTENCE_COUNT = 8;
 const MAX_OBSCURE_MENTION_COUNT = 2;
 const CITED_YEAR = /\((19|20)\d\d[),]/;
-const YEAR = /^(1\d|20)\d\d$/;
 
 export function isInIntroduction({ index }: Sentence): boolean {
   return index < INTRODUCTION_SENTENCE_COUNT;
@@ -22,12 +21,6 @@ export function isInIntroduction({ index }: Sentence): boolean {
 
 export function hasWord({ tokens }: Sentence, pattern: RegExp): boolean {
   return tokens.some(({ word }) => pattern.test(word.lower));
-}
-
-export function hasYear({ tokens }: Sentence): boolean {
-  return tokens.some(
-    ({ tag, word }) => tag === 'number' && YEAR.test(word.text),
-  );
 }
 
 /** Whether one of `mentions` is a war, a treaty, a law or the like. */

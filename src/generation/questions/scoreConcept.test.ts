@@ -52,6 +52,52 @@ describe('scoreConcept', () => {
       'Coasts shrink through erosion.',
       'Coasts shrink in erosion.',
     ],
+    [
+      'a blank that a clause narrows down',
+      'Erosion shapes coasts that are steep.',
+      'Erosion shapes coasts and is slow.',
+    ],
+    [
+      'a statement to a condition',
+      'Wind blows and it brings erosion.',
+      'When wind blows it brings erosion.',
+    ],
+    [
+      'a definition without names',
+      'Erosion is the wear of rock in deserts.',
+      'Erosion is the wear of rock in Chile.',
+    ],
+    [
+      'an article to a possessive',
+      'Wind brings the erosion.',
+      'Wind brings its erosion.',
+    ],
+    [
+      'the end of a clause',
+      'Wind slowly brings erosion.',
+      'Wind brings erosion slowly.',
+    ],
+    [
+      'a blank that no name follows',
+      'Wind brings erosion slowly.',
+      'Wind brings erosion Hugo.',
+    ],
+    ['the subject', 'Erosion shapes coasts.', 'Coasts resist erosion slowly.'],
+    [
+      'a closing adjunct to an opening one',
+      'Coasts shrink after erosion.',
+      'After erosion, coasts shrink.',
+    ],
+    [
+      'a term that needs no complement',
+      'Wind brings erosion to coasts.',
+      'Wind brings erosion of coasts.',
+    ],
+    [
+      'a passage that repeats the term',
+      'Wind brings erosion. Rain brings erosion. It is wet. It is cold. It is dark.',
+      'Wind brings erosion. It is wet. It is cold. It is dark. Rain brings erosion.',
+    ],
   ])('prefers %s', async (_, betterText, worseText) => {
     expect(await score(betterText, 'erosion')).toBeGreaterThan(
       await score(worseText, 'erosion'),
@@ -118,6 +164,27 @@ describe('scoreConcept', () => {
     ).toBeLessThan(
       (await score('Erosion: the wear of the coast in a year', 'erosion')) -
         0.5,
+    );
+  });
+
+  it('prefers a term in the section that it heads', async () => {
+    const scoreAfter = (...headings: string[]) =>
+      score(
+        [
+          ...headings.map(text => ({ kind: 'heading' as const, text })),
+          'Wind brings erosion.',
+        ],
+        'erosion',
+      );
+    expect(await scoreAfter('Coasts', 'Deserts', 'Erosion')).toBeGreaterThan(
+      await scoreAfter('Coasts', 'Erosion', 'Deserts'),
+    );
+  });
+
+  it('prefers a sentence that names the class of the answer', async () => {
+    const rest = 'pumps blood like a heart.';
+    expect(await score(`The organ ${rest}`, 'heart')).toBeGreaterThan(
+      await score(`The engine ${rest}`, 'heart'),
     );
   });
 });

@@ -232,7 +232,7 @@ function scorePosition(mention: Mention, context: LanguageContext): number {
     setting: context.words.settingLeads.has(lead),
     beforeName: next.tag === 'name',
     opensSentence: leadIndex < 0,
-    ...describePosition(mention, context),
+    ...describePosition(mention),
   });
 }
 

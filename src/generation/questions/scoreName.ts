@@ -205,7 +205,7 @@ export function scoreName(
   const mentions = mentionsBySentence[sentence.index];
   const others = mentions.filter(other => other.term !== term);
   const isSubject = findSubject(sentence.tokens, mentions, context) === mention;
-  const { listed, possessor } = describePosition(mention, context);
+  const { listed, possessor } = describePosition(mention);
   return (
     scoreByType(mention, isSubject, document) +
     sumFeatures(WEIGHTS, {

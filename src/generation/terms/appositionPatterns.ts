@@ -9,7 +9,7 @@ import {
 } from './predicatePatterns';
 
 /** Whether a verb comes before any comma or relative pronoun from `start` on. */
-export function startsMainClause(tokens: Token[], start: number): boolean {
+function startsMainClause(tokens: Token[], start: number): boolean {
   const boundary = tokens.slice(start).find(
     (token, offset) =>
       hasTag(token, 'verb', 'punctuation') ||
