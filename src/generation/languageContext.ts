@@ -110,12 +110,15 @@ export async function createLanguageContext(
   language: Language,
   slicer: TimeSlicer,
 ): Promise<LanguageContext> {
+  // The generator's own modules may have loaded in the current stretch.
+  await slicer.yieldToEventLoop();
   const module = await loadLanguage(language);
   await slicer.yieldIfExpired();
   const { grammar, agreement, cues } = module;
   const lists = { ...grammar, ...cues };
   const categories = await CategoryIndex.create(module, slicer);
   const taxonomy = await Taxonomy.create(module, slicer);
+  await slicer.yieldToEventLoop();
   return {
     grammar,
     agreement,

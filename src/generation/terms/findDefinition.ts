@@ -116,12 +116,10 @@ export function findDefinition(
   if (isComplement(tokens, range, leadIndex, nextIndex)) {
     return 'complement';
   }
-  if (
-    !tokens
-      .slice(leadIndex + 1, range.first)
-      .every(token => isArticle(token) || isQuote(token))
-  ) {
-    return null;
+  for (let index = leadIndex + 1; index < range.first; index += 1) {
+    if (!isArticle(tokens[index]) && !isQuote(tokens[index])) {
+      return null;
+    }
   }
   const hasPreposition = context.words.contractedArticles.has(
     getToken(tokens, range.first - 1).word.lower,

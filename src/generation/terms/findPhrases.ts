@@ -1,5 +1,5 @@
 import type { LanguageContext } from '../languageContext';
-import type { Sentence, Token } from '../types';
+import type { Sentence, Token, TokenRange } from '../types';
 import { markNamesAmongNouns, matchName, removeTitles } from './findNames';
 import { matchHeadFirst } from './headFirstPhrases';
 import { matchEponym, matchHeadLast } from './headLastPhrases';
@@ -9,6 +9,20 @@ import {
   type NounPhrase,
   type PhraseMatch,
 } from './nounPhrase';
+
+/** The "Bank" of "Bank of England"; the last word of a name without a link. */
+function findHeadBeforeLink(
+  tokens: Token[],
+  { first, last }: TokenRange,
+  { words }: LanguageContext,
+): number {
+  for (let index = first + 1; index < last; index += 1) {
+    if (words.termLinks.has(tokens[index].word.lower)) {
+      return index - 1;
+    }
+  }
+  return last;
+}
 
 function matchNamePhrase(
   tokens: Token[],
@@ -21,19 +35,12 @@ function matchNamePhrase(
   }
   const range = removeTitles(tokens, name, context);
   const isHeadFirst = context.grammar.modifierPosition === 'after';
-  const linkIndex = tokens.findIndex(
-    (token, index) =>
-      index > range.first &&
-      index < range.last &&
-      context.words.termLinks.has(token.word.lower),
-  );
   const headIndex = isHeadFirst
     ? range.first
-    : linkIndex > 0
-    ? linkIndex - 1
-    : range.last;
+    : findHeadBeforeLink(tokens, range, context);
   return {
-    ...name,
+    first: name.first,
+    last: name.last,
     isName: true,
     readings: [createReading(tokens, range, headIndex, context)],
   };

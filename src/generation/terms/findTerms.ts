@@ -40,13 +40,15 @@ export async function findTerms(
   });
   await forEachInSlices(terms, slicer, term => classifyTerm(term, context));
   await slicer.yieldToEventLoop();
-  const mergedTerms = mergeSurnames(
-    context.grammar.capitalizesNouns
-      ? dropGenitiveNames(terms, context)
-      : terms,
-  );
+  const keptTerms = context.grammar.capitalizesNouns
+    ? dropGenitiveNames(terms, context)
+    : terms;
+  await slicer.yieldIfExpired();
+  const mergedTerms = mergeSurnames(keptTerms);
+  await slicer.yieldToEventLoop();
   const termIndex = { terms: mergedTerms, mentionsBySentence };
   const categoryShares = measureCategoryShares(mergedTerms);
+  await slicer.yieldToEventLoop();
   let bestTerms: Term[] = [];
   await forEachInSlices(mergedTerms, slicer, term => {
     if (term.categories[0] === 'person') {

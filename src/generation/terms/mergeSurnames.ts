@@ -10,18 +10,17 @@ export function dropGenitiveNames(
   { categories }: LanguageContext,
 ): Term[] {
   const lastWords = new Set(terms.filter(term => term.isName).map(getLastWord));
-  return terms.filter(term => {
-    const word = getLastWord(term);
+  const isKnown = (name: string): boolean =>
+    categories.names.has(name) || categories.findWellKnownName(name) !== null;
+  const isGenitive = (word: string): boolean => {
     const base = word.slice(0, -1);
-    const isKnown = (name: string): boolean =>
-      categories.names.has(name) || categories.findWellKnownName(name) !== null;
-    return !(
-      term.isName &&
+    return (
       word.endsWith('s') &&
       !isKnown(word) &&
       (lastWords.has(base) || isKnown(base))
     );
-  });
+  };
+  return terms.filter(term => !term.isName || !isGenitive(getLastWord(term)));
 }
 
 /** "Murray Rothbard" is a person when the text goes on with "Rothbard" alone. */
@@ -29,7 +28,6 @@ function isUnlistedPerson(term: Term, namesByKey: Map<string, Term>): boolean {
   const [{ sentence, first, last, text }] = term.mentions;
   const surnameTerm = namesByKey.get(getLastWord(term));
   return (
-    term.isName &&
     term.categories.length === 0 &&
     surnameTerm !== undefined &&
     canBeSurname(surnameTerm) &&
@@ -74,15 +72,17 @@ export function mergeSurnames(terms: Term[]): Term[] {
   );
   const personsBySurname = new Map<string, Term>();
   for (const term of terms) {
-    if (isUnlistedPerson(term, namesByKey)) {
+    if (term.isName && isUnlistedPerson(term, namesByKey)) {
       term.categories = ['person'];
       term.groups = ['person'];
       term.categoryConfidence = 1;
     }
+    if (term.categories[0] !== 'person') {
+      continue;
+    }
     const surname = getLastWord(term);
     const namesake = personsBySurname.get(surname);
     if (
-      term.categories[0] === 'person' &&
       surname !== term.key &&
       endsWithSurname(term) &&
       term.mentions.length > (namesake?.mentions.length ?? 0)

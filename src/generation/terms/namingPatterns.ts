@@ -70,10 +70,10 @@ export function isNamed(
 ): boolean {
   const { namingBefore, namingAfter } = context.phrases;
   // "called simply X", "denominados conjuntamente X"
-  const adverbCount = Number(getToken(tokens, leadIndex).tag === 'adverb');
+  const followsAdverb = getToken(tokens, leadIndex).tag === 'adverb';
   return (
     namingBefore.measureTo(tokens, leadIndex) > 0 ||
-    namingBefore.measureTo(tokens, leadIndex - adverbCount) > 0 ||
+    (followsAdverb && namingBefore.measureTo(tokens, leadIndex - 1) > 0) ||
     (namingAfter.measureFrom(tokens, nextIndex) > 0 &&
       endsClause(getToken(tokens, nextIndex + 1))) ||
     hasSplitNaming(tokens, leadIndex, nextIndex, context)
