@@ -16,10 +16,11 @@ export function sortByScore<Item>(
   items: readonly Item[],
   getScore: (item: Item) => number,
 ): Item[] {
+  const scores = items.map(item => getScore(item));
   return items
-    .map((item, index) => ({ item, index, score: getScore(item) }))
-    .sort((left, right) => right.score - left.score || left.index - right.index)
-    .map(({ item }) => item);
+    .map((_item, index) => index)
+    .sort((left, right) => scores[right] - scores[left] || left - right)
+    .map(index => items[index]);
 }
 
 /** The first item with the highest score; undefined when there is none. */

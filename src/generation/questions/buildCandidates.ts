@@ -2,6 +2,7 @@ import { forEachInSlices } from '../../tasks/forEachInSlices';
 import type { TimeSlicer } from '../../tasks/TimeSlicer';
 import type { AnalyzedDocument } from '../analyzeDocument';
 import { sortByScore } from '../collections';
+import { isBook } from '../isBook';
 import { toLogProbability } from '../scoring';
 import type { Candidate, Mention, Sentence, Term } from '../types';
 import { buildNumberQuestion } from './buildNumberQuestion';
@@ -21,9 +22,8 @@ const MAX_PLAIN_MENTION_COUNT = 10;
 const MAX_DEFINITION_COUNT = 10;
 const MAX_STEMS_PER_TERM = 3;
 const MAX_NUMBER_COUNT = 60;
-/** A text this long has far more good stems than the longest quiz needs. */
-const MIN_BOOK_SENTENCE_COUNT = 2000;
 const MAX_BOOK_STEM_COUNT = 260;
+const MAX_BOOK_BLANK_COUNT = 5;
 
 const MIN_ANSWER_IMPORTANCE = 0.1;
 /** The log-probability that a stem stands alone and is worth asking. */
@@ -35,6 +35,15 @@ type SentenceScorer = (sentence: Sentence) => number;
 interface ScoredMention extends StemScores {
   mention: Mention;
   logProbability: number;
+}
+
+function isRepeated(
+  mention: Mention,
+  { mentionsBySentence }: AnalyzedDocument,
+): boolean {
+  return mentionsBySentence[mention.sentence.index].some(
+    other => other !== mention && other.term === mention.term,
+  );
 }
 
 /** The mentions of a term that make the best stems. */
@@ -51,22 +60,20 @@ function selectStems(
       .filter(mention => !mention.definition)
       .slice(0, MAX_PLAIN_MENTION_COUNT),
   ];
-  const stems = mentions.flatMap(mention => {
-    const isRepeated = document.mentionsBySentence[mention.sentence.index].some(
-      other => other !== mention && other.term === term,
-    );
-    const sentence = isRepeated
-      ? -Infinity
-      : getSentenceScore(mention.sentence);
-    if (sentence === -Infinity) {
-      return [];
-    }
-    const blank = scoreBlank(mention, document);
-    const logProbability = toLogProbability(sentence) + toLogProbability(blank);
-    return logProbability >= MIN_STEM_LOG_PROBABILITY
-      ? [{ mention, sentence, blank, logProbability }]
-      : [];
-  });
+  const blanks = mentions
+    .filter(mention => !isRepeated(mention, document))
+    .map(mention => ({ mention, blank: scoreBlank(mention, document) }));
+  const bestBlanks = isBook(document.sentences)
+    ? sortByScore(blanks, ({ blank }) => blank).slice(0, MAX_BOOK_BLANK_COUNT)
+    : blanks;
+  const stems = bestBlanks
+    .map(({ mention, blank }) => {
+      const sentence = getSentenceScore(mention.sentence);
+      const logProbability =
+        toLogProbability(sentence) + toLogProbability(blank);
+      return { mention, sentence, blank, logProbability };
+    })
+    .filter(({ logProbability }) => logProbability >= MIN_STEM_LOG_PROBABILITY);
   return sortByScore(stems, stem => stem.logProbability).slice(
     0,
     MAX_STEMS_PER_TERM,
@@ -96,9 +103,7 @@ async function collectStems(
     term => stems.push(...selectStems(term, document, getSentenceScore)),
     onProgress,
   );
-  return document.sentences.length >= MIN_BOOK_SENTENCE_COUNT
-    ? keepBestStems(stems)
-    : stems;
+  return isBook(document.sentences) ? keepBestStems(stems) : stems;
 }
 
 async function buildTermQuestions(

@@ -1,5 +1,6 @@
 import type { AnalyzedDocument } from '../analyzeDocument';
 import { sortByScore } from '../collections';
+import { isBook } from '../isBook';
 import type { Candidate, Mention, Term } from '../types';
 import { areOverlapping } from './conflicts';
 import type { Sibling } from './createDistractor';
@@ -7,26 +8,45 @@ import { createSlots, type Slot } from './createSlots';
 import { createStem } from './createStem';
 import type { StemScores } from './scoreTermQuestion';
 import { selectDistractors } from './selectDistractors';
-import { canBeSimilar, scoreSimilarity } from './similarity';
+import {
+  areEvidentSiblings,
+  canBeSimilar,
+  scoreSimilarity,
+} from './similarity';
 
 const MIN_SIMILARITY = -2.5;
+const MAX_BOOK_COMPARISON_COUNT = 60;
 const MAX_SIBLING_COUNT = 18;
 /** The term alone is the better answer, also on a flashcard. */
 const MIN_ARTICLED_ADVANTAGE = 0.3;
+
+/** In a book, only its evident siblings and the terms introduced nearest to it. */
+function listComparableTerms(
+  answer: Term,
+  { terms, sentences, context }: AnalyzedDocument,
+): Term[] {
+  const comparable = terms.filter(
+    term =>
+      term !== answer &&
+      canBeSimilar(answer, term) &&
+      !context.categories.genericNouns.has(term.key),
+  );
+  return isBook(sentences)
+    ? sortByScore(comparable, term =>
+        areEvidentSiblings(answer, term)
+          ? term.importance
+          : -Math.abs(answer.introductionIndex - term.introductionIndex),
+      ).slice(0, MAX_BOOK_COMPARISON_COUNT)
+    : comparable;
+}
 
 /** The terms of the same sort as `answer` that cannot stand for it. */
 export function findSiblings(
   answer: Term,
   document: AnalyzedDocument,
 ): Sibling[] {
-  const { terms, context } = document;
-  const similar = terms
-    .filter(
-      term =>
-        term !== answer &&
-        canBeSimilar(answer, term) &&
-        !context.categories.genericNouns.has(term.key),
-    )
+  const { context } = document;
+  const similar = listComparableTerms(answer, document)
     .map(term => ({
       term,
       similarity: scoreSimilarity(answer, term, document),

@@ -88,7 +88,7 @@ function measureEndingStrength(left: Term, right: Term): number {
   );
 }
 
-function areEvidentSiblings(left: Term, right: Term): boolean {
+export function areEvidentSiblings(left: Term, right: Term): boolean {
   return (
     left.headLemma === right.headLemma ||
     areCoordinated(left, right) ||

@@ -59,6 +59,7 @@ function createEvidence(
   const compounds = terms.filter(
     other =>
       other !== term &&
+      other.key.length > key.length &&
       (other.words.includes(key) ||
         (grammar.capitalizesNouns && other.key.endsWith(key))),
   );

@@ -91,18 +91,16 @@ export async function collectTerms(
     if (isInPreviousTerm || reading.key.length < MIN_KEY_LENGTH) {
       return;
     }
-    const term =
-      termsByKey.get(reading.key) ??
-      createTerm(
-        reading.key,
-        tokens[reading.headIndex].word.lemma,
-        phrase.isName,
-      );
+    let term = termsByKey.get(reading.key);
+    if (!term) {
+      const { lemma } = tokens[reading.headIndex].word;
+      term = createTerm(reading.key, lemma, phrase.isName);
+      termsByKey.set(term.key, term);
+    }
     const mention = createMention(term, phrase, reading, context);
     term.isName &&= !isCommonNounUse(phrase, mention, context);
     term.mentions.push(mention);
     mentions.push(mention);
-    termsByKey.set(term.key, term);
   };
   await forEachInSlices(phrases, slicer, addMention, fraction =>
     onProgress((1 + fraction) / 2),

@@ -112,6 +112,17 @@ export function findDefinition(
     tokens,
     leadIndex,
   );
+  const lead = getToken(tokens, leadIndex);
+  // Most phrases stop here: each later pattern needs one of these around it.
+  const isSetOff =
+    leadIndex <= 0 ||
+    conceptLeadLength > 0 ||
+    lead.tag === 'punctuation' ||
+    lead.word.role === 'copula' ||
+    (hasDescriptionAfter && tokens[nextIndex].tag === 'punctuation');
+  if (!isSetOff) {
+    return null;
+  }
   const subjectLeadIndex = leadIndex - conceptLeadLength;
   if (isComplement(tokens, range, leadIndex, nextIndex)) {
     return 'complement';

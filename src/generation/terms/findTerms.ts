@@ -1,6 +1,7 @@
 import { forEachInSlices } from '../../tasks/forEachInSlices';
 import type { TimeSlicer } from '../../tasks/TimeSlicer';
 import { sortByScore } from '../collections';
+import { isBook } from '../isBook';
 import type { LanguageContext } from '../languageContext';
 import type { Mention, Sentence, Term } from '../types';
 import { classifyTerm } from './classifyTerm';
@@ -17,6 +18,12 @@ function keepBestTerms(terms: Term[]): Term[] {
   return sortByScore(terms, term => term.importance).slice(0, MAX_TERM_COUNT);
 }
 
+/** Half the terms of a book are common nouns that it uses once, in passing. */
+function isIncidental({ isName, mentions }: Term): boolean {
+  const { definition, isEmphasized } = mentions[0];
+  return mentions.length === 1 && !isName && !definition && !isEmphasized;
+}
+
 /** Returns the terms of the document, the most important first. */
 export async function findTerms(
   sentences: Sentence[],
@@ -24,7 +31,7 @@ export async function findTerms(
   slicer: TimeSlicer,
   onProgress: (fraction: number) => void,
 ): Promise<TermIndex> {
-  const { terms, mentionsBySentence } = await collectTerms(
+  const { terms: allTerms, mentionsBySentence } = await collectTerms(
     sentences,
     context,
     slicer,
@@ -38,6 +45,10 @@ export async function findTerms(
     linkTerms(mentions, context);
     linkSectionTopic(mentions, headingMentions);
   });
+  await slicer.yieldIfExpired();
+  const terms = isBook(sentences)
+    ? allTerms.filter(term => !isIncidental(term))
+    : allTerms;
   await forEachInSlices(terms, slicer, term => classifyTerm(term, context));
   await slicer.yieldToEventLoop();
   const keptTerms = context.grammar.capitalizesNouns

@@ -167,6 +167,17 @@ function linkKinds(mentions: Mention[], { words }: LanguageContext): void {
   }
 }
 
+/** "organelles such as lysosomes" */
+function isExampleOf(
+  { sentence: { tokens }, phrase }: Mention,
+  previous: Mention,
+  { phrases }: LanguageContext,
+): boolean {
+  const leadIndex = findLeadIndex(tokens, phrase.first);
+  const linkLength = phrases.exampleLinks.measureTo(tokens, leadIndex);
+  return linkLength > 0 && leadIndex - linkLength - previous.phrase.last <= 1;
+}
+
 /** Records the lists, synonyms and genera that one sentence states. */
 export function linkTerms(mentions: Mention[], context: LanguageContext): void {
   let list: Mention[] = [];
@@ -190,21 +201,7 @@ export function linkTerms(mentions: Mention[], context: LanguageContext): void {
     if (genus) {
       mention.term.genera.add(genus.term.key).add(genus.term.headLemma);
     }
-    // "organelles such as lysosomes"
-    const leadIndex = findLeadIndex(
-      mention.sentence.tokens,
-      mention.phrase.first,
-    );
-    const linkLength = context.phrases.exampleLinks.measureTo(
-      mention.sentence.tokens,
-      leadIndex,
-    );
-    if (
-      previous &&
-      linkLength > 0 &&
-      previous.isPlural &&
-      leadIndex - linkLength - previous.phrase.last <= 1
-    ) {
+    if (previous?.isPlural && isExampleOf(mention, previous, context)) {
       mention.term.genera.add(previous.term.key);
     }
   });

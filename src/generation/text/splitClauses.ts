@@ -165,7 +165,8 @@ export function splitClauses(
   context: LanguageContext,
 ): Clauses | null {
   for (let index = MIN_CLAUSE_TOKEN_COUNT; index < tokens.length; index += 1) {
-    if (CLAUSE_MARKS.has(tokens[index].word.text)) {
+    const { tag, word } = tokens[index];
+    if (tag === 'punctuation' && CLAUSE_MARKS.has(word.text)) {
       const clauseStart = findNextClause(tokens, index, context);
       const hasClause = clauseStart >= 0;
       if (hasClause || isBeforeRemark(tokens, index, context)) {

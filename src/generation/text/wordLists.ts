@@ -69,7 +69,12 @@ export class PhraseSet {
   countIn(tokens: Token[]): number {
     let count = 0;
     for (let index = 0; index < tokens.length; index += 1) {
-      count += this.measureFrom(tokens, index) > 0 ? 1 : 0;
+      if (
+        this.byFirstWord.has(tokens[index].word.lower) &&
+        this.measureFrom(tokens, index) > 0
+      ) {
+        count += 1;
+      }
     }
     return count;
   }
