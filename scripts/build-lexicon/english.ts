@@ -8,8 +8,8 @@ import { requireSource, toCommonness } from './sources';
 import type { WordNet } from './wordNet';
 
 const MAX_WORD_RANK = 160000;
-const MAX_CONCEPT_RANK = 100000;
-const MAX_COLLOCATION_WORD_RANK = 30000;
+const MAX_CONCEPT_RANK = 50000;
+const MAX_COLLOCATION_WORD_RANK = 12000;
 const MAX_SENSE_COUNT = 3;
 /** A class with less than this share of a word's weight is left out. */
 const MIN_CLASS_SHARE = 0.02;

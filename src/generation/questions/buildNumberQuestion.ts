@@ -9,15 +9,15 @@ import { selectNumberDistractors } from './numberDistractors';
 import { scoreNumber } from './scoreNumber';
 
 const WEIGHTS = {
-  year: 1.56,
-  quantity: 0.92,
+  year: 1.64,
+  quantity: 1.25,
 
   // The log-probabilities that its parts pass
-  sentence: 0.94,
-  number: 1.07,
+  sentence: 1.21,
+  number: 1.49,
 
   /** The share of the distractors that the document does not contain. */
-  variations: -0.17,
+  variations: -0.27,
 };
 
 /** The "/99" of "1095/99" fits only the years of one century. */

@@ -4,6 +4,7 @@ import { isContentToken } from '../text/tokens';
 import type { Word } from '../types';
 import { toComparable } from './conflicts';
 import type { Slot } from './createSlots';
+import { measureTermHallmarks } from './hallmarks';
 import { hasStemLength } from './questionLimits';
 import { splitStem, type SplitStem } from './splitStem';
 
@@ -14,6 +15,8 @@ export interface Stem extends SplitStem {
   comparable: string;
   /** Its content words. */
   words: Word[];
+  /** A result of `measureTermHallmarks`. */
+  hallmarks: number;
 }
 
 /** Null when the stem would show the answer or break a length limit. */
@@ -35,6 +38,7 @@ export function createStem(slot: Slot, context: LanguageContext): Stem | null {
     after,
     echoes,
     comparable,
+    hallmarks: measureTermHallmarks(mention, context),
     words: mention.sentence.tokens
       .filter(
         (token, index) =>

@@ -10,48 +10,48 @@ import {
 } from './termProfile';
 
 const WEIGHTS = {
-  base: -1.11,
-  coordinated: 0.69,
-  sameAdjacentWord: 0.81,
-  nearby: 0.81,
+  base: -0.99,
+  coordinated: 0.68,
+  sameAdjacentWord: 0.75,
+  nearby: 0.8,
 };
 
 const NON_PERSON_WEIGHTS = {
-  sameCategory: 2.16,
+  sameCategory: 2.11,
   /** Countries are rarely mistyped, and any two are alternatives. */
-  bothCountries: 1.38,
+  bothCountries: 1.68,
   /** A country, a former state, a region or an island beside another of these. */
-  bothTerritories: 1.14,
-  bothEvents: 0.57,
+  bothTerritories: 1.34,
+  bothEvents: 0.66,
   /** An untyped name has only its list to show its sort. */
-  untypedCoordinated: 1.18,
-  sameHead: 1.81,
-  wellKnown: 0.65,
-  differentFame: -0.31,
-  commonNoun: -0.94,
+  untypedCoordinated: 1.2,
+  sameHead: 1.77,
+  wellKnown: 0.79,
+  differentFame: -0.37,
+  commonNoun: -0.75,
 };
 
 const PERSON_WEIGHTS = {
-  personBase: 1.3,
-  sameRole: 1.08,
-  sameField: 0.91,
+  personBase: 1.16,
+  sameRole: 1.06,
+  sameField: 0.9,
   /** The number of the two who are leaders or artists. */
-  nonScholarCount: -0.67,
-  unknownRole: -0.54,
-  distantPeriod: -0.49,
+  nonScholarCount: -0.64,
+  unknownRole: -0.48,
+  distantPeriod: -0.53,
   /** "Plato" and "Bertrand Russell": the ancients have a single name. */
-  differentShape: -1.4,
-  importance: 2.47,
+  differentShape: -1.3,
+  importance: 2.45,
 
   // Is either not a person at all?
-  knownGivenName: 0.43,
-  answerWithoutGivenName: -0.8,
+  knownGivenName: 0.41,
+  answerWithoutGivenName: -0.82,
   /** "David" in an example, or a name that was cut short. */
-  givenNameOnly: -0.55,
+  givenNameOnly: -0.56,
   /** "Roman Aufzeichnungen" */
-  everydaySurname: -1.32,
+  everydaySurname: -1.34,
   /** "the Beagle" */
-  takesArticle: -1.46,
+  takesArticle: -1.4,
 };
 
 const TERRITORIES: Category[] = [

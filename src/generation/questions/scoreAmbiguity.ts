@@ -9,36 +9,38 @@ import { areCoordinated, measureDistance } from './termProfile';
 /** Could the distractor be true as well? */
 const WEIGHTS = {
   // Does the stem single out one answer?
-  definingStem: 0.2,
+  definingStem: 0.19,
   /** "…is called osmosis" and "Osmosis: …" fit nothing else. */
   namingStem: 0.3,
   /** "first", "largest" */
-  distinction: 0.24,
+  distinction: 0.25,
   /** The logarithm of the number of content words, relative to a usual stem. */
-  stemLength: 0.14,
+  stemLength: 0.13,
   /** A year or a figure seldom holds for two concepts. */
-  numberInStem: 0.12,
+  numberInStem: 0.13,
   /** "such as ____" */
-  example: -0.13,
+  example: -0.12,
+  /** The stem states the fact for which the answer is known. */
+  hallmarks: 0.4,
 
   // Do the two terms exclude each other?
-  definedAnswer: 0.16,
+  definedAnswer: 0.13,
   /** The document defines the distractor as something else. */
-  definedDistractor: 0.24,
+  definedDistractor: 0.23,
   coordinated: -0.12,
   /** The logarithm of the number of sentences between the two terms. */
   distance: 0.04,
   /** Kinds of one thing often overlap: "visible light" and "white light". */
-  sameHead: -0.67,
+  sameHead: -0.66,
   /** The members of a sibling set do not. */
-  sameHeadInSet: 0.42,
+  sameHeadInSet: 0.44,
   /** "solar mass" and "solar radius" */
   sameModifier: -0.61,
-  siblingSet: 0.21,
+  siblingSet: 0.19,
   /** The taxonomy would know if they were synonyms, or parent and kind. */
-  bothListed: 0.11,
+  bothListed: 0.08,
   /** The name of a whole category, such as "hormone". */
-  broadAnswer: -0.44,
+  broadAnswer: -0.45,
 };
 
 const USUAL_CONTENT_WORD_COUNT = 7;
@@ -47,7 +49,7 @@ const MAX_DISTANCE = 300;
 /** What the overlap of `term` with the answer adds to the log-odds. */
 export function scoreAmbiguity(
   term: Term,
-  { slot: { mention }, words }: Stem,
+  { slot: { mention }, words, hallmarks }: Stem,
   context: LanguageContext,
 ): number {
   const { term: answer, sentence, first, definition } = mention;
@@ -69,6 +71,7 @@ export function scoreAmbiguity(
       isConcept && sentence.tokens.some(({ tag }) => tag === 'number'),
     example:
       context.phrases.exampleLinks.countIn(sentence.tokens.slice(0, first)) > 0,
+    hallmarks,
     definedAnswer: isConcept && answer.definitionStrength,
     definedDistractor: isConcept && term.definitionStrength,
     coordinated: areCoordinated(answer, term),

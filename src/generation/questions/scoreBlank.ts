@@ -1,14 +1,26 @@
 import type { AnalyzedDocument } from '../analyzeDocument';
+import { sumFeatures } from '../scoring';
 import type { Mention } from '../types';
+import { measureTermHallmarks } from './hallmarks';
 import { scoreConcept } from './scoreConcept';
 import { scoreName } from './scoreName';
+
+/** The evidence that counts alike for concepts and names. */
+const WEIGHTS = {
+  /** The sentence states the fact for which the term is known. */
+  hallmarks: 1.05,
+};
 
 /** The log-odds that a teacher would ask for `mention` in its sentence. */
 export function scoreBlank(
   mention: Mention,
   document: AnalyzedDocument,
 ): number {
-  return mention.term.isName
-    ? scoreName(mention, document)
-    : scoreConcept(mention, document);
+  const scoreKind = mention.term.isName ? scoreName : scoreConcept;
+  return (
+    scoreKind(mention, document) +
+    sumFeatures(WEIGHTS, {
+      hallmarks: measureTermHallmarks(mention, document.context),
+    })
+  );
 }

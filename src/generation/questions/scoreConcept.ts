@@ -11,99 +11,99 @@ import { describeTerm, isPartialPhrase } from './termEvidence';
 
 /** Is the term one that a teacher tests? */
 const TERM_WEIGHTS = {
-  base: -2.89,
-  importance: 1.97,
+  base: -2.76,
+  importance: 1.84,
   /** The whole document is about it, so the learner knows it from the title. */
   documentTopic: -1.4,
   /** A word of ordinary language that the sentence only uses: "distance". */
-  everydayWord: -1.01,
+  everydayWord: -0.97,
   /** "The philosopher replied…" refers to a person; it teaches no term. */
-  undefinedRole: -1.11,
+  undefinedRole: -1.06,
   /** "In astronomy, …" sets the scene. */
-  fieldAsContext: -0.67,
+  fieldAsContext: -0.69,
   /** A thing, a place or an institution, which is seldom a study term. */
   concreteThing: -0.44,
-  doctrine: 0.47,
+  doctrine: 0.45,
 
   // `TermEvidence` describes these.
   singleMention: -0.4,
-  frequency: -0.1,
-  length: 1.44,
+  frequency: -0.11,
+  length: 1.48,
   specialistWord: 0.55,
-  parentTerm: -0.46,
-  topLevelTerm: -0.4,
-  listedNoun: 0.39,
-  genericHead: -0.15,
-  compounds: -0.11,
+  parentTerm: -0.48,
+  topLevelTerm: -0.31,
+  listedNoun: 0.35,
+  genericHead: -0.14,
+  compounds: -0.12,
   actionNoun: -0.32,
-  hasSynonym: 0.37,
+  hasSynonym: 0.36,
   coordinatedTerm: 0.16,
-  headingTerm: -0.43,
+  headingTerm: -0.41,
   complementShare: -0.9,
   modifiedShare: -0.69,
-  indefiniteShare: -0.47,
+  indefiniteShare: -0.48,
   pluralShare: -0.18,
 };
 
 /** Is this the passage that teaches the term? */
 const PASSAGE_WEIGHTS = {
-  subjectPattern: 0.69,
-  namingPattern: 1.1,
-  labelPattern: 1.49,
+  subjectPattern: 0.67,
+  namingPattern: 1.09,
+  labelPattern: 1.46,
   /** A label before figures or a fragment: "Price: from 20 euros". */
-  labelOfData: -1.22,
+  labelOfData: -1.19,
   /** Any other `DefinitionPattern`. */
-  weakPattern: 0.56,
-  emphasis: 0.61,
+  weakPattern: 0.54,
+  emphasis: 0.58,
   /** The logarithm of the count of its earlier mentions. */
-  earlierMentions: -0.34,
+  earlierMentions: -0.33,
   /** The same, for its mentions in the sentences around this one. */
-  nearbyMentions: 0.49,
+  nearbyMentions: 0.47,
   /** The heading of the section names it. */
-  sectionTerm: 0.54,
+  sectionTerm: 0.52,
 };
 
 /** Does the sentence state a fact to learn? */
 const FACT_WEIGHTS = {
   explanation: 0.28,
   generalLaw: 0.24,
-  vagueWords: -0.27,
+  vagueWords: -0.26,
   /** A clause after the blank narrows it down. */
-  relativeClause: 0.25,
+  relativeClause: 0.23,
   /** "When…" and "If…" often open a worked example. */
   condition: -0.22,
   numbers: -0.23,
-  names: -0.16,
+  names: -0.15,
   /** A definition without names holds in general. */
   generalDefinition: 0.82,
   /** The count of the other terms, among which the blank is just one. */
   otherTerms: -0.04,
-  showsTopic: 0.15,
+  showsTopic: 0.16,
   /** The sentence names a class to which the answer belongs. */
-  showsParent: 0.42,
+  showsParent: 0.38,
   /** That of the best other term in the sentence. */
-  otherImportance: 0.36,
+  otherImportance: 0.33,
   /** The share of the other terms that the taxonomy lists. */
-  taxonDensity: 0.23,
+  taxonDensity: 0.22,
 };
 
 /** Is the blank a whole term, and the point of the sentence? */
 const POSITION_WEIGHTS = {
-  partialPhrase: -0.35,
+  partialPhrase: -0.34,
   otherDeterminer: -0.31,
   indefiniteArticle: 0.4,
   endsClause: 0.33,
   /** "adenosine triphosphate (ATP)" */
-  glossed: 0.76,
-  means: 0.39,
+  glossed: 0.75,
+  means: 0.38,
   setting: -0.36,
   /** "el procesador Intel" */
-  beforeName: -1.01,
-  opensSentence: -0.21,
+  beforeName: -0.99,
+  opensSentence: -0.23,
 
   // `BlankPosition` describes these.
-  subject: 0.6,
-  listed: -0.43,
+  subject: 0.59,
+  listed: -0.41,
   openingAdjunct: -0.3,
 };
 

@@ -12,32 +12,32 @@ const WEIGHTS = {
   /** The rarity of that word: "cell" says little in a chapter on cells. */
   missedEcho: -0.61,
   /** The same, if the word begins like a word of the answer. */
-  missedCognate: -1.58,
-  echoInDefinition: -1.02,
+  missedCognate: -1.57,
+  echoInDefinition: -1,
   /** The echo repeats the only word in which the two choices differ. */
   echoOfModifier: -0.73,
-  echoOfName: -0.76,
+  echoOfName: -0.75,
   /** Only three letters agree: "valence" and "value". */
-  weakEcho: -0.91,
+  weakEcho: -0.9,
 
   // Other words of the stem
   /** A term built on a word of the stem is often true, or absurd there. */
-  ownEcho: -0.94,
+  ownEcho: -0.95,
   /** "The ____, or voice box, …" */
-  answerSynonym: -0.46,
+  answerSynonym: -0.48,
   /** The stem says "acid", and the document calls only the answer one. */
-  answerGenus: -0.11,
+  answerGenus: -0.12,
 
   // The choices themselves
-  topicAnswer: -1.57,
-  topicDistractor: -0.35,
+  topicAnswer: -1.58,
+  topicDistractor: -0.36,
   /** A much more frequent term is too familiar, or includes the answer. */
-  moreFrequent: -0.14,
+  moreFrequent: -0.13,
   /** Some word may agree with the answer unnoticed. */
   otherGender: -0.3,
   lengthDifference: -0.3,
   /** "NADH" beside "chlorophyll". */
-  acronymShape: -0.2,
+  acronymShape: -0.22,
 };
 
 const ACRONYM = /(^|[ '’])[A-Z][A-Z\d]+s?$/;

@@ -6,32 +6,32 @@ import { hasLandmark, hasObscurePerson, hasWord } from './factEvidence';
 import { DECADE, ROUND_YEAR_STEP, type NumberMention } from './findNumbers';
 
 const WEIGHTS = {
-  base: -1.25,
-  century: 0.01,
+  base: -1.44,
+  century: 1.19,
 
   // Is it a landmark of the subject? `NumberCues` describes the word classes.
-  milestone: 0.7,
-  turningPoint: 0.89,
-  theory: 0.54,
-  landmark: 0.36,
+  milestone: 0.72,
+  turningPoint: 0.9,
+  theory: 0.45,
+  landmark: 0.26,
   /** "the Treaty of Paris of 1783" */
-  datesLandmark: 0.75,
+  datesLandmark: 0.41,
   /** Authors give the day of the events that matter most. */
-  fullDate: 0.81,
-  premodern: 0.53,
+  fullDate: 0.7,
+  premodern: 0.28,
 
   // Or is it incidental?
   /** A science text mentions its history in passing. */
-  scienceShare: -1.39,
+  scienceShare: -1.2,
   /** Most dates of a life are details. */
-  biography: -0.46,
-  recent: -1.15,
+  biography: -0.38,
+  recent: -1.11,
   /** A month without a day marks one step of a narrative. */
-  monthOnly: -0.43,
+  monthOnly: -0.46,
   /** An estimate, a decade or a round year. */
-  imprecise: -1.03,
+  imprecise: -0.63,
   /** The date of a minor figure's work or deed. */
-  obscurePerson: -0.62,
+  obscurePerson: -0.52,
 };
 
 const MIN_MODERN_YEAR = 1700;

@@ -5,22 +5,22 @@ import { hasWord } from './factEvidence';
 import type { NumberMention } from './findNumbers';
 
 const WEIGHTS = {
-  base: -2.09,
-  count: -0.5,
+  base: -2.03,
+  count: -0.01,
 
   // Is it a constant of the subject? `NumberCues` describes the word classes.
-  universal: 0.53,
-  dimension: 0.59,
+  universal: 0.52,
+  dimension: 0.47,
   /** A count of the parts of a whole. */
-  partCount: 1,
-  sectionOpening: 0.56,
+  partCount: 0.45,
+  sectionOpening: 0.36,
   /** The sentence names the place or the work that the document is about. */
   namedTopic: 0.49,
-  firstNumber: 0.65,
+  firstNumber: 0.62,
 
   // Or is it incidental?
-  pastTense: -0.8,
-  inSubordinateClause: -0.55,
+  pastTense: -0.69,
+  inSubordinateClause: -0.53,
 };
 
 const SECTION_OPENING_LENGTH = 2;

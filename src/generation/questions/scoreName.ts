@@ -22,71 +22,71 @@ import { isInBrackets } from './sentenceEvidence';
 import { getProfile } from './termProfile';
 
 const WEIGHTS = {
-  base: -0.69,
-  importance: 0.79,
+  base: -0.75,
+  importance: 0.73,
   /** The whole document is about it, so the quiz title names it. */
-  documentTopic: -3.16,
+  documentTopic: -3.19,
   /** The sentence ties it to the topic of the document. */
-  besideTopic: 0.38,
+  besideTopic: 0.35,
   /** "the first", "the largest" */
-  distinction: 0.39,
+  distinction: 0.4,
   /** The sentence has a person whom neither the tables nor the text single out. */
   besideObscurePerson: -0.4,
   privateLife: -0.23,
   /** From 0 at the start of the document to 1 at its end. */
-  position: -0.38,
-  subject: 0.24,
+  position: -0.39,
+  subject: 0.25,
   listed: -0.38,
-  possessor: -0.53,
-  inBrackets: -0.4,
+  possessor: -0.56,
+  inBrackets: -0.48,
 };
 
 const PERSON_WEIGHTS = {
-  personBase: -0.7,
-  famous: 1.91,
-  famousArtist: -0.79,
-  unlistedLeader: 0.6,
+  personBase: -0.73,
+  famous: 1.83,
+  famousArtist: -0.78,
+  unlistedLeader: 0.65,
   /** The sentence has the year of the work that the person is famous for. */
-  atMainWork: 1.07,
+  atMainWork: 1.08,
   /** Its dates lie outside the life of the famous person, or of a namesake. */
-  outsideLifetime: -0.55,
+  outsideLifetime: -0.53,
   /** The subject of a biography, or a relative. */
-  titleName: -0.6,
-  singleMention: -0.74,
+  titleName: -0.57,
+  singleMention: -0.76,
   firstMention: 0.6,
-  obscureCitation: -0.56,
+  obscureCitation: -0.6,
   /** The agent of "discovered", "proposed" or "coined". */
   originator: 0.68,
-  ideaNoun: 0.31,
+  ideaNoun: 0.27,
   /** "conquered", "was crowned" */
-  powerVerb: 0.4,
+  powerVerb: 0.44,
   /** The sentence is about a career: "taught at the University of Vienna". */
-  besideInstitution: -0.56,
-  otherPersonCount: -0.4,
+  besideInstitution: -0.52,
+  otherPersonCount: -0.37,
 };
 
 const PLACE_WEIGHTS = {
-  placeBase: -0.44,
-  country: -0.42,
-  continent: -1.12,
-  placeEvent: 0.42,
+  placeBase: -0.49,
+  country: -0.45,
+  continent: -1.15,
+  placeEvent: 0.41,
   /** The sentence names a war, a treaty or a law. */
   landmark: 0.46,
-  definedPlace: 1.07,
+  definedPlace: 1.09,
   /** "invaded Poland" */
-  directObject: 0.64,
-  partOfAddress: -0.71,
+  directObject: 0.68,
+  partOfAddress: -0.7,
   /** The document is about a place, so its geography is the subject matter. */
-  geographyDocument: 0.47,
+  geographyDocument: 0.49,
 };
 
 /** For events, laws, works, organisations and peoples. */
 const OTHER_NAME_WEIGHTS = {
-  eventOrDocument: 1.01,
-  inTaxonomy: 0.52,
-  inHeading: 1.04,
-  event: 0.53,
-  defined: 0.83,
+  eventOrDocument: 1.03,
+  inTaxonomy: 0.42,
+  inHeading: 1.01,
+  event: 0.55,
+  defined: 0.85,
   /** "at the University of Vienna" */
   adjunct: -0.73,
 };

@@ -5,30 +5,34 @@ import { findVerbIndex, getToken } from '../text/tokens';
 import type { Sentence } from '../types';
 import { isInIntroduction } from './factEvidence';
 import { isDateMention, PERCENT, type NumberMention } from './findNumbers';
+import { measureHallmarks } from './hallmarks';
 import { scoreDate } from './scoreDate';
 import { scoreFigure } from './scoreFigure';
 
 /** The evidence that counts alike for dates and figures. */
 const WEIGHTS = {
+  /** The sentence has the words of an event that is taught under this year. */
+  hallmarks: 2.5,
+
   // Does the document stress it?
   /** The value recurs in another passage. */
-  repeatedElsewhere: 0.79,
+  repeatedElsewhere: 0.78,
   /** The year also stands in the introduction or in a heading. */
-  repeatedProminently: 0.47,
+  repeatedProminently: 0.61,
   /** 1 for the first sentence; halves after `EARLINESS_SENTENCE_COUNT`. */
-  earliness: 1.35,
-  paragraphStart: 0.37,
-  topicSubject: 0.42,
+  earliness: 1.26,
+  paragraphStart: 0.4,
+  topicSubject: 0.32,
   /** The taxonomy lists a name of the sentence, other than a place. */
-  curriculumName: 0.41,
+  curriculumName: 0.42,
 
   // Or is it one detail among others?
   /** From 0 to 1; the more years a document has, the less each matters. */
-  yearCount: -1.27,
+  yearCount: -1.13,
   /** After "since" or "more than", another number is true as well. */
-  limit: -0.19,
-  paired: -0.7,
-  otherNumbers: -0.46,
+  limit: -0.2,
+  paired: -0.72,
+  otherNumbers: -0.51,
 };
 
 const EARLINESS_SENTENCE_COUNT = 20;
@@ -71,13 +75,21 @@ export function scoreNumber(
   number: NumberMention,
   document: AnalyzedDocument,
 ): number {
-  const { sentence, kind } = number;
+  const { sentence, kind, index, text } = number;
   const { yearCount } = document.numbers;
   const repetitions = document.numbers.listRepetitions(number);
   const scoreKind = isDateMention(number) ? scoreDate : scoreFigure;
   return (
     scoreKind(number, document) +
     sumFeatures(WEIGHTS, {
+      hallmarks:
+        kind === 'year' &&
+        measureHallmarks(
+          text,
+          sentence,
+          { first: index, last: index },
+          document.context,
+        ),
       repeatedElsewhere:
         kind !== 'century' &&
         repetitions.some(

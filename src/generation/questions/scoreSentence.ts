@@ -13,71 +13,71 @@ import { countWords } from './questionLimits';
 import { findVagueNouns } from './vagueNouns';
 
 const WEIGHTS = {
-  base: -1.09,
+  base: -1.06,
 
   // `References` describes these.
-  backReference: -2.02,
-  weakBackReference: -0.69,
+  backReference: -2.01,
+  weakBackReference: -0.66,
   earlyDemonstrative: -3.55,
-  lateDemonstrative: -1.38,
-  unresolvedPronoun: -0.86,
-  laterPronoun: -0.47,
-  openComparison: -0.45,
+  lateDemonstrative: -1.41,
+  unresolvedPronoun: -0.94,
+  laterPronoun: -0.43,
+  openComparison: -0.46,
 
   // `VagueNouns` describes these.
-  vagueSubject: -0.24,
+  vagueSubject: -0.22,
   resumedNoun: -0.24,
-  genericNoun: -0.15,
-  contextNoun: -0.55,
-  bareSurname: -0.66,
+  genericNoun: -0.14,
+  contextNoun: -0.56,
+  bareSurname: -0.73,
 
   // `Anchors` describes these.
   titleWord: 0.47,
-  headingTerm: 0.51,
-  termImportance: 0.81,
-  subjectImportance: 0.3,
-  pluralShare: 0.56,
-  date: 0.38,
-  dateWithoutYear: -1.05,
-  undatedPast: -0.41,
-  unnamedPast: -0.42,
+  headingTerm: 0.5,
+  termImportance: 0.78,
+  subjectImportance: 0.28,
+  pluralShare: 0.55,
+  date: 0.44,
+  dateWithoutYear: -1.13,
+  undatedPast: -0.38,
+  unnamedPast: -0.43,
 
   // `Surroundings` describes these.
-  paragraphStart: 0.71,
-  sectionStart: 0.66,
+  paragraphStart: 0.73,
+  sectionStart: 0.57,
   depth: -0.75,
   note: -0.46,
-  afterColon: -0.5,
+  afterColon: -0.49,
   workedExample: -0.54,
-  nearbyDefinitions: 0.1,
+  nearbyDefinitions: 0.11,
 
   // Is it a general statement?
-  definition: 0.16,
+  definition: 0.15,
   /** "…is a…" */
-  classification: 0.77,
+  classification: 0.8,
   /** "will" and "would" are usual in a worked example. */
-  hypothetical: -0.62,
-  documentPart: -0.77,
+  hypothetical: -0.58,
+  documentPart: -0.88,
   /** "On peut…", "There is…", except in a definition. */
-  impersonal: -0.7,
+  impersonal: -0.69,
   /** A name, a mass noun or a bare plural. */
-  subjectWithoutArticle: 0.3,
-  missingSubject: -0.27,
+  subjectWithoutArticle: 0.31,
+  missingSubject: -0.26,
   subjectLength: 0.32,
   length: 0.31,
 
   // Is it a whole sentence?
   /** "Osmosis: the movement of…" is an entry of a list, not a sentence. */
-  label: -1.44,
+  label: -1.45,
   /** A glossary names the terms that its author wants learned. */
-  glossaryLabel: 0.83,
+  glossaryLabel: 0.85,
   /** "Skinner: …" heads a note that says anything about the name. */
-  nameLabel: -1,
-  missingMainVerb: -1.6,
-  missingArticle: -0.78,
-  unpunctuated: -0.68,
-  innerColon: -0.51,
-  runOn: -0.32,
+  nameLabel: -0.98,
+  missingMainVerb: -1.63,
+  missingArticle: -0.79,
+  unpunctuated: -0.75,
+  innerColon: -0.53,
+  runOn: -0.38,
 };
 
 /** In tokens. */

@@ -3,33 +3,40 @@ import { sumFeatures, toLogProbability } from '../scoring';
 import type { Term } from '../types';
 import type { Stem } from './createStem';
 import type { Distractor } from './createDistractor';
+import { findSharedSet } from './taxonomyRelations';
 import { describeTopicCues } from './topic';
 
 const WEIGHTS = {
-  base: 1.23,
-  person: -0.12,
-  otherName: 0.18,
+  base: -0.08,
+  person: 0.46,
+  otherName: 0.08,
 
   // The log-probabilities that its parts pass
-  sentence: 1.08,
-  blank: 0.99,
+  sentence: 1.11,
+  blank: 1.11,
   /** The sum over the three distractors. */
-  distractors: 0.73,
-  weakestDistractor: 1.19,
+  distractors: 0.05,
+  weakestDistractor: 1.59,
+
+  // What counts for more in the whole than in its parts?
+  /** The share of the distractors in a sibling set with the answer. */
+  listedSiblings: 0.63,
+  /** The logarithm of the number of content words. */
+  stemLength: 0.32,
 
   // What singles out the answer among the four choices?
   /** The stem points to the answer, and to one distractor at most. */
-  echo: -0.43,
-  longestAnswer: -0.04,
-  muchLongerAnswer: -0.53,
+  echo: -0.01,
+  longestAnswer: -0.01,
+  muchLongerAnswer: -0.43,
   /** Only the answer has several words, or only the answer is an acronym. */
-  uniqueShape: -0.4,
+  uniqueShape: -0.21,
   /** A strait among three seas. */
-  uniqueHead: -0.05,
+  uniqueHead: -0.01,
 
   // Does the quiz title give it away? `TopicCues` describes these.
-  topicAnswer: -0.79,
-  oneOfSeveralTopics: 0.75,
+  topicAnswer: -0.12,
+  oneOfSeveralTopics: 0.93,
   titleEcho: -1.19,
 };
 
@@ -69,6 +76,10 @@ export function scoreTermQuestion(
     blank: toLogProbability(stemScores.blank),
     distractors: logProbabilities.reduce((sum, value) => sum + value),
     weakestDistractor: Math.min(...logProbabilities),
+    listedSiblings:
+      distractors.filter(item => findSharedSet(term.taxon, item.term.taxon))
+        .length / distractors.length,
+    stemLength: Math.log(1 + stem.words.length),
     echo: distractors.filter(item => !item.sharesEchoes).length > 1,
     longestAnswer: texts.every(text => text.length < answer.length),
     muchLongerAnswer: distractors.every(item => item.isMuchShorter),

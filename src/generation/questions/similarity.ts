@@ -24,39 +24,39 @@ import {
 import { scoreTypeCloseness } from './typeRelations';
 
 const WEIGHTS = {
-  base: -2.07,
+  base: -2.04,
 
   // Spelling
-  sameHead: 3.95,
-  sharedEnding: 1.73,
-  sameModifier: 1.28,
+  sameHead: 3.93,
+  sharedEnding: 1.74,
+  sameModifier: 1.27,
   /** "droit anglais" and "droit de vote" divide their head in different ways. */
   differentConstruction: -0.77,
-  sameGender: 0.27,
+  sameGender: 0.26,
   /** Only one of them has several words. */
-  differentShape: -0.15,
+  differentShape: -0.14,
   /** An everyday word beside a technical term. */
   commonnessDifference: -0.36,
 
   // What the document says of them
-  coordinated: 1.55,
+  coordinated: 1.56,
   /** One is listed together with a sibling of the other. */
-  coordinatedWithSibling: 0.98,
-  sameGenus: 0.7,
-  definedTogether: 0.61,
+  coordinatedWithSibling: 1.02,
+  sameGenus: 0.71,
+  definedTogether: 0.6,
   bothInHeadings: 0.33,
-  nearby: 0.68,
+  nearby: 0.66,
 
   // Their grammatical contexts
   sameAdjacentWord: 0.4,
-  sameFrames: 1.3,
+  sameFrames: 1.32,
   usageDifference: -0.67,
-  bothPlural: 0.37,
+  bothPlural: 0.38,
 
   // Is the other a term of the subject?
-  importance: 0.99,
-  subjectRelevance: 0.3,
-  onlyOneInTaxonomy: -0.41,
+  importance: 0.98,
+  subjectRelevance: 0.31,
+  onlyOneInTaxonomy: -0.4,
 };
 
 const MAX_USEFUL_IMPORTANCE = 0.9;

@@ -6,16 +6,16 @@ import { measureSubjectRelevance } from './subjectRelevance';
 import { hasOverlap } from './termProfile';
 
 const WEIGHTS = {
-  siblingSet: 2.32,
+  siblingSet: 2.3,
   /** The members of a long list have less in common. */
-  largeSet: -0.55,
+  largeSet: -0.54,
   /** The set belongs to a subject of the document. */
-  relevantSet: 1.13,
+  relevantSet: 1.14,
   /** Each is in a set with one and the same third term. */
   sharedSibling: 0.47,
-  sameAncestor: 0.57,
+  sameAncestor: 0.58,
   /** An unlisted term counts as its head: "cane sugar" beside "starch". */
-  siblingHeads: 0.48,
+  siblingHeads: 0.46,
   /** The taxonomy lists both, far apart. */
   unrelated: -0.6,
 };

@@ -15,20 +15,20 @@ const WEIGHTS = {
   sameCategory: 1.88,
   /** Two of a hundred diseases have less in common than two of five forces. */
   broadCategory: -0.87,
-  inferredCategory: -0.25,
+  inferredCategory: -0.27,
   /** One of them has two categories, so the document may mean the other. */
   ambiguousCategory: -0.34,
   /** The category repeats what the taxonomy says. */
   categoryOfSiblings: -0.89,
   /** The category repeats what the shared head says. */
-  categoryOfSameHead: -1.04,
-  sameGroup: 1.21,
-  uniformGroup: 0.6,
+  categoryOfSameHead: -1.03,
+  sameGroup: 1.2,
+  uniformGroup: 0.62,
   mixedGroup: -0.43,
   /** A term without a category has the group of its head: "recording device". */
-  sameGeneralGroup: 0.77,
-  sameSupertype: 0.52,
-  wordNet: 0.9,
+  sameGeneralGroup: 0.78,
+  sameSupertype: 0.51,
+  wordNet: 0.83,
 };
 
 /** The number of listed terms at which `broadCategory` reaches 1. */

@@ -1,4 +1,5 @@
 import { CATEGORY_TABLE } from '../../categories/de';
+import { HALLMARKS } from '../../hallmarks/de';
 import dictionary from '../../lexicon/data/de.json';
 import { TAXONOMY } from '../../taxonomy/de';
 import type { LanguageModule } from '../types';
@@ -12,5 +13,6 @@ export const LANGUAGE_MODULE: LanguageModule = {
   cues: CUES,
   categories: CATEGORY_TABLE,
   taxonomy: TAXONOMY,
+  hallmarks: HALLMARKS,
   dictionary,
 };

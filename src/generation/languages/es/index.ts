@@ -1,4 +1,5 @@
 import { CATEGORY_TABLE } from '../../categories/es';
+import { HALLMARKS } from '../../hallmarks/es';
 import dictionary from '../../lexicon/data/es.json';
 import { TAXONOMY } from '../../taxonomy/es';
 import { createRomanceAgreement } from '../createRomanceAgreement';
@@ -20,5 +21,6 @@ export const LANGUAGE_MODULE: LanguageModule = {
   cues: CUES,
   categories: CATEGORY_TABLE,
   taxonomy: TAXONOMY,
+  hallmarks: HALLMARKS,
   dictionary,
 };
