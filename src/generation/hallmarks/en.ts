@@ -1727,6 +1727,7 @@ new england: puritan massachusetts boston northeast
 new orleans: louisiana katrina jazz mississippi
 new york: albany manhattan hudson ellis
 new zealand: wellington maori waitangi kiwi
+newton: gravitation motion principia calculus prism
 newton's first law: inertia rest remain
 newton's second law: acceleration mass net
 newton's third law: equal opposite reaction

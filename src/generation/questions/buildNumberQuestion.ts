@@ -9,12 +9,12 @@ import { selectNumberDistractors } from './numberDistractors';
 import { scoreNumber } from './scoreNumber';
 
 const WEIGHTS = {
-  year: 1.64,
-  quantity: 1.25,
+  year: 1.72,
+  quantity: 1.29,
 
   // The log-probabilities that its parts pass
-  sentence: 1.21,
-  number: 1.49,
+  sentence: 1.16,
+  number: 1.55,
 
   /** The share of the distractors that the document does not contain. */
   variations: -0.27,

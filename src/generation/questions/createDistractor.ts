@@ -3,7 +3,7 @@ import { toLogProbability } from '../scoring';
 import type { Term } from '../types';
 import type { Stem } from './createStem';
 import { isAcronym } from './scoreCues';
-import { scoreDistractor, sharesEchoes } from './scoreDistractor';
+import { scoreDistractor } from './scoreDistractor';
 
 /** An answer this many times as long as another choice stands out. */
 const MUCH_LONGER_RATIO = 1.4;
@@ -18,7 +18,6 @@ export interface Distractor extends Sibling {
   text: string;
   /** That it is of the answer's sort, wrong, and not ruled out by a cue. */
   logProbability: number;
-  sharesEchoes: boolean;
   isMuchShorter: boolean;
   hasOtherShape: boolean;
 }
@@ -41,7 +40,6 @@ export function createDistractor(
     logProbability:
       toLogProbability(similarity) +
       toLogProbability(scoreDistractor(term, text, stem, document)),
-    sharesEchoes: sharesEchoes(term, stem, document),
     isMuchShorter: text.length * MUCH_LONGER_RATIO <= answer.length,
     hasOtherShape:
       isAcronym(text) !== isAcronym(answer) ||

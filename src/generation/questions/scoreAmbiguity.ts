@@ -15,19 +15,19 @@ const WEIGHTS = {
   /** "first", "largest" */
   distinction: 0.25,
   /** The logarithm of the number of content words, relative to a usual stem. */
-  stemLength: 0.13,
+  stemLength: 0.14,
   /** A year or a figure seldom holds for two concepts. */
   numberInStem: 0.13,
   /** "such as ____" */
-  example: -0.12,
+  example: -0.11,
   /** The stem states the fact for which the answer is known. */
-  hallmarks: 0.4,
+  hallmarks: 0.44,
 
   // Do the two terms exclude each other?
-  definedAnswer: 0.13,
+  definedAnswer: 0.12,
   /** The document defines the distractor as something else. */
   definedDistractor: 0.23,
-  coordinated: -0.12,
+  coordinated: -0.11,
   /** The logarithm of the number of sentences between the two terms. */
   distance: 0.04,
   /** Kinds of one thing often overlap: "visible light" and "white light". */
@@ -35,10 +35,10 @@ const WEIGHTS = {
   /** The members of a sibling set do not. */
   sameHeadInSet: 0.44,
   /** "solar mass" and "solar radius" */
-  sameModifier: -0.61,
+  sameModifier: -0.6,
   siblingSet: 0.19,
   /** The taxonomy would know if they were synonyms, or parent and kind. */
-  bothListed: 0.08,
+  bothListed: 0.07,
   /** The name of a whole category, such as "hormone". */
   broadAnswer: -0.45,
 };

@@ -12,10 +12,10 @@ const WEIGHTS = {
   /** The rarity of that word: "cell" says little in a chapter on cells. */
   missedEcho: -0.61,
   /** The same, if the word begins like a word of the answer. */
-  missedCognate: -1.57,
-  echoInDefinition: -1,
+  missedCognate: -1.58,
+  echoInDefinition: -0.99,
   /** The echo repeats the only word in which the two choices differ. */
-  echoOfModifier: -0.73,
+  echoOfModifier: -0.74,
   echoOfName: -0.75,
   /** Only three letters agree: "valence" and "value". */
   weakEcho: -0.9,
@@ -29,15 +29,15 @@ const WEIGHTS = {
   answerGenus: -0.12,
 
   // The choices themselves
-  topicAnswer: -1.58,
-  topicDistractor: -0.36,
+  topicAnswer: -1.56,
+  topicDistractor: -0.38,
   /** A much more frequent term is too familiar, or includes the answer. */
-  moreFrequent: -0.13,
+  moreFrequent: -0.14,
   /** Some word may agree with the answer unnoticed. */
   otherGender: -0.3,
   lengthDifference: -0.3,
   /** "NADH" beside "chlorophyll". */
-  acronymShape: -0.22,
+  acronymShape: -0.23,
 };
 
 const ACRONYM = /(^|[ '’])[A-Z][A-Z\d]+s?$/;

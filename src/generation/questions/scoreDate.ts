@@ -6,32 +6,32 @@ import { hasLandmark, hasObscurePerson, hasWord } from './factEvidence';
 import { DECADE, ROUND_YEAR_STEP, type NumberMention } from './findNumbers';
 
 const WEIGHTS = {
-  base: -1.44,
-  century: 1.19,
+  base: -1.6,
+  century: 1.3,
 
   // Is it a landmark of the subject? `NumberCues` describes the word classes.
-  milestone: 0.72,
-  turningPoint: 0.9,
-  theory: 0.45,
-  landmark: 0.26,
+  milestone: 0.66,
+  turningPoint: 0.78,
+  theory: 0.39,
+  landmark: 0.3,
   /** "the Treaty of Paris of 1783" */
-  datesLandmark: 0.41,
+  datesLandmark: 0.38,
   /** Authors give the day of the events that matter most. */
-  fullDate: 0.7,
-  premodern: 0.28,
+  fullDate: 0.74,
+  premodern: 0.24,
 
   // Or is it incidental?
   /** A science text mentions its history in passing. */
-  scienceShare: -1.2,
+  scienceShare: -1.18,
   /** Most dates of a life are details. */
-  biography: -0.38,
-  recent: -1.11,
+  biography: -0.32,
+  recent: -1.05,
   /** A month without a day marks one step of a narrative. */
-  monthOnly: -0.46,
+  monthOnly: -0.45,
   /** An estimate, a decade or a round year. */
-  imprecise: -0.63,
+  imprecise: -0.58,
   /** The date of a minor figure's work or deed. */
-  obscurePerson: -0.52,
+  obscurePerson: -0.51,
 };
 
 const MIN_MODERN_YEAR = 1700;

@@ -22,73 +22,73 @@ import { isInBrackets } from './sentenceEvidence';
 import { getProfile } from './termProfile';
 
 const WEIGHTS = {
-  base: -0.75,
-  importance: 0.73,
+  base: -0.73,
+  importance: 0.72,
   /** The whole document is about it, so the quiz title names it. */
   documentTopic: -3.19,
   /** The sentence ties it to the topic of the document. */
-  besideTopic: 0.35,
+  besideTopic: 0.34,
   /** "the first", "the largest" */
-  distinction: 0.4,
+  distinction: 0.41,
   /** The sentence has a person whom neither the tables nor the text single out. */
-  besideObscurePerson: -0.4,
-  privateLife: -0.23,
+  besideObscurePerson: -0.39,
+  privateLife: -0.22,
   /** From 0 at the start of the document to 1 at its end. */
   position: -0.39,
   subject: 0.25,
-  listed: -0.38,
-  possessor: -0.56,
-  inBrackets: -0.48,
+  listed: -0.37,
+  possessor: -0.57,
+  inBrackets: -0.49,
 };
 
 const PERSON_WEIGHTS = {
-  personBase: -0.73,
-  famous: 1.83,
-  famousArtist: -0.78,
-  unlistedLeader: 0.65,
+  personBase: -0.76,
+  famous: 1.85,
+  famousArtist: -0.8,
+  unlistedLeader: 0.63,
   /** The sentence has the year of the work that the person is famous for. */
-  atMainWork: 1.08,
+  atMainWork: 1.07,
   /** Its dates lie outside the life of the famous person, or of a namesake. */
-  outsideLifetime: -0.53,
+  outsideLifetime: -0.52,
   /** The subject of a biography, or a relative. */
-  titleName: -0.57,
-  singleMention: -0.76,
-  firstMention: 0.6,
-  obscureCitation: -0.6,
+  titleName: -0.56,
+  singleMention: -0.75,
+  firstMention: 0.61,
+  obscureCitation: -0.58,
   /** The agent of "discovered", "proposed" or "coined". */
-  originator: 0.68,
-  ideaNoun: 0.27,
+  originator: 0.66,
+  ideaNoun: 0.24,
   /** "conquered", "was crowned" */
-  powerVerb: 0.44,
+  powerVerb: 0.45,
   /** The sentence is about a career: "taught at the University of Vienna". */
   besideInstitution: -0.52,
-  otherPersonCount: -0.37,
+  otherPersonCount: -0.39,
 };
 
 const PLACE_WEIGHTS = {
-  placeBase: -0.49,
-  country: -0.45,
-  continent: -1.15,
-  placeEvent: 0.41,
+  placeBase: -0.52,
+  country: -0.44,
+  continent: -1.14,
+  placeEvent: 0.42,
   /** The sentence names a war, a treaty or a law. */
   landmark: 0.46,
-  definedPlace: 1.09,
+  definedPlace: 1.1,
   /** "invaded Poland" */
-  directObject: 0.68,
+  directObject: 0.67,
   partOfAddress: -0.7,
   /** The document is about a place, so its geography is the subject matter. */
-  geographyDocument: 0.49,
+  geographyDocument: 0.5,
 };
 
 /** For events, laws, works, organisations and peoples. */
 const OTHER_NAME_WEIGHTS = {
-  eventOrDocument: 1.03,
-  inTaxonomy: 0.42,
-  inHeading: 1.01,
-  event: 0.55,
+  eventOrDocument: 1,
+  inTaxonomy: 0.4,
+  inHeading: 0.98,
+  event: 0.52,
   defined: 0.85,
   /** "at the University of Vienna" */
-  adjunct: -0.73,
+  adjunct: -0.72,
 };
 
 const MAX_MAIN_WORK_YEAR_DISTANCE = 6;

@@ -13,33 +13,33 @@ import { areCoordinated, haveSameAdjacentWord } from './termProfile';
 
 /** Does general knowledge rule out a person? */
 const WEIGHTS = {
-  personBase: 1.22,
+  personBase: 1.23,
   /** How far from the answer a famous distractor lived, if the stem has a date. */
-  periodGapWithDate: -0.78,
+  periodGapWithDate: -0.8,
   /** The stem has a date, and nothing shows when the distractor lived. */
-  undatedWithDate: -0.34,
+  undatedWithDate: -0.33,
   /** The subject matter alone tells an ancient or medieval from a modern. */
   differentEpoch: -1.35,
   /** A prophet or a reformer among people of other fields. */
   religiousAnswer: -2.04,
   /** People whom the document lists together often share the fact. */
-  coordinated: -0.59,
+  coordinated: -0.58,
   differentRole: -0.43,
   /** Everyone knows which country a statesman ruled. */
-  foreignLeader: -1.02,
+  foreignLeader: -1.03,
   leader: -0.37,
   /** The stem says "the Danish physicist", and the distractor is no Dane. */
-  missesOrigin: -0.42,
+  missesOrigin: -0.44,
   /** The stem names the answer's country, and not the distractor's. */
   missesCountry: -0.43,
   /** The stem says "Pope", and the distractor is none. */
-  missesTitle: -0.96,
+  missesTitle: -0.88,
   /** "Philip II" beside "Richelieu" */
-  differentRegnalStyle: -0.64,
-  differentSex: -1.22,
-  sameAdjacentWord: 0.44,
+  differentRegnalStyle: -0.61,
+  differentSex: -1.24,
+  sameAdjacentWord: 0.43,
   /** The quiz title has the name of only one of the two. */
-  titleName: -1.63,
+  titleName: -1.6,
 };
 
 const FIRST_MODERN_YEAR = 1400;

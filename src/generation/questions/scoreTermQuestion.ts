@@ -4,40 +4,30 @@ import type { Term } from '../types';
 import type { Stem } from './createStem';
 import type { Distractor } from './createDistractor';
 import { findSharedSet } from './taxonomyRelations';
-import { describeTopicCues } from './topic';
+import { measureTitleEcho } from './topic';
 
 const WEIGHTS = {
-  base: -0.08,
-  person: 0.46,
-  otherName: 0.08,
+  base: -0.13,
+  person: 0.47,
 
   // The log-probabilities that its parts pass
-  sentence: 1.11,
-  blank: 1.11,
-  /** The sum over the three distractors. */
-  distractors: 0.05,
-  weakestDistractor: 1.59,
+  sentence: 1.12,
+  blank: 1.09,
+  weakestDistractor: 1.62,
 
   // What counts for more in the whole than in its parts?
   /** The share of the distractors in a sibling set with the answer. */
-  listedSiblings: 0.63,
+  listedSiblings: 0.64,
   /** The logarithm of the number of content words. */
-  stemLength: 0.32,
+  stemLength: 0.33,
 
   // What singles out the answer among the four choices?
-  /** The stem points to the answer, and to one distractor at most. */
-  echo: -0.01,
-  longestAnswer: -0.01,
   muchLongerAnswer: -0.43,
   /** Only the answer has several words, or only the answer is an acronym. */
-  uniqueShape: -0.21,
-  /** A strait among three seas. */
-  uniqueHead: -0.01,
-
-  // Does the quiz title give it away? `TopicCues` describes these.
-  topicAnswer: -0.12,
-  oneOfSeveralTopics: 0.93,
-  titleEcho: -1.19,
+  uniqueShape: -0.2,
+  /** A strait among three seas. Too rare in the labels to fit. */
+  uniqueHead: -0.4,
+  titleEcho: -1.03,
 };
 
 /** The log-odds that the stem stands alone and that its blank is worth asking. */
@@ -71,20 +61,16 @@ export function scoreTermQuestion(
   return sumFeatures(WEIGHTS, {
     base: true,
     person: term.person !== null,
-    otherName: term.isName && term.person === null,
     sentence: toLogProbability(stemScores.sentence),
     blank: toLogProbability(stemScores.blank),
-    distractors: logProbabilities.reduce((sum, value) => sum + value),
     weakestDistractor: Math.min(...logProbabilities),
     listedSiblings:
       distractors.filter(item => findSharedSet(term.taxon, item.term.taxon))
         .length / distractors.length,
     stemLength: Math.log(1 + stem.words.length),
-    echo: distractors.filter(item => !item.sharesEchoes).length > 1,
-    longestAnswer: texts.every(text => text.length < answer.length),
     muchLongerAnswer: distractors.every(item => item.isMuchShorter),
     uniqueShape: distractors.every(item => item.hasOtherShape),
     uniqueHead: findForeignHead(distractors, term) !== null,
-    ...describeTopicCues(term, answer, texts, document.topic),
+    titleEcho: measureTitleEcho(answer, texts, document.topic),
   });
 }

@@ -19,7 +19,7 @@ import {
   type StemScores,
 } from './scoreTermQuestion';
 
-const MAX_FITTING_COUNT = 7;
+const MAX_FITTING_COUNT = 9;
 
 export interface DistractorSet {
   distractors: Distractor[];
@@ -28,7 +28,7 @@ export interface DistractorSet {
 }
 
 /** The siblings that can be written to fit the blank, the best first. */
-export function listFitting(
+function listFitting(
   stem: Stem,
   siblings: Sibling[],
   document: AnalyzedDocument,
@@ -86,9 +86,6 @@ function listRepairOrders(
   const isSimilarInForm = (item: Distractor): boolean =>
     !item.isMuchShorter && !item.hasOtherShape;
   const preferredLists = [
-    selected.every(item => item.sharesEchoes)
-      ? []
-      : fitting.filter(item => item.sharesEchoes),
     selected.some(isSimilarInForm)
       ? []
       : fitting.filter(isSimilarInForm).slice(0, 1),

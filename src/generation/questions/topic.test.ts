@@ -1,5 +1,5 @@
 import { analyzeText } from '../../../test/support/analyzeText';
-import { describeTopicCues } from './topic';
+import { measureTitleEcho } from './topic';
 
 const BODY = [
   'Copper is a metal that conducts heat well.',
@@ -7,84 +7,54 @@ const BODY = [
   'Zinc is a metal that protects steel.',
 ];
 
-const NO_CUES = { topicAnswer: false, oneOfSeveralTopics: false, titleEcho: 0 };
-
-async function describeCues(
-  answer: string,
-  { title = '', body = BODY, distractors = ['lead', 'gold', 'iron'] },
-) {
-  const analysis = await analyzeText(
+function analyzeTitled(title: string, body = BODY) {
+  return analyzeText(
     title ? [{ kind: 'heading', text: title }, ...body] : body,
-  );
-  return describeTopicCues(
-    analysis.getTerm(answer),
-    answer,
-    distractors,
-    analysis.topic,
   );
 }
 
-describe('describeTopicCues', () => {
+describe('measureTitleEcho', () => {
   it.each([
-    ['is the title', 'copper', { title: 'Copper' }],
-    ['is one word of the title', 'copper', { title: 'Copper sulfate' }],
-    [
-      'derives from the title',
-      'legislator',
-      {
-        title: 'Legislatures',
-        body: ['A legislator is a delegate of the people.'],
-      },
-    ],
-    [
-      'is in most sentences of an untitled text',
-      'zinc',
-      { body: Array(8).fill(BODY[2]) },
-    ],
-  ])('takes for the topic an answer that %s', async (_, answer, options) => {
-    expect(await describeCues(answer, options)).toEqual({
-      ...NO_CUES,
-      topicAnswer: true,
-    });
-  });
-
-  it('finds no cue to an answer that the title lacks', async () => {
-    expect(await describeCues('zinc', { title: 'Copper' })).toEqual(NO_CUES);
-  });
-
-  it('takes a frequent term of a titled text for no topic', async () => {
-    expect(
-      await describeCues('zinc', {
-        title: 'Corrosion',
-        body: Array(8).fill(BODY[2]),
-      }),
-    ).toEqual(NO_CUES);
-  });
-
-  it('notices that the title names a distractor too', async () => {
-    expect(
-      await describeCues('copper', { title: 'Copper and lead' }),
-    ).toMatchObject({ oneOfSeveralTopics: true });
-  });
-
-  it('finds an echo when only the answer repeats the title', async () => {
-    expect(await describeCues('copper sulfate', { title: 'Copper' })).toEqual({
-      ...NO_CUES,
-      titleEcho: 1,
-    });
-  });
-
-  it('finds no echo when a distractor repeats the title too', async () => {
-    expect(
-      await describeCues('copper sulfate', {
-        title: 'Copper',
-        distractors: ['copper oxide', 'lime', 'borax'],
-      }),
-    ).toEqual(NO_CUES);
+    [1, 'only the answer repeats the title', 'copper sulfate', 'lime'],
+    [0, 'a distractor repeats the title too', 'copper sulfate', 'copper oxide'],
+    [0, 'the title lacks the answer', 'zinc', 'lime'],
+  ])('is %d when %s', async (expected, _, answer, distractor) => {
+    const { topic } = await analyzeTitled('Copper');
+    expect(measureTitleEcho(answer, [distractor, 'borax'], topic)).toBe(
+      expected,
+    );
   });
 });
 
 describe('findTopic', () => {
+  it.each([
+    ['is the title', 'copper', 'Copper', BODY],
+    ['is one word of the title', 'copper', 'Copper sulfate', BODY],
+    [
+      'derives from the title',
+      'legislator',
+      'Legislatures',
+      ['A legislator is a delegate of the people.'],
+    ],
+    [
+      'is in most sentences of an untitled text',
+      'zinc',
+      '',
+      Array(8).fill(BODY[2]),
+    ],
+  ])('takes for the topic a term that %s', async (_, text, title, body) => {
+    const { topic, getTerm } = await analyzeTitled(title, body);
+    expect(topic.terms.has(getTerm(text))).toBe(true);
+  });
+
+  it('takes a frequent term of a titled text for no topic', async () => {
+    const { topic, getTerm } = await analyzeTitled(
+      'Corrosion',
+      Array(8).fill(BODY[2]),
+    );
+    expect(topic.terms.has(getTerm('zinc'))).toBe(false);
+  });
+
   it('reads a title that is a question in a plain paragraph', async () => {
     const { topic } = await analyzeText(['What is copper?', ...BODY]);
     expect(topic.titleWords).toEqual(['copper']);

@@ -39,16 +39,6 @@ export interface Topic {
   scienceShare: number;
 }
 
-/** The ways in which the quiz title points to an answer. */
-export interface TopicCues {
-  /** The answer is what the whole document is about. */
-  topicAnswer: boolean;
-  /** The title names a distractor too: "Temperature and Heat". */
-  oneOfSeveralTopics: boolean;
-  /** The share of the title's words that only the answer repeats. */
-  titleEcho: number;
-}
-
 /** What to search for in a result of `toComparable` to find `lemma`. */
 function toSearchText(lemma: string): string {
   const comparable = toComparable(lemma);
@@ -149,23 +139,18 @@ function measureTitleShare(choice: string, titleWords: string[]): number {
   return repeatedWords.length / Math.max(1, titleWords.length);
 }
 
-export function describeTopicCues(
-  term: Term,
+/** The share of the title's words that only the answer repeats. */
+export function measureTitleEcho(
   answer: string,
   distractors: string[],
-  { terms, titleWords }: Topic,
-): TopicCues {
+  { titleWords }: Topic,
+): number {
   const answerShare = measureTitleShare(answer, titleWords);
-  const isTopic = terms.has(term);
-  const distractorShare =
-    isTopic || answerShare > 0
-      ? Math.max(
-          ...distractors.map(text => measureTitleShare(text, titleWords)),
-        )
-      : 0;
-  return {
-    topicAnswer: isTopic,
-    oneOfSeveralTopics: isTopic && distractorShare > 0 && answerShare < 1,
-    titleEcho: isTopic ? 0 : Math.max(0, answerShare - distractorShare),
-  };
+  if (answerShare === 0) {
+    return 0;
+  }
+  const distractorShares = distractors.map(text =>
+    measureTitleShare(text, titleWords),
+  );
+  return Math.max(0, answerShare - Math.max(...distractorShares));
 }
