@@ -146,29 +146,36 @@ async function buildNumberQuestions(
 ): Promise<Candidate[]> {
   const { numbers } = document;
   const scoredNumbers: { number: NumberMention; score: number }[] = [];
-  await forEachInSlices(numbers.all, slicer, number => {
-    if (getSentenceScore(number.sentence) > -Infinity) {
-      scoredNumbers.push({ number, score: scoreNumber(number, document) });
-    }
-  });
-  const best = sortByScore(scoredNumbers, ({ score }) => score);
-
-  const candidates: Candidate[] = [];
+  await forEachInSlices(numbers.all, slicer, number =>
+    scoredNumbers.push({ number, score: scoreNumber(number, document) }),
+  );
+  await slicer.yieldIfExpired();
+  const best: NumberMention[] = [];
   await forEachInSlices(
-    best.slice(0, MAX_NUMBER_COUNT),
+    sortByScore(scoredNumbers, ({ score }) => score),
     slicer,
     ({ number }) => {
-      const candidate = buildNumberQuestion(
-        number,
-        getSentenceScore(number.sentence),
-        numbers.listSameUnit(number),
-        document,
-      );
-      if (candidate) {
-        candidates.push(candidate);
+      if (
+        best.length < MAX_NUMBER_COUNT &&
+        getSentenceScore(number.sentence) > -Infinity
+      ) {
+        best.push(number);
       }
     },
   );
+
+  const candidates: Candidate[] = [];
+  await forEachInSlices(best, slicer, number => {
+    const candidate = buildNumberQuestion(
+      number,
+      getSentenceScore(number.sentence),
+      numbers.listSameUnit(number),
+      document,
+    );
+    if (candidate) {
+      candidates.push(candidate);
+    }
+  });
   return candidates;
 }
 

@@ -6,7 +6,6 @@ import type { Sentence } from '../types';
 const MAX_DEPTH = 200;
 /** How many sentences on each side are near. */
 const NEARBY_SENTENCE_COUNT = 5;
-const FORMULA = /[=→×]/;
 
 /** Where a sentence stands, and what the text around it does. */
 export interface Surroundings {
@@ -21,6 +20,10 @@ export interface Surroundings {
   workedExample: boolean;
   /** How many sentences nearby define a term, as expository text does. */
   nearbyDefinitions: number;
+}
+
+function hasFormula({ text }: Sentence): boolean {
+  return text.includes('=') || text.includes('→') || text.includes('×');
 }
 
 export function describeSurroundings(
@@ -38,7 +41,7 @@ export function describeSurroundings(
     note: kind === 'note',
     afterColon: index > 0 && sentences[index - 1].text.endsWith(':'),
     workedExample:
-      sentences.slice(start, end).some(({ text }) => FORMULA.test(text)) ||
+      sentences.slice(start, end).some(hasFormula) ||
       sentences.slice(start, index).some(isInstruction),
     nearbyDefinitions: mentionsBySentence
       .slice(start, end)

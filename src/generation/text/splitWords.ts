@@ -7,7 +7,7 @@ const WORD_CHARACTER = '[0-9A-Za-zÀ-ÖØ-öø-žΑ-ω]';
 const TOKEN_PATTERN = new RegExp(
   [
     // The commonest case first, for speed.
-    '[a-z]+(?= |$)',
+    '[a-z]+(?= )',
     // "12 000", "3.14"
     '\\d{1,3}(?:[ \\u00a0\\u202f]\\d{3})+(?!\\d)|\\d+(?:[.,]\\d+)+',
     // French elisions and the English possessive
@@ -17,13 +17,15 @@ const TOKEN_PATTERN = new RegExp(
   ].join('|'),
   'g',
 );
+/** Most chunks match this, which is much faster than `TOKEN_PATTERN`. */
+const PLAIN_WORD = new RegExp(`^${WORD_CHARACTER}+$`);
 
 export const UPPERCASE_START = new RegExp(`^[${UPPERCASE}]`);
 export const WORD_START = new RegExp(`^${WORD_CHARACTER}`);
 
 /** Splits text into words, numbers and single punctuation marks. */
 export function splitWords(text: string): string[] {
-  return text.match(TOKEN_PATTERN) ?? [];
+  return PLAIN_WORD.test(text) ? [text] : text.match(TOKEN_PATTERN) ?? [];
 }
 
 /** Splits text at its spaces, unless one may be inside a number: "12 000". */
