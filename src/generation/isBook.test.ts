@@ -1,7 +1,7 @@
 import { analyzeText, generateFromText } from '../../test/support/analyzeText';
 import { SAMPLE_DOCUMENTS } from '../assets/samples';
 
-const FILLER: string[] = new Array(2000).fill('It was cold and it was dark.');
+const FILLER: string[] = new Array(2000).fill('The night was cold and dark.');
 
 async function listTermKeys(paragraphs: string[]) {
   const { terms } = await analyzeText(paragraphs);
@@ -9,10 +9,12 @@ async function listTermKeys(paragraphs: string[]) {
 }
 
 describe('a text of book length', () => {
-  const passingUse = 'They walked past a ribosome.';
+  const passingUse = 'The picture shows a ribosome.';
 
   it('drops a noun that it uses once, in passing', async () => {
-    expect(await listTermKeys([passingUse, ...FILLER])).not.toContain('ribosome');
+    expect(await listTermKeys([passingUse, ...FILLER])).not.toContain(
+      'ribosome',
+    );
   });
 
   it('is unlike a short text, which keeps such a noun', async () => {
@@ -20,8 +22,14 @@ describe('a text of book length', () => {
   });
 
   it('keeps a noun that it uses once, in a definition', async () => {
-    const definition = 'A ribosome is a particle that builds proteins in a cell.';
+    const definition =
+      'A ribosome is a particle that builds proteins in a cell.';
     expect(await listTermKeys([definition, ...FILLER])).toContain('ribosome');
+  });
+
+  it('takes no terms from a sentence that opens with a pronoun', async () => {
+    const sentence = 'They compared one ribosome with another ribosome.';
+    expect(await listTermKeys([sentence, ...FILLER])).not.toContain('ribosome');
   });
 
   it('gives the requested number of questions', async () => {

@@ -1,10 +1,12 @@
 import { forEachInSlices } from '../../tasks/forEachInSlices';
 import type { TimeSlicer } from '../../tasks/TimeSlicer';
+import { isBook } from '../isBook';
 import type { LanguageContext } from '../languageContext';
 import { isSentenceStart } from '../text/tokenize';
 import type { Mention, Sentence, Term } from '../types';
 import { createMention } from './createMention';
 import { findPhrases } from './findPhrases';
+import { isDispensable } from './isDispensable';
 import type { NounPhrase } from './nounPhrase';
 import { ReadingEvidence } from './ReadingEvidence';
 
@@ -70,11 +72,15 @@ export async function collectTerms(
 ): Promise<TermIndex> {
   const phrases: NounPhrase[] = [];
   const evidence = new ReadingEvidence(context);
-  const addSentence = (sentence: Sentence): void =>
-    findPhrases(sentence, context).forEach(phrase => {
+  const addSentence = (sentence: Sentence): void => {
+    if (isBook(sentences) && isDispensable(sentence)) {
+      return;
+    }
+    for (const phrase of findPhrases(sentence, context)) {
       phrases.push(phrase);
       evidence.addPhrase(phrase);
-    });
+    }
+  };
   await forEachInSlices(sentences, slicer, addSentence, fraction =>
     onProgress(fraction / 2),
   );
