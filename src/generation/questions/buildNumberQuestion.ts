@@ -9,15 +9,15 @@ import { selectNumberDistractors } from './numberDistractors';
 import { scoreNumber } from './scoreNumber';
 
 const WEIGHTS = {
-  year: 1.72,
+  year: 1.8,
   quantity: 1.29,
 
   // The log-probabilities that its parts pass
-  sentence: 1.16,
-  number: 1.55,
+  sentence: 1.24,
+  number: 1.61,
 
   /** The share of the distractors that the document does not contain. */
-  variations: -0.27,
+  variations: -0.25,
 };
 
 /** The "/99" of "1095/99" fits only the years of one century. */

@@ -9,7 +9,7 @@ import { areNested, collectRoots, toComparable } from './conflicts';
 import { DISTRACTOR_COUNT, hasStemLength } from './questionLimits';
 
 const WEIGHTS = {
-  base: -0.6,
+  base: -1.2,
   sentence: 1,
   /** The sentence repeats a word of its title. */
   echo: -0.7,

@@ -18,6 +18,7 @@ const NOISE = new RegExp(
     `[${LOWERCASE}]{3}([${LOWERCASE}][${UPPERCASE}][${LOWERCASE}]|\\.?\\d+[ .,])`,
     // Two sentences without a space between them
     `[${LOWERCASE}]{3}\\.[${LOWERCASE}${UPPERCASE}]{2}`,
+    `\\d\\.[${UPPERCASE}][${LOWERCASE}]`,
     // A Greek letter that extraction lost: "die -Zellen"
     ` -[${UPPERCASE}]|""`,
     // Phonetic symbols

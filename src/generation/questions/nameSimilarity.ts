@@ -11,47 +11,47 @@ import {
 
 const WEIGHTS = {
   base: -0.99,
-  coordinated: 0.68,
+  coordinated: 0.63,
   sameAdjacentWord: 0.75,
-  nearby: 0.8,
+  nearby: 0.84,
 };
 
 const NON_PERSON_WEIGHTS = {
-  sameCategory: 2.11,
+  sameCategory: 2.1,
   /** Countries are rarely mistyped, and any two are alternatives. */
-  bothCountries: 1.68,
+  bothCountries: 1.41,
   /** A country, a former state, a region or an island beside another of these. */
-  bothTerritories: 1.34,
-  bothEvents: 0.66,
+  bothTerritories: 1.35,
+  bothEvents: 0.47,
   /** An untyped name has only its list to show its sort. */
-  untypedCoordinated: 1.2,
-  sameHead: 1.77,
+  untypedCoordinated: 1.22,
+  sameHead: 1.8,
   wellKnown: 0.79,
-  differentFame: -0.37,
-  commonNoun: -0.75,
+  differentFame: -0.42,
+  commonNoun: -0.7,
 };
 
 const PERSON_WEIGHTS = {
-  personBase: 1.16,
-  sameRole: 1.06,
-  sameField: 0.9,
+  personBase: 1.02,
+  sameRole: 1.05,
+  sameField: 0.98,
   /** The number of the two who are leaders or artists. */
-  nonScholarCount: -0.64,
-  unknownRole: -0.48,
-  distantPeriod: -0.53,
+  nonScholarCount: -0.68,
+  unknownRole: -0.52,
+  distantPeriod: -0.59,
   /** "Plato" and "Bertrand Russell": the ancients have a single name. */
-  differentShape: -1.3,
-  importance: 2.45,
+  differentShape: -1.32,
+  importance: 2.64,
 
   // Is either not a person at all?
-  knownGivenName: 0.41,
-  answerWithoutGivenName: -0.82,
+  knownGivenName: 0.38,
+  answerWithoutGivenName: -0.81,
   /** "David" in an example, or a name that was cut short. */
-  givenNameOnly: -0.56,
+  givenNameOnly: -0.57,
   /** "Roman Aufzeichnungen" */
-  everydaySurname: -1.34,
+  everydaySurname: -1.29,
   /** "the Beagle" */
-  takesArticle: -1.4,
+  takesArticle: -1.43,
 };
 
 const TERRITORIES: Category[] = [

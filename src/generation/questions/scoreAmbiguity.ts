@@ -9,38 +9,38 @@ import { areCoordinated, measureDistance } from './termProfile';
 /** Could the distractor be true as well? */
 const WEIGHTS = {
   // Does the stem single out one answer?
-  definingStem: 0.19,
+  definingStem: 0.2,
   /** "…is called osmosis" and "Osmosis: …" fit nothing else. */
-  namingStem: 0.3,
+  namingStem: 0.29,
   /** "first", "largest" */
-  distinction: 0.25,
+  distinction: 0.27,
   /** The logarithm of the number of content words, relative to a usual stem. */
-  stemLength: 0.14,
+  stemLength: 0.15,
   /** A year or a figure seldom holds for two concepts. */
-  numberInStem: 0.13,
+  numberInStem: 0.11,
   /** "such as ____" */
-  example: -0.11,
+  example: -0.13,
   /** The stem states the fact for which the answer is known. */
   hallmarks: 0.44,
 
   // Do the two terms exclude each other?
-  definedAnswer: 0.12,
+  definedAnswer: 0.14,
   /** The document defines the distractor as something else. */
-  definedDistractor: 0.23,
-  coordinated: -0.11,
+  definedDistractor: 0.24,
+  coordinated: -0.12,
   /** The logarithm of the number of sentences between the two terms. */
-  distance: 0.04,
+  distance: 0.03,
   /** Kinds of one thing often overlap: "visible light" and "white light". */
-  sameHead: -0.66,
+  sameHead: -0.65,
   /** The members of a sibling set do not. */
-  sameHeadInSet: 0.44,
+  sameHeadInSet: 0.46,
   /** "solar mass" and "solar radius" */
-  sameModifier: -0.6,
-  siblingSet: 0.19,
+  sameModifier: -0.59,
+  siblingSet: 0.16,
   /** The taxonomy would know if they were synonyms, or parent and kind. */
-  bothListed: 0.07,
+  bothListed: 0.08,
   /** The name of a whole category, such as "hormone". */
-  broadAnswer: -0.45,
+  broadAnswer: -0.43,
 };
 
 const USUAL_CONTENT_WORD_COUNT = 7;

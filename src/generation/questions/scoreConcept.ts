@@ -11,49 +11,49 @@ import { describeTerm, isPartialPhrase } from './termEvidence';
 
 /** Is the term one that a teacher tests? */
 const TERM_WEIGHTS = {
-  base: -2.75,
-  importance: 1.83,
+  base: -2.76,
+  importance: 1.84,
   /** The whole document is about it, so the learner knows it from the title. */
   documentTopic: -1.4,
   /** A word of ordinary language that the sentence only uses: "distance". */
-  everydayWord: -0.99,
+  everydayWord: -0.95,
   /** "The philosopher replied…" refers to a person; it teaches no term. */
-  undefinedRole: -1.05,
+  undefinedRole: -1.03,
   /** "In astronomy, …" sets the scene. */
   fieldAsContext: -0.7,
   /** A thing, a place or an institution, which is seldom a study term. */
   concreteThing: -0.45,
-  doctrine: 0.42,
+  doctrine: 0.44,
 
   // `TermEvidence` describes these.
-  singleMention: -0.39,
-  frequency: -0.09,
-  length: 1.48,
+  singleMention: -0.4,
+  frequency: -0.1,
+  length: 1.5,
   specialistWord: 0.55,
   parentTerm: -0.48,
-  topLevelTerm: -0.3,
-  listedNoun: 0.34,
+  topLevelTerm: -0.31,
+  listedNoun: 0.33,
   genericHead: -0.14,
-  compounds: -0.12,
-  actionNoun: -0.32,
+  compounds: -0.11,
+  actionNoun: -0.34,
   hasSynonym: 0.35,
-  coordinatedTerm: 0.16,
+  coordinatedTerm: 0.15,
   headingTerm: -0.41,
-  complementShare: -0.89,
-  modifiedShare: -0.68,
-  indefiniteShare: -0.49,
+  complementShare: -0.9,
+  modifiedShare: -0.67,
+  indefiniteShare: -0.52,
   pluralShare: -0.19,
 };
 
 /** Is this the passage that teaches the term? */
 const PASSAGE_WEIGHTS = {
-  subjectPattern: 0.67,
-  namingPattern: 1.11,
-  labelPattern: 1.46,
+  subjectPattern: 0.66,
+  namingPattern: 1.09,
+  labelPattern: 1.42,
   /** A label before figures or a fragment: "Price: from 20 euros". */
-  labelOfData: -1.19,
+  labelOfData: -1.16,
   /** Any other `DefinitionPattern`. */
-  weakPattern: 0.54,
+  weakPattern: 0.53,
   emphasis: 0.58,
   /** The logarithm of the count of its earlier mentions. */
   earlierMentions: -0.33,
@@ -65,46 +65,46 @@ const PASSAGE_WEIGHTS = {
 
 /** Does the sentence state a fact to learn? */
 const FACT_WEIGHTS = {
-  explanation: 0.29,
-  generalLaw: 0.24,
+  explanation: 0.3,
+  generalLaw: 0.26,
   vagueWords: -0.26,
   /** A clause after the blank narrows it down. */
   relativeClause: 0.22,
   /** "When…" and "If…" often open a worked example. */
-  condition: -0.23,
+  condition: -0.24,
   numbers: -0.23,
   names: -0.15,
   /** A definition without names holds in general. */
   generalDefinition: 0.82,
   /** The count of the other terms, among which the blank is just one. */
   otherTerms: -0.05,
-  showsTopic: 0.17,
+  showsTopic: 0.18,
   /** The sentence names a class to which the answer belongs. */
-  showsParent: 0.38,
+  showsParent: 0.34,
   /** That of the best other term in the sentence. */
   otherImportance: 0.33,
   /** The share of the other terms that the taxonomy lists. */
-  taxonDensity: 0.23,
+  taxonDensity: 0.25,
 };
 
 /** Is the blank a whole term, and the point of the sentence? */
 const POSITION_WEIGHTS = {
   partialPhrase: -0.34,
-  otherDeterminer: -0.33,
-  indefiniteArticle: 0.39,
+  otherDeterminer: -0.31,
+  indefiniteArticle: 0.4,
   endsClause: 0.32,
   /** "adenosine triphosphate (ATP)" */
-  glossed: 0.76,
-  means: 0.38,
-  setting: -0.36,
+  glossed: 0.75,
+  means: 0.39,
+  setting: -0.38,
   /** "el procesador Intel" */
-  beforeName: -1.07,
+  beforeName: -1.05,
   opensSentence: -0.23,
 
   // `BlankPosition` describes these.
-  subject: 0.6,
-  listed: -0.4,
-  openingAdjunct: -0.3,
+  subject: 0.61,
+  listed: -0.41,
+  openingAdjunct: -0.28,
 };
 
 const CONCRETE_GROUPS: BroadGroup[] = [

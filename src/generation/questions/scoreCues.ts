@@ -10,34 +10,34 @@ import { haveSameHead } from './spellingRelations';
 const WEIGHTS = {
   // A word of the stem points to the answer and not to the distractor.
   /** The rarity of that word: "cell" says little in a chapter on cells. */
-  missedEcho: -0.61,
+  missedEcho: -0.73,
   /** The same, if the word begins like a word of the answer. */
-  missedCognate: -1.58,
-  echoInDefinition: -0.99,
+  missedCognate: -1.49,
+  echoInDefinition: -0.97,
   /** The echo repeats the only word in which the two choices differ. */
-  echoOfModifier: -0.74,
-  echoOfName: -0.75,
+  echoOfModifier: -0.73,
+  echoOfName: -0.69,
   /** Only three letters agree: "valence" and "value". */
-  weakEcho: -0.9,
+  weakEcho: -0.92,
 
   // Other words of the stem
   /** A term built on a word of the stem is often true, or absurd there. */
-  ownEcho: -0.95,
+  ownEcho: -0.98,
   /** "The ____, or voice box, …" */
-  answerSynonym: -0.48,
+  answerSynonym: -0.47,
   /** The stem says "acid", and the document calls only the answer one. */
-  answerGenus: -0.12,
+  answerGenus: -0.13,
 
   // The choices themselves
-  topicAnswer: -1.56,
+  topicAnswer: -1.55,
   topicDistractor: -0.38,
   /** A much more frequent term is too familiar, or includes the answer. */
-  moreFrequent: -0.14,
+  moreFrequent: -0.13,
   /** Some word may agree with the answer unnoticed. */
-  otherGender: -0.3,
-  lengthDifference: -0.3,
+  otherGender: -0.31,
+  lengthDifference: -0.31,
   /** "NADH" beside "chlorophyll". */
-  acronymShape: -0.23,
+  acronymShape: -0.26,
 };
 
 const ACRONYM = /(^|[ '’])[A-Z][A-Z\d]+s?$/;

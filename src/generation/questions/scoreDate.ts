@@ -6,32 +6,32 @@ import { hasLandmark, hasObscurePerson, hasWord } from './factEvidence';
 import { DECADE, ROUND_YEAR_STEP, type NumberMention } from './findNumbers';
 
 const WEIGHTS = {
-  base: -1.6,
-  century: 1.3,
+  base: -1.56,
+  century: 1.21,
 
   // Is it a landmark of the subject? `NumberCues` describes the word classes.
-  milestone: 0.66,
-  turningPoint: 0.78,
-  theory: 0.39,
-  landmark: 0.3,
+  milestone: 0.64,
+  turningPoint: 0.74,
+  theory: 0.4,
+  landmark: 0.33,
   /** "the Treaty of Paris of 1783" */
   datesLandmark: 0.38,
   /** Authors give the day of the events that matter most. */
-  fullDate: 0.74,
-  premodern: 0.24,
+  fullDate: 0.72,
+  premodern: 0.21,
 
   // Or is it incidental?
   /** A science text mentions its history in passing. */
-  scienceShare: -1.18,
+  scienceShare: -1.22,
   /** Most dates of a life are details. */
-  biography: -0.32,
-  recent: -1.05,
+  biography: -0.34,
+  recent: -1.06,
   /** A month without a day marks one step of a narrative. */
   monthOnly: -0.45,
   /** An estimate, a decade or a round year. */
-  imprecise: -0.58,
+  imprecise: -0.6,
   /** The date of a minor figure's work or deed. */
-  obscurePerson: -0.51,
+  obscurePerson: -0.49,
 };
 
 const MIN_MODERN_YEAR = 1700;

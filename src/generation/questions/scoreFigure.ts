@@ -5,22 +5,22 @@ import { hasWord } from './factEvidence';
 import type { NumberMention } from './findNumbers';
 
 const WEIGHTS = {
-  base: -2.04,
-  count: -0.01,
+  base: -2.03,
+  count: -0.1,
 
   // Is it a constant of the subject? `NumberCues` describes the word classes.
-  universal: 0.52,
-  dimension: 0.44,
+  universal: 0.53,
+  dimension: 0.41,
   /** A count of the parts of a whole. */
-  partCount: 0.45,
-  sectionOpening: 0.33,
+  partCount: 0.34,
+  sectionOpening: 0.35,
   /** The sentence names the place or the work that the document is about. */
-  namedTopic: 0.47,
-  firstNumber: 0.62,
+  namedTopic: 0.46,
+  firstNumber: 0.61,
 
   // Or is it incidental?
   pastTense: -0.65,
-  inSubordinateClause: -0.51,
+  inSubordinateClause: -0.48,
 };
 
 const SECTION_OPENING_LENGTH = 2;

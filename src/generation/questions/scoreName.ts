@@ -22,73 +22,73 @@ import { isInBrackets } from './sentenceEvidence';
 import { getProfile } from './termProfile';
 
 const WEIGHTS = {
-  base: -0.73,
-  importance: 0.72,
+  base: -0.72,
+  importance: 0.74,
   /** The whole document is about it, so the quiz title names it. */
-  documentTopic: -3.19,
+  documentTopic: -3.18,
   /** The sentence ties it to the topic of the document. */
-  besideTopic: 0.34,
+  besideTopic: 0.33,
   /** "the first", "the largest" */
   distinction: 0.41,
   /** The sentence has a person whom neither the tables nor the text single out. */
-  besideObscurePerson: -0.39,
-  privateLife: -0.22,
+  besideObscurePerson: -0.37,
+  privateLife: -0.24,
   /** From 0 at the start of the document to 1 at its end. */
-  position: -0.39,
-  subject: 0.25,
-  listed: -0.37,
-  possessor: -0.57,
-  inBrackets: -0.49,
+  position: -0.36,
+  subject: 0.24,
+  listed: -0.39,
+  possessor: -0.54,
+  inBrackets: -0.45,
 };
 
 const PERSON_WEIGHTS = {
-  personBase: -0.76,
-  famous: 1.85,
-  famousArtist: -0.8,
-  unlistedLeader: 0.63,
+  personBase: -0.78,
+  famous: 1.86,
+  famousArtist: -0.78,
+  unlistedLeader: 0.65,
   /** The sentence has the year of the work that the person is famous for. */
-  atMainWork: 1.07,
+  atMainWork: 1.11,
   /** Its dates lie outside the life of the famous person, or of a namesake. */
-  outsideLifetime: -0.52,
+  outsideLifetime: -0.53,
   /** The subject of a biography, or a relative. */
-  titleName: -0.56,
-  singleMention: -0.75,
-  firstMention: 0.61,
-  obscureCitation: -0.58,
+  titleName: -0.57,
+  singleMention: -0.73,
+  firstMention: 0.6,
+  obscureCitation: -0.57,
   /** The agent of "discovered", "proposed" or "coined". */
-  originator: 0.66,
-  ideaNoun: 0.24,
+  originator: 0.68,
+  ideaNoun: 0.25,
   /** "conquered", "was crowned" */
-  powerVerb: 0.45,
+  powerVerb: 0.35,
   /** The sentence is about a career: "taught at the University of Vienna". */
-  besideInstitution: -0.52,
-  otherPersonCount: -0.39,
+  besideInstitution: -0.51,
+  otherPersonCount: -0.38,
 };
 
 const PLACE_WEIGHTS = {
-  placeBase: -0.52,
-  country: -0.44,
-  continent: -1.14,
-  placeEvent: 0.42,
+  placeBase: -0.57,
+  country: -0.41,
+  continent: -1.11,
+  placeEvent: 0.41,
   /** The sentence names a war, a treaty or a law. */
   landmark: 0.46,
-  definedPlace: 1.1,
+  definedPlace: 1.07,
   /** "invaded Poland" */
-  directObject: 0.67,
-  partOfAddress: -0.7,
+  directObject: 0.68,
+  partOfAddress: -0.68,
   /** The document is about a place, so its geography is the subject matter. */
-  geographyDocument: 0.5,
+  geographyDocument: 0.51,
 };
 
 /** For events, laws, works, organisations and peoples. */
 const OTHER_NAME_WEIGHTS = {
-  eventOrDocument: 1,
+  eventOrDocument: 1.01,
   inTaxonomy: 0.4,
   inHeading: 0.98,
   event: 0.52,
   defined: 0.85,
   /** "at the University of Vienna" */
-  adjunct: -0.72,
+  adjunct: -0.74,
 };
 
 const MAX_MAIN_WORK_YEAR_DISTANCE = 6;

@@ -12,27 +12,27 @@ import { scoreFigure } from './scoreFigure';
 /** The evidence that counts alike for dates and figures. */
 const WEIGHTS = {
   /** The sentence has the words of an event that is taught under this year. */
-  hallmarks: 2.39,
+  hallmarks: 2.51,
 
   // Does the document stress it?
   /** The value recurs in another passage. */
-  repeatedElsewhere: 0.76,
+  repeatedElsewhere: 0.74,
   /** The year also stands in the introduction or in a heading. */
-  repeatedProminently: 0.6,
+  repeatedProminently: 0.58,
   /** 1 for the first sentence; halves after `EARLINESS_SENTENCE_COUNT`. */
-  earliness: 1.29,
-  paragraphStart: 0.37,
-  topicSubject: 0.35,
+  earliness: 1.3,
+  paragraphStart: 0.34,
+  topicSubject: 0.37,
   /** The taxonomy lists a name of the sentence, other than a place. */
-  curriculumName: 0.41,
+  curriculumName: 0.4,
 
   // Or is it one detail among others?
   /** From 0 to 1; the more years a document has, the less each matters. */
-  yearCount: -1.07,
+  yearCount: -1.08,
   /** After "since" or "more than", another number is true as well. */
-  limit: -0.16,
+  limit: -0.15,
   paired: -0.67,
-  otherNumbers: -0.52,
+  otherNumbers: -0.5,
 };
 
 const EARLINESS_SENTENCE_COUNT = 20;

@@ -13,33 +13,33 @@ import { areCoordinated, haveSameAdjacentWord } from './termProfile';
 
 /** Does general knowledge rule out a person? */
 const WEIGHTS = {
-  personBase: 1.23,
+  personBase: 1.26,
   /** How far from the answer a famous distractor lived, if the stem has a date. */
-  periodGapWithDate: -0.8,
+  periodGapWithDate: -0.79,
   /** The stem has a date, and nothing shows when the distractor lived. */
-  undatedWithDate: -0.33,
+  undatedWithDate: -0.3,
   /** The subject matter alone tells an ancient or medieval from a modern. */
-  differentEpoch: -1.35,
+  differentEpoch: -1.41,
   /** A prophet or a reformer among people of other fields. */
-  religiousAnswer: -2.04,
+  religiousAnswer: -2.05,
   /** People whom the document lists together often share the fact. */
-  coordinated: -0.58,
-  differentRole: -0.43,
+  coordinated: -0.61,
+  differentRole: -0.42,
   /** Everyone knows which country a statesman ruled. */
-  foreignLeader: -1.03,
-  leader: -0.37,
+  foreignLeader: -1.02,
+  leader: -0.39,
   /** The stem says "the Danish physicist", and the distractor is no Dane. */
-  missesOrigin: -0.44,
+  missesOrigin: -0.39,
   /** The stem names the answer's country, and not the distractor's. */
-  missesCountry: -0.43,
+  missesCountry: -0.46,
   /** The stem says "Pope", and the distractor is none. */
-  missesTitle: -0.88,
+  missesTitle: -0.94,
   /** "Philip II" beside "Richelieu" */
-  differentRegnalStyle: -0.61,
-  differentSex: -1.24,
-  sameAdjacentWord: 0.43,
+  differentRegnalStyle: -0.56,
+  differentSex: -1.28,
+  sameAdjacentWord: 0.44,
   /** The quiz title has the name of only one of the two. */
-  titleName: -1.6,
+  titleName: -1.68,
 };
 
 const FIRST_MODERN_YEAR = 1400;

@@ -13,71 +13,71 @@ import { countWords } from './questionLimits';
 import { findVagueNouns } from './vagueNouns';
 
 const WEIGHTS = {
-  base: -1.06,
+  base: -1.03,
 
   // `References` describes these.
-  backReference: -2.01,
-  weakBackReference: -0.66,
-  earlyDemonstrative: -3.55,
+  backReference: -2,
+  weakBackReference: -0.64,
+  earlyDemonstrative: -3.51,
   lateDemonstrative: -1.41,
-  unresolvedPronoun: -0.94,
-  laterPronoun: -0.43,
-  openComparison: -0.46,
+  unresolvedPronoun: -0.99,
+  laterPronoun: -0.42,
+  openComparison: -0.45,
 
   // `VagueNouns` describes these.
   vagueSubject: -0.22,
   resumedNoun: -0.24,
   genericNoun: -0.14,
-  contextNoun: -0.56,
-  bareSurname: -0.73,
+  contextNoun: -0.52,
+  bareSurname: -0.77,
 
   // `Anchors` describes these.
-  titleWord: 0.47,
+  titleWord: 0.46,
   headingTerm: 0.5,
   termImportance: 0.78,
   subjectImportance: 0.28,
-  pluralShare: 0.55,
-  date: 0.44,
-  dateWithoutYear: -1.13,
+  pluralShare: 0.54,
+  date: 0.46,
+  dateWithoutYear: -1.12,
   undatedPast: -0.38,
-  unnamedPast: -0.43,
+  unnamedPast: -0.42,
 
   // `Surroundings` describes these.
-  paragraphStart: 0.73,
-  sectionStart: 0.57,
-  depth: -0.75,
-  note: -0.46,
-  afterColon: -0.49,
+  paragraphStart: 0.71,
+  sectionStart: 0.56,
+  depth: -0.76,
+  note: -0.47,
+  afterColon: -0.5,
   workedExample: -0.54,
   nearbyDefinitions: 0.11,
 
   // Is it a general statement?
   definition: 0.15,
   /** "…is a…" */
-  classification: 0.8,
+  classification: 0.82,
   /** "will" and "would" are usual in a worked example. */
-  hypothetical: -0.58,
-  documentPart: -0.88,
+  hypothetical: -0.59,
+  documentPart: -0.89,
   /** "On peut…", "There is…", except in a definition. */
-  impersonal: -0.69,
+  impersonal: -0.65,
   /** A name, a mass noun or a bare plural. */
-  subjectWithoutArticle: 0.31,
-  missingSubject: -0.26,
-  subjectLength: 0.32,
-  length: 0.31,
+  subjectWithoutArticle: 0.29,
+  missingSubject: -0.24,
+  subjectLength: 0.33,
+  length: 0.3,
 
   // Is it a whole sentence?
   /** "Osmosis: the movement of…" is an entry of a list, not a sentence. */
-  label: -1.45,
+  label: -1.42,
   /** A glossary names the terms that its author wants learned. */
   glossaryLabel: 0.85,
   /** "Skinner: …" heads a note that says anything about the name. */
   nameLabel: -0.98,
-  missingMainVerb: -1.63,
-  missingArticle: -0.79,
-  unpunctuated: -0.75,
-  innerColon: -0.53,
-  runOn: -0.38,
+  missingMainVerb: -1.64,
+  missingArticle: -0.85,
+  unpunctuated: -0.73,
+  innerColon: -0.52,
+  runOn: -0.34,
 };
 
 /** In tokens. */

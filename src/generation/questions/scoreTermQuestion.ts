@@ -7,27 +7,27 @@ import { findSharedSet } from './taxonomyRelations';
 import { measureTitleEcho } from './topic';
 
 const WEIGHTS = {
-  base: -0.13,
+  base: -0.14,
   person: 0.47,
 
   // The log-probabilities that its parts pass
-  sentence: 1.12,
-  blank: 1.09,
-  weakestDistractor: 1.62,
+  sentence: 1.1,
+  blank: 1.14,
+  weakestDistractor: 1.71,
 
   // What counts for more in the whole than in its parts?
   /** The share of the distractors in a sibling set with the answer. */
-  listedSiblings: 0.64,
+  listedSiblings: 0.67,
   /** The logarithm of the number of content words. */
-  stemLength: 0.33,
+  stemLength: 0.35,
 
   // What singles out the answer among the four choices?
-  muchLongerAnswer: -0.43,
+  muchLongerAnswer: -0.37,
   /** Only the answer has several words, or only the answer is an acronym. */
-  uniqueShape: -0.2,
+  uniqueShape: -0.21,
   /** A strait among three seas. Too rare in the labels to fit. */
   uniqueHead: -0.4,
-  titleEcho: -1.03,
+  titleEcho: -1.04,
 };
 
 /** The log-odds that the stem stands alone and that its blank is worth asking. */

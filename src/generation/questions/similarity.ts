@@ -27,31 +27,31 @@ const WEIGHTS = {
   base: -2.04,
 
   // Spelling
-  sameHead: 3.93,
-  sharedEnding: 1.74,
-  sameModifier: 1.27,
+  sameHead: 3.91,
+  sharedEnding: 1.77,
+  sameModifier: 1.22,
   /** "droit anglais" and "droit de vote" divide their head in different ways. */
-  differentConstruction: -0.77,
-  sameGender: 0.26,
+  differentConstruction: -0.81,
+  sameGender: 0.27,
   /** Only one of them has several words. */
   differentShape: -0.14,
   /** An everyday word beside a technical term. */
-  commonnessDifference: -0.36,
+  commonnessDifference: -0.4,
 
   // What the document says of them
-  coordinated: 1.56,
+  coordinated: 1.53,
   /** One is listed together with a sibling of the other. */
-  coordinatedWithSibling: 1.02,
-  sameGenus: 0.71,
-  definedTogether: 0.6,
-  bothInHeadings: 0.33,
-  nearby: 0.66,
+  coordinatedWithSibling: 1.07,
+  sameGenus: 0.67,
+  definedTogether: 0.64,
+  bothInHeadings: 0.35,
+  nearby: 0.67,
 
   // Their grammatical contexts
-  sameAdjacentWord: 0.4,
-  sameFrames: 1.32,
+  sameAdjacentWord: 0.39,
+  sameFrames: 1.27,
   usageDifference: -0.67,
-  bothPlural: 0.38,
+  bothPlural: 0.37,
 
   // Is the other a term of the subject?
   importance: 0.98,
