@@ -9,15 +9,15 @@ import { selectNumberDistractors } from './numberDistractors';
 import { scoreNumber } from './scoreNumber';
 
 const WEIGHTS = {
-  year: 1.8,
-  quantity: 1.29,
+  year: 1.85,
+  quantity: 1.26,
 
   // The log-probabilities that its parts pass
-  sentence: 1.24,
-  number: 1.61,
+  sentence: 1.29,
+  number: 1.63,
 
   /** The share of the distractors that the document does not contain. */
-  variations: -0.25,
+  variations: -0.13,
 };
 
 /** The "/99" of "1095/99" fits only the years of one century. */

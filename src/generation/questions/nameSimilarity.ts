@@ -11,45 +11,45 @@ import {
 
 const WEIGHTS = {
   base: -0.99,
-  coordinated: 0.63,
-  sameAdjacentWord: 0.75,
-  nearby: 0.84,
+  coordinated: 0.64,
+  sameAdjacentWord: 0.72,
+  nearby: 0.89,
 };
 
 const NON_PERSON_WEIGHTS = {
-  sameCategory: 2.1,
+  sameCategory: 2.08,
   /** Countries are rarely mistyped, and any two are alternatives. */
-  bothCountries: 1.41,
+  bothCountries: 1.45,
   /** A country, a former state, a region or an island beside another of these. */
-  bothTerritories: 1.35,
-  bothEvents: 0.47,
+  bothTerritories: 1.31,
+  bothEvents: 0.52,
   /** An untyped name has only its list to show its sort. */
-  untypedCoordinated: 1.22,
+  untypedCoordinated: 1.3,
   sameHead: 1.8,
-  wellKnown: 0.79,
+  wellKnown: 0.8,
   differentFame: -0.42,
-  commonNoun: -0.7,
+  commonNoun: -0.71,
 };
 
 const PERSON_WEIGHTS = {
-  personBase: 1.02,
-  sameRole: 1.05,
-  sameField: 0.98,
+  personBase: 1.1,
+  sameRole: 1,
+  sameField: 1.13,
   /** The number of the two who are leaders or artists. */
-  nonScholarCount: -0.68,
-  unknownRole: -0.52,
-  distantPeriod: -0.59,
+  nonScholarCount: -0.75,
+  unknownRole: -0.56,
+  distantPeriod: -0.53,
   /** "Plato" and "Bertrand Russell": the ancients have a single name. */
-  differentShape: -1.32,
-  importance: 2.64,
+  differentShape: -1.38,
+  importance: 2.58,
 
   // Is either not a person at all?
-  knownGivenName: 0.38,
-  answerWithoutGivenName: -0.81,
+  knownGivenName: 0.36,
+  answerWithoutGivenName: -0.72,
   /** "David" in an example, or a name that was cut short. */
-  givenNameOnly: -0.57,
+  givenNameOnly: -0.56,
   /** "Roman Aufzeichnungen" */
-  everydaySurname: -1.29,
+  everydaySurname: -1.23,
   /** "the Beagle" */
   takesArticle: -1.43,
 };

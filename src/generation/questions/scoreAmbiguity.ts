@@ -11,36 +11,36 @@ const WEIGHTS = {
   // Does the stem single out one answer?
   definingStem: 0.2,
   /** "…is called osmosis" and "Osmosis: …" fit nothing else. */
-  namingStem: 0.29,
+  namingStem: 0.31,
   /** "first", "largest" */
-  distinction: 0.27,
+  distinction: 0.24,
   /** The logarithm of the number of content words, relative to a usual stem. */
-  stemLength: 0.15,
+  stemLength: 0.14,
   /** A year or a figure seldom holds for two concepts. */
-  numberInStem: 0.11,
+  numberInStem: 0.13,
   /** "such as ____" */
-  example: -0.13,
+  example: -0.15,
   /** The stem states the fact for which the answer is known. */
-  hallmarks: 0.44,
+  hallmarks: 0.42,
 
   // Do the two terms exclude each other?
-  definedAnswer: 0.14,
+  definedAnswer: 0.17,
   /** The document defines the distractor as something else. */
-  definedDistractor: 0.24,
+  definedDistractor: 0.25,
   coordinated: -0.12,
   /** The logarithm of the number of sentences between the two terms. */
-  distance: 0.03,
+  distance: 0.02,
   /** Kinds of one thing often overlap: "visible light" and "white light". */
-  sameHead: -0.65,
+  sameHead: -0.64,
   /** The members of a sibling set do not. */
-  sameHeadInSet: 0.46,
+  sameHeadInSet: 0.48,
   /** "solar mass" and "solar radius" */
-  sameModifier: -0.59,
-  siblingSet: 0.16,
+  sameModifier: -0.6,
+  siblingSet: 0.15,
   /** The taxonomy would know if they were synonyms, or parent and kind. */
   bothListed: 0.08,
   /** The name of a whole category, such as "hormone". */
-  broadAnswer: -0.43,
+  broadAnswer: -0.42,
 };
 
 const USUAL_CONTENT_WORD_COUNT = 7;

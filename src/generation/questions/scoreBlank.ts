@@ -8,7 +8,7 @@ import { scoreName } from './scoreName';
 /** The evidence that counts alike for concepts and names. */
 const WEIGHTS = {
   /** The sentence states the fact for which the term is known. */
-  hallmarks: 1.14,
+  hallmarks: 1.18,
 };
 
 /** The log-odds that a teacher would ask for `mention` in its sentence. */

@@ -11,49 +11,49 @@ import { describeTerm, isPartialPhrase } from './termEvidence';
 
 /** Is the term one that a teacher tests? */
 const TERM_WEIGHTS = {
-  base: -2.76,
-  importance: 1.84,
+  base: -2.73,
+  importance: 1.85,
   /** The whole document is about it, so the learner knows it from the title. */
-  documentTopic: -1.4,
+  documentTopic: -1.41,
   /** A word of ordinary language that the sentence only uses: "distance". */
-  everydayWord: -0.95,
+  everydayWord: -0.94,
   /** "The philosopher replied…" refers to a person; it teaches no term. */
   undefinedRole: -1.03,
   /** "In astronomy, …" sets the scene. */
-  fieldAsContext: -0.7,
+  fieldAsContext: -0.72,
   /** A thing, a place or an institution, which is seldom a study term. */
-  concreteThing: -0.45,
-  doctrine: 0.44,
+  concreteThing: -0.46,
+  doctrine: 0.45,
 
   // `TermEvidence` describes these.
-  singleMention: -0.4,
-  frequency: -0.1,
-  length: 1.5,
+  singleMention: -0.39,
+  frequency: -0.09,
+  length: 1.51,
   specialistWord: 0.55,
-  parentTerm: -0.48,
-  topLevelTerm: -0.31,
-  listedNoun: 0.33,
-  genericHead: -0.14,
+  parentTerm: -0.47,
+  topLevelTerm: -0.32,
+  listedNoun: 0.32,
+  genericHead: -0.13,
   compounds: -0.11,
   actionNoun: -0.34,
-  hasSynonym: 0.35,
-  coordinatedTerm: 0.15,
+  hasSynonym: 0.36,
+  coordinatedTerm: 0.14,
   headingTerm: -0.41,
-  complementShare: -0.9,
-  modifiedShare: -0.67,
-  indefiniteShare: -0.52,
+  complementShare: -0.89,
+  modifiedShare: -0.7,
+  indefiniteShare: -0.51,
   pluralShare: -0.19,
 };
 
 /** Is this the passage that teaches the term? */
 const PASSAGE_WEIGHTS = {
-  subjectPattern: 0.66,
-  namingPattern: 1.09,
-  labelPattern: 1.42,
+  subjectPattern: 0.64,
+  namingPattern: 1.1,
+  labelPattern: 1.36,
   /** A label before figures or a fragment: "Price: from 20 euros". */
-  labelOfData: -1.16,
+  labelOfData: -1.12,
   /** Any other `DefinitionPattern`. */
-  weakPattern: 0.53,
+  weakPattern: 0.54,
   emphasis: 0.58,
   /** The logarithm of the count of its earlier mentions. */
   earlierMentions: -0.33,
@@ -66,21 +66,21 @@ const PASSAGE_WEIGHTS = {
 /** Does the sentence state a fact to learn? */
 const FACT_WEIGHTS = {
   explanation: 0.3,
-  generalLaw: 0.26,
+  generalLaw: 0.25,
   vagueWords: -0.26,
   /** A clause after the blank narrows it down. */
-  relativeClause: 0.22,
+  relativeClause: 0.21,
   /** "When…" and "If…" often open a worked example. */
-  condition: -0.24,
-  numbers: -0.23,
+  condition: -0.26,
+  numbers: -0.24,
   names: -0.15,
   /** A definition without names holds in general. */
-  generalDefinition: 0.82,
+  generalDefinition: 0.81,
   /** The count of the other terms, among which the blank is just one. */
   otherTerms: -0.05,
-  showsTopic: 0.18,
+  showsTopic: 0.17,
   /** The sentence names a class to which the answer belongs. */
-  showsParent: 0.34,
+  showsParent: 0.31,
   /** That of the best other term in the sentence. */
   otherImportance: 0.33,
   /** The share of the other terms that the taxonomy lists. */
@@ -89,22 +89,22 @@ const FACT_WEIGHTS = {
 
 /** Is the blank a whole term, and the point of the sentence? */
 const POSITION_WEIGHTS = {
-  partialPhrase: -0.34,
-  otherDeterminer: -0.31,
-  indefiniteArticle: 0.4,
-  endsClause: 0.32,
+  partialPhrase: -0.31,
+  otherDeterminer: -0.32,
+  indefiniteArticle: 0.38,
+  endsClause: 0.31,
   /** "adenosine triphosphate (ATP)" */
-  glossed: 0.75,
-  means: 0.39,
-  setting: -0.38,
+  glossed: 0.74,
+  means: 0.43,
+  setting: -0.39,
   /** "el procesador Intel" */
-  beforeName: -1.05,
-  opensSentence: -0.23,
+  beforeName: -1.06,
+  opensSentence: -0.21,
 
   // `BlankPosition` describes these.
-  subject: 0.61,
-  listed: -0.41,
-  openingAdjunct: -0.28,
+  subject: 0.59,
+  listed: -0.38,
+  openingAdjunct: -0.25,
 };
 
 const CONCRETE_GROUPS: BroadGroup[] = [

@@ -10,34 +10,34 @@ import { haveSameHead } from './spellingRelations';
 const WEIGHTS = {
   // A word of the stem points to the answer and not to the distractor.
   /** The rarity of that word: "cell" says little in a chapter on cells. */
-  missedEcho: -0.73,
+  missedEcho: -0.84,
   /** The same, if the word begins like a word of the answer. */
-  missedCognate: -1.49,
-  echoInDefinition: -0.97,
+  missedCognate: -1.42,
+  echoInDefinition: -0.96,
   /** The echo repeats the only word in which the two choices differ. */
-  echoOfModifier: -0.73,
-  echoOfName: -0.69,
+  echoOfModifier: -0.71,
+  echoOfName: -0.65,
   /** Only three letters agree: "valence" and "value". */
-  weakEcho: -0.92,
+  weakEcho: -0.94,
 
   // Other words of the stem
   /** A term built on a word of the stem is often true, or absurd there. */
-  ownEcho: -0.98,
+  ownEcho: -1,
   /** "The ____, or voice box, …" */
   answerSynonym: -0.47,
   /** The stem says "acid", and the document calls only the answer one. */
-  answerGenus: -0.13,
+  answerGenus: -0.12,
 
   // The choices themselves
-  topicAnswer: -1.55,
-  topicDistractor: -0.38,
+  topicAnswer: -1.53,
+  topicDistractor: -0.4,
   /** A much more frequent term is too familiar, or includes the answer. */
   moreFrequent: -0.13,
   /** Some word may agree with the answer unnoticed. */
-  otherGender: -0.31,
-  lengthDifference: -0.31,
+  otherGender: -0.3,
+  lengthDifference: -0.29,
   /** "NADH" beside "chlorophyll". */
-  acronymShape: -0.26,
+  acronymShape: -0.19,
 };
 
 const ACRONYM = /(^|[ '’])[A-Z][A-Z\d]+s?$/;

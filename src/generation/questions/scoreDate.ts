@@ -7,31 +7,31 @@ import { DECADE, ROUND_YEAR_STEP, type NumberMention } from './findNumbers';
 
 const WEIGHTS = {
   base: -1.56,
-  century: 1.21,
+  century: 1.28,
 
   // Is it a landmark of the subject? `NumberCues` describes the word classes.
-  milestone: 0.64,
-  turningPoint: 0.74,
-  theory: 0.4,
+  milestone: 0.62,
+  turningPoint: 0.72,
+  theory: 0.36,
   landmark: 0.33,
   /** "the Treaty of Paris of 1783" */
-  datesLandmark: 0.38,
+  datesLandmark: 0.32,
   /** Authors give the day of the events that matter most. */
-  fullDate: 0.72,
-  premodern: 0.21,
+  fullDate: 0.71,
+  premodern: 0.22,
 
   // Or is it incidental?
   /** A science text mentions its history in passing. */
-  scienceShare: -1.22,
+  scienceShare: -1.03,
   /** Most dates of a life are details. */
-  biography: -0.34,
-  recent: -1.06,
+  biography: -0.36,
+  recent: -1.12,
   /** A month without a day marks one step of a narrative. */
   monthOnly: -0.45,
   /** An estimate, a decade or a round year. */
   imprecise: -0.6,
   /** The date of a minor figure's work or deed. */
-  obscurePerson: -0.49,
+  obscurePerson: -0.53,
 };
 
 const MIN_MODERN_YEAR = 1700;

@@ -8,7 +8,7 @@ import { scoreCues } from './scoreCues';
 import { scorePersonCues } from './scorePersonCues';
 
 const WEIGHTS = {
-  base: 1.32,
+  base: 1.3,
 };
 
 /** Whether every word of the stem that points to the answer points to `term`. */

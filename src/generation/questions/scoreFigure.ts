@@ -5,22 +5,22 @@ import { hasWord } from './factEvidence';
 import type { NumberMention } from './findNumbers';
 
 const WEIGHTS = {
-  base: -2.03,
-  count: -0.1,
+  base: -2.04,
+  count: -0.29,
 
   // Is it a constant of the subject? `NumberCues` describes the word classes.
-  universal: 0.53,
-  dimension: 0.41,
+  universal: 0.5,
+  dimension: 0.46,
   /** A count of the parts of a whole. */
-  partCount: 0.34,
-  sectionOpening: 0.35,
+  partCount: 0.17,
+  sectionOpening: 0.36,
   /** The sentence names the place or the work that the document is about. */
-  namedTopic: 0.46,
-  firstNumber: 0.61,
+  namedTopic: 0.33,
+  firstNumber: 0.64,
 
   // Or is it incidental?
-  pastTense: -0.65,
-  inSubordinateClause: -0.48,
+  pastTense: -0.67,
+  inSubordinateClause: -0.46,
 };
 
 const SECTION_OPENING_LENGTH = 2;

@@ -22,73 +22,73 @@ import { isInBrackets } from './sentenceEvidence';
 import { getProfile } from './termProfile';
 
 const WEIGHTS = {
-  base: -0.72,
-  importance: 0.74,
+  base: -0.67,
+  importance: 0.76,
   /** The whole document is about it, so the quiz title names it. */
-  documentTopic: -3.18,
+  documentTopic: -3.19,
   /** The sentence ties it to the topic of the document. */
-  besideTopic: 0.33,
+  besideTopic: 0.3,
   /** "the first", "the largest" */
-  distinction: 0.41,
+  distinction: 0.42,
   /** The sentence has a person whom neither the tables nor the text single out. */
-  besideObscurePerson: -0.37,
-  privateLife: -0.24,
+  besideObscurePerson: -0.36,
+  privateLife: -0.25,
   /** From 0 at the start of the document to 1 at its end. */
-  position: -0.36,
-  subject: 0.24,
-  listed: -0.39,
+  position: -0.38,
+  subject: 0.22,
+  listed: -0.37,
   possessor: -0.54,
-  inBrackets: -0.45,
+  inBrackets: -0.53,
 };
 
 const PERSON_WEIGHTS = {
-  personBase: -0.78,
-  famous: 1.86,
-  famousArtist: -0.78,
-  unlistedLeader: 0.65,
+  personBase: -0.8,
+  famous: 1.87,
+  famousArtist: -0.73,
+  unlistedLeader: 0.68,
   /** The sentence has the year of the work that the person is famous for. */
-  atMainWork: 1.11,
+  atMainWork: 1.09,
   /** Its dates lie outside the life of the famous person, or of a namesake. */
   outsideLifetime: -0.53,
   /** The subject of a biography, or a relative. */
   titleName: -0.57,
-  singleMention: -0.73,
-  firstMention: 0.6,
-  obscureCitation: -0.57,
+  singleMention: -0.72,
+  firstMention: 0.58,
+  obscureCitation: -0.63,
   /** The agent of "discovered", "proposed" or "coined". */
-  originator: 0.68,
-  ideaNoun: 0.25,
+  originator: 0.69,
+  ideaNoun: 0.24,
   /** "conquered", "was crowned" */
-  powerVerb: 0.35,
+  powerVerb: 0.4,
   /** The sentence is about a career: "taught at the University of Vienna". */
-  besideInstitution: -0.51,
-  otherPersonCount: -0.38,
+  besideInstitution: -0.49,
+  otherPersonCount: -0.36,
 };
 
 const PLACE_WEIGHTS = {
-  placeBase: -0.57,
+  placeBase: -0.58,
   country: -0.41,
-  continent: -1.11,
-  placeEvent: 0.41,
+  continent: -1.1,
+  placeEvent: 0.4,
   /** The sentence names a war, a treaty or a law. */
-  landmark: 0.46,
-  definedPlace: 1.07,
+  landmark: 0.48,
+  definedPlace: 1.12,
   /** "invaded Poland" */
-  directObject: 0.68,
-  partOfAddress: -0.68,
+  directObject: 0.65,
+  partOfAddress: -0.66,
   /** The document is about a place, so its geography is the subject matter. */
-  geographyDocument: 0.51,
+  geographyDocument: 0.53,
 };
 
 /** For events, laws, works, organisations and peoples. */
 const OTHER_NAME_WEIGHTS = {
-  eventOrDocument: 1.01,
-  inTaxonomy: 0.4,
-  inHeading: 0.98,
-  event: 0.52,
-  defined: 0.85,
+  eventOrDocument: 1.02,
+  inTaxonomy: 0.43,
+  inHeading: 0.89,
+  event: 0.49,
+  defined: 0.89,
   /** "at the University of Vienna" */
-  adjunct: -0.74,
+  adjunct: -0.73,
 };
 
 const MAX_MAIN_WORK_YEAR_DISTANCE = 6;

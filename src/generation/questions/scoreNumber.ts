@@ -12,27 +12,27 @@ import { scoreFigure } from './scoreFigure';
 /** The evidence that counts alike for dates and figures. */
 const WEIGHTS = {
   /** The sentence has the words of an event that is taught under this year. */
-  hallmarks: 2.51,
+  hallmarks: 2.56,
 
   // Does the document stress it?
   /** The value recurs in another passage. */
   repeatedElsewhere: 0.74,
   /** The year also stands in the introduction or in a heading. */
-  repeatedProminently: 0.58,
+  repeatedProminently: 0.61,
   /** 1 for the first sentence; halves after `EARLINESS_SENTENCE_COUNT`. */
-  earliness: 1.3,
-  paragraphStart: 0.34,
-  topicSubject: 0.37,
+  earliness: 1.28,
+  paragraphStart: 0.33,
+  topicSubject: 0.4,
   /** The taxonomy lists a name of the sentence, other than a place. */
-  curriculumName: 0.4,
+  curriculumName: 0.42,
 
   // Or is it one detail among others?
   /** From 0 to 1; the more years a document has, the less each matters. */
-  yearCount: -1.08,
+  yearCount: -1,
   /** After "since" or "more than", another number is true as well. */
   limit: -0.15,
-  paired: -0.67,
-  otherNumbers: -0.5,
+  paired: -0.65,
+  otherNumbers: -0.49,
 };
 
 const EARLINESS_SENTENCE_COUNT = 20;

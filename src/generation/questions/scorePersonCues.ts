@@ -15,29 +15,29 @@ import { areCoordinated, haveSameAdjacentWord } from './termProfile';
 const WEIGHTS = {
   personBase: 1.26,
   /** How far from the answer a famous distractor lived, if the stem has a date. */
-  periodGapWithDate: -0.79,
+  periodGapWithDate: -0.7,
   /** The stem has a date, and nothing shows when the distractor lived. */
-  undatedWithDate: -0.3,
+  undatedWithDate: -0.24,
   /** The subject matter alone tells an ancient or medieval from a modern. */
-  differentEpoch: -1.41,
+  differentEpoch: -1.45,
   /** A prophet or a reformer among people of other fields. */
-  religiousAnswer: -2.05,
+  religiousAnswer: -2.07,
   /** People whom the document lists together often share the fact. */
-  coordinated: -0.61,
-  differentRole: -0.42,
+  coordinated: -0.6,
+  differentRole: -0.45,
   /** Everyone knows which country a statesman ruled. */
-  foreignLeader: -1.02,
-  leader: -0.39,
+  foreignLeader: -1.04,
+  leader: -0.37,
   /** The stem says "the Danish physicist", and the distractor is no Dane. */
-  missesOrigin: -0.39,
+  missesOrigin: -0.38,
   /** The stem names the answer's country, and not the distractor's. */
-  missesCountry: -0.46,
+  missesCountry: -0.47,
   /** The stem says "Pope", and the distractor is none. */
-  missesTitle: -0.94,
+  missesTitle: -1,
   /** "Philip II" beside "Richelieu" */
-  differentRegnalStyle: -0.56,
-  differentSex: -1.28,
-  sameAdjacentWord: 0.44,
+  differentRegnalStyle: -0.6,
+  differentSex: -1.3,
+  sameAdjacentWord: 0.43,
   /** The quiz title has the name of only one of the two. */
   titleName: -1.68,
 };

@@ -13,71 +13,71 @@ import { countWords } from './questionLimits';
 import { findVagueNouns } from './vagueNouns';
 
 const WEIGHTS = {
-  base: -1.03,
+  base: -1.02,
 
   // `References` describes these.
-  backReference: -2,
-  weakBackReference: -0.64,
-  earlyDemonstrative: -3.51,
+  backReference: -1.96,
+  weakBackReference: -0.61,
+  earlyDemonstrative: -3.54,
   lateDemonstrative: -1.41,
-  unresolvedPronoun: -0.99,
-  laterPronoun: -0.42,
-  openComparison: -0.45,
+  unresolvedPronoun: -1,
+  laterPronoun: -0.39,
+  openComparison: -0.43,
 
   // `VagueNouns` describes these.
   vagueSubject: -0.22,
   resumedNoun: -0.24,
   genericNoun: -0.14,
-  contextNoun: -0.52,
+  contextNoun: -0.49,
   bareSurname: -0.77,
 
   // `Anchors` describes these.
-  titleWord: 0.46,
-  headingTerm: 0.5,
-  termImportance: 0.78,
-  subjectImportance: 0.28,
-  pluralShare: 0.54,
-  date: 0.46,
-  dateWithoutYear: -1.12,
-  undatedPast: -0.38,
+  titleWord: 0.45,
+  headingTerm: 0.49,
+  termImportance: 0.77,
+  subjectImportance: 0.29,
+  pluralShare: 0.56,
+  date: 0.47,
+  dateWithoutYear: -1.05,
+  undatedPast: -0.37,
   unnamedPast: -0.42,
 
   // `Surroundings` describes these.
-  paragraphStart: 0.71,
-  sectionStart: 0.56,
-  depth: -0.76,
-  note: -0.47,
-  afterColon: -0.5,
-  workedExample: -0.54,
+  paragraphStart: 0.7,
+  sectionStart: 0.55,
+  depth: -0.77,
+  note: -0.48,
+  afterColon: -0.47,
+  workedExample: -0.55,
   nearbyDefinitions: 0.11,
 
   // Is it a general statement?
-  definition: 0.15,
+  definition: 0.16,
   /** "…is a…" */
-  classification: 0.82,
+  classification: 0.86,
   /** "will" and "would" are usual in a worked example. */
-  hypothetical: -0.59,
-  documentPart: -0.89,
+  hypothetical: -0.55,
+  documentPart: -0.8,
   /** "On peut…", "There is…", except in a definition. */
   impersonal: -0.65,
   /** A name, a mass noun or a bare plural. */
   subjectWithoutArticle: 0.29,
   missingSubject: -0.24,
-  subjectLength: 0.33,
-  length: 0.3,
+  subjectLength: 0.32,
+  length: 0.31,
 
   // Is it a whole sentence?
   /** "Osmosis: the movement of…" is an entry of a list, not a sentence. */
-  label: -1.42,
+  label: -1.43,
   /** A glossary names the terms that its author wants learned. */
-  glossaryLabel: 0.85,
+  glossaryLabel: 0.87,
   /** "Skinner: …" heads a note that says anything about the name. */
-  nameLabel: -0.98,
-  missingMainVerb: -1.64,
-  missingArticle: -0.85,
-  unpunctuated: -0.73,
-  innerColon: -0.52,
-  runOn: -0.34,
+  nameLabel: -0.95,
+  missingMainVerb: -1.68,
+  missingArticle: -0.84,
+  unpunctuated: -0.77,
+  innerColon: -0.5,
+  runOn: -0.39,
 };
 
 /** In tokens. */

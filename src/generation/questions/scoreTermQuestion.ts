@@ -7,27 +7,27 @@ import { findSharedSet } from './taxonomyRelations';
 import { measureTitleEcho } from './topic';
 
 const WEIGHTS = {
-  base: -0.14,
-  person: 0.47,
+  base: -0.07,
+  person: 0.45,
 
   // The log-probabilities that its parts pass
-  sentence: 1.1,
-  blank: 1.14,
-  weakestDistractor: 1.71,
+  sentence: 1.13,
+  blank: 1.21,
+  weakestDistractor: 1.84,
 
   // What counts for more in the whole than in its parts?
   /** The share of the distractors in a sibling set with the answer. */
-  listedSiblings: 0.67,
+  listedSiblings: 0.64,
   /** The logarithm of the number of content words. */
-  stemLength: 0.35,
+  stemLength: 0.36,
 
   // What singles out the answer among the four choices?
-  muchLongerAnswer: -0.37,
+  muchLongerAnswer: -0.42,
   /** Only the answer has several words, or only the answer is an acronym. */
-  uniqueShape: -0.21,
+  uniqueShape: -0.06,
   /** A strait among three seas. Too rare in the labels to fit. */
   uniqueHead: -0.4,
-  titleEcho: -1.04,
+  titleEcho: -0.87,
 };
 
 /** The log-odds that the stem stands alone and that its blank is worth asking. */

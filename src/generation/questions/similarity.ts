@@ -24,39 +24,39 @@ import {
 import { scoreTypeCloseness } from './typeRelations';
 
 const WEIGHTS = {
-  base: -2.04,
+  base: -2.01,
 
   // Spelling
-  sameHead: 3.91,
-  sharedEnding: 1.77,
-  sameModifier: 1.22,
+  sameHead: 3.89,
+  sharedEnding: 1.81,
+  sameModifier: 1.23,
   /** "droit anglais" and "droit de vote" divide their head in different ways. */
-  differentConstruction: -0.81,
-  sameGender: 0.27,
+  differentConstruction: -0.84,
+  sameGender: 0.26,
   /** Only one of them has several words. */
-  differentShape: -0.14,
+  differentShape: -0.18,
   /** An everyday word beside a technical term. */
-  commonnessDifference: -0.4,
+  commonnessDifference: -0.43,
 
   // What the document says of them
-  coordinated: 1.53,
+  coordinated: 1.52,
   /** One is listed together with a sibling of the other. */
   coordinatedWithSibling: 1.07,
   sameGenus: 0.67,
-  definedTogether: 0.64,
-  bothInHeadings: 0.35,
-  nearby: 0.67,
+  definedTogether: 0.59,
+  bothInHeadings: 0.33,
+  nearby: 0.68,
 
   // Their grammatical contexts
   sameAdjacentWord: 0.39,
-  sameFrames: 1.27,
-  usageDifference: -0.67,
+  sameFrames: 1.21,
+  usageDifference: -0.68,
   bothPlural: 0.37,
 
   // Is the other a term of the subject?
-  importance: 0.98,
+  importance: 0.99,
   subjectRelevance: 0.31,
-  onlyOneInTaxonomy: -0.4,
+  onlyOneInTaxonomy: -0.39,
 };
 
 const MAX_USEFUL_IMPORTANCE = 0.9;

@@ -6,18 +6,18 @@ import { measureSubjectRelevance } from './subjectRelevance';
 import { hasOverlap } from './termProfile';
 
 const WEIGHTS = {
-  siblingSet: 2.42,
+  siblingSet: 2.39,
   /** The members of a long list have less in common. */
-  largeSet: -0.58,
+  largeSet: -0.57,
   /** The set belongs to a subject of the document. */
-  relevantSet: 1.1,
+  relevantSet: 1.11,
   /** Each is in a set with one and the same third term. */
-  sharedSibling: 0.46,
-  sameAncestor: 0.57,
+  sharedSibling: 0.47,
+  sameAncestor: 0.52,
   /** An unlisted term counts as its head: "cane sugar" beside "starch". */
-  siblingHeads: 0.54,
+  siblingHeads: 0.5,
   /** The taxonomy lists both, far apart. */
-  unrelated: -0.59,
+  unrelated: -0.56,
 };
 
 /** The smallest sibling set that has both terms, if any. */

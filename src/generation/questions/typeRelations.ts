@@ -12,23 +12,23 @@ import { findSharedSet } from './taxonomyRelations';
 import { hasOverlap } from './termProfile';
 
 const WEIGHTS = {
-  sameCategory: 1.94,
+  sameCategory: 1.95,
   /** Two of a hundred diseases have less in common than two of five forces. */
-  broadCategory: -0.86,
+  broadCategory: -0.95,
   inferredCategory: -0.3,
   /** One of them has two categories, so the document may mean the other. */
-  ambiguousCategory: -0.33,
+  ambiguousCategory: -0.3,
   /** The category repeats what the taxonomy says. */
-  categoryOfSiblings: -0.87,
+  categoryOfSiblings: -0.84,
   /** The category repeats what the shared head says. */
-  categoryOfSameHead: -1,
-  sameGroup: 1.13,
-  uniformGroup: 0.63,
-  mixedGroup: -0.38,
+  categoryOfSameHead: -0.97,
+  sameGroup: 1.11,
+  uniformGroup: 0.62,
+  mixedGroup: -0.35,
   /** A term without a category has the group of its head: "recording device". */
-  sameGeneralGroup: 0.84,
-  sameSupertype: 0.49,
-  wordNet: 0.85,
+  sameGeneralGroup: 0.8,
+  sameSupertype: 0.5,
+  wordNet: 0.84,
 };
 
 /** The number of listed terms at which `broadCategory` reaches 1. */
