@@ -22,8 +22,8 @@ const MAX_PLAIN_MENTION_COUNT = 10;
 const MAX_DEFINITION_COUNT = 10;
 const MAX_STEMS_PER_TERM = 3;
 const MAX_NUMBER_COUNT = 60;
-const MAX_BOOK_STEM_COUNT = 230;
-const MAX_BOOK_BLANK_COUNT = 4;
+const MAX_BOOK_STEM_COUNT = 280;
+const MAX_BOOK_BLANK_COUNT = 5;
 
 const MIN_ANSWER_IMPORTANCE = 0.1;
 /** The log-probability that a stem stands alone and is worth asking. */
