@@ -9,10 +9,10 @@ import { collectRoots, toComparable } from './conflicts';
 // lower until the quiz is as long as the text should allow, and lower still
 // while it is so short that the import would hardly be of use.
 const MIN_SCORE = -1.5;
-const MIN_SCORE_BELOW_EXPECTED_COUNT = -2.5;
+const MIN_SCORE_BELOW_EXPECTED_COUNT = -3;
 const MIN_SCORE_BELOW_USEFUL_COUNT = -4;
-const SENTENCES_PER_EXPECTED_QUESTION = 7;
-const USEFUL_QUESTION_COUNT = 6;
+const SENTENCES_PER_EXPECTED_QUESTION = 5;
+const USEFUL_QUESTION_COUNT = 7;
 
 /** What a chosen question costs each remaining candidate. */
 const PENALTIES = {
