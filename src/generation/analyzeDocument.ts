@@ -1,10 +1,10 @@
 import type { TextBlock } from '../domain/textBlock';
 import type { TimeSlicer } from '../tasks/TimeSlicer';
 import type { LanguageContext } from './languageContext';
-import { indexNumbers, type NumberIndex } from './questions/indexNumbers';
-import { findTopic, type Topic } from './questions/topic';
+import { indexNumbers, type NumberIndex } from './numbers/indexNumbers';
 import type { TermIndex } from './terms/collectTerms';
 import { findTerms } from './terms/findTerms';
+import { findTopic, type Topic } from './terms/topic';
 import { readSentences } from './text/readSentences';
 import type { Sentence } from './types';
 

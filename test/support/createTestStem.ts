@@ -1,6 +1,6 @@
 import type { Language } from '../../src/domain/entities';
-import { createSlots } from '../../src/generation/questions/createSlots';
-import { createStem } from '../../src/generation/questions/createStem';
+import { createSlots } from '../../src/generation/distractors/createSlots';
+import { createStem } from '../../src/generation/distractors/createStem';
 import { analyzeText } from './analyzeText';
 
 /** Analyses `text` and blanks the first mention that is spelled `answer`. */

@@ -1,19 +1,19 @@
 import { forEachInSlices } from '../../tasks/forEachInSlices';
 import type { TimeSlicer } from '../../tasks/TimeSlicer';
 import type { AnalyzedDocument } from '../analyzeDocument';
+import { scoreBlank } from '../blanks/scoreBlank';
 import { sortByScore } from '../collections';
+import type { Sibling } from '../distractors/createDistractor';
 import { isBook } from '../isBook';
+import type { NumberMention } from '../numbers/findNumbers';
+import { scoreNumber } from '../numbers/scoreNumber';
 import { toLogProbability } from '../scoring';
+import { scoreSentence } from '../stems/scoreSentence';
 import type { Candidate, Mention, Sentence, Term } from '../types';
 import { buildNumberQuestion } from './buildNumberQuestion';
 import { buildTermQuestion, findSiblings } from './buildTermQuestion';
 import { buildTitleQuestions } from './buildTitleQuestions';
-import type { Sibling } from './createDistractor';
 import { favourKeyTerms } from './favourKeyTerms';
-import type { NumberMention } from './findNumbers';
-import { scoreBlank } from './scoreBlank';
-import { scoreNumber } from './scoreNumber';
-import { scoreSentence } from './scoreSentence';
 import type { StemScores } from './scoreTermQuestion';
 
 // These bound the work on a long book.

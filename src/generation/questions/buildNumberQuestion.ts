@@ -1,12 +1,16 @@
 import type { AnalyzedDocument } from '../analyzeDocument';
+import {
+  isDateMention,
+  parseNumber,
+  type NumberMention,
+} from '../numbers/findNumbers';
+import { selectNotationDistractors } from '../numbers/notationDistractors';
+import { selectNumberDistractors } from '../numbers/numberDistractors';
+import { scoreNumber } from '../numbers/scoreNumber';
 import { sumFeatures, toLogProbability } from '../scoring';
+import { toComparable } from '../siblings/conflicts';
 import { getTokenEnd } from '../text/tokens';
 import type { Candidate } from '../types';
-import { toComparable } from './conflicts';
-import { isDateMention, parseNumber, type NumberMention } from './findNumbers';
-import { selectNotationDistractors } from './notationDistractors';
-import { selectNumberDistractors } from './numberDistractors';
-import { scoreNumber } from './scoreNumber';
 
 const WEIGHTS = {
   year: 1.85,
@@ -24,7 +28,7 @@ const WEIGHTS = {
 const SHORT_RANGE_END = /^ ?[/–-] ?\d\d?(?!\d)/;
 
 /** The log-odds that a teacher keeps the whole question. */
-export function scoreNumberQuestion(
+function scoreNumberQuestion(
   number: NumberMention,
   sentenceScore: number,
   distractors: string[],

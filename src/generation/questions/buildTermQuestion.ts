@@ -1,18 +1,18 @@
 import type { AnalyzedDocument } from '../analyzeDocument';
 import { sortByScore } from '../collections';
+import type { Sibling } from '../distractors/createDistractor';
+import { createSlots, type Slot } from '../distractors/createSlots';
+import { createStem } from '../distractors/createStem';
+import { selectDistractors } from '../distractors/selectDistractors';
 import { isBook } from '../isBook';
-import type { Candidate, Mention, Term } from '../types';
-import { areOverlapping } from './conflicts';
-import type { Sibling } from './createDistractor';
-import { createSlots, type Slot } from './createSlots';
-import { createStem } from './createStem';
-import type { StemScores } from './scoreTermQuestion';
-import { selectDistractors } from './selectDistractors';
+import { areOverlapping } from '../siblings/conflicts';
 import {
   areEvidentSiblings,
   canBeSimilar,
   scoreSimilarity,
-} from './similarity';
+} from '../siblings/similarity';
+import type { Candidate, Mention, Term } from '../types';
+import type { StemScores } from './scoreTermQuestion';
 
 const MIN_SIMILARITY = -2.5;
 const MAX_BOOK_COMPARISON_COUNT = 60;

@@ -2,10 +2,10 @@ import { forEachInSlices } from '../../tasks/forEachInSlices';
 import type { TimeSlicer } from '../../tasks/TimeSlicer';
 import { sortByScore } from '../collections';
 import { sumFeatures, toLogProbability } from '../scoring';
+import { areNested, collectRoots, toComparable } from '../siblings/conflicts';
 import { isLabel, joinLabel, SECTION_NUMBER } from '../text/collectPassages';
 import { UPPERCASE_START } from '../text/splitWords';
 import type { Candidate, Sentence } from '../types';
-import { areNested, collectRoots, toComparable } from './conflicts';
 import { DISTRACTOR_COUNT, hasStemLength } from './questionLimits';
 
 const WEIGHTS = {

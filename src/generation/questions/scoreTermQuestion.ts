@@ -1,10 +1,10 @@
 import type { AnalyzedDocument } from '../analyzeDocument';
+import type { Distractor } from '../distractors/createDistractor';
+import type { Stem } from '../distractors/createStem';
 import { sumFeatures, toLogProbability } from '../scoring';
+import { findSharedSet } from '../siblings/taxonomyRelations';
+import { measureTitleEcho } from '../terms/topic';
 import type { Term } from '../types';
-import type { Stem } from './createStem';
-import type { Distractor } from './createDistractor';
-import { findSharedSet } from './taxonomyRelations';
-import { measureTitleEcho } from './topic';
 
 const WEIGHTS = {
   base: -0.07,

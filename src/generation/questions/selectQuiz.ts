@@ -2,8 +2,8 @@ import { forEachInSlices } from '../../tasks/forEachInSlices';
 import type { TimeSlicer } from '../../tasks/TimeSlicer';
 import { findBest } from '../collections';
 import { sumFeatures } from '../scoring';
+import { collectRoots, toComparable } from '../siblings/conflicts';
 import type { Candidate } from '../types';
-import { collectRoots, toComparable } from './conflicts';
 
 // A weaker question is dropped, even if the quiz then falls short. The limit is
 // lower until the quiz is as long as the text should allow, and lower still

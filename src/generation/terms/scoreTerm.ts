@@ -1,9 +1,9 @@
+import type { BroadGroup, Category } from '../categories/types';
 import { findBest } from '../collections';
-import { sumFeatures } from '../scoring';
 import type { LanguageContext } from '../languageContext';
 import { MAX_COMMONNESS } from '../lexicon/wordEntry';
-import { measureSubjectRelevance } from '../questions/subjectRelevance';
-import type { BroadGroup, Category } from '../categories/types';
+import { sumFeatures } from '../scoring';
+import { measureSubjectRelevance } from '../siblings/subjectRelevance';
 import type { DefinitionPattern, Mention, Term } from '../types';
 import type { TermIndex } from './collectTerms';
 

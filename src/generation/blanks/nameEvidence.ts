@@ -1,12 +1,16 @@
 // What a sentence says about the names in it.
 import type { Origin } from '../categories/people/types';
 import type { LanguageContext } from '../languageContext';
+import {
+  BEFORE_COMMON_ERA,
+  findNumbers,
+  isDateMention,
+} from '../numbers/findNumbers';
+import { toComparable } from '../siblings/conflicts';
 import { listOrigins } from '../terms/persons';
+import type { Topic } from '../terms/topic';
 import { findLeadIndex, getToken, hasTag } from '../text/tokens';
 import type { Mention, Sentence, Term, Token } from '../types';
-import { toComparable } from './conflicts';
-import { BEFORE_COMMON_ERA, findNumbers, isDateMention } from './findNumbers';
-import type { Topic } from './topic';
 
 const MIN_VERB_STEM_LENGTH = 3;
 const MAX_VERB_ENDING_LENGTH = 5;

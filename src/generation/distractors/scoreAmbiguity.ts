@@ -1,10 +1,10 @@
 import type { LanguageContext } from '../languageContext';
 import { sumFeatures } from '../scoring';
+import { haveSameHead, haveSameModifier } from '../siblings/spellingRelations';
+import { findSharedSet } from '../siblings/taxonomyRelations';
+import { areCoordinated, measureDistance } from '../siblings/termProfile';
 import type { Term } from '../types';
 import type { Stem } from './createStem';
-import { haveSameHead, haveSameModifier } from './spellingRelations';
-import { findSharedSet } from './taxonomyRelations';
-import { areCoordinated, measureDistance } from './termProfile';
 
 /** Could the distractor be true as well? */
 const WEIGHTS = {

@@ -1,6 +1,6 @@
 import { sortByScore } from '../collections';
 import type { LanguageContext } from '../languageContext';
-import { toComparable } from './conflicts';
+import { toComparable } from '../siblings/conflicts';
 import type { NumberMention } from './findNumbers';
 import { selectAroundAnswer } from './numberDistractors';
 

@@ -1,6 +1,8 @@
 import type { AnalyzedDocument } from '../analyzeDocument';
+import { getSetting, sharesTitleWord } from '../blanks/nameEvidence';
 import type { Origin } from '../categories/people/types';
 import { sumFeatures } from '../scoring';
+import { areCoordinated, haveSameAdjacentWord } from '../siblings/termProfile';
 import {
   findRoleBefore,
   hasRegnalNumber,
@@ -8,8 +10,6 @@ import {
   measurePeriodGap,
 } from '../terms/persons';
 import type { Mention, Person, Term } from '../types';
-import { getSetting, sharesTitleWord } from './nameEvidence';
-import { areCoordinated, haveSameAdjacentWord } from './termProfile';
 
 /** Does general knowledge rule out a person? */
 const WEIGHTS = {

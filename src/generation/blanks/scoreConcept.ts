@@ -3,10 +3,10 @@ import type { BroadGroup } from '../categories/types';
 import type { LanguageContext } from '../languageContext';
 import { MAX_COMMONNESS } from '../lexicon/wordEntry';
 import { sumFeatures } from '../scoring';
+import { hasExplicitDefinition } from '../stems/sentenceEvidence';
 import { findLeadIndex, getToken } from '../text/tokens';
 import type { Mention } from '../types';
 import { describePosition } from './blankPosition';
-import { hasExplicitDefinition } from './sentenceEvidence';
 import { describeTerm, isPartialPhrase } from './termEvidence';
 
 /** Is the term one that a teacher tests? */

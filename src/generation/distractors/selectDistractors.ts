@@ -2,8 +2,14 @@ import { MAX_CHOICE_LENGTH } from '../../domain/limits';
 import type { AnalyzedDocument } from '../analyzeDocument';
 import { findBest, sortByScore } from '../collections';
 import type { LanguageContext } from '../languageContext';
+import { DISTRACTOR_COUNT } from '../questions/questionLimits';
+import {
+  findForeignHead,
+  scoreTermQuestion,
+  type StemScores,
+} from '../questions/scoreTermQuestion';
+import { areNested, areSynonyms, toComparable } from '../siblings/conflicts';
 import type { Term } from '../types';
-import { areNested, areSynonyms, toComparable } from './conflicts';
 import {
   createDistractor,
   type Distractor,
@@ -11,13 +17,7 @@ import {
 } from './createDistractor';
 import type { Stem } from './createStem';
 import { fitTerm } from './fitTerm';
-import { DISTRACTOR_COUNT } from './questionLimits';
 import { sharesEchoes } from './scoreDistractor';
-import {
-  findForeignHead,
-  scoreTermQuestion,
-  type StemScores,
-} from './scoreTermQuestion';
 
 const MAX_FITTING_COUNT = 9;
 

@@ -1,8 +1,8 @@
 import type { AnalyzedDocument } from '../analyzeDocument';
+import { hasLandmark, hasObscurePerson, hasWord } from '../blanks/factEvidence';
 import type { LanguageContext } from '../languageContext';
 import { sumFeatures } from '../scoring';
 import type { Mention } from '../types';
-import { hasLandmark, hasObscurePerson, hasWord } from './factEvidence';
 import { DECADE, ROUND_YEAR_STEP, type NumberMention } from './findNumbers';
 
 const WEIGHTS = {

@@ -1,5 +1,6 @@
 import type { AnalyzedDocument } from '../analyzeDocument';
 import type { LanguageContext } from '../languageContext';
+import { countWords } from '../questions/questionLimits';
 import { sumFeatures } from '../scoring';
 import { UPPERCASE_START } from '../text/splitWords';
 import { findVerbIndex, getToken, isFiniteVerb } from '../text/tokens';
@@ -9,7 +10,6 @@ import { describeSurroundings } from './describeSurroundings';
 import { findAnchors } from './findAnchors';
 import { findReferences } from './findReferences';
 import { findSubject } from './findSubject';
-import { countWords } from './questionLimits';
 import { findVagueNouns } from './vagueNouns';
 
 const WEIGHTS = {

@@ -1,8 +1,8 @@
 import type { AnalyzedDocument } from '../analyzeDocument';
 import type { LanguageContext } from '../languageContext';
+import { toComparable } from '../siblings/conflicts';
 import { findVerbIndex, getToken } from '../text/tokens';
 import type { Mention, Sentence } from '../types';
-import { toComparable } from './conflicts';
 
 const YEAR = /\b(1\d|20)\d\d/;
 

@@ -1,11 +1,11 @@
 import { MAX_CHOICE_LENGTH } from '../../domain/limits';
+import { measureTermHallmarks } from '../hallmarks/measureHallmarks';
 import type { LanguageContext } from '../languageContext';
+import { hasStemLength } from '../questions/questionLimits';
+import { toComparable } from '../siblings/conflicts';
 import { isContentToken } from '../text/tokens';
 import type { Word } from '../types';
-import { toComparable } from './conflicts';
 import type { Slot } from './createSlots';
-import { measureTermHallmarks } from './hallmarks';
-import { hasStemLength } from './questionLimits';
 import { splitStem, type SplitStem } from './splitStem';
 
 /** The stem as a learner sees it. */

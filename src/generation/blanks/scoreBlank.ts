@@ -1,7 +1,7 @@
 import type { AnalyzedDocument } from '../analyzeDocument';
+import { measureTermHallmarks } from '../hallmarks/measureHallmarks';
 import { sumFeatures } from '../scoring';
 import type { Mention } from '../types';
-import { measureTermHallmarks } from './hallmarks';
 import { scoreConcept } from './scoreConcept';
 import { scoreName } from './scoreName';
 

@@ -1,11 +1,11 @@
 import type { AnalyzedDocument } from '../analyzeDocument';
+import { isInIntroduction } from '../blanks/factEvidence';
+import { measureHallmarks } from '../hallmarks/measureHallmarks';
 import type { LanguageContext } from '../languageContext';
 import { sumFeatures } from '../scoring';
 import { findVerbIndex, getToken } from '../text/tokens';
 import type { Sentence } from '../types';
-import { isInIntroduction } from './factEvidence';
 import { isDateMention, PERCENT, type NumberMention } from './findNumbers';
-import { measureHallmarks } from './hallmarks';
 import { scoreDate } from './scoreDate';
 import { scoreFigure } from './scoreFigure';
 

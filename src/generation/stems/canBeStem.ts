@@ -1,9 +1,9 @@
 import type { LanguageContext } from '../languageContext';
+import { hasStemLength } from '../questions/questionLimits';
 import { endsOpenly } from '../text/clauses';
 import { LOWERCASE, UPPERCASE } from '../text/splitWords';
 import { getToken, hasTag, isFiniteVerb } from '../text/tokens';
 import type { Mention, Sentence, Token } from '../types';
-import { hasStemLength } from './questionLimits';
 import { hasExplicitDefinition } from './sentenceEvidence';
 
 const NOISE = new RegExp(

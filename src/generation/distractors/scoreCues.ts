@@ -1,10 +1,10 @@
 import type { AnalyzedDocument } from '../analyzeDocument';
 import { sumFeatures } from '../scoring';
+import { haveSameHead } from '../siblings/spellingRelations';
 import type { Mention, Term, Word } from '../types';
 import type { Stem } from './createStem';
 import { isEcho, listAlliterations } from './echoes';
 import { measureRarity } from './measureRarity';
-import { haveSameHead } from './spellingRelations';
 
 /** Can a learner who has not read the text rule out the distractor? */
 const WEIGHTS = {

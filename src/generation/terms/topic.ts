@@ -1,10 +1,10 @@
+import { isInIntroduction } from '../blanks/factEvidence';
 import type { BroadGroup } from '../categories/types';
 import type { LanguageContext } from '../languageContext';
-import type { TermIndex } from '../terms/collectTerms';
+import { toComparable } from '../siblings/conflicts';
 import { isContentToken } from '../text/tokens';
 import type { Sentence, Term } from '../types';
-import { toComparable } from './conflicts';
-import { isInIntroduction } from './factEvidence';
+import type { TermIndex } from './collectTerms';
 
 const MAX_TITLE_LINE_COUNT = 2;
 const MAX_PLAIN_TITLE_TOKEN_COUNT = 8;

@@ -1,5 +1,6 @@
 import { createSeededRandom } from '../../domain/random';
 import { sortByScore } from '../collections';
+import { DISTRACTOR_COUNT } from '../questions/questionLimits';
 import {
   BEFORE_COMMON_ERA,
   DECADE,
@@ -8,7 +9,6 @@ import {
   ROUND_YEAR_STEP,
   type NumberMention,
 } from './findNumbers';
-import { DISTRACTOR_COUNT } from './questionLimits';
 
 /** A year further from the answer than this share of its age is implausible. */
 const MAX_YEAR_DISTANCE_SHARE = 0.35;

@@ -1,7 +1,7 @@
 import type { AnalyzedDocument } from '../analyzeDocument';
+import { hasWord } from '../blanks/factEvidence';
 import { sumFeatures } from '../scoring';
 import { hasTag } from '../text/tokens';
-import { hasWord } from './factEvidence';
 import type { NumberMention } from './findNumbers';
 
 const WEIGHTS = {

@@ -1,8 +1,8 @@
 import { analyzeText } from '../../../test/support/analyzeText';
 import type { Language } from '../../domain/entities';
-import { measureTermHallmarks } from './hallmarks';
-import { scoreBlank } from './scoreBlank';
-import { scoreNumber } from './scoreNumber';
+import { scoreBlank } from '../blanks/scoreBlank';
+import { scoreNumber } from '../numbers/scoreNumber';
+import { measureTermHallmarks } from './measureHallmarks';
 
 async function measure(text: string, answer: string, language?: Language) {
   const { getMention, context } = await analyzeText(text, language);

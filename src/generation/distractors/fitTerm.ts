@@ -1,10 +1,10 @@
 import type { LanguageContext } from '../languageContext';
 import type { ArticleSet } from '../languages/types';
+import { toComparable } from '../siblings/conflicts';
 import { getUsage } from '../terms/termUsage';
 import { capitalize, UPPERCASE_START } from '../text/splitWords';
 import { isSentenceStart } from '../text/tokenize';
 import type { Mention, Term, Word } from '../types';
-import { toComparable } from './conflicts';
 import type { Slot } from './createSlots';
 
 function fitsDeterminer(

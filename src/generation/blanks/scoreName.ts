@@ -1,5 +1,8 @@
 import type { AnalyzedDocument } from '../analyzeDocument';
 import { sumFeatures } from '../scoring';
+import { getProfile } from '../siblings/termProfile';
+import { findSubject } from '../stems/findSubject';
+import { isInBrackets } from '../stems/sentenceEvidence';
 import { hasTag } from '../text/tokens';
 import type { Mention, Person } from '../types';
 import { describePosition, isFirstMention } from './blankPosition';
@@ -9,7 +12,6 @@ import {
   hasObscurePerson,
   isCitation,
 } from './factEvidence';
-import { findSubject } from './findSubject';
 import {
   getLeadToken,
   getSetting,
@@ -18,8 +20,6 @@ import {
   measureYearDistance,
   sharesTitleWord,
 } from './nameEvidence';
-import { isInBrackets } from './sentenceEvidence';
-import { getProfile } from './termProfile';
 
 const WEIGHTS = {
   base: -0.67,
