@@ -2,8 +2,8 @@
 // docs/generation.md.
 import { readFileSync } from 'node:fs';
 
-const MINIMUM_TOTALS = { yieldPct: 93, flawFreePct: 99, keyTermPct: 64 };
-const MAX_LONGEST_ANSWER_PCT = 13;
+const MINIMUM_TOTALS = { yieldPct: 93, flawFreePct: 100, keyTermPct: 69 };
+const MAX_LONGEST_ANSWER_PCT = 12;
 const MIN_LANGUAGE_FLAW_FREE_PCT = 98;
 const LANGUAGES = ['en', 'es', 'fr', 'de'];
 

@@ -2,7 +2,12 @@ import { readdirSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 const MAX_BYTE_COUNT = 8_000_000;
-const DATA_DIRECTORIES = ['data', '../categories', '../taxonomy'];
+const DATA_DIRECTORIES = [
+  'data',
+  '../categories',
+  '../hallmarks',
+  '../taxonomy',
+];
 
 function countBytes(filePath: string): number {
   const stats = statSync(filePath);
