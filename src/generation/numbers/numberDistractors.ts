@@ -103,10 +103,6 @@ function getYearPrecision({ value, unit, isEstimate }: NumberMention): number {
   return isEstimate ? ESTIMATED_YEAR_STEP : 1;
 }
 
-function getYearStep(answer: NumberMention): number {
-  return Math.max(getYearPrecision(answer), MIN_DISTINCT_YEAR_DISTANCE);
-}
-
 /** About 10% of the figure, twice that for an estimate, and as round as it. */
 function getQuantityStep(answer: NumberMention): number {
   const { value, unit, isEstimate } = answer;
@@ -133,7 +129,7 @@ function vary(answer: NumberMention, multiple: number): number {
   if (isPowerOfTwo(answer)) {
     return answer.value * 2 ** multiple;
   }
-  const getStep = answer.kind === 'year' ? getYearStep : getQuantityStep;
+  const getStep = answer.kind === 'year' ? getYearPrecision : getQuantityStep;
   return answer.value + multiple * getStep(answer);
 }
 
