@@ -214,4 +214,10 @@ describe('scoreSentence', () => {
       await score('The term was first used by Selman Waksman in 1942.'),
     ).toBeNull();
   });
+
+  it('rejects a French clause that was cut from its subject', async () => {
+    expect(
+      await score('Se conclut par un traité de paix signé en 1648.', 'fr'),
+    ).toBeNull();
+  });
 });
