@@ -7,7 +7,7 @@ const DEVELOPMENT_MODULE_PATTERN =
 /** Modules that only `import()` may reach, because evaluating them delays start-up. */
 const LAZY_MODULE_PATTERNS = [
   /^node_modules\/(unpdf|jszip|saxen|zod|tinyld)\//,
-  /^src\/generation\/(languages|lexicon|categories)\//,
+  /^src\/generation\/(languages|lexicon|categories|taxonomy|keywords)\//,
 ];
 
 export function findDevelopmentModules(modulePaths: string[]): string[] {

@@ -1,7 +1,7 @@
 import type { Language } from '../domain/entities';
 import type { TimeSlicer } from '../tasks/TimeSlicer';
 import type { CategoryTable } from './categories/types';
-import { HallmarkIndex } from './hallmarks/HallmarkIndex';
+import { KeywordIndex } from './keywords/KeywordIndex';
 import { loadLanguage } from './languages/loadLanguage';
 import type { Agreement, Cues, Grammar } from './languages/types';
 import { CategoryIndex } from './lexicon/CategoryIndex';
@@ -92,7 +92,7 @@ export interface LanguageContext {
   vocabulary: Vocabulary;
   categories: CategoryIndex;
   taxonomy: Taxonomy;
-  hallmarks: HallmarkIndex;
+  keywords: KeywordIndex;
   relatedWords: CategoryTable['relatedWords'];
   phrases: Record<(typeof PHRASE_LISTS)[number], PhraseSet>;
   words: Record<(typeof WORD_LISTS)[number], Set<string>>;
@@ -127,7 +127,7 @@ export async function createLanguageContext(
     cues,
     categories,
     taxonomy,
-    hallmarks: await HallmarkIndex.create(module.hallmarks, slicer),
+    keywords: await KeywordIndex.create(module.keywords, slicer),
     relatedWords: module.categories.relatedWords,
     vocabulary: new Vocabulary(module, categories, taxonomy),
     phrases: createRecord(PHRASE_LISTS, name => new PhraseSet(lists[name])),

@@ -9,8 +9,8 @@ import {
 import { toComparable } from '../siblings/conflicts';
 import { listOrigins } from '../terms/persons';
 import type { Topic } from '../terms/topic';
-import { findLeadIndex, getToken, hasTag } from '../text/tokens';
-import type { Mention, Sentence, Term, Token } from '../types';
+import { getToken, hasTag } from '../text/tokens';
+import type { Mention, Sentence, Term } from '../types';
 
 const MIN_VERB_STEM_LENGTH = 3;
 const MAX_VERB_ENDING_LENGTH = 5;
@@ -83,11 +83,6 @@ export function hasVerbStem({ tokens }: Sentence, stems: Set<string>): boolean {
       hasTag(token, 'verb', 'participle', 'nonFiniteVerb') &&
       hasStemIn(token.word.lower, stems),
   );
-}
-
-/** The token before the noun phrase of `mention` and its determiner. */
-export function getLeadToken({ sentence: { tokens }, phrase }: Mention): Token {
-  return getToken(tokens, findLeadIndex(tokens, phrase.first));
 }
 
 /** "Montgomery, Alabama", "Erasmus of Rotterdam" */

@@ -1,5 +1,5 @@
 import type { AnalyzedDocument } from '../analyzeDocument';
-import { measureTermHallmarks } from '../hallmarks/measureHallmarks';
+import { measureTermKeywords } from '../keywords/measureKeywords';
 import { sumFeatures } from '../scoring';
 import type { Mention } from '../types';
 import { scoreConcept } from './scoreConcept';
@@ -8,7 +8,7 @@ import { scoreName } from './scoreName';
 /** The evidence that counts alike for concepts and names. */
 const WEIGHTS = {
   /** The sentence states the fact for which the term is known. */
-  hallmarks: 1.18,
+  keywords: 1.18,
 };
 
 /** The log-odds that a teacher would ask for `mention` in its sentence. */
@@ -20,7 +20,7 @@ export function scoreBlank(
   return (
     scoreKind(mention, document) +
     sumFeatures(WEIGHTS, {
-      hallmarks: measureTermHallmarks(mention, document.context),
+      keywords: measureTermKeywords(mention, document.context),
     })
   );
 }

@@ -3,7 +3,7 @@ import { sumFeatures } from '../scoring';
 import { getProfile } from '../siblings/termProfile';
 import { findSubject } from '../stems/findSubject';
 import { isInBrackets } from '../stems/sentenceEvidence';
-import { hasTag } from '../text/tokens';
+import { getLeadToken, hasTag } from '../text/tokens';
 import type { Mention, Person } from '../types';
 import { describePosition, isFirstMention } from './blankPosition';
 import {
@@ -13,7 +13,6 @@ import {
   isCitation,
 } from './factEvidence';
 import {
-  getLeadToken,
   getSetting,
   hasVerbStem,
   isPartOfAddress,

@@ -14,7 +14,8 @@ export interface Sibling {
   similarity: number;
 }
 
-export interface Distractor extends Sibling {
+export interface Distractor {
+  term: Term;
   text: string;
   /** That it is of the answer's sort, wrong, and not ruled out by a cue. */
   logProbability: number;
@@ -35,7 +36,6 @@ export function createDistractor(
   const { answer } = stem.slot;
   return {
     term,
-    similarity,
     text,
     logProbability:
       toLogProbability(similarity) +

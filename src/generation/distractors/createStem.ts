@@ -1,5 +1,5 @@
 import { MAX_CHOICE_LENGTH } from '../../domain/limits';
-import { measureTermHallmarks } from '../hallmarks/measureHallmarks';
+import { measureTermKeywords } from '../keywords/measureKeywords';
 import type { LanguageContext } from '../languageContext';
 import { hasStemLength } from '../questions/questionLimits';
 import { toComparable } from '../siblings/conflicts';
@@ -15,8 +15,8 @@ export interface Stem extends SplitStem {
   comparable: string;
   /** Its content words. */
   words: Word[];
-  /** A result of `measureTermHallmarks`. */
-  hallmarks: number;
+  /** A result of `measureTermKeywords`. */
+  keywords: number;
 }
 
 /** Null when the stem would show the answer or break a length limit. */
@@ -38,7 +38,7 @@ export function createStem(slot: Slot, context: LanguageContext): Stem | null {
     after,
     echoes,
     comparable,
-    hallmarks: measureTermHallmarks(mention, context),
+    keywords: measureTermKeywords(mention, context),
     words: mention.sentence.tokens
       .filter(
         (token, index) =>

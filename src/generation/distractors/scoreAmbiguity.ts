@@ -1,3 +1,4 @@
+import { hasDistinction } from '../blanks/factEvidence';
 import type { LanguageContext } from '../languageContext';
 import { sumFeatures } from '../scoring';
 import { haveSameHead, haveSameModifier } from '../siblings/spellingRelations';
@@ -21,7 +22,7 @@ const WEIGHTS = {
   /** "such as ____" */
   example: -0.15,
   /** The stem states the fact for which the answer is known. */
-  hallmarks: 0.42,
+  keywords: 0.42,
 
   // Do the two terms exclude each other?
   definedAnswer: 0.17,
@@ -49,7 +50,7 @@ const MAX_DISTANCE = 300;
 /** What the overlap of `term` with the answer adds to the log-odds. */
 export function scoreAmbiguity(
   term: Term,
-  { slot: { mention }, words, hallmarks }: Stem,
+  { slot: { mention }, words, keywords }: Stem,
   context: LanguageContext,
 ): number {
   const { term: answer, sentence, first, definition } = mention;
@@ -60,18 +61,14 @@ export function scoreAmbiguity(
   return sumFeatures(WEIGHTS, {
     definingStem: definition !== null,
     namingStem: definition === 'naming' || definition === 'label',
-    distinction:
-      isConcept &&
-      sentence.tokens.some(({ word }) =>
-        context.words.distinctions.has(word.lower),
-      ),
+    distinction: isConcept && hasDistinction(sentence, context),
     stemLength:
       isConcept && Math.log((1 + words.length) / USUAL_CONTENT_WORD_COUNT),
     numberInStem:
       isConcept && sentence.tokens.some(({ tag }) => tag === 'number'),
     example:
       context.phrases.exampleLinks.countIn(sentence.tokens.slice(0, first)) > 0,
-    hallmarks,
+    keywords,
     definedAnswer: isConcept && answer.definitionStrength,
     definedDistractor: isConcept && term.definitionStrength,
     coordinated: areCoordinated(answer, term),

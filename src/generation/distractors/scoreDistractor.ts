@@ -2,7 +2,6 @@ import type { AnalyzedDocument } from '../analyzeDocument';
 import { sumFeatures } from '../scoring';
 import type { Term } from '../types';
 import type { Stem } from './createStem';
-import { isEcho } from './echoes';
 import { scoreAmbiguity } from './scoreAmbiguity';
 import { scoreCues } from './scoreCues';
 import { scorePersonCues } from './scorePersonCues';
@@ -10,15 +9,6 @@ import { scorePersonCues } from './scorePersonCues';
 const WEIGHTS = {
   base: 1.3,
 };
-
-/** Whether every word of the stem that points to the answer points to `term`. */
-export function sharesEchoes(
-  term: Term,
-  { echoes }: Stem,
-  { context }: AnalyzedDocument,
-): boolean {
-  return echoes.every(word => isEcho(word, term, context));
-}
 
 /**
  * The log-odds that `term`, spelled `text`, is a fair wrong choice for `stem`,

@@ -16,8 +16,8 @@ import {
   type Sibling,
 } from './createDistractor';
 import type { Stem } from './createStem';
+import { isEcho } from './echoes';
 import { fitTerm } from './fitTerm';
-import { sharesEchoes } from './scoreDistractor';
 
 const MAX_FITTING_COUNT = 9;
 
@@ -25,6 +25,15 @@ export interface DistractorSet {
   distractors: Distractor[];
   /** The score of the whole question. */
   score: number;
+}
+
+/** Whether the stem points to the answer, and each such word to `term` too. */
+function sharesEchoes(
+  term: Term,
+  { echoes }: Stem,
+  context: LanguageContext,
+): boolean {
+  return echoes.length > 0 && echoes.every(word => isEcho(word, term, context));
 }
 
 /** The siblings that can be written to fit the blank, the best first. */
@@ -37,7 +46,7 @@ function listFitting(
   for (const sibling of siblings) {
     const isNeeded =
       fitting.length < MAX_FITTING_COUNT ||
-      (stem.echoes.length > 0 && sharesEchoes(sibling.term, stem, document));
+      sharesEchoes(sibling.term, stem, document.context);
     const text = isNeeded
       ? fitTerm(stem.slot, sibling.term, document.context)
       : null;

@@ -1,5 +1,5 @@
 import type { CategoryTable } from '../categories/types';
-import type { HallmarkTable } from '../hallmarks/HallmarkIndex';
+import type { KeywordTable } from '../keywords/KeywordIndex';
 import type { LanguageContext } from '../languageContext';
 import type { BucketTable } from '../lexicon/bucketTable';
 import type { Gender, WordEntry } from '../lexicon/wordEntry';
@@ -227,6 +227,6 @@ export interface LanguageModule {
   cues: Cues;
   categories: CategoryTable;
   taxonomy: readonly SubjectTaxonomy[];
-  hallmarks: HallmarkTable;
+  keywords: KeywordTable;
   dictionary: { words: BucketTable; concepts: BucketTable };
 }

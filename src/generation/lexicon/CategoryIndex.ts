@@ -120,6 +120,11 @@ export class CategoryIndex {
     return category ?? (findFamousPerson(lower) ? 'person' : null);
   }
 
+  /** The same, where the language's own table of names comes first. */
+  findNameCategory(lower: string): Category | null {
+    return this.names.get(lower)?.[0] ?? this.findWellKnownName(lower);
+  }
+
   getGivenNameGender(lower: string): Gender | null {
     return lookUpValue(names.givenNameGenders, lower) as Gender | null;
   }

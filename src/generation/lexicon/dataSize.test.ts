@@ -5,7 +5,7 @@ const MAX_BYTE_COUNT = 8_000_000;
 const DATA_DIRECTORIES = [
   'data',
   '../categories',
-  '../hallmarks',
+  '../keywords',
   '../taxonomy',
 ];
 

@@ -1,6 +1,6 @@
 import type { AnalyzedDocument } from '../analyzeDocument';
 import { isInIntroduction } from '../blanks/factEvidence';
-import { measureHallmarks } from '../hallmarks/measureHallmarks';
+import { measureKeywords } from '../keywords/measureKeywords';
 import type { LanguageContext } from '../languageContext';
 import { sumFeatures } from '../scoring';
 import { findVerbIndex, getToken } from '../text/tokens';
@@ -12,7 +12,7 @@ import { scoreFigure } from './scoreFigure';
 /** The evidence that counts alike for dates and figures. */
 const WEIGHTS = {
   /** The sentence has the words of an event that is taught under this year. */
-  hallmarks: 2.56,
+  keywords: 2.56,
 
   // Does the document stress it?
   /** The value recurs in another passage. */
@@ -82,9 +82,9 @@ export function scoreNumber(
   return (
     scoreKind(number, document) +
     sumFeatures(WEIGHTS, {
-      hallmarks:
+      keywords:
         kind === 'year' &&
-        measureHallmarks(
+        measureKeywords(
           text,
           sentence,
           { first: index, last: index },

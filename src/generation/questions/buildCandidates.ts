@@ -37,6 +37,12 @@ interface ScoredMention extends StemScores {
   logProbability: number;
 }
 
+interface ScoredNumber {
+  number: NumberMention;
+  /** A result of `scoreNumber`. */
+  blank: number;
+}
+
 function isRepeated(
   mention: Mention,
   { mentionsBySentence }: AnalyzedDocument,
@@ -145,37 +151,36 @@ async function buildNumberQuestions(
   slicer: TimeSlicer,
 ): Promise<Candidate[]> {
   const { numbers } = document;
-  const scoredNumbers: { number: NumberMention; score: number }[] = [];
+  const scoredNumbers: ScoredNumber[] = [];
   await forEachInSlices(numbers.all, slicer, number =>
-    scoredNumbers.push({ number, score: scoreNumber(number, document) }),
+    scoredNumbers.push({ number, blank: scoreNumber(number, document) }),
   );
   await slicer.yieldToEventLoop();
-  const best: NumberMention[] = [];
-  await forEachInSlices(
-    sortByScore(scoredNumbers, ({ score }) => score),
-    slicer,
-    ({ number }) => {
-      if (
-        best.length < MAX_NUMBER_COUNT &&
-        getSentenceScore(number.sentence) > -Infinity
-      ) {
-        best.push(number);
-      }
-    },
-  );
-
   const candidates: Candidate[] = [];
-  await forEachInSlices(best, slicer, number => {
+  let stemCount = 0;
+  const addCandidate = ({ number, blank }: ScoredNumber): void => {
+    const sentence =
+      stemCount < MAX_NUMBER_COUNT
+        ? getSentenceScore(number.sentence)
+        : -Infinity;
+    if (sentence === -Infinity) {
+      return;
+    }
+    stemCount += 1;
     const candidate = buildNumberQuestion(
       number,
-      getSentenceScore(number.sentence),
-      numbers.listSameUnit(number),
+      { sentence, blank },
       document,
     );
     if (candidate) {
       candidates.push(candidate);
     }
-  });
+  };
+  await forEachInSlices(
+    sortByScore(scoredNumbers, ({ blank }) => blank),
+    slicer,
+    addCandidate,
+  );
   return candidates;
 }
 

@@ -5,7 +5,7 @@ import { buildNumberQuestion } from './buildNumberQuestion';
 async function buildQuestion(text: string) {
   const { numbers, document } = await analyzeText(text);
   const [number] = numbers.all;
-  return buildNumberQuestion(number, 0, numbers.listSameUnit(number), document);
+  return buildNumberQuestion(number, { sentence: 0, blank: 0 }, document);
 }
 
 describe('buildNumberQuestion', () => {

@@ -6,11 +6,11 @@ import {
 } from '../numbers/findNumbers';
 import { selectNotationDistractors } from '../numbers/notationDistractors';
 import { selectNumberDistractors } from '../numbers/numberDistractors';
-import { scoreNumber } from '../numbers/scoreNumber';
 import { sumFeatures, toLogProbability } from '../scoring';
 import { toComparable } from '../siblings/conflicts';
 import { getTokenEnd } from '../text/tokens';
 import type { Candidate } from '../types';
+import type { StemScores } from './scoreTermQuestion';
 
 const WEIGHTS = {
   year: 1.85,
@@ -30,10 +30,9 @@ const SHORT_RANGE_END = /^ ?[/–-] ?\d\d?(?!\d)/;
 /** The log-odds that a teacher keeps the whole question. */
 function scoreNumberQuestion(
   number: NumberMention,
-  sentenceScore: number,
+  stemScores: StemScores,
   distractors: string[],
   sameUnit: NumberMention[],
-  document: AnalyzedDocument,
 ): number {
   const isDate = isDateMention(number);
   const variations = distractors.filter(
@@ -44,8 +43,8 @@ function scoreNumberQuestion(
   return sumFeatures(WEIGHTS, {
     year: isDate,
     quantity: !isDate,
-    sentence: toLogProbability(sentenceScore),
-    number: toLogProbability(scoreNumber(number, document)),
+    sentence: toLogProbability(stemScores.sentence),
+    number: toLogProbability(stemScores.blank),
     variations: variations.length / distractors.length,
   });
 }
@@ -53,12 +52,12 @@ function scoreNumberQuestion(
 /** A question that blanks a date or a figure, if it has three distractors. */
 export function buildNumberQuestion(
   number: NumberMention,
-  sentenceScore: number,
-  sameUnit: NumberMention[],
+  stemScores: StemScores,
   document: AnalyzedDocument,
 ): Candidate | null {
   const { sentence, index, kind, text, notation } = number;
   const { tokens } = sentence;
+  const sameUnit = document.numbers.listSameUnit(number);
   const before = sentence.text.slice(0, tokens[index].start);
   const after = sentence.text.slice(getTokenEnd(tokens[index]));
   const distractors = notation
@@ -79,12 +78,6 @@ export function buildNumberQuestion(
     answer: text,
     term: null,
     distractors,
-    score: scoreNumberQuestion(
-      number,
-      sentenceScore,
-      distractors,
-      sameUnit,
-      document,
-    ),
+    score: scoreNumberQuestion(number, stemScores, distractors, sameUnit),
   };
 }

@@ -1,6 +1,6 @@
 import type { BroadGroup } from '../categories/types';
 import { sumFeatures } from '../scoring';
-import { DEFINITION_STRENGTH } from '../terms/scoreTerm';
+import { DEFINITION_STRENGTH, isInHeading } from '../terms/scoreTerm';
 import type { Candidate, Term } from '../types';
 
 /** In a text that defines many concepts, the rest serves to explain them. */
@@ -24,10 +24,6 @@ function isEmphasized({ mentions }: Term): boolean {
   return mentions.some(
     mention => mention.isEmphasized && mention.sentence.kind !== 'heading',
   );
-}
-
-function isInHeading({ mentions }: Term): boolean {
-  return mentions.some(({ sentence }) => sentence.kind === 'heading');
 }
 
 /** Squared, so that an article with a few definitions is hardly affected. */

@@ -1,4 +1,4 @@
-import { findLeadIndex, getToken, isContentToken } from '../text/tokens';
+import { getLeadToken, getToken, isContentToken } from '../text/tokens';
 import type { Mention, Term } from '../types';
 
 /** Bounds the work for a very frequent term. */
@@ -39,10 +39,11 @@ function listAdjacentRoots({ sentence, first, last }: Mention): string[] {
   ];
 }
 
-function listFrames({ sentence: { tokens }, phrase, last }: Mention): string[] {
+function listFrames(mention: Mention): string[] {
+  const { sentence, last } = mention;
   return [
-    `${getToken(tokens, findLeadIndex(tokens, phrase.first)).word.lower} _`,
-    `_ ${getToken(tokens, last + 1).word.lower}`,
+    `${getLeadToken(mention).word.lower} _`,
+    `_ ${getToken(sentence.tokens, last + 1).word.lower}`,
   ];
 }
 

@@ -1,5 +1,5 @@
 import type { LanguageContext } from '../languageContext';
-import { findLeadIndex, findVerbIndex, getToken } from '../text/tokens';
+import { findVerbIndex, getLeadToken, getToken } from '../text/tokens';
 import type { Mention, Token } from '../types';
 
 /** In a verb-second language, the subject can end this far after the verb. */
@@ -15,12 +15,11 @@ export function findSubject(
     findVerbIndex(tokens, grammar) +
     (grammar.capitalizesNouns ? INVERTED_SUBJECT_LENGTH : 0);
   return mentions.find(
-    ({ last, phrase }) =>
-      last <= limit &&
-      getToken(tokens, findLeadIndex(tokens, phrase.first)).tag !==
-        'preposition' &&
+    mention =>
+      mention.last <= limit &&
+      getLeadToken(mention).tag !== 'preposition' &&
       !words.contractedArticles.has(
-        getToken(tokens, phrase.first - 1).word.lower,
+        getToken(tokens, mention.phrase.first - 1).word.lower,
       ),
   );
 }

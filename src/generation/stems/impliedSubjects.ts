@@ -1,5 +1,5 @@
 import type { LanguageContext } from '../languageContext';
-import { findLeadIndex, getToken, hasTag } from '../text/tokens';
+import { getLeadToken, getToken, hasTag } from '../text/tokens';
 import type { Mention, Token } from '../types';
 
 /** "En 1757 publicó…": only prepositional phrases come before the verb. */
@@ -9,16 +9,16 @@ function hasOnlyAdjunctsBeforeVerb(
   verbIndex: number,
   { words }: LanguageContext,
 ): boolean {
-  const canBeSubject = ({ phrase, last }: Mention): boolean =>
-    last < verbIndex &&
+  const canBeSubject = (mention: Mention): boolean =>
+    mention.last < verbIndex &&
     !hasTag(
-      getToken(tokens, findLeadIndex(tokens, phrase.first)),
+      getLeadToken(mention),
       'preposition',
       'conjunction',
       'nonFiniteVerb',
     ) &&
     !words.contractedArticles.has(
-      getToken(tokens, phrase.first - 1).word.lower,
+      getToken(tokens, mention.phrase.first - 1).word.lower,
     );
   const opensWithAdjunct =
     hasTag(tokens[0], 'preposition', 'adverb') ||

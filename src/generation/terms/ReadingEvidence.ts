@@ -1,10 +1,9 @@
 import type { LanguageContext } from '../languageContext';
-import { findNextIndex, getToken, hasTag } from '../text/tokens';
+import { findNextIndex, getToken, hasTag, isArticle } from '../text/tokens';
 import type { Token } from '../types';
 import { isEmphasized } from './createMention';
 import { findDefinition } from './findDefinition';
 import type { NounPhrase, Reading } from './nounPhrase';
-import { isArticle } from './predicatePatterns';
 
 const MIN_TERM_COUNT = 2;
 /** A phrase with a preposition repeats by chance more often than one without. */

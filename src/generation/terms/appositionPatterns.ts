@@ -1,9 +1,8 @@
 // The patterns that describe a term in a phrase beside it.
 import type { LanguageContext } from '../languageContext';
-import { getToken, hasTag } from '../text/tokens';
+import { getToken, hasTag, isArticle } from '../text/tokens';
 import type { Token } from '../types';
 import {
-  isArticle,
   MIN_DESCRIPTION_TOKEN_COUNT,
   startsDefinition,
 } from './predicatePatterns';

@@ -105,8 +105,7 @@ function canBePersonalName(
   { lower, isInDictionary, isCapitalized }: Word,
   { categories }: LanguageContext,
 ): boolean {
-  const category =
-    categories.names.get(lower)?.[0] ?? categories.findWellKnownName(lower);
+  const category = categories.findNameCategory(lower);
   return isCapitalized && (category ? category === 'person' : !isInDictionary);
 }
 

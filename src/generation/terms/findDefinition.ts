@@ -5,6 +5,7 @@ import {
   findNextIndex,
   getToken,
   hasTag,
+  isArticle,
   isQuote,
 } from '../text/tokens';
 import type { DefinitionPattern, Sentence, Token, TokenRange } from '../types';
@@ -17,7 +18,6 @@ import {
 } from './namingPatterns';
 import {
   findPredicateIndex,
-  isArticle,
   MIN_DESCRIPTION_TOKEN_COUNT,
   startsDefinition,
 } from './predicatePatterns';

@@ -108,8 +108,7 @@ function isFalseInitial(
     );
   }
   const { lower, commonness } = getToken(tokens, last + 2).word;
-  const category =
-    categories.names.get(lower)?.[0] ?? categories.findWellKnownName(lower);
+  const category = categories.findNameCategory(lower);
   return (
     !isInitial(tokens, last + 2) &&
     !categories.isGivenName(lower) &&

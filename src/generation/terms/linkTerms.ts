@@ -1,5 +1,11 @@
 import type { LanguageContext } from '../languageContext';
-import { findLeadIndex, findNextIndex, getToken, hasTag } from '../text/tokens';
+import {
+  findLeadIndex,
+  findNextIndex,
+  getLeadToken,
+  getToken,
+  hasTag,
+} from '../text/tokens';
 import type { Mention } from '../types';
 
 /** How far from a defined term its genus may stand. */
@@ -17,7 +23,7 @@ function findSeparator(left: Mention, right: Mention): Separator | null {
   const between = tokens
     .slice(start, right.phrase.first)
     .filter(({ tag }) => tag !== 'determiner');
-  const leftLead = getToken(tokens, findLeadIndex(tokens, left.phrase.first));
+  const leftLead = getLeadToken(left);
   const rest = between.filter(
     ({ tag, word }) =>
       word.text !== ',' &&
@@ -64,8 +70,7 @@ function isSynonymPair(
     mark === ',' &&
     linkStart === left.phrase.last + 2 &&
     linkStart <= leadIndex &&
-    getToken(tokens, findLeadIndex(tokens, left.phrase.first)).word.text !==
-      ',';
+    getLeadToken(left).word.text !== ',';
   const isSecondName =
     left.definition === 'naming' &&
     linkStart === left.phrase.last + 1 &&

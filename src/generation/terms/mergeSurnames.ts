@@ -11,7 +11,7 @@ export function dropGenitiveNames(
 ): Term[] {
   const lastWords = new Set(terms.filter(term => term.isName).map(getLastWord));
   const isKnown = (name: string): boolean =>
-    categories.names.has(name) || categories.findWellKnownName(name) !== null;
+    categories.findNameCategory(name) !== null;
   const isGenitive = (word: string): boolean => {
     const base = word.slice(0, -1);
     return (

@@ -1,14 +1,10 @@
 // The predicates that define their subject: "is the movement of…".
 import type { LanguageContext } from '../languageContext';
-import { getToken, hasTag } from '../text/tokens';
+import { getToken, hasTag, isArticle } from '../text/tokens';
 import type { Token } from '../types';
 
 /** The shortest description that can single out one term. */
 export const MIN_DESCRIPTION_TOKEN_COUNT = 5;
-
-export function isArticle({ word }: Token): boolean {
-  return word.role === 'definiteArticle' || word.role === 'indefiniteArticle';
-}
 
 /** Skips the remark in "X, or Y, is…" and "of a gas" in "The X of a gas is…". */
 export function findPredicateIndex(

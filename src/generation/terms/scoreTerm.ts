@@ -61,6 +61,10 @@ export function measureCategoryShares(terms: Term[]): Map<Category, number> {
   return shares;
 }
 
+export function isInHeading({ mentions }: Term): boolean {
+  return mentions.some(({ sentence }) => sentence.kind === 'heading');
+}
+
 function getStrength({ definition, isEmphasized }: Mention): number {
   return definition
     ? DEFINITION_STRENGTH[definition]
@@ -92,9 +96,7 @@ export function scoreTerm(
   const isTyped = term.categories.length > 0;
   const isListed = taxon !== null || (isTyped && !term.isCategoryInferred);
   const introduction = findBest(mentions, getStrength) ?? mentions[0];
-  const isInHeading = mentions.some(
-    ({ sentence }) => sentence.kind === 'heading',
-  );
+  const isHeadingTerm = isInHeading(term);
   term.definitionStrength = getStrength(introduction);
   term.introductionIndex = introduction.sentence.index;
   // Several words that only repetition joins: "lost heat".
@@ -102,13 +104,13 @@ export function scoreTerm(
     isMultiword &&
     !isName &&
     !isListed &&
-    !isInHeading &&
+    !isHeadingTerm &&
     term.definitionStrength === 0 &&
     !vocabulary.hasConcept(key);
   term.importance = sumFeatures(WEIGHTS, {
     definition: term.definitionStrength * (isName ? 0.5 : 1),
     emphasis: mentions.some(mention => mention.isEmphasized),
-    heading: isInHeading,
+    heading: isHeadingTerm,
     frequency: Math.min(
       1,
       Math.log(mentions.length) / Math.log(SATURATION_COUNT),

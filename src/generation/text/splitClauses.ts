@@ -3,7 +3,7 @@ import type { Token } from '../types';
 import { isCompleteClause, startsWithSubject } from './clauses';
 import { isBeforeRemark } from './remarks';
 import { capitalize } from './splitWords';
-import { getToken, hasTag, isNominal } from './tokens';
+import { getToken, hasTag, isArticle, isNominal } from './tokens';
 
 /** A shorter first clause could not be a stem, so the sentence stays whole. */
 const MIN_CLAUSE_TOKEN_COUNT = 8;
@@ -12,12 +12,7 @@ const LIST_ITEM_TOKEN_COUNT = 5;
 const CLAUSE_MARKS = new Set([',', ';', ':']);
 
 function opensNounPhrase(token: Token): boolean {
-  const { role } = token.word;
-  return (
-    isNominal(token) ||
-    role === 'definiteArticle' ||
-    role === 'indefiniteArticle'
-  );
+  return isNominal(token) || isArticle(token);
 }
 
 /** Whether a subject and its verb follow the comma or colon at `index`. */

@@ -1,6 +1,6 @@
 import type { Grammar } from '../languages/types';
 import { createEntry } from '../lexicon/wordEntry';
-import type { Sentence, Tag, Token, TokenRange } from '../types';
+import type { Mention, Sentence, Tag, Token, TokenRange } from '../types';
 
 /** Stands for the positions before and after a sentence. */
 const BOUNDARY: Token = {
@@ -111,4 +111,13 @@ export function findDeterminerIndex(tokens: Token[], first: number): number {
     index -= 1;
   }
   return index;
+}
+
+export function isArticle({ word }: Token): boolean {
+  return word.role === 'definiteArticle' || word.role === 'indefiniteArticle';
+}
+
+/** The token before the noun phrase of a mention and its determiner. */
+export function getLeadToken({ sentence: { tokens }, phrase }: Mention): Token {
+  return getToken(tokens, findLeadIndex(tokens, phrase.first));
 }

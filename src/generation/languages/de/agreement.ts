@@ -1,10 +1,10 @@
 import type { LanguageContext } from '../../languageContext';
 import { GENDERS, type Gender } from '../../lexicon/wordEntry';
-import { findNextIndex, getToken } from '../../text/tokens';
+import { findNextIndex, getLeadToken, getToken } from '../../text/tokens';
 import type { Mention } from '../../types';
 import { parseArticleSets } from '../parseArticleSets';
 import type { Agreement, ArticleSet } from '../types';
-import { findCase, getArticle, getLead, type Case } from './findCase';
+import { findCase, getArticle, type Case } from './findCase';
 
 const DATIVE_PREPOSITION =
   /^(aus|bei|mit|nach|seit|von|zu|in|an|unter|zwischen|neben|vor)$/;
@@ -118,7 +118,7 @@ function fitsCase(
   context: LanguageContext,
 ): boolean {
   const followsDativePreposition =
-    DATIVE_PREPOSITION.test(getLead(blank).word.lower) &&
+    DATIVE_PREPOSITION.test(getLeadToken(blank).word.lower) &&
     DATIVE_PLURAL_ENDING.test(blank.head.lower);
   const needsDativePlural =
     blank.isPlural &&
@@ -187,7 +187,7 @@ export const AGREEMENT: Agreement = {
   fitsDeterminer: (blank, { isCountable, determiners }) =>
     blank.determiner !== 'none' ||
     blank.definition === 'naming' ||
-    getLead(blank).word.lower === 'als' ||
+    getLeadToken(blank).word.lower === 'als' ||
     !isCountable ||
     determiners.has('none'),
 };

@@ -1,4 +1,4 @@
-import { findLeadIndex, getToken, isNominal } from '../../text/tokens';
+import { getLeadToken, getToken, isNominal } from '../../text/tokens';
 import type { Mention, Token } from '../../types';
 
 export type Case = 'nominative' | 'accusative' | 'dative' | 'genitive';
@@ -7,11 +7,6 @@ const GENITIVE_PREPOSITION =
   /^(aufgrund|außerhalb|infolge|innerhalb|mithilfe|mittels|statt|trotz|während|wegen)$/;
 /** Besides a copula, the words that a nominative usually follows. */
 const NOMINATIVE_LEAD = /^(wird|wurde|als|wie|dass|da|weil|wenn|wobei|:)$/;
-
-/** The last token before the noun phrase and its determiner. */
-export function getLead({ sentence: { tokens }, phrase }: Mention): Token {
-  return getToken(tokens, findLeadIndex(tokens, phrase.first));
-}
 
 export function getArticle({ sentence: { tokens }, phrase }: Mention): string {
   return getToken(tokens, phrase.first - 1).word.lower;
@@ -27,7 +22,7 @@ function findObliqueCase(lead: Token): Case | null {
 
 /** The articles of a feminine or neuter subject are those of an object too. */
 function findDirectCase(mention: Mention): Case | null {
-  const { word, tag } = getLead(mention);
+  const { word, tag } = getLeadToken(mention);
   if (
     mention.phrase.first === 1 ||
     word.role === 'copula' ||
@@ -57,7 +52,7 @@ export function findCase(mention: Mention): Case | null {
     return 'nominative';
   }
   if (/^(der|einer)$/.test(article)) {
-    return findObliqueCase(getLead(mention));
+    return findObliqueCase(getLeadToken(mention));
   }
   return /^(die|das|eine?)$/.test(article) ? findDirectCase(mention) : null;
 }

@@ -1,5 +1,5 @@
 import { CATEGORY_TABLE } from '../../categories/de';
-import { HALLMARKS } from '../../hallmarks/de';
+import { KEYWORDS } from '../../keywords/de';
 import dictionary from '../../lexicon/data/de.json';
 import { TAXONOMY } from '../../taxonomy/de';
 import type { LanguageModule } from '../types';
@@ -13,6 +13,6 @@ export const LANGUAGE_MODULE: LanguageModule = {
   cues: CUES,
   categories: CATEGORY_TABLE,
   taxonomy: TAXONOMY,
-  hallmarks: HALLMARKS,
+  keywords: KEYWORDS,
   dictionary,
 };

@@ -1,5 +1,5 @@
 import { CATEGORY_TABLE } from '../../categories/en';
-import { HALLMARKS } from '../../hallmarks/en';
+import { KEYWORDS } from '../../keywords/en';
 import dictionary from '../../lexicon/data/en.json';
 import { TAXONOMY } from '../../taxonomy/en';
 import type { LanguageModule } from '../types';
@@ -13,6 +13,6 @@ export const LANGUAGE_MODULE: LanguageModule = {
   cues: CUES,
   categories: CATEGORY_TABLE,
   taxonomy: TAXONOMY,
-  hallmarks: HALLMARKS,
+  keywords: KEYWORDS,
   dictionary,
 };

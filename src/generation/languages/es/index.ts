@@ -1,5 +1,5 @@
 import { CATEGORY_TABLE } from '../../categories/es';
-import { HALLMARKS } from '../../hallmarks/es';
+import { KEYWORDS } from '../../keywords/es';
 import dictionary from '../../lexicon/data/es.json';
 import { TAXONOMY } from '../../taxonomy/es';
 import { createRomanceAgreement } from '../createRomanceAgreement';
@@ -21,6 +21,6 @@ export const LANGUAGE_MODULE: LanguageModule = {
   cues: CUES,
   categories: CATEGORY_TABLE,
   taxonomy: TAXONOMY,
-  hallmarks: HALLMARKS,
+  keywords: KEYWORDS,
   dictionary,
 };

@@ -1,5 +1,5 @@
 import { CATEGORY_TABLE } from '../../categories/fr';
-import { HALLMARKS } from '../../hallmarks/fr';
+import { KEYWORDS } from '../../keywords/fr';
 import dictionary from '../../lexicon/data/fr.json';
 import { TAXONOMY } from '../../taxonomy/fr';
 import { createRomanceAgreement } from '../createRomanceAgreement';
@@ -20,6 +20,6 @@ export const LANGUAGE_MODULE: LanguageModule = {
   cues: CUES,
   categories: CATEGORY_TABLE,
   taxonomy: TAXONOMY,
-  hallmarks: HALLMARKS,
+  keywords: KEYWORDS,
   dictionary,
 };

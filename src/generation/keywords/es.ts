@@ -1,6 +1,6 @@
-import type { HallmarkTable } from './HallmarkIndex';
+import type { KeywordTable } from './KeywordIndex';
 
-export const HALLMARKS: HallmarkTable = `
+export const KEYWORDS: KeywordTable = `
 1002: almanzor muerte calatañazor medinaceli
 1031: taifa califato córdoba disolución
 1035: sancho mayor ramiro

@@ -1,6 +1,6 @@
-import type { HallmarkTable } from './HallmarkIndex';
+import type { KeywordTable } from './KeywordIndex';
 
-export const HALLMARKS: HallmarkTable = `
+export const KEYWORDS: KeywordTable = `
 1016: knut angleterre danois
 1054: schisme orthodoxe orient catholique
 1066: hastings guillaume conquérant angleterre

@@ -1,6 +1,6 @@
-import type { HallmarkTable } from './HallmarkIndex';
+import type { KeywordTable } from './KeywordIndex';
 
-export const HALLMARKS: HallmarkTable = `
+export const KEYWORDS: KeywordTable = `
 1000: leif erikson vinland
 1014: clontarf brian boru
 1016: cnut canute danish

@@ -2,14 +2,14 @@ import { analyzeText } from '../../../test/support/analyzeText';
 import type { Language } from '../../domain/entities';
 import { scoreBlank } from '../blanks/scoreBlank';
 import { scoreNumber } from '../numbers/scoreNumber';
-import { measureTermHallmarks } from './measureHallmarks';
+import { measureTermKeywords } from './measureKeywords';
 
 async function measure(text: string, answer: string, language?: Language) {
   const { getMention, context } = await analyzeText(text, language);
-  return measureTermHallmarks(getMention(answer), context);
+  return measureTermKeywords(getMention(answer), context);
 }
 
-describe('measureTermHallmarks', () => {
+describe('measureTermKeywords', () => {
   it('is 1 for the fact for which a term is known', async () => {
     expect(
       await measure(
@@ -35,7 +35,7 @@ describe('measureTermHallmarks', () => {
     ).toBeGreaterThan(0);
   });
 
-  it('finds a hallmark word inside a German compound', async () => {
+  it('finds a keyword inside a German compound', async () => {
     expect(
       await measure(
         'Das Insulin senkt den Nüchternblutzucker.',
@@ -46,7 +46,7 @@ describe('measureTermHallmarks', () => {
   });
 });
 
-describe('a sentence with hallmark words', () => {
+describe('a sentence with keywords', () => {
   it('makes its term more worth asking', async () => {
     async function score(text: string) {
       const { getMention, document } = await analyzeText(text);

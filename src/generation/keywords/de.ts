@@ -1,6 +1,6 @@
-import type { HallmarkTable } from './HallmarkIndex';
+import type { KeywordTable } from './KeywordIndex';
 
-export const HALLMARKS: HallmarkTable = `
+export const KEYWORDS: KeywordTable = `
 1024: konrad salier königswahl
 1054: schisma orthodox kirchenspaltung ostkirche
 1066: hastings wilhelm normanne eroberung

@@ -6,19 +6,19 @@ import type { TimeSlicer } from '../../tasks/TimeSlicer';
  * a term, the surname of a person, or a year. The lowercase words after it are
  * those of the fact that sets it apart from its siblings.
  */
-export type HallmarkTable = string;
+export type KeywordTable = string;
 
 const SEPARATOR = ': ';
 
-/** The hallmark words of one language, by key. */
-export class HallmarkIndex {
+/** The keywords of one language, by key. */
+export class KeywordIndex {
   private readonly listsByKey = new Map<string, string>();
 
   static async create(
-    table: HallmarkTable,
+    table: KeywordTable,
     slicer: TimeSlicer,
-  ): Promise<HallmarkIndex> {
-    const index = new HallmarkIndex();
+  ): Promise<KeywordIndex> {
+    const index = new KeywordIndex();
     await forEachInSlices(table.trim().split('\n'), slicer, line => {
       const [key, list] = line.split(SEPARATOR);
       index.listsByKey.set(key, list);
